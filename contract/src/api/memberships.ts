@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { endpoint, type Refusals } from '../endpoint';
+import { clientId, id, line, pageOf, paging, time } from '../fields';
+import { limits } from '../limits';
+import { flag } from '../problems';
+import { cleanCode } from '../rules/join-code';
+import { cleanNames } from '../rules/text';
+
+export const membershipRefusals = {
+  code_not_recognised: [404, 'Code not recognised'],
+  setup_code_wrong: [403, 'That setup code is wrong or has been used'],
+  already_member: [409, 'You already belong to an estate, or are waiting to join one'],
+  last_admin: [409, 'An estate needs an admin. Make someone else an admin first'],
+} as const satisfies Refusals;
+
+const roleSchema = z.enum(['resident', 'admin']);
+const membershipStatusSchema = z.enum(['pending', 'active', 'rejected', 'left']);
+export type Role = z.output<typeof roleSchema>;
+export type MembershipStatus = z.output<typeof membershipStatusSchema>;
+
+export const membershipSchema = z.object({
+  id,
+  status: membershipStatusSchema,
+  role: roleSchema,
+  estateName: z.string(),
+  buildingId: id.nullable(),
+  buildingName: z.string().nullable(),
+  unit: z.string(),
+});
+export type Membership = z.output<typeof membershipSchema>;
+
+export const estateSchema = z.object({
+  id,
+  name: z.string(),
+  timeZone: z.string(),
+  utcOffsetMinutes: z.int(),
+  currency: z.string(),
+  currencyDigits: z.int(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export type Estate = z.output<typeof estateSchema>;
+
+const applicantSchema = membershipSchema.omit({ estateName: true }).extend({
+  userId: id,
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  requestedAt: time,
+  /** The names of the others who live in, or ask to join with, the same unit. */
+  sameUnit: z.array(z.string()),
+});
+export type AdminMembership = z.output<typeof applicantSchema>;
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone }).format(0);
+    return /^[a-z]/i.test(timeZone);
+  } catch {
+    return false;
+  }
+}
+
+export const buildingNames = z
+  .array(z.string())
+  .max(limits.buildings * 5)
+  .overwrite(cleanNames)
+  .pipe(z.array(line(1, limits.buildingName)).min(1).max(limits.buildings));
+
+export const positionFields = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
+
+const residentFields = { displayName: line(1, limits.displayName), unit: line(1, limits.unit) };
+const typedCode = line(1, 200).overwrite(cleanCode);
+const joinCodeSchema = z.object({ joinCode: z.string(), link: z.string() });
+const membershipIds = z.object({ ids: z.array(id).min(1).max(limits.bulkIds) });
+
+export const membershipApi = {
+  createEstate: endpoint('POST /estates', 'user', {
+    summary: 'Create an estate, with the caller as its admin',
+    input: z.object({
+      name: line(1, limits.estateName),
+      timeZone: line(1, 60)
+        .overwrite((zone) => zone.replace(/ ?\/ ?/g, '/').replace(/ /g, '_'))
+        .refine(isTimeZone, flag('unknown_zone')),
+      currency: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .refine((code) => /^[A-Z]{3}$/.test(code), flag('unknown_currency')),
+      ...positionFields,
+      buildings: buildingNames,
+      ...residentFields,
+      setupCode: line(0, 200).overwrite(cleanCode).optional(),
+      clientId: clientId.optional(),
+    }),
+    output: z.object({ id, joinCode: z.string() }),
+  }),
+  lookUpCode: endpoint('GET /join/:code', 'user', {
+    summary: 'The estate behind a join code',
+    output: z.object({ estateName: z.string(), buildings: z.array(z.object({ id, name: z.string() })) }),
+  }),
+  join: endpoint('POST /join', 'user', {
+    summary: 'Ask to join an estate',
+    input: z.object({ code: typedCode, buildingId: id, ...residentFields, clientId: clientId.optional() }),
+    output: membershipSchema,
+  }),
+  leave: endpoint('DELETE /me/membership', 'user', { summary: 'Leave the estate, or cancel a request to join' }),
+  list: endpoint('GET /admin/memberships', 'admin', {
+    summary: 'Join requests, members or rejections, newest first',
+    input: z.object({
+      status: membershipStatusSchema.exclude(['left']).default('pending'),
+      search: line(0, 100).default(''),
+      ...paging,
+    }),
+    output: pageOf(applicantSchema),
+  }),
+  approve: endpoint('POST /admin/memberships/approve', 'admin', { summary: 'Approve join requests', input: membershipIds }),
+  reject: endpoint('POST /admin/memberships/reject', 'admin', { summary: 'Reject join requests', input: membershipIds }),
+  undoRejection: endpoint('POST /admin/memberships/:id/reopen', 'admin', { summary: 'Make a rejected request pending again' }),
+  setRole: endpoint('PUT /admin/memberships/:id/role', 'admin', {
+    summary: 'Make or unmake an admin',
+    input: z.object({ role: roleSchema }),
+    example: { role: 'admin' },
+  }),
+  remove: endpoint('DELETE /admin/memberships/:id', 'admin', { summary: 'Remove a member who moved out' }),
+  joinCode: endpoint('GET /admin/join-code', 'admin', { summary: 'The join code and its link', output: joinCodeSchema }),
+  renewJoinCode: endpoint('POST /admin/join-code', 'admin', {
+    summary: 'Replace the join code, which ends the old one',
+    output: joinCodeSchema,
+  }),
+};

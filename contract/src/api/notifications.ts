@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { endpoint } from '../endpoint';
+import { id, line, pageOf, paging, time } from '../fields';
+import { personSchema } from './people';
+
+export const preferenceNames = ['posts', 'comments', 'mentions', 'messages', 'parking', 'events'] as const;
+export type PreferenceName = (typeof preferenceNames)[number];
+
+/** The preference that silences each kind's push. Null reaches everyone. */
+export const preferenceOf = {
+  post: 'posts',
+  mention: 'mentions',
+  reply: 'comments',
+  comment: 'comments',
+  announcement: null,
+  message: 'messages',
+  parking_asked: 'parking',
+  parking_more_time: 'parking',
+  parking_accepted: 'parking',
+  parking_booked: 'parking',
+  parking_declined: 'parking',
+  parking_gone: 'parking',
+  parking_offer_fits: 'parking',
+  parking_request_fits: 'parking',
+  parking_cancelled: 'parking',
+  parking_ended_early: 'parking',
+  parking_starts_soon: 'parking',
+  parking_ends_soon: 'parking',
+  parking_weekly_ending: 'parking',
+  parking_spot_released: 'parking',
+  parking_thanks: 'parking',
+  vote_opened: 'events',
+  vote_closed: 'events',
+} as const satisfies Record<string, PreferenceName | null>;
+
+export type NotificationKind = keyof typeof preferenceOf;
+
+const pushSchema = z.object({
+  kind: z.enum(Object.keys(preferenceOf) as [NotificationKind]),
+  actor: personSchema.nullable(),
+  /** The start of the text concerned, or a spot's label. */
+  preview: z.string(),
+  /** The path in the app that opens the item. */
+  link: z.string(),
+});
+export type Push = z.output<typeof pushSchema>;
+
+const inboxItemSchema = pushSchema.extend({ id, itemId: id, read: z.boolean(), createdAt: time });
+export type InboxItem = z.output<typeof inboxItemSchema>;
+
+const preferenceName = z.enum(preferenceNames);
+const deviceSchema = z.object({
+  pushToken: z.string(),
+  platform: z.string(),
+  prefs: z.record(preferenceName, z.boolean()),
+});
+export type Device = z.output<typeof deviceSchema>;
+
+export const notificationApi = {
+  list: endpoint('GET /notifications', 'member', {
+    summary: 'The inbox, newest first',
+    input: z.object(paging),
+    output: pageOf(inboxItemSchema),
+  }),
+  unread: endpoint('GET /notifications/unread', 'member', {
+    summary: 'How many are unread',
+    output: z.object({ count: z.int() }),
+  }),
+  markRead: endpoint('POST /notifications/:id/read', 'member', { summary: 'Mark one as read' }),
+  markAllRead: endpoint('POST /notifications/read', 'member', { summary: 'Mark all as read' }),
+  putDevice: endpoint('PUT /devices', 'member', {
+    summary: "Register this session's device. Preferences start on, and those left out stay as they are",
+    input: z.object({
+      pushToken: line(1, 500),
+      platform: line(1, 20),
+      prefs: z.partialRecord(preferenceName, z.boolean()).default({}),
+    }),
+    output: deviceSchema,
+  }),
+};

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { endpoint, type Refusals } from '../endpoint';
+import { id, pageOf, paging, time } from '../fields';
+
+export const FORMER_RESIDENT = 'Former resident';
+
+export const peopleRefusals = {
+  blocked: [403, 'You and this neighbour cannot contact each other'],
+  not_yourself: [400, 'Choose someone other than yourself'],
+} as const satisfies Refusals;
+
+/** How a person appears to neighbours. It never holds their unit. */
+export const personSchema = z.object({
+  id,
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  buildingName: z.string().nullable(),
+  /** False once they have left the estate or deleted their account. */
+  active: z.boolean(),
+});
+export type Person = z.output<typeof personSchema>;
+
+export const memberSchema = personSchema.extend({ buildingId: id.nullable(), joinedAt: time });
+export type Member = z.output<typeof memberSchema>;
+
+export const peopleApi = {
+  list: endpoint('GET /members', 'member', {
+    summary: 'Active members, by name',
+    input: z.object(paging),
+    output: pageOf(memberSchema),
+  }),
+  everyone: endpoint('GET /members/all', 'member', {
+    summary: 'Every active member at once, for pickers that search on the device',
+    output: pageOf(memberSchema),
+  }),
+  card: endpoint('GET /members/:id', 'member', {
+    summary: "A neighbour's card",
+    output: personSchema.extend({ blocked: z.boolean() }),
+  }),
+  blocked: endpoint('GET /blocks', 'member', {
+    summary: 'The neighbours whom the caller has blocked',
+    input: z.object(paging),
+    output: pageOf(personSchema),
+  }),
+  block: endpoint('PUT /blocks/:id', 'member', { summary: 'Block a neighbour' }),
+  unblock: endpoint('DELETE /blocks/:id', 'member', { summary: 'Unblock a neighbour' }),
+};

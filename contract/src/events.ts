@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { messageInput, type Message } from './api/chat';
+import type { Push } from './api/notifications';
+import type { PostCounts } from './api/posts';
+import { clientId, id } from './fields';
+import type { ErrorBody } from './refusals';
+
+export const clientEventInputs = {
+  /** The chat is on screen, so its messages need no push. */
+  join: z.object({ conversationId: id }),
+  leave: z.object({ conversationId: id }),
+  'message:send': messageInput.extend({ conversationId: id, clientId }),
+};
+
+export type ClientEventName = keyof typeof clientEventInputs;
+
+export interface ClientEventReplies {
+  join: { conversationId: string };
+  leave: { conversationId: string };
+  'message:send': { message: Message };
+}
+
+export type Acknowledgement<Name extends ClientEventName> =
+  | ({ ok: true } & ClientEventReplies[Name])
+  | { ok: false; error: ErrorBody };
+
+export type PostEvent =
+  | { change: 'created' | 'edited' | 'deleted'; id: string }
+  | { change: 'counted'; id: string; counts: PostCounts };
+
+/** Hints that may be lost or reordered. A client refetches what it may have missed when it connects. */
+export interface ServerEvents {
+  /** What the endpoints of this topic return has changed. */
+  changed: { topic: string };
+  post: PostEvent;
+  'message:new': Message;
+  'conversation:update': { conversationId: string; unreadCount: number };
+  /** Sent by the local push sender only. */
+  push: Push;
+}

@@ -1,0 +1,38 @@
+import { accountRefusals } from './api/accounts';
+import { chatRefusals } from './api/chat';
+import { membershipRefusals } from './api/memberships';
+import { parkingRefusals } from './api/parking';
+import { peopleRefusals } from './api/people';
+import { postRefusals } from './api/posts';
+import { uploadRefusals } from './api/uploads';
+import type { Refusals } from './endpoint';
+
+export const refusals = {
+  invalid: [400, 'Some of this is not valid'],
+  unauthorized: [401, 'Sign in to continue'],
+  not_member: [403, 'Only members of the estate can do this'],
+  admins_only: [403, 'Only admins can do this'],
+  not_yours: [403, 'This belongs to someone else'],
+  not_found: [404, 'This is no longer here'],
+  too_large: [413, 'This is too large to send'],
+  too_fast: [429, 'Too many tries. Wait a few minutes and try again'],
+  server_fault: [500, 'Something went wrong on the server. Try again'],
+  storage_unavailable: [503, 'The server cannot reach its database. Try again in a moment'],
+  storage_full: [507, "The server's disk is full, so nothing was saved. Tell an admin"],
+  ...accountRefusals,
+  ...membershipRefusals,
+  ...peopleRefusals,
+  ...uploadRefusals,
+  ...postRefusals,
+  ...chatRefusals,
+  ...parkingRefusals,
+} as const satisfies Refusals;
+
+export type RefusalCode = keyof typeof refusals;
+
+export interface ErrorBody {
+  code: RefusalCode;
+  message: string;
+  /** On a 400: what is wrong with each field, by its dotted path. */
+  fields?: Record<string, string>;
+}
