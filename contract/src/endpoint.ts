@@ -44,7 +44,12 @@ export function endpoint<
   },
 ): Endpoint<Path, Scope, Input, Output> {
   const [method, path] = route.split(' ');
-  return { input: noInput, output: z.void(), ...details, method, path, access } as Endpoint<Path, Scope, Input, Output>;
+  return { input: noInput, output: z.void(), ...details, method, path, access } as Endpoint<
+    Path,
+    Scope,
+    Input,
+    Output
+  >;
 }
 
 type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`

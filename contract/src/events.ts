@@ -21,12 +21,11 @@ export interface ClientEventReplies {
 }
 
 export type Acknowledgement<Name extends ClientEventName> =
-  | ({ ok: true } & ClientEventReplies[Name])
-  | { ok: false; error: ErrorBody };
+  ({ ok: true } & ClientEventReplies[Name]) | { ok: false; error: ErrorBody };
 
 export type PostEvent =
   | { change: 'created' | 'edited' | 'deleted'; id: string }
-  | { change: 'counted'; id: string; counts: PostCounts };
+  | { change: 'reacted' | 'commented'; id: string; counts: PostCounts };
 
 /** Hints that may be lost or reordered. A client refetches what it may have missed when it connects. */
 export interface ServerEvents {

@@ -14,7 +14,10 @@ const UNSTORABLE = /[\0\p{Cs}]/u;
 function bounded(schema: z.ZodString, min: number, max: number): z.ZodString {
   return schema
     .refine((value) => !UNSTORABLE.test(value), flag('unreadable_text'))
-    .refine((value) => countCharacters(value.trim()) >= min, min > 1 ? flag('too_short', min) : flag('required'))
+    .refine(
+      (value) => countCharacters(value.trim()) >= min,
+      min > 1 ? flag('too_short', min) : flag('required'),
+    )
     .refine((value) => countCharacters(value) <= max, flag('too_long', max))
     .meta({ minLength: min, maxLength: max });
 }

@@ -9,6 +9,5 @@ export const links = {
   loan: (loanId: string): string => `/parking/loan/${loanId}`,
   listing: (listingId: string): string => `/listing/${listingId}`,
   vote: (voteId: string): string => `/votes/${voteId}`,
-  joins: '/admin/joins',
-  reports: '/admin/reports',
+  myParking: '/parking/mine',
 };

@@ -16,11 +16,13 @@ export const problems = {
   bad_date: 'Give a date, such as 2027-03-28',
   bad_clock: 'Give a time of day, such as 08:00',
   bad_cursor: 'Use the nextCursor of the page before',
+  important_needs_announcement: 'Only an announcement can be marked important',
   bad_mention: 'A mention must cover an @name in the text, and overlap no other',
   unknown_zone: 'Choose a time zone, such as Europe/Warsaw',
   unknown_currency: 'Use a three-letter currency code, such as EUR',
   bad_position: 'Give latitude and longitude, such as 52.2297, 21.0122',
   bad_number: 'Type a whole number',
+  bad_height: 'Type a height from 1 to 6 metres, such as 2.1',
   bad_price: 'Type a price in digits, such as 12.50',
   ambiguous_price: 'This could be thousands or decimals. Type it without the separator, or as 1.50',
   price_too_precise: 'This currency has {{limit}} decimal places',
@@ -30,6 +32,7 @@ export const problems = {
   window_too_long: 'Choose at most {{limit}} days',
   window_past: 'This time has already passed',
   window_too_far: 'Start within a year from now',
+  window_not_sooner: 'Choose a time before the offer ends. For more time, make another offer',
   window_empty: 'None of the chosen days falls between these dates',
 } as const;
 
@@ -49,9 +52,15 @@ export function problemOf(issue: z.core.$ZodRawIssue): FieldProblem {
     case 'custom':
       return (issue.params as FieldProblem | undefined) ?? { problem: 'invalid' };
     case 'too_big':
-      return { problem: boundProblem(issue.origin, 'too_many', 'too_long', 'too_large'), limit: Number(issue.maximum) };
+      return {
+        problem: boundProblem(issue.origin, 'too_many', 'too_long', 'too_large'),
+        limit: Number(issue.maximum),
+      };
     case 'too_small':
-      return { problem: boundProblem(issue.origin, 'too_few', 'too_short', 'too_small'), limit: Number(issue.minimum) };
+      return {
+        problem: boundProblem(issue.origin, 'too_few', 'too_short', 'too_small'),
+        limit: Number(issue.minimum),
+      };
     default:
       return { problem: issue.input === undefined || issue.input === '' ? 'required' : 'invalid' };
   }

@@ -35,16 +35,30 @@ test('a range counts UTF-16 units', () => {
 test('typing goes on after a pick', () => {
   const picked = pick('@An', { id: 'anna', displayName: 'Anna Kowal' });
   const typed = applyTyping(picked, `${picked.text}hi`, caretAt(picked.caret));
-  expect(typed).toEqual({ text: '@Anna Kowal hi', mentions: [{ userId: 'anna', start: 0, end: 11 }], caret: 14 });
+  expect(typed).toEqual({
+    text: '@Anna Kowal hi',
+    mentions: [{ userId: 'anna', start: 0, end: 11 }],
+    caret: 14,
+  });
 });
 
 test('typing an @ just before a mention moves it', () => {
-  expect(applyTyping(pick('@', ola), '@@Ola ', caretAt(0)).mentions).toEqual([{ userId: 'ola', start: 1, end: 5 }]);
+  expect(applyTyping(pick('@', ola), '@@Ola ', caretAt(0)).mentions).toEqual([
+    { userId: 'ola', start: 1, end: 5 },
+  ]);
 });
 
 test('deleting the first of two namesakes keeps the second', () => {
-  const rich = { text: '@Ola @Ola ', mentions: [{ userId: 'a', start: 0, end: 4 }, { userId: 'b', start: 5, end: 9 }] };
-  expect(applyTyping(rich, '@Ola ', { start: 0, end: 5 }).mentions).toEqual([{ userId: 'b', start: 0, end: 4 }]);
+  const rich = {
+    text: '@Ola @Ola ',
+    mentions: [
+      { userId: 'a', start: 0, end: 4 },
+      { userId: 'b', start: 5, end: 9 },
+    ],
+  };
+  expect(applyTyping(rich, '@Ola ', { start: 0, end: 5 }).mentions).toEqual([
+    { userId: 'b', start: 0, end: 4 },
+  ]);
 });
 
 test('a correction far from the caret keeps the mention between them', () => {
@@ -81,7 +95,11 @@ test('backspace unlinks only the mention that it bites', () => {
     fc.property(richText, fc.nat(), (rich, seed) => {
       fc.pre(rich.text.length > 0);
       const caret = 1 + (seed % rich.text.length);
-      const edited = applyTyping(rich, rich.text.slice(0, caret - 1) + rich.text.slice(caret), caretAt(caret));
+      const edited = applyTyping(
+        rich,
+        rich.text.slice(0, caret - 1) + rich.text.slice(caret),
+        caretAt(caret),
+      );
       const spared = rich.mentions.filter(({ start, end }) => caret <= start || caret > end);
       expect(edited.mentions.map(({ userId }) => userId)).toEqual(spared.map(({ userId }) => userId));
     }),

@@ -3,7 +3,14 @@ import { expect, test } from 'vitest';
 import { indexNames, searchNames } from '../src';
 
 const named = (names) => indexNames(names.map((displayName) => ({ displayName })));
-const index = named(['Anna Kowal', 'Anna Nowak', 'Jiří Novák', 'Łucja Bąk', 'Søren Holm', "Ann-Marie O'Neil"]);
+const index = named([
+  'Anna Kowal',
+  'Anna Nowak',
+  'Jiří Novák',
+  'Łucja Bąk',
+  'Søren Holm',
+  "Ann-Marie O'Neil",
+]);
 
 test.each([
   ['Anna K', ['Anna Kowal']],

@@ -36,7 +36,11 @@ test('segments join back into the text', () => {
   const unit = fc.constantFrom('#', 'ab', ' ', 'http://', 'www.', '.', ')', '🎉', '\n', '\u0301');
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
-      expect(segmentsOf(plain(text)).map((segment) => segment.text).join('')).toBe(text);
+      expect(
+        segmentsOf(plain(text))
+          .map((segment) => segment.text)
+          .join(''),
+      ).toBe(text);
     }),
   );
 });
@@ -44,9 +48,18 @@ test('segments join back into the text', () => {
 test.each([
   ['past the end', '@Ola', [[0, 5]]],
   ['not on an @', 'x Ola', [[2, 5]]],
-  ['overlapping', '@O@la', [[0, 4], [2, 5]]],
+  [
+    'overlapping',
+    '@O@la',
+    [
+      [0, 4],
+      [2, 5],
+    ],
+  ],
   ['the @ alone', '@Ola', [[0, 1]]],
   ['through an emoji', '@O🎉', [[0, 3]]],
 ])('a range %s is unsound', (_, text, ranges) => {
-  expect(hasSoundRanges({ text, mentions: ranges.map(([start, end]) => ({ userId: 'u', start, end })) })).toBe(false);
+  expect(
+    hasSoundRanges({ text, mentions: ranges.map(([start, end]) => ({ userId: 'u', start, end })) }),
+  ).toBe(false);
 });

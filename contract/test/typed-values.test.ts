@@ -1,16 +1,34 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { cleanCode, clockInput, labelKey, limits, parsePosition, parsePrice, splitNames, timeInput, typedPrice } from '../src';
+import {
+  cleanCode,
+  clockInput,
+  labelKey,
+  limits,
+  parsePosition,
+  parsePrice,
+  splitNames,
+  timeInput,
+  typedPrice,
+} from '../src';
 
 const euros = { currency: 'EUR', currencyDigits: 2 };
 const yen = { currency: 'JPY', currencyDigits: 0 };
 const dinars = { currency: 'KWD', currencyDigits: 3 };
 
 describe('prices', () => {
-  test.each(['1500', '1,500', '1 500', '1\u00a0500', '1.500,00', '1,500.00', '1500.00', '€1500', "1'500 eur", '1500,-'])(
-    '%j is 1,500 euros',
-    (typed) => expect(parsePrice(typed, euros)).toEqual({ minor: 150000 }),
-  );
+  test.each([
+    '1500',
+    '1,500',
+    '1 500',
+    '1\u00a0500',
+    '1.500,00',
+    '1,500.00',
+    '1500.00',
+    '€1500',
+    "1'500 eur",
+    '1500,-',
+  ])('%j is 1,500 euros', (typed) => expect(parsePrice(typed, euros)).toEqual({ minor: 150000 }));
 
   test.each([
     ['12,50', euros, 1250],
@@ -43,16 +61,22 @@ describe('prices', () => {
   });
 });
 
-test.each([' ab3d-k7mq ', 'AB3D K7MQ', 'https://estate.example/invite/AB3DK7MQ?from=poster'])('the code in %j', (typed) => {
-  expect(cleanCode(typed)).toBe('AB3DK7MQ');
-});
+test.each([' ab3d-k7mq ', 'AB3D K7MQ', 'https://estate.example/invite/AB3DK7MQ?from=poster'])(
+  'the code in %j',
+  (typed) => {
+    expect(cleanCode(typed)).toBe('AB3DK7MQ');
+  },
+);
 
 test('spot labels ignore case, spaces and dashes', () => {
   expect(['B-12', 'b 12', 'B – 12'].map(labelKey)).toEqual(['b12', 'b12', 'b12']);
 });
 
 test('pasted building names come out clean', () => {
-  expect(splitNames('\ufeff Alder  House \r\n\r\nBirch, rear\t\r\nalder house\n')).toEqual(['Alder House', 'Birch, rear']);
+  expect(splitNames('\ufeff Alder  House \r\n\r\nBirch, rear\t\r\nalder house\n')).toEqual([
+    'Alder House',
+    'Birch, rear',
+  ]);
 });
 
 test.each([
@@ -68,6 +92,9 @@ test('times of day are padded', () => {
   expect(['8:00', ' 08.30'].map((typed) => clockInput.parse(typed))).toEqual(['08:00', '08:30']);
 });
 
-test.each(['2027-02-30T08:00', '2027-03-28', '2027-03-28T25:00', '03/04/2027 08:00'])('%j is not a time', (typed) => {
-  expect(timeInput.safeParse(typed).success).toBe(false);
-});
+test.each(['2027-02-30T08:00', '2027-03-28', '2027-03-28T25:00', '03/04/2027 08:00'])(
+  '%j is not a time',
+  (typed) => {
+    expect(timeInput.safeParse(typed).success).toBe(false);
+  },
+);

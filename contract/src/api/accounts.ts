@@ -29,7 +29,11 @@ const sampleResidentSchema = z.object({
 export type SampleResident = z.output<typeof sampleResidentSchema>;
 
 const signInOptionsSchema = z.discriminatedUnion('mode', [
-  z.object({ mode: z.literal('demo'), residents: z.array(sampleResidentSchema), joinCode: z.string().nullable() }),
+  z.object({
+    mode: z.literal('demo'),
+    residents: z.array(sampleResidentSchema),
+    joinCode: z.string().nullable(),
+  }),
   z.object({ mode: z.literal('real'), authorizationEndpoint: z.string(), clientId: z.string() }),
 ]);
 export type SignInOptions = z.output<typeof signInOptionsSchema>;
@@ -66,10 +70,16 @@ export const accountApi = {
     output: z.object({ token: z.string(), user: userSchema }),
   }),
   signOut: endpoint('DELETE /auth/session', 'user', { summary: 'Revoke this session and its push token' }),
-  me: endpoint('GET /me', 'user', { summary: 'The caller, their membership and their estate', output: meSchema }),
+  me: endpoint('GET /me', 'user', {
+    summary: 'The caller, their membership and their estate',
+    output: meSchema,
+  }),
   editMe: endpoint('PATCH /me', 'user', {
     summary: 'Change name or photo',
-    input: z.object({ displayName: line(1, limits.displayName).optional(), photoUrl: photoUrl.nullable().optional() }),
+    input: z.object({
+      displayName: line(1, limits.displayName).optional(),
+      photoUrl: photoUrl.nullable().optional(),
+    }),
     output: meSchema,
   }),
   deleteMe: endpoint('DELETE /me', 'user', { summary: 'Delete the account' }),

@@ -47,7 +47,10 @@ export const conversationDetailSchema = conversationSchema.extend({
 });
 export type ConversationDetail = z.output<typeof conversationDetailSchema>;
 
-export const messageInput = z.object({ body: paragraph(1, limits.messageText), clientId: clientId.optional() });
+export const messageInput = z.object({
+  body: paragraph(1, limits.messageText),
+  clientId: clientId.optional(),
+});
 
 const seq = z.coerce.number<number>().int().min(0);
 
@@ -64,7 +67,12 @@ export const chatApi = {
   open: endpoint('POST /conversations', 'member', {
     summary: 'Find or start a direct chat, or start a group',
     input: z.object({
-      memberIds: distinct(z.array(id).min(1).max(limits.groupMembers - 1)),
+      memberIds: distinct(
+        z
+          .array(id)
+          .min(1)
+          .max(limits.groupMembers - 1),
+      ),
       name: line(1, limits.groupName).optional(),
       listingId: id.optional(),
       parkingOfferId: id.optional(),
@@ -72,7 +80,10 @@ export const chatApi = {
     }),
     output: conversationDetailSchema,
   }),
-  get: endpoint('GET /conversations/:id', 'member', { summary: 'One conversation', output: conversationDetailSchema }),
+  get: endpoint('GET /conversations/:id', 'member', {
+    summary: 'One conversation',
+    output: conversationDetailSchema,
+  }),
   messages: endpoint('GET /conversations/:id/messages', 'member', {
     summary: 'Messages in order: those after a `seq`, or else the latest, with a cursor to older ones',
     input: z.object({ after: seq.optional(), ...paging }),

@@ -10,6 +10,7 @@ export const membershipRefusals = {
   code_not_recognised: [404, 'Code not recognised'],
   setup_code_wrong: [403, 'That setup code is wrong or has been used'],
   already_member: [409, 'You already belong to an estate, or are waiting to join one'],
+  joined_elsewhere: [409, 'This person has since asked to join another estate'],
   last_admin: [409, 'An estate needs an admin. Make someone else an admin first'],
 } as const satisfies Refusals;
 
@@ -103,7 +104,9 @@ export const membershipApi = {
     input: z.object({ code: typedCode, buildingId: id, ...residentFields, clientId: clientId.optional() }),
     output: membershipSchema,
   }),
-  leave: endpoint('DELETE /me/membership', 'user', { summary: 'Leave the estate, or cancel a request to join' }),
+  leave: endpoint('DELETE /me/membership', 'user', {
+    summary: 'Leave the estate, or cancel a request to join',
+  }),
   list: endpoint('GET /admin/memberships', 'admin', {
     summary: 'Join requests, members or rejections, newest first',
     input: z.object({
@@ -113,16 +116,27 @@ export const membershipApi = {
     }),
     output: pageOf(applicantSchema),
   }),
-  approve: endpoint('POST /admin/memberships/approve', 'admin', { summary: 'Approve join requests', input: membershipIds }),
-  reject: endpoint('POST /admin/memberships/reject', 'admin', { summary: 'Reject join requests', input: membershipIds }),
-  undoRejection: endpoint('POST /admin/memberships/:id/reopen', 'admin', { summary: 'Make a rejected request pending again' }),
+  approve: endpoint('POST /admin/memberships/approve', 'admin', {
+    summary: 'Approve join requests',
+    input: membershipIds,
+  }),
+  reject: endpoint('POST /admin/memberships/reject', 'admin', {
+    summary: 'Reject join requests',
+    input: membershipIds,
+  }),
+  undoRejection: endpoint('POST /admin/memberships/:id/reopen', 'admin', {
+    summary: 'Make a rejected request pending again',
+  }),
   setRole: endpoint('PUT /admin/memberships/:id/role', 'admin', {
     summary: 'Make or unmake an admin',
     input: z.object({ role: roleSchema }),
     example: { role: 'admin' },
   }),
   remove: endpoint('DELETE /admin/memberships/:id', 'admin', { summary: 'Remove a member who moved out' }),
-  joinCode: endpoint('GET /admin/join-code', 'admin', { summary: 'The join code and its link', output: joinCodeSchema }),
+  joinCode: endpoint('GET /admin/join-code', 'admin', {
+    summary: 'The join code and its link',
+    output: joinCodeSchema,
+  }),
   renewJoinCode: endpoint('POST /admin/join-code', 'admin', {
     summary: 'Replace the join code, which ends the old one',
     output: joinCodeSchema,

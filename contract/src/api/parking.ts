@@ -1,6 +1,19 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
-import { clientId, clockInput, distinct, id, line, pageOf, paging, paragraph, priceMinor, queryFlag, time, timeInput } from '../fields';
+import {
+  clientId,
+  clockInput,
+  distinct,
+  id,
+  line,
+  pageOf,
+  paging,
+  paragraph,
+  priceMinor,
+  queryFlag,
+  time,
+  timeInput,
+} from '../fields';
 import { DAY, HOUR, limits } from '../limits';
 import { flag, type FieldProblem } from '../problems';
 import type { Stretch } from '../rules/stretches';
@@ -9,8 +22,11 @@ import { personSchema } from './people';
 
 export const parkingRefusals = {
   already_taken: [409, 'Already taken'],
-  spot_claimed: [409, 'A neighbour has already registered this spot. If it is yours, ask an admin to release it'],
-  spot_is_yours: [409, 'You already have a spot with this label'],
+  spot_claimed: [
+    409,
+    'A neighbour has already registered this spot. If it is yours, ask an admin to release it',
+  ],
+  spot_label_fixed: [409, 'A different label is a different spot. Remove this one and offer the other'],
   own_spot: [409, 'You cannot borrow your own spot'],
   offer_closed: [409, 'This offer has ended or was withdrawn'],
   outside_offer: [409, 'The spot is not offered for all of that time'],
@@ -25,7 +41,10 @@ export const parkingRefusals = {
 } as const satisfies Refusals;
 
 /** What is wrong with the window of an offer or a request, and at which end. */
-export function windowProblem({ from, to }: Stretch, now: number): (FieldProblem & { field: 'from' | 'to' }) | null {
+export function windowProblem(
+  { from, to }: Stretch,
+  now: number,
+): (FieldProblem & { field: 'from' | 'to' }) | null {
   if (to <= from) return { field: 'to', problem: 'window_order' };
   if (to <= now) return { field: 'to', problem: 'window_past' };
   if (from > now + (limits.parkingDaysAhead + 1) * DAY) return { field: 'from', problem: 'window_too_far' };
@@ -39,7 +58,10 @@ export function windowProblem({ from, to }: Stretch, now: number): (FieldProblem
 const windowSchema = z.object({ from: time, to: time });
 export type TimeWindow = z.output<typeof windowSchema>;
 
-const spotLabel = line(1, limits.spotLabel).refine((label) => label === '' || labelKey(label) !== '', flag('invalid'));
+const spotLabel = line(1, limits.spotLabel).refine(
+  (label) => label === '' || labelKey(label) !== '',
+  flag('invalid'),
+);
 
 export const spotDetailsInput = z
   .object({
@@ -135,7 +157,10 @@ const optionalWindow = { from: timeInput.optional(), to: timeInput.optional() };
 const EXAMPLE_TIME = '2027-06-05T20:00';
 
 export const spotApi = {
-  mine: endpoint('GET /parking/spots', 'member', { summary: "The caller's spots", output: pageOf(ownSpotSchema) }),
+  mine: endpoint('GET /parking/spots', 'member', {
+    summary: "The caller's spots",
+    output: pageOf(ownSpotSchema),
+  }),
   edit: endpoint('PATCH /parking/spots/:id', 'member', {
     summary: "Change one's spot",
     input: spotDetailsInput.extend({ label: spotLabel.optional() }),
@@ -204,7 +229,7 @@ export const offerApi = {
   }),
   days: endpoint('GET /parking/offers/:id/days', 'member', {
     summary: "The coming days of one's weekly offer",
-    output: pageOf(windowSchema.extend({ skipped: z.boolean() })),
+    output: pageOf(windowSchema.extend({ date: z.string(), skipped: z.boolean() })),
   }),
   skipDay: endpoint('PUT /parking/offers/:id/days/:date', 'member', {
     summary: 'Skip a day of a weekly offer, cancelling its coming loans, or offer that day again',
@@ -215,8 +240,13 @@ export const offerApi = {
 
 export const parkingRequestApi = {
   list: endpoint('GET /parking/requests', 'member', {
-    summary: "Open requests, soonest first: those open to all, the caller's own, or those aimed at the caller",
-    input: z.object({ box: z.enum(['all', 'sent', 'received']).default('all'), offerId: id.optional(), ...paging }),
+    summary:
+      "Open requests, soonest first: those open to all, the caller's own, or those aimed at the caller",
+    input: z.object({
+      box: z.enum(['all', 'sent', 'received']).default('all'),
+      offerId: id.optional(),
+      ...paging,
+    }),
     output: pageOf(requestSchema),
   }),
   create: endpoint('POST /parking/requests', 'member', {
@@ -230,7 +260,9 @@ export const parkingRequestApi = {
     output: requestSchema,
   }),
   get: endpoint('GET /parking/requests/:id', 'member', { summary: 'One request', output: requestSchema }),
-  withdraw: endpoint('DELETE /parking/requests/:id', 'member', { summary: 'Withdraw a request, as its author or an admin' }),
+  withdraw: endpoint('DELETE /parking/requests/:id', 'member', {
+    summary: 'Withdraw a request, as its author or an admin',
+  }),
   decline: endpoint('POST /parking/requests/:id/decline', 'member', {
     summary: "Decline a request aimed at one's offer",
     output: requestSchema,
@@ -256,13 +288,22 @@ export const loanApi = {
     example: { plate: 'WX 12345' },
     output: loanSchema,
   }),
-  cancel: endpoint('POST /parking/loans/:id/cancel', 'member', { summary: 'Cancel before the start', output: loanSchema }),
-  endEarly: endpoint('POST /parking/loans/:id/end', 'member', { summary: 'End a running loan now, as the borrower', output: loanSchema }),
+  cancel: endpoint('POST /parking/loans/:id/cancel', 'member', {
+    summary: 'Cancel before the start',
+    output: loanSchema,
+  }),
+  endEarly: endpoint('POST /parking/loans/:id/end', 'member', {
+    summary: 'End a running loan now, as the borrower',
+    output: loanSchema,
+  }),
   askForMore: endpoint('POST /parking/loans/:id/extend', 'member', {
     summary: 'Ask to keep the spot until a later time',
     input: z.object({ to: timeInput, clientId: clientId.optional() }),
     example: { to: EXAMPLE_TIME },
     output: requestSchema,
   }),
-  thank: endpoint('POST /parking/loans/:id/thanks', 'member', { summary: 'Thank the owner, once', output: loanSchema }),
+  thank: endpoint('POST /parking/loans/:id/thanks', 'member', {
+    summary: 'Thank the owner, once',
+    output: loanSchema,
+  }),
 };

@@ -134,7 +134,10 @@ export const postApi = {
     example: { kind: 'love' },
     output: postSchema,
   }),
-  unreact: endpoint('DELETE /posts/:id/reaction', 'member', { summary: "Remove the caller's reaction", output: postSchema }),
+  unreact: endpoint('DELETE /posts/:id/reaction', 'member', {
+    summary: "Remove the caller's reaction",
+    output: postSchema,
+  }),
   reactions: endpoint('GET /posts/:id/reactions', 'member', {
     summary: 'Who reacted',
     input: z.object(paging),
@@ -162,5 +165,7 @@ export const commentApi = {
     example: { text: 'I have two ladders' },
     output: commentSchema,
   }),
-  remove: endpoint('DELETE /comments/:id', 'member', { summary: 'Delete a comment, as its author or an admin' }),
+  remove: endpoint('DELETE /comments/:id', 'member', {
+    summary: 'Delete a comment, as its author or an admin',
+  }),
 };

@@ -20,7 +20,11 @@ export type ReportedItem = z.output<typeof reportedItemSchema>;
 export const reportApi = {
   create: endpoint('POST /reports', 'member', {
     summary: 'Report something to the admins. Reporting it again changes nothing',
-    input: z.object({ kind: reportableSchema, itemId: id, reason: paragraph(0, limits.reportReason).default('') }),
+    input: z.object({
+      kind: reportableSchema,
+      itemId: id,
+      reason: paragraph(0, limits.reportReason).default(''),
+    }),
   }),
   queue: endpoint('GET /admin/reports', 'admin', {
     summary: 'Reported items, each with its reports',

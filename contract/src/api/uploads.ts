@@ -6,7 +6,10 @@ import { limits } from '../limits';
 export const uploadRefusals = {
   photo_unreadable: [400, 'This file is not a JPEG, PNG or WebP picture'],
   photo_not_yours: [400, 'One of the photos is no longer available. Remove it and add it again'],
-  photo_too_large: [413, `A photo may have at most ${limits.photoBytes / 2 ** 20} MB and ${limits.photoPixels / 1e6} megapixels`],
+  photo_too_large: [
+    413,
+    `A photo may have at most ${limits.photoBytes / 2 ** 20} MB and ${limits.photoPixels / 1e6} megapixels`,
+  ],
   too_many_uploads: [429, `You have ${limits.unusedUploads} photos that are not in use. Try again tomorrow`],
 } as const satisfies Refusals;
 

@@ -38,7 +38,8 @@ function moveMentions(mentions: readonly Mention[], edit: Edit): Mention[] {
   const shift = edit.length - (edit.end - edit.start);
   return mentions.flatMap((mention) => {
     if (mention.end <= edit.start) return mention;
-    if (mention.start >= edit.end) return { ...mention, start: mention.start + shift, end: mention.end + shift };
+    if (mention.start >= edit.end)
+      return { ...mention, start: mention.start + shift, end: mention.end + shift };
     return [];
   });
 }
@@ -71,7 +72,11 @@ export function mentionQueryAt({ text, mentions }: RichText, caret: number): Men
 }
 
 /** Replaces a range with the person's `@name` and a space, and puts the caret after both. */
-export function insertMention(rich: RichText, range: Selection, person: { id: string; displayName: string }): Edited {
+export function insertMention(
+  rich: RichText,
+  range: Selection,
+  person: { id: string; displayName: string },
+): Edited {
   const label = `@${person.displayName}`;
   const end = rich.text[range.end] === ' ' ? range.end + 1 : range.end;
   const moved = moveMentions(rich.mentions, { start: range.start, end, length: label.length + 1 });

@@ -54,9 +54,13 @@ export function parsePrice(typed: string, money: Currency): { minor: number } | 
   if (!(/^\d*$/.test(whole) || GROUPED.test(whole)) || !/^\d*$/.test(decimals) || reusesSeparator) {
     return { problem: 'bad_price' };
   }
-  if (/[1-9]/.test(decimals.slice(currencyDigits))) return { problem: 'price_too_precise', limit: currencyDigits };
+  if (/[1-9]/.test(decimals.slice(currencyDigits)))
+    return { problem: 'price_too_precise', limit: currencyDigits };
 
-  const minor = Number(whole.replace(/\D/g, '') + decimals.padEnd(currencyDigits, '0').slice(0, currencyDigits));
-  if (minor > limits.priceMinor) return { problem: 'price_too_high', limit: formatMoney(limits.priceMinor, money) };
+  const minor = Number(
+    whole.replace(/\D/g, '') + decimals.padEnd(currencyDigits, '0').slice(0, currencyDigits),
+  );
+  if (minor > limits.priceMinor)
+    return { problem: 'price_too_high', limit: formatMoney(limits.priceMinor, money) };
   return { minor };
 }

@@ -13,7 +13,9 @@ function wordsOf(text: string): string[] {
 }
 
 /** Folds every name once, so that a keystroke only compares prefixes. */
-export function indexNames<Named extends { displayName: string }>(items: readonly Named[]): NameEntry<Named>[] {
+export function indexNames<Named extends { displayName: string }>(
+  items: readonly Named[],
+): NameEntry<Named>[] {
   return items.map((item) => ({ item, words: wordsOf(item.displayName) }));
 }
 
@@ -29,7 +31,11 @@ function matchesAll(words: string[], longestFirst: string[]): boolean {
 }
 
 /** Those whose words start with the typed words, in any order. The index's order is kept. */
-export function searchNames<Named>(index: readonly NameEntry<Named>[], typed: string, most = Infinity): Named[] {
+export function searchNames<Named>(
+  index: readonly NameEntry<Named>[],
+  typed: string,
+  most = Infinity,
+): Named[] {
   const prefixes = wordsOf(typed).sort((a, b) => b.length - a.length);
   const found: Named[] = [];
   for (const { item, words } of index) {

@@ -50,7 +50,7 @@ const LINK_OR_TAG = /\b(?:https?:\/\/|www\.)[^\s<>"]+|#[\p{L}\p{N}_][\p{L}\p{M}\
 
 /** Drops the punctuation of the sentence around a link, but not a bracket that the link opened. */
 function trimLink(candidate: string): string {
-  const trailing = candidate.includes('(') ? '.,;:!?\'’”]' : '.,;:!?\'’”])';
+  const trailing = candidate.includes('(') ? ".,;:!?'’”]" : ".,;:!?'’”])";
   let end = candidate.length;
   while (trailing.includes(candidate.charAt(end - 1))) end--;
   return candidate.slice(0, end);

@@ -15,7 +15,9 @@ export function totalLength(stretches: readonly Stretch[]): number {
 /** Sorted, with touching and overlapping stretches joined and empty ones dropped. */
 function merge(stretches: readonly Stretch[]): Stretch[] {
   const merged: Stretch[] = [];
-  for (const { from, to } of stretches.filter((each) => each.to > each.from).sort((a, b) => a.from - b.from)) {
+  for (const { from, to } of stretches
+    .filter((each) => each.to > each.from)
+    .sort((a, b) => a.from - b.from)) {
     const last = merged[merged.length - 1];
     if (last && from <= last.to) last.to = Math.max(last.to, to);
     else merged.push({ from, to });

@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import { buildEverything } from './lib/builds.js';
+import { announce, EXPO_ENV, inRoot, run, stop } from './lib/shell.js';
+
+const onNetwork = Object.values(networkInterfaces())
+  .flat()
+  .find((each) => each?.family === 'IPv4' && !each.internal);
+const HOST =
+  process.env.HOST ??
+  onNetwork?.address ??
+  stop('This computer is on no network; connect it to the one that the phone is on.');
+const PUBLIC_URL = `http://${HOST}:${process.env.PORT ?? 4000}`;
+
+await buildEverything();
+
+announce(`Anyone on this network can use the demo at ${PUBLIC_URL} while this runs`);
+const server = spawn(process.execPath, [inRoot('dist', 'estate.js'), 'serve', '--demo'], {
+  env: { ...process.env, HOST, PUBLIC_URL },
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
+process.once('exit', () => server.kill());
+server.once('exit', (code) => process.exit(code));
+server.stdout.pipe(process.stdout);
+
+// Its first words are that it is ready.
+server.stdout.once('data', () => {
+  run('expo', ['start', '--go'], {
+    cwd: inRoot('mobile'),
+    env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: PUBLIC_URL, REACT_NATIVE_PACKAGER_HOSTNAME: HOST },
+  });
+  server.kill();
+});

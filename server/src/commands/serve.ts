@@ -1,0 +1,64 @@
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { groupCode } from '@estate/contract';
+import { buildApp, type App } from '../app';
+import { issueSetupCode } from '../features/memberships/setup-codes';
+import { OperatorError } from '../platform/errors';
+import { publicUrlOf, readSettings } from '../platform/settings';
+
+interface ServeOptions {
+  demo?: boolean;
+  inMemory?: boolean;
+}
+
+// The build puts this module in dist/server, and the web app in dist/web.
+const BUNDLED_WEB_APP = path.join(import.meta.dirname, '..', 'web');
+
+async function listen({ http, services: { settings } }: App): Promise<void> {
+  const { host, port } = settings;
+  await http.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use; stop the other program or set PORT to a free one.`
+        : `Cannot listen on ${host}, port ${port} (${code}); check HOST and PORT.`,
+    );
+  });
+  // With PORT=0 the system chose it, and links need the real one.
+  settings.port = (http.server.address() as AddressInfo).port;
+}
+
+async function greet({ services: { settings, engine, clock } }: App): Promise<void> {
+  if (
+    settings.mode === 'real' &&
+    !(await engine.db.selectFrom('estates').select('id').limit(1).executeTakeFirst())
+  ) {
+    console.log(
+      `No estate yet. Create one in the app with the setup code ${groupCode(await issueSetupCode(engine.db, clock.now()))}`,
+    );
+  }
+  console.log(`${settings.mode === 'demo' ? 'The demo' : 'The server'} is ready at ${publicUrlOf(settings)}`);
+}
+
+export async function serve({ demo, inMemory }: ServeOptions): Promise<void> {
+  if (inMemory && !demo)
+    throw new OperatorError('--in-memory would lose a real estate on exit, so it needs --demo.');
+  const settings = readSettings(demo ? 'demo' : 'real', process.env);
+  if (existsSync(BUNDLED_WEB_APP)) settings.webDir ??= BUNDLED_WEB_APP;
+
+  const engine = inMemory ? (await import('../platform/database/sqlite')).openSqlite(':memory:') : undefined;
+  const app = await buildApp(settings, { engine });
+  try {
+    if (demo) await (await import('../samples')).addSampleEstate(app.services);
+    await listen(app);
+    await app.services.jobs.start();
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+
+  // Under npm, Ctrl-C arrives twice: from the terminal, and passed on by npm.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (closing ??= app.close()));
+  await greet(app);
+}

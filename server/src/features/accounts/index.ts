@@ -1,0 +1,37 @@
+import { accountApi } from '@estate/contract';
+import { readMeta } from '../../platform/database/migrate';
+import { Refusal } from '../../platform/errors';
+import type { Feature } from '../../platform/feature';
+import { openApiDocument } from '../../platform/http/openapi';
+import { route } from '../../platform/http/route';
+import { deleteAccount, describeMe, editMe } from './profile';
+import { signIn, signInOptions, signOut } from './sign-in';
+
+let document: ReturnType<typeof openApiDocument> | undefined;
+
+export const accounts: Feature = {
+  routes: [
+    route(accountApi.health, async ({ db }) => {
+      await readMeta(db, 'version').catch(() => Promise.reject(new Refusal('storage_unavailable')));
+      return { status: 'ok' as const };
+    }),
+    route(accountApi.openApi, async ({ services }) => {
+      return (document ??= openApiDocument(
+        services.features.flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint)),
+      ));
+    }),
+    route(accountApi.signInOptions, signInOptions),
+    route(accountApi.exchangeCode, async ({ services }, grant) => ({
+      idToken: await services.identity.exchange(grant),
+    })),
+    route(accountApi.signIn, signIn),
+    route(accountApi.signOut, signOut),
+    route(accountApi.me, describeMe),
+    route(accountApi.editMe, editMe),
+    route(accountApi.deleteMe, deleteAccount),
+  ],
+
+  async sweep({ db, now }) {
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+  },
+};

@@ -1,0 +1,82 @@
+import type { accountApi, Estate, Me, Received } from '@estate/contract';
+import { touchDirectory } from '../../platform/access/directory';
+import { isMember, requireMember } from '../../platform/access/sessions';
+import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
+import { rooms, tellEstate, tellUsers } from '../../platform/realtime/realtime';
+import { leave } from '../memberships/departure';
+import { ownMembership } from '../memberships/joining';
+import { setPhotos } from '../uploads/attachments';
+
+function describeEstate({ estate, now }: MemberContext): Estate {
+  const { id, name, timeZone, currency, currencyDigits, lat, lng } = estate;
+  return {
+    id,
+    name,
+    timeZone,
+    utcOffsetMinutes: estate.zone.offsetAt(now),
+    currency,
+    currencyDigits,
+    lat,
+    lng,
+  };
+}
+
+export async function describeMe(ctx: UserContext): Promise<Me> {
+  return {
+    user: await ctx.db
+      .selectFrom('users')
+      .select(['id', 'displayName', 'photoUrl'])
+      .where('id', '=', ctx.userId)
+      .executeTakeFirstOrThrow(),
+    membership: await ownMembership(ctx),
+    estate: isMember(ctx) ? describeEstate(ctx) : null,
+  };
+}
+
+/** Estates that someone has left still show their name on what they wrote. */
+async function touchEveryDirectory(tx: UserContext): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('memberships')
+    .select('estateId')
+    .where('userId', '=', tx.userId)
+    .orderBy('estateId')
+    .execute();
+  for (const { estateId } of rows) await touchDirectory(tx, estateId);
+}
+
+export async function editMe(
+  ctx: UserContext,
+  { displayName, photoUrl }: Received<typeof accountApi.editMe>,
+): Promise<Me> {
+  await transact(ctx, async (tx) => {
+    await touchEveryDirectory(tx);
+    const user = tx.db.updateTable('users').where('id', '=', tx.userId);
+    if (displayName !== undefined) await user.set({ displayName }).execute();
+    if (photoUrl !== undefined) {
+      const [photo] = await setPhotos(requireMember(tx), tx.userId, photoUrl === null ? [] : [photoUrl]);
+      await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
+    }
+    tellUsers(tx, [tx.userId], 'changed', { topic: 'me' });
+    if (isMember(tx)) tellEstate(tx, 'changed', { topic: 'members' });
+  });
+  return describeMe(ctx);
+}
+
+export function deleteAccount(ctx: UserContext): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const { db, userId } = tx;
+    await touchEveryDirectory(tx);
+    await leave(tx);
+    for (const feature of tx.services.features) await feature.onErasure?.(tx, userId);
+
+    await db.deleteFrom('memberships').where('userId', '=', userId).execute();
+    await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+    await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
+    await db
+      .updateTable('users')
+      .set({ authSubject: null, displayName: '', photoUrl: null })
+      .where('id', '=', userId)
+      .execute();
+    afterCommit(tx, ({ services }) => services.realtime.io.in(rooms.user(userId)).disconnectSockets(true));
+  });
+}

@@ -1,0 +1,128 @@
+import type { Conversation, ConversationDetail, Message, Page } from '@estate/contract';
+import type { EstateView } from '../../platform/access/directory';
+import type { EstateContext, MemberContext } from '../../platform/context';
+import { precompiled } from '../../platform/database/precompiled';
+import { found } from '../../platform/errors';
+import { cursorParts, toPage, type Paging } from '../../platform/paging';
+import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
+
+/** A conversation as one participant has it. */
+export type Seat = ConversationRow & Pick<ParticipantRow, 'firstSeq' | 'readSeq' | 'unreadCount'>;
+
+export function describeMessage(row: MessageRow, estate: EstateView): Message {
+  const author = estate.person(row.authorId);
+  const body = row.event ? `${author.displayName} ${row.event}` : row.body;
+  return { ...row, author, body, system: row.event !== null, sentAt: estate.zone.format(row.sentAt) };
+}
+
+export function partnerOf({ creatorId, inviteeId }: ConversationRow, userId: string): string | null {
+  return inviteeId === userId ? creatorId : inviteeId;
+}
+
+const findSeat = precompiled(
+  (db, { id, userId, estateId }: { id: string; userId: string; estateId: string }) =>
+    db
+      .selectFrom('participants')
+      .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
+      .selectAll('conversations')
+      .select(['firstSeq', 'readSeq', 'unreadCount'])
+      .where('conversationId', '=', id)
+      .where('userId', '=', userId)
+      .where('estateId', '=', estateId),
+);
+
+/** To anyone outside it, admins included, a conversation does not exist. */
+export async function seatIn(ctx: MemberContext, id: string): Promise<Seat> {
+  return found((await findSeat(ctx, { id, userId: ctx.userId, estateId: ctx.estate.id }))[0]);
+}
+
+const lockConversation = precompiled((db, { id, estateId }: { id: string; estateId: string }) =>
+  db
+    .updateTable('conversations')
+    .set((eb) => ({ lastSeq: eb.ref('lastSeq') }))
+    .where('id', '=', id)
+    .where('estateId', '=', estateId),
+);
+
+/** Every write to a conversation starts here, which numbers its messages without gaps. */
+export async function holdConversation(tx: EstateContext, id: string): Promise<void> {
+  await lockConversation(tx, { id, estateId: tx.estate.id });
+}
+
+async function describeSeats(ctx: MemberContext, seats: Seat[]): Promise<Conversation[]> {
+  const { estate } = ctx;
+  const withMessages = seats.filter(({ lastSeq, firstSeq }) => lastSeq >= firstSeq);
+  const lastMessages = await ctx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where((eb) =>
+      eb.or(withMessages.map(({ id, lastSeq }) => eb('conversationId', '=', id).and('seq', '=', lastSeq))),
+    )
+    .execute();
+
+  return seats.map((seat) => {
+    const { id, kind, name, creatorId, subjectKind, subjectId, unreadCount } = seat;
+    const partnerId = partnerOf(seat, ctx.userId);
+    const last = lastMessages.find(({ conversationId }) => conversationId === id);
+    return {
+      id,
+      kind,
+      name,
+      creatorId,
+      unreadCount,
+      partner: partnerId ? estate.person(partnerId) : null,
+      listingId: subjectKind === 'listing' ? subjectId : null,
+      parkingOfferId: subjectKind === 'parkingOffer' ? subjectId : null,
+      subject: seat.subjectTitle,
+      lastMessage: last ? describeMessage(last, estate) : null,
+    };
+  });
+}
+
+export async function getConversation(ctx: MemberContext, id: string): Promise<ConversationDetail> {
+  const [conversation] = await describeSeats(ctx, [await seatIn(ctx, id)]);
+  const rows = await ctx.db
+    .selectFrom('participants')
+    .select('userId')
+    .where('conversationId', '=', id)
+    .orderBy('userId')
+    .execute();
+  const memberIds = rows.map(({ userId }) => userId);
+  return { ...found(conversation), memberIds, members: memberIds.map(ctx.estate.person) };
+}
+
+export async function listConversations(
+  ctx: MemberContext,
+  { cursor, limit }: Paging,
+): Promise<Page<Conversation>> {
+  const [activeAt, id] = cursorParts(cursor, 'number.id');
+  let query = ctx.db
+    .selectFrom('participants')
+    .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
+    .selectAll('conversations')
+    .select(['firstSeq', 'readSeq', 'unreadCount'])
+    .where('userId', '=', ctx.userId)
+    .where('estateId', '=', ctx.estate.id)
+    // Someone who opens a direct chat and writes nothing leaves no trace for the other.
+    .where((eb) => eb('lastSeq', '>', 0).or('kind', '=', 'group').or('creatorId', '=', ctx.userId));
+  if (id) query = query.where((eb) => eb(eb.refTuple('activeAt', 'id'), '<', eb.tuple(Number(activeAt), id)));
+
+  const seats = await query
+    .orderBy('activeAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = toPage(seats, limit, (seat) => `${seat.activeAt}.${seat.id}`);
+  return { items: await describeSeats(ctx, items), nextCursor };
+}
+
+export async function countUnread({ db, userId, estate }: MemberContext): Promise<{ count: number }> {
+  const { count } = await db
+    .selectFrom('participants')
+    .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
+    .select((eb) => eb.fn.sum<number | null>('unreadCount').as('count'))
+    .where('userId', '=', userId)
+    .where('estateId', '=', estate.id)
+    .executeTakeFirstOrThrow();
+  return { count: count ?? 0 };
+}

@@ -1,0 +1,37 @@
+import { chatApi } from '@estate/contract';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { rooms } from '../../platform/realtime/realtime';
+import { socketEvent } from '../../platform/realtime/socket-events';
+import { countUnread, getConversation, listConversations, seatIn } from './conversations';
+import { listMessages, markRead } from './messages';
+import { openConversation } from './opening';
+import { sendMessage } from './sending';
+
+export const chat: Feature = {
+  routes: [
+    route(chatApi.list, listConversations),
+    route(chatApi.unread, countUnread),
+    route(chatApi.open, openConversation),
+    route(chatApi.get, (ctx, { id }) => getConversation(ctx, id)),
+    route(chatApi.messages, listMessages),
+    route(chatApi.send, (ctx, { id, ...message }) => sendMessage(ctx, id, message)),
+    route(chatApi.markRead, markRead),
+  ],
+
+  // Messages go to each participant's own room, so this one carries nothing and only says who is looking.
+  socketEvents: [
+    socketEvent('join', 'write', async (ctx, { conversationId }, socket) => {
+      await seatIn(ctx, conversationId);
+      await socket.join(rooms.watching(conversationId));
+      return { conversationId };
+    }),
+    socketEvent('leave', 'write', async (_ctx, { conversationId }, socket) => {
+      await socket.leave(rooms.watching(conversationId));
+      return { conversationId };
+    }),
+    socketEvent('message:send', 'message', async (ctx, { conversationId, ...message }) => ({
+      message: await sendMessage(ctx, conversationId, message),
+    })),
+  ],
+};

@@ -1,0 +1,101 @@
+import type { chatApi, ConversationDetail, Received } from '@estate/contract';
+import { transact, type MemberContext } from '../../platform/context';
+import { found, invalidField, Refusal } from '../../platform/errors';
+import type { ChatSubject, ChatSubjectKind } from '../../platform/feature';
+import { newId } from '../../platform/ids';
+import { estrangedFrom } from '../people/blocks';
+import { getConversation } from './conversations';
+import type { ConversationRow } from './tables';
+
+type Subject = Pick<ConversationRow, 'subjectKind' | 'subjectId'>;
+
+const NO_SUBJECT: Subject = { subjectKind: null, subjectId: null };
+
+function rulesFor({ services }: MemberContext, kind: ChatSubjectKind): ChatSubject {
+  return found(services.features.find(({ chatSubjects }) => chatSubjects?.[kind])?.chatSubjects?.[kind]);
+}
+
+/** Whether the caller may write to this person directly, about this subject. */
+export async function requireReachable(
+  ctx: MemberContext,
+  partnerId: string,
+  { subjectKind, subjectId }: Subject,
+): Promise<void> {
+  if (!ctx.estate.isActive(partnerId)) throw new Refusal('neighbour_gone');
+  if (!(await estrangedFrom(ctx, ctx.userId)).has(partnerId)) return;
+  const exempt =
+    subjectKind && subjectId && (await rulesFor(ctx, subjectKind).outlastsBlock?.(ctx, subjectId, partnerId));
+  if (!exempt) throw new Refusal('blocked');
+}
+
+async function titleOf(
+  ctx: MemberContext,
+  partnerId: string,
+  { subjectKind, subjectId }: Subject,
+): Promise<string | null> {
+  if (!subjectKind || !subjectId) return null;
+  const { title, ownerId } = found(await rulesFor(ctx, subjectKind).describe(ctx, subjectId));
+  if (ownerId !== ctx.userId && ownerId !== partnerId)
+    throw invalidField('memberIds', { problem: 'invalid' });
+  return title;
+}
+
+/** A pair has one plain chat, and one for each subject. Returns its id, starting it if need be. */
+export function openDirectChat(ctx: MemberContext, partnerId: string, subject = NO_SUBJECT): Promise<string> {
+  const { userId, estate } = ctx;
+  if (partnerId === userId) throw new Refusal('not_yourself');
+  if (!estate.hasLivedHere(partnerId)) throw new Refusal('not_found');
+  const directKey = [...[userId, partnerId].sort(), subject.subjectId ?? ''].join(' ');
+
+  return transact(ctx, async (tx) => {
+    const subjectTitle = await titleOf(tx, partnerId, subject);
+    await requireReachable(tx, partnerId, subject);
+    const { id } = await tx.db
+      .insertInto('conversations')
+      .values({
+        ...subject,
+        id: newId(tx.now),
+        estateId: estate.id,
+        kind: 'direct',
+        name: null,
+        creatorId: userId,
+        inviteeId: partnerId,
+        directKey,
+        subjectTitle,
+        lastSeq: 0,
+        activeAt: tx.now,
+      })
+      .onConflict((conflict) => conflict.columns(['estateId', 'directKey']).doUpdateSet({ subjectTitle }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await tx.db
+      .insertInto('participants')
+      .values(
+        [userId, partnerId].map((each) => ({
+          conversationId: id,
+          userId: each,
+          firstSeq: 1,
+          readSeq: 0,
+          unreadCount: 0,
+        })),
+      )
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return id;
+  });
+}
+
+function subjectOf({ listingId, parkingOfferId }: Received<typeof chatApi.open>): Subject {
+  if (listingId && parkingOfferId) throw invalidField('listingId', { problem: 'invalid' });
+  if (listingId) return { subjectKind: 'listing', subjectId: listingId };
+  return parkingOfferId ? { subjectKind: 'parkingOffer', subjectId: parkingOfferId } : NO_SUBJECT;
+}
+
+export async function openConversation(
+  ctx: MemberContext,
+  input: Received<typeof chatApi.open>,
+): Promise<ConversationDetail> {
+  const [partnerId, ...others] = input.memberIds;
+  if (others.length > 0) throw invalidField('memberIds', { problem: 'too_many', limit: 1 });
+  return getConversation(ctx, await openDirectChat(ctx, found(partnerId), subjectOf(input)));
+}

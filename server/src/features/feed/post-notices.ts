@@ -1,0 +1,38 @@
+import { links } from '@estate/contract';
+import type { MemberContext } from '../../platform/context';
+import type { Job } from '../../platform/jobs';
+import { notify, push, type Notice } from '../notifications/notify';
+import { mentionedIn } from '../people/stored-text';
+import { findPost } from './posts';
+import type { PostRow } from './tables';
+
+function noticeOf(post: PostRow): Omit<Notice, 'kind'> {
+  return {
+    sourceId: post.id,
+    itemId: post.id,
+    actorId: post.authorId,
+    preview: post.body,
+    link: links.post(post.id),
+    blockable: post.category !== 'announcement',
+    urgent: post.important === 1,
+  };
+}
+
+export function notifyMentioned(tx: MemberContext, post: PostRow, userIds: string[]): Promise<void> {
+  return notify(tx, userIds, { ...noticeOf(post), kind: 'mention', actorId: tx.userId });
+}
+
+/** Tells the whole estate, as a job, so that the author does not wait for it. */
+export const spreadPost: Job<{ postId: string; byId: string }> = {
+  kind: 'spread-post',
+  async run(tx, { postId, byId }) {
+    const post = await findPost(tx, postId);
+    if (!post) return;
+    if (post.important) {
+      const everyone = tx.estate.members.map(({ id }) => id).filter((id) => id !== byId);
+      await notify(tx, everyone, { ...noticeOf(post), kind: 'announcement' });
+    } else {
+      push(tx, { except: mentionedIn(post.body) }, { ...noticeOf(post), kind: 'post' });
+    }
+  },
+};

@@ -1,0 +1,151 @@
+import { isResolvable, type Post, type postApi, type PostCategory, type Received } from '@estate/contract';
+import { requireAdmin, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
+import { transact, type MemberContext } from '../../platform/context';
+import { createOnce } from '../../platform/create-once';
+import { toFlag } from '../../platform/database/tables';
+import { invalidField, Refusal } from '../../platform/errors';
+import { enqueue } from '../../platform/jobs';
+import { tellEstate } from '../../platform/realtime/realtime';
+import { retractNotices, reviseNotices } from '../notifications/notify';
+import { mentionedIn } from '../people/stored-text';
+import { dropReports } from '../reports/queue';
+import { discardPhotosOf, photosOf, setPhotos } from '../uploads/attachments';
+import { checkText } from './mentions';
+import { notifyMentioned, spreadPost } from './post-notices';
+import { getPost, holdPost } from './posts';
+import type { PostRow } from './tables';
+import { indexTags, unindexTags } from './tags';
+
+function checkStanding(ctx: MemberContext, category: PostCategory, important: boolean): void {
+  if (category === 'announcement' || important) requireAdmin(ctx);
+  if (important && category !== 'announcement')
+    throw invalidField('important', { problem: 'important_needs_announcement' });
+}
+
+async function indexText(tx: MemberContext, { id: postId, body }: PostRow): Promise<void> {
+  await indexTags(tx, postId, body);
+  const mentions = mentionedIn(body).map((userId) => ({ userId, postId }));
+  if (mentions.length > 0) await tx.db.insertInto('postMentions').values(mentions).execute();
+}
+
+export async function createPost(ctx: MemberContext, input: Received<typeof postApi.create>): Promise<Post> {
+  const { category, important, photoUrls } = input;
+  const postId = await createOnce(ctx, 'post', input.clientId, async (tx, id) => {
+    checkStanding(tx, category, important);
+    const { body, newlyMentioned } = checkText(tx, input);
+    const photos = photoUrls.length > 0 ? await setPhotos(tx, id, photoUrls) : [];
+    const post: PostRow = {
+      id,
+      estateId: tx.estate.id,
+      authorId: tx.userId,
+      category,
+      body,
+      important: toFlag(important),
+      resolved: 0,
+      revision: 0,
+      photoCount: photos.length,
+      commentCount: 0,
+      like: 0,
+      love: 0,
+      laugh: 0,
+      wow: 0,
+      createdAt: tx.now,
+      editedAt: null,
+      editedByAdmin: 0,
+    };
+    await tx.db.insertInto('posts').values(post).execute();
+    await indexText(tx, post);
+    await notifyMentioned(tx, post, newlyMentioned);
+    await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
+    tellEstate(tx, 'post', { change: 'created', id });
+  });
+  return getPost(ctx, postId);
+}
+
+/** Returns how many photos the post now has, or null if they are the same as before. */
+async function changePhotos(
+  tx: MemberContext,
+  postId: string,
+  urls: string[] | undefined,
+): Promise<number | null> {
+  const before = (await photosOf(tx, [postId]))(postId).map(({ url }) => url);
+  return urls === undefined || urls.join() === before.join()
+    ? null
+    : (await setPhotos(tx, postId, urls)).length;
+}
+
+export async function editPost(ctx: MemberContext, input: Received<typeof postApi.edit>): Promise<Post> {
+  const { id, text, mentions = [] } = input;
+  await transact(ctx, async (tx) => {
+    const before = await holdPost(tx, id);
+    requireOwnerOrAdmin(tx, before.authorId);
+    const category = input.category ?? before.category;
+    const important = input.important ?? (before.important === 1 && category === 'announcement');
+    checkStanding(tx, category, important);
+    const { body, newlyMentioned } =
+      text === undefined
+        ? { body: before.body, newlyMentioned: [] }
+        : checkText(tx, { text, mentions }, before.body);
+    const photoCount = await changePhotos(tx, id, input.photoUrls);
+    if (
+      body === before.body &&
+      category === before.category &&
+      toFlag(important) === before.important &&
+      photoCount === null
+    )
+      return;
+
+    const post = await tx.db
+      .updateTable('posts')
+      .set({
+        body,
+        category,
+        important: toFlag(important),
+        resolved: isResolvable(category) ? before.resolved : 0,
+        photoCount: photoCount ?? before.photoCount,
+        editedAt: tx.now,
+        editedByAdmin: toFlag(tx.userId !== before.authorId),
+      })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await unindexTags(tx, id);
+    await tx.db.deleteFrom('postMentions').where('postId', '=', id).execute();
+    await indexText(tx, post);
+    await reviseNotices(tx, id, body, newlyMentioned);
+    await notifyMentioned(tx, post, newlyMentioned);
+    if (important && !before.important) await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
+    tellEstate(tx, 'post', { change: 'edited', id });
+  });
+  return getPost(ctx, id);
+}
+
+export async function resolvePost(
+  ctx: MemberContext,
+  { id, resolved }: Received<typeof postApi.resolve>,
+): Promise<Post> {
+  await transact(ctx, async (tx) => {
+    const post = await holdPost(tx, id);
+    requireOwner(tx, post.authorId);
+    if (!isResolvable(post.category)) throw new Refusal('not_resolvable');
+    await tx.db
+      .updateTable('posts')
+      .set({ resolved: toFlag(resolved) })
+      .where('id', '=', id)
+      .execute();
+    tellEstate(tx, 'post', { change: 'edited', id });
+  });
+  return getPost(ctx, id);
+}
+
+export function removePost(ctx: MemberContext, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    requireOwnerOrAdmin(tx, (await holdPost(tx, id)).authorId);
+    await unindexTags(tx, id);
+    await tx.db.deleteFrom('posts').where('id', '=', id).execute();
+    await discardPhotosOf(tx, id);
+    await retractNotices(tx, 'itemId', id);
+    await dropReports(tx, id);
+    tellEstate(tx, 'post', { change: 'deleted', id });
+  });
+}

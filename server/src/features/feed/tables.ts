@@ -1,0 +1,42 @@
+import type { PostCategory, ReactionKind } from '@estate/contract';
+import type { Flag } from '../../platform/database/tables';
+
+export interface WritingRow {
+  id: string;
+  authorId: string;
+  /** In the form that `storeText` gives. */
+  body: string;
+  createdAt: number;
+  editedAt: number | null;
+  editedByAdmin: Flag;
+}
+
+/** It carries its own counts, one column for each kind of reaction, so a feed page is one query. */
+export interface PostRow extends WritingRow, Record<ReactionKind, number> {
+  estateId: string;
+  category: PostCategory;
+  important: Flag;
+  resolved: Flag;
+  revision: number;
+  photoCount: number;
+  commentCount: number;
+}
+
+export interface CommentRow extends WritingRow {
+  postId: string;
+  /** The top-level comment's id: its own, or its parent's. */
+  threadId: string;
+  deleted: Flag;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    posts: PostRow;
+    comments: CommentRow;
+    /** `tag` is in lowercase, and `key` is also without accents. */
+    postTags: { estateId: string; key: string; postId: string; tag: string };
+    estateTags: { estateId: string; key: string; tag: string; uses: number };
+    postMentions: { userId: string; postId: string };
+    reactions: { postId: string; userId: string; kind: ReactionKind };
+  }
+}

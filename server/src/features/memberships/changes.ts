@@ -1,0 +1,38 @@
+import { afterCommit, type Context } from '../../platform/context';
+import { rooms, tellUsers } from '../../platform/realtime/realtime';
+
+export async function adminIdsOf({ db }: Context, estateId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('estateId', '=', estateId)
+    .where('status', '=', 'active')
+    .where('role', '=', 'admin')
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
+
+/** Refreshes the admin console wherever it is open. */
+export async function tellAdmins(tx: Context, estateId: string): Promise<void> {
+  tellUsers(tx, await adminIdsOf(tx, estateId), 'changed', { topic: 'admin' });
+}
+
+/** Tells these people, and the admins, that their memberships changed. */
+export async function announceChange(tx: Context, estateId: string, userIds: string[]): Promise<void> {
+  tellUsers(tx, userIds, 'changed', { topic: 'me' });
+  await tellAdmins(tx, estateId);
+}
+
+/** Lets sockets that are already open start or stop hearing the estate. */
+export function moveSockets(
+  tx: Context,
+  estateId: string,
+  userIds: string[],
+  move: 'socketsJoin' | 'socketsLeave',
+): void {
+  if (userIds.length === 0) return;
+  afterCommit(tx, ({ services: { realtime } }) => {
+    realtime.io.in(userIds.map(rooms.user))[move](rooms.estate(estateId));
+    realtime.emit([rooms.estate(estateId)], 'changed', { topic: 'members' });
+  });
+}

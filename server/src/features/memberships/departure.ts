@@ -1,0 +1,50 @@
+import { inEstate, touchDirectory } from '../../platform/access/directory';
+import { transact, type Context, type UserContext } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { adminIdsOf, announceChange, moveSockets } from './changes';
+
+/** Call after `touchDirectory`, so that two admins cannot each leave the estate to the other. */
+export async function requireAnotherAdmin(tx: Context, estateId: string, userId: string): Promise<void> {
+  const admins = await adminIdsOf(tx, estateId);
+  if (admins.length === 1 && admins[0] === userId) throw new Refusal('last_admin');
+}
+
+export async function endMembership(tx: Context, estateId: string, userId: string): Promise<void> {
+  await touchDirectory(tx, estateId);
+  const mine = tx.db.updateTable('memberships').where('userId', '=', userId).where('estateId', '=', estateId);
+  const others = await tx.db
+    .selectFrom('memberships')
+    .select('id')
+    .where('estateId', '=', estateId)
+    .where('userId', '<>', userId)
+    .where('status', '=', 'active')
+    .limit(1)
+    .execute();
+  // The last person of all has no one to hand over to, and must still be able to go.
+  if (others.length > 0) await requireAnotherAdmin(tx, estateId, userId);
+
+  const ended = { status: 'left', role: 'resident', unit: '' } as const;
+  await mine.where('status', '=', 'pending').set(ended).execute();
+  const wasActive =
+    (await mine.where('status', '=', 'active').set(ended).executeTakeFirst()).numUpdatedRows > 0;
+  if (wasActive) {
+    await tx.db.updateTable('users').set({ photoUrl: null }).where('id', '=', userId).execute();
+    moveSockets(tx, estateId, [userId], 'socketsLeave');
+    const inside = await inEstate(tx, estateId);
+    for (const feature of tx.services.features) await feature.onDeparture?.(inside, userId);
+  }
+  await announceChange(tx, estateId, [userId]);
+}
+
+/** Leaves the estate, or cancels the request to join it. */
+export function leave(ctx: UserContext): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const current = await tx.db
+      .selectFrom('memberships')
+      .select('estateId')
+      .where('userId', '=', tx.userId)
+      .where('status', 'in', ['pending', 'active'])
+      .executeTakeFirst();
+    if (current) await endMembership(tx, current.estateId, tx.userId);
+  });
+}

@@ -1,0 +1,75 @@
+import { JOIN_CODE_LENGTH, type membershipApi, type Received, type Reply } from '@estate/contract';
+import type { UserContext } from '../../platform/context';
+import { createOnce } from '../../platform/create-once';
+import { found } from '../../platform/errors';
+import { newCode, newId } from '../../platform/ids';
+import { announceChange, moveSockets } from './changes';
+import { guessing, startMembership } from './joining';
+import { spendSetupCode } from './setup-codes';
+
+type CreateEstate = typeof membershipApi.createEstate;
+
+async function establish(tx: UserContext, id: string, input: Received<CreateEstate>): Promise<void> {
+  const { db, now } = tx;
+  const { name, currency, lat, lng, displayName, unit } = input;
+  if (tx.services.settings.mode === 'real') await spendSetupCode(tx, input.setupCode);
+
+  await db
+    .insertInto('estates')
+    .values({
+      id,
+      name,
+      lat,
+      lng,
+      currency,
+      currencyDigits:
+        new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
+          .maximumFractionDigits ?? 2,
+      timeZone: new Intl.DateTimeFormat('en', { timeZone: input.timeZone }).resolvedOptions().timeZone,
+      joinCode: newCode(JOIN_CODE_LENGTH),
+      contacts: '',
+      directoryStamp: newId(now),
+      createdAt: now,
+    })
+    .execute();
+  const buildings = input.buildings.map((building) => ({
+    id: newId(now),
+    estateId: id,
+    phaseId: null,
+    name: building,
+  }));
+  await db.insertInto('buildings').values(buildings).execute();
+
+  const buildingId = buildings[0]?.id ?? null;
+  await startMembership(tx, displayName, {
+    estateId: id,
+    buildingId,
+    unit,
+    role: 'admin',
+    status: 'active',
+    joinedAt: now,
+  });
+  moveSockets(tx, id, [tx.userId], 'socketsJoin');
+  await announceChange(tx, id, [tx.userId]);
+}
+
+/** The founder lives in the first building listed. */
+export async function createEstate(
+  ctx: UserContext,
+  input: Received<CreateEstate>,
+): Promise<Reply<CreateEstate>> {
+  const id = await guessing(ctx, () =>
+    createOnce(ctx, 'estate', input.clientId, (tx, estateId) => establish(tx, estateId, input)),
+  );
+  // Through the membership, so that a replay by a founder who has since left reveals no code.
+  const estate = await ctx.db
+    .selectFrom('estates')
+    .innerJoin('memberships', 'memberships.estateId', 'estates.id')
+    .select('joinCode')
+    .where('estates.id', '=', id)
+    .where('userId', '=', ctx.userId)
+    .where('status', '=', 'active')
+    .where('role', '=', 'admin')
+    .executeTakeFirst();
+  return { id, joinCode: found(estate).joinCode };
+}

@@ -1,0 +1,33 @@
+import { membershipApi } from '@estate/contract';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import {
+  approve,
+  describeJoinCode,
+  listMemberships,
+  reject,
+  removeMember,
+  renewJoinCode,
+  setRole,
+  undoRejection,
+} from './admin';
+import { leave } from './departure';
+import { createEstate } from './founding';
+import { join, lookUpCode } from './joining';
+
+export const memberships: Feature = {
+  routes: [
+    route(membershipApi.createEstate, createEstate),
+    route(membershipApi.lookUpCode, lookUpCode),
+    route(membershipApi.join, join),
+    route(membershipApi.leave, leave),
+    route(membershipApi.list, listMemberships),
+    route(membershipApi.approve, approve),
+    route(membershipApi.reject, reject),
+    route(membershipApi.undoRejection, undoRejection),
+    route(membershipApi.setRole, setRole),
+    route(membershipApi.remove, removeMember),
+    route(membershipApi.joinCode, async (ctx) => describeJoinCode(ctx, ctx.estate.joinCode)),
+    route(membershipApi.renewJoinCode, renewJoinCode),
+  ],
+};

@@ -1,0 +1,148 @@
+import {
+  cleanCode,
+  type Membership,
+  type membershipApi,
+  type Received,
+  type RefusalCode,
+  type Reply,
+} from '@estate/contract';
+import { touchDirectory } from '../../platform/access/directory';
+import type { UserContext } from '../../platform/context';
+import { createOnce } from '../../platform/create-once';
+import type { Tables } from '../../platform/database/tables';
+import { found, invalidField, Refusal } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import { announceChange } from './changes';
+
+/** Counts `attempt` against the caller's code guesses, unless it succeeds. */
+export async function guessing<Result>(
+  { services, userId }: UserContext,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  await services.limiter.spend('codeGuess', userId);
+  const result = await attempt();
+  await services.limiter.refund('codeGuess', userId);
+  return result;
+}
+
+/** To someone whom the estate has rejected, its code is no code. */
+function estateBehind(ctx: UserContext, code: string): Promise<{ id: string; name: string }> {
+  const rejection = ctx.db
+    .selectFrom('memberships')
+    .select('estateId')
+    .where('userId', '=', ctx.userId)
+    .where('status', '=', 'rejected');
+  return guessing(ctx, () =>
+    ctx.db
+      .selectFrom('estates')
+      .select(['id', 'name'])
+      .where('joinCode', '=', code)
+      .where('id', 'not in', rejection)
+      .executeTakeFirstOrThrow(() => new Refusal('code_not_recognised')),
+  );
+}
+
+type LookUp = typeof membershipApi.lookUpCode;
+
+export async function lookUpCode(ctx: UserContext, { code }: Received<LookUp>): Promise<Reply<LookUp>> {
+  const estate = await estateBehind(ctx, cleanCode(code));
+  const buildings = await ctx.db
+    .selectFrom('buildings')
+    .select(['id', 'name'])
+    .where('estateId', '=', estate.id)
+    .orderBy('id')
+    .execute();
+  return { estateName: estate.name, buildings };
+}
+
+/** The caller's current membership or, failing that, their latest rejection. */
+export async function ownMembership({ db, userId }: UserContext): Promise<Membership | null> {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('estates', 'estates.id', 'memberships.estateId')
+    .leftJoin('buildings', 'buildings.id', 'memberships.buildingId')
+    .select([
+      'memberships.id',
+      'status',
+      'role',
+      'estates.name as estateName',
+      'buildingId',
+      'buildings.name as buildingName',
+      'unit',
+    ])
+    .where('userId', '=', userId)
+    .orderBy('requestedAt', 'desc')
+    .execute();
+  const current = rows.find(({ status }) => status === 'active' || status === 'pending');
+  return current ?? (rows[0]?.status === 'rejected' ? rows[0] : null);
+}
+
+type NewMembership = Omit<Tables['memberships'], 'id' | 'userId' | 'requestedAt'>;
+
+export async function requireNoMembership(
+  { db }: UserContext,
+  userId: string,
+  otherwise: RefusalCode,
+): Promise<void> {
+  const current = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', 'in', ['pending', 'active'])
+    .executeTakeFirst();
+  if (current) throw new Refusal(otherwise);
+}
+
+export async function startMembership(
+  tx: UserContext,
+  displayName: string,
+  membership: NewMembership,
+): Promise<void> {
+  const { db, userId, now } = tx;
+  // Updating the user first makes two joins at once take turns.
+  await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+  await requireNoMembership(tx, userId, 'already_member');
+  // Someone who comes back keeps their row, and so their name on old posts.
+  const { joinedAt: _first, ...again } = membership;
+  await db
+    .insertInto('memberships')
+    .values({ ...membership, id: newId(now), userId, requestedAt: now })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'estateId']).doUpdateSet({ ...again, requestedAt: now }),
+    )
+    .execute();
+  const lived = await db
+    .selectFrom('memberships')
+    .select('estateId')
+    .where('userId', '=', userId)
+    .where('joinedAt', 'is not', null)
+    .execute();
+  for (const { estateId } of lived) await touchDirectory(tx, estateId);
+}
+
+export async function join(
+  ctx: UserContext,
+  input: Received<typeof membershipApi.join>,
+): Promise<Membership> {
+  const { code, displayName, buildingId, unit } = input;
+  await createOnce(ctx, 'membership', input.clientId, async (tx) => {
+    const { id: estateId } = await estateBehind(tx, code);
+    const building = await tx.db
+      .selectFrom('buildings')
+      .select('id')
+      .where('id', '=', buildingId)
+      .where('estateId', '=', estateId)
+      .executeTakeFirst();
+    if (!building) throw invalidField('buildingId', { problem: 'invalid' });
+    await startMembership(tx, displayName, {
+      estateId,
+      buildingId,
+      unit,
+      role: 'resident',
+      status: 'pending',
+      joinedAt: null,
+    });
+    await announceChange(tx, estateId, [tx.userId]);
+  });
+  return found(await ownMembership(ctx));
+}

@@ -1,0 +1,53 @@
+import type { InboxItem, Page } from '@estate/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { MemberContext } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
+import { Refusal } from '../../platform/errors';
+import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
+import { hiddenFrom } from '../people/blocks';
+import { describeAlert, tellInboxes } from './notify';
+
+function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables, 'notifications', object> {
+  return db
+    .selectFrom('notifications')
+    .where('userId', '=', userId)
+    .where('estateId', '=', estate.id)
+    .where((eb) => eb('blockable', '=', 0).or('actorId', 'not in', hiddenFrom(db, userId)));
+}
+
+export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<InboxItem>> {
+  const before = idCursor(cursor);
+  const query = inbox(ctx)
+    .selectAll()
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  const rows = await (before ? query.where('id', '<', before) : query).execute();
+  return mapPage(
+    toPage(rows, limit, ({ id }) => id),
+    ({ id, itemId, read, createdAt, kind, actorId, preview, link }) => ({
+      ...describeAlert({ kind, actorId, preview, link }, ctx.estate),
+      id,
+      itemId,
+      read: read === 1,
+      createdAt: ctx.estate.zone.format(createdAt),
+    }),
+  );
+}
+
+export function countUnread(ctx: MemberContext): Promise<{ count: number }> {
+  // A literal, so that the planner can use the partial index.
+  return inbox(ctx)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('read', '=', sql.lit(0))
+    .executeTakeFirstOrThrow();
+}
+
+/** With no id, marks them all. */
+export async function markRead(ctx: MemberContext, id?: string): Promise<void> {
+  const mine = ctx.db.updateTable('notifications').set({ read: 1 }).where('userId', '=', ctx.userId);
+  const { numUpdatedRows } = await (
+    id ? mine.where('id', '=', id) : mine.where('read', '=', sql.lit(0))
+  ).executeTakeFirst();
+  if (id && numUpdatedRows === 0n) throw new Refusal('not_found');
+  tellInboxes(ctx, [ctx]);
+}

@@ -1,0 +1,20 @@
+import { notificationApi } from '@estate/contract';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { putDevice } from './devices';
+import { countUnread, listInbox, markRead } from './inbox';
+
+export const notifications: Feature = {
+  routes: [
+    route(notificationApi.list, listInbox),
+    route(notificationApi.unread, countUnread),
+    route(notificationApi.markRead, (ctx, { id }) => markRead(ctx, id)),
+    route(notificationApi.markAllRead, (ctx) => markRead(ctx)),
+    route(notificationApi.putDevice, putDevice),
+  ],
+
+  async onDeparture({ db, estate }, userId) {
+    await db.deleteFrom('notifications').where('userId', '=', userId).execute();
+    await db.deleteFrom('devices').where('estateId', '=', estate.id).where('userId', '=', userId).execute();
+  },
+};

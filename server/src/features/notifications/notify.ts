@@ -1,0 +1,142 @@
+import { preferenceOf, type NotificationKind, type Push } from '@estate/contract';
+import type { EstateView } from '../../platform/access/directory';
+import { batches } from '../../platform/collections';
+import { afterCommit, type Context, type EstateContext } from '../../platform/context';
+import { toFlag } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { tellUsers } from '../../platform/realtime/realtime';
+import { previewOf, readText } from '../people/stored-text';
+import './tables';
+
+export interface Alert {
+  kind: NotificationKind;
+  actorId: string | null;
+  /** In the form that `storeText` gives. Its start is shown. */
+  preview: string;
+  link: string;
+  /** Hidden from those who have blocked the actor. */
+  blockable?: boolean;
+  /** Pushed whatever the preferences say. */
+  urgent?: boolean;
+}
+
+export interface Notice extends Alert {
+  /** A person is notified at most once for each source. */
+  sourceId: string;
+  /** The item whose deletion removes the notification. */
+  itemId: string;
+}
+
+export function describeAlert({ kind, actorId, preview, link }: Alert, estate: EstateView): Push {
+  return {
+    kind,
+    actor: actorId ? estate.person(actorId) : null,
+    preview: readText(preview, estate).text,
+    link,
+  };
+}
+
+/** Pushes to active members' devices after the commit, leaving nothing in their inboxes. */
+export function push(
+  tx: EstateContext,
+  audience: { only: readonly string[] } | { except: readonly string[] },
+  alert: Alert,
+): void {
+  const { actorId } = alert;
+  const preference = alert.urgent ? null : preferenceOf[alert.kind];
+  if ('only' in audience && audience.only.length === 0) return;
+
+  afterCommit(tx, async ({ db, services }) => {
+    let devices = db
+      .selectFrom('devices')
+      .select(['pushToken', 'platform', 'sessionId'])
+      .where('estateId', '=', tx.estate.id);
+    if (preference) devices = devices.where(preference, '=', 1);
+    if (actorId) devices = devices.where('userId', '<>', actorId);
+    if (actorId && alert.blockable) {
+      devices = devices.where(
+        'userId',
+        'not in',
+        db.selectFrom('blocks').select('blockerId').where('blockedId', '=', actorId),
+      );
+    }
+    if ('only' in audience) devices = devices.where('userId', 'in', audience.only);
+    else if (audience.except.length > 0) devices = devices.where('userId', 'not in', audience.except);
+
+    const targets = await devices.execute();
+    if (targets.length > 0)
+      await services.pushSender.send(
+        targets,
+        describeAlert({ ...alert, preview: previewOf(alert.preview) }, tx.estate),
+      );
+  });
+}
+
+export function tellInboxes(tx: Context, rows: { userId: string }[]): void {
+  tellUsers(
+    tx,
+    rows.map(({ userId }) => userId),
+    'changed',
+    { topic: 'notifications' },
+  );
+}
+
+/** Writes to each person's inbox in this transaction, then pushes. Never to the actor, and never twice. */
+export async function notify(tx: EstateContext, userIds: Iterable<string>, notice: Notice): Promise<void> {
+  const { kind, actorId, link, sourceId, itemId } = notice;
+  const recipients = [...new Set(userIds)].filter(
+    (userId) => userId !== actorId && tx.estate.isActive(userId),
+  );
+  const shared = {
+    kind,
+    actorId,
+    link,
+    sourceId,
+    itemId,
+    estateId: tx.estate.id,
+    createdAt: tx.now,
+    preview: previewOf(notice.preview),
+  };
+
+  for (const batch of batches(recipients)) {
+    const told = await tx.db
+      .insertInto('notifications')
+      .values(
+        batch.map((userId) => ({
+          ...shared,
+          id: newId(tx.now),
+          userId,
+          blockable: toFlag(notice.blockable ?? false),
+          read: 0 as const,
+        })),
+      )
+      .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
+      .returning('userId')
+      .execute();
+    tellInboxes(tx, told);
+    push(tx, { only: told.map(({ userId }) => userId) }, notice);
+  }
+}
+
+/** After an edit, no inbox keeps the old words, and someone newly mentioned sees it as a mention. */
+export async function reviseNotices(
+  tx: Context,
+  sourceId: string,
+  stored: string,
+  mentionedIds: string[],
+): Promise<void> {
+  const notices = tx.db.updateTable('notifications').where('sourceId', '=', sourceId);
+  if (mentionedIds.length > 0)
+    await notices.set({ kind: 'mention' }).where('userId', 'in', mentionedIds).execute();
+  tellInboxes(
+    tx,
+    await notices
+      .set({ preview: previewOf(stored) })
+      .returning('userId')
+      .execute(),
+  );
+}
+
+export async function retractNotices(tx: Context, by: 'sourceId' | 'itemId', id: string): Promise<void> {
+  tellInboxes(tx, await tx.db.deleteFrom('notifications').where(by, '=', id).returning('userId').execute());
+}

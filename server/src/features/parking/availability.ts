@@ -1,0 +1,120 @@
+import {
+  covers,
+  DAY,
+  freeTime,
+  limits,
+  MINUTE,
+  overlaps,
+  type Offer,
+  type RefusalCode,
+  type Stretch,
+} from '@estate/contract';
+import { batches, groupBy } from '../../platform/collections';
+import type { EstateContext } from '../../platform/context';
+import { present } from './rows';
+import type { OfferRow } from './tables';
+
+export const SHORTEST_STRETCH = limits.shortestStretchMinutes * MINUTE;
+
+/** An offer with its windows, and its spot's loans under any offer, as far as they were asked for. */
+export interface Calendar {
+  offer: OfferRow;
+  offered: Stretch[];
+  lent: Stretch[];
+}
+
+export function allThatIsLeft(ctx: EstateContext): Stretch {
+  return { from: present(ctx), to: ctx.now + 2 * limits.parkingDaysAhead * DAY };
+}
+
+export async function calendarsOf(
+  { db }: EstateContext,
+  offers: OfferRow[],
+  within: Stretch,
+): Promise<Calendar[]> {
+  const calendars: Calendar[] = [];
+  for (const batch of batches(offers)) {
+    const weeklyIds = batch.filter(({ weeklyDays }) => weeklyDays !== null).map(({ id }) => id);
+    const windows =
+      weeklyIds.length === 0
+        ? []
+        : await db
+            .selectFrom('weeklyWindows')
+            .select(['offerId', 'from', 'to'])
+            .where('offerId', 'in', weeklyIds)
+            .where('to', '>', within.from)
+            // No weekly window lasts two days, so this bounds the index scan and loses none.
+            .where('to', '<', within.to + 2 * DAY)
+            .where('from', '<', within.to)
+            .where('skipped', '=', 0)
+            .execute();
+    const loans = await db
+      .selectFrom('loans')
+      .select(['spotId', 'from', 'to'])
+      .where(
+        'spotId',
+        'in',
+        batch.map(({ spotId }) => spotId),
+      )
+      .where('cancelled', '=', 0)
+      .where('to', '>', within.from)
+      .where('from', '<', within.to)
+      .execute();
+
+    const windowsOf = groupBy(windows, ({ offerId }) => offerId);
+    const loansOf = groupBy(loans, ({ spotId }) => spotId);
+    for (const offer of batch) {
+      const offered = offer.weeklyDays === null ? [offer] : (windowsOf.get(offer.id) ?? []);
+      calendars.push({ offer, offered: freeTime(offered, [], offer), lent: loansOf.get(offer.spotId) ?? [] });
+    }
+  }
+  return calendars;
+}
+
+export async function calendarOf(ctx: EstateContext, offer: OfferRow, within: Stretch): Promise<Calendar> {
+  return (await calendarsOf(ctx, [offer], within))[0] as Calendar;
+}
+
+/** The estate's offers that can still be asked for some of this time. */
+export async function calendarsDuring(
+  ctx: EstateContext,
+  window: Stretch,
+  except: ReadonlySet<string>,
+): Promise<Calendar[]> {
+  const offers = await ctx.db
+    .selectFrom('offers')
+    .selectAll()
+    .where('estateId', '=', ctx.estate.id)
+    .where('withdrawn', '=', 0)
+    .where('to', '>', window.from)
+    .where('from', '<', window.to)
+    .where('takenById', 'is', null)
+    .execute();
+  return calendarsOf(
+    ctx,
+    offers.filter(({ ownerId }) => !except.has(ownerId)),
+    window,
+  );
+}
+
+/** Needs the calendar of all that is left. */
+export function statusOf(ctx: EstateContext, { offer, offered, lent }: Calendar): Offer['status'] {
+  if (offer.withdrawn) return 'withdrawn';
+  if (offer.takenById) return 'taken';
+  if (offer.to <= ctx.now) return 'expired';
+  const left = allThatIsLeft(ctx);
+  const hasRoom = freeTime(offered, lent, left).some(({ from, to }) => to - from >= SHORTEST_STRETCH);
+  return hasRoom || !lent.some((loan) => offered.some((window) => overlaps(loan, window))) ? 'open' : 'taken';
+}
+
+export function isLent({ lent }: Calendar, wanted: Stretch): boolean {
+  return lent.some((loan) => loan.to > loan.from && overlaps(loan, wanted));
+}
+
+/** Why this offer cannot be lent for this time, if it cannot. */
+export function obstacleTo(calendar: Calendar, wanted: Stretch): RefusalCode | null {
+  const { offer, offered } = calendar;
+  if (offer.withdrawn) return 'offer_closed';
+  if (offer.takenById || isLent(calendar, wanted)) return 'already_taken';
+  return covers(offered, wanted) ? null : 'outside_offer';
+}

@@ -1,0 +1,93 @@
+import type { Loan, loanApi, Received } from '@estate/contract';
+import { requireOwner } from '../../platform/access/sessions';
+import type { EstateContext, MemberContext } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { retractNotices } from '../notifications/notify';
+import { getLoan, statusOfLoan } from './loans';
+import { notifyOfLoan } from './notices';
+import { changeParking, holdLoan, present, setRequestStatus } from './rows';
+import type { LoanRow } from './tables';
+
+export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
+  if (statusOfLoan(ctx, loan) !== 'confirmed' || loan.from > ctx.now) throw new Refusal('loan_not_running');
+}
+
+export async function withdrawExtensions(tx: EstateContext, loan: LoanRow): Promise<void> {
+  const withdrawn = await tx.db
+    .updateTable('parkingRequests')
+    .set({ status: 'withdrawn' })
+    .where('offerId', '=', loan.offerId)
+    .where('status', '=', 'open')
+    .where('extendsLoanId', '=', loan.id)
+    .returning('id')
+    .execute();
+  for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
+}
+
+/** Frees the time of a loan that has not started, with its spot held. Unless the borrower cancelled, their request reopens. */
+export async function callOff(tx: EstateContext, loan: LoanRow, actorId: string): Promise<void> {
+  await tx.db.updateTable('loans').set({ cancelled: 1 }).where('id', '=', loan.id).execute();
+  await tx.db.updateTable('offers').set({ takenById: null }).where('id', '=', loan.offerId).execute();
+  await setRequestStatus(tx, loan.requestId, actorId === loan.borrowerId ? 'withdrawn' : 'open');
+  await notifyOfLoan(tx, loan, 'parking_cancelled', actorId);
+}
+
+/** Ends a running loan now, with its spot held. */
+export async function cutShort(tx: EstateContext, loan: LoanRow): Promise<void> {
+  await tx.db
+    .updateTable('loans')
+    .set({ to: present(tx) })
+    .where('id', '=', loan.id)
+    .execute();
+  await withdrawExtensions(tx, loan);
+  await notifyOfLoan(tx, loan, 'parking_ended_early', loan.borrowerId);
+}
+
+async function changeLoan(
+  ctx: MemberContext,
+  id: string,
+  change: (tx: MemberContext, loan: LoanRow) => Promise<unknown>,
+): Promise<Loan> {
+  await changeParking(ctx, async (tx) => change(tx, await holdLoan(tx, id)));
+  return getLoan(ctx, id);
+}
+
+export function cancelLoan(ctx: MemberContext, id: string): Promise<Loan> {
+  return changeLoan(ctx, id, async (tx, loan) => {
+    if (statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
+    if (loan.from <= tx.now) throw new Refusal('loan_started');
+    await callOff(tx, loan, tx.userId);
+  });
+}
+
+export function endEarly(ctx: MemberContext, id: string): Promise<Loan> {
+  return changeLoan(ctx, id, async (tx, loan) => {
+    requireOwner(tx, loan.borrowerId);
+    requireRunning(tx, loan);
+    await cutShort(tx, loan);
+  });
+}
+
+export function setPlate(
+  ctx: MemberContext,
+  { id, plate }: Received<typeof loanApi.setPlate>,
+): Promise<Loan> {
+  return changeLoan(ctx, id, async (tx, loan) => {
+    requireOwner(tx, loan.borrowerId);
+    if (plate && statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
+    await tx.db
+      .updateTable('loans')
+      .set({ plate: plate || null })
+      .where('id', '=', id)
+      .execute();
+  });
+}
+
+export function thankOwner(ctx: MemberContext, id: string): Promise<Loan> {
+  return changeLoan(ctx, id, async (tx, loan) => {
+    requireOwner(tx, loan.borrowerId);
+    if (statusOfLoan(tx, loan) !== 'finished') throw new Refusal('loan_not_finished');
+    await tx.db.updateTable('loans').set({ thanked: 1 }).where('id', '=', id).execute();
+    if (!loan.thanked) await notifyOfLoan(tx, loan, 'parking_thanks', tx.userId);
+  });
+}

@@ -1,0 +1,100 @@
+import { windowProblem, type Stretch } from '@estate/contract';
+import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { found, invalidField } from '../../platform/errors';
+import { tellEstate } from '../../platform/realtime/realtime';
+import type { LoanRow, OfferRow, RequestRow, SpotRow } from './tables';
+
+/** Parking counts in whole seconds, as its times are sent, so a time that was read can be sent back. */
+export function present({ now }: EstateContext): number {
+  return now - (now % 1000);
+}
+
+/** What is left of a stretch. */
+export function fromNow(ctx: EstateContext, { from, to }: Stretch): Stretch {
+  return { from: Math.max(from, present(ctx)), to };
+}
+
+export function checkWindow(ctx: EstateContext, window: Stretch): Stretch {
+  const problem = windowProblem(window, ctx.now);
+  if (problem) throw invalidField(problem.field, problem);
+  return window;
+}
+
+/** A transaction after which every open parking screen of the estate refreshes. */
+export function changeParking<Ctx extends EstateContext, Result>(
+  ctx: Ctx,
+  work: (tx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  return transact(ctx, async (tx) => {
+    const result = await work(tx);
+    tellEstate(tx, 'changed', { topic: 'parking' });
+    return result;
+  });
+}
+
+export async function spotRow({ db, estate }: EstateContext, id: string): Promise<SpotRow> {
+  return found(
+    await db
+      .selectFrom('spots')
+      .selectAll()
+      .where('id', '=', id)
+      .where('estateId', '=', estate.id)
+      .executeTakeFirst(),
+  );
+}
+
+export function findOffer({ db, estate }: EstateContext, id: string): Promise<OfferRow | undefined> {
+  return db
+    .selectFrom('offers')
+    .selectAll()
+    .where('id', '=', id)
+    .where('estateId', '=', estate.id)
+    .executeTakeFirst();
+}
+
+export async function offerRow(ctx: EstateContext, id: string): Promise<OfferRow> {
+  return found(await findOffer(ctx, id));
+}
+
+/** To anyone but its two people, a loan does not exist. */
+export async function ownLoan({ db, estate, userId }: MemberContext, id: string): Promise<LoanRow> {
+  const loans = db.selectFrom('loans').selectAll().where('id', '=', id).where('estateId', '=', estate.id);
+  return found(
+    await loans.where((eb) => eb('ownerId', '=', userId).or('borrowerId', '=', userId)).executeTakeFirst(),
+  );
+}
+
+/** Whatever changes a spot's offers or loans holds the spot first, and reads after. That is the overlap guard. */
+export async function holdSpot({ db, estate }: EstateContext, id: string): Promise<SpotRow> {
+  const hold = db.updateTable('spots').set((eb) => ({ released: eb.ref('released') }));
+  return found(
+    await hold.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
+  );
+}
+
+export async function holdOffer(tx: EstateContext, id: string): Promise<OfferRow> {
+  await holdSpot(tx, (await offerRow(tx, id)).spotId);
+  return offerRow(tx, id);
+}
+
+export async function holdLoan(tx: MemberContext, id: string): Promise<LoanRow> {
+  await holdSpot(tx, (await ownLoan(tx, id)).spotId);
+  return ownLoan(tx, id);
+}
+
+/** Held after the spot, so that two owners cannot both fulfil it. */
+export async function holdRequest({ db, estate }: EstateContext, id: string): Promise<RequestRow> {
+  const hold = db.updateTable('parkingRequests').set((eb) => ({ status: eb.ref('status') }));
+  return found(
+    await hold.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
+  );
+}
+
+export async function setRequestStatus(
+  { db }: EstateContext,
+  id: string,
+  status: RequestRow['status'],
+  loanId: string | null = null,
+): Promise<void> {
+  await db.updateTable('parkingRequests').set({ status, loanId }).where('id', '=', id).execute();
+}

@@ -1,0 +1,61 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context, MemberContext, UserContext } from '../../platform/context';
+import { precompiled } from '../../platform/database/precompiled';
+import type { Db, Tables } from '../../platform/database/tables';
+import { Refusal } from '../../platform/errors';
+import { tellUsers } from '../../platform/realtime/realtime';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    blocks: { blockerId: string; blockedId: string };
+  }
+}
+
+/** A subquery of the people whose writing this user has chosen not to see. */
+export function hiddenFrom(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'blocks', { blockedId: string }> {
+  return db.selectFrom('blocks').select('blockedId').where('blockerId', '=', userId);
+}
+
+export async function blockedBy({ db, userId }: UserContext): Promise<string[]> {
+  return (await hiddenFrom(db, userId).orderBy('blockedId').execute()).map(({ blockedId }) => blockedId);
+}
+
+const findBlocks = precompiled((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom('blocks')
+    .selectAll()
+    .where((eb) => eb('blockerId', '=', userId).or('blockedId', '=', userId)),
+);
+
+/** Everyone with a block between them and this user, whichever of the two set it. */
+export async function estrangedFrom(ctx: Context, userId: string): Promise<Set<string>> {
+  const rows = await findBlocks(ctx, { userId });
+  return new Set(rows.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId)));
+}
+
+export async function requireNoBlock(ctx: Context, userId: string, otherId: string): Promise<void> {
+  if ((await estrangedFrom(ctx, userId)).has(otherId)) throw new Refusal('blocked');
+}
+
+export async function setBlock(ctx: MemberContext, blockedId: string, blocked: boolean): Promise<void> {
+  const { db, userId: blockerId } = ctx;
+  if (!ctx.estate.hasLivedHere(blockedId)) throw new Refusal('not_found');
+  if (blockedId === blockerId) throw new Refusal('not_yourself');
+  if (blocked)
+    await db
+      .insertInto('blocks')
+      .values({ blockerId, blockedId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  else
+    await db
+      .deleteFrom('blocks')
+      .where('blockerId', '=', blockerId)
+      .where('blockedId', '=', blockedId)
+      .execute();
+  for (const topic of ['blocks', 'notifications', 'parking'])
+    tellUsers(ctx, [blockerId], 'changed', { topic });
+}

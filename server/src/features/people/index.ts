@@ -1,0 +1,28 @@
+import { peopleApi } from '@estate/contract';
+import { Refusal } from '../../platform/errors';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { mapPage, slicePage, wholePage } from '../../platform/paging';
+import { blockedBy, setBlock } from './blocks';
+
+export const people: Feature = {
+  routes: [
+    route(peopleApi.list, async ({ estate }, paging) => slicePage(estate.members, paging)),
+    route(peopleApi.everyone, async ({ estate }) => wholePage([...estate.members])),
+    route(peopleApi.card, async (ctx, { id }) => {
+      if (!ctx.estate.hasLivedHere(id)) throw new Refusal('not_found');
+      return { ...ctx.estate.person(id), blocked: (await blockedBy(ctx)).includes(id) };
+    }),
+    route(peopleApi.blocked, async (ctx, paging) => {
+      const here = (await blockedBy(ctx)).filter(ctx.estate.hasLivedHere);
+      return mapPage(slicePage(here, paging), ctx.estate.person);
+    }),
+    route(peopleApi.block, (ctx, { id }) => setBlock(ctx, id, true)),
+    route(peopleApi.unblock, (ctx, { id }) => setBlock(ctx, id, false)),
+  ],
+
+  // Blocks against them stay, so that what they wrote stays hidden.
+  async onErasure({ db }, userId) {
+    await db.deleteFrom('blocks').where('blockerId', '=', userId).execute();
+  },
+};

@@ -1,0 +1,122 @@
+import type { Page, Received, Reply, ReportableKind, reportApi, ReportedItem } from '@estate/contract';
+import { groupBy } from '../../platform/collections';
+import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { found } from '../../platform/errors';
+import type { Reportable } from '../../platform/feature';
+import { slicePage, type Paging } from '../../platform/paging';
+import { tellAdmins } from '../memberships/changes';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    reports: {
+      estateId: string;
+      itemId: string;
+      reporterId: string;
+      kind: ReportableKind;
+      containerId: string;
+      reason: string;
+      createdAt: number;
+    };
+  }
+}
+
+function reportable({ services }: MemberContext, kind: ReportableKind): Reportable {
+  return found(services.features.find(({ reportables }) => reportables?.[kind])?.reportables?.[kind]);
+}
+
+export function report(
+  ctx: MemberContext,
+  { kind, itemId, reason }: Received<typeof reportApi.create>,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const { containerId } = found(await reportable(tx, kind).describe(tx, itemId));
+    await tx.db
+      .insertInto('reports')
+      .values({
+        estateId: tx.estate.id,
+        itemId,
+        reporterId: tx.userId,
+        kind,
+        containerId,
+        reason,
+        createdAt: tx.now,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await tellAdmins(tx, tx.estate.id);
+  });
+}
+
+/** Call when an item is deleted. It also drops the reports of what the item contained. */
+export async function dropReports(tx: EstateContext, itemId: string): Promise<void> {
+  const dropped = await tx.db
+    .deleteFrom('reports')
+    .where('estateId', '=', tx.estate.id)
+    .where((eb) => eb('itemId', '=', itemId).or('containerId', '=', itemId))
+    .executeTakeFirst();
+  if (dropped.numDeletedRows > 0) await tellAdmins(tx, tx.estate.id);
+}
+
+export async function listQueue(ctx: MemberContext, paging: Paging): Promise<Page<ReportedItem>> {
+  const { estate } = ctx;
+  const rows = await ctx.db
+    .selectFrom('reports')
+    .selectAll()
+    .where('estateId', '=', estate.id)
+    .orderBy('createdAt')
+    .orderBy('itemId')
+    .execute();
+  const page = slicePage([...groupBy(rows, ({ itemId }) => itemId)], paging);
+
+  const items: ReportedItem[] = [];
+  for (const [id, reports] of page.items) {
+    const { kind } = found(reports[0]);
+    const content = await reportable(ctx, kind).describe(ctx, id);
+    if (!content) continue;
+    items.push({
+      id,
+      kind,
+      author: estate.person(content.authorId),
+      preview: content.preview,
+      link: content.link,
+      reports: reports.map(({ reporterId, reason, createdAt }) => ({
+        reporter: estate.person(reporterId),
+        reason,
+        createdAt: estate.zone.format(createdAt),
+      })),
+    });
+  }
+  return { ...page, items };
+}
+
+export function settle(
+  ctx: MemberContext,
+  { id, verdict }: Received<typeof reportApi.settle>,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const [settled] = await tx.db
+      .deleteFrom('reports')
+      .where('estateId', '=', tx.estate.id)
+      .where('itemId', '=', id)
+      .returning('kind')
+      .execute();
+    const { kind } = found(settled);
+    if (verdict === 'remove') await reportable(tx, kind).remove(tx, id);
+    await tellAdmins(tx, tx.estate.id);
+  });
+}
+
+export function countWaiting({ db, estate }: MemberContext): Promise<Reply<typeof reportApi.waiting>> {
+  const joins = db
+    .selectFrom('memberships')
+    .where('estateId', '=', estate.id)
+    .where('status', '=', 'pending');
+  const reported = db.selectFrom('reports').where('estateId', '=', estate.id);
+  return db
+    .selectNoFrom([
+      joins.select((eb) => eb.fn.countAll<number>().as('count')).as('joins'),
+      reported.select((eb) => eb.fn.count<number>('itemId').distinct().as('count')).as('reports'),
+    ])
+    .$narrowType<{ joins: number; reports: number }>()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,96 @@
+import { API_ROOT, type Photo } from '@estate/contract';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { groupBy } from '../../platform/collections';
+import { afterCommit, type Context, type MemberContext } from '../../platform/context';
+import type { Flag, Tables } from '../../platform/database/tables';
+import { Refusal } from '../../platform/errors';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    uploads: {
+      id: string;
+      estateId: string;
+      ownerId: string;
+      /** The post, listing or user that shows it. Until then only its owner can see it. */
+      itemId: string | null;
+      position: number;
+      width: number;
+      height: number;
+      placeholder: string;
+      /** No longer served. The row goes once the files have, so that a crash leaves none behind. */
+      discarded: Flag;
+      createdAt: number;
+    };
+  }
+}
+
+export function photoOf({
+  id,
+  width,
+  height,
+  placeholder,
+}: Pick<Tables['uploads'], 'id' | 'width' | 'height' | 'placeholder'>): Photo {
+  const url = `${API_ROOT}/uploads/${id}`;
+  return { url, listUrl: `${url}?size=list`, width, height, placeholder };
+}
+
+/** Each item's photos, in order. */
+export async function photosOf({ db }: Context, itemIds: string[]): Promise<(itemId: string) => Photo[]> {
+  if (itemIds.length === 0) return () => [];
+  const rows = await db
+    .selectFrom('uploads')
+    .select(['id', 'itemId', 'width', 'height', 'placeholder'])
+    .where('itemId', 'in', itemIds)
+    .orderBy('position')
+    .execute();
+  const byItem = groupBy(rows, ({ itemId }) => itemId);
+  return (itemId) => byItem.get(itemId)?.map(photoOf) ?? [];
+}
+
+export async function purgeDiscarded({ db, services }: Context): Promise<void> {
+  for (const { id } of await db
+    .selectFrom('uploads')
+    .select('id')
+    .where('itemId', 'is', null)
+    .where('discarded', '=', 1)
+    .execute()) {
+    await services.photos.remove(id);
+    await db.deleteFrom('uploads').where('id', '=', id).execute();
+  }
+}
+
+export async function discardWhere(
+  tx: Context,
+  filter: (eb: ExpressionBuilder<Tables, 'uploads'>) => Expression<SqlBool>,
+): Promise<void> {
+  const result = await tx.db
+    .updateTable('uploads')
+    .set({ itemId: null, discarded: 1 })
+    .where(filter)
+    .executeTakeFirst();
+  if (result.numUpdatedRows > 0) afterCommit(tx, purgeDiscarded);
+}
+
+export function discardPhotosOf(tx: Context, itemId: string): Promise<void> {
+  return discardWhere(tx, (eb) => eb('itemId', '=', itemId));
+}
+
+/** Makes these the item's photos, and discards its others. Each is on the item already, or is the caller's own and unused. */
+export async function setPhotos(tx: MemberContext, itemId: string, urls: string[]): Promise<Photo[]> {
+  const ids = [...new Set(urls.map((url) => /\/uploads\/([\w-]+)(\?|$)/.exec(url)?.[1] ?? ''))];
+  const photos: Photo[] = [];
+  for (const [position, id] of ids.entries()) {
+    const row = await tx.db
+      .updateTable('uploads')
+      .set({ itemId, position })
+      .where('id', '=', id)
+      .where('estateId', '=', tx.estate.id)
+      .where('discarded', '=', 0)
+      .where((eb) => eb('itemId', '=', itemId).or(eb('itemId', 'is', null).and('ownerId', '=', tx.userId)))
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Refusal('photo_not_yours'));
+    photos.push(photoOf(row));
+  }
+  await discardWhere(tx, (eb) => eb.and([eb('itemId', '=', itemId), ...ids.map((id) => eb('id', '<>', id))]));
+  return photos;
+}

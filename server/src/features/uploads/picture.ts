@@ -1,0 +1,55 @@
+import { limits } from '@estate/contract';
+import sharp, { type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { Refusal } from '../../platform/errors';
+import type { PhotoSize } from '../../platform/photo-store';
+
+const LIST_EDGE = 800;
+const PLACEHOLDER_EDGE = 64;
+
+// Only these three decoders ever see a resident's bytes. sharp would otherwise render SVG too.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+sharp.cache(false);
+
+export interface Picture {
+  copies: Record<PhotoSize, Buffer>;
+  width: number;
+  height: number;
+  placeholder: string;
+}
+
+const within = (image: Sharp, edge: number): Sharp =>
+  image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+
+async function convert(bytes: Buffer): Promise<Picture> {
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+  if (width * height > limits.photoPixels) throw new Refusal('photo_too_large');
+
+  // sharp writes no metadata unless asked, so the place and the camera are gone.
+  const upright = sharp(bytes, { failOn: 'error' }).autoOrient().flatten({ background: 'white' });
+  const full = await within(upright, limits.photoEdge)
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true });
+  const [list, tiny] = await Promise.all([
+    within(sharp(full.data), LIST_EDGE).jpeg({ quality: 76 }).toBuffer(),
+    within(sharp(full.data), PLACEHOLDER_EDGE).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
+  ]);
+  return {
+    copies: { full: full.data, list },
+    width: full.info.width,
+    height: full.info.height,
+    placeholder: Buffer.from(rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data)).toString(
+      'base64',
+    ),
+  };
+}
+
+/** Judges a file by its bytes, whatever its name or stated type. */
+export function preparePicture(bytes: Buffer): Promise<Picture> {
+  return convert(bytes).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : new Refusal('photo_unreadable');
+  });
+}

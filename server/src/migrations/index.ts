@@ -1,0 +1,8 @@
+import type { Migration } from '../platform/database/migrate';
+import { accounts } from './001-accounts';
+import { feed } from './002-feed';
+import { chat } from './003-chat';
+import { parking } from './004-parking';
+
+/** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
+export const migrations: readonly Migration[] = [accounts, feed, chat, parking];

@@ -1,0 +1,125 @@
+import { fold, FORMER_RESIDENT, type Member, type Person } from '@estate/contract';
+import { LRUCache } from 'lru-cache';
+import type { Context, EstateContext } from '../context';
+import type { Db, Tables } from '../database/tables';
+import { newId } from '../ids';
+import { Zone } from '../zone';
+
+/** An estate and everyone who has lived in it. Stored rows name people by id, and get their names here. */
+export interface EstateView extends Readonly<Tables['estates']> {
+  zone: Zone;
+  /** Active members, by name. */
+  members: readonly Member[];
+  /** Anyone unknown, as after deleting their account, is "Former resident". */
+  person(userId: string): Person;
+  isActive(userId: string): boolean;
+  hasLivedHere(userId: string): boolean;
+}
+
+async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
+  const estate = await db
+    .selectFrom('estates')
+    .selectAll()
+    .where('id', '=', estateId)
+    .executeTakeFirstOrThrow();
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .leftJoin('buildings', 'buildings.id', 'memberships.buildingId')
+    .select([
+      'users.id',
+      'displayName',
+      'photoUrl',
+      'status',
+      'buildingId',
+      'buildings.name as buildingName',
+      'joinedAt',
+    ])
+    .where('memberships.estateId', '=', estateId)
+    .where('joinedAt', 'is not', null)
+    .$narrowType<{ joinedAt: number }>()
+    .execute();
+
+  const zone = Zone.named(estate.timeZone);
+  const people = new Map<string, Person>();
+  const sortable: { key: string; member: Member }[] = [];
+  for (const { id, displayName, photoUrl, status, buildingId, buildingName, joinedAt } of rows) {
+    const person =
+      status === 'active'
+        ? { id, displayName, photoUrl, buildingName, active: true }
+        : departed(id, displayName);
+    people.set(id, person);
+    if (person.active) {
+      sortable.push({
+        key: `${fold(displayName)} ${id}`,
+        member: { ...person, buildingId, joinedAt: zone.format(joinedAt) },
+      });
+    }
+  }
+
+  return {
+    ...estate,
+    zone,
+    members: sortable.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ member }) => member),
+    person: (userId) => people.get(userId) ?? departed(userId, FORMER_RESIDENT),
+    isActive: (userId) => people.get(userId)?.active ?? false,
+    hasLivedHere: (userId) => people.has(userId),
+  };
+}
+
+function departed(id: string, displayName: string): Person {
+  return { id, displayName, photoUrl: null, buildingName: null, active: false };
+}
+
+const MOST_CACHED_PEOPLE = 100_000;
+
+/** Every request reads the estate's stamp, so a cached view is never stale, whichever process changed it. */
+export class Directories {
+  private readonly views = new LRUCache<string, EstateView>({
+    maxSize: MOST_CACHED_PEOPLE,
+    sizeCalculation: (view) => view.members.length + 1,
+  });
+
+  private readonly loading = new Map<string, Promise<EstateView>>();
+
+  async get(db: Db, estateId: string, stamp: string): Promise<EstateView> {
+    const cached = this.views.get(estateId);
+    if (cached?.directoryStamp === stamp) return cached;
+    // A transaction may be halfway through a change, so what it sees is not kept.
+    if (db.isTransaction) return loadEstate(db, estateId);
+    const view = await this.loadOnce(db, estateId, stamp);
+    this.views.set(estateId, view);
+    return view;
+  }
+
+  private loadOnce(db: Db, estateId: string, stamp: string): Promise<EstateView> {
+    const load =
+      this.loading.get(stamp) ?? loadEstate(db, estateId).finally(() => this.loading.delete(stamp));
+    this.loading.set(stamp, load);
+    return load;
+  }
+}
+
+export async function inEstate<Ctx extends Context>(
+  ctx: Ctx,
+  estateId: string,
+): Promise<Ctx & EstateContext> {
+  const row = await ctx.db
+    .selectFrom('estates')
+    .select('directoryStamp')
+    .where('id', '=', estateId)
+    .executeTakeFirstOrThrow();
+  return { ...ctx, estate: await ctx.services.directories.get(ctx.db, estateId, row.directoryStamp) };
+}
+
+/**
+ * Call first in any transaction that changes the estate's row, its buildings, or a member's name, photo or
+ * status. It also makes such transactions wait for each other.
+ */
+export async function touchDirectory(tx: Context, estateId: string): Promise<void> {
+  await tx.db
+    .updateTable('estates')
+    .set({ directoryStamp: newId(tx.now) })
+    .where('id', '=', estateId)
+    .execute();
+}

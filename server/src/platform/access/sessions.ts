@@ -1,0 +1,110 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DAY, limits, type Access } from '@estate/contract';
+import type { Context, MemberContext, UserContext } from '../context';
+import { precompiled } from '../database/precompiled';
+import { Refusal } from '../errors';
+import { newId } from '../ids';
+
+const LIFETIME = limits.sessionDays * DAY;
+
+export const hashSecret = (secret: string): string => hash('sha256', secret, 'base64url');
+
+export function bearerToken(authorization: string | undefined): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+}
+
+export async function openSession({ db, now }: Context, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ id: newId(now), tokenHash: hashSecret(token), userId, expiresAt: now + LIFETIME })
+    .execute();
+  return token;
+}
+
+const findCaller = precompiled((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.userId', '=', 'sessions.userId').on('status', '=', 'active'),
+    )
+    .leftJoin('estates', 'estates.id', 'memberships.estateId')
+    .select(['sessions.id', 'sessions.userId', 'expiresAt', 'role', 'estateId', 'directoryStamp'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Who holds this token, and their estate if they are an active member of one. */
+export async function identify(
+  ctx: Context,
+  token: string | undefined,
+): Promise<UserContext | MemberContext> {
+  const [caller] = token ? await findCaller(ctx, { tokenHash: hashSecret(token) }) : [];
+  if (!caller || caller.expiresAt <= ctx.now) throw new Refusal('unauthorized');
+
+  const { id: sessionId, userId, role, estateId, directoryStamp } = caller;
+  // Use renews a session, with at most one write a day. A failure to renew must not fail a read.
+  if (caller.expiresAt < ctx.now + LIFETIME - DAY) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ expiresAt: ctx.now + LIFETIME })
+      .where('id', '=', sessionId)
+      .execute()
+      .catch((err: unknown) => ctx.services.log.warn({ err }, 'session not renewed'));
+  }
+  if (!role || !estateId || !directoryStamp) return { ...ctx, userId, sessionId };
+  return {
+    ...ctx,
+    userId,
+    sessionId,
+    role,
+    estate: await ctx.services.directories.get(ctx.db, estateId, directoryStamp),
+  };
+}
+
+export function isMember(ctx: UserContext): ctx is MemberContext {
+  return 'estate' in ctx;
+}
+
+export function requireMember(ctx: UserContext): MemberContext {
+  if (!isMember(ctx)) throw new Refusal('not_member');
+  return ctx;
+}
+
+export function requireAdmin(ctx: MemberContext): void {
+  if (ctx.role !== 'admin') throw new Refusal('admins_only');
+}
+
+export function requireOwner(ctx: UserContext, ownerId: string): void {
+  if (ctx.userId !== ownerId) throw new Refusal('not_yours');
+}
+
+export function requireOwnerOrAdmin(ctx: MemberContext, ownerId: string): void {
+  if (ctx.role !== 'admin') requireOwner(ctx, ownerId);
+}
+
+export async function authorise(
+  ctx: Context,
+  access: Exclude<Access, 'public'>,
+  token: string | undefined,
+): Promise<UserContext> {
+  const caller = await identify(ctx, token);
+  if (access === 'user') return caller;
+  const member = requireMember(caller);
+  if (access === 'admin') requireAdmin(member);
+  return member;
+}
+
+/**
+ * Locks the caller's membership until the transaction ends. Their own writes then take turns, so a limit
+ * per member cannot be raced, and nothing is created behind the clean-up of their departure.
+ */
+export async function holdMembership(tx: MemberContext): Promise<void> {
+  const held = await tx.db
+    .updateTable('memberships')
+    .set({ status: 'active' })
+    .where('userId', '=', tx.userId)
+    .where('estateId', '=', tx.estate.id)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  if (held.numUpdatedRows === 0n) throw new Refusal('not_member');
+}

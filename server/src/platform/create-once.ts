@@ -1,0 +1,29 @@
+import { transact, type UserContext } from './context';
+import { newId } from './ids';
+
+/**
+ * Runs `create` in a transaction and returns the id that it was given. If this user has sent the same
+ * `clientId` for this kind before, it returns the first id and creates nothing.
+ */
+export function createOnce<Ctx extends UserContext>(
+  ctx: Ctx,
+  kind: string,
+  clientId: string | undefined,
+  create: (tx: Ctx, id: string) => Promise<unknown>,
+): Promise<string> {
+  return transact(ctx, async (tx) => {
+    const resultId = newId(tx.now);
+    if (clientId !== undefined) {
+      // The update changes nothing. It is there so that a repeat returns the stored row.
+      const first = await tx.db
+        .insertInto('clientWrites')
+        .values({ userId: tx.userId, kind, clientId, resultId })
+        .onConflict((conflict) => conflict.columns(['userId', 'kind', 'clientId']).doUpdateSet({ kind }))
+        .returning('resultId')
+        .executeTakeFirstOrThrow();
+      if (first.resultId !== resultId) return first.resultId;
+    }
+    await create(tx, resultId);
+    return resultId;
+  });
+}

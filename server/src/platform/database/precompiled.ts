@@ -1,0 +1,31 @@
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from './tables';
+
+class Slot {
+  constructor(readonly name: string) {}
+}
+
+/**
+ * For the hottest queries, where building the SQL costs as much as running it. `build` runs once for each
+ * combination of arguments that are defined. It may test an argument for undefined, and otherwise only pass
+ * it on as a value.
+ */
+export function precompiled<Args extends object, Row>(
+  build: (db: Db, args: Args) => Compilable<Row>,
+): (ctx: Context, args: Args) => Promise<Row[]> {
+  const variants = new Map<string, CompiledQuery<Row>>();
+
+  return async ({ db, services }, args) => {
+    const values = args as Record<string, unknown>;
+    const names = Object.keys(values).filter((name) => values[name] !== undefined);
+    const key = `${services.engine.name} ${names.join()}`;
+    let query = variants.get(key);
+    if (!query) {
+      query = build(db, Object.fromEntries(names.map((name) => [name, new Slot(name)])) as Args).compile();
+      variants.set(key, query);
+    }
+    const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}

@@ -1,0 +1,60 @@
+import type { MembershipStatus, Role } from '@estate/contract';
+import type { Kysely } from 'kysely';
+
+export type Flag = 0 | 1;
+
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** The tables that access rests on. Each feature adds its own to this interface, in its `tables.ts`. */
+export interface Tables {
+  meta: { name: string; value: string };
+  jobs: {
+    id: string;
+    estateId: string | null;
+    kind: string;
+    payload: string;
+    runAt: number;
+    failures: number;
+  };
+  clientWrites: { userId: string; kind: string; clientId: string; resultId: string };
+  users: {
+    id: string;
+    /** Null once the account is deleted. The row stays so that what they wrote keeps an author. */
+    authSubject: string | null;
+    displayName: string;
+    photoUrl: string | null;
+    createdAt: number;
+  };
+  sessions: { id: string; tokenHash: string; userId: string; expiresAt: number };
+  setupCodes: { codeHash: string; createdAt: number };
+  estates: {
+    id: string;
+    name: string;
+    joinCode: string;
+    timeZone: string;
+    currency: string;
+    /** Fixed at creation, so that stored prices keep their meaning if a currency's rules change. */
+    currencyDigits: number;
+    lat: number;
+    lng: number;
+    contacts: string;
+    /** Replaced whenever something that the directory holds changes. */
+    directoryStamp: string;
+    createdAt: number;
+  };
+  phases: { id: string; estateId: string; name: string; description: string };
+  buildings: { id: string; estateId: string; phaseId: string | null; name: string };
+  memberships: {
+    id: string;
+    userId: string;
+    estateId: string;
+    buildingId: string | null;
+    unit: string;
+    role: Role;
+    status: MembershipStatus;
+    requestedAt: number;
+    joinedAt: number | null;
+  };
+}
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,69 @@
+import {
+  problemOf,
+  refusals,
+  wordProblem,
+  type ErrorBody,
+  type FieldProblem,
+  type RefusalCode,
+} from '@estate/contract';
+import type { Logger } from 'pino';
+import type { z } from 'zod';
+
+/** Something for whoever runs the server to fix. The command prints its one sentence and stops. */
+export class OperatorError extends Error {}
+
+/** A request that the rules do not allow. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly fields?: Record<string, string>,
+  ) {
+    const [field] = Object.entries(fields ?? {});
+    super(field ? `${field[0]}: ${field[1]}` : refusals[code][1]);
+  }
+
+  get status(): number {
+    return refusals[this.code][0];
+  }
+
+  get body(): ErrorBody {
+    return {
+      code: this.code,
+      message: this.message,
+      fields: this.fields ?? (this.status === 400 ? {} : undefined),
+    };
+  }
+}
+
+export function invalidField(field: string, problem: FieldProblem): Refusal {
+  return new Refusal('invalid', { [field]: wordProblem(problem) });
+}
+
+/** One answer for what is missing and for what is in another estate. */
+export function found<Row>(row: Row | undefined | null): Row {
+  if (row === undefined || row === null) throw new Refusal('not_found');
+  return row;
+}
+
+const inWords: z.core.ParseContext<z.core.$ZodIssue> = { error: (issue) => wordProblem(problemOf(issue)) };
+const MOST_FIELDS_REPORTED = 20;
+
+export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input, inWords);
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const { path, message } of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
+    fields[path.join('.') || 'body'] ??= message;
+  }
+  throw new Refusal('invalid', fields);
+}
+
+/** What a client is told of any error. Only faults are logged. */
+export function asRefusal(error: unknown, log: Logger): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error as { statusCode?: number };
+  if (statusCode === 413) return new Refusal('too_large');
+  if (statusCode < 500) return new Refusal('invalid');
+  log.error({ err: error }, 'request failed');
+  return new Refusal('server_fault');
+}

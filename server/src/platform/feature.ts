@@ -1,0 +1,45 @@
+import type { ReportableKind } from '@estate/contract';
+import type { Context, EstateContext, MemberContext } from './context';
+import type { Route } from './http/route';
+import type { Job } from './jobs';
+import type { SocketEvent } from './realtime/socket-events';
+
+/** How the report queue shows and removes one kind of content. */
+export interface Reportable {
+  /** Undefined where the item is gone or in another estate. */
+  describe(ctx: MemberContext, id: string): Promise<ReportedContent | undefined>;
+  remove(tx: MemberContext, id: string): Promise<void>;
+}
+
+export interface ReportedContent {
+  authorId: string;
+  preview: string;
+  link: string;
+  /** The item whose deletion takes this one along, such as a comment's post. */
+  containerId: string;
+}
+
+export type ChatSubjectKind = 'listing' | 'parkingOffer';
+
+/** Something that a direct chat can be about. */
+export interface ChatSubject {
+  /** Undefined where it is gone or in another estate. */
+  describe(ctx: MemberContext, id: string): Promise<{ title: string; ownerId: string } | undefined>;
+  /** Whether the caller and the partner may talk about it although one has blocked the other. */
+  outlastsBlock?(ctx: MemberContext, id: string, partnerId: string): Promise<boolean>;
+}
+
+/** All that a feature hands to the platform. The hooks let features meet without importing each other. */
+export interface Feature {
+  routes: Route[];
+  socketEvents?: SocketEvent[];
+  jobs?: Job<never>[];
+  reportables?: Partial<Record<ReportableKind, Reportable>>;
+  chatSubjects?: Partial<Record<ChatSubjectKind, ChatSubject>>;
+  /** In the transaction in which a member leaves, is removed or deletes their account. */
+  onDeparture?(tx: EstateContext, userId: string): Promise<void>;
+  /** In the transaction that deletes an account, after any departure. */
+  onErasure?(tx: Context, userId: string): Promise<void>;
+  /** Hourly clean-up, outside any transaction. It must be safe to repeat. */
+  sweep?(ctx: Context): Promise<void>;
+}

@@ -1,0 +1,66 @@
+import { API_ROOT, hasBody, limits } from '@estate/contract';
+import multipart from '@fastify/multipart';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { bearerToken } from '../access/sessions';
+import { newContext, type Services } from '../context';
+import { invalidField, Refusal } from '../errors';
+import { runRoute, type Route } from './route';
+
+async function readPhoto(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = request.isMultipart() ? await request.file() : undefined;
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+      throw new Refusal('photo_too_large');
+  }
+  throw invalidField('file', { problem: 'required' });
+}
+
+/** Scripts send `?category=` for a filter that they leave open. */
+function withoutBlanks(query: unknown): object {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
+}
+
+const PHOTO_HEADERS = {
+  'content-type': 'image/jpeg',
+  // Cached for one session only, so the next person to sign in on the device sees none of them.
+  'cache-control': 'private, max-age=31536000, immutable',
+  vary: 'authorization',
+};
+
+function mount(app: FastifyInstance, services: Services, route: Route): void {
+  const { endpoint } = route;
+  app.route({
+    method: endpoint.method,
+    url: API_ROOT + endpoint.path,
+    handler: async (request, reply) => {
+      const result = await runRoute(newContext(services), route, {
+        token: bearerToken(request.headers.authorization),
+        address: request.ip,
+        params: request.params as Record<string, string>,
+        input: hasBody(endpoint) ? request.body : withoutBlanks(request.query),
+        readPhoto: () => readPhoto(request),
+      });
+      if (endpoint.photo === 'download') return reply.headers(PHOTO_HEADERS).send(result);
+      return reply
+        .header('cache-control', 'no-store')
+        .code(result === undefined ? 204 : 200)
+        .send(result);
+    },
+  });
+}
+
+export async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
+  await app.register(multipart, {
+    limits: { fileSize: limits.photoBytes, files: 1, fields: 10, fieldSize: 1000 },
+  });
+
+  // Many clients name JSON as the type even when they send no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  for (const route of services.features.flatMap((feature) => feature.routes)) mount(app, services, route);
+}

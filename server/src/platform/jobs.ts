@@ -1,0 +1,142 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { HOUR } from '@estate/contract';
+import { inEstate } from './access/directory';
+import {
+  afterCommit,
+  newContext,
+  transact,
+  type Context,
+  type EstateContext,
+  type Services,
+} from './context';
+import type { Tables } from './database/tables';
+import { newId } from './ids';
+
+/** Work that survives a restart. `run` shares a transaction with the job's removal, so it takes effect once. */
+export interface Job<Payload> {
+  kind: string;
+  run(tx: EstateContext, payload: Payload): Promise<void>;
+}
+
+export async function enqueue<Payload>(
+  tx: EstateContext,
+  job: Job<Payload>,
+  payload: Payload,
+  runAt = tx.now,
+): Promise<void> {
+  await tx.db
+    .insertInto('jobs')
+    .values({
+      id: newId(tx.now),
+      estateId: tx.estate.id,
+      kind: job.kind,
+      payload: JSON.stringify(payload),
+      runAt,
+      failures: 0,
+    })
+    .execute();
+  if (runAt <= tx.now) afterCommit(tx, ({ services }) => services.jobs.runDue());
+}
+
+const POLL_MILLISECONDS = 5000;
+const BATCH = 50;
+
+/** The one recurring job, which belongs to no estate. */
+const SWEEP = { id: 'sweep', estateId: null, kind: 'sweep', payload: 'null', failures: 0 };
+
+export class JobRunner {
+  private timer?: NodeJS.Timeout;
+  private stopped = false;
+  private running: Promise<void> = Promise.resolve();
+  private queued?: Promise<void>;
+
+  constructor(private readonly services: () => Services) {}
+
+  async start(): Promise<void> {
+    const { engine, clock, background } = this.services();
+    await engine.db
+      .insertInto('jobs')
+      .values({ ...SWEEP, runAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const poll = (): void => background.run(() => this.runDue());
+    this.timer = setInterval(poll, POLL_MILLISECONDS).unref();
+    poll();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    clearInterval(this.timer);
+  }
+
+  /** Settles once all that is due now has run. Calls made meanwhile share one further pass. */
+  runDue(): Promise<void> {
+    const pass = (): Promise<void> => {
+      this.queued = undefined;
+      return this.drain();
+    };
+    this.queued ??= this.running = this.running.then(pass, pass);
+    return this.queued;
+  }
+
+  private async drain(): Promise<void> {
+    for (let more = true; more && !this.stopped;) {
+      await yieldToRequests();
+      const { db, now } = newContext(this.services());
+      const due = await db
+        .selectFrom('jobs')
+        .selectAll()
+        .where('runAt', '<=', now)
+        .orderBy('runAt')
+        .orderBy('id')
+        .limit(BATCH)
+        .execute();
+      for (const job of due) {
+        if (this.stopped) return;
+        await this.attempt(job);
+        await yieldToRequests();
+      }
+      more = due.length === BATCH;
+    }
+  }
+
+  private async attempt(job: Tables['jobs']): Promise<void> {
+    const ctx = newContext(this.services());
+    try {
+      await transact(ctx, async (tx) => {
+        // Of two processes, only one finds the row still there to delete.
+        const claim = await tx.db
+          .deleteFrom('jobs')
+          .where('id', '=', job.id)
+          .where('runAt', '=', job.runAt)
+          .executeTakeFirst();
+        if (claim.numDeletedRows > 0)
+          await (job.estateId === null ? sweep(tx) : perform(await inEstate(tx, job.estateId), job));
+      });
+    } catch (err) {
+      ctx.services.log.error({ err, kind: job.kind }, 'job failed');
+      const runAt = ctx.now + Math.min(HOUR, 2 ** job.failures * POLL_MILLISECONDS);
+      await ctx.db
+        .updateTable('jobs')
+        .set({ runAt, failures: job.failures + 1 })
+        .where('id', '=', job.id)
+        .execute();
+    }
+  }
+}
+
+async function perform(tx: EstateContext, { kind, payload }: Tables['jobs']): Promise<void> {
+  const job = tx.services.features
+    .flatMap((feature) => feature.jobs ?? [])
+    .find((each) => each.kind === kind);
+  if (!job) throw new Error(`No feature runs jobs of kind ${kind}`);
+  await job.run(tx, JSON.parse(payload) as never);
+}
+
+async function sweep(tx: Context): Promise<void> {
+  await tx.db
+    .insertInto('jobs')
+    .values({ ...SWEEP, runAt: tx.now + HOUR })
+    .execute();
+  for (const feature of tx.services.features) afterCommit(tx, (ctx) => feature.sweep?.(ctx));
+}

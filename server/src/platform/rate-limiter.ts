@@ -1,0 +1,27 @@
+import { rates, type RateName } from '@estate/contract';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Refusal } from './errors';
+
+/** Counts in this process's memory, so several processes each allow the full rate. */
+export class RateLimiter {
+  private readonly counters = Object.fromEntries(
+    Object.entries(rates).map(([name, { count, seconds }]) => [
+      name,
+      new RateLimiterMemory({ points: count, duration: seconds }),
+    ]),
+  ) as Record<RateName, RateLimiterMemory>;
+
+  constructor(private readonly enabled: boolean) {}
+
+  async spend(rate: RateName, who: string): Promise<void> {
+    if (!this.enabled) return;
+    await this.counters[rate].consume(who).catch(() => {
+      throw new Refusal('too_fast');
+    });
+  }
+
+  /** For rates that count only failures: spend first, so that parallel tries count too, and refund a success. */
+  async refund(rate: RateName, who: string): Promise<void> {
+    if (this.enabled) await this.counters[rate].reward(who);
+  }
+}

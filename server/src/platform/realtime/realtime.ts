@@ -1,0 +1,49 @@
+import { limits, type ServerEvents } from '@estate/contract';
+import { Server } from 'socket.io';
+import { afterCommit, type Context, type EstateContext } from '../context';
+
+export const rooms = {
+  session: (sessionId: string): string => `session:${sessionId}`,
+  user: (userId: string): string => `user:${userId}`,
+  /** Hears only ids and counts. Anything private goes to its recipients' own rooms. */
+  estate: (estateId: string): string => `estate:${estateId}`,
+  /** Those with this chat on screen. */
+  watching: (conversationId: string): string => `watching:${conversationId}`,
+};
+
+export class Realtime {
+  readonly io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: limits.socketMessageBytes,
+    cors: { origin: '*' },
+  });
+
+  emit<Name extends keyof ServerEvents>(to: string[], name: Name, payload: ServerEvents[Name]): void {
+    // To Socket.IO, no rooms means everyone.
+    if (to.length > 0) this.io.to(to).emit<string>(name, payload);
+  }
+
+  /** The users with a socket in this room, on any process. */
+  async usersIn(room: string): Promise<string[]> {
+    return (await this.io.in(room).fetchSockets()).map(
+      (socket) => (socket.data as { userId: string }).userId,
+    );
+  }
+}
+
+export function tellUsers<Name extends keyof ServerEvents>(
+  ctx: Context,
+  userIds: readonly string[],
+  name: Name,
+  payload: ServerEvents[Name],
+): void {
+  afterCommit(ctx, () => ctx.services.realtime.emit(userIds.map(rooms.user), name, payload));
+}
+
+export function tellEstate<Name extends keyof ServerEvents>(
+  ctx: EstateContext,
+  name: Name,
+  payload: ServerEvents[Name],
+): void {
+  afterCommit(ctx, () => ctx.services.realtime.emit([rooms.estate(ctx.estate.id)], name, payload));
+}

@@ -1,0 +1,103 @@
+import path from 'node:path';
+import { platformSchema, type AppPlatform } from '@estate/contract';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { OperatorError } from './errors';
+
+export type Mode = 'demo' | 'real';
+
+export interface ProviderSettings {
+  issuer: string;
+  clientIds: Partial<Record<AppPlatform, string>>;
+  /** Some providers demand a secret even of a browser app. It stays on the server. */
+  webClientSecret?: string;
+}
+
+export interface Settings {
+  mode: Mode;
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl?: string;
+  publicUrl?: string;
+  webDir?: string;
+  provider?: ProviderSettings;
+  rateLimits: boolean;
+  logLevel: string;
+}
+
+function isSafeIssuer(issuer: string): boolean {
+  const url = URL.parse(issuer);
+  const onLoopback = ['localhost', '127.0.0.1', '[::1]'].includes(url?.hostname ?? '');
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && onLoopback);
+}
+
+/** `abc` serves every platform; `web=abc,ios=def,android=ghi` names one for each. */
+function readClientIds(setting: string): Record<string, string | undefined> {
+  if (!setting.includes('=')) return { web: setting, ios: setting, android: setting };
+  return Object.fromEntries(setting.split(',').map((pair) => pair.split('=').map((part) => part.trim())));
+}
+
+const PORT_RULE = 'must be a whole number from 0 to 65535';
+const CLIENT_ID_RULE = 'must be one id, or a list such as web=abc,ios=def,android=ghi';
+
+const environment = z.object({
+  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an address such as https://estate.example', abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'must have no path')
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  WEB_DIR: z.string().optional(),
+  OIDC_ISSUER: z
+    .string()
+    .refine(isSafeIssuer, 'must be an https:// address, or http:// on loopback')
+    .optional(),
+  OIDC_CLIENT_ID: z
+    .string()
+    .transform(readClientIds)
+    .pipe(z.partialRecord(platformSchema, z.string(CLIENT_ID_RULE).min(1, CLIENT_ID_RULE), CLIENT_ID_RULE))
+    .optional(),
+  OIDC_WEB_CLIENT_SECRET: z.string().optional(),
+  RATE_LIMITS: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['on', 'off'], 'must be on or off'))
+    .default('on'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').optional(),
+});
+
+export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) throw new OperatorError(`${String(error.issues[0]?.path[0])} ${error.issues[0]?.message}.`);
+
+  const { OIDC_ISSUER: issuer, OIDC_CLIENT_ID: clientIds } = data;
+  return {
+    mode,
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: path.resolve(
+      data.DATA_DIR ?? path.join(envPaths('housing-estate-community', { suffix: '' }).data, mode),
+    ),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL,
+    webDir: data.WEB_DIR && path.resolve(data.WEB_DIR),
+    provider:
+      issuer && clientIds ? { issuer, clientIds, webClientSecret: data.OIDC_WEB_CLIENT_SECRET } : undefined,
+    rateLimits: data.RATE_LIMITS === 'on',
+    logLevel: data.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
+  };
+}
+
+/** The base of join links and redirects. */
+export function publicUrlOf({ publicUrl, host, port }: Settings): string {
+  const name = ['127.0.0.1', '0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return publicUrl ?? `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}

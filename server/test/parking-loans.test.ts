@@ -1,0 +1,255 @@
+import { DAY } from '@estate/contract';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { ask, clocks, hours, lend, offerSpot, tryAccept } from './support/parking';
+import { client } from './support/residents';
+import { inboxKinds, refusal, scratchStorage, START, startServer, statusCounts } from './support/server';
+
+const server = await startServer();
+let estate, anna, jan, ola;
+beforeEach(async () => {
+  await server.moveClock(START);
+  estate = await server.foundEstate();
+  [anna, jan, ola] = [await estate.add('Anna'), await estate.add('Jan'), await estate.add('Ola')];
+});
+
+const taken = refusal(409, 'already_taken', { message: 'Already taken' });
+const offerNow = (offer) => anna.get(`/parking/offers/${offer.id}`);
+const requestNow = (person, id) => person.get(`/parking/requests/${id}`);
+const at = (clock) => server.moveClock(`2027-06-12T${clock}+02:00`);
+
+describe('accepting', () => {
+  test('the first accept takes an ordinary offer whole; the other request stays open, and is told', async () => {
+    const offer = await offerSpot(anna);
+    const [first, second] = [await ask(jan, offer, hours(8, 10)), await ask(ola, offer, hours(14, 20))];
+    expect((await tryAccept(anna, offer, first)).body).toMatchObject({
+      status: 'confirmed',
+      to: '2027-06-12T10:00:00+02:00',
+    });
+    expect(await offerNow(offer)).toMatchObject({ status: 'taken', takenById: jan.id, freeWindows: [] });
+    for (const request of [second, first]) expect(await tryAccept(anna, offer, request)).toEqual(taken);
+    expect([await requestNow(jan, first.id), await requestNow(ola, second.id)]).toMatchObject([
+      { status: 'fulfilled' },
+      { status: 'open', gone: true },
+    ]);
+    expect(await Promise.all([anna, jan, ola].map(inboxKinds))).toEqual([
+      ['parking_asked', 'parking_asked'],
+      ['parking_accepted'],
+      ['parking_gone'],
+    ]);
+  });
+
+  test('a shared offer lends parts that touch but do not overlap, until no half hour is left', async () => {
+    const offer = await offerSpot(anna, { shared: true });
+    const [evening, inside, morning] = [
+      await ask(jan, offer),
+      await ask(ola, offer, hours(16, 18)),
+      await ask(ola, offer, hours(8.25, 14)),
+    ];
+    await tryAccept(anna, offer, evening);
+    expect(await tryAccept(anna, offer, inside)).toEqual(taken);
+    expect(await offerNow(offer)).toMatchObject({ status: 'open', takenById: null });
+    expect([(await tryAccept(anna, offer, morning)).status, (await offerNow(offer)).status]).toEqual([
+      200,
+      'taken',
+    ]);
+  });
+
+  test.each([false, true])('of 20 accepts at once, one wins (shared: %s)', async (shared) => {
+    const offer = await offerSpot(anna, { shared });
+    const requests = await Promise.all(
+      Array.from({ length: 20 }, (_, number) => ask([jan, ola][number % 2], offer)),
+    );
+    expect(
+      statusCounts(await Promise.all(requests.map((request) => tryAccept(anna, offer, request)))),
+    ).toEqual({ 200: 1, 409: 19 });
+  });
+
+  test('an instant offer goes to the first of those who ask at once', async () => {
+    const offer = await offerSpot(anna, { instant: true, shared: true });
+    const replies = await Promise.all(
+      [jan, ola, estate.admin].map((person) =>
+        person.try.post('/parking/requests', { offerId: offer.id, ...hours(14, 20) }),
+      ),
+    );
+    expect(statusCounts(replies)).toEqual({ 200: 1, 409: 2 });
+    expect(replies.find(({ status }) => status === 200).body).toMatchObject({
+      status: 'fulfilled',
+      loanId: expect.any(String),
+    });
+    expect(await inboxKinds(anna)).toEqual(['parking_booked']);
+  });
+
+  test('two owners cannot both fulfil one request, and the loser is left with no offer', async () => {
+    const { id } = await ask(jan, null);
+    const replies = await Promise.all(
+      [anna, ola].map((owner) => owner.try.post(`/parking/requests/${id}/lend`, { spotLabel: owner.name })),
+    );
+    expect(statusCounts(replies)).toEqual({ 200: 1, 409: 1 });
+    expect((await jan.get('/parking/offers')).items).toMatchObject([
+      { status: 'taken', free: true, takenById: jan.id },
+    ]);
+  });
+
+  test('"Lend my spot" uses an offer that covers the request', async () => {
+    const offer = await offerSpot(anna, { shared: true });
+    expect(
+      (await anna.post(`/parking/requests/${(await ask(jan, null)).id}/lend`, { spotLabel: 'anna 1' }))
+        .offerId,
+    ).toBe(offer.id);
+  });
+
+  test('only the owner accepts, never for herself, and never outside the offer', async () => {
+    const offer = await offerSpot(anna);
+    expect(await tryAccept(jan, offer, await ask(jan, offer))).toEqual(refusal(403, 'not_yours'));
+    expect(await anna.try.post('/parking/requests', { offerId: offer.id })).toEqual(refusal(409, 'own_spot'));
+    expect(await tryAccept(anna, offer, await ask(anna, null))).toEqual(refusal(409, 'own_spot'));
+    expect(await tryAccept(anna, offer, await ask(jan, null, hours(14, 22)))).toEqual(
+      refusal(409, 'outside_offer'),
+    );
+  });
+});
+
+describe('a request', () => {
+  test('that is aimed is seen by its two people only, and can be declined', async () => {
+    const { id } = await ask(jan, await offerSpot(anna));
+    for (const other of [ola, estate.admin])
+      expect((await other.try.get(`/parking/requests/${id}`)).status).toBe(404);
+    expect([
+      (await ola.get('/parking/requests')).items,
+      (await anna.get('/parking/requests', { box: 'received' })).items,
+    ]).toMatchObject([[], [{ id }]]);
+    expect([(await anna.post(`/parking/requests/${id}/decline`)).status, await inboxKinds(jan)]).toEqual([
+      'declined',
+      ['parking_declined'],
+    ]);
+  });
+
+  test('that is open to all is listed soonest first, until withdrawn or past', async () => {
+    const [late, early, dropped] = [
+      await ask(jan, null, hours(14, 20)),
+      await ask(ola, null, hours(8, 10)),
+      await ask(ola, null, hours(9, 21)),
+    ];
+    await ola.delete(`/parking/requests/${dropped.id}`);
+    expect((await anna.get('/parking/requests')).items.map(({ id }) => id)).toEqual([early.id, late.id]);
+    await at('10:00');
+    expect([
+      (await anna.get('/parking/requests')).items.length,
+      (await requestNow(anna, early.id)).status,
+    ]).toEqual([1, 'expired']);
+  });
+});
+
+describe('a loan', () => {
+  let offer, loan, path;
+  beforeEach(async () => {
+    offer = await offerSpot(anna, { spot: { directions: 'Third bay' } });
+    loan = await lend(anna, offer, jan, hours(14, 18));
+    path = `/parking/loans/${loan.id}`;
+  });
+
+  test('shows directions and plate to its two people; the plate is erased after 30 days', async () => {
+    await jan.patch(path, { plate: ' wx  4711z' });
+    expect([await anna.get(path), await jan.get(path)]).toMatchObject(
+      Array(2).fill({ directions: 'Third bay', plate: 'WX 4711Z' }),
+    );
+    expect((await estate.admin.try.get(path)).status).toBe(404);
+    await at('18:00');
+    await server.moveClock(29 * DAY);
+    expect(await jan.get(path)).toMatchObject({ status: 'finished', directions: null, plate: 'WX 4711Z' });
+    await server.moveClock(DAY);
+    expect(JSON.stringify(await server.dump())).not.toContain('WX 4711Z');
+  });
+
+  test('cancelled by the owner reopens the offer and the request', async () => {
+    expect(await anna.post(`${path}/cancel`)).toMatchObject({ status: 'cancelled', directions: null });
+    expect([await offerNow(offer), await requestNow(jan, loan.requestId)]).toMatchObject([
+      { status: 'open', takenById: null },
+      { status: 'open' },
+    ]);
+    await at('13:30');
+    expect(await inboxKinds(jan)).toEqual(['parking_accepted', 'parking_cancelled']);
+  });
+
+  test('cancelled by the borrower does not reopen the request', async () => {
+    await jan.post(`${path}/cancel`);
+    expect([(await requestNow(jan, loan.requestId)).status, (await inboxKinds(anna)).at(-1)]).toEqual([
+      'withdrawn',
+      'parking_cancelled',
+    ]);
+  });
+
+  test('once started can be ended early but not cancelled, and is thanked once', async () => {
+    expect(await jan.try.post(`${path}/end`)).toEqual(refusal(409, 'loan_not_running'));
+    await at('15:00');
+    expect(await anna.try.post(`${path}/cancel`)).toEqual(refusal(409, 'loan_started'));
+    expect(await jan.post(`${path}/end`)).toMatchObject({
+      status: 'finished',
+      to: '2027-06-12T15:00:00+02:00',
+    });
+    for (let taps = 0; taps < 2; taps++) await jan.post(`${path}/thanks`);
+    expect(await inboxKinds(anna)).toEqual(['parking_asked', 'parking_ended_early', 'parking_thanks']);
+  });
+
+  test('gets more time with approval, under the overlap guard', async () => {
+    await lend(anna, await offerSpot(anna, hours(21, 23)), ola, hours(21, 23));
+    await at('17:00');
+    expect(await jan.try.post(`${path}/extend`, { to: '2027-06-12T22:00' })).toEqual(taken);
+    const request = await jan.post(`${path}/extend`, { to: '2027-06-12T21:00' });
+    expect(request).toMatchObject({ status: 'open', gone: false, extendsLoanId: loan.id });
+    expect(clocks([(await tryAccept(anna, offer, request)).body])).toEqual(['14:00-21:00']);
+  });
+
+  test('outlasts a block, with its chat; new dealings do not', async () => {
+    const other = await offerSpot(anna, { ...hours(8, 20, 13), instant: true });
+    await anna.put(`/blocks/${jan.id}`);
+    const blocked = refusal(403, 'blocked');
+    expect(await jan.try.post('/parking/requests', { offerId: other.id })).toEqual(blocked);
+    expect(await jan.try.post('/conversations', { memberIds: [anna.id], parkingOfferId: other.id })).toEqual(
+      blocked,
+    );
+    const chat = await jan.post('/conversations', { memberIds: [anna.id], parkingOfferId: offer.id });
+    expect(
+      await jan.post(`/conversations/${chat.id}/messages`, { body: 'The spot is occupied' }),
+    ).toMatchObject({ seq: 1 });
+    await at('18:00');
+    expect(await jan.try.post(`/conversations/${chat.id}/messages`, { body: 'Hello?' })).toEqual(blocked);
+  });
+
+  test('is cancelled with notice when its owner deletes her account, which frees the spot', async () => {
+    await anna.delete('/me');
+    expect([
+      (await jan.get(path)).status,
+      (await inboxKinds(jan)).at(-1),
+      (await jan.get(`/parking/offers/${offer.id}`)).status,
+    ]).toEqual(['cancelled', 'parking_cancelled', 'withdrawn']);
+    expect((await offerSpot(ola, { spotLabel: 'Anna-1' })).status).toBe('open');
+  });
+
+  test('is cancelled when its borrower leaves, whose requests are withdrawn', async () => {
+    await ask(jan, null);
+    await jan.delete('/me/membership');
+    expect([(await offerNow(offer)).status, (await anna.get('/parking/requests')).items]).toEqual([
+      'open',
+      [],
+    ]);
+  });
+});
+
+test('reminders come once each, across restarts', async () => {
+  const storage = await scratchStorage();
+  const first = await startServer({ storage });
+  const { admin, add } = await first.foundEstate();
+  const guest = await add('Guest');
+  await lend(admin, await offerSpot(admin), guest);
+  await first.close();
+
+  let kinds;
+  for (const clock of ['13:10', '13:20', '19:40', '19:50']) {
+    const later = await startServer({ storage, now: `2027-06-12T${clock}+02:00` });
+    await later.settle();
+    kinds = await inboxKinds(client(later.url, guest.token));
+    await later.close();
+  }
+  expect(kinds).toEqual(['parking_accepted', 'parking_starts_soon', 'parking_ends_soon']);
+});

@@ -1,0 +1,297 @@
+import { DAY } from '@estate/contract';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { everything, rich } from './support/residents';
+import { refusal, startServer } from './support/server';
+
+const server = await startServer();
+let estate, admin, anna, ola;
+beforeEach(async () => {
+  estate = await server.foundEstate();
+  [admin, anna, ola] = [estate.admin, await estate.add('Anna Kowal'), await estate.add('Ola')];
+});
+
+const texts = async (person, query = {}) =>
+  (await everything(person, '/posts', query)).map(({ text }) => text);
+
+describe('reading', () => {
+  test('25 posts of one millisecond come once each, while more arrive', async () => {
+    for (let number = 1; number <= 25; number++) await anna.post('/posts', { text: `${number}` });
+    const first = await ola.get('/posts', { limit: 10 });
+    await anna.post('/posts', { text: 'late' });
+    const second = await ola.get('/posts', { limit: 10, cursor: first.nextCursor });
+    const third = await ola.get('/posts', { limit: 10, cursor: second.nextCursor });
+    expect([first, second, third].flatMap(({ items }) => items.map(({ text }) => Number(text)))).toEqual(
+      Array.from({ length: 25 }, (_, at) => 25 - at),
+    );
+    expect(third.nextCursor).toBeNull();
+    expect(await ola.try.get('/posts', { cursor: 'broken' })).toEqual(refusal(400, 'invalid'));
+  });
+
+  test('category, tag and mentions combine', async () => {
+    await anna.post('/posts', { text: 'Lost cat #pets', category: 'lost_found' });
+    await anna.post('/posts', { ...rich`${ola} your dog #pets`, category: 'lost_found' });
+    await anna.post('/posts', rich`${ola} #pets`);
+    await anna.post('/posts', { ...rich`${ola} keys`, category: 'lost_found' });
+    expect(await texts(ola, { category: 'lost_found', tag: '#Pets', limit: 1 })).toEqual([
+      '@Ola your dog #pets',
+      'Lost cat #pets',
+    ]);
+    expect(await texts(ola, { category: 'lost_found', tag: 'pets', mentionsMe: true })).toEqual([
+      '@Ola your dog #pets',
+    ]);
+    expect(await texts(ola, { mentionsMe: true, limit: 2 })).toHaveLength(3);
+    expect(await texts(anna, { mentionsMe: true })).toEqual([]);
+  });
+
+  test('tags are stored in lowercase, found without accents, and follow edits', async () => {
+    const post = await anna.post('/posts', { text: '#Sprzątanie #sprzatanie2' });
+    await anna.post('/posts', { text: '#sprzątanie' });
+    expect(post.hashtags).toEqual(['sprzątanie', 'sprzatanie2']);
+    for (const tag of ['#SPRZĄTANIE', 'sprzatanie']) expect(await texts(ola, { tag })).toHaveLength(2);
+    await anna.patch(`/posts/${post.id}`, { text: '#spring' });
+    expect((await ola.get('/tags', { prefix: '#SPR' })).items).toEqual([
+      { tag: 'spring', uses: 1 },
+      { tag: 'sprzątanie', uses: 1 },
+    ]);
+  });
+
+  test("times carry the estate's offset", async () => {
+    expect((await anna.post('/posts', { text: 'Now' })).createdAt).toMatch(/^2027-06-\d\dT09:00:00\+02:00$/);
+  });
+});
+
+describe('writing', () => {
+  test('length counts code points', async () => {
+    expect((await anna.try.post('/posts', { text: '🎉'.repeat(5000) })).status).toBe(200);
+    for (const text of ['🎉'.repeat(5001), ' \n', 'a\0b', '\ud800'])
+      expect(await anna.try.post('/posts', { text })).toEqual(refusal(400, 'invalid'));
+  });
+
+  test('a retry posts once, even at the same moment', async () => {
+    const replies = await Promise.all(
+      [1, 2, 3].map(() => anna.post('/posts', { ...rich`Hi ${ola}`, clientId: 'draft-1' })),
+    );
+    expect(new Set(replies.map(({ id }) => id)).size).toBe(1);
+    expect([await texts(ola), (await ola.get('/notifications')).items.length]).toEqual([['Hi @Ola'], 1]);
+  });
+
+  test("an edit is marked, an admin's says so, and others may not", async () => {
+    const { id } = await anna.post('/posts', { text: 'Teh' });
+    expect(await anna.patch(`/posts/${id}`, { text: 'Teh' })).toMatchObject({ editedAt: null });
+    expect(await anna.patch(`/posts/${id}`, { text: 'The' })).toMatchObject({
+      editedAt: expect.any(String),
+      editedByAdmin: false,
+    });
+    expect(await admin.patch(`/posts/${id}`, { category: 'help' })).toMatchObject({
+      text: 'The',
+      editedByAdmin: true,
+    });
+    expect(await ola.try.patch(`/posts/${id}`, { text: 'Mine' })).toEqual(refusal(403, 'not_yours'));
+    expect(await ola.try.delete(`/posts/${id}`)).toEqual(refusal(403, 'not_yours'));
+    await admin.delete(`/posts/${id}`);
+    expect((await anna.try.get(`/posts/${id}`)).status).toBe(404);
+  });
+
+  test('only admins announce, and important ones stand out for 7 days', async () => {
+    const { id } = await anna.post('/posts', { text: 'Mine' });
+    for (const claim of [{ category: 'announcement' }, { important: true }]) {
+      expect(await anna.try.post('/posts', { text: 'x', ...claim })).toEqual(refusal(403, 'admins_only'));
+      expect(await anna.try.patch(`/posts/${id}`, claim)).toEqual(refusal(403, 'admins_only'));
+    }
+    await admin.post('/posts', { text: 'No water', category: 'announcement', important: true });
+    expect((await anna.get('/posts/important')).items).toMatchObject([{ text: 'No water' }]);
+    await server.moveClock(7 * DAY);
+    expect((await anna.get('/posts/important')).items).toEqual([]);
+  });
+
+  test('the author resolves a call for help, and nothing else', async () => {
+    const [help, general] = [
+      await anna.post('/posts', { text: 'a', category: 'help' }),
+      await anna.post('/posts', { text: 'b' }),
+    ];
+    expect((await anna.put(`/posts/${help.id}/resolved`)).resolved).toBe(true);
+    expect(await ola.try.put(`/posts/${help.id}/resolved`, { resolved: false })).toEqual(
+      refusal(403, 'not_yours'),
+    );
+    expect(await anna.try.put(`/posts/${general.id}/resolved`)).toEqual(refusal(409, 'not_resolvable'));
+  });
+});
+
+describe('mentions', () => {
+  test('the current name shows, whatever was sent, and no name is stored', async () => {
+    const post = await anna.post('/posts', {
+      text: ' 🎉 @Fake Name, hi',
+      mentions: [{ userId: ola.id, start: 4, end: 14 }],
+    });
+    expect(post).toMatchObject({ text: '🎉 @Ola, hi', mentions: [{ userId: ola.id, start: 3, end: 7 }] });
+    await ola.patch('/me', { displayName: 'Aleksandra' });
+    expect((await anna.get(`/posts/${post.id}`)).text).toBe('🎉 @Aleksandra, hi');
+    const own = await ola.post('/posts', { text: 'Goodbye' });
+    await ola.delete('/me');
+    expect((await anna.get(`/posts/${post.id}`)).text).toBe('🎉 @Former resident, hi');
+    expect(await anna.get(`/posts/${own.id}`)).toMatchObject({
+      text: 'Goodbye',
+      author: { displayName: 'Former resident' },
+    });
+    expect(JSON.stringify(await server.dump())).not.toMatch(/Fake Name|Aleksandra/);
+  });
+
+  test('only active members of the estate, at most 20, on sound ranges', async () => {
+    for (const outsider of [await estate.apply('Pending'), (await server.foundEstate()).admin]) {
+      expect(await anna.try.post('/posts', rich`${outsider}`)).toEqual(refusal(400, 'mention_not_member'));
+    }
+    const many = (count) => rich(Array(count + 1).fill(' '), ...Array(count).fill(ola));
+    expect([
+      (await anna.try.post('/posts', many(20))).status,
+      (await anna.try.post('/posts', many(21))).status,
+    ]).toEqual([200, 400]);
+    expect(
+      (await anna.try.post('/posts', { text: '@Ola', mentions: [{ userId: ola.id, start: 0, end: 9 }] })).body
+        .fields,
+    ).toHaveProperty('mentions');
+  });
+
+  test('text cannot forge a stored mention', async () => {
+    expect((await anna.post('/posts', { text: `\u0001${ola.id}\u0001` })).mentions).toEqual([]);
+  });
+
+  test('an old post can be edited after someone in it has left', async () => {
+    const { id, text, mentions } = await anna.post('/posts', rich`${ola} helo`);
+    await ola.delete('/me/membership');
+    expect(await anna.patch(`/posts/${id}`, { text: text.replace('helo', 'hello'), mentions })).toMatchObject(
+      { text: '@Ola hello', mentions },
+    );
+  });
+});
+
+describe('reactions', () => {
+  test('one replaces another, and comes off', async () => {
+    const { id } = await anna.post('/posts', { text: 'News' });
+    const socket = await server.connect(anna);
+    await ola.put(`/posts/${id}/reaction`, { kind: 'love' });
+    const reactions = { like: 1, love: 0, laugh: 0, wow: 0 };
+    expect(await ola.put(`/posts/${id}/reaction`, { kind: 'like' })).toMatchObject({
+      myReaction: 'like',
+      reactions,
+    });
+    expect((await socket.heard('post')).at(-1)).toMatchObject({
+      change: 'reacted',
+      id,
+      counts: { reactions },
+    });
+    expect((await anna.get(`/posts/${id}/reactions`)).items).toMatchObject([
+      { kind: 'like', person: { id: ola.id } },
+    ]);
+    expect(await ola.delete(`/posts/${id}/reaction`)).toMatchObject({
+      myReaction: null,
+      reactions: { like: 0 },
+    });
+  });
+
+  test('racing taps leave one each', async () => {
+    const { id } = await anna.post('/posts', { text: 'News' });
+    await Promise.all(
+      [anna, ola, admin].flatMap((person) =>
+        ['like', 'love', 'laugh', 'wow'].map((kind) => person.put(`/posts/${id}/reaction`, { kind })),
+      ),
+    );
+    expect(
+      Object.values((await anna.get(`/posts/${id}`)).reactions).reduce((sum, count) => sum + count),
+    ).toBe(3);
+  });
+});
+
+describe('comments', () => {
+  let path, post;
+  beforeEach(async () => {
+    post = await anna.post('/posts', { text: 'Post' });
+    path = `/posts/${post.id}/comments`;
+  });
+
+  test('thread one level deep, across pages', async () => {
+    const first = await ola.post(path, { text: 'first' });
+    await anna.post(path, { text: 'second' });
+    const reply = await anna.post(path, { text: 'reply', parentId: first.id });
+    await ola.post(path, { text: 'reply to reply', parentId: reply.id });
+    expect((await everything(ola, path, { limit: 1 })).map(({ text, parentId }) => [text, parentId])).toEqual(
+      [
+        ['first', null],
+        ['reply', first.id],
+        ['reply to reply', first.id],
+        ['second', null],
+      ],
+    );
+  });
+
+  test('a deleted parent leaves a placeholder while it has replies, and is not counted', async () => {
+    const parent = await ola.post(path, { text: 'regretted' });
+    const reply = await anna.post(path, { text: 'reply', parentId: parent.id });
+    expect(await anna.try.delete(`/comments/${parent.id}`)).toEqual(refusal(403, 'not_yours'));
+    await ola.delete(`/comments/${parent.id}`);
+    expect((await ola.get(path)).items).toMatchObject([
+      { deleted: true, text: '', author: null },
+      { text: 'reply' },
+    ]);
+    expect((await ola.get(`/posts/${post.id}`)).commentCount).toBe(1);
+    await admin.delete(`/comments/${reply.id}`);
+    expect((await ola.get(path)).items).toEqual([]);
+  });
+
+  test('a parent must be on the same post, and 1,000 characters is the most', async () => {
+    const elsewhere = await ola.post(`/posts/${(await ola.post('/posts', { text: 'Other' })).id}/comments`, {
+      text: 'x',
+    });
+    expect((await ola.try.post(path, { text: 'x', parentId: elsewhere.id })).status).toBe(404);
+    expect((await ola.try.post(path, { text: 'x'.repeat(1001) })).body.fields).toEqual({
+      text: 'Use at most 1000 characters',
+    });
+  });
+});
+
+describe('blocks and reports', () => {
+  test('a block hides posts, comments and mentions, but never an announcement', async () => {
+    const own = await anna.post('/posts', { text: 'Own' });
+    await anna.put(`/blocks/${admin.id}`);
+    const hidden = await admin.post('/posts', rich`Hey ${anna}`);
+    await admin.post(`/posts/${own.id}/comments`, { text: 'Hidden' });
+    await admin.post('/posts', { text: 'No water', category: 'announcement', important: true });
+    await server.settle();
+    expect(await texts(anna)).toEqual(['No water', 'Own']);
+    expect((await anna.try.get(`/posts/${hidden.id}`)).status).toBe(404);
+    expect((await anna.get(`/posts/${own.id}/comments`)).items).toEqual([]);
+    expect((await anna.get('/notifications')).items).toMatchObject([{ kind: 'announcement' }]);
+    expect(await texts(ola)).toHaveLength(3);
+    await anna.delete(`/blocks/${admin.id}`);
+    expect(await texts(anna)).toHaveLength(3);
+  });
+
+  test('admins remove or dismiss what is reported', async () => {
+    const post = await anna.post('/posts', { text: 'Fine' });
+    const comment = await anna.post(`/posts/${post.id}/comments`, { text: 'Rude' });
+    for (const person of [ola, ola, admin])
+      await person.post('/reports', { kind: 'comment', itemId: comment.id, reason: 'Unkind' });
+    await ola.post('/reports', { kind: 'post', itemId: post.id });
+    expect(
+      (await admin.get('/admin/reports')).items.map(({ preview, reports }) => [preview, reports.length]),
+    ).toEqual([
+      ['Fine', 1],
+      ['Rude', 2],
+    ]);
+    await admin.post(`/admin/reports/${comment.id}`, { verdict: 'remove' });
+    await admin.post(`/admin/reports/${post.id}`, { verdict: 'dismiss' });
+    expect([await admin.get('/admin/waiting'), (await ola.get(`/posts/${post.id}`)).commentCount]).toEqual([
+      { joins: 0, reports: 0 },
+      0,
+    ]);
+  });
+
+  test("deleting a post clears its comments' reports", async () => {
+    const post = await anna.post('/posts', { text: 'Post' });
+    await ola.post('/reports', {
+      kind: 'comment',
+      itemId: (await anna.post(`/posts/${post.id}/comments`, { text: 'Rude' })).id,
+    });
+    await anna.delete(`/posts/${post.id}`);
+    expect((await admin.get('/admin/waiting')).reports).toBe(0);
+  });
+});

@@ -1,0 +1,24 @@
+/** Hours of one day of June 2027, on the estate's wall clock. The tests' clock starts on Monday the 7th. */
+export function hours(from, to, day = 12) {
+  const time = (hour) =>
+    `2027-06-${String(day).padStart(2, '0')}T${String(Math.floor(hour)).padStart(2, '0')}:${String(Math.round((hour % 1) * 60)).padStart(2, '0')}`;
+  return { from: time(from), to: time(to) };
+}
+
+export const offerSpot = (owner, terms = {}) =>
+  owner.post('/parking/offers', { spotLabel: `${owner.name}-1`, ...hours(8, 20), ...terms });
+
+export const ask = (person, offer, window = hours(14, 20)) =>
+  person.post('/parking/requests', { offerId: offer?.id, ...window });
+
+export const tryAccept = (owner, offer, request) =>
+  owner.try.post(`/parking/offers/${offer.id}/accept`, { requestId: request.id });
+
+export async function lend(owner, offer, borrower, window = hours(14, 20)) {
+  return owner.post(`/parking/offers/${offer.id}/accept`, {
+    requestId: (await ask(borrower, offer, window)).id,
+  });
+}
+
+/** Windows as `14:00-20:00`. */
+export const clocks = (windows) => windows.map(({ from, to }) => `${from.slice(11, 16)}-${to.slice(11, 16)}`);
