@@ -8,7 +8,13 @@ const server = (name, env) => ({
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'contract', include: ['contract/test/*.test.ts'], setupFiles: 'contract/test/setup.ts' } },
+      {
+        test: {
+          name: 'contract',
+          include: ['contract/test/*.test.ts'],
+          setupFiles: 'contract/test/setup.ts',
+        },
+      },
       server('sqlite', { TEST_ENGINE: 'sqlite' }),
       ...(process.env.TEST_POSTGRES_URL ? [server('postgres', { TEST_ENGINE: 'postgres' })] : []),
     ],

@@ -12,5 +12,11 @@ const GROUND = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="102
 
 await sharp(asset('mark.svg')).toFile(asset('mark.png'));
 // Android crops its icon, so the mark has wide margins that the square icon does not need.
-const large = await sharp(asset('mark.svg')).extract({ left: 152, top: 152, width: 720, height: 720 }).resize(1024).toBuffer();
-await sharp(Buffer.from(GROUND)).composite([{ input: large }]).removeAlpha().toFile(asset('icon.png'));
+const large = await sharp(asset('mark.svg'))
+  .extract({ left: 152, top: 152, width: 720, height: 720 })
+  .resize(1024)
+  .toBuffer();
+await sharp(Buffer.from(GROUND))
+  .composite([{ input: large }])
+  .removeAlpha()
+  .toFile(asset('icon.png'));

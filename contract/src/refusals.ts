@@ -1,10 +1,17 @@
 import { accountRefusals } from './api/accounts';
 import { chatRefusals } from './api/chat';
+import { greetingRefusals } from './api/greetings';
+import { groupRefusals } from './api/groups';
+import { listingRefusals } from './api/listings';
 import { membershipRefusals } from './api/memberships';
 import { parkingRefusals } from './api/parking';
 import { peopleRefusals } from './api/people';
+import { placeRefusals } from './api/places';
 import { postRefusals } from './api/posts';
+import { reservationRefusals } from './api/reservations';
+import { structureRefusals } from './api/structure';
 import { uploadRefusals } from './api/uploads';
+import { voteRefusals } from './api/votes';
 import type { Refusals } from './endpoint';
 
 export const refusals = {
@@ -26,6 +33,13 @@ export const refusals = {
   ...postRefusals,
   ...chatRefusals,
   ...parkingRefusals,
+  ...groupRefusals,
+  ...greetingRefusals,
+  ...listingRefusals,
+  ...reservationRefusals,
+  ...placeRefusals,
+  ...structureRefusals,
+  ...voteRefusals,
 } as const satisfies Refusals;
 
 export type RefusalCode = keyof typeof refusals;

@@ -1,23 +1,19 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
+import { clientId, id, line, pageOf, paging, paragraph, priceMinor, queryFlag, timeInput } from '../fields';
+import { limits } from '../limits';
+import { flag } from '../problems';
 import {
-  clientId,
-  clockInput,
-  distinct,
-  id,
-  line,
-  pageOf,
-  paging,
-  paragraph,
-  priceMinor,
-  queryFlag,
-  time,
-  timeInput,
-} from '../fields';
-import { DAY, HOUR, limits } from '../limits';
-import { flag, type FieldProblem } from '../problems';
-import type { Stretch } from '../rules/stretches';
-import { labelKey } from '../rules/text';
+  loanSchema,
+  offerSchema,
+  ownSpotSchema,
+  parkingRequestSchema,
+  spotDetailsInput,
+  spotLabel,
+  spotSchema,
+  weeklyInput,
+  windowSchema,
+} from './parking-shapes';
 import { personSchema } from './people';
 
 export const parkingRefusals = {
@@ -39,119 +35,6 @@ export const parkingRefusals = {
   too_many_offers: [409, `You can have at most ${limits.openOffersPerMember} offers at a time`],
   too_many_requests: [409, `You can have at most ${limits.openRequestsPerMember} open requests`],
 } as const satisfies Refusals;
-
-/** What is wrong with the window of an offer or a request, and at which end. */
-export function windowProblem(
-  { from, to }: Stretch,
-  now: number,
-): (FieldProblem & { field: 'from' | 'to' }) | null {
-  if (to <= from) return { field: 'to', problem: 'window_order' };
-  if (to <= now) return { field: 'to', problem: 'window_past' };
-  if (from > now + (limits.parkingDaysAhead + 1) * DAY) return { field: 'from', problem: 'window_too_far' };
-  // Ninety days on the wall clock are an hour longer when the clocks go back.
-  if (to - from > limits.parkingWindowDays * DAY + HOUR) {
-    return { field: 'to', problem: 'window_too_long', limit: limits.parkingWindowDays };
-  }
-  return null;
-}
-
-const windowSchema = z.object({ from: time, to: time });
-export type TimeWindow = z.output<typeof windowSchema>;
-
-const spotLabel = line(1, limits.spotLabel).refine(
-  (label) => label === '' || labelKey(label) !== '',
-  flag('invalid'),
-);
-
-export const spotDetailsInput = z
-  .object({
-    location: line(0, limits.spotLocation),
-    covered: z.boolean(),
-    charger: z.boolean(),
-    accessible: z.boolean(),
-    heightLimitCm: z.int().min(100).max(600).nullable(),
-    directions: paragraph(0, limits.spotDirections),
-  })
-  .partial();
-export type SpotDetails = z.output<typeof spotDetailsInput>;
-
-const spotSchema = z.object({
-  id,
-  label: z.string(),
-  location: z.string(),
-  covered: z.boolean(),
-  charger: z.boolean(),
-  accessible: z.boolean(),
-  heightLimitCm: z.int().nullable(),
-});
-export type Spot = z.output<typeof spotSchema>;
-
-const ownSpotSchema = spotSchema.extend({ directions: z.string() });
-export type OwnSpot = z.output<typeof ownSpotSchema>;
-
-const weeklyInput = z.object({
-  /** Monday is 1. An `end` at or before `start` falls on the next day. */
-  days: distinct(z.array(z.int().min(1).max(7)).min(1).max(7)),
-  start: clockInput,
-  end: clockInput,
-});
-export type WeeklyHours = z.output<typeof weeklyInput>;
-
-const offerSchema = windowSchema.extend({
-  id,
-  owner: personSchema,
-  spotLabel: z.string(),
-  spot: spotSchema,
-  free: z.boolean(),
-  pricePerDayMinor: z.int().nullable(),
-  shared: z.boolean(),
-  instant: z.boolean(),
-  weekly: weeklyInput.nullable(),
-  status: z.enum(['open', 'taken', 'expired', 'withdrawn']),
-  takenById: id.nullable(),
-  freeWindows: z.array(windowSchema),
-  /** Offered time that is lent, to whomever. */
-  lentWindows: z.array(windowSchema),
-  /** How much of the time searched for is free. Null with no search. */
-  match: z.enum(['full', 'partial', 'none']).nullable(),
-});
-export type Offer = z.output<typeof offerSchema>;
-
-const requestSchema = windowSchema.extend({
-  id,
-  requester: personSchema,
-  note: z.string(),
-  status: z.enum(['open', 'fulfilled', 'withdrawn', 'declined', 'expired']),
-  /** Null where the request is open to all owners. */
-  offerId: id.nullable(),
-  spotLabel: z.string().nullable(),
-  owner: personSchema.nullable(),
-  /** The time asked for has since been lent to someone else. */
-  gone: z.boolean(),
-  /** Set where it asks for more time on a running loan. */
-  extendsLoanId: id.nullable(),
-  /** The loan that fulfilled it, for the two people in that loan. */
-  loanId: id.nullable(),
-});
-export type ParkingRequest = z.output<typeof requestSchema>;
-
-const loanSchema = windowSchema.extend({
-  id,
-  offerId: id,
-  requestId: id,
-  status: z.enum(['confirmed', 'cancelled', 'finished']),
-  started: z.boolean(),
-  owner: personSchema,
-  borrower: personSchema,
-  spotLabel: z.string(),
-  spot: spotSchema,
-  /** Sent only while the loan is confirmed. */
-  directions: z.string().nullable(),
-  plate: z.string().nullable(),
-  pricePerDayMinor: z.int().nullable(),
-  thanked: z.boolean(),
-});
-export type Loan = z.output<typeof loanSchema>;
 
 const optionalWindow = { from: timeInput.optional(), to: timeInput.optional() };
 const EXAMPLE_TIME = '2027-06-05T20:00';
@@ -247,7 +130,7 @@ export const parkingRequestApi = {
       offerId: id.optional(),
       ...paging,
     }),
-    output: pageOf(requestSchema),
+    output: pageOf(parkingRequestSchema),
   }),
   create: endpoint('POST /parking/requests', 'member', {
     summary: "Ask all owners, or one offer's. On an instant offer the loan is made at once",
@@ -257,15 +140,18 @@ export const parkingRequestApi = {
       offerId: id.nullish(),
       clientId: clientId.optional(),
     }),
-    output: requestSchema,
+    output: parkingRequestSchema,
   }),
-  get: endpoint('GET /parking/requests/:id', 'member', { summary: 'One request', output: requestSchema }),
+  get: endpoint('GET /parking/requests/:id', 'member', {
+    summary: 'One request',
+    output: parkingRequestSchema,
+  }),
   withdraw: endpoint('DELETE /parking/requests/:id', 'member', {
     summary: 'Withdraw a request, as its author or an admin',
   }),
   decline: endpoint('POST /parking/requests/:id/decline', 'member', {
     summary: "Decline a request aimed at one's offer",
-    output: requestSchema,
+    output: parkingRequestSchema,
   }),
   lend: endpoint('POST /parking/requests/:id/lend', 'member', {
     summary: 'Lend a spot for an open request, making a free offer where none covers it',
@@ -300,7 +186,7 @@ export const loanApi = {
     summary: 'Ask to keep the spot until a later time',
     input: z.object({ to: timeInput, clientId: clientId.optional() }),
     example: { to: EXAMPLE_TIME },
-    output: requestSchema,
+    output: parkingRequestSchema,
   }),
   thank: endpoint('POST /parking/loans/:id/thanks', 'member', {
     summary: 'Thank the owner, once',

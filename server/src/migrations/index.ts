@@ -3,6 +3,21 @@ import { accounts } from './001-accounts';
 import { feed } from './002-feed';
 import { chat } from './003-chat';
 import { parking } from './004-parking';
+import { greetings } from './005-greetings';
+import { market } from './006-market';
+import { reservations } from './007-reservations';
+import { places } from './008-places';
+import { votes } from './009-votes';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
-export const migrations: readonly Migration[] = [accounts, feed, chat, parking];
+export const migrations: readonly Migration[] = [
+  accounts,
+  feed,
+  chat,
+  parking,
+  greetings,
+  market,
+  reservations,
+  places,
+  votes,
+];

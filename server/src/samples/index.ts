@@ -2,12 +2,27 @@ import { SAMPLE_ESTATE } from '../features/accounts/sample-residents';
 import { newContext, transact, type Services } from '../platform/context';
 import { readMeta, writeMeta } from '../platform/database/migrate';
 import { RateLimiter } from '../platform/rate-limiter';
+import { sampleChats } from './chats';
 import { sampleFeed } from './feed';
+import { sampleMarket } from './market';
 import { sampleParking } from './parking';
+import { samplePlaces } from './places';
+import { sampleReservations } from './reservations';
 import { foundSampleEstate } from './residents';
 import { Stage } from './stage';
+import { sampleStructure } from './structure';
+import { sampleVotes } from './votes';
 
-const scenes = [sampleFeed, sampleParking];
+const scenes = [
+  sampleFeed,
+  sampleParking,
+  sampleStructure,
+  sampleChats,
+  sampleMarket,
+  sampleReservations,
+  samplePlaces,
+  sampleVotes,
+];
 
 /** Makes the demo's estate on the first start, whole or not at all. */
 export async function addSampleEstate(services: Services): Promise<void> {

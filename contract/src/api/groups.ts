@@ -1,0 +1,3 @@
+import type { Refusals } from '../endpoint';
+
+export const groupRefusals = {} as const satisfies Refusals;

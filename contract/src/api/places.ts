@@ -1,0 +1,3 @@
+import type { Refusals } from '../endpoint';
+
+export const placeRefusals = {} as const satisfies Refusals;

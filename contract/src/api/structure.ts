@@ -1,0 +1,3 @@
+import type { Refusals } from '../endpoint';
+
+export const structureRefusals = {} as const satisfies Refusals;

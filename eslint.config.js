@@ -1,0 +1,123 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const SOURCE = [
+  'contract/src/**/*.ts',
+  'server/src/**/*.ts',
+  'bench/**/*.ts',
+  'mobile/{app,components,constants,hooks,lib}/**/*.{ts,tsx}',
+];
+
+const SLOW_IMPORT_RULES = [
+  'no-unresolved',
+  'namespace',
+  'default',
+  'export',
+  'no-named-as-default',
+  'no-named-as-default-member',
+];
+
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const upwards = (regex, order) => ({ regex, message: `Imports run one way: ${order}.` });
+
+const ON_PHONES = [
+  {
+    regex: 'dayjs/plugin/timezone',
+    message: 'It gives Invalid Date on Hermes. The server does all zone arithmetic.',
+  },
+  {
+    regex: '^lucide-react-native$',
+    allowTypeImports: true,
+    message: 'Import each icon singly, from lucide-react-native/icons.',
+  },
+  upwards('^node:|/server/', 'mobile → contract ← server'),
+];
+const appLayer = (files, above) =>
+  forbid(files, ...ON_PHONES, upwards(`^@/(${above})`, 'app → components → hooks → lib → constants'));
+const SERVER_ORDER = 'main → app → features → platform';
+
+const notOnHermes = (use) => ({ ...use, message: 'Hermes lacks it.' });
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.cache',
+    'test-results',
+    'mobile/{ios,android}',
+    'mobile/expo-env.d.ts',
+  ]),
+  { files: ['mobile/**/*.{ts,tsx}'], extends: [expo] },
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  // tsc checks imports, and these rules would parse every package again to do the same.
+  { rules: Object.fromEntries(SLOW_IMPORT_RULES.map((rule) => [`import/${rule}`, 'off'])) },
+  {
+    files: SOURCE,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'max-lines': ['error', 300],
+    },
+  },
+
+  forbid(['contract/src/**'], ...ON_PHONES, upwards('^react|/mobile/', 'mobile → contract ← server')),
+  forbid(['server/src/features/**'], upwards('/(app|main)$|/(commands|samples|mobile)(/|$)', SERVER_ORDER)),
+  forbid(
+    ['server/src/platform/**'],
+    upwards('/(app|main)$|/(features|commands|samples|mobile)(/|$)', SERVER_ORDER),
+  ),
+  forbid(['mobile/app/**'], ...ON_PHONES),
+  appLayer(['mobile/components/**'], 'app/'),
+  appLayer(['mobile/components/ui/**'], 'app/|hooks/|components/(?!ui/)'),
+  forbid(
+    ['mobile/hooks/**', 'mobile/lib/**'],
+    ...ON_PHONES,
+    upwards('^@/(app|components)/', 'components → hooks → lib'),
+    {
+      regex: '^expo-router',
+      message: 'Only screens and components navigate.',
+    },
+  ),
+  appLayer(['mobile/lib/**'], 'app/|components/|hooks/'),
+  appLayer(['mobile/constants/**'], 'app/|components/|hooks/|lib/'),
+
+  {
+    files: ['contract/src/**', 'mobile/{app,components,constants,hooks,lib}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => notOnHermes({ property })),
+        ...[
+          'PluralRules',
+          'RelativeTimeFormat',
+          'ListFormat',
+          'Segmenter',
+          'DisplayNames',
+          'supportedValuesOf',
+        ].map((property) => notOnHermes({ object: 'Intl', property })),
+        { object: 'Alert', property: 'alert', message: 'It does nothing in a browser. Use confirm().' },
+      ],
+    },
+  },
+  {
+    files: ['mobile/*.js', 'mobile/__tests__/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);

@@ -1,0 +1,29 @@
+import { Tabs } from 'expo-router/js-tabs';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AboveTabBar } from '@/components/layout/ScreenFrame';
+import { TabBar, type Tab } from '@/components/layout/TabBar';
+import { useUnreadMessages } from '@/hooks/useChat';
+
+export default function TabsNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const tabs: Tab[] = [
+    { name: 'index', label: t('tabs.feed'), glyph: House },
+    { name: 'messages', label: t('tabs.messages'), glyph: MessageCircle, unread: useUnreadMessages() },
+    { name: 'services', label: t('tabs.services'), glyph: LayoutGrid },
+    { name: 'profile', label: t('tabs.profile'), glyph: User },
+  ];
+  return (
+    <AboveTabBar value>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}>
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </AboveTabBar>
+  );
+}

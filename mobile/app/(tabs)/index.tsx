@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FeedFilters } from '@/components/feed/FeedFilters';
+import { FeedList } from '@/components/feed/FeedList';
+import { ImportantStrip } from '@/components/feed/ImportantStrip';
+import { TabHeader } from '@/components/layout/Headers';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { BellButton } from '@/components/notifications/BellButton';
+import { ParkingStrip } from '@/components/parking/ParkingStrip';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+
+export default function FeedRoute(): ReactNode {
+  const { t } = useTranslation();
+  const header = (
+    <TabHeader title={t('tabs.feed')}>
+      <ChoiceChip
+        role="button"
+        chosen
+        glyph={SquarePen}
+        label={t('feed.newPost')}
+        onPress={() => router.push('/post/new')}
+      />
+      <BellButton />
+    </TabHeader>
+  );
+  const highlights = (
+    <>
+      <ImportantStrip />
+      <ParkingStrip />
+    </>
+  );
+  return (
+    <ScreenFrame header={header}>
+      <FeedFilters />
+      <FeedList highlights={highlights} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,96 @@
+import '@/lib/i18n';
+import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppShell } from '@/components/layout/AppShell';
+import { MemberServices } from '@/components/layout/MemberServices';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { Loaded } from '@/components/shared/Loaded';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { ResidentContext, useLastResident, useMe } from '@/hooks/useMe';
+import { restoreSession } from '@/lib/session/lifecycle';
+import { useSession } from '@/lib/stores/session.store';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A route that is in none of the lists below is open to anyone. */
+const MEMBER_ROUTES = [
+  '(tabs)',
+  'post',
+  'neighbour',
+  'notifications',
+  'photos',
+  'report',
+  'chat',
+  'parking',
+  'listing',
+  'reservations',
+  'places',
+  'estate',
+  'votes',
+  'account',
+];
+
+/** The one place that decides which screens someone may see. When that changes, the first that is allowed opens. */
+function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
+  const query = useMe();
+  const me = signedIn ? query.data : undefined;
+  const resident = useLastResident(me);
+  const isMember = Boolean(me?.estate);
+  const isWaiting = me?.membership?.status === 'pending';
+  useLiveUpdates();
+
+  if (signedIn && !me) {
+    return (
+      <ScreenFrame header={null}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <ResidentContext value={resident}>
+      {isMember && <MemberServices />}
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isMember}>
+          {MEMBER_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={isMember && Boolean(resident?.isAdmin)}>
+          <Stack.Screen name="admin" />
+        </Stack.Protected>
+        <Stack.Protected guard={isWaiting}>
+          <Stack.Screen name="waiting" />
+        </Stack.Protected>
+        <Stack.Protected guard={signedIn && !isMember && !isWaiting}>
+          <Stack.Screen name="join" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </ResidentContext>
+  );
+}
+
+export default function RootNavigator(): ReactNode {
+  const session = useSession((state) => state.session);
+  useEffect(() => void restoreSession().finally(SplashScreen.hide), []);
+  return <AppShell>{session !== undefined && <GuardedStack signedIn={session !== null} />}</AppShell>;
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppShell>
+      <BlankSlate
+        glyph={CircleAlert}
+        title={t('common.unexpected')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    </AppShell>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { useAdminWaiting } from '@/hooks/useAdmin';
+
+const open = (path: string) => (): void => router.push(path);
+
+export default function AdminRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { joins, reports } = useAdminWaiting();
+  return (
+    <StackScreen title={t('admin.title')} list="/profile">
+      <ScrollBody>
+        <ListGroup label={t('admin.people')}>
+          <ListRow glyph={UserPlus} label={t('admin.joins')} count={joins} onPress={open('/admin/joins')} />
+          <ListRow glyph={QrCode} label={t('admin.joinCode')} onPress={open('/admin/join-code')} />
+        </ListGroup>
+        <ListGroup label={t('admin.content')}>
+          <ListRow glyph={Megaphone} label={t('admin.announce')} onPress={open('/post/new?announce=1')} />
+          <ListRow glyph={Flag} label={t('admin.reports')} count={reports} onPress={open('/admin/reports')} />
+          <ListRow glyph={SquareParking} label={t('admin.spots')} onPress={open('/admin/spots')} />
+        </ListGroup>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { groupCode, membershipApi } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Loaded } from '@/components/shared/Loaded';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Column, Row } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { corners, space } from '@/constants/theme';
+import { useResource, useWrite } from '@/hooks/useApi';
+import { useResident } from '@/hooks/useMe';
+import { shareText } from '@/lib/device/share';
+import { usePalette } from '@/lib/theme';
+import { confirm } from '@/lib/utils/confirm';
+
+export default function JoinCodeRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { white } = usePalette();
+  const { estate } = useResident();
+  const renew = useWrite(membershipApi.renewJoinCode);
+
+  async function regenerate(): Promise<void> {
+    const question = {
+      title: t('admin.regenerateTitle'),
+      body: t('admin.regenerateBody'),
+      action: t('admin.regenerate'),
+      destructive: true,
+    };
+    if (await confirm(question)) await renew.run({});
+  }
+
+  return (
+    <StackScreen title={t('admin.joinCode')} list="/admin">
+      <Loaded query={useResource(membershipApi.joinCode, {})}>
+        {({ joinCode, link }) => (
+          <>
+            <ScrollBody>
+              <Column gap="lg" align="center">
+                <Words kind="title" centred>
+                  {estate.name}
+                </Words>
+                {/* White in dark mode too, or scanners would not find it. */}
+                <View
+                  role="img"
+                  aria-label={t('admin.joinCode')}
+                  style={{ padding: space.xl, borderRadius: corners.xl, backgroundColor: white }}
+                >
+                  <QRCode value={link} size={220} />
+                </View>
+                <Words kind="lead" selectable testID="join-code">
+                  {groupCode(joinCode)}
+                </Words>
+                <Words ink="second" centred>
+                  {t('admin.joinCodeBody')}
+                </Words>
+              </Column>
+            </ScrollBody>
+            <StickyBar>
+              <Row>
+                <ActionButton
+                  grow
+                  look="outlined"
+                  label={t('admin.regenerate')}
+                  busy={renew.pending}
+                  onPress={regenerate}
+                />
+                <ActionButton
+                  grow
+                  label={t('admin.shareLink')}
+                  onPress={() => shareText(t('admin.invitation', { estate: estate.name, link }))}
+                />
+              </Row>
+            </StickyBar>
+          </>
+        )}
+      </Loaded>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import { reportApi } from '@estate/contract';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportCard } from '@/components/admin/ReportCard';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { usePages } from '@/hooks/useApi';
+
+export default function ReportsRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('admin.reports')} list="/admin">
+      <PagedList
+        paged={usePages(reportApi.queue, {})}
+        empty={<BlankSlate glyph={Flag} title={t('admin.noReports')} />}
+        renderItem={(item) => <ReportCard item={item} />}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { postApi } from '@estate/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NeighbourCard } from '@/components/feed/NeighbourCard';
+import { PostCard } from '@/components/feed/PostCard';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Loaded } from '@/components/shared/Loaded';
+import { PagedList } from '@/components/shared/PagedList';
+import { Words } from '@/components/ui/Words';
+import { usePages } from '@/hooks/useApi';
+import { useNeighbour } from '@/hooks/useMembers';
+
+export default function NeighbourRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const posts = usePages(postApi.list, { authorId: id });
+  return (
+    <StackScreen title={t('neighbour.title')} list="/">
+      <Loaded query={useNeighbour(id)}>
+        {(person) => (
+          <PagedList
+            paged={posts}
+            header={
+              <>
+                <NeighbourCard person={person} />
+                <Words kind="section">{t('neighbour.posts')}</Words>
+              </>
+            }
+            empty={
+              <Words ink="faint">{t(person.blocked ? 'neighbour.postsHidden' : 'neighbour.noPosts')}</Words>
+            }
+            renderItem={(post) => <PostCard post={post} />}
+          />
+        )}
+      </Loaded>
+    </StackScreen>
+  );
+}

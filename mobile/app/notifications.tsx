@@ -1,0 +1,35 @@
+import { notificationApi } from '@estate/contract';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { usePages, useWrite } from '@/hooks/useApi';
+import { useUnreadNotifications } from '@/hooks/useNotifications';
+
+export default function NotificationsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const markAllRead = useWrite(notificationApi.markAllRead);
+  const action = useUnreadNotifications() > 0 && (
+    <GlyphButton
+      glyph={CheckCheck}
+      look="brand"
+      label={t('inbox.markAllRead')}
+      onPress={() => markAllRead.run({})}
+    />
+  );
+  return (
+    <StackScreen title={t('inbox.title')} list="/" action={action}>
+      <PagedList
+        flush
+        paged={usePages(notificationApi.list, {})}
+        empty={<BlankSlate glyph={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')} />}
+        renderItem={(item) => <NotificationRow item={item} />}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { OfferForm } from '@/components/parking/OfferForm';
+import { Loaded } from '@/components/shared/Loaded';
+import { useOffer, useOwnSpots } from '@/hooks/useParking';
+
+/** `after` names an offer to continue. */
+export default function NewOfferRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { after } = useLocalSearchParams<{ after?: string }>();
+  const continued = useOffer(after);
+  return (
+    <StackScreen title={t('parking.offerSpot')} list="/parking">
+      <Loaded query={useOwnSpots()}>
+        {({ items }) =>
+          after ? (
+            <Loaded query={continued}>{(before) => <OfferForm spots={items} before={before} />}</Loaded>
+          ) : (
+            <OfferForm spots={items} />
+          )
+        }
+      </Loaded>
+    </StackScreen>
+  );
+}

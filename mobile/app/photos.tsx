@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { PhotoViewer } from '@/components/photos/PhotoViewer';
+
+export default function PhotosRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { ids = '', at } = useLocalSearchParams<{ ids?: string; at?: string }>();
+  const [index, setIndex] = useState(Number(at) || 0);
+  const uploadIds = ids.split(',');
+  return (
+    <StackScreen title={t('photos.numbered', { number: index + 1, count: uploadIds.length })} list="/">
+      <PhotoViewer uploadIds={uploadIds} index={index} onIndex={setIndex} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { membershipApi } from '@estate/contract';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OutsiderHeader } from '@/components/join/OutsiderHeader';
+import { ScreenFrame, ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useWrite } from '@/hooks/useApi';
+import { useMe } from '@/hooks/useMe';
+import { confirm } from '@/lib/utils/confirm';
+
+export default function WaitingRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { estateName: estate = '', buildingName, unit = '' } = useMe().data?.membership ?? {};
+  const leave = useWrite(membershipApi.leave);
+
+  async function cancel(): Promise<void> {
+    if (await confirm({ title: t('join.cancelTitle'), action: t('join.cancelRequest'), destructive: true }))
+      await leave.run({});
+  }
+
+  return (
+    <ScreenFrame header={<OutsiderHeader />}>
+      <ScrollBody>
+        <BlankSlate
+          glyph={Hourglass}
+          title={t('join.waiting')}
+          body={t('join.waitingBody', { estate, building: buildingName ?? '', unit })}
+        />
+      </ScrollBody>
+      <StickyBar>
+        <ActionButton look="outlined" label={t('join.cancelRequest')} busy={leave.pending} onPress={cancel} />
+      </StickyBar>
+    </ScreenFrame>
+  );
+}

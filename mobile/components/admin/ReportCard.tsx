@@ -1,0 +1,66 @@
+import { reportApi, type ReportedItem } from '@estate/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { Tag } from '@/components/ui/Tag';
+import { Words } from '@/components/ui/Words';
+import { useWrite } from '@/hooks/useApi';
+import { confirm } from '@/lib/utils/confirm';
+
+export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
+  const { t } = useTranslation();
+  const settle = useWrite(reportApi.settle);
+  const { id } = item;
+
+  async function remove(): Promise<void> {
+    if (await confirm({ title: t('admin.removeTitle'), action: t('common.remove'), destructive: true }))
+      await settle.run({ id, verdict: 'remove' });
+  }
+
+  return (
+    <Card testID="report">
+      <Row>
+        <PersonLine person={item.author} />
+        <Tag label={t(`admin.reportedKinds.${item.kind}`)} />
+      </Row>
+      <Words numberOfLines={6}>{item.preview}</Words>
+      {item.reports.map(({ reporter, reason }) => (
+        <Callout
+          key={reporter.id}
+          accent="warning"
+          text={[t('admin.reportedBy', { name: reporter.displayName }), reason].filter(Boolean).join(': ')}
+        />
+      ))}
+      <Row wrap>
+        <ActionButton
+          grow
+          compact
+          look="quiet"
+          label={t('admin.open')}
+          onPress={() => router.push(item.link)}
+        />
+        <ActionButton
+          grow
+          compact
+          look="outlined"
+          label={t('admin.dismiss')}
+          disabled={settle.pending}
+          onPress={() => settle.run({ id, verdict: 'dismiss' })}
+        />
+        <ActionButton
+          grow
+          compact
+          look="danger"
+          label={t('common.remove')}
+          disabled={settle.pending}
+          onPress={remove}
+        />
+      </Row>
+    </Card>
+  );
+}

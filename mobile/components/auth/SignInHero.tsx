@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import mark from '@/assets/mark.png';
+import { Words } from '@/components/ui/Words';
+import { brandGradient } from '@/constants/theme';
+
+export function SignInHero(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LinearGradient
+      colors={brandGradient}
+      locations={[0, 0.6, 1]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.hero}
+    >
+      <Image source={mark} accessibilityLabel="" style={styles.mark} />
+      <Words kind="hero" ink="onBrand">
+        {t('common.appName')}
+      </Words>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { height: 320, alignItems: 'center', justifyContent: 'center' },
+  // The picture has wide margins of its own.
+  mark: { width: 200, height: 200, marginVertical: -32 },
+});

@@ -1,0 +1,116 @@
+import type { Message } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Column, Row } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { corners, space } from '@/constants/theme';
+import { deliver } from '@/lib/chat/sending';
+import { wordMessage } from '@/lib/chat/wording';
+import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
+import { themed, useStyles } from '@/lib/theme';
+import { wordClock, wordDay } from '@/lib/time/wording';
+
+interface BubbleProps {
+  body: string;
+  note: string;
+  mine: boolean;
+  sender?: string;
+}
+
+function Bubble({ body, note, mine, sender }: BubbleProps): ReactNode {
+  const styles = useStyles(sheets);
+  return (
+    <View testID="bubble" style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
+      {sender ? (
+        <Words kind="tag" ink="brand" numberOfLines={1}>
+          {sender}
+        </Words>
+      ) : null}
+      <Words ink={mine ? 'onBrand' : 'main'} selectable>
+        {body}
+      </Words>
+      <Words kind="meta" ink={mine ? 'onBrand' : 'faint'} style={styles.note}>
+        {note}
+      </Words>
+    </View>
+  );
+}
+
+function CentredLine({ text }: { text: string }): ReactNode {
+  return (
+    <Words kind="meta" ink="faint" centred style={useStyles(sheets).line}>
+      {text}
+    </Words>
+  );
+}
+
+interface SentMessageProps {
+  message: Message;
+  previous: Message | undefined;
+  mine: boolean;
+  inGroup: boolean;
+}
+
+export function SentMessage({ message, previous, mine, inGroup }: SentMessageProps): ReactNode {
+  const { sentAt, author } = message;
+  const opensDay = previous?.sentAt.slice(0, 10) !== sentAt.slice(0, 10);
+  const showsSender = inGroup && !mine && (opensDay || previous.system || previous.authorId !== author.id);
+  return (
+    <Column>
+      {opensDay && <CentredLine text={wordDay(sentAt)} />}
+      {message.system ? (
+        <CentredLine text={wordMessage(message)} />
+      ) : (
+        <Bubble
+          body={message.body}
+          note={wordClock(sentAt)}
+          mine={mine}
+          sender={showsSender ? author.displayName : undefined}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function PendingMessage({ message }: { message: UnsentMessage }): ReactNode {
+  const { t } = useTranslation();
+  const isSending = useOutbox(({ sending }) => sending.includes(message.clientId));
+  return (
+    <Column>
+      <Bubble body={message.body} note={t(isSending ? 'chat.sending' : 'chat.notSent')} mine />
+      {!isSending && (
+        <Row style={{ alignSelf: 'flex-end' }}>
+          <ActionButton
+            compact
+            look="quiet"
+            label={t('common.delete')}
+            onPress={() => dropUnsent(message.clientId)}
+          />
+          <ActionButton compact look="quiet" label={t('chat.retry')} onPress={() => deliver(message)} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const sheets = themed((hues) => ({
+  bubble: {
+    maxWidth: '82%',
+    marginVertical: 3,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.lg,
+  },
+  mine: { alignSelf: 'flex-end', borderBottomRightRadius: corners.xs, backgroundColor: hues.brandFill },
+  theirs: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: corners.xs,
+    borderWidth: 1,
+    borderColor: hues.divider,
+    backgroundColor: hues.card,
+  },
+  note: { alignSelf: 'flex-end' },
+  line: { paddingVertical: space.sm },
+}));

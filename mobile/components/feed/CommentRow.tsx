@@ -1,0 +1,96 @@
+import { commentApi, type PostComment } from '@estate/contract';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RichWords } from '@/components/mentions/RichWords';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { reportAction } from '@/components/shared/report-action';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { Words } from '@/components/ui/Words';
+import { corners, space } from '@/constants/theme';
+import { useResident } from '@/hooks/useMe';
+import { useCommentWrite } from '@/hooks/usePosts';
+import { wordHistory } from '@/lib/feed/wording';
+import { themed, useStyles } from '@/lib/theme';
+import { confirm } from '@/lib/utils/confirm';
+
+interface CommentRowProps {
+  comment: PostComment;
+  highlighted: boolean;
+  onReply(): void;
+  onEdit(): void;
+}
+
+export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { user, isAdmin } = useResident();
+  const remove = useCommentWrite(commentApi.remove);
+  const { id, author } = comment;
+
+  if (!author) {
+    return (
+      <Words kind="small" ink="faint" style={styles.placeholder}>
+        {t(comment.deleted ? 'comments.deleted' : 'comments.hidden')}
+      </Words>
+    );
+  }
+
+  async function deleteComment(): Promise<void> {
+    if (await confirm({ title: t('comments.deleteTitle'), action: t('common.delete'), destructive: true }))
+      await remove.run({ id });
+  }
+
+  const mayChange = isAdmin || author.id === user.id;
+  return (
+    <View
+      testID="comment"
+      style={[styles.comment, comment.parentId !== null && styles.reply, highlighted && styles.highlighted]}
+    >
+      <View style={styles.byline}>
+        <PersonLine person={author} size={32} details={wordHistory(comment)} />
+        <GlyphButton
+          glyph={Reply}
+          size={18}
+          label={t('comments.replyTo', { name: author.displayName })}
+          onPress={onReply}
+        />
+        <MenuButton
+          title={t('comments.one')}
+          label={t('comments.actions')}
+          actions={[
+            mayChange && { label: t('common.edit'), glyph: Pencil, onPress: onEdit },
+            author.id !== user.id && reportAction('comment', id),
+            mayChange && {
+              label: t('common.delete'),
+              glyph: Trash,
+              destructive: true,
+              onPress: deleteComment,
+            },
+          ]}
+        />
+      </View>
+      <RichWords rich={comment} folds />
+    </View>
+  );
+}
+
+const sheets = themed((hues) => ({
+  comment: {
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    borderRadius: corners.lg,
+    borderWidth: 1,
+    borderColor: hues.divider,
+    backgroundColor: hues.card,
+  },
+  reply: { marginLeft: space.xl, marginTop: -space.xs },
+  highlighted: { borderColor: hues.brand },
+  byline: { flexDirection: 'row', marginRight: -space.md },
+  placeholder: { padding: space.md, fontStyle: 'italic' },
+}));

@@ -1,0 +1,80 @@
+import { tagKey, type Post } from '@estate/contract';
+import { router, useScrollToTop } from 'expo-router';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type FlatList } from 'react-native';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Column } from '@/components/ui/Flex';
+import { corners, floatingShadow, space } from '@/constants/theme';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useFeed } from '@/hooks/usePosts';
+import { resetFeedFilter, useFeedFilter } from '@/lib/stores/feed-filter.store';
+import { PostCard } from './PostCard';
+
+/** `highlights` stand above the posts while no filter is on. */
+export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { category, mentionsMe, tag: typed, timesPosted } = useFeedFilter();
+  const tag = useDebounced(tagKey(typed)) || undefined;
+  const feed = useFeed({ category, mentionsMe, tag });
+  const isFiltered = Boolean(category ?? mentionsMe ?? tag);
+
+  const list = useRef<FlatList<Post>>(null);
+  useScrollToTop(list);
+  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useEffect(toTop, [category, mentionsMe, tag, timesPosted]);
+
+  const empty = isFiltered ? (
+    <BlankSlate
+      glyph={SearchX}
+      title={t('feed.noMatches')}
+      action={{ label: t('feed.clearFilters'), onPress: () => resetFeedFilter() }}
+    />
+  ) : (
+    <BlankSlate
+      glyph={Newspaper}
+      title={t('feed.empty')}
+      action={{ label: t('feed.writeFirst'), onPress: () => router.push('/post/new') }}
+    />
+  );
+
+  return (
+    <Column grow>
+      <PagedList
+        ref={list}
+        testID="feed"
+        paged={feed}
+        onRefresh={feed.showNews}
+        initialNumToRender={5}
+        header={!isFiltered && highlights}
+        empty={empty}
+        renderItem={(post) => <PostCard post={post} />}
+      />
+      {feed.hasNews && (
+        <ActionButton
+          compact
+          glyph={ArrowUp}
+          label={t('feed.newPosts')}
+          style={styles.pill}
+          onPress={() => feed.showNews().then(toTop)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: corners.pill,
+    ...floatingShadow,
+  },
+});

@@ -1,0 +1,21 @@
+import { links } from '@estate/contract';
+import { router } from 'expo-router';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Strip } from '@/components/ui/Strip';
+import { useImportantPosts } from '@/hooks/usePosts';
+
+export function ImportantStrip(): ReactNode {
+  const { t } = useTranslation();
+  return useImportantPosts().map(({ id, text }) => (
+    <Strip
+      key={id}
+      glyph={Megaphone}
+      accent="coral"
+      lead={t('feed.important')}
+      text={text.replace(/\s+/g, ' ')}
+      onPress={() => router.push(links.post(id))}
+    />
+  ));
+}

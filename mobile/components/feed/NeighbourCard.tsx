@@ -1,0 +1,78 @@
+import { peopleApi, type Reply } from '@estate/contract';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactButton } from '@/components/chat/ContactButton';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { useResident } from '@/hooks/useMe';
+import { useBlockWrite } from '@/hooks/useMembers';
+import { confirm } from '@/lib/utils/confirm';
+
+export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card> }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useResident();
+  const block = useBlockWrite(peopleApi.block);
+  const unblock = useBlockWrite(peopleApi.unblock);
+  const { id, displayName: name, blocked, active } = person;
+
+  async function askAndBlock(): Promise<void> {
+    const question = {
+      title: t('neighbour.blockTitle', { name }),
+      body: t('neighbour.blockBody'),
+      action: t('neighbour.block'),
+      destructive: true,
+    };
+    if (await confirm(question)) await block.run({ id });
+  }
+
+  return (
+    <Card>
+      <Column gap="xs" align="center">
+        <Avatar person={person} size={80} />
+        <Words kind="title" centred>
+          {name}
+        </Words>
+        <Words ink="second">{active ? person.buildingName : t('neighbour.left')}</Words>
+      </Column>
+      {blocked && <Callout accent="warning" text={t('neighbour.blocked')} />}
+      {id !== user.id && (
+        <Row>
+          {blocked ? (
+            <ActionButton
+              grow
+              compact
+              look="outlined"
+              label={t('neighbour.unblock')}
+              busy={unblock.pending}
+              onPress={() => unblock.run({ id })}
+            />
+          ) : (
+            <ActionButton
+              grow
+              compact
+              look="outlined"
+              label={t('neighbour.block')}
+              busy={block.pending}
+              onPress={askAndBlock}
+            />
+          )}
+          {active && !blocked && (
+            <ContactButton
+              grow
+              compact
+              look="filled"
+              glyph={MessageCircle}
+              label={t('neighbour.message')}
+              about={{ memberIds: [id] }}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}

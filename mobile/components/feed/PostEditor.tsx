@@ -1,0 +1,83 @@
+import { limits, postCategories, type postApi, type Received } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormToggle } from '@/components/forms/Fields';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { MentionInput } from '@/components/mentions/MentionInput';
+import { MentionPicker } from '@/components/mentions/MentionPicker';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { CharacterCount } from '@/components/shared/CharacterCount';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useResident } from '@/hooks/useMe';
+import { useRichField } from '@/hooks/useRichField';
+import { postFormSchema, type PostValues } from '@/lib/feed/post-form';
+import { uploadedUrls } from '@/lib/photos/upload';
+import { useDrafts } from '@/lib/stores/drafts.store';
+import { confirm } from '@/lib/utils/confirm';
+
+interface PostEditorProps {
+  draftKey: string;
+  defaults: PostValues;
+  action: string;
+  onSave(post: Received<typeof postApi.create>): Promise<void>;
+}
+
+export function PostEditor({ draftKey, defaults, action, onSave }: PostEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { isAdmin } = useResident();
+  const form = useDraftedForm({ schema: postFormSchema, defaults, draftKey });
+  const { control } = form;
+  const { editor, error } = useRichField(control);
+  const hasDraft = useDrafts((drafts) => draftKey in drafts);
+  const isAnnouncement = useWatch({ control, name: 'category' }) === 'announcement';
+  const categories = postCategories.filter((category) => isAdmin || category !== 'announcement');
+
+  const save = form.submit(async ({ photos, ...post }, clientId) =>
+    onSave({ ...post, clientId, photoUrls: await uploadedUrls(photos) }),
+  );
+
+  async function discard(): Promise<void> {
+    if (await confirm({ title: t('editor.discardTitle'), action: t('editor.discard'), destructive: true }))
+      form.startOver();
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        <FieldFrame error={error}>
+          <MentionInput
+            editor={editor}
+            label={t('editor.text')}
+            placeholder={t('editor.placeholder')}
+            minHeight={150}
+            wrong={Boolean(error)}
+            autoFocus
+          />
+          <CharacterCount text={editor.value.text} limit={limits.postText} />
+        </FieldFrame>
+        <FormChips
+          control={control}
+          name="category"
+          label={t('editor.category')}
+          choices={categories.map((value) => ({ value, label: t(`feed.categories.${value}`) }))}
+        />
+        {isAnnouncement && (
+          <FormToggle
+            control={control}
+            name="important"
+            label={t('editor.important')}
+            hint={t('editor.importantHint')}
+          />
+        )}
+        <PhotoField control={control} name="photos" most={limits.postPhotos} />
+        {hasDraft && <ActionButton compact look="quiet" label={t('editor.discard')} onPress={discard} />}
+      </ScrollBody>
+      <MentionPicker editor={editor} />
+      <SubmitBar form={form} label={action} onPress={save} />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Post, PostComment } from '@estate/contract';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
+import { goBack } from '@/components/layout/Headers';
+import { PagedList } from '@/components/shared/PagedList';
+import { Words } from '@/components/ui/Words';
+import { useComments } from '@/hooks/usePosts';
+import { CommentComposer, type CommentTarget } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+import { PostCard } from './PostCard';
+
+const DETAIL = { onDeleted: (): void => goBack('/') };
+const LAYOUT_PAUSE = 80;
+
+/** A post above its comments. It scrolls to the comment that a link names, and to one just written. */
+export function PostThread({ post, commentId }: { post: Post; commentId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const [soughtId, setSoughtId] = useState(commentId);
+  const [target, setTarget] = useState<CommentTarget | null>(null);
+  const comments = useComments(post.id, soughtId);
+  const threadIds = useMemo(
+    () =>
+      [post, ...comments.items].flatMap(({ author, mentions }) => [
+        author?.id ?? '',
+        ...mentions.map(({ userId }) => userId),
+      ]),
+    [post, comments.items],
+  );
+
+  const list = useRef<FlatList<PostComment>>(null);
+  const soughtIndex = comments.items.findIndex(({ id }) => id === soughtId);
+  const [misses, setMisses] = useState(0);
+  useEffect(() => {
+    if (soughtIndex < 0) return;
+    const timer = setTimeout(
+      () => list.current?.scrollToIndex({ index: soughtIndex, viewPosition: 0.5, animated: false }),
+      LAYOUT_PAUSE,
+    );
+    return () => clearTimeout(timer);
+  }, [soughtIndex, misses]);
+
+  return (
+    <>
+      <PagedList
+        ref={list}
+        paged={comments}
+        // A row far down has not been measured. Moving towards it mounts more rows, and it is tried again.
+        onScrollToIndexFailed={() => {
+          list.current?.scrollToEnd({ animated: false });
+          setMisses((count) => Math.min(count + 1, comments.items.length));
+        }}
+        header={
+          <>
+            <PostCard post={post} detail={DETAIL} />
+            <Words kind="section">
+              {post.commentCount > 0
+                ? t('feed.commentCount', { count: post.commentCount })
+                : t('comments.title')}
+            </Words>
+          </>
+        }
+        empty={<Words ink="faint">{t('comments.empty')}</Words>}
+        renderItem={(comment) => (
+          <CommentRow
+            comment={comment}
+            highlighted={comment.id === soughtId}
+            onReply={() => setTarget({ act: 'reply', comment })}
+            onEdit={() => setTarget({ act: 'edit', comment })}
+          />
+        )}
+      />
+      <CommentComposer
+        key={target?.act === 'edit' ? target.comment.id : 'new'}
+        postId={post.id}
+        threadIds={threadIds}
+        target={target}
+        onDone={(sent) => {
+          setTarget(null);
+          if (sent) setSoughtId(sent.id);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { postApi, reactionKinds, type Post, type ReactionKind } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loaded } from '@/components/shared/Loaded';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+import { corners, space } from '@/constants/theme';
+import { usePages } from '@/hooks/useApi';
+import { feel } from '@/lib/device/touch';
+import { toggleReaction } from '@/lib/feed/reactions';
+import { themed, useStyles } from '@/lib/theme';
+
+const EMOJI: Record<ReactionKind, string> = { like: '👍', love: '❤️', laugh: '😂', wow: '😮' };
+
+export function ReactionButtons({ post, onLongPress }: { post: Post; onLongPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  return reactionKinds.map((kind) => {
+    const [count, mine] = [post.reactions[kind], post.myReaction === kind];
+    return (
+      <Tappable
+        key={kind}
+        role="checkbox"
+        aria-checked={mine}
+        aria-label={t('feed.reactionCount', { name: t(`feed.reactions.${kind}`), count })}
+        onLongPress={onLongPress}
+        onPress={() => {
+          feel.choice();
+          toggleReaction(post, kind);
+        }}
+      >
+        <View style={[styles.pill, mine && styles.mine]}>
+          <Words kind="small">{EMOJI[kind]}</Words>
+          {count > 0 && (
+            <Words kind="chip" ink={mine ? 'brand' : 'second'}>
+              {count}
+            </Words>
+          )}
+        </View>
+      </Tappable>
+    );
+  });
+}
+
+export function ReactorsSheet({ postId, onClose }: { postId: string; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { items, query } = usePages(postApi.reactions, { id: postId }, { fleeting: true, staleTime: 0 });
+  return (
+    <Sheet title={t('feed.whoReacted')} onClose={onClose}>
+      <Loaded query={query}>
+        {() => (
+          <>
+            {items.length === 0 && <ListRow label={t('feed.noReactions')} />}
+            {items.map(({ person, kind }) => (
+              <ListRow
+                key={person.id}
+                label={person.displayName}
+                detail={person.buildingName}
+                leading={<Avatar person={person} size={32} />}
+                trailing={<Words kind="input">{EMOJI[kind]}</Words>}
+              />
+            ))}
+            {query.hasNextPage && (
+              <ActionButton compact look="quiet" label={t('common.showMore')} onPress={query.fetchNextPage} />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+const sheets = themed((hues) => ({
+  pill: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 5,
+    borderRadius: corners.pill,
+    borderWidth: 1,
+    borderColor: hues.sunken,
+    backgroundColor: hues.sunken,
+  },
+  mine: { borderColor: hues.brand, backgroundColor: hues.brandTint },
+}));

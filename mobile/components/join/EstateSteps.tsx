@@ -1,0 +1,125 @@
+import { splitNames } from '@estate/contract';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactNode } from 'react';
+import { useWatch, type UseFormSetValue } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormText, type FormControl } from '@/components/forms/Fields';
+import { StepHeading } from '@/components/layout/StepHeading';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Column } from '@/components/ui/Flex';
+import { useSignInOptions } from '@/hooks/useSignIn';
+import { currentPosition } from '@/lib/device/location';
+import type { EstateValues } from '@/lib/utils/estate-form';
+import { showProblem } from '@/lib/utils/toast';
+
+interface StepProps {
+  control: FormControl<EstateValues>;
+  setValue: UseFormSetValue<EstateValues>;
+}
+
+export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const [locating, setLocating] = useState(false);
+
+  async function locate(): Promise<void> {
+    setLocating(true);
+    const here = await currentPosition();
+    setLocating(false);
+    if (here)
+      setValue('position', `${here.lat.toFixed(5)}, ${here.lng.toFixed(5)}`, { shouldValidate: true });
+    else showProblem(t('founding.noPosition'));
+  }
+
+  return (
+    <>
+      <StepHeading step={1} steps={2} title={t('founding.estateHeading')} />
+      <FormText control={control} name="name" label={t('founding.name')} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="timeZone"
+        label={t('founding.timeZone')}
+        hint={t('founding.timeZoneHint')}
+        autoCorrect={false}
+      />
+      <FormText
+        control={control}
+        name="currency"
+        label={t('founding.currency')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Column gap="sm">
+        <FormText
+          control={control}
+          name="position"
+          label={t('founding.position')}
+          hint={t('founding.positionHint')}
+          placeholder={t('founding.positionPlaceholder')}
+        />
+        <ActionButton
+          compact
+          look="outlined"
+          glyph={LocateFixed}
+          label={t('founding.useMyPosition')}
+          busy={locating}
+          onPress={locate}
+        />
+      </Column>
+    </>
+  );
+}
+
+export function FounderStep({ control }: Pick<StepProps, 'control'>): ReactNode {
+  const { t } = useTranslation();
+  const isDemo = useSignInOptions().data?.mode === 'demo';
+  const [typed, ownBuilding] = useWatch({ control, name: ['buildings', 'ownBuilding'] });
+  const buildings = splitNames(typed);
+  return (
+    <>
+      <StepHeading step={2} steps={2} title={t('founding.peopleHeading')} />
+      <FormText
+        control={control}
+        name="buildings"
+        label={t('founding.buildings')}
+        hint={t('founding.buildingsHint')}
+        multiline
+      />
+      {buildings.length > 1 && (
+        <FormChips
+          control={control}
+          name="ownBuilding"
+          label={t('founding.ownBuilding')}
+          hint={
+            buildings.includes(ownBuilding)
+              ? undefined
+              : t('founding.ownBuildingHint', { name: buildings[0] ?? '' })
+          }
+          choices={buildings.map((name) => ({ value: name, label: name }))}
+        />
+      )}
+      <FormText
+        control={control}
+        name="displayName"
+        label={t('join.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="unit"
+        label={t('join.unit')}
+        placeholder={t('join.unitPlaceholder')}
+      />
+      {!isDemo && (
+        <FormText
+          control={control}
+          name="setupCode"
+          label={t('founding.setupCode')}
+          hint={t('founding.setupCodeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { membershipApi } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormText } from '@/components/forms/Fields';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { StepHeading } from '@/components/layout/StepHeading';
+import { useWrite } from '@/hooks/useApi';
+import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useMe } from '@/hooks/useMe';
+import type { FoundEstate } from './FindEstate';
+
+export function JoinForm({ estate: { code, estateName, buildings } }: { estate: FoundEstate }): ReactNode {
+  const { t } = useTranslation();
+  const displayName = useMe().data?.user.displayName ?? '';
+  const join = useWrite(membershipApi.join, { refreshes: ['me'] });
+  const form = useDraftedForm({
+    schema: membershipApi.join.input,
+    defaults: {
+      code,
+      displayName,
+      unit: '',
+      buildingId: buildings.length === 1 ? (buildings[0]?.id ?? '') : '',
+    },
+    draftKey: `join:${code}`,
+  });
+  const { control } = form;
+
+  return (
+    <>
+      <ScrollBody>
+        <StepHeading step={2} steps={2} title={estateName} body={t('join.detailsBody')} />
+        <FormText
+          control={control}
+          name="displayName"
+          label={t('join.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <FormChips
+          control={control}
+          name="buildingId"
+          label={t('join.building')}
+          choices={buildings.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+        <FormText
+          control={control}
+          name="unit"
+          label={t('join.unit')}
+          placeholder={t('join.unitPlaceholder')}
+        />
+      </ScrollBody>
+      <SubmitBar form={form} label={t('join.ask')} onPress={form.submit(join.send)} />
+    </>
+  );
+}

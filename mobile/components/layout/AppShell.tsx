@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ConfirmHost } from '@/components/shared/ConfirmHost';
+import { ToastHost } from '@/components/shared/ToastHost';
+import { COLUMN_WIDTH } from '@/constants/theme';
+import { queryClient } from '@/lib/api/query-client';
+import { themed, useIsDark, usePalette, useStyles } from '@/lib/theme';
+import { PlatformRoot } from './PlatformRoot';
+
+/** What every screen stands in: the providers, the centred column, and the toasts and dialogs above it. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles(sheets);
+  const dark = useIsDark();
+  const hues = usePalette();
+  const navigationTheme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return {
+      ...base,
+      colors: {
+        ...base.colors,
+        primary: hues.brand,
+        background: hues.screen,
+        card: hues.card,
+        border: hues.divider,
+      },
+    };
+  }, [dark, hues]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <NavigationTheme value={navigationTheme}>
+        <PlatformRoot>
+          <View style={styles.window}>
+            <View style={styles.column}>
+              {children}
+              <ToastHost />
+            </View>
+          </View>
+          <ConfirmHost />
+          <StatusBar style={dark ? 'light' : 'dark'} />
+        </PlatformRoot>
+      </NavigationTheme>
+    </QueryClientProvider>
+  );
+}
+
+const sheets = themed((hues) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: hues.sunken },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    backgroundColor: hues.screen,
+    boxShadow: `0 0 0 1px ${hues.divider}`,
+  },
+}));

@@ -1,0 +1,71 @@
+import { router, useFocusEffect, type Href } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, View } from 'react-native';
+import { Row } from '@/components/ui/Flex';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Words } from '@/components/ui/Words';
+import { space, TOUCH_TARGET } from '@/constants/theme';
+import { themed, useStyles } from '@/lib/theme';
+
+/** With no history, as after a link or a reload, Back leads to the screen's list. */
+export function goBack(list: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(list);
+}
+
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  const styles = useStyles(sheets);
+  return (
+    <Row gap="xs" style={[styles.bar, styles.tab]}>
+      <Words kind="lead" role="heading" numberOfLines={1} grow>
+        {title}
+      </Words>
+      {children}
+    </Row>
+  );
+}
+
+interface StackHeaderProps {
+  title: string;
+  /** Where Back leads when there is no history. */
+  list: string;
+  /** Takes over Back, as for the steps of one form. */
+  onBack?(): void;
+  /** One action. */
+  children?: ReactNode;
+}
+
+export function StackHeader({ title, list, onBack, children }: StackHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const back = useCallback(() => (onBack ? onBack() : goBack(list)), [onBack, list]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const button = BackHandler.addEventListener('hardwareBackPress', () => {
+        back();
+        return true;
+      });
+      return () => button.remove();
+    }, [back]),
+  );
+
+  return (
+    <Row gap="xs" style={styles.bar}>
+      <GlyphButton glyph={ChevronLeft} size={24} look="brand" label={t('common.back')} onPress={back} />
+      <Words kind="header" numberOfLines={1} centred grow>
+        {title}
+      </Words>
+      <View style={styles.action}>{children}</View>
+    </Row>
+  );
+}
+
+const sheets = themed((hues) => ({
+  bar: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1, borderBottomColor: hues.divider },
+  tab: { paddingLeft: space.lg, paddingRight: space.md },
+  action: { minWidth: TOUCH_TARGET },
+}));

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+// A browser moves the page for its keyboard and has no gesture sheets, so it loads none of those libraries.
+
+export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
+export const AboveKeyboard = PlatformRoot;
+
+export function useIsKeyboardOpen(): boolean {
+  return false;
+}

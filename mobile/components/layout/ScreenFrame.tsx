@@ -1,0 +1,65 @@
+import { createContext, use, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/shared/OfflineBanner';
+import { Column } from '@/components/ui/Flex';
+import { space } from '@/constants/theme';
+import { themed, useStyles } from '@/lib/theme';
+import { AboveKeyboard, useIsKeyboardOpen } from './PlatformRoot';
+
+/** The tab bar keeps its screens off the home bar. */
+export const AboveTabBar = createContext(false);
+
+interface ScreenFrameProps {
+  header: ReactNode;
+  children: ReactNode;
+}
+
+/** Keeps a screen clear of the status bar, the home bar and the keyboard. */
+export function ScreenFrame({ header, children }: ScreenFrameProps): ReactNode {
+  const styles = useStyles(sheets);
+  const { top, bottom } = useSafeAreaInsets();
+  const hasTabBar = use(AboveTabBar);
+  const isKeyboardOpen = useIsKeyboardOpen();
+  return (
+    <View style={[styles.frame, { paddingTop: top }]}>
+      <AboveKeyboard>
+        {header}
+        <OfflineBanner />
+        <View style={styles.content}>{children}</View>
+        {!hasTabBar && !isKeyboardOpen && <View style={{ height: bottom }} />}
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+/** A screen's content, with gutters, where it is not a list. */
+export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles(sheets).body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Stays at the bottom, above the keyboard. Put it after the body or the list. */
+export function StickyBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm" style={useStyles(sheets).bar}>
+      {children}
+    </Column>
+  );
+}
+
+const sheets = themed((hues) => ({
+  frame: { flex: 1, backgroundColor: hues.card },
+  content: { flex: 1, backgroundColor: hues.screen },
+  body: { flexGrow: 1, gap: 20, padding: space.lg },
+  bar: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: hues.divider,
+    backgroundColor: hues.card,
+  },
+}));

@@ -1,0 +1,68 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView } from 'react-native';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { Tappable } from '@/components/ui/Tappable';
+import { floatingShadow, space } from '@/constants/theme';
+import type { MentionEditor } from '@/hooks/useMentionEditor';
+import { themed, useStyles } from '@/lib/theme';
+import { wordMonth } from '@/lib/time/wording';
+
+const ROW_HEIGHT = 52;
+const ROWS_SHOWN = 3.5;
+
+/** Goes just above the sticky bar, and so above the keyboard. */
+export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { suggestions, namesakes, activeIndex, pick } = editor;
+  const list = useRef<ScrollView>(null);
+  useEffect(
+    () => list.current?.scrollTo({ y: Math.max(0, activeIndex - 2) * ROW_HEIGHT, animated: false }),
+    [activeIndex],
+  );
+
+  if (suggestions.length === 0) return null;
+  return (
+    <ScrollView
+      ref={list}
+      role="menu"
+      aria-label={t('mentions.suggestions')}
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+    >
+      {suggestions.map((member, at) => (
+        // Keyed by place, so that a keystroke updates the rows and builds none.
+        <Tappable
+          key={at}
+          role="menuitem"
+          style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
+          onPress={() => pick(member)}
+        >
+          <PersonLine
+            person={member}
+            size={32}
+            opensCard={false}
+            details={[
+              namesakes.has(member.id) && t('mentions.joined', { month: wordMonth(member.joinedAt) }),
+            ]}
+          />
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const sheets = themed((hues) => ({
+  list: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: ROW_HEIGHT * ROWS_SHOWN,
+    borderTopWidth: 1,
+    borderTopColor: hues.divider,
+    backgroundColor: hues.card,
+    ...floatingShadow,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: ROW_HEIGHT, paddingHorizontal: space.lg },
+  active: { backgroundColor: hues.sunken },
+}));

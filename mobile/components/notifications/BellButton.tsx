@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { useUnreadNotifications } from '@/hooks/useNotifications';
+
+export function BellButton(): ReactNode {
+  const { t } = useTranslation();
+  const count = useUnreadNotifications();
+  const name = t('inbox.title');
+  return (
+    <GlyphButton
+      glyph={Bell}
+      look="sunken"
+      count={count}
+      label={count > 0 ? t('tabs.withUnread', { name, count }) : name}
+      onPress={() => router.push('/notifications')}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { notificationApi, preferenceOf, type InboxItem } from '@estate/contract';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Car from 'lucide-react-native/icons/car';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
+import { InboxRow } from '@/components/ui/InboxRow';
+import { useWrite } from '@/hooks/useApi';
+import { wordAlert } from '@/lib/i18n/alerts';
+import { wordAge } from '@/lib/time/wording';
+
+export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
+  const { t } = useTranslation();
+  const markRead = useWrite(notificationApi.markRead);
+
+  function open(): void {
+    // Offline, the item still opens, and the row stays unread.
+    if (!item.read) markRead.send({ id: item.id }).catch(() => {});
+    router.push(item.link);
+  }
+
+  return (
+    <InboxRow
+      avatar={
+        item.actor ? (
+          <Avatar person={item.actor} size={44} />
+        ) : (
+          <GlyphDisc glyph={preferenceOf[item.kind] === 'parking' ? Car : Bell} size={44} />
+        )
+      }
+      title={wordAlert(item)}
+      preview={item.preview}
+      time={wordAge(item.createdAt)}
+      unread={item.read ? undefined : { label: t('inbox.unread') }}
+      onPress={open}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { TimeWindow } from '@estate/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/shared/Loaded';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Section } from '@/components/ui/Section';
+import { Words } from '@/components/ui/Words';
+import { useOffers } from '@/hooks/useParking';
+import { OfferCard } from './OfferCard';
+
+const MOST_SHOWN = 3;
+
+interface AlternativesProps {
+  window: TimeWindow;
+  /** The spot that fell through. */
+  exceptLabel?: string | null;
+  /** False where the neighbours have been asked already. */
+  offersToAsk?: boolean;
+}
+
+export function Alternatives({
+  window: { from, to },
+  exceptLabel,
+  offersToAsk = true,
+}: AlternativesProps): ReactNode {
+  const { t } = useTranslation();
+  const { items, query } = useOffers({ from, to });
+  const others = items
+    .filter(({ spotLabel, match }) => spotLabel !== exceptLabel || match === 'partial')
+    .slice(0, MOST_SHOWN);
+  return (
+    <Section title={t('parking.alternatives')}>
+      <Loaded query={query} inset={false}>
+        {() => (
+          <>
+            {others.length === 0 && <Words ink="faint">{t('parking.nothingElse')}</Words>}
+            {others.map((offer) => (
+              <OfferCard key={offer.id} offer={offer} sought={{ from, to }} />
+            ))}
+          </>
+        )}
+      </Loaded>
+      {offersToAsk && (
+        <ActionButton
+          compact
+          look="outlined"
+          label={t('parking.askEveryone')}
+          onPress={() => router.push({ pathname: '/parking/new-request', params: { from, to } })}
+        />
+      )}
+    </Section>
+  );
+}

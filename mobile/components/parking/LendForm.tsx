@@ -1,0 +1,45 @@
+import { links, parkingRequestApi, type OwnSpot, type ParkingRequest } from '@estate/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { useWrite } from '@/hooks/useApi';
+import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { firstSpotChoice, lendFormSchema } from '@/lib/parking/forms';
+import { wordWindow } from '@/lib/time/wording';
+import { SpotChooser } from './SpotFields';
+
+export function LendForm({ request, spots }: { request: ParkingRequest; spots: OwnSpot[] }): ReactNode {
+  const { t } = useTranslation();
+  const lend = useWrite(parkingRequestApi.lend);
+  const form = useDraftedForm({
+    schema: lendFormSchema,
+    defaults: firstSpotChoice(spots),
+    draftKey: `lend:${request.id}`,
+  });
+  const submit = form.submit(async (spot) =>
+    router.replace(links.loan((await lend.send({ ...spot, id: request.id })).id)),
+  );
+  return (
+    <>
+      <ScrollBody>
+        <Card>
+          <Row>
+            <PersonLine person={request.requester} />
+          </Row>
+          <Words kind="strong">{wordWindow(request)}</Words>
+        </Card>
+        <SpotChooser control={form.control} spots={spots} />
+        <Words kind="fact" ink="faint">
+          {t('parkingRequest.lendHint')}
+        </Words>
+      </ScrollBody>
+      <SubmitBar form={form} label={t('parkingRequest.lend')} onPress={submit} />
+    </>
+  );
+}

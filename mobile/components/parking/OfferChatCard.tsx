@@ -1,0 +1,50 @@
+import { links } from '@estate/contract';
+import { router } from 'expo-router';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/ui/Flex';
+import { Strip } from '@/components/ui/Strip';
+import { Words } from '@/components/ui/Words';
+import { useResident } from '@/hooks/useMe';
+import { useOffer, useParkingRequests } from '@/hooks/useParking';
+import { wordOfferTime, wordPrice } from '@/lib/parking/wording';
+import { usePalette } from '@/lib/theme';
+import { wordWindow } from '@/lib/time/wording';
+import { RequestAnswer } from './RequestAnswer';
+
+/** Tops a chat about an offer. The owner can answer the other person's request from here. */
+export function OfferChatCard({ offerId, partnerId }: { offerId: string; partnerId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { estate } = useResident();
+  const { card, divider } = usePalette();
+  const offer = useOffer(offerId).data;
+  const request = useParkingRequests({ box: 'received', offerId }).items.find(
+    ({ requester }) => requester.id === partnerId,
+  );
+  if (!offer) return null;
+
+  const state =
+    offer.status === 'open' ? wordPrice(offer.pricePerDayMinor, estate) : t(`offer.statuses.${offer.status}`);
+  return (
+    <Column
+      gap="sm"
+      padding="md"
+      style={{ backgroundColor: card, borderBottomWidth: 1, borderBottomColor: divider }}
+    >
+      <Strip
+        glyph={SquareParking}
+        accent="brand"
+        lead={offer.spotLabel}
+        text={`${state} · ${wordOfferTime(offer)}`}
+        onPress={() => router.push(links.offer(offerId))}
+      />
+      {request && (
+        <>
+          <Words kind="label">{t('parkingRequest.asksFor', { when: wordWindow(request) })}</Words>
+          <RequestAnswer request={request} compact />
+        </>
+      )}
+    </Column>
+  );
+}

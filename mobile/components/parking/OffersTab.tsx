@@ -1,0 +1,97 @@
+import { links, parkingRequestApi, type TimeWindow } from '@estate/contract';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Car from 'lucide-react-native/icons/car';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Column } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { useWrite } from '@/hooks/useApi';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useEstateNow } from '@/hooks/useMe';
+import { useOffers } from '@/hooks/useParking';
+import { presetWindow, problemWith } from '@/lib/parking/presets';
+import { wordWindow } from '@/lib/time/wording';
+import { OfferCard } from './OfferCard';
+import { PresetChips, WindowFields } from './WindowPicker';
+
+interface OffersTabProps {
+  /** Stands above the search. */
+  top: ReactNode;
+  window: TimeWindow | null;
+  onWindow(window: TimeWindow | null): void;
+}
+
+function AskEveryone({ window }: { window: TimeWindow }): ReactNode {
+  const { t } = useTranslation();
+  const ask = useWrite(parkingRequestApi.create);
+  return (
+    <Callout accent="brand" text={t('parking.noMatch')}>
+      <ActionButton
+        compact
+        label={t('parking.askEveryone')}
+        busy={ask.pending}
+        onPress={() => ask.run(window, ({ id }) => router.push(links.parkingRequest(id)))}
+      />
+    </Callout>
+  );
+}
+
+export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useEstateNow();
+  const [picking, setPicking] = useState(false);
+  const settled = useDebounced(window);
+  const typed = picking ? settled : window;
+  const sought = typed && !problemWith(typed, now) ? typed : undefined;
+  const offers = useOffers({ ...sought });
+
+  function choose(next: TimeWindow | null, byHand = false): void {
+    setPicking(byHand);
+    onWindow(next);
+  }
+
+  const header = (
+    <>
+      {top}
+      <Column gap="xs">
+        <Words kind="section">{t('parking.when')}</Words>
+        <ChipGroup label={t('parking.when')}>
+          <ChoiceChip label={t('parking.anyTime')} chosen={!window} onPress={() => choose(null)} />
+          <PresetChips value={picking ? null : window} onChange={choose} />
+          <ChoiceChip
+            glyph={CalendarClock}
+            label={t('parking.pickTimes')}
+            chosen={picking}
+            onPress={() => choose(window ?? presetWindow('tomorrow', now), true)}
+          />
+        </ChipGroup>
+        {window &&
+          (picking ? (
+            <WindowFields value={window} onChange={onWindow} />
+          ) : (
+            <Words ink="second">{wordWindow(window, now)}</Words>
+          ))}
+      </Column>
+      {sought && offers.query.isSuccess && offers.items[0]?.match !== 'full' && (
+        <AskEveryone window={sought} />
+      )}
+    </>
+  );
+
+  return (
+    <PagedList
+      paged={offers}
+      header={header}
+      empty={
+        !sought && <BlankSlate glyph={Car} title={t('parking.noOffers')} body={t('parking.noOffersBody')} />
+      }
+      renderItem={(offer) => <OfferCard offer={offer} sought={sought} />}
+    />
+  );
+}

@@ -1,0 +1,192 @@
+import { offerApi, type Loan, type Offer, type TimeWindow } from '@estate/contract';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Column, Row } from '@/components/ui/Flex';
+import { ListGroup } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { TimeField } from '@/components/ui/TimeField';
+import { Words } from '@/components/ui/Words';
+import { useResource, useWrite } from '@/hooks/useApi';
+import { useEstateNow } from '@/hooks/useMe';
+import { useLoans, useParkingRequests } from '@/hooks/useParking';
+import { asWallWindow } from '@/lib/parking/presets';
+import { wordConsequences } from '@/lib/parking/wording';
+import { isAhead } from '@/lib/time/wall-clock';
+import { wordDay, wordMoment } from '@/lib/time/wording';
+import { confirm } from '@/lib/utils/confirm';
+import { showToast } from '@/lib/utils/toast';
+import { LoanRow } from './LoanRow';
+import { RequestCard } from './RequestCard';
+
+interface PartProps {
+  offer: Offer;
+  loans: Loan[];
+}
+
+const DAYS_AT_FIRST = 10;
+
+function WeeklyDays({ offer: { id }, loans }: PartProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useEstateNow();
+  const days = useResource(offerApi.days, { id }).data?.items ?? [];
+  const skip = useWrite(offerApi.skipDay);
+  const [showsAll, setShowsAll] = useState(false);
+
+  async function toggle({
+    date,
+    skipped,
+    ...window
+  }: TimeWindow & { date: string; skipped: boolean }): Promise<void> {
+    const question = {
+      title: t('offer.skipTitle', { day: wordDay(date, now) }),
+      body: wordConsequences(loans, window),
+      action: t('offer.skip'),
+    };
+    if (skipped || (await confirm(question))) await skip.run({ id, date, skipped: !skipped });
+  }
+
+  return (
+    <Section title={t('offer.days')}>
+      <Words kind="fact" ink="faint">
+        {t('offer.daysHint')}
+      </Words>
+      <ChipGroup label={t('offer.days')}>
+        {days.slice(0, showsAll ? undefined : DAYS_AT_FIRST).map((day) => (
+          <ChoiceChip
+            key={day.date}
+            role="checkbox"
+            label={wordDay(day.date, now)}
+            chosen={!day.skipped}
+            onPress={() => toggle(day)}
+          />
+        ))}
+        {!showsAll && days.length > DAYS_AT_FIRST && (
+          <ChoiceChip role="button" label={t('common.showMore')} onPress={() => setShowsAll(true)} />
+        )}
+      </ChipGroup>
+    </Section>
+  );
+}
+
+function Ending({ offer, loans }: PartProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useEstateNow();
+  const shorten = useWrite(offerApi.shorten);
+  const withdraw = useWrite(offerApi.withdraw);
+  const [newEnd, setNewEnd] = useState<string | null>(null);
+  const { id } = offer;
+
+  async function endSooner(to: string): Promise<void> {
+    const body = wordConsequences(loans, { from: to, to: offer.to });
+    if (
+      await confirm({
+        title: t('offer.shortenTitle', { when: wordMoment(to, now) }),
+        body,
+        action: t('offer.shortenAction'),
+      })
+    ) {
+      await shorten.run({ id, to }, () => setNewEnd(null));
+    }
+  }
+
+  async function askAndWithdraw(): Promise<void> {
+    if (
+      await confirm({
+        title: t('offer.withdrawTitle'),
+        body: wordConsequences(loans),
+        action: t('offer.withdraw'),
+        destructive: true,
+      })
+    ) {
+      await withdraw.run({ id }, () => showToast(t('offer.withdrawn')));
+    }
+  }
+
+  if (newEnd !== null) {
+    return (
+      <Column gap="md">
+        <TimeField label={t('offer.newEnd')} value={newEnd} onChange={setNewEnd} />
+        <Row>
+          <ActionButton
+            grow
+            compact
+            look="outlined"
+            label={t('common.cancel')}
+            onPress={() => setNewEnd(null)}
+          />
+          <ActionButton
+            grow
+            compact
+            label={t('common.continue')}
+            busy={shorten.pending}
+            onPress={() => endSooner(newEnd)}
+          />
+        </Row>
+      </Column>
+    );
+  }
+  return (
+    <Row>
+      <ActionButton
+        grow
+        compact
+        look="outlined"
+        label={t('offer.shorten')}
+        onPress={() => setNewEnd(asWallWindow(offer).to)}
+      />
+      <ActionButton
+        grow
+        compact
+        look="danger"
+        label={t('offer.withdraw')}
+        busy={withdraw.pending}
+        onPress={askAndWithdraw}
+      />
+    </Row>
+  );
+}
+
+/** The part of an offer's screen that only its owner sees. */
+export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
+  const { t } = useTranslation();
+  const requests = useParkingRequests({ box: 'received', offerId: offer.id }).items;
+  const { items: loans, query } = useLoans(offer.id);
+  const isCurrent = offer.status !== 'withdrawn' && isAhead(offer.to);
+  // Taking time back names the loans that it cancels, so it waits until they are known.
+  const mayTakeBack = isCurrent && query.data !== undefined;
+
+  return (
+    <>
+      {(isCurrent || requests.length > 0) && (
+        <Section title={t('offer.requests')}>
+          {requests.length === 0 && <Words ink="faint">{t('offer.noRequests')}</Words>}
+          {requests.map((request) => (
+            <RequestCard key={request.id} request={request} />
+          ))}
+        </Section>
+      )}
+      {loans.length > 0 && (
+        <Section title={t('offer.loans')}>
+          <ListGroup>
+            {loans.map((loan) => (
+              <LoanRow key={loan.id} loan={loan} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {mayTakeBack && offer.weekly && <WeeklyDays offer={offer} loans={loans} />}
+      {mayTakeBack && <Ending offer={offer} loans={loans} />}
+      {(offer.weekly || !isCurrent) && (
+        <ActionButton
+          compact
+          look="quiet"
+          label={t(isCurrent ? 'offer.continue' : 'offer.renew')}
+          onPress={() => router.push({ pathname: '/parking/new-offer', params: { after: offer.id } })}
+        />
+      )}
+    </>
+  );
+}

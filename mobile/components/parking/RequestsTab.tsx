@@ -1,0 +1,22 @@
+import HandHelping from 'lucide-react-native/icons/hand-helping';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { useParkingRequests } from '@/hooks/useParking';
+import { RequestCard } from './RequestCard';
+
+/** Requests for one's own spot, which wait for an answer, stand above those that are open to all. */
+export function RequestsTab({ top }: { top: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const received = useParkingRequests({ box: 'received' });
+  const { items, query } = useParkingRequests({ box: 'all' });
+  return (
+    <PagedList
+      paged={{ items: [...received.items, ...items], query }}
+      header={top}
+      empty={<BlankSlate glyph={HandHelping} title={t('parking.noRequests')} />}
+      renderItem={(request) => <RequestCard request={request} />}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { chatApi, loanApi, type Loan } from '@estate/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { Column, Row } from '@/components/ui/Flex';
+import { TimeField } from '@/components/ui/TimeField';
+import { useWrite } from '@/hooks/useApi';
+import { useOpenChat } from '@/hooks/useChat';
+import { useParkingRequests } from '@/hooks/useParking';
+import { toWallTime, wall } from '@/lib/time/wall-clock';
+import { wordMoment } from '@/lib/time/wording';
+import { confirm } from '@/lib/utils/confirm';
+import { showToast } from '@/lib/utils/toast';
+import { Alternatives } from './Alternatives';
+
+function MoreTime({ loan }: { loan: Loan }): ReactNode {
+  const { t } = useTranslation();
+  const ask = useWrite(loanApi.askForMore);
+  const asked = useParkingRequests({ box: 'sent', offerId: loan.offerId }).items.find(
+    ({ extendsLoanId }) => extendsLoanId === loan.id,
+  );
+  const [until, setUntil] = useState<string | null>(null);
+
+  function send(to: string): Promise<void> {
+    return ask.run({ id: loan.id, to }, ({ status }) => {
+      setUntil(null);
+      showToast(t(status === 'fulfilled' ? 'loan.extended' : 'parkingRequest.sent'));
+    });
+  }
+
+  if (until === null) {
+    return (
+      <>
+        {asked && <Callout text={t('loan.moreAsked', { until: wordMoment(asked.to) })} />}
+        <ActionButton
+          compact
+          look="outlined"
+          label={t('loan.askForMore')}
+          onPress={() => setUntil(toWallTime(wall(loan.to).add(1, 'hour')))}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <TimeField label={t('loan.keepUntil')} value={until} onChange={setUntil} />
+      <Row>
+        <ActionButton
+          grow
+          compact
+          look="outlined"
+          label={t('common.cancel')}
+          onPress={() => setUntil(null)}
+        />
+        <ActionButton
+          grow
+          compact
+          label={t('parkingRequest.send')}
+          busy={ask.pending}
+          onPress={() => send(until)}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** What a borrower can do once the loan has started. */
+export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
+  const { t } = useTranslation();
+  const end = useWrite(loanApi.endEarly);
+  const openChat = useOpenChat();
+  const message = useWrite(chatApi.send);
+  const [reported, setReported] = useState(false);
+  const name = loan.owner.displayName;
+
+  async function endEarly(): Promise<void> {
+    if (
+      await confirm({
+        title: t('loan.endTitle'),
+        body: t('loan.endBody', { name }),
+        action: t('loan.endEarly'),
+      })
+    )
+      await end.run({ id: loan.id });
+  }
+
+  function reportOccupied(): Promise<void> {
+    const body = t('loan.occupiedMessage', { label: loan.spotLabel });
+    return openChat.run({ memberIds: [loan.owner.id], parkingOfferId: loan.offerId }, ({ id }) =>
+      message.run({ id, body }, () => setReported(true)),
+    );
+  }
+
+  return (
+    <>
+      <Column gap="sm">
+        <MoreTime loan={loan} />
+        <ActionButton
+          compact
+          look="outlined"
+          label={t('loan.endEarly')}
+          busy={end.pending}
+          onPress={endEarly}
+        />
+        {reported ? (
+          <Callout accent="success" text={t('loan.occupiedSent', { name })} />
+        ) : (
+          <ActionButton
+            compact
+            look="danger"
+            label={t('loan.occupied')}
+            busy={openChat.pending || message.pending}
+            onPress={reportOccupied}
+          />
+        )}
+      </Column>
+      {reported && <Alternatives window={loan} exceptLabel={loan.spotLabel} />}
+    </>
+  );
+}

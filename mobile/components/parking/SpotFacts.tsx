@@ -1,0 +1,39 @@
+import type { Spot } from '@estate/contract';
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '@/components/ui/Fact';
+import { Row } from '@/components/ui/Flex';
+import { space } from '@/constants/theme';
+
+export const SPOT_FEATURES = [
+  { name: 'covered', glyph: Warehouse },
+  { name: 'charger', glyph: PlugZap },
+  { name: 'accessible', glyph: Accessibility },
+] as const;
+
+export function SpotFacts({ spot }: { spot: Spot }): ReactNode {
+  const { t } = useTranslation();
+  const facts = [
+    ...(spot.location ? [{ glyph: MapPin, text: spot.location }] : []),
+    ...SPOT_FEATURES.filter(({ name }) => spot[name]).map(({ name, glyph }) => ({
+      glyph,
+      text: t(`spot.${name}`),
+    })),
+    ...(spot.heightLimitCm
+      ? [{ glyph: MoveVertical, text: t('spot.height', { metres: spot.heightLimitCm / 100 }) }]
+      : []),
+  ];
+  if (facts.length === 0) return null;
+  return (
+    <Row wrap gap="xs" style={{ columnGap: space.md }}>
+      {facts.map((fact, at) => (
+        <Fact key={at} {...fact} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,123 @@
+import type { OwnSpot } from '@estate/contract';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Controller, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormText, type FormControl } from '@/components/forms/Fields';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Column } from '@/components/ui/Flex';
+import type { SpotChoice, SpotValues } from '@/lib/parking/forms';
+import { SPOT_FEATURES } from './SpotFacts';
+
+export function SpotDetailFields<Values extends { spot: SpotValues }>(props: {
+  control: FormControl<Values>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const control = props.control as unknown as FormControl<{ spot: SpotValues }>;
+  return (
+    <Column gap="lg">
+      <FormText
+        control={control}
+        name="spot.location"
+        label={t('spot.location')}
+        placeholder={t('spot.locationPlaceholder')}
+      />
+      <FieldFrame label={t('spot.features')}>
+        <ChipGroup label={t('spot.features')}>
+          {SPOT_FEATURES.map(({ name, glyph }) => (
+            <Controller
+              key={name}
+              control={control}
+              name={`spot.${name}`}
+              render={({ field }) => (
+                <ChoiceChip
+                  role="checkbox"
+                  glyph={glyph}
+                  label={t(`spot.${name}`)}
+                  chosen={field.value}
+                  onPress={() => field.onChange(!field.value)}
+                />
+              )}
+            />
+          ))}
+        </ChipGroup>
+      </FieldFrame>
+      <FormText control={control} name="spot.height" label={t('spot.heightLimit')} inputMode="decimal" />
+      <FormText
+        control={control}
+        name="spot.directions"
+        label={t('spot.directions')}
+        hint={t('spot.directionsHint')}
+        multiline
+      />
+    </Column>
+  );
+}
+
+/** A saved spot in one tap, or a new one. */
+export function SpotChooser<Values extends SpotChoice>(props: {
+  control: FormControl<Values>;
+  spots: OwnSpot[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const control = props.control as unknown as FormControl<SpotChoice>;
+  const label = useController({ control, name: 'spotLabel' }).field;
+  const isNew = useController({ control, name: 'isNewSpot' }).field;
+  const details = useController({ control, name: 'spot' }).field.value;
+  const [wantsDetails, setWantsDetails] = useState(Object.values(details).some(Boolean));
+  const isTyping = isNew.value || !props.spots.some((spot) => spot.label === label.value);
+
+  function choose(saved?: OwnSpot): void {
+    isNew.onChange(!saved);
+    label.onChange(saved?.label ?? '');
+  }
+
+  return (
+    <Column gap="sm">
+      {props.spots.length > 0 && (
+        <FieldFrame label={t('offerForm.spot')}>
+          <ChipGroup label={t('offerForm.spot')}>
+            {props.spots.map((spot) => (
+              <ChoiceChip
+                key={spot.id}
+                label={spot.label}
+                chosen={!isTyping && spot.label === label.value}
+                onPress={() => choose(spot)}
+              />
+            ))}
+            <ChoiceChip
+              glyph={Plus}
+              label={t('offerForm.anotherSpot')}
+              chosen={isTyping}
+              onPress={() => choose()}
+            />
+          </ChipGroup>
+        </FieldFrame>
+      )}
+      {isTyping && (
+        <FormText
+          control={control}
+          name="spotLabel"
+          label={t('spot.label')}
+          placeholder={t('spot.labelPlaceholder')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      {isNew.value &&
+        (wantsDetails ? (
+          <SpotDetailFields control={control} />
+        ) : (
+          <ActionButton
+            compact
+            look="quiet"
+            glyph={Plus}
+            label={t('spot.addDetails')}
+            onPress={() => setWantsDetails(true)}
+          />
+        ))}
+    </Column>
+  );
+}

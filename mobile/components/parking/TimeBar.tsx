@@ -1,0 +1,79 @@
+import { DAY, type Offer, type TimeWindow } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { corners } from '@/constants/theme';
+import { useEstateNow } from '@/hooks/useMe';
+import { wallStretch } from '@/lib/parking/wording';
+import { themed, useStyles } from '@/lib/theme';
+import { wordClock, wordDay } from '@/lib/time/wording';
+
+interface TimeBarProps {
+  offer: Offer;
+  /** The time searched for. Without it, the bar spans the offer's free and lent time. */
+  sought?: TimeWindow;
+}
+
+function spanOf(windows: TimeWindow[]): TimeWindow {
+  const times = windows.flatMap(({ from, to }) => [from, to]).sort();
+  return { from: times[0] ?? '', to: times[times.length - 1] ?? '' };
+}
+
+/** Draws an offer's free time in green and its lent time in grey. */
+export function TimeBar({ offer: { freeWindows, lentWindows }, sought }: TimeBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const now = useEstateNow();
+  if (freeWindows.length + lentWindows.length === 0) return null;
+
+  const ends = sought ?? spanOf([...freeWindows, ...lentWindows]);
+  const span = wallStretch(ends);
+  const share = (length: number): `${number}%` => `${(100 * length) / (span.to - span.from)}%`;
+  const wordEnd = (time: string): string =>
+    span.to - span.from > DAY ? wordDay(time, now) : wordClock(time);
+  const draw = (windows: TimeWindow[], look: 'free' | 'lent'): ReactNode =>
+    windows
+      .map(wallStretch)
+      .map(({ from, to }) => (
+        <View
+          key={from}
+          style={[styles.part, styles[look], { left: share(from - span.from), width: share(to - from) }]}
+        />
+      ));
+
+  return (
+    <Column gap="xs" role="img" aria-label={t('offer.barLabel')}>
+      <View style={styles.track}>
+        {draw(freeWindows, 'free')}
+        {draw(lentWindows, 'lent')}
+      </View>
+      <Row style={styles.ends}>
+        <Words kind="meta" ink="faint">
+          {wordEnd(ends.from)}
+        </Words>
+        {lentWindows.length > 0 && (
+          <Row gap="xs">
+            <View style={[styles.key, styles.lent]} />
+            <Words kind="meta" ink="faint">
+              {t('offer.barLent')}
+            </Words>
+          </Row>
+        )}
+        <Words kind="meta" ink="faint">
+          {wordEnd(ends.to)}
+        </Words>
+      </Row>
+    </Column>
+  );
+}
+
+const sheets = themed((hues) => ({
+  track: { height: 8, borderRadius: corners.pill, overflow: 'hidden', backgroundColor: hues.divider },
+  part: { position: 'absolute', height: '100%', minWidth: 2 },
+  free: { backgroundColor: hues.success },
+  lent: { backgroundColor: hues.outline },
+  ends: { justifyContent: 'space-between' },
+  key: { width: 8, height: 8, borderRadius: corners.pill },
+}));

@@ -1,0 +1,143 @@
+import { Image } from 'expo-image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Bound } from '@/components/forms/Fields';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Row } from '@/components/ui/Flex';
+import { Glyph } from '@/components/ui/Glyph';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { ServerImage } from '@/components/ui/ServerImage';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+import { corners, space } from '@/constants/theme';
+import { useDraftPhotos } from '@/hooks/useDraftPhotos';
+import { useUploadProgress, type DraftPhoto } from '@/lib/photos/upload';
+import { themed, useStyles } from '@/lib/theme';
+
+interface ThumbnailProps {
+  photo: DraftPhoto;
+  number: number;
+  onRetry(): unknown;
+  onRemove(): void;
+}
+
+function Thumbnail({ photo, number, onRetry, onRemove }: ThumbnailProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  // A photo from a restored draft has no progress, and waits for a retry or for the form to be sent.
+  const progress = useUploadProgress((state) => state[photo.key] ?? 'failed');
+  return (
+    <View style={styles.thumbnail}>
+      {photo.uploaded ? (
+        <ServerImage
+          url={photo.uploaded.listUrl}
+          thumbhash={photo.uploaded.placeholder}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <>
+          <Image source={photo.localUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          {progress === 'failed' ? (
+            <GlyphButton
+              glyph={RotateCw}
+              look="overPhoto"
+              label={t('photos.retry', { number })}
+              style={styles.retry}
+              onPress={onRetry}
+            />
+          ) : (
+            <View
+              role="progressbar"
+              aria-label={t('photos.uploading', { number })}
+              aria-valuenow={Math.round(progress * 100)}
+              style={styles.track}
+            >
+              <View style={[styles.sent, { width: `${progress * 100}%` }]} />
+            </View>
+          )}
+        </>
+      )}
+      <GlyphButton
+        glyph={X}
+        size={14}
+        look="overPhoto"
+        label={t('photos.remove', { number })}
+        style={styles.remove}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+/** Holds `DraftPhoto`s, and uploads each as soon as it is chosen. */
+export function PhotoField<Values extends FieldValues>({
+  control,
+  name,
+  most,
+}: Bound<Values> & { most: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { field, fieldState } = useController({ control, name });
+  const photos: DraftPhoto[] = field.value;
+  const { add, upload, remove } = useDraftPhotos(photos, field.onChange, most);
+
+  return (
+    <FieldFrame label={t('photos.label')} error={fieldState.error?.message}>
+      <Row wrap>
+        {photos.map((photo, at) => (
+          <Thumbnail
+            key={photo.key}
+            photo={photo}
+            number={at + 1}
+            onRetry={() => upload(photo)}
+            onRemove={() => remove(photo)}
+          />
+        ))}
+        {photos.length < most && (
+          <Tappable aria-label={t('photos.add')} style={styles.box} onPress={add}>
+            <Glyph shape={ImagePlus} size={24} ink="brand" />
+            <Words kind="chip" ink="brand" centred>
+              {t('photos.add')}
+            </Words>
+            <Words kind="meta" ink="faint">
+              {t('photos.room', { count: photos.length, most })}
+            </Words>
+          </Tappable>
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const SIDE = 96;
+
+const sheets = themed((hues) => ({
+  box: {
+    flexGrow: 1,
+    minWidth: SIDE,
+    minHeight: SIDE,
+    alignItems: 'center',
+    gap: 2,
+    borderRadius: corners.md,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: hues.outline,
+  },
+  thumbnail: {
+    width: SIDE,
+    height: SIDE,
+    justifyContent: 'flex-end',
+    borderRadius: corners.md,
+    overflow: 'hidden',
+    backgroundColor: hues.sunken,
+  },
+  track: { margin: space.sm, borderRadius: corners.pill, backgroundColor: hues.scrim },
+  sent: { height: 6, borderRadius: corners.pill, backgroundColor: hues.white },
+  retry: { alignSelf: 'flex-start' },
+  remove: { position: 'absolute', top: 0, right: 0 },
+}));

@@ -1,0 +1,20 @@
+import { countCharacters } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Words } from '@/components/ui/Words';
+
+const SHOWN_FROM = 0.9;
+
+/** Appears only near the limit. */
+export function CharacterCount({ text, limit }: { text: string; limit: number }): ReactNode {
+  const { t } = useTranslation();
+  const used = countCharacters(text);
+  if (used < limit * SHOWN_FROM) return null;
+  return (
+    <Words kind="meta" ink={used > limit ? 'danger' : 'faint'} style={{ textAlign: 'right' }}>
+      {used > limit
+        ? t('common.charactersOver', { count: used - limit })
+        : t('common.charactersLeft', { count: limit - used })}
+    </Words>
+  );
+}

@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasCode } from '@/lib/api/http';
+import { wordFailure } from '@/lib/i18n/failures';
+import { BlankSlate } from './BlankSlate';
+import { Placeholder } from './Placeholder';
+
+interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
+interface LoadedProps<Data> {
+  query: Loadable<Data>;
+  /** False where the parent already has gutters. */
+  inset?: boolean;
+  children(data: Data): ReactNode;
+}
+
+function LoadFailure({ error, refetch }: Loadable<unknown>): ReactNode {
+  const { t } = useTranslation();
+  const action = { label: t('common.retry'), onPress: refetch };
+  if (hasCode(error, 'not_found'))
+    return <BlankSlate glyph={SearchX} title={wordFailure(error)} body={t('common.gone')} />;
+  if (hasCode(error, 'offline'))
+    return (
+      <BlankSlate
+        glyph={WifiOff}
+        title={t('common.notSaved')}
+        body={t('common.offlineEmpty')}
+        action={action}
+      />
+    );
+  return (
+    <BlankSlate
+      glyph={CircleAlert}
+      title={t('common.loadFailed')}
+      body={wordFailure(error)}
+      action={action}
+    />
+  );
+}
+
+/** Loading, error, offline, or the data. A cached copy outranks any failure but the news that it is gone. */
+export function Loaded<Data>({ query, inset, children }: LoadedProps<Data>): ReactNode {
+  const { data, error, refetch } = query;
+  if (data !== undefined && !hasCode(error, 'not_found')) return children(data);
+  return error ? <LoadFailure data={data} error={error} refetch={refetch} /> : <Placeholder inset={inset} />;
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { space } from '@/constants/theme';
+import type { Paged } from '@/hooks/useApi';
+import { usePalette } from '@/lib/theme';
+import { Loaded } from './Loaded';
+
+type PassedOn =
+  'numColumns' | 'columnWrapperStyle' | 'onScrollToIndexFailed' | 'initialNumToRender' | 'testID';
+
+interface PagedListProps<Item> extends Pick<FlatListProps<Item>, PassedOn> {
+  paged: Paged<Item>;
+  renderItem(item: Item): ReactNode;
+  /** Usually a `BlankSlate`. */
+  empty: ReactNode;
+  header?: ReactNode;
+  /** For rows that run from edge to edge, in place of cards. */
+  flush?: boolean;
+  onRefresh?(): Promise<unknown>;
+  ref?: Ref<FlatList<Item>>;
+}
+
+const idOf = ({ id }: { id: string }): string => id;
+
+/** A list with its four states, pull to refresh, and more on scroll. Only the rows near the screen are mounted. */
+export function PagedList<Item extends { id: string }>({
+  paged,
+  empty,
+  header,
+  flush,
+  onRefresh,
+  renderItem,
+  ...list
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { brand, card } = usePalette();
+  const { items, query } = paged;
+  const [pulling, setPulling] = useState(false);
+
+  function pull(): void {
+    setPulling(true);
+    void (onRefresh ?? query.refetch)().finally(() => setPulling(false));
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const more = query.isFetchNextPageError ? (
+    <ActionButton compact look="quiet" label={t('common.retry')} onPress={loadMore} />
+  ) : (
+    <ActivityIndicator aria-label={t('common.loading')} color={brand} style={styles.more} />
+  );
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={idOf}
+      // A margin inside the row, not a gap, which the list would not count when it unmounts rows.
+      renderItem={({ item }) => (
+        <View style={[!flush && styles.spaced, Boolean(list.numColumns) && styles.tile]}>
+          {renderItem(item)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View style={!flush && styles.header}>{header}</View> : null}
+      ListEmptyComponent={
+        <Loaded query={query} inset={flush ?? false}>
+          {() => empty}
+        </Loaded>
+      }
+      ListFooterComponent={query.hasNextPage ? more : null}
+      refreshControl={
+        <RefreshControl
+          refreshing={pulling}
+          onRefresh={pull}
+          tintColor={brand}
+          colors={[brand]}
+          progressBackgroundColor={card}
+        />
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !flush && styles.cards]}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  cards: { padding: space.lg, paddingBottom: space.xs },
+  header: { gap: space.md, marginBottom: space.md },
+  spaced: { marginBottom: space.md },
+  tile: { flex: 1, maxWidth: '50%' },
+  more: { padding: space.lg },
+});

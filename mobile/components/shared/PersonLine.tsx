@@ -1,0 +1,47 @@
+import type { Person } from '@estate/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { Column, Row } from '@/components/ui/Flex';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+
+interface PersonLineProps {
+  person: Person;
+  /** Shown after their building. */
+  details?: (string | null | false)[];
+  size?: number;
+  /** False inside something that is itself a button. */
+  opensCard?: boolean;
+}
+
+export function openNeighbour(id: string): void {
+  router.push(`/neighbour/${id}`);
+}
+
+export function PersonLine({
+  person,
+  details = [],
+  size = 40,
+  opensCard = true,
+}: PersonLineProps): ReactNode {
+  const line = (
+    <Row gap="md">
+      <Avatar person={person} size={size} />
+      <Column grow>
+        <Words kind="label" numberOfLines={1}>
+          {person.displayName}
+        </Words>
+        <Words kind="meta" ink="faint">
+          {[person.buildingName, ...details].filter(Boolean).join(' · ')}
+        </Words>
+      </Column>
+    </Row>
+  );
+  if (!opensCard || !person.active) return <Column grow>{line}</Column>;
+  return (
+    <Tappable role="link" style={{ flex: 1 }} onPress={() => openNeighbour(person.id)}>
+      {line}
+    </Tappable>
+  );
+}

@@ -1,0 +1,65 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Column } from '@/components/ui/Flex';
+import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+import { corners, floatingShadow, space, type Accent } from '@/constants/theme';
+import { themed, useStyles } from '@/lib/theme';
+
+type ToastCardProps = ToastConfigParams<unknown> & { glyph: GlyphShape; accent: Accent };
+
+function ToastCard({ text1, text2, isVisible, onPress, glyph, accent }: ToastCardProps): ReactNode {
+  const styles = useStyles(sheets);
+  useEffect(() => {
+    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
+  }, [isVisible, text1]);
+
+  if (!isVisible) return null;
+  return (
+    <Tappable onPress={onPress} style={styles.card} testID="toast">
+      <Glyph shape={glyph} ink={accent} />
+      <Column grow role="alert">
+        <Words kind="label">{text1}</Words>
+        {text2 ? (
+          <Words kind="fact" ink="second" numberOfLines={2}>
+            {text2}
+          </Words>
+        ) : null}
+      </Column>
+    </Tappable>
+  );
+}
+
+const config: ToastConfig = {
+  done: (toast) => <ToastCard {...toast} glyph={CircleCheck} accent="success" />,
+  problem: (toast) => <ToastCard {...toast} glyph={CircleAlert} accent="danger" />,
+  alert: (toast) => <ToastCard {...toast} glyph={Bell} accent="brand" />,
+};
+
+/** Below the header, so that a toast never covers Back. */
+const HEADER_CLEARANCE = 60;
+
+export function ToastHost(): ReactNode {
+  return <Toast config={config} type="done" topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+}
+
+const sheets = themed((hues) => ({
+  card: {
+    width: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corners.lg,
+    borderWidth: 1,
+    borderColor: hues.divider,
+    backgroundColor: hues.card,
+    ...floatingShadow,
+  },
+}));

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { corners, faintShadow, space } from '@/constants/theme';
+import { themed, useStyles } from '@/lib/theme';
+import { Tappable } from './Tappable';
+
+interface CardProps {
+  children: ReactNode;
+  onPress?(): void;
+  /** Set where the card holds controls. A screen reader then reaches those, and one of them must do what a tap on the card does. */
+  holdsControls?: boolean;
+  /** No padding, for photos and rows that run to the edge. */
+  flush?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Card({ onPress, holdsControls, flush, style, ...view }: CardProps): ReactNode {
+  const styles = useStyles(sheets);
+  const look = [styles.card, !flush && styles.padded, style];
+  if (!onPress) return <View style={look} {...view} />;
+  if (holdsControls)
+    return <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={look} {...view} />;
+  return <Tappable onPress={onPress} style={look} {...view} />;
+}
+
+const sheets = themed((hues) => ({
+  card: {
+    borderRadius: corners.xl,
+    borderWidth: 1,
+    borderColor: hues.divider,
+    backgroundColor: hues.card,
+    overflow: 'hidden',
+    ...faintShadow,
+  },
+  padded: { padding: space.lg, gap: space.md },
+}));

@@ -1,0 +1,66 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { corners, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
+import { themed, usePalette, useStyles } from '@/lib/theme';
+import { Glyph } from './Glyph';
+import { GlyphButton } from './GlyphButton';
+
+interface SearchFieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { faint } = usePalette();
+  return (
+    <View style={styles.box}>
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={faint}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+        {...input}
+      />
+      <View style={styles.lens}>
+        <Glyph shape={Search} size={18} ink="faint" />
+      </View>
+      {input.value !== '' && (
+        <GlyphButton
+          glyph={X}
+          size={16}
+          label={t('common.clear')}
+          style={styles.clear}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const sheets = themed((hues) => ({
+  box: { justifyContent: 'center' },
+  input: {
+    ...typeScale.input,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 40,
+    paddingRight: TOUCH_TARGET,
+    color: hues.main,
+    borderRadius: corners.md,
+    borderWidth: 1,
+    borderColor: hues.divider,
+    backgroundColor: hues.sunken,
+  },
+  lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+}));

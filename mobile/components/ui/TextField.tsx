@@ -1,0 +1,25 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette, useStyles } from '@/lib/theme';
+import { FieldFrame, fieldSheets, type FieldFrameProps } from './FieldFrame';
+
+export interface TextFieldProps extends TextInputProps, FieldFrameProps {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, grow, ...input }: TextFieldProps): ReactNode {
+  const styles = useStyles(fieldSheets);
+  const { faint } = usePalette();
+  return (
+    <FieldFrame label={label} hint={hint} error={error} grow={grow}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={faint}
+        maxFontSizeMultiplier={2}
+        style={[styles.box, styles.text, input.multiline && styles.tall, Boolean(error) && styles.wrong]}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}

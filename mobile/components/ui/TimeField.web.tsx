@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { corners, typeScale } from '@/constants/theme';
+import { useIsDark, usePalette } from '@/lib/theme';
+import { FieldFrame } from './FieldFrame';
+import type { TimeFieldProps } from './time-field';
+
+const INPUT_TYPES = { datetime: 'datetime-local', date: 'date', time: 'time' };
+
+/** The browser's own input, whose value has no time zone. */
+export function TimeField({ mode = 'datetime', value, onChange, ...frame }: TimeFieldProps): ReactNode {
+  const hues = usePalette();
+  const colorScheme = useIsDark() ? 'dark' : 'light';
+  // A half-typed value is empty, or in the year 0002. It stays in the input and goes no further.
+  const [unfinished, setUnfinished] = useState<string | null>(null);
+
+  function type(typed: string): void {
+    const isWhole = mode === 'time' ? typed !== '' : /^2\d{3}-/.test(typed);
+    setUnfinished(isWhole ? null : typed);
+    if (isWhole) onChange(typed);
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <input
+        type={INPUT_TYPES[mode]}
+        aria-label={frame.label}
+        value={unfinished ?? value}
+        onChange={({ target }) => type(target.value)}
+        onBlur={() => setUnfinished(null)}
+        style={{
+          boxSizing: 'border-box',
+          width: '100%',
+          minWidth: 0,
+          minHeight: 48,
+          padding: '0 12px',
+          font: `${typeScale.input.fontSize}px system-ui, sans-serif`,
+          color: hues.main,
+          background: hues.sunken,
+          border: `1px solid ${frame.error ? hues.danger : hues.outline}`,
+          borderRadius: corners.md,
+          colorScheme,
+        }}
+      />
+    </FieldFrame>
+  );
+}

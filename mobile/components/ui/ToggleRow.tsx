@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { corners, space } from '@/constants/theme';
+import { feel } from '@/lib/device/touch';
+import { themed, useStyles } from '@/lib/theme';
+import { Column } from './Flex';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+export interface ToggleRowProps {
+  label: string;
+  hint?: string;
+  /** Draws the eye to the hint. */
+  suggested?: boolean;
+  value: boolean;
+  onChange(value: boolean): unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The whole row is the switch. */
+export function ToggleRow({ label, hint, suggested, value, onChange, style }: ToggleRowProps): ReactNode {
+  const styles = useStyles(sheets);
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={value}
+      style={[styles.row, style]}
+      onPress={() => {
+        feel.choice();
+        onChange(!value);
+      }}
+    >
+      <Column grow>
+        <Words>{label}</Words>
+        {hint ? (
+          <Words kind="fact" ink={suggested ? 'brand' : 'faint'}>
+            {hint}
+          </Words>
+        ) : null}
+      </Column>
+      <View style={[styles.track, value && styles.on]}>
+        <View style={styles.knob} />
+      </View>
+    </Tappable>
+  );
+}
+
+const sheets = themed((hues) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  track: { width: 48, padding: 3, borderRadius: corners.pill, backgroundColor: hues.outline },
+  on: { alignItems: 'flex-end', backgroundColor: hues.brandFill },
+  knob: { width: 22, height: 22, borderRadius: corners.pill, backgroundColor: hues.white },
+}));

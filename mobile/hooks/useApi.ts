@@ -1,0 +1,119 @@
+import { topicOf, type Endpoint, type Page, type Reply, type Sent } from '@estate/contract';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo, useRef } from 'react';
+import { request } from '@/lib/api/http';
+import { keyOf, refresh, type Pages } from '@/lib/api/query-client';
+import { randomId } from '@/lib/device/random-id';
+import { feel } from '@/lib/device/touch';
+import { showFailure } from '@/lib/utils/toast';
+
+interface ReadOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  /** For what changes with the clock alone, which no event announces. */
+  refetchInterval?: number;
+  /** Shows the last answer while the next loads, as for a search that is being typed. */
+  keepPrevious?: boolean;
+  /** Not worth storing for offline use. */
+  fleeting?: boolean;
+}
+
+const FLEETING_LIFETIME = 60_000;
+
+function queryOptions({ keepPrevious, fleeting, ...rest }: ReadOptions): object {
+  return {
+    ...rest,
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...(fleeting && { meta: { fleeting }, gcTime: FLEETING_LIFETIME }),
+  };
+}
+
+export type Resource<E extends Endpoint> = UseQueryResult<Reply<E>>;
+
+/** `seed` gives a copy from a list, to show until the real one arrives. */
+export function useResource<E extends Endpoint>(
+  endpoint: E,
+  input: Sent<E>,
+  { seed, ...options }: ReadOptions & { seed?: () => Reply<E> | undefined } = {},
+): Resource<E> {
+  return useQuery<Reply<E>>({
+    queryKey: keyOf(endpoint, input),
+    queryFn: ({ signal }) => request(endpoint, input, { signal }),
+    ...(seed && { initialData: seed, initialDataUpdatedAt: 0 }),
+    ...queryOptions(options),
+  });
+}
+
+export interface Paged<Item> {
+  items: Item[];
+  query: UseInfiniteQueryResult<Pages<Item>>;
+}
+
+type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : never;
+
+export function usePages<E extends Endpoint>(
+  endpoint: E,
+  input: Sent<E>,
+  options: ReadOptions = {},
+): Paged<ItemOf<E>> {
+  const query = useInfiniteQuery<Page<ItemOf<E>>, Error, Pages<ItemOf<E>>, unknown[], string | undefined>({
+    queryKey: keyOf(endpoint, input, 'pages'),
+    queryFn: ({ pageParam, signal }) =>
+      request(endpoint, { ...input, cursor: pageParam }, { signal }) as Promise<Page<ItemOf<E>>>,
+    initialPageParam: undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...queryOptions(options),
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { items, query };
+}
+
+export interface Write<E extends Endpoint> {
+  /** For a form, which shows the failure itself. */
+  send(input: Sent<E>): Promise<Reply<E>>;
+  /** For a button: shows a failure as a toast, and calls `then` on success. */
+  run(input: Sent<E>, then?: (reply: Reply<E>) => void): Promise<void>;
+  pending: boolean;
+}
+
+interface WriteOptions<E extends Endpoint> {
+  /** What is fetched again afterwards. By default, the endpoint's own topic. */
+  refreshes?: (string | Endpoint)[];
+  onDone?(reply: Reply<E>, input: Sent<E>): void;
+}
+
+export function useWrite<E extends Endpoint>(
+  endpoint: E,
+  { refreshes = [topicOf(endpoint)], onDone }: WriteOptions<E> = {},
+): Write<E> {
+  // The same input keeps its client id until it succeeds, so a retry or a double tap creates nothing twice.
+  const attempt = useRef<{ input: string; clientId: string }>(null);
+
+  const { mutateAsync: send, isPending } = useMutation({
+    mutationFn(input: Sent<E>) {
+      if (endpoint.method !== 'POST') return request(endpoint, input);
+      if (attempt.current?.input !== JSON.stringify(input))
+        attempt.current = { input: JSON.stringify(input), clientId: randomId() };
+      return request(endpoint, {
+        ...input,
+        clientId: (input as { clientId?: string }).clientId ?? attempt.current.clientId,
+      });
+    },
+    onSuccess(reply, input) {
+      attempt.current = null;
+      feel.success();
+      onDone?.(reply, input);
+    },
+    // After a refusal too, since that often means that the screen was out of date.
+    onSettled: () => refreshes.forEach((what) => void refresh(what)),
+  });
+
+  return { send, run: (input, then) => send(input).then(then, showFailure), pending: isPending };
+}

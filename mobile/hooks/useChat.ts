@@ -1,0 +1,65 @@
+import { chatApi, type Conversation, type ConversationDetail } from '@estate/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { request } from '@/lib/api/http';
+import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
+import { askServer, onServerEvent } from '@/lib/api/socket';
+import { catchUp, transcriptKey, type Transcript } from '@/lib/chat/transcript';
+import { isOffline, useConnection } from '@/lib/stores/connection.store';
+import { useResource, useWrite, type Resource, type Write } from './useApi';
+
+export function useUnreadMessages(): number {
+  return useResource(chatApi.unread, {}).data?.count ?? 0;
+}
+
+export function useConversation(id: string): Resource<typeof chatApi.get> {
+  function seed(): ConversationDetail | undefined {
+    const listed = findListed<Conversation>(chatApi.list, id);
+    return listed && { ...listed, memberIds: [], members: [] };
+  }
+  return useResource(chatApi.get, { id }, { seed });
+}
+
+export function useOpenChat(): Write<typeof chatApi.open> {
+  return useWrite(chatApi.open, {
+    refreshes: [chatApi.list],
+    onDone: (conversation) =>
+      queryClient.setQueryData(keyOf(chatApi.get, { id: conversation.id }), conversation),
+  });
+}
+
+export function useTranscript(id: string): UseQueryResult<Transcript> {
+  return useQuery({ queryKey: transcriptKey(id), queryFn: () => catchUp(id), staleTime: 0 });
+}
+
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+// Neither of these is worth an error on screen: both are sent again when the connection returns.
+const ignore = (): void => {};
+
+/** While the chat is in front of its reader, its messages count as read and are not pushed. */
+export function useReading(conversationId: string, isFocused: boolean, lastSeq: number): void {
+  const inForeground = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const offline = useConnection(isOffline);
+  const isReading = isFocused && inForeground && !offline;
+
+  useEffect(() => {
+    if (!isReading) return;
+    const join = (): void => void askServer('join', { conversationId }).catch(ignore);
+    const stopRejoining = onServerEvent('connect', join);
+    join();
+    return () => {
+      stopRejoining();
+      askServer('leave', { conversationId }).catch(ignore);
+    };
+  }, [conversationId, isReading]);
+
+  useEffect(() => {
+    if (isReading && lastSeq > 0)
+      request(chatApi.markRead, { id: conversationId, seq: lastSeq }).catch(ignore);
+  }, [conversationId, isReading, lastSeq]);
+}

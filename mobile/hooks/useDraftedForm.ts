@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { ApiFailure } from '@/lib/api/http';
+import { randomId } from '@/lib/device/random-id';
+import { feel } from '@/lib/device/touch';
+import { wordFailure, wordIssue } from '@/lib/i18n/failures';
+import { dropDraft, saveDraft, useDrafts } from '@/lib/stores/drafts.store';
+
+interface FormOptions<Values extends FieldValues, Output> {
+  /** The contract's schema, or a transform of typed values that is piped into it. */
+  schema: z.ZodType<Output, Values>;
+  defaults: Values;
+  /** With a key, what is typed survives Back, a restart and a failed send. */
+  draftKey?: string;
+}
+
+export interface DraftedForm<Values extends FieldValues, Output> extends UseFormReturn<
+  Values,
+  unknown,
+  Output
+> {
+  /** Makes the handler of the submit button. The draft is dropped once `save` succeeds. */
+  submit(save: (output: Output, clientId: string) => Promise<unknown>): () => Promise<void>;
+  /** Drops the draft, and goes back to the defaults. */
+  startOver(): void;
+  /** Why the last submit failed, in words. */
+  failure: string | null;
+}
+
+export function useDraftedForm<Values extends FieldValues, Output>({
+  schema,
+  defaults,
+  draftKey,
+}: FormOptions<Values, Output>): DraftedForm<Values, Output> {
+  const { t } = useTranslation();
+  const [stored] = useState(() => (draftKey ? useDrafts.getState()[draftKey] : undefined));
+  const clientId = useRef(stored?.clientId ?? randomId());
+  const submitting = useRef(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema, { error: wordIssue }),
+    defaultValues: { ...defaults, ...(stored?.values as object) } as DefaultValues<Values>,
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    return subscribe({
+      formState: { values: true },
+      callback({ values, name }) {
+        if (!name) return;
+        setFailure(null);
+        if (draftKey) saveDraft(draftKey, { values, clientId: clientId.current });
+      },
+    });
+  }, [subscribe, draftKey]);
+
+  function forgetDraft(): void {
+    if (draftKey) dropDraft(draftKey);
+    clientId.current = randomId();
+  }
+
+  function fail(words: string): void {
+    feel.failure();
+    setFailure(words);
+  }
+
+  async function attempt(save: () => Promise<unknown>): Promise<void> {
+    setFailure(null);
+    try {
+      await save();
+      forgetDraft();
+    } catch (error) {
+      const fields = error instanceof ApiFailure ? error.fields : {};
+      for (const [name, message] of Object.entries(fields)) form.setError(name as Path<Values>, { message });
+      fail(wordFailure(error));
+    }
+  }
+
+  return {
+    ...form,
+    failure,
+    startOver() {
+      form.reset(defaults);
+      forgetDraft();
+    },
+    submit: (save) => async () => {
+      if (submitting.current) return;
+      submitting.current = true;
+      await form.handleSubmit(
+        (output) => attempt(() => save(output, clientId.current)),
+        () => fail(t('common.checkFields')),
+      )();
+      submitting.current = false;
+    },
+  };
+}

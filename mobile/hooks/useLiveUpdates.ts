@@ -1,0 +1,60 @@
+import { chatApi } from '@estate/contract';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { queryClient, refresh } from '@/lib/api/query-client';
+import { holdSocket, onServerEvent, reconnectNow } from '@/lib/api/socket';
+import { receiveMessage } from '@/lib/chat/transcript';
+import { watchNetwork } from '@/lib/device/network';
+import { followPostEvent } from '@/lib/feed/post-cache';
+import { isReacting } from '@/lib/feed/reactions';
+import { isOffline, useConnection } from '@/lib/stores/connection.store';
+import { useSession } from '@/lib/stores/session.store';
+
+const refreshEverything = (): void => void queryClient.invalidateQueries();
+
+function watchDevice(): (() => void)[] {
+  const foreground = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') reconnectNow();
+  });
+  return [
+    () => foreground.remove(),
+    watchNetwork((hasNetwork) => useConnection.setState({ hasNetwork })),
+    useConnection.subscribe((now, before) => {
+      const isBack = isOffline(before) && !isOffline(now);
+      if (isBack || (now.hasNetwork && !before.hasNetwork)) {
+        reconnectNow();
+        refreshEverything();
+      }
+    }),
+  ];
+}
+
+function watchServer(): (() => void)[] {
+  return [
+    // Events are hints, and those sent before the socket opened are lost.
+    onServerEvent('connect', refreshEverything),
+    onServerEvent('changed', ({ topic }) => void refresh(topic)),
+    onServerEvent('post', (event) => followPostEvent(event, isReacting)),
+    onServerEvent('message:new', (message) => {
+      receiveMessage(message);
+      if (message.system) void refresh(chatApi.get);
+    }),
+    onServerEvent('conversation:update', () =>
+      [chatApi.list, chatApi.unread].forEach((endpoint) => void refresh(endpoint)),
+    ),
+    holdSocket(),
+  ];
+}
+
+function stopAll(stops: (() => void)[]): () => void {
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Keeps the cache in step with the server. Call it once, at the root. */
+export function useLiveUpdates(): void {
+  const token = useSession(({ session }) => session?.token);
+  useEffect(() => stopAll(watchDevice()), []);
+  useEffect(() => (token ? stopAll(watchServer()) : undefined), [token]);
+}

@@ -1,0 +1,105 @@
+import {
+  applyTyping,
+  insertMention,
+  limits,
+  mentionQueryAt,
+  type Member,
+  type RichText,
+  type Selection,
+} from '@estate/contract';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, type TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
+import { feel } from '@/lib/device/touch';
+import { showProblem } from '@/lib/utils/toast';
+import { useMemberSearch } from './useMembers';
+
+const MOST_SUGGESTIONS = 8;
+
+export interface MentionEditor {
+  value: RichText;
+  input: RefObject<TextInput | null>;
+  inputProps: TextInputProps;
+  suggestions: Member[];
+  namesakes: Set<string>;
+  /** The suggestion that Enter picks. */
+  activeIndex: number;
+  pick(member: Member): void;
+}
+
+/** Ties a plain text input to the rules of mention editing. */
+export function useMentionEditor(
+  value: RichText,
+  onChange: (value: RichText) => void,
+  threadIds?: readonly string[],
+): MentionEditor {
+  const { t } = useTranslation();
+  const { find, namesakes } = useMemberSearch(threadIds);
+  const input = useRef<TextInput>(null);
+  // Keystrokes can outrun rendering, and the text event comes before the selection event.
+  const latest = useRef({ value, selection: { start: value.text.length, end: value.text.length } });
+  useEffect(() => void (latest.current.value = value), [value]);
+
+  const [caret, setCaret] = useState<number | null>(null);
+  const [placedCaret, setPlacedCaret] = useState<Selection>();
+  const [highlighted, setHighlighted] = useState(0);
+
+  const query = caret === null ? null : mentionQueryAt(value, caret);
+  const suggestions = query ? find(query.typed, MOST_SUGGESTIONS) : [];
+  const activeIndex = Math.min(highlighted, suggestions.length - 1);
+
+  function commit({ caret: at, ...next }: ReturnType<typeof applyTyping>): void {
+    latest.current = { value: next, selection: { start: at, end: at } };
+    setCaret(at);
+    setHighlighted(0);
+    onChange(next);
+  }
+
+  function pick(member: Member): void {
+    if (!query) return;
+    if (value.mentions.length >= limits.mentions)
+      return showProblem(t('mentions.tooMany', { count: limits.mentions }));
+    const edited = insertMention(value, query, member);
+    feel.choice();
+    commit(edited);
+    setPlacedCaret({ start: edited.caret, end: edited.caret });
+    input.current?.focus();
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const active = suggestions[activeIndex];
+    if (!active || (event.nativeEvent as { isComposing?: boolean }).isComposing) return;
+    const move = (by: number): void =>
+      setHighlighted((activeIndex + by + suggestions.length) % suggestions.length);
+    const action = {
+      ArrowDown: () => move(1),
+      ArrowUp: () => move(-1),
+      Enter: () => pick(active),
+      Tab: () => pick(active),
+      Escape: () => setCaret(null),
+    }[event.nativeEvent.key];
+    if (action) event.preventDefault();
+    action?.();
+  }
+
+  const inputProps: TextInputProps = {
+    value: value.text,
+    // Set only just after a pick. Held for longer, it would fight the keyboard.
+    selection: placedCaret,
+    onChangeText(text) {
+      setPlacedCaret(undefined);
+      commit(applyTyping(latest.current.value, text, latest.current.selection));
+    },
+    onSelectionChange({ nativeEvent: { selection } }) {
+      const moved =
+        selection.start !== latest.current.selection.start || selection.end !== latest.current.selection.end;
+      latest.current.selection = selection;
+      setPlacedCaret(undefined);
+      if (moved) setCaret(selection.start === selection.end ? selection.end : null);
+    },
+    // A phone's keyboard cannot be kept from typing its Enter.
+    onKeyPress: Platform.OS === 'web' ? onKeyPress : undefined,
+  };
+
+  return { value, input, inputProps, suggestions, namesakes, activeIndex, pick };
+}

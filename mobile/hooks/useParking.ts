@@ -1,0 +1,54 @@
+import {
+  limits,
+  loanApi,
+  MINUTE,
+  offerApi,
+  parkingRequestApi,
+  spotApi,
+  type Loan,
+  type Offer,
+  type ParkingRequest,
+  type Sent,
+} from '@estate/contract';
+import { findListed } from '@/lib/api/query-client';
+import { usePages, useResource, type Paged, type Resource } from './useApi';
+
+/** Offers expire and loans start with no event to say so. */
+const WITH_THE_CLOCK = { refetchInterval: MINUTE };
+
+export function useParkingSummary(): Resource<typeof offerApi.summary> {
+  return useResource(offerApi.summary, {}, WITH_THE_CLOCK);
+}
+
+export function useOffers(filter: Sent<typeof offerApi.list>): Paged<Offer> {
+  return usePages(offerApi.list, filter, { ...WITH_THE_CLOCK, fleeting: filter.from !== undefined });
+}
+
+export function useOffer(id: string | undefined): Resource<typeof offerApi.get> {
+  return useResource(offerApi.get, { id: id ?? '' }, { ...WITH_THE_CLOCK, enabled: id !== undefined });
+}
+
+export function useOwnSpots(): Resource<typeof spotApi.mine> {
+  return useResource(spotApi.mine, {});
+}
+
+export function useParkingRequests(filter: Sent<typeof parkingRequestApi.list>): Paged<ParkingRequest> {
+  return usePages(parkingRequestApi.list, { limit: limits.largestPage, ...filter }, WITH_THE_CLOCK);
+}
+
+export function useParkingRequest(id: string): Resource<typeof parkingRequestApi.get> {
+  return useResource(
+    parkingRequestApi.get,
+    { id },
+    { ...WITH_THE_CLOCK, seed: () => findListed(parkingRequestApi.list, id) },
+  );
+}
+
+/** All of one's own loans, or those of one offer. */
+export function useLoans(offerId?: string): Paged<Loan> {
+  return usePages(loanApi.list, offerId ? { offerId, limit: limits.largestPage } : {}, WITH_THE_CLOCK);
+}
+
+export function useLoan(id: string): Resource<typeof loanApi.get> {
+  return useResource(loanApi.get, { id }, { ...WITH_THE_CLOCK, seed: () => findListed(loanApi.list, id) });
+}

@@ -1,0 +1,25 @@
+import type { RichText } from '@estate/contract';
+import { useMemo } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useMentionEditor, type MentionEditor } from './useMentionEditor';
+
+/** A mention editor over a form's `text` and `mentions`. */
+export function useRichField<Values extends RichText, Output>(
+  form: Control<Values, unknown, Output>,
+  threadIds?: readonly string[],
+): { editor: MentionEditor; error: string | undefined } {
+  const control = form as unknown as Control<RichText>;
+  const text = useController({ control, name: 'text' });
+  const mentions = useController({ control, name: 'mentions' });
+  const value = useMemo(
+    () => ({ text: text.field.value, mentions: mentions.field.value }),
+    [text.field.value, mentions.field.value],
+  );
+
+  function change(next: RichText): void {
+    mentions.field.onChange(next.mentions);
+    text.field.onChange(next.text);
+  }
+
+  return { editor: useMentionEditor(value, change, threadIds), error: text.fieldState.error?.message };
+}

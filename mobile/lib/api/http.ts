@@ -1,0 +1,82 @@
+import {
+  API_ROOT,
+  fillPath,
+  hasBody,
+  refusals,
+  type Endpoint,
+  type ErrorBody,
+  type RefusalCode,
+  type Reply,
+  type Sent,
+} from '@estate/contract';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { noteServerAnswer, useConnection } from '@/lib/stores/connection.store';
+import { useSession } from '@/lib/stores/session.store';
+import { SERVER_URL } from './server-address';
+
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: RefusalCode | 'offline',
+    message: string = code,
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+
+  /** Whether the very same request could succeed later. */
+  get isPassing(): boolean {
+    return this.code === 'offline' || (refusals[this.code]?.[0] ?? 0) >= 500;
+  }
+}
+
+export function hasCode(error: unknown, code: ApiFailure['code']): boolean {
+  return error instanceof ApiFailure && error.code === code;
+}
+
+const http = create({ baseURL: SERVER_URL + API_ROOT, timeout: 15_000 });
+
+let expire = (): void => {};
+
+export function onSessionExpired(handler: () => void): void {
+  expire = handler;
+}
+
+/** Turns a refusal, over HTTP or the socket, into an error. An expired token ends its session. */
+export function failureOf({ code, message, fields }: ErrorBody, token: string | undefined): ApiFailure {
+  if (code === 'unauthorized' && token && token === useSession.getState().session?.token) expire();
+  return new ApiFailure(code, message, fields);
+}
+
+interface Extras extends Pick<
+  AxiosRequestConfig,
+  'signal' | 'data' | 'headers' | 'timeout' | 'onUploadProgress'
+> {
+  token?: string;
+}
+
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  input: Sent<E>,
+  extras: Extras = {},
+): Promise<Reply<E>> {
+  if (!useConnection.getState().hasNetwork) throw new ApiFailure('offline');
+  const { token = useSession.getState().session?.token, headers, ...config } = extras;
+  const { path, rest } = fillPath(endpoint, input);
+  try {
+    const { data } = await http.request<Reply<E>>({
+      method: endpoint.method,
+      url: path,
+      [hasBody(endpoint) ? 'data' : 'params']: rest,
+      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
+      ...config,
+    });
+    noteServerAnswer(true);
+    return data;
+  } catch (error) {
+    if (isCancel(error) || !isAxiosError<ErrorBody | undefined>(error)) throw error;
+    // An answer with no code is a proxy's, speaking for a server that is down.
+    const body = error.response?.data;
+    noteServerAnswer(Boolean(body?.code));
+    throw body?.code ? failureOf(body, token) : new ApiFailure('offline');
+  }
+}

@@ -1,0 +1,96 @@
+import { accountApi, loanApi, postApi } from '@estate/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { personalStorage } from '@/lib/session/personal-storage';
+import { hasCode } from './http';
+import { queryClient, type Pages } from './query-client';
+
+/** Raise it when a reply changes shape, so that an update drops the old cache. Drafts are kept apart. */
+const CACHE_FORMAT = '1';
+const PAGES_KEPT = 3;
+// Android cannot read back a stored value above 2 MB, and a character may take three bytes.
+const MOST_CHARACTERS = 600_000;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** Who I am, the feed and my loans must open offline, however much else was read since. */
+function isEssential({ queryKey: [, path, , input] }: StoredQuery): boolean {
+  const isUnfiltered = Object.values(input ?? {}).every((value) => value === undefined);
+  return (
+    isUnfiltered && [accountApi.me, postApi.list, loanApi.list].some((endpoint) => endpoint.path === path)
+  );
+}
+
+function trim(query: StoredQuery): StoredQuery {
+  let { data } = query.state;
+  if (query.queryKey[2] === 'pages') {
+    const { pages, pageParams } = data as Pages<unknown>;
+    data = { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) };
+  }
+  // Whatever comes back from storage is shown at once, and fetched again.
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function serialize(client: PersistedClient): string {
+  let room = MOST_CHARACTERS;
+  const queries = client.clientState.queries
+    .map(trim)
+    .sort(
+      (a, b) =>
+        Number(isEssential(b)) - Number(isEssential(a)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
+    .filter((query) => {
+      if (room < MOST_CHARACTERS / 100) return false;
+      const size = JSON.stringify(query).length;
+      if (size <= room) room -= size;
+      else return false;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+const storage = { storage: personalStorage, key: 'cache', serialize };
+
+const options: Parameters<typeof persistQueryClientSave>[0] = {
+  queryClient,
+  persister: createAsyncStoragePersister(storage),
+  buster: CACHE_FORMAT,
+  // A refetch that fails offline leaves good data behind an error.
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && !meta?.fleeting && !hasCode(state.error, 'not_found'),
+  },
+};
+
+let stopStoring = (): void => {};
+
+export async function restoreCache(): Promise<void> {
+  stopStoring();
+  // The library removes a cache that it cannot read, and the app goes on without one.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
+  stopStoring = persistQueryClientSubscribe(options);
+}
+
+export function storeCacheNow(): Promise<void> {
+  return persistQueryClientSave(options);
+}
+
+export async function forgetStoredCache(): Promise<void> {
+  stopStoring();
+  await options.persister.removeClient();
+}

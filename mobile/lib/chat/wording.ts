@@ -1,0 +1,19 @@
+import type { Conversation, Message } from '@estate/contract';
+import { t } from 'i18next';
+
+export function titleOf({ name, partner }: Conversation): string {
+  return partner?.displayName ?? name ?? '';
+}
+
+/** A system line is worded here from its event, so that it can be translated. */
+export function wordMessage({ event, author, body }: Message): string {
+  return event ? t(`chat.events.${event}`, { name: author.displayName }) : body;
+}
+
+export function wordPreview({ lastMessage: last, kind }: Conversation, myId: string): string {
+  if (!last) return '';
+  const isPlain = last.system || (kind === 'direct' && last.authorId !== myId);
+  return isPlain
+    ? wordMessage(last)
+    : `${last.authorId === myId ? t('common.you') : last.author.displayName}: ${last.body}`;
+}

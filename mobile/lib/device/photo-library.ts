@@ -1,0 +1,32 @@
+import { limits } from '@estate/contract';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+/** The system's picker needs no permission. It may return more than `most`, since a browser ignores the limit. */
+export async function choosePhotos(most: number): Promise<string[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+    orderedSelection: true,
+  });
+  return assets?.map(({ uri }) => uri) ?? [];
+}
+
+/** An upright JPEG within the size limit, whatever the original was, at a URI that outlasts a restart. */
+export async function shrinkPhoto(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > limits.photoEdge) {
+    image = await context
+      .resize(image.width > image.height ? { width: limits.photoEdge } : { height: limits.photoEdge })
+      .renderAsync();
+  }
+  // A browser's own URI ends with the page.
+  const inline = Platform.OS === 'web';
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: inline });
+  image.release();
+  context.release();
+  return inline ? `data:image/jpeg;base64,${saved.base64}` : saved.uri;
+}

@@ -1,0 +1,2 @@
+/** A phone decodes QR codes itself. */
+export async function prepareQrDecoder(): Promise<void> {}

@@ -1,0 +1,13 @@
+import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
+
+/** A phone with no vibration motor rejects these, which is no reason to fail a save. */
+function play(feedback: () => Promise<void>): void {
+  if (Platform.OS !== 'web') feedback().catch(() => {});
+}
+
+export const feel = {
+  choice: (): void => play(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
+  success: (): void => play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
+  failure: (): void => play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
+};

@@ -1,0 +1,37 @@
+import { postApi, type Post, type PostCategory, type Received, type RichText } from '@estate/contract';
+import { z } from 'zod';
+import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/upload';
+
+export interface PostValues extends RichText {
+  category: PostCategory;
+  important: boolean;
+  photos: DraftPhoto[];
+}
+
+export const BLANK_POST: PostValues = {
+  text: '',
+  mentions: [],
+  category: 'general',
+  important: false,
+  photos: [],
+};
+
+export function valuesOf({ text, mentions, category, important, photos }: Post): PostValues {
+  return { text, mentions, category, important, photos: photos.map(asDraftPhoto) };
+}
+
+const withPhotos = postApi.create.input.safeExtend({ photos: draftPhotosSchema });
+
+export const postFormSchema = z
+  .custom<PostValues>()
+  .transform((values): z.input<typeof withPhotos> => ({
+    ...values,
+    important: values.important && values.category === 'announcement',
+  }))
+  .pipe(withPhotos);
+
+export function differsFrom(post: Post, draft: Received<typeof postApi.create>): boolean {
+  const gist = ({ text, category, important, photoUrls }: typeof draft): string =>
+    JSON.stringify([text.trim(), category, important, photoUrls]);
+  return gist(post) !== gist(draft);
+}

@@ -1,0 +1,55 @@
+import { problems, refusals, type RefusalCode } from '@estate/contract';
+import { admin } from './admin';
+import { alerts, inbox } from './alerts';
+import { chat } from './chat';
+import { common, tabs, time } from './common';
+import { estate } from './estate';
+import { comments, editor, feed, mentions, neighbour, photos, report } from './feed';
+import { greetings } from './greetings';
+import { founding, join, signIn } from './joining';
+import { market } from './market';
+import { loan, offer, offerForm, parking, parkingRequest, spot } from './parking';
+import { places } from './places';
+import { profile } from './profile';
+import { reservations } from './reservations';
+import { services } from './services';
+import { votes } from './votes';
+
+// The English wording of problems and refusals is the contract's, since the API sends it too.
+const refusalWords = Object.fromEntries(Object.entries(refusals).map(([code, [, words]]) => [code, words]));
+
+export const en = {
+  problems,
+  refusals: { ...(refusalWords as Record<RefusalCode, string>), offline: "You're offline" },
+  common,
+  tabs,
+  time,
+  signIn,
+  join,
+  founding,
+  feed,
+  editor,
+  comments,
+  mentions,
+  photos,
+  neighbour,
+  report,
+  alerts,
+  inbox,
+  chat,
+  services,
+  parking,
+  offer,
+  offerForm,
+  parkingRequest,
+  loan,
+  spot,
+  greetings,
+  market,
+  reservations,
+  places,
+  estate,
+  votes,
+  admin,
+  profile,
+} as const;

@@ -1,0 +1,3 @@
+export const services = {
+  parkingHint: 'Lend your spot, or borrow one',
+} as const;

@@ -1,0 +1,78 @@
+import {
+  formatMoney,
+  type Currency,
+  type Loan,
+  type Offer,
+  type ParkingRequest,
+  type Stretch,
+  type TimeWindow,
+  type WeeklyHours,
+  overlaps,
+} from '@estate/contract';
+import { t } from 'i18next';
+import { wall } from '@/lib/time/wall-clock';
+import { wordMoment, wordWeekday, wordWindow } from '@/lib/time/wording';
+
+export function wordPrice(pricePerDayMinor: number | null, money: Currency): string {
+  return pricePerDayMinor === null
+    ? t('common.free')
+    : t('offer.perDay', { price: formatMoney(pricePerDayMinor, money) });
+}
+
+const NAMED_DAYS = {
+  '1234567': 'offer.everyDay',
+  '12345': 'offer.weekdays',
+  '67': 'offer.weekends',
+} as const;
+
+function wordWeekly({ days, start, end }: WeeklyHours): string {
+  const named = NAMED_DAYS[days.join('') as keyof typeof NAMED_DAYS];
+  return t('offer.weekly', {
+    days: named ? t(named) : days.map((day) => wordWeekday(day)).join(', '),
+    start,
+    end,
+  });
+}
+
+export function wordOfferTime(offer: Offer): string {
+  return offer.weekly ? wordWeekly(offer.weekly) : wordWindow(offer);
+}
+
+/** For a guest, who may read it on another day, so it has dates in place of "Tomorrow". */
+export function wordLoanForGuest(loan: Loan, estate: string): string {
+  const [from, to] = [loan.from, loan.to].map((time) => wall(time).format(t('loan.shareWindowFormat')));
+  return [
+    t('loan.shareIntro', { label: loan.spotLabel, estate }),
+    `${from} – ${to}`,
+    loan.spot.location,
+    loan.directions,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export const wallStretch = ({ from, to }: TimeWindow): Stretch => ({
+  from: wall(from).valueOf(),
+  to: wall(to).valueOf(),
+});
+
+/** What taking back this time, or all of an offer, would do to its loans. */
+export function wordConsequences(loans: Loan[], window?: TimeWindow): string {
+  const affected = loans.filter(
+    (loan) => loan.status === 'confirmed' && (!window || overlaps(wallStretch(loan), wallStretch(window))),
+  );
+  const coming = affected
+    .filter(({ started }) => !started)
+    .map((loan) => `• ${loan.borrower.displayName}: ${wordWindow(loan)}`);
+  const running = affected
+    .filter(({ started }) => started)
+    .map(({ borrower, to }) =>
+      t('offer.runningStays', { name: borrower.displayName, until: wordMoment(to) }),
+    );
+  return [t(coming.length > 0 ? 'offer.cancels' : 'offer.cancelsNothing'), ...coming, ...running].join('\n');
+}
+
+export function wordAim({ spotLabel: label, extendsLoanId }: ParkingRequest): string {
+  if (label === null) return t('parkingRequest.toAll');
+  return t(extendsLoanId ? 'parkingRequest.moreTime' : 'parkingRequest.forSpot', { label });
+}

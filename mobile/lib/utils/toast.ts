@@ -1,0 +1,28 @@
+import Toast from 'react-native-toast-message';
+import { feel } from '@/lib/device/touch';
+import { wordFailure } from '@/lib/i18n/failures';
+
+export function showToast(
+  text: string,
+  { detail, onPress }: { detail?: string; onPress?: () => void } = {},
+): void {
+  Toast.show({
+    type: onPress ? 'alert' : 'done',
+    text1: text,
+    text2: detail,
+    visibilityTime: onPress ? 6000 : 2500,
+    onPress() {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}
+
+export function showProblem(text: string): void {
+  feel.failure();
+  Toast.show({ type: 'problem', text1: text, visibilityTime: 5000, onPress: () => Toast.hide() });
+}
+
+export function showFailure(error: unknown): void {
+  showProblem(wordFailure(error));
+}

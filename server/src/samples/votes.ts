@@ -1,0 +1,4 @@
+import type { Cast } from './residents';
+import type { Stage } from './stage';
+
+export async function sampleVotes(_stage: Stage, _cast: Cast): Promise<void> {}
