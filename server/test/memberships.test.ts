@@ -148,3 +148,66 @@ test('someone removed stops hearing the estate on a socket that is already open'
   await estate.admin.post('/posts', { text: 'After' });
   expect(await socket.heard('post')).toEqual([]);
 });
+
+const namesIn = async (admin, query) =>
+  (await everything(admin, '/admin/memberships', { limit: 2, ...query })).map(
+    ({ displayName }) => displayName,
+  );
+
+test('members are listed admins first, then by name, and found as admins type', async () => {
+  const { admin, add } = await server.foundEstate();
+  await add('Zofia Nowak-Wilk', { unit: '21 A', building: 1 });
+  await add('Łucja Bąk', { unit: '21a' });
+  await add('adam Roe', { unit: '7' });
+  const find = (search) => namesIn(admin, { status: 'active', search });
+  expect(await find('')).toEqual(['Marta Lis', 'adam Roe', 'Łucja Bąk', 'Zofia Nowak-Wilk']);
+  expect(await find('21-A')).toEqual(['Łucja Bąk', 'Zofia Nowak-Wilk']);
+  expect(await find('Birch, 21a')).toEqual(['Zofia Nowak-Wilk']);
+  expect(await find('wilk nowak')).toEqual(['Zofia Nowak-Wilk']);
+  expect(await find(' bak  LUCJA')).toEqual(['Łucja Bąk']);
+});
+
+test('approving many leaves alone those who were rejected or gave up meanwhile', async () => {
+  const { admin, apply } = await server.foundEstate();
+  const people = [await apply('Ada'), await apply('Ben'), await apply('Rejected'), await apply('Gave Up')];
+  await admin.post('/admin/memberships/reject', { ids: [people[2].membershipId] });
+  await people[3].delete('/me/membership');
+  await admin.post('/admin/memberships/approve', { ids: people.map(({ membershipId }) => membershipId) });
+  expect(await namesIn(admin, { status: 'active' })).toEqual(['Marta Lis', 'Ada', 'Ben']);
+  expect(await namesIn(admin, { status: 'rejected' })).toEqual(['Rejected']);
+});
+
+test('undoing a rejection while its person joins elsewhere has one winner', async () => {
+  const [ours, theirs] = [await server.foundEstate(), await server.foundEstate()];
+  for (let round = 0; round < 10; round++) {
+    const ola = await ours.apply('Ola');
+    await ours.admin.post('/admin/memberships/reject', { ids: [ola.membershipId] });
+    const replies = await Promise.all([
+      ola.try.post('/join', application(theirs)),
+      ours.admin.try.post(`/admin/memberships/${ola.membershipId}/reopen`),
+    ]);
+    expect([
+      { 200: 1, 409: 1 },
+      { 204: 1, 409: 1 },
+    ]).toContainEqual(statusCounts(replies));
+  }
+});
+
+test('two admins who unmake each other at once leave one admin', async () => {
+  const { admin, add } = await server.foundEstate();
+  const ola = await add('Ola');
+  const setRole = (by, id, role) => by.try.put(`/admin/memberships/${id}/role`, { role });
+  const { membership } = await admin.get('/me');
+  await setRole(admin, ola.membershipId, 'admin');
+  await Promise.all([setRole(admin, ola.membershipId, 'resident'), setRole(ola, membership.id, 'resident')]);
+  const roles = await Promise.all([admin, ola].map(async (each) => (await each.get('/me')).membership.role));
+  expect(roles.sort()).toEqual(['admin', 'resident']);
+});
+
+test('when the last member goes, no one is left waiting and the code ends', async () => {
+  const { admin, apply, joinCode } = await server.foundEstate();
+  const ola = await apply('Ola');
+  await admin.delete('/me/membership');
+  expect((await ola.get('/me')).membership).toBeNull();
+  expect(await ola.try.get(`/join/${joinCode}`)).toEqual(unknownCode);
+});

@@ -108,7 +108,7 @@ export const membershipApi = {
     summary: 'Leave the estate, or cancel a request to join',
   }),
   list: endpoint('GET /admin/memberships', 'admin', {
-    summary: 'Join requests, members or rejections, newest first',
+    summary: 'Join requests or rejections, newest first, or members: admins first, then by name',
     input: z.object({
       status: membershipStatusSchema.exclude(['left']).default('pending'),
       search: line(0, 100).default(''),

@@ -1,8 +1,8 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
-import { touchDirectory } from '../../platform/access/directory';
 import { isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
 import { rooms, tellEstate, tellUsers } from '../../platform/realtime/realtime';
+import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
 import { ownMembership } from '../memberships/joining';
 import { setPhotos } from '../uploads/attachments';
@@ -31,17 +31,6 @@ export async function describeMe(ctx: UserContext): Promise<Me> {
     membership: await ownMembership(ctx),
     estate: isMember(ctx) ? describeEstate(ctx) : null,
   };
-}
-
-/** Estates that someone has left still show their name on what they wrote. */
-async function touchEveryDirectory(tx: UserContext): Promise<void> {
-  const rows = await tx.db
-    .selectFrom('memberships')
-    .select('estateId')
-    .where('userId', '=', tx.userId)
-    .orderBy('estateId')
-    .execute();
-  for (const { estateId } of rows) await touchDirectory(tx, estateId);
 }
 
 export async function editMe(

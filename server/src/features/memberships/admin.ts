@@ -23,6 +23,25 @@ import { requireNoMembership } from './joining';
 
 type JoinCode = Reply<typeof membershipApi.joinCode>;
 
+type Listed = Pick<AdminMembership, 'displayName' | 'buildingName' | 'unit' | 'role'>;
+
+/** Every word typed must be in the name, the building or the unit. `21a` finds unit `21 A`. */
+function search<Row extends Listed>(rows: Row[], typed: string): Row[] {
+  const words = typed.split(/[ ,]/).map(labelKey).filter(Boolean);
+  if (words.length === 0) return rows;
+  return rows.filter(({ displayName, buildingName, unit }) => {
+    const facts = `${displayName} ${buildingName ?? ''}`.split(' ').concat(unit).map(labelKey).join(' ');
+    return words.every((word) => facts.includes(word));
+  });
+}
+
+function adminsThenNames<Row extends Listed>(rows: Row[]): Row[] {
+  return rows
+    .map((row) => ({ row, key: `${row.role === 'admin' ? 0 : 1}${fold(row.displayName)}` }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ row }) => row);
+}
+
 export async function listMemberships(
   ctx: MemberContext,
   input: Received<typeof membershipApi.list>,
@@ -49,18 +68,16 @@ export async function listMemberships(
     .orderBy('memberships.id', 'desc')
     .execute();
 
-  const words = fold(input.search).split(' ').filter(Boolean);
-  const matches = (row: (typeof rows)[number]): boolean =>
-    words.every((word) => fold(`${row.displayName} ${row.buildingName ?? ''} ${row.unit}`).includes(word));
+  const listed = search(
+    rows.filter(({ status }) => status === input.status),
+    input.search,
+  );
   const byBuilding = groupBy(
     rows.filter(({ status }) => status !== 'rejected'),
     ({ buildingId }) => buildingId,
   );
 
-  const page = slicePage(
-    rows.filter((row) => row.status === input.status && matches(row)),
-    input,
-  );
+  const page = slicePage(input.status === 'active' ? adminsThenNames(listed) : listed, input);
   const byUnit = groupBy(
     [...new Set(page.items.map(({ buildingId }) => buildingId))].flatMap(
       (buildingId) => byBuilding.get(buildingId) ?? [],

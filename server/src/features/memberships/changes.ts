@@ -1,4 +1,5 @@
-import { afterCommit, type Context } from '../../platform/context';
+import { touchDirectory } from '../../platform/access/directory';
+import { afterCommit, type Context, type UserContext } from '../../platform/context';
 import { rooms, tellUsers } from '../../platform/realtime/realtime';
 
 export async function adminIdsOf({ db }: Context, estateId: string): Promise<string[]> {
@@ -15,6 +16,23 @@ export async function adminIdsOf({ db }: Context, estateId: string): Promise<str
 /** Refreshes the admin console wherever it is open. */
 export async function tellAdmins(tx: Context, estateId: string): Promise<void> {
   tellUsers(tx, await adminIdsOf(tx, estateId), 'changed', { topic: 'admin' });
+}
+
+/**
+ * Call first in a transaction that changes the caller's name or standing. Estates that they have left still
+ * show their name on what they wrote, and those that rejected them show it to admins.
+ */
+export async function touchEveryDirectory(tx: UserContext): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('memberships')
+    .select('estateId')
+    .where('userId', '=', tx.userId)
+    .orderBy('estateId')
+    .execute();
+  for (const { estateId } of rows) {
+    await touchDirectory(tx, estateId);
+    await tellAdmins(tx, estateId);
+  }
 }
 
 /** Tells these people, and the admins, that their memberships changed. */

@@ -1,12 +1,34 @@
+import { JOIN_CODE_LENGTH } from '@estate/contract';
 import { inEstate, touchDirectory } from '../../platform/access/directory';
 import { transact, type Context, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
+import { newCode } from '../../platform/ids';
 import { adminIdsOf, announceChange, moveSockets } from './changes';
 
 /** Call after `touchDirectory`, so that two admins cannot each leave the estate to the other. */
 export async function requireAnotherAdmin(tx: Context, estateId: string, userId: string): Promise<void> {
   const admins = await adminIdsOf(tx, estateId);
   if (admins.length === 1 && admins[0] === userId) throw new Refusal('last_admin');
+}
+
+const ENDED = { status: 'left', role: 'resident', unit: '' } as const;
+
+/** With no one left to approve them, requests would wait for ever. So they end, and so does the code. */
+async function closeDoors(tx: Context, estateId: string): Promise<void> {
+  const joinCode = newCode(JOIN_CODE_LENGTH);
+  await tx.db.updateTable('estates').set({ joinCode }).where('id', '=', estateId).execute();
+  const waiting = await tx.db
+    .updateTable('memberships')
+    .set(ENDED)
+    .where('estateId', '=', estateId)
+    .where('status', '=', 'pending')
+    .returning('userId')
+    .execute();
+  await announceChange(
+    tx,
+    estateId,
+    waiting.map(({ userId }) => userId),
+  );
 }
 
 export async function endMembership(tx: Context, estateId: string, userId: string): Promise<void> {
@@ -22,11 +44,11 @@ export async function endMembership(tx: Context, estateId: string, userId: strin
     .execute();
   // The last person of all has no one to hand over to, and must still be able to go.
   if (others.length > 0) await requireAnotherAdmin(tx, estateId, userId);
+  else await closeDoors(tx, estateId);
 
-  const ended = { status: 'left', role: 'resident', unit: '' } as const;
-  await mine.where('status', '=', 'pending').set(ended).execute();
+  await mine.where('status', '=', 'pending').set(ENDED).execute();
   const wasActive =
-    (await mine.where('status', '=', 'active').set(ended).executeTakeFirst()).numUpdatedRows > 0;
+    (await mine.where('status', '=', 'active').set(ENDED).executeTakeFirst()).numUpdatedRows > 0;
   if (wasActive) {
     await tx.db.updateTable('users').set({ photoUrl: null }).where('id', '=', userId).execute();
     moveSockets(tx, estateId, [userId], 'socketsLeave');

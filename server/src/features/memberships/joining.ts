@@ -6,13 +6,12 @@ import {
   type RefusalCode,
   type Reply,
 } from '@estate/contract';
-import { touchDirectory } from '../../platform/access/directory';
 import type { UserContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { announceChange } from './changes';
+import { announceChange, touchEveryDirectory } from './changes';
 
 /** Counts `attempt` against the caller's code guesses, unless it succeeds. */
 export async function guessing<Result>(
@@ -99,7 +98,8 @@ export async function startMembership(
   membership: NewMembership,
 ): Promise<void> {
   const { db, userId, now } = tx;
-  // Updating the user first makes two joins at once take turns.
+  await touchEveryDirectory(tx);
+  // Updating the user before the check makes two joins at once take turns.
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
   await requireNoMembership(tx, userId, 'already_member');
   // Someone who comes back keeps their row, and so their name on old posts.
@@ -111,13 +111,6 @@ export async function startMembership(
       conflict.columns(['userId', 'estateId']).doUpdateSet({ ...again, requestedAt: now }),
     )
     .execute();
-  const lived = await db
-    .selectFrom('memberships')
-    .select('estateId')
-    .where('userId', '=', userId)
-    .where('joinedAt', 'is not', null)
-    .execute();
-  for (const { estateId } of lived) await touchDirectory(tx, estateId);
 }
 
 export async function join(
