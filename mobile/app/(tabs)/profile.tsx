@@ -1,23 +1,27 @@
 import { router } from 'expo-router';
-import LogOut from 'lucide-react-native/icons/log-out';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
+import { AccountActions } from '@/components/profile/AccountActions';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Words } from '@/components/ui/Words';
 import { useAdminWaiting } from '@/hooks/useAdmin';
 import { useResident } from '@/hooks/useMe';
-import { useSignOut } from '@/hooks/useSignIn';
+import { useAppearance } from '@/lib/stores/appearance.store';
 
 export default function ProfileRoute(): ReactNode {
   const { t } = useTranslation();
   const { user, membership, estate, isAdmin } = useResident();
   const { joins, reports } = useAdminWaiting();
-  const signOut = useSignOut();
+  const theme = useAppearance(({ choice }) => choice);
   return (
     <ScreenFrame header={<TabHeader title={t('tabs.profile')} />}>
       <ScrollBody>
@@ -43,9 +47,22 @@ export default function ProfileRoute(): ReactNode {
             />
           )}
         </ListGroup>
-        <ListGroup>
-          <ListRow glyph={LogOut} label={t('common.signOut')} trailing={null} onPress={signOut} />
+        <ListGroup label={t('profile.settings')}>
+          <ListRow glyph={Pencil} label={t('profile.edit')} onPress={() => router.push('/account/edit')} />
+          <ListRow
+            glyph={Bell}
+            label={t('profile.notifications')}
+            onPress={() => router.push('/account/notifications')}
+          />
+          <ListRow
+            glyph={SunMoon}
+            label={t('profile.theme')}
+            detail={t(`profile.themes.${theme}`)}
+            onPress={() => router.push('/account/theme')}
+          />
+          <ListRow glyph={Ban} label={t('profile.blocked')} onPress={() => router.push('/account/blocked')} />
         </ListGroup>
+        <AccountActions />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
@@ -21,11 +25,17 @@ export default function AdminRoute(): ReactNode {
       <ScrollBody>
         <ListGroup label={t('admin.people')}>
           <ListRow glyph={UserPlus} label={t('admin.joins')} count={joins} onPress={open('/admin/joins')} />
+          <ListRow glyph={Users} label={t('admin.members')} onPress={open('/admin/members')} />
           <ListRow glyph={QrCode} label={t('admin.joinCode')} onPress={open('/admin/join-code')} />
         </ListGroup>
         <ListGroup label={t('admin.content')}>
           <ListRow glyph={Megaphone} label={t('admin.announce')} onPress={open('/post/new?announce=1')} />
+          <ListRow glyph={Vote} label={t('admin.votes')} onPress={open('/admin/votes')} />
           <ListRow glyph={Flag} label={t('admin.reports')} count={reports} onPress={open('/admin/reports')} />
+        </ListGroup>
+        <ListGroup label={t('admin.estate')}>
+          <ListRow glyph={Building2} label={t('admin.structure')} onPress={open('/admin/structure')} />
+          <ListRow glyph={CalendarClock} label={t('admin.spaces')} onPress={open('/admin/spaces')} />
           <ListRow glyph={SquareParking} label={t('admin.spots')} onPress={open('/admin/spots')} />
         </ListGroup>
       </ScrollBody>

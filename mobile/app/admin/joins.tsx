@@ -1,22 +1,29 @@
-import { membershipApi } from '@estate/contract';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JoinRequestCard } from '@/components/admin/JoinRequestCard';
+import { Rejections } from '@/components/admin/Rejections';
+import { WaitingRequests } from '@/components/admin/WaitingRequests';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { BlankSlate } from '@/components/shared/BlankSlate';
-import { PagedList } from '@/components/shared/PagedList';
-import { usePages } from '@/hooks/useApi';
+import { Column } from '@/components/ui/Flex';
+import { Segments } from '@/components/ui/Segments';
+import { useAdminWaiting } from '@/hooks/useAdmin';
 
 export default function JoinsRoute(): ReactNode {
   const { t } = useTranslation();
+  const { joins } = useAdminWaiting();
+  const [tab, setTab] = useState('waiting');
   return (
     <StackScreen title={t('admin.joins')} list="/admin">
-      <PagedList
-        paged={usePages(membershipApi.list, {})}
-        empty={<BlankSlate glyph={UserPlus} title={t('admin.noJoins')} body={t('admin.noJoinsBody')} />}
-        renderItem={(request) => <JoinRequestCard request={request} />}
-      />
+      <Column padding="lg" style={{ paddingBottom: 0 }}>
+        <Segments
+          value={tab}
+          onChange={setTab}
+          choices={[
+            { value: 'waiting', label: t('admin.waiting'), count: joins },
+            { value: 'rejected', label: t('admin.rejected') },
+          ]}
+        />
+      </Column>
+      {tab === 'waiting' ? <WaitingRequests /> : <Rejections />}
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { forceColourScheme } from '@/lib/device/colour-scheme';
 import { deviceStorage } from '@/lib/device/storage';
 
 export type AppearanceChoice = 'system' | 'light' | 'dark';
@@ -11,3 +12,5 @@ export const useAppearance = create<{ choice: AppearanceChoice }>()(
     storage: createJSONStorage(() => deviceStorage),
   }),
 );
+
+useAppearance.subscribe(({ choice }) => forceColourScheme(choice === 'system' ? null : choice));

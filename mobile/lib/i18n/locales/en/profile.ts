@@ -1,5 +1,50 @@
+import type { PreferenceName } from '@estate/contract';
+
+const preferences = {
+  posts: { label: 'Posts', hint: 'New posts in the feed' },
+  comments: { label: 'Comments', hint: 'Comments on your posts, and replies to you' },
+  mentions: { label: 'Mentions', hint: 'When someone @mentions you' },
+  messages: { label: 'Messages', hint: 'Direct and group chats' },
+  parking: { label: 'Parking', hint: 'Requests, loans and reminders' },
+  events: { label: 'Events', hint: 'When a vote opens or closes' },
+} as const satisfies Record<PreferenceName, { label: string; hint: string }>;
+
 export const profile = {
   home: '{{building}}, unit {{unit}}',
+  settings: 'Settings',
+  account: 'Account',
+  edit: 'Name and photo',
+  name: 'Display name',
+  nameHint: 'Neighbours see it on all that you write, old posts too.',
+  choosePhoto: 'Choose a photo',
+  removePhoto: 'Remove photo',
+  notifications: 'Notification settings',
+  preferences,
+  alwaysNotified: 'Important announcements always come, whatever you switch off.',
+  onlyWhileOpen:
+    'Alerts appear only while the app is open: a closed app is not woken. What you missed waits under the bell and in Messages.',
+  thisDevice: 'These switches apply to this device, until you sign out.',
+  theme: 'Theme',
+  themes: { system: 'Same as the device', light: 'Light', dark: 'Dark' },
+  blocked: 'Blocked neighbours',
+  noBlocks: 'You have blocked no one',
+  noBlocksBody: 'To block a neighbour, tap their name on a post.',
+  unblockName: 'Unblock {{name}}',
   signOutTitle: 'Sign out?',
   signOutBody: 'Drafts and unsent messages on this device will be erased.',
+  leave: {
+    action: 'Leave the estate',
+    title: 'Leave {{estate}}?',
+    body: 'You lose access at once. Your listings and offers are withdrawn, and your coming loans and bookings cancelled. Your posts stay under your name. To come back you need an admin’s approval.',
+  },
+  delete: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    body: 'This cannot be undone. Your name, profile photo, unit and number plates are erased. Your listings and offers are withdrawn, and your coming loans and bookings cancelled. Any posts, comments and messages stay, under “Former resident”.',
+  },
+  handOver: {
+    action: 'Choose an admin',
+    title: 'You are the only admin',
+    body: 'An estate needs an admin. Make someone else an admin first, and then you can go.',
+  },
 } as const;

@@ -1,0 +1,22 @@
+import { peopleApi } from '@estate/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { BlockedNeighbour } from '@/components/profile/BlockedNeighbour';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { usePages } from '@/hooks/useApi';
+
+export default function BlockedRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('profile.blocked')} list="/profile">
+      <PagedList
+        paged={usePages(peopleApi.blocked, {})}
+        empty={<BlankSlate glyph={Ban} title={t('profile.noBlocks')} body={t('profile.noBlocksBody')} />}
+        renderItem={(person) => <BlockedNeighbour person={person} />}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { GlyphDisc } from '@/components/ui/Avatar';
+import { Column } from '@/components/ui/Flex';
+import type { GlyphShape } from '@/components/ui/Glyph';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { useAppearance, type AppearanceChoice } from '@/lib/stores/appearance.store';
+
+const THEMES: { choice: AppearanceChoice; glyph: GlyphShape }[] = [
+  { choice: 'system', glyph: Smartphone },
+  { choice: 'light', glyph: Sun },
+  { choice: 'dark', glyph: Moon },
+];
+
+export default function ThemeRoute(): ReactNode {
+  const { t } = useTranslation();
+  const chosen = useAppearance(({ choice }) => choice);
+  return (
+    <StackScreen title={t('profile.theme')} list="/profile">
+      <ScrollBody>
+        <Column gap="md" role="radiogroup" aria-label={t('profile.theme')}>
+          {THEMES.map(({ choice, glyph }) => (
+            <OptionCard
+              key={choice}
+              role="radio"
+              label={t(`profile.themes.${choice}`)}
+              leading={<GlyphDisc glyph={glyph} />}
+              chosen={choice === chosen}
+              onPress={() => useAppearance.setState({ choice })}
+            />
+          ))}
+        </Column>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { AdminMembership } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { wordAge } from '@/lib/time/wording';
+
+interface ApplicantCardProps {
+  request: AdminMembership;
+  /** Beside the name. */
+  trailing?: ReactNode;
+  /** The row of buttons. */
+  children: ReactNode;
+}
+
+/** Who asked to join, for which unit, and who else claims it. */
+export function ApplicantCard({ request, trailing, children }: ApplicantCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { unit, sameUnit, requestedAt } = request;
+  return (
+    <Card testID="applicant">
+      <Row>
+        <PersonLine
+          person={{ ...request, active: false }}
+          details={[t('admin.unit', { unit }), wordAge(requestedAt)]}
+        />
+        {trailing}
+      </Row>
+      {sameUnit.length > 0 && <Callout text={t('admin.sameUnit', { names: sameUnit.join(', ') })} />}
+      <Row>{children}</Row>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { membershipApi, type AdminMembership } from '@estate/contract';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { Tag } from '@/components/ui/Tag';
+import { space } from '@/constants/theme';
+import { useWrite } from '@/hooks/useApi';
+import { useResident } from '@/hooks/useMe';
+import { confirm } from '@/lib/utils/confirm';
+
+export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useResident();
+  const setRole = useWrite(membershipApi.setRole, { refreshes: ['admin', 'me'] });
+  const remove = useWrite(membershipApi.remove);
+  const { id, userId, unit, displayName: name } = member;
+  const isAdmin = member.role === 'admin';
+  const isMe = userId === user.id;
+  const role = isAdmin ? 'resident' : 'admin';
+
+  async function changeRole(): Promise<void> {
+    const question = t(`admin.roles.${role}`, { returnObjects: true, name });
+    if (await confirm({ ...question, destructive: isAdmin })) await setRole.run({ id, role });
+  }
+
+  async function askAndRemove(): Promise<void> {
+    const question = {
+      title: t('admin.removeMemberTitle', { name }),
+      body: t('admin.removeMemberBody'),
+      action: t('common.remove'),
+      destructive: true,
+    };
+    if (await confirm(question)) await remove.run({ id });
+  }
+
+  return (
+    <Card testID="member" style={{ paddingVertical: space.sm, paddingRight: space.xs }}>
+      <Row gap="xs">
+        <PersonLine
+          person={{ ...member, id: userId, active: true }}
+          details={[t('admin.unit', { unit }), isMe && t('common.you')]}
+        />
+        {isAdmin && <Tag accent="brand" label={t('admin.adminTag')} />}
+        <MenuButton
+          title={name}
+          label={t('admin.manageName', { name })}
+          actions={[
+            {
+              glyph: isAdmin ? ShieldOff : ShieldCheck,
+              label: t(`admin.roles.${role}.action`),
+              onPress: changeRole,
+            },
+            !isMe && {
+              glyph: UserMinus,
+              label: t('admin.removeMember'),
+              destructive: true,
+              onPress: askAndRemove,
+            },
+          ]}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { membershipApi, type AdminMembership } from '@estate/contract';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useWrite } from '@/hooks/useApi';
+import { useMembershipSearch } from '@/hooks/useMemberships';
+import { showToast } from '@/lib/utils/toast';
+import { ApplicantCard } from './ApplicantCard';
+import { MembershipList } from './MembershipList';
+
+function RejectionCard({ request }: { request: AdminMembership }): ReactNode {
+  const { t } = useTranslation();
+  const undo = useWrite(membershipApi.undoRejection);
+  const { id, displayName: name } = request;
+  return (
+    <ApplicantCard request={request}>
+      <ActionButton
+        grow
+        compact
+        look="outlined"
+        label={t('admin.undo')}
+        aria-label={t('admin.undoName', { name })}
+        busy={undo.pending}
+        onPress={() => undo.run({ id }, () => showToast(t('admin.undone', { name })))}
+      />
+    </ApplicantCard>
+  );
+}
+
+export function Rejections(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <MembershipList
+      people={useMembershipSearch('rejected')}
+      blank={{ glyph: UserX, title: t('admin.noRejections'), body: t('admin.noRejectionsBody') }}
+      renderItem={(request) => <RejectionCard request={request} />}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StickyBar } from '@/components/layout/ScreenFrame';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Row } from '@/components/ui/Flex';
+import { useBulkApproval, useMembershipSearch } from '@/hooks/useMemberships';
+import { confirm } from '@/lib/utils/confirm';
+import { showFailure, showToast } from '@/lib/utils/toast';
+import { JoinRequestCard } from './JoinRequestCard';
+import { MembershipList } from './MembershipList';
+
+export function WaitingRequests(): ReactNode {
+  const { t } = useTranslation();
+  const requests = useMembershipSearch('pending');
+  const bulk = useBulkApproval(requests);
+  const count = bulk.ids.size;
+
+  async function askAndApprove(): Promise<void> {
+    const question = {
+      title: t('admin.approveTitle', { count }),
+      body: t('admin.approveBody'),
+      action: t('admin.approve'),
+    };
+    if (await confirm(question))
+      await bulk.approve().then(() => showToast(t('admin.approved', { count })), showFailure);
+  }
+
+  return (
+    <>
+      <MembershipList
+        people={requests}
+        blank={{
+          glyph: UserPlus,
+          title: t('admin.noJoins'),
+          body: t('admin.noJoinsBody'),
+          action: { label: t('admin.showJoinCode'), onPress: () => router.push('/admin/join-code') },
+        }}
+        renderItem={(request) => (
+          <JoinRequestCard
+            request={request}
+            selected={bulk.ids.has(request.id)}
+            onToggle={() => bulk.toggle(request.id)}
+          />
+        )}
+      />
+      {requests.items.length > 0 && (
+        <StickyBar>
+          {count === 0 ? (
+            <ActionButton
+              look="outlined"
+              label={t('admin.selectAll')}
+              disabled={requests.query.isPlaceholderData}
+              onPress={bulk.selectAll}
+            />
+          ) : (
+            <Row>
+              <ActionButton grow look="outlined" label={t('admin.selectNone')} onPress={bulk.clear} />
+              <ActionButton
+                grow
+                label={t('admin.approveCount', { count })}
+                busy={bulk.pending}
+                onPress={askAndApprove}
+              />
+            </Row>
+          )}
+        </StickyBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { peopleApi, type Person } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { useBlockWrite } from '@/hooks/useMembers';
+
+export function BlockedNeighbour({ person }: { person: Person }): ReactNode {
+  const { t } = useTranslation();
+  const unblock = useBlockWrite(peopleApi.unblock);
+  return (
+    <Card>
+      <Row>
+        <PersonLine person={person} />
+        <ActionButton
+          compact
+          look="outlined"
+          label={t('neighbour.unblock')}
+          aria-label={t('profile.unblockName', { name: person.displayName })}
+          busy={unblock.pending}
+          onPress={() => unblock.run({ id: person.id })}
+        />
+      </Row>
+    </Card>
+  );
+}
