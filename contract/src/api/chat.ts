@@ -44,6 +44,8 @@ export type Conversation = z.output<typeof conversationSchema>;
 export const conversationDetailSchema = conversationSchema.extend({
   memberIds: z.array(id),
   members: z.array(personSchema),
+  /** Those who have left the group, so that what they wrote can follow a rename. */
+  formerMembers: z.array(personSchema),
 });
 export type ConversationDetail = z.output<typeof conversationDetailSchema>;
 
@@ -51,6 +53,13 @@ export const messageInput = z.object({
   body: paragraph(1, limits.messageText),
   clientId: clientId.optional(),
 });
+
+export const otherMemberIds = distinct(
+  z
+    .array(id)
+    .min(1)
+    .max(limits.groupMembers - 1),
+);
 
 const seq = z.coerce.number<number>().int().min(0);
 
@@ -65,14 +74,9 @@ export const chatApi = {
     output: z.object({ count: z.int() }),
   }),
   open: endpoint('POST /conversations', 'member', {
-    summary: 'Find or start a direct chat, or start a group',
+    summary: 'Find or start a direct chat, or with a `name` start a group',
     input: z.object({
-      memberIds: distinct(
-        z
-          .array(id)
-          .min(1)
-          .max(limits.groupMembers - 1),
-      ),
+      memberIds: otherMemberIds,
       name: line(1, limits.groupName).optional(),
       listingId: id.optional(),
       parkingOfferId: id.optional(),

@@ -38,4 +38,5 @@ create table messages (
   primary key ("conversationId", seq),
   unique ("conversationId", "authorId", "clientId")
 );
+create index system_lines on messages ("conversationId", seq) where event is not null;
 `;

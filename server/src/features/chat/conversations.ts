@@ -79,8 +79,22 @@ async function describeSeats(ctx: MemberContext, seats: Seat[]): Promise<Convers
   });
 }
 
+async function leaversSince({ db }: MemberContext, { id, firstSeq }: Seat): Promise<string[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .select('authorId')
+    .distinct()
+    .where('conversationId', '=', id)
+    .where('seq', '>=', firstSeq)
+    .where('event', 'is not', null)
+    .where('event', '=', 'left')
+    .execute();
+  return rows.map(({ authorId }) => authorId);
+}
+
 export async function getConversation(ctx: MemberContext, id: string): Promise<ConversationDetail> {
-  const [conversation] = await describeSeats(ctx, [await seatIn(ctx, id)]);
+  const seat = await seatIn(ctx, id);
+  const [conversation] = await describeSeats(ctx, [seat]);
   const rows = await ctx.db
     .selectFrom('participants')
     .select('userId')
@@ -88,7 +102,13 @@ export async function getConversation(ctx: MemberContext, id: string): Promise<C
     .orderBy('userId')
     .execute();
   const memberIds = rows.map(({ userId }) => userId);
-  return { ...found(conversation), memberIds, members: memberIds.map(ctx.estate.person) };
+  const formerIds = (await leaversSince(ctx, seat)).filter((userId) => !memberIds.includes(userId));
+  return {
+    ...found(conversation),
+    memberIds,
+    members: memberIds.map(ctx.estate.person),
+    formerMembers: formerIds.map(ctx.estate.person),
+  };
 }
 
 export async function listConversations(

@@ -1,12 +1,25 @@
-import { chatApi } from '@estate/contract';
+import { chatApi, groupApi, type ConversationDetail, type Received } from '@estate/contract';
+import type { MemberContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { rooms } from '../../platform/realtime/realtime';
 import { socketEvent } from '../../platform/realtime/socket-events';
 import { countUnread, getConversation, listConversations, seatIn } from './conversations';
+import { leaveChats } from './departure';
+import { addMembers, createGroup, removeMember } from './groups';
 import { listMessages, markRead } from './messages';
-import { openConversation } from './opening';
+import { openDirectChat, subjectOf } from './opening';
 import { sendMessage } from './sending';
+
+async function openConversation(
+  ctx: MemberContext,
+  input: Received<typeof chatApi.open>,
+): Promise<ConversationDetail> {
+  const [partnerId, ...others] = input.memberIds;
+  const isDirect = partnerId && others.length === 0 && !input.name;
+  const id = await (isDirect ? openDirectChat(ctx, partnerId, subjectOf(input)) : createGroup(ctx, input));
+  return getConversation(ctx, id);
+}
 
 export const chat: Feature = {
   routes: [
@@ -17,7 +30,11 @@ export const chat: Feature = {
     route(chatApi.messages, listMessages),
     route(chatApi.send, (ctx, { id, ...message }) => sendMessage(ctx, id, message)),
     route(chatApi.markRead, markRead),
+    route(groupApi.add, addMembers),
+    route(groupApi.remove, removeMember),
   ],
+
+  onDeparture: leaveChats,
 
   // Messages go to each participant's own room, so this one carries nothing and only says who is looking.
   socketEvents: [

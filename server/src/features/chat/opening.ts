@@ -1,10 +1,9 @@
-import type { chatApi, ConversationDetail, Received } from '@estate/contract';
+import type { chatApi, Received } from '@estate/contract';
 import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import type { ChatSubject, ChatSubjectKind } from '../../platform/feature';
 import { newId } from '../../platform/ids';
 import { estrangedFrom } from '../people/blocks';
-import { getConversation } from './conversations';
 import type { ConversationRow } from './tables';
 
 type Subject = Pick<ConversationRow, 'subjectKind' | 'subjectId'>;
@@ -40,6 +39,21 @@ async function titleOf(
   return title;
 }
 
+/** They may read what comes after `lastSeq`. Anyone already seated stays as they are. */
+export async function seatPeople(
+  { db }: MemberContext,
+  conversationId: string,
+  userIds: string[],
+  lastSeq: number,
+): Promise<void> {
+  const seat = { conversationId, firstSeq: lastSeq + 1, readSeq: lastSeq, unreadCount: 0 };
+  await db
+    .insertInto('participants')
+    .values(userIds.map((userId) => ({ ...seat, userId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** A pair has one plain chat, and one for each subject. Returns its id, starting it if need be. */
 export function openDirectChat(ctx: MemberContext, partnerId: string, subject = NO_SUBJECT): Promise<string> {
   const { userId, estate } = ctx;
@@ -68,34 +82,13 @@ export function openDirectChat(ctx: MemberContext, partnerId: string, subject = 
       .onConflict((conflict) => conflict.columns(['estateId', 'directKey']).doUpdateSet({ subjectTitle }))
       .returning('id')
       .executeTakeFirstOrThrow();
-    await tx.db
-      .insertInto('participants')
-      .values(
-        [userId, partnerId].map((each) => ({
-          conversationId: id,
-          userId: each,
-          firstSeq: 1,
-          readSeq: 0,
-          unreadCount: 0,
-        })),
-      )
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await seatPeople(tx, id, [userId, partnerId], 0);
     return id;
   });
 }
 
-function subjectOf({ listingId, parkingOfferId }: Received<typeof chatApi.open>): Subject {
+export function subjectOf({ listingId, parkingOfferId }: Received<typeof chatApi.open>): Subject {
   if (listingId && parkingOfferId) throw invalidField('listingId', { problem: 'invalid' });
   if (listingId) return { subjectKind: 'listing', subjectId: listingId };
   return parkingOfferId ? { subjectKind: 'parkingOffer', subjectId: parkingOfferId } : NO_SUBJECT;
-}
-
-export async function openConversation(
-  ctx: MemberContext,
-  input: Received<typeof chatApi.open>,
-): Promise<ConversationDetail> {
-  const [partnerId, ...others] = input.memberIds;
-  if (others.length > 0) throw invalidField('memberIds', { problem: 'too_many', limit: 1 });
-  return getConversation(ctx, await openDirectChat(ctx, found(partnerId), subjectOf(input)));
 }

@@ -1,15 +1,13 @@
 import { links, type Message, type messageInput } from '@estate/contract';
 import type { z } from 'zod';
-import { groupBy } from '../../platform/collections';
 import { afterCommit, transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
-import { newId } from '../../platform/ids';
-import { rooms, tellUsers } from '../../platform/realtime/realtime';
+import { rooms } from '../../platform/realtime/realtime';
 import { push } from '../notifications/notify';
 import { storeText } from '../people/stored-text';
 import { describeMessage, holdConversation, partnerOf, seatIn } from './conversations';
+import { appendMessages, tellReaders } from './delivery';
 import { requireReachable } from './opening';
-import type { MessageRow } from './tables';
 
 const findSent = precompiled((db, sent: { conversationId: string; authorId: string; clientId: string }) =>
   db
@@ -18,58 +16,20 @@ const findSent = precompiled((db, sent: { conversationId: string; authorId: stri
     .where((eb) => eb.and(sent)),
 );
 
-const takeNextSeq = precompiled((db, { id, activeAt }: { id: string; activeAt: number }) =>
+const addUnread = precompiled((db, { id, authorId }: { id: string; authorId: string }) =>
   db
-    .updateTable('conversations')
-    .set((eb) => ({ lastSeq: eb('lastSeq', '+', 1), activeAt }))
-    .where('id', '=', id)
-    .returning('lastSeq'),
+    .updateTable('participants')
+    .set((eb) => ({
+      unreadCount: eb
+        .case()
+        .when('userId', '=', authorId)
+        .then(eb.ref('unreadCount'))
+        .else(eb('unreadCount', '+', 1))
+        .end(),
+    }))
+    .where('conversationId', '=', id)
+    .returning(['userId', 'unreadCount']),
 );
-
-const insertMessage = precompiled((db, message: MessageRow) => db.insertInto('messages').values(message));
-
-const addUnread = precompiled(
-  (db, { id, authorId, weight }: { id: string; authorId: string; weight: number }) =>
-    db
-      .updateTable('participants')
-      .set((eb) => ({
-        unreadCount: eb
-          .case()
-          .when('userId', '=', authorId)
-          .then(eb.ref('unreadCount'))
-          .else(eb('unreadCount', '+', weight))
-          .end(),
-      }))
-      .where('conversationId', '=', id)
-      .returning(['userId', 'unreadCount']),
-);
-
-/** Numbers and stores a message or a system line in a held conversation, and tells its active participants. */
-export async function appendMessage(
-  tx: EstateContext,
-  content: Omit<MessageRow, 'id' | 'seq' | 'sentAt'>,
-): Promise<{ message: Message; toldIds: string[] }> {
-  const { conversationId: id, authorId, event } = content;
-  const [{ lastSeq: seq }] = (await takeNextSeq(tx, { id, activeAt: tx.now })) as [{ lastSeq: number }];
-  const row = { ...content, id: newId(tx.now), seq, sentAt: tx.now };
-  await insertMessage(tx, row);
-
-  const told = (await addUnread(tx, { id, authorId, weight: event ? 0 : 1 })).filter(({ userId }) =>
-    tx.estate.isActive(userId),
-  );
-  const toldIds = told.map(({ userId }) => userId);
-  const message = describeMessage(row, tx.estate);
-  tellUsers(tx, toldIds, 'message:new', message);
-  for (const [unreadCount, alike] of groupBy(told, (each) => each.unreadCount)) {
-    tellUsers(
-      tx,
-      alike.map(({ userId }) => userId),
-      'conversation:update',
-      { conversationId: id, unreadCount },
-    );
-  }
-  return { message, toldIds };
-}
 
 function pushToThoseAway(
   tx: EstateContext,
@@ -104,13 +64,10 @@ export function sendMessage(
 
     const partnerId = partnerOf(seat, authorId);
     if (partnerId) await requireReachable(tx, partnerId, seat);
-    const { message, toldIds } = await appendMessage(tx, {
-      conversationId,
-      authorId,
-      body,
-      clientId: clientId ?? null,
-      event: null,
-    });
+    const content = { authorId, body, clientId: clientId ?? null, event: null };
+    const [message] = (await appendMessages(tx, conversationId, [content])) as [Message];
+    const readers = await addUnread(tx, { id: conversationId, authorId });
+    const toldIds = tellReaders(tx, conversationId, readers, [message]);
     pushToThoseAway(tx, message, toldIds, seat.kind === 'group');
     return message;
   });

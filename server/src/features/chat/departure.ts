@@ -1,0 +1,23 @@
+import type { EstateContext } from '../../platform/context';
+import { tellUsers } from '../../platform/realtime/realtime';
+import { holdConversation, partnerOf } from './conversations';
+import { unseat } from './groups';
+
+/** They leave each group. A direct chat stays for the other person, who can read it but no longer write. */
+export async function leaveChats(tx: EstateContext, userId: string): Promise<void> {
+  const theirs = await tx.db
+    .selectFrom('participants')
+    .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
+    .selectAll('conversations')
+    .where('userId', '=', userId)
+    .where('estateId', '=', tx.estate.id)
+    .orderBy('id')
+    .execute();
+
+  for (const { id } of theirs.filter(({ kind }) => kind === 'group')) {
+    await holdConversation(tx, id);
+    await unseat(tx, id, userId);
+  }
+  const partnerIds = theirs.flatMap((conversation) => partnerOf(conversation, userId) ?? []);
+  tellUsers(tx, partnerIds, 'changed', { topic: 'conversations' });
+}
