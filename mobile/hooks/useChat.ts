@@ -1,11 +1,11 @@
 import { chatApi, type Conversation, type ConversationDetail } from '@estate/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { request } from '@/lib/api/http';
 import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
 import { askServer, onServerEvent } from '@/lib/api/socket';
-import { catchUp, transcriptKey, type Transcript } from '@/lib/chat/transcript';
+import { catchUp, loadOlder, transcriptKey, type Transcript } from '@/lib/chat/transcript';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useResource, useWrite, type Resource, type Write } from './useApi';
 
@@ -16,9 +16,15 @@ export function useUnreadMessages(): number {
 export function useConversation(id: string): Resource<typeof chatApi.get> {
   function seed(): ConversationDetail | undefined {
     const listed = findListed<Conversation>(chatApi.list, id);
-    return listed && { ...listed, memberIds: [], members: [] };
+    return listed && { ...listed, memberIds: [], members: [], formerMembers: [] };
   }
   return useResource(chatApi.get, { id }, { seed });
+}
+
+/** As `useConversation`, but with no data until the members are known, which a copy from the list lacks. */
+export function useGroup(id: string): Pick<Resource<typeof chatApi.get>, 'data' | 'error' | 'refetch'> {
+  const { data, error, refetch } = useConversation(id);
+  return { data: data?.members.length ? data : undefined, error, refetch };
 }
 
 export function useOpenChat(): Write<typeof chatApi.open> {
@@ -31,6 +37,12 @@ export function useOpenChat(): Write<typeof chatApi.open> {
 
 export function useTranscript(id: string): UseQueryResult<Transcript> {
   return useQuery({ queryKey: transcriptKey(id), queryFn: () => catchUp(id), staleTime: 0 });
+}
+
+/** Offline, the banner already says why nothing older comes, so a failure shows nothing more. */
+export function useOlderMessages(id: string): { load(): void; pending: boolean } {
+  const { mutate, isPending } = useMutation({ mutationFn: () => loadOlder(id) });
+  return { load: () => void (isPending || mutate()), pending: isPending };
 }
 
 function watchAppState(onChange: () => void): () => void {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FeedFilters } from '@/components/feed/FeedFilters';
 import { FeedList } from '@/components/feed/FeedList';
 import { ImportantStrip } from '@/components/feed/ImportantStrip';
+import { NewNeighbours } from '@/components/greetings/NewNeighbours';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { BellButton } from '@/components/notifications/BellButton';
@@ -29,6 +30,7 @@ export default function FeedRoute(): ReactNode {
     <>
       <ImportantStrip />
       <ParkingStrip />
+      <NewNeighbours />
     </>
   );
   return (

@@ -1,5 +1,7 @@
 import { chatApi } from '@estate/contract';
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationRow } from '@/components/chat/ConversationRow';
@@ -7,16 +9,31 @@ import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { BlankSlate } from '@/components/shared/BlankSlate';
 import { PagedList } from '@/components/shared/PagedList';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { usePages } from '@/hooks/useApi';
+
+const startChat = (): void => router.push('/chat/new');
 
 export default function MessagesRoute(): ReactNode {
   const { t } = useTranslation();
+  const header = (
+    <TabHeader title={t('tabs.messages')}>
+      <ChoiceChip role="button" chosen glyph={SquarePen} label={t('chat.new.title')} onPress={startChat} />
+    </TabHeader>
+  );
   return (
-    <ScreenFrame header={<TabHeader title={t('tabs.messages')} />}>
+    <ScreenFrame header={header}>
       <PagedList
         flush
         paged={usePages(chatApi.list, {})}
-        empty={<BlankSlate glyph={MessageCircle} title={t('chat.empty')} body={t('chat.emptyBody')} />}
+        empty={
+          <BlankSlate
+            glyph={MessageCircle}
+            title={t('chat.empty')}
+            body={t('chat.emptyBody')}
+            action={{ label: t('chat.writeFirst'), onPress: startChat }}
+          />
+        }
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       />
     </ScreenFrame>

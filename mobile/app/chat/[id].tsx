@@ -1,30 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageComposer } from '@/components/chat/MessageComposer';
-import { MessageList } from '@/components/chat/MessageList';
+import { ChatBody } from '@/components/chat/ChatBody';
+import { PeopleButton } from '@/components/chat/PeopleButton';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { OfferChatCard } from '@/components/parking/OfferChatCard';
 import { Loaded } from '@/components/shared/Loaded';
-import { useConversation } from '@/hooks/useChat';
+import { useConversation, useTranscript } from '@/hooks/useChat';
+import { useResident } from '@/hooks/useMe';
+import { endsWithLeaving } from '@/lib/chat/transcript';
 import { titleOf } from '@/lib/chat/wording';
 
 export default function ChatRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useConversation(id);
+  const { user } = useResident();
+  const { data, error, refetch } = useConversation(id);
+  const hasLeft = endsWithLeaving(useTranscript(id).data, user.id);
   return (
-    <StackScreen title={query.data ? titleOf(query.data) : t('tabs.messages')} list="/messages">
-      <Loaded query={query}>
-        {(conversation) => (
-          <>
-            {conversation.parkingOfferId && (
-              <OfferChatCard offerId={conversation.parkingOfferId} partnerId={conversation.partner?.id} />
-            )}
-            <MessageList conversation={conversation} />
-            <MessageComposer conversationId={id} />
-          </>
-        )}
+    <StackScreen
+      title={data ? titleOf(data) : t('tabs.messages')}
+      list="/messages"
+      action={data && !hasLeft && <PeopleButton conversation={data} />}
+    >
+      {/* The server no longer shows a group to someone removed from it, but the line that says so stays up. */}
+      <Loaded query={{ data, refetch, error: data && hasLeft ? null : error }}>
+        {(conversation) => <ChatBody conversation={conversation} hasLeft={hasLeft} />}
       </Loaded>
     </StackScreen>
   );

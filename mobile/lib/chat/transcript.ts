@@ -14,8 +14,15 @@ const PAGE = 50;
 export const transcriptKey = (id: string): unknown[] => keyOf(chatApi.messages, { id });
 
 const cached = (id: string): Transcript | undefined => queryClient.getQueryData(transcriptKey(id));
-const lastSeqOf = (transcript: Transcript | undefined): number =>
-  transcript?.messages[transcript.messages.length - 1]?.seq ?? 0;
+const lastOf = (transcript: Transcript | undefined): Message | undefined =>
+  transcript?.messages[transcript.messages.length - 1];
+export const lastSeqOf = (transcript: Transcript | undefined): number => lastOf(transcript)?.seq ?? 0;
+
+/** Their own "left" line is the last thing that someone gets from a group. */
+export function endsWithLeaving(transcript: Transcript | undefined, userId: string): boolean {
+  const last = lastOf(transcript);
+  return last?.event === 'left' && last.authorId === userId;
+}
 
 function merge(...lists: Message[][]): Message[] {
   return Array.from(new Map(lists.flat().map((message) => [message.seq, message])).values()).sort(
@@ -36,7 +43,8 @@ export async function catchUp(id: string): Promise<Transcript> {
   if (!known || known.messages.length === 0) {
     const { items, nextCursor } = await request(chatApi.messages, { id, limit: PAGE });
     matchEchoes(items);
-    return { messages: items, olderCursor: nextCursor };
+    // The first message may have come over the socket in the meantime.
+    return { messages: merge(items, cached(id)?.messages ?? []), olderCursor: nextCursor };
   }
 
   const missed: Message[] = [];

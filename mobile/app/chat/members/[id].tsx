@@ -1,0 +1,18 @@
+import { links } from '@estate/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupMembers } from '@/components/chat/GroupMembers';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Loaded } from '@/components/shared/Loaded';
+import { useGroup } from '@/hooks/useChat';
+
+export default function GroupMembersRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <StackScreen title={t('chat.group.members')} list={links.chat(id)}>
+      <Loaded query={useGroup(id)}>{(group) => <GroupMembers group={group} />}</Loaded>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { links, type ConversationDetail } from '@estate/contract';
+import { router } from 'expo-router';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StickyBar } from '@/components/layout/ScreenFrame';
+import { OfferChatCard } from '@/components/parking/OfferChatCard';
+import { Callout } from '@/components/ui/Callout';
+import { Column } from '@/components/ui/Flex';
+import { Strip } from '@/components/ui/Strip';
+import { themed, useStyles } from '@/lib/theme';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+
+interface ChatBodyProps {
+  conversation: ConversationDetail;
+  /** The reader is no longer in this group. */
+  hasLeft: boolean;
+}
+
+function ChatFooter({ conversation: { id, partner }, hasLeft }: ChatBodyProps): ReactNode {
+  const { t } = useTranslation();
+  if (!hasLeft && partner?.active !== false) return <MessageComposer conversationId={id} />;
+  return (
+    <StickyBar>
+      <Callout
+        text={partner ? t('chat.partnerLeft', { name: partner.displayName }) : t('chat.group.notMember')}
+      />
+    </StickyBar>
+  );
+}
+
+export function ChatBody({ conversation, hasLeft }: ChatBodyProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { listingId, parkingOfferId, subject, partner } = conversation;
+  return (
+    <>
+      {parkingOfferId && <OfferChatCard offerId={parkingOfferId} partnerId={partner?.id} />}
+      {listingId && (
+        <Column padding="md" style={styles.subject}>
+          <Strip
+            glyph={ShoppingBag}
+            accent="brand"
+            text={subject ?? t('chat.viewListing')}
+            onPress={() => router.push(links.listing(listingId))}
+          />
+        </Column>
+      )}
+      <MessageList conversation={conversation} />
+      <ChatFooter conversation={conversation} hasLeft={hasLeft} />
+    </>
+  );
+}
+
+const sheets = themed((hues) => ({
+  subject: { borderBottomWidth: 1, borderBottomColor: hues.divider, backgroundColor: hues.card },
+}));

@@ -1,0 +1,31 @@
+import type { Conversation } from '@estate/contract';
+import { router } from 'expo-router';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openNeighbour } from '@/components/shared/PersonLine';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+
+/** Leads from a chat to who is in it. */
+export function PeopleButton({ conversation: { id, partner } }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  if (!partner)
+    return (
+      <GlyphButton
+        glyph={Users}
+        look="brand"
+        label={t('chat.group.members')}
+        onPress={() => router.push(`/chat/members/${id}`)}
+      />
+    );
+  if (!partner.active) return null;
+  return (
+    <GlyphButton
+      glyph={User}
+      look="brand"
+      label={t('chat.aboutPartner', { name: partner.displayName })}
+      onPress={() => openNeighbour(partner.id)}
+    />
+  );
+}

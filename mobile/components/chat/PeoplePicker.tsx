@@ -1,0 +1,161 @@
+import type { Member } from '@estate/contract';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView } from 'react-native';
+import type { Bound } from '@/components/forms/Fields';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { Loaded } from '@/components/shared/Loaded';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Column } from '@/components/ui/Flex';
+import { Glyph } from '@/components/ui/Glyph';
+import { SearchField } from '@/components/ui/SearchField';
+import { Tappable } from '@/components/ui/Tappable';
+import { space } from '@/constants/theme';
+import { useMemberSearch } from '@/hooks/useMembers';
+import { themed, useStyles } from '@/lib/theme';
+import { wordMonth } from '@/lib/time/wording';
+
+interface PersonChoiceProps {
+  member: Member;
+  chosen: boolean;
+  hasNamesake: boolean;
+  onPress(): void;
+}
+
+function PersonChoice({ member, chosen, hasNamesake, onPress }: PersonChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const details = [hasNamesake && t('mentions.joined', { month: wordMonth(member.joinedAt) })];
+  return (
+    <Tappable role="checkbox" aria-checked={chosen} style={useStyles(sheets).row} onPress={onPress}>
+      <PersonLine person={member} opensCard={false} details={details} />
+      <Glyph shape={chosen ? CircleCheck : Circle} size={22} ink={chosen ? 'brand' : 'faint'} />
+    </Tappable>
+  );
+}
+
+interface ChosenPeopleProps {
+  ids: string[];
+  members: Member[];
+  onDrop(id: string): void;
+}
+
+/** One row that scrolls sideways, so that a long choice leaves room for the list. */
+function ChosenPeople({ ids, members, onDrop }: ChosenPeopleProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const row = useRef<ScrollView>(null);
+  const names = useMemo(() => new Map(members.map(({ id, displayName }) => [id, displayName])), [members]);
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      role="group"
+      aria-label={t('chat.picker.chosen')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+      onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
+    >
+      {ids.map((id) => (
+        // A draft may name someone who has left since.
+        <ChoiceChip
+          key={id}
+          role="button"
+          chosen
+          glyph={X}
+          label={names.get(id) ?? t('neighbour.left')}
+          onPress={() => onDrop(id)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface PeoplePickerProps<Values extends FieldValues> extends Bound<Values> {
+  /** Shown until someone is chosen. */
+  hint: string;
+  excludedIds?: string[];
+}
+
+/** Fills a form's list of member ids. It takes the screen's free height, and mounts only the rows near it. */
+export function PeoplePicker<Values extends FieldValues>({
+  control,
+  name,
+  hint,
+  excludedIds,
+}: PeoplePickerProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { field, fieldState } = useController({ control, name });
+  const { query, find, namesakes } = useMemberSearch();
+  const [typed, setTyped] = useState('');
+  const chosenIds: string[] = field.value;
+  const excluded = new Set(excludedIds);
+
+  function toggle(id: string): void {
+    field.onChange(chosenIds.includes(id) ? chosenIds.filter((each) => each !== id) : [...chosenIds, id]);
+    setTyped('');
+  }
+
+  const empty = typed ? (
+    <BlankSlate glyph={SearchX} title={t('chat.picker.noMatches')} body={t('chat.picker.noMatchesBody')} />
+  ) : (
+    <BlankSlate glyph={Users} title={t('chat.picker.nobody')} body={t('chat.picker.nobodyBody')} />
+  );
+
+  return (
+    <Column grow>
+      <Column style={styles.top}>
+        <FieldFrame hint={chosenIds.length === 0 ? hint : undefined} error={fieldState.error?.message}>
+          <SearchField label={t('chat.picker.search')} value={typed} onChangeText={setTyped} />
+        </FieldFrame>
+        {query.data && chosenIds.length > 0 && (
+          <ChosenPeople ids={chosenIds} members={query.data.items} onDrop={toggle} />
+        )}
+      </Column>
+      <FlatList
+        data={find(typed).filter(({ id }) => !excluded.has(id))}
+        renderItem={({ item }) => (
+          <PersonChoice
+            member={item}
+            chosen={chosenIds.includes(item.id)}
+            hasNamesake={namesakes.has(item.id)}
+            onPress={() => toggle(item.id)}
+          />
+        )}
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </Column>
+  );
+}
+
+const sheets = themed((hues) => ({
+  top: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: hues.divider,
+    backgroundColor: hues.card,
+  },
+  chips: { gap: space.sm },
+  list: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+}));

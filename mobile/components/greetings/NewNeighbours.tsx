@@ -1,0 +1,41 @@
+import { greetingApi } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Column } from '@/components/ui/Flex';
+import { Words } from '@/components/ui/Words';
+import { space } from '@/constants/theme';
+import { usePages } from '@/hooks/useApi';
+import { NewcomerCard } from './NewcomerCard';
+
+/** Hides when there is no one to greet. */
+export function NewNeighbours(): ReactNode {
+  const { t } = useTranslation();
+  const { items, query } = usePages(greetingApi.newcomers, {});
+  if (items.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Words kind="overline" ink="faint">
+        {t('greetings.title')}
+      </Words>
+      <FlatList
+        horizontal
+        testID="newcomers"
+        data={items}
+        renderItem={({ item }) => <NewcomerCard newcomer={item} />}
+        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        initialNumToRender={3}
+        windowSize={5}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.cards}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cards scroll through the feed's gutters.
+  list: { marginHorizontal: -space.lg },
+  cards: { paddingLeft: space.lg, paddingRight: space.sm },
+});
