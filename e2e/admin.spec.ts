@@ -1,7 +1,7 @@
 import { everything } from '../server/test/support/residents';
 import { agree, button, cards, choose, expect, field, tap, test, text } from './support/app';
 
-const SEARCH = 'Search name, building or unit';
+const SEARCH = 'Name, building or unit';
 
 const namesOf = async (admin, status) =>
   (await everything(admin, '/admin/memberships', { status })).map(({ displayName }) => displayName);

@@ -6,7 +6,7 @@ export const admin = {
   structure: 'Buildings and contacts',
   spaces: 'Spaces',
   votes: 'Votes',
-  peopleSearch: 'Search name, building or unit',
+  peopleSearch: 'Name, building or unit',
   noMatch: 'No one matches',
   noMatchBody: 'Try part of a name, a building or a unit.',
   joins: 'Join requests',
