@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   cleanCode,
   clockInput,
+  formatMoney,
   labelKey,
   limits,
   parsePosition,
@@ -15,6 +16,7 @@ import {
 const euros = { currency: 'EUR', currencyDigits: 2 };
 const yen = { currency: 'JPY', currencyDigits: 0 };
 const dinars = { currency: 'KWD', currencyDigits: 3 };
+const inCents = (currency) => ({ currency, currencyDigits: 2 });
 
 describe('prices', () => {
   test.each([
@@ -38,6 +40,12 @@ describe('prices', () => {
     ['1500', yen, 1500],
     ['1.500.000', yen, 1500000],
     ['1.500', dinars, 1500],
+    [' 12,50 € ', euros, 1250],
+    ['€.50', euros, 50],
+    ['$1,500', inCents('CAD'), 150000],
+    ['49,99 zł', inCents('PLN'), 4999],
+    ['1 500,- Kč', inCents('CZK'), 150000],
+    ['kr. 15', inCents('DKK'), 1500],
   ])('%j', (typed, money, minor) => expect(parsePrice(typed, money)).toEqual({ minor }));
 
   test.each([
@@ -48,9 +56,25 @@ describe('prices', () => {
     ['1,50,0', 'bad_price'],
     ['1,500,00', 'bad_price'],
     ['15 00', 'bad_price'],
+    ['12€50', 'bad_price'],
+    ['50¢', 'bad_price'],
+    ['$15', 'bad_price'],
     ['0,125', 'price_too_precise'],
     ['100000.01', 'price_too_high'],
   ])('%j is refused as %s', (typed, problem) => expect(parsePrice(typed, euros).problem).toBe(problem));
+
+  test('1,500 is ambiguous where the currency has three decimal places', () => {
+    expect(parsePrice('1,500', dinars)).toEqual({ problem: 'ambiguous_price' });
+  });
+
+  test('a price as the app shows it can be pasted back', () => {
+    const currencies = fc.constantFrom(euros, yen, ...['USD', 'GBP', 'PLN', 'SEK', 'CHF'].map(inCents));
+    fc.assert(
+      fc.property(fc.nat(limits.priceMinor), currencies, (minor, money) => {
+        expect(parsePrice(formatMoney(minor, money), money)).toEqual({ minor });
+      }),
+    );
+  });
 
   test('a stored price survives being edited', () => {
     fc.assert(

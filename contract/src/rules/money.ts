@@ -26,24 +26,32 @@ export function typedPrice(minor: number, { currencyDigits }: Currency): string 
 
 const GROUPED = /^[1-9]\d{0,2}([ .,'’])\d{3}(\1\d{3})*$/;
 
-/** Splits off the decimals. Null where a lone point before three digits could be either. */
+/** Splits off the decimals. Null where a lone separator before three digits could be either. */
 function splitDecimals(amount: string, digits: number): [whole: string, decimals: string] | null {
   const at = Math.max(amount.lastIndexOf('.'), amount.lastIndexOf(','));
   if (at < 0) return [amount, ''];
   const split: [string, string] = [amount.slice(0, at), amount.slice(at + 1)];
   if (!GROUPED.test(amount)) return split;
-  if (!/^\d+\.\d+$/.test(amount)) return [amount, ''];
+  if (!/^\d+[.,]\d+$/.test(amount)) return [amount, ''];
+  if (amount.includes(',')) return digits === 3 ? null : [amount, ''];
   return digits === 3 ? split : null;
+}
+
+/** Drops the currency's own code or sign from either end. Any other, or one among the digits, changes the meaning. */
+function withoutCurrency(typed: string, currency: string): string {
+  const sign = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
+    .format(0)
+    .replace(/[\d.]/g, '')
+    .trim();
+  // A sign of letters may end in a point, as in "kr. 15".
+  const name = `(${currency}|${sign.replace('$', '\\$$')}${/[a-z]$/i.test(sign) ? '\\.?' : ''})`;
+  return typed.replace(new RegExp(`^${name} ?| ?${name}$`, 'giu'), '');
 }
 
 /** Reads a price in major units as an English reader writes it, or says why it cannot. */
 export function parsePrice(typed: string, money: Currency): { minor: number } | FieldProblem {
   const { currency, currencyDigits } = money;
-  const amount = typed
-    .replace(new RegExp(`\\p{Sc}|${currency}|zł|kč|kr\\.?`, 'giu'), '')
-    .replace(/[.,]-\s*$/, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const amount = withoutCurrency(typed.replace(/\s+/g, ' ').trim(), currency).replace(/[.,]-$/, '');
   if (!typed.trim()) return { problem: 'required' };
   if (!/\d/.test(amount)) return { problem: 'bad_price' };
 
