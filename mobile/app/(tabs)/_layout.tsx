@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ export default function TabsNavigator(): ReactNode {
   const { t } = useTranslation();
   const tabs: Tab[] = [
     { name: 'index', label: t('tabs.feed'), glyph: House },
+    { name: 'market', label: t('tabs.market'), glyph: ShoppingBag },
     { name: 'messages', label: t('tabs.messages'), glyph: MessageCircle, unread: useUnreadMessages() },
     { name: 'services', label: t('tabs.services'), glyph: LayoutGrid },
     { name: 'profile', label: t('tabs.profile'), glyph: User },

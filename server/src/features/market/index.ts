@@ -1,3 +1,44 @@
+import { links, listingApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { findListing, getListing, listListings } from './listings';
+import { createListing, editListing, markListing, removeListing, withdrawListings } from './selling';
 
-export const market: Feature = { routes: [] };
+export const market: Feature = {
+  routes: [
+    route(listingApi.list, listListings),
+    route(listingApi.create, createListing),
+    route(listingApi.get, (ctx, { id }) => getListing(ctx, id)),
+    route(listingApi.edit, editListing),
+    route(listingApi.mark, markListing),
+    route(listingApi.remove, (ctx, { id }) => removeListing(ctx, id)),
+  ],
+
+  reportables: {
+    listing: {
+      async describe(ctx, id) {
+        const listing = await findListing(ctx, id);
+        return (
+          listing && {
+            authorId: listing.sellerId,
+            preview: `${listing.title}\n${listing.description}`.trim(),
+            link: links.listing(id),
+            containerId: id,
+          }
+        );
+      },
+      remove: removeListing,
+    },
+  },
+
+  chatSubjects: {
+    listing: {
+      async describe(ctx, id) {
+        const listing = await findListing(ctx, id);
+        return listing && { title: listing.title, ownerId: listing.sellerId };
+      },
+    },
+  },
+
+  onDeparture: (tx, userId) => withdrawListings(tx, 'sellerId', userId),
+};

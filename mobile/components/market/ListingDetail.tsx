@@ -1,0 +1,64 @@
+import type { Listing } from '@estate/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import Shapes from 'lucide-react-native/icons/shapes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { ContactButton } from '@/components/chat/ContactButton';
+import { StickyBar } from '@/components/layout/ScreenFrame';
+import { RichWords } from '@/components/mentions/RichWords';
+import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { Fact } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Flex';
+import { Section } from '@/components/ui/Section';
+import { Words } from '@/components/ui/Words';
+import { useResident } from '@/hooks/useMe';
+import { wordCategory } from '@/lib/market/wording';
+import { wordAge } from '@/lib/time/wording';
+import { ListingLead } from './ListingLead';
+import { SellerActions } from './SellerActions';
+
+export function ListingDetail({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { id, sellerId, description } = listing;
+  const isMine = useResident().user.id === sellerId;
+  return (
+    <>
+      <ScrollView>
+        <PhotoCarousel large photos={listing.photos} />
+        <Column gap="xl" padding="lg">
+          <Column gap="sm">
+            <ListingLead listing={listing} kind="title" />
+            <Words kind="header">{listing.title}</Words>
+            <Row wrap gap="md">
+              <Fact glyph={Shapes} text={wordCategory(listing.category)} />
+              <Fact glyph={Clock} text={wordAge(listing.createdAt)} />
+            </Row>
+          </Column>
+          {description !== '' && (
+            <Section title={t('market.description')}>
+              <RichWords folds rich={{ text: description, mentions: [] }} />
+            </Section>
+          )}
+          <Section title={t('market.seller')}>
+            <Row>
+              <PersonLine person={listing.seller} />
+            </Row>
+          </Section>
+        </Column>
+      </ScrollView>
+      <StickyBar>
+        {isMine ? (
+          <SellerActions listing={listing} />
+        ) : (
+          <ContactButton
+            look="filled"
+            label={t('market.messageSeller')}
+            about={{ memberIds: [sellerId], listingId: id }}
+          />
+        )}
+      </StickyBar>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { limits } from '@estate/contract';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormText, FormToggle } from '@/components/forms/Fields';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useResident } from '@/hooks/useMe';
+import { listingFormSchema, type ListingDraft, type ListingValues } from '@/lib/market/listing-form';
+import { listingCategories, wordCategory } from '@/lib/market/wording';
+import { uploadedUrls } from '@/lib/photos/upload';
+import { useDrafts } from '@/lib/stores/drafts.store';
+import { confirm } from '@/lib/utils/confirm';
+
+interface ListingEditorProps {
+  draftKey: string;
+  defaults: ListingValues;
+  action: string;
+  onSave(draft: ListingDraft): Promise<void>;
+}
+
+export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { estate } = useResident();
+  const schema = useMemo(() => listingFormSchema(estate), [estate]);
+  const form = useDraftedForm({ schema, defaults, draftKey });
+  const { control } = form;
+  const hasDraft = useDrafts((drafts) => draftKey in drafts);
+  const categories = [...new Set([...listingCategories, defaults.category])];
+
+  const save = form.submit(async ({ photos, ...listing }, clientId) =>
+    onSave({ ...listing, clientId, photoUrls: await uploadedUrls(photos) }),
+  );
+
+  async function discard(): Promise<void> {
+    if (await confirm({ title: t('editor.discardTitle'), action: t('editor.discard'), destructive: true }))
+      form.startOver();
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        <PhotoField control={control} name="photos" most={limits.listingPhotos} />
+        <FormText control={control} name="title" label={t('market.title')} />
+        <FormText
+          control={control}
+          name="priceMinor"
+          label={t('market.price', { currency: estate.currency })}
+          hint={t('market.priceHint')}
+          inputMode="decimal"
+        />
+        <FormToggle control={control} name="negotiable" label={t('market.negotiable')} />
+        <FormChips
+          control={control}
+          name="category"
+          label={t('market.category')}
+          choices={categories.map((value) => ({ value, label: wordCategory(value) }))}
+        />
+        <FormText
+          control={control}
+          name="description"
+          label={t('market.description')}
+          hint={t('market.descriptionHint')}
+          multiline
+        />
+        {hasDraft && <ActionButton compact look="quiet" label={t('editor.discard')} onPress={discard} />}
+      </ScrollBody>
+      <SubmitBar form={form} label={action} onPress={save} />
+    </>
+  );
+}

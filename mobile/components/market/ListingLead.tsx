@@ -1,0 +1,26 @@
+import type { Listing } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Flex';
+import { Tag } from '@/components/ui/Tag';
+import { Words, type WordsKind } from '@/components/ui/Words';
+import { useResident } from '@/hooks/useMe';
+import { wordListingPrice } from '@/lib/market/wording';
+
+/** The price, with the tags that qualify it. */
+export function ListingLead({ listing, kind }: { listing: Listing; kind: WordsKind }): ReactNode {
+  const { t } = useTranslation();
+  const { estate } = useResident();
+  const { priceMinor, negotiable, status } = listing;
+  return (
+    <Row wrap>
+      <Words kind={kind} role="none" ink={priceMinor === 0 ? 'success' : 'main'}>
+        {wordListingPrice(priceMinor, estate)}
+      </Words>
+      {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}
+      {status !== 'active' && (
+        <Tag accent={status === 'reserved' ? 'warning' : undefined} label={t(`market.statuses.${status}`)} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import { links, type Listing } from '@estate/contract';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { ServerImage } from '@/components/ui/ServerImage';
+import { Words } from '@/components/ui/Words';
+import { space } from '@/constants/theme';
+import { themed, useStyles } from '@/lib/theme';
+import { wordAge } from '@/lib/time/wording';
+import { ListingLead } from './ListingLead';
+
+/** A margin in place of a gap, so that a tile alone in its row is no wider than the rest. */
+export const TILE_MARGIN = space.md / 2;
+
+export const ListingTile = memo(function ListingTile({ listing }: { listing: Listing }): ReactNode {
+  const styles = useStyles(sheets);
+  const [cover] = listing.photos;
+  return (
+    <Card flush testID="listing" style={styles.tile} onPress={() => router.push(links.listing(listing.id))}>
+      <View style={styles.cover}>
+        {cover && (
+          <ServerImage url={cover.listUrl} thumbhash={cover.placeholder} style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+      <Column gap="xs" padding="md" style={styles.words}>
+        <ListingLead listing={listing} kind="section" />
+        <Words kind="small" numberOfLines={2}>
+          {listing.title}
+        </Words>
+        <Words kind="meta" ink="faint" numberOfLines={1} style={styles.age}>
+          {wordAge(listing.createdAt)}
+        </Words>
+      </Column>
+    </Card>
+  );
+});
+
+const sheets = themed((hues) => ({
+  // Both tiles of a row are as tall as the taller one.
+  tile: { flexGrow: 1, marginHorizontal: TILE_MARGIN },
+  cover: { aspectRatio: 1, backgroundColor: hues.sunken },
+  words: { flexGrow: 1 },
+  age: { marginTop: 'auto' },
+}));
