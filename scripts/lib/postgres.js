@@ -35,7 +35,7 @@ function unprivilegedUser() {
 }
 
 /**
- * A cluster on loopback that lasts until this process exits. Undefined where PostgreSQL is not installed.
+ * A cluster on loopback that lasts until it is removed or this process exits. Undefined where PostgreSQL is not installed.
  * @param {{ durable?: boolean }} [options] Tests need no fsync; a benchmark does.
  */
 export async function startScratchCluster({ durable = false } = {}) {
@@ -58,12 +58,13 @@ export async function startScratchCluster({ durable = false } = {}) {
   const start = () => call('pg_ctl', '-l', 'log', '-o', options, '-w', 'start');
   const stop = () =>
     existsSync(path.join(folder, 'data', 'postmaster.pid')) && call('pg_ctl', '-m', 'immediate', 'stop');
-  process.once('exit', () => {
+  const remove = () => {
     stop();
     rmSync(folder, { recursive: true, force: true });
-  });
+  };
+  process.once('exit', remove);
 
   call('initdb', '--username=estate', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync');
   start();
-  return { url: `postgres://estate@127.0.0.1:${port}/postgres`, start, stop };
+  return { url: `postgres://estate@127.0.0.1:${port}/postgres`, start, stop, remove };
 }

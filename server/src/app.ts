@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { features } from './features';
 import { migrations } from './migrations';
 import { Directories } from './platform/access/directory';
@@ -7,11 +7,12 @@ import { demoIdentity, type IdentityProvider } from './platform/access/identity'
 import { Background } from './platform/background';
 import { systemClock, type Clock } from './platform/clock';
 import type { Services } from './platform/context';
-import { openEngine, type Engine } from './platform/database/engine';
+import { explainOpening, openEngine, type Engine } from './platform/database/engine';
 import { migrate } from './platform/database/migrate';
 import { OperatorError } from './platform/errors';
 import { buildHttpServer } from './platform/http/server';
 import { JobRunner } from './platform/jobs';
+import { openLog } from './platform/log';
 import { PhotoStore } from './platform/photo-store';
 import { localPushSender, type PushSender } from './platform/push';
 import { RateLimiter } from './platform/rate-limiter';
@@ -55,17 +56,13 @@ export async function openDatabase(
     return engine;
   } catch (error) {
     await engine?.close();
-    if (error instanceof OperatorError) throw error;
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(
-      `Cannot open the database at ${settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir} (${message || code}).`,
-    );
+    throw explainOpening(error, settings);
   }
 }
 
 /** Builds the server from its parts, without listening or running jobs. */
 export async function buildApp(settings: Settings, parts: Parts = {}): Promise<App> {
-  const log = pino({ level: settings.logLevel });
+  const log = openLog(settings.logLevel);
   const identity = await identityFor(settings, log);
   const engine = await openDatabase(
     settings,

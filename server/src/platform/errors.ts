@@ -8,6 +8,7 @@ import {
 } from '@estate/contract';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { storageFaultOf } from './storage-faults';
 
 /** Something for whoever runs the server to fix. The command prints its one sentence and stops. */
 export class OperatorError extends Error {}
@@ -58,12 +59,18 @@ export function validate<Schema extends z.ZodType>(schema: Schema, input: unknow
   throw new Refusal('invalid', fields);
 }
 
-/** What a client is told of any error. Only faults are logged. */
-export function asRefusal(error: unknown, log: Logger): Refusal {
+function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error as { statusCode?: number };
   if (statusCode === 413) return new Refusal('too_large');
   if (statusCode < 500) return new Refusal('invalid');
-  log.error({ err: error }, 'request failed');
-  return new Refusal('server_fault');
+  return new Refusal(storageFaultOf(error) ?? 'server_fault');
+}
+
+/** What a client is told of any error. `route` is a pattern or an event's name, never a URL. */
+export function asRefusal(error: unknown, log: Logger, route: string): Refusal {
+  const refusal = refusalFor(error);
+  if (refusal.status >= 500) log.error({ route, code: refusal.code, err: error }, 'request failed');
+  else log.debug({ route, code: refusal.code }, 'request refused');
+  return refusal;
 }

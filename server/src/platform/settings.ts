@@ -22,6 +22,8 @@ export interface Settings {
   publicUrl?: string;
   webDir?: string;
   provider?: ProviderSettings;
+  /** Only these may say, in X-Forwarded-For, who the client is. */
+  trustedProxies?: string[];
   rateLimits: boolean;
   logLevel: string;
 }
@@ -40,6 +42,12 @@ function readClientIds(setting: string): Record<string, string | undefined> {
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 const CLIENT_ID_RULE = 'must be one id, or a list such as web=abc,ios=def,android=ghi';
+const PROXY_RULE = 'must list the addresses of your proxies, such as loopback or 10.0.0.5,10.1.0.0/16';
+
+// A range of /0 would let every client name its own address.
+const proxyAddress = z
+  .union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXY_RULE)
+  .refine((address) => !address.endsWith('/0'), PROXY_RULE);
 
 const environment = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(4000),
@@ -65,12 +73,21 @@ const environment = z.object({
     .pipe(z.partialRecord(platformSchema, z.string(CLIENT_ID_RULE).min(1, CLIENT_ID_RULE), CLIENT_ID_RULE))
     .optional(),
   OIDC_WEB_CLIENT_SECRET: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(proxyAddress))
+    .optional(),
   RATE_LIMITS: z
     .string()
     .toLowerCase()
     .pipe(z.enum(['on', 'off'], 'must be on or off'))
     .default('on'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug'))
+    .optional(),
 });
 
 export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
@@ -91,6 +108,7 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
     webDir: data.WEB_DIR && path.resolve(data.WEB_DIR),
     provider:
       issuer && clientIds ? { issuer, clientIds, webClientSecret: data.OIDC_WEB_CLIENT_SECRET } : undefined,
+    trustedProxies: data.TRUST_PROXY,
     rateLimits: data.RATE_LIMITS === 'on',
     logLevel: data.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
   };

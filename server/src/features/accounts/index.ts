@@ -1,6 +1,5 @@
 import { accountApi } from '@estate/contract';
 import { readMeta } from '../../platform/database/migrate';
-import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { openApiDocument } from '../../platform/http/openapi';
 import { route } from '../../platform/http/route';
@@ -12,7 +11,7 @@ let document: ReturnType<typeof openApiDocument> | undefined;
 export const accounts: Feature = {
   routes: [
     route(accountApi.health, async ({ db }) => {
-      await readMeta(db, 'version').catch(() => Promise.reject(new Refusal('storage_unavailable')));
+      await readMeta(db, 'version');
       return { status: 'ok' as const };
     }),
     route(accountApi.openApi, async ({ services }) => {

@@ -1,6 +1,17 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Server } from 'socket.io';
+import { OperatorError } from '../errors';
 import type { Settings } from '../settings';
 import type { Db } from './tables';
+
+export interface TableShape {
+  name: string;
+  columns: string[];
+  /** The tables that its foreign keys point to. */
+  parents: string[];
+}
+
+export type AnyTables = Record<string, Record<string, unknown>>;
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
@@ -8,10 +19,26 @@ export interface Engine {
   db: Db;
   /** Runs first in the migrating transaction, and makes other processes wait. */
   prepareMigration(tx: Db): Promise<void>;
+  /** Keeps a copy of the database as it is at this version, where the engine can. */
+  keepCopy?(version: number): void;
+  describeTables(tx: Db): Promise<TableShape[]>;
+  /** Reads a result that may not fit in memory. */
+  stream<Row>(tx: Db, query: SelectQueryBuilder<AnyTables, string, Row>): AsyncIterable<Row>;
   isDeadlock(error: unknown): boolean;
   /** Lets sockets held by other processes hear this one's events. */
   shareEvents?(io: Server): void;
   close(): Promise<void>;
+}
+
+/** DATABASE_URL is named and not shown, since it may hold a password. */
+export function placeOf({ databaseUrl, dataDir }: Settings): string {
+  return databaseUrl ? 'DATABASE_URL' : dataDir;
+}
+
+export function explainOpening(error: unknown, settings: Settings): OperatorError {
+  if (error instanceof OperatorError) return error;
+  const { message, code } = error as NodeJS.ErrnoException;
+  return new OperatorError(`Cannot open the database at ${placeOf(settings)} (${message || code}).`);
 }
 
 /** Loads only the driver in use, which keeps the start quick. */

@@ -19,13 +19,31 @@ export async function writeMeta(db: Db, name: string, value: string): Promise<vo
     .execute();
 }
 
+export function requireKnownVersion(
+  what: 'database' | 'archive',
+  version: number,
+  migrations: readonly Migration[],
+): void {
+  if (version > migrations.length)
+    throw new OperatorError(
+      `This ${what} was written by a newer version; install that version or a later one.`,
+    );
+}
+
+export async function createMeta(tx: Db): Promise<void> {
+  await sql`create table if not exists meta (name bytetext primary key, value bytetext not null)`.execute(tx);
+}
+
+export async function applyMigrations(tx: Db, migrations: readonly Migration[]): Promise<void> {
+  const statements = migrations.flatMap((migration) => migration.split(/;\s*$/m));
+  for (const statement of statements) if (statement.trim()) await sql.raw(statement).execute(tx);
+}
+
 /** Brings the schema up to date in one transaction. A refusal leaves the database untouched. */
 export async function migrate(engine: Engine, migrations: readonly Migration[], mode: Mode): Promise<void> {
   await engine.db.transaction().execute(async (tx) => {
     await engine.prepareMigration(tx);
-    await sql`create table if not exists meta (name bytetext primary key, value bytetext not null)`.execute(
-      tx,
-    );
+    await createMeta(tx);
 
     const madeIn = (await readMeta(tx, 'mode')) ?? mode;
     if (madeIn !== mode) {
@@ -34,15 +52,11 @@ export async function migrate(engine: Engine, migrations: readonly Migration[], 
       );
     }
     const version = Number((await readMeta(tx, 'version')) ?? 0);
-    if (version > migrations.length) {
-      throw new OperatorError(
-        'This database was written by a newer version; install that version or a later one.',
-      );
-    }
+    requireKnownVersion('database', version, migrations);
     if (version === migrations.length) return;
 
-    const statements = migrations.slice(version).flatMap((migration) => migration.split(/;\s*$/m));
-    for (const statement of statements) if (statement.trim()) await sql.raw(statement).execute(tx);
+    if (version > 0) engine.keepCopy?.(version);
+    await applyMigrations(tx, migrations.slice(version));
     await writeMeta(tx, 'mode', mode);
     await writeMeta(tx, 'version', String(migrations.length));
   });

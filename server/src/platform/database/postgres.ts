@@ -1,7 +1,7 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql, type SelectQueryBuilder } from 'kysely';
 import pg from 'pg';
-import type { Engine } from './engine';
+import type { AnyTables, Engine, TableShape } from './engine';
+import { shareEventsThrough } from './postgres-events';
 import type { Db, Tables } from './tables';
 
 const MIGRATION_LOCK = 4_000_001;
@@ -23,32 +23,58 @@ async function prepareMigration(tx: Db): Promise<void> {
   )`.execute(tx);
 }
 
+async function describeTables(tx: Db): Promise<TableShape[]> {
+  const { rows } = await sql<TableShape>`
+    select relname as name,
+      array(
+        select attname::text from pg_attribute
+        where attrelid = own.oid and attnum > 0 and not attisdropped order by attnum
+      ) as columns,
+      array(
+        select parent.relname::text from pg_constraint join pg_class parent on parent.oid = confrelid
+        where conrelid = own.oid
+      ) as parents
+    from pg_class own
+    where relkind = 'r' and relname <> 'socket_io_attachments'
+      and relnamespace = (select oid from pg_namespace where nspname = current_schema())
+    order by relname`.execute(tx);
+  return rows;
+}
+
+async function* stream<Row>(tx: Db, query: SelectQueryBuilder<AnyTables, string, Row>): AsyncIterable<Row> {
+  await sql`declare reading no scroll cursor for ${query}`.execute(tx);
+  for (let more = true; more;) {
+    const { rows } = await sql<Row>`fetch 1000 from reading`.execute(tx);
+    yield* rows;
+    more = rows.length > 0;
+  }
+  await sql`close reading`.execute(tx);
+}
+
 export function openPostgres(connectionString: string, onFault: (error: Error) => void): Engine {
-  const config = { connectionString, connectionTimeoutMillis: 5000 };
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    // Finds out that the database's machine has gone without a word.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // Without these listeners a dropped connection ends the process.
   pool.on('error', onFault);
   pool.on('connect', (client) => client.on('error', onFault));
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-
-  // The adapter never gives back a listening connection that drops or is still opening, so it gets its own.
-  let listener: pg.Client | undefined;
-  async function connectListener(): Promise<pg.Client> {
-    if (pool.ending) return new Promise(() => {});
-    const client = (listener = new pg.Client(config).on('error', onFault));
-    await client.connect();
-    return Object.assign(client, { release: () => {} });
-  }
-  const adapterPool = { query: pool.query.bind(pool), connect: connectListener } as unknown as pg.Pool;
+  let stopSharing: (() => Promise<void>) | undefined;
 
   return {
     name: 'postgres',
     db,
     prepareMigration,
+    describeTables,
+    stream,
     isDeadlock: (error) => error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED,
-    shareEvents: (io) => io.adapter(createAdapter(adapterPool, { errorHandler: onFault })),
+    shareEvents: (io) => void (stopSharing = shareEventsThrough(pool, io, onFault)),
     async close() {
-      await Promise.all([pool.end(), listener?.end()]);
+      await Promise.all([pool.end(), stopSharing?.()]);
     },
   };
 }

@@ -1,23 +1,72 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
   Kysely,
+  sql,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
   type SqliteDialectConfig,
+  type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Engine } from './engine';
-import type { Tables } from './tables';
+import type { Engine, TableShape } from './engine';
+import type { Db, Tables } from './tables';
 
-/** Takes the write lock at the start, so that a command run beside the server waits and does not fail midway. */
 class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly database: Database.Database,
+  ) {
+    super(config);
   }
+
+  /** A writer takes its lock at the start, so that a command run beside the server waits and does not fail midway. */
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+
+  /** On a full disk SQLite rolls back by itself, and the failure of a second rollback would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+/** Through a second connection, since the first is in the migrating transaction and holds off other writers. */
+function keepCopy(file: string, version: number): void {
+  const copy = file.replace(/(\.sqlite)?$/, `.version-${version}.sqlite`);
+  const unfinished = `${copy}.partial`;
+  const reader = new Database(file, { readonly: true });
+  try {
+    rmSync(unfinished, { force: true });
+    reader.prepare('vacuum into ?').run(unfinished);
+    renameSync(unfinished, copy);
+  } finally {
+    reader.close();
+    rmSync(unfinished, { force: true });
+  }
+}
+
+async function describeTables(tx: Db): Promise<TableShape[]> {
+  const { rows } = await sql<Record<keyof TableShape, string>>`
+    select name,
+      (select json_group_array(name order by cid) from pragma_table_info(own.name)) as columns,
+      (select json_group_array("table") from pragma_foreign_key_list(own.name)) as parents
+    from sqlite_schema own
+    where type = 'table' and name not glob 'sqlite_*'
+    order by name`.execute(tx);
+  return rows.map(({ name, columns, parents }) => ({
+    name,
+    columns: JSON.parse(columns),
+    parents: JSON.parse(parents),
+  }));
 }
 
 export function openSqlite(file: string): Engine {
@@ -28,24 +77,29 @@ export function openSqlite(file: string): Engine {
 
   const statements = new LRUCache<string, Database.Statement>({
     max: 500,
-    memoMethod: (sql) => database.prepare(sql),
+    memoMethod: (text) => database.prepare(text),
   });
   const config: SqliteDialectConfig = {
-    database: { prepare: (sql) => statements.memo(sql), close: () => database.close() },
+    database: { prepare: (text) => statements.memo(text), close: () => database.close() },
   };
   const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new ImmediateDriver(config);
+  dialect.createDriver = () => new ImmediateDriver(config, database);
 
   return {
     name: 'sqlite',
     db: new Kysely<Tables>({ dialect }),
     prepareMigration: async () => {},
+    keepCopy: database.memory ? undefined : (version) => keepCopy(file, version),
+    describeTables,
+    stream: (_tx, query) => query.stream(),
     isDeadlock: () => false,
     close: async () => void database.close(),
   };
 }
 
+export const sqliteFileIn = (dataDir: string): string => path.join(dataDir, 'estate.sqlite');
+
 export function openSqliteIn(dataDir: string): Engine {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return openSqlite(path.join(dataDir, 'estate.sqlite'));
+  return openSqlite(sqliteFileIn(dataDir));
 }

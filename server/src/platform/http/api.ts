@@ -4,6 +4,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { bearerToken } from '../access/sessions';
 import { newContext, type Services } from '../context';
 import { invalidField, Refusal } from '../errors';
+import { logIfSlow } from '../log';
+import { API_HEADERS, PHOTO_HEADERS } from './headers';
 import { runRoute, type Route } from './route';
 
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
@@ -22,19 +24,16 @@ function withoutBlanks(query: unknown): object {
   return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
 }
 
-const PHOTO_HEADERS = {
-  'content-type': 'image/jpeg',
-  // Cached for one session only, so the next person to sign in on the device sees none of them.
-  'cache-control': 'private, max-age=31536000, immutable',
-  vary: 'authorization',
-};
-
 function mount(app: FastifyInstance, services: Services, route: Route): void {
   const { endpoint } = route;
+  const url = API_ROOT + endpoint.path;
+  const name = `${endpoint.method} ${url}`;
+  const headers = endpoint.photo === 'download' ? PHOTO_HEADERS : API_HEADERS;
   app.route({
     method: endpoint.method,
-    url: API_ROOT + endpoint.path,
+    url,
     handler: async (request, reply) => {
+      const startedAt = performance.now();
       const result = await runRoute(newContext(services), route, {
         token: bearerToken(request.headers.authorization),
         address: request.ip,
@@ -42,9 +41,9 @@ function mount(app: FastifyInstance, services: Services, route: Route): void {
         input: hasBody(endpoint) ? request.body : withoutBlanks(request.query),
         readPhoto: () => readPhoto(request),
       });
-      if (endpoint.photo === 'download') return reply.headers(PHOTO_HEADERS).send(result);
+      logIfSlow(services.log, name, startedAt);
       return reply
-        .header('cache-control', 'no-store')
+        .headers(headers)
         .code(result === undefined ? 204 : 200)
         .send(result);
     },

@@ -23,11 +23,13 @@ export class Realtime {
     if (to.length > 0) this.io.to(to).emit<string>(name, payload);
   }
 
-  /** The users with a socket in this room, on any process. */
+  /** The users with a socket in this room, on any process. If one has died and cannot answer, on this one. */
   async usersIn(room: string): Promise<string[]> {
-    return (await this.io.in(room).fetchSockets()).map(
-      (socket) => (socket.data as { userId: string }).userId,
-    );
+    const sockets = await this.io
+      .in(room)
+      .fetchSockets()
+      .catch(() => this.io.local.in(room).fetchSockets());
+    return sockets.map((socket) => (socket.data as { userId: string }).userId);
   }
 }
 

@@ -10,6 +10,7 @@ import type { z } from 'zod';
 import { bearerToken, identify, isMember, requireMember } from '../access/sessions';
 import { newContext, type MemberContext, type Services } from '../context';
 import { asRefusal, validate } from '../errors';
+import { logIfSlow } from '../log';
 import { rooms } from './realtime';
 
 export interface SocketEvent<Name extends ClientEventName = ClientEventName> {
@@ -42,11 +43,14 @@ async function answer(
   event: SocketEvent,
   input: unknown,
 ): Promise<Acknowledgement<ClientEventName>> {
+  const startedAt = performance.now();
   try {
     const ctx = requireMember(await identify(newContext(services), tokenOf(socket)));
     return { ok: true, ...(await event.handle(ctx, validate(clientEventInputs[event.name], input), socket)) };
   } catch (error) {
-    return { ok: false, error: asRefusal(error, services.log).body };
+    return { ok: false, error: asRefusal(error, services.log, event.name).body };
+  } finally {
+    logIfSlow(services.log, event.name, startedAt);
   }
 }
 
@@ -61,7 +65,7 @@ function listen(
     services.background.run(async () => {
       const reply = await services.limiter.spend(event.rate, socket.data.userId).then(
         () => inTurn(() => answer(services, socket, event, args[0])),
-        (error: unknown) => ({ ok: false, error: asRefusal(error, services.log).body }),
+        (error: unknown) => ({ ok: false, error: asRefusal(error, services.log, event.name).body }),
       );
       acknowledge?.(reply);
     });
@@ -85,7 +89,7 @@ export function serveSockets(services: Services): void {
         next();
       },
       (error: unknown) => {
-        const refusal = asRefusal(error, services.log);
+        const refusal = asRefusal(error, services.log, 'connect');
         next(Object.assign(new Error(refusal.message), { data: refusal.body }));
       },
     );
