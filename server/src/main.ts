@@ -1,8 +1,15 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { OperatorError } from './platform/errors';
+import { storageFaultOf } from './platform/storage-faults';
 
-const program = new Command('estate').description(manifest.description).version(manifest.version);
+const OF_THE_DEMO = "without DATA_DIR, use the demo's data folder";
+
+const program = new Command('estate')
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError('Run "estate --help" to see the commands.')
+  .addHelpText('after', '\nSettings come from the environment. They are listed in docs/operating.md.');
 
 program
   .command('serve')
@@ -16,10 +23,40 @@ program
   .description('print a single-use code for creating an estate')
   .action(async () => (await import('./commands/setup-code')).printSetupCode());
 
+program
+  .command('backup')
+  .description('write the data and photos to one archive, while the server runs')
+  .argument('<archive>', 'a new file, such as estate.tar.gz')
+  .option('--demo', OF_THE_DEMO)
+  .action(async (archive, options) => (await import('./commands/backup')).backUp(archive, options));
+
+program
+  .command('restore')
+  .description('load an archive into an empty SQLite or PostgreSQL database')
+  .argument('<archive>', 'a file that backup wrote')
+  .action(async (archive) => (await import('./commands/restore')).restore(archive));
+
+program
+  .command('list')
+  .description('list the estates, or the members of one')
+  .argument('[join-code]', 'the estate whose members to list')
+  .option('--demo', OF_THE_DEMO)
+  .action(async (joinCode, options) => (await import('./commands/list')).list(joinCode, options));
+
+program
+  .command('make-admin')
+  .description('make a member, or someone who waits for approval, an admin of their estate')
+  .argument('<membership>', 'an id that list shows')
+  .option('--demo', OF_THE_DEMO)
+  .action(async (id, options) => (await import('./commands/make-admin')).makeAdmin(id, options));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
+  const { message, code, syscall } = error as NodeJS.ErrnoException;
+  if (error instanceof OperatorError) console.error(message);
+  else if (syscall || storageFaultOf(error))
+    console.error(`The disk or the database failed (${message || code}).`);
+  else throw error;
   process.exitCode = 1;
 }

@@ -1,15 +1,11 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, test } from 'vitest';
-import { runEstate } from './support/command';
-import { client, signIn } from './support/residents';
-import { afterThisFile, scratchStorage } from './support/server';
+import { run, serveDemo } from './support/processes';
+import { client, foundEstate, signIn } from './support/residents';
+import { scratchStorage, startServer } from './support/server';
 
 const REAL = { OIDC_ISSUER: 'http://127.0.0.1:1', OIDC_CLIENT_ID: 'app' };
-
-function run(args, env) {
-  const command = runEstate(args, env);
-  afterThisFile(() => command.stop('SIGKILL'));
-  return command;
-}
 
 test('the demo makes its sample estate once, and Ctrl-C stops it cleanly', async () => {
   const storage = await scratchStorage();
@@ -41,6 +37,56 @@ test('real mode prints a setup code while it has no estate, and setup-code makes
   });
 });
 
+test('--help names every command, --version gives the version, and a typo gets a hint', async () => {
+  const [help, version, typo] = await Promise.all(
+    ['--help', '--version', 'bakup'].map((word) => run([word]).exited),
+  );
+  expect(help.output).toMatch(/serve.+setup-code.+backup.+restore.+list.+make-admin/s);
+  expect(version).toEqual({ code: 0, output: expect.stringMatching(/^\d+\.\d+\.\d+\n$/) });
+  expect(typo).toEqual({ code: 1, output: expect.stringContaining('Did you mean backup?') });
+});
+
+test('a shutdown finishes the request under way, and then does not wait for its idle connection', async () => {
+  const storage = await scratchStorage();
+  const server = await serveDemo(storage);
+  const { admin } = await foundEstate(server.url);
+  const post = request(`${server.url}/api/v1/posts`, {
+    method: 'POST',
+    headers: { ...admin.headers, 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(post, 'continue');
+
+  const stopped = server.stop('SIGTERM');
+  await expect
+    .poll(() => admin.get('/health').catch(({ code }) => code), { timeout: 30_000 })
+    .toBe('ECONNREFUSED');
+  const [response] = await once(post.end(JSON.stringify({ text: 'Just in time' })), 'response');
+  expect(response.resume().statusCode).toBe(200);
+  expect((await stopped).code).toBe(0);
+
+  const { url } = await startServer({ storage, now: new Date().toISOString() });
+  expect((await client(url, admin.token).get('/posts')).items).toMatchObject([{ text: 'Just in time' }]);
+});
+
+test('list and make-admin give an admin to an estate that has none, beside the running server', async () => {
+  const storage = await scratchStorage();
+  const { admin, apply, joinCode } = await (await startServer({ storage })).foundEstate();
+  await admin.delete('/me');
+  const ola = await apply('Ola Nowak');
+
+  expect((await run(['list'], storage).exited).output).toMatch(/'Test Court' +│ 0 +│ 0 /);
+  const { output } = await run(['list', joinCode.toLowerCase()], storage).exited;
+  const [, id] = /([\w-]{36}) +│ 'Ola Nowak'.*'pending'/.exec(output);
+  expect((await run(['make-admin', id], storage).exited).code).toBe(0);
+  expect((await ola.get('/me')).membership).toMatchObject({ status: 'active', role: 'admin' });
+  expect((await ola.get('/members')).items).toMatchObject([{ displayName: 'Ola Nowak' }]);
+
+  expect(await run(['make-admin', 'nobody'], storage).exited).toEqual({
+    code: 1,
+    output: 'No member or applicant has this id; "estate list <join-code>" shows them.\n',
+  });
+});
+
 test.each([
   [{}, 'Set OIDC_ISSUER and OIDC_CLIENT_ID to your sign-in provider, or run the demo with --demo.'],
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
@@ -52,6 +98,10 @@ test.each([
     { ...REAL, OIDC_CLIENT_ID: 'phone=abc' },
     'OIDC_CLIENT_ID must be one id, or a list such as web=abc,ios=def,android=ghi.',
   ],
+  ...['true', '0.0.0.0/0'].map((TRUST_PROXY) => [
+    { TRUST_PROXY },
+    'TRUST_PROXY must list the addresses of your proxies, such as loopback or 10.0.0.5,10.1.0.0/16.',
+  ]),
   [{ PUBLIC_URL: 'estate.example' }, 'PUBLIC_URL must be an address such as https://estate.example.'],
 ])('%j gets one plain sentence', async (env, sentence) => {
   expect(await run(['serve'], { ...(await scratchStorage()), ...env }).exited).toEqual({

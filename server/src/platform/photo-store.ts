@@ -1,8 +1,20 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export type PhotoSize = 'full' | 'list';
 const SIZES: PhotoSize[] = ['full', 'list'];
+
+const fileOf = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
+
+export const photoFilesOf = (id: string): string[] => SIZES.map((size) => fileOf(id, size));
+
+/** Settles once the file, or the folder's list of names, would survive a power cut. */
+export async function flushToDisk(target: string, kind: 'file' | 'folder'): Promise<void> {
+  // Windows cannot open a folder, and needs no such step.
+  if (kind === 'folder' && process.platform === 'win32') return;
+  const handle = await open(target, kind === 'file' ? 'r+' : 'r');
+  await handle.sync().finally(() => handle.close());
+}
 
 /** Photos as JPEG files in one folder, which several processes may share. */
 export class PhotoStore {
@@ -13,17 +25,28 @@ export class PhotoStore {
   }
 
   pathOf(id: string, size: PhotoSize): string {
-    return path.join(this.folder, `${id}.${size}.jpg`);
+    return path.join(this.folder, fileOf(id, size));
   }
 
   /** Settles once the files would survive a power cut. */
   async save(id: string, copies: Record<PhotoSize, Buffer>): Promise<void> {
+    await this.makeFolder();
+    // One after the other, so that no write is still under way when a failure is cleaned up.
+    for (const size of SIZES) await writeFile(this.pathOf(id, size), copies[size], { flush: true });
+    await flushToDisk(this.folder, 'folder');
+  }
+
+  /** Moves in every file of a folder on the same disk. */
+  async adopt(source: string): Promise<void> {
+    for (const file of await readdir(source)) {
+      await flushToDisk(path.join(source, file), 'file');
+      await rename(path.join(source, file), path.join(this.folder, file));
+    }
+    await flushToDisk(this.folder, 'folder');
+  }
+
+  async makeFolder(): Promise<void> {
     await mkdir(this.folder, { recursive: true, mode: 0o700 });
-    await Promise.all(SIZES.map((size) => writeFile(this.pathOf(id, size), copies[size], { flush: true })));
-    // Windows cannot open a folder, and needs no such step.
-    if (process.platform === 'win32') return;
-    const folder = await open(this.folder);
-    await folder.sync().finally(() => folder.close());
   }
 
   read(id: string, size: PhotoSize): Promise<Buffer> {
