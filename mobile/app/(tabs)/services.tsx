@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Car from 'lucide-react-native/icons/car';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
@@ -21,6 +24,24 @@ export default function ServicesRoute(): ReactNode {
             leading={<GlyphDisc glyph={Car} />}
             count={waitingForMe}
             onPress={() => router.push('/parking')}
+          />
+          <ListRow
+            label={t('services.reservations')}
+            detail={t('services.reservationsHint')}
+            leading={<GlyphDisc glyph={CalendarDays} />}
+            onPress={() => router.push('/reservations')}
+          />
+          <ListRow
+            label={t('services.places')}
+            detail={t('services.placesHint')}
+            leading={<GlyphDisc glyph={MapPin} />}
+            onPress={() => router.push('/places')}
+          />
+          <ListRow
+            label={t('services.estate')}
+            detail={t('services.estateHint')}
+            leading={<GlyphDisc glyph={Building2} />}
+            onPress={() => router.push('/estate')}
           />
         </ListGroup>
       </ScrollBody>

@@ -1,3 +1,25 @@
+import { bookingApi, spaceApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { listSlots } from './availability';
+import { cancelBooking, cancelComingBookings, createBooking } from './booking-changes';
+import { listBookings } from './bookings';
+import { createSpace, editSpace, getSpace, listManagedSpaces, listSpaces, removeSpace } from './spaces';
 
-export const reservations: Feature = { routes: [] };
+export const reservations: Feature = {
+  routes: [
+    route(spaceApi.list, listSpaces),
+    route(spaceApi.get, (ctx, { id }) => getSpace(ctx, id)),
+    route(spaceApi.slots, listSlots),
+    route(spaceApi.manage, listManagedSpaces),
+    route(spaceApi.create, createSpace),
+    route(spaceApi.edit, editSpace),
+    route(spaceApi.remove, (ctx, { id }) => removeSpace(ctx, id)),
+
+    route(bookingApi.list, listBookings),
+    route(bookingApi.create, createBooking),
+    route(bookingApi.cancel, (ctx, { id }) => cancelBooking(ctx, id)),
+  ],
+
+  onDeparture: cancelComingBookings,
+};

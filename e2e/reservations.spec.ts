@@ -1,0 +1,115 @@
+import { dateIn } from '../server/test/support/residents';
+import { agree, button, choose, expect, field, openTab, tap, test, text } from './support/app';
+
+const GYM = { name: 'Gym', kind: 'gym', openFrom: '16:00', openTo: '22:00', maxHoursPerWeek: 2 };
+const DATE = dateIn(3);
+
+const addGym = (estate, slotMinutes) => estate.admin.post('/admin/spaces', { ...GYM, slotMinutes });
+const pick = (page, time) => choose(page, `${time}, Free`, 'checkbox');
+
+async function openDay(open, person, space, options = {}) {
+  const page = await open(person, `/reservations/${space.id}`, options);
+  await field(page, 'Day').fill(DATE);
+  await expect(text(page, /^You have .* left/)).toBeVisible();
+  return page;
+}
+
+test('7. Overlapping booking refused', async ({ estate, open }) => {
+  const gym = await addGym(estate, 30);
+  const [anna, jan] = [await estate.add('Anna'), await estate.add('Jan')];
+  const [a, b] = [await openDay(open, anna, gym), await openDay(open, jan, gym)];
+
+  await pick(b, '18:30–19:00');
+  await pick(a, '18:00–18:30');
+  await pick(a, '18:30–19:00');
+  await tap(a, 'Book');
+  await expect(field(a, '18:30–19:00, Yours')).toBeVisible();
+
+  await tap(b, 'Book');
+  await expect(b.getByRole('alert')).toHaveText('Slot just taken');
+  await expect(field(b, '18:30–19:00, Taken')).toBeVisible();
+  await expect(button(b, 'Book')).toBeDisabled();
+  expect((await jan.get('/bookings')).items).toEqual([]);
+
+  await test.step('with slots of an hour, 18:30 is not on offer', async () => {
+    await estate.admin.patch(`/admin/spaces/${gym.id}`, { slotMinutes: 60 });
+    await expect(field(b, '18:00–19:00, Taken')).toBeVisible();
+    await expect(text(b, /18:30/)).toHaveCount(0);
+    const { body } = await jan.try.post('/bookings', { spaceId: gym.id, start: `${DATE}T18:30` });
+    expect(body.code).toBe('booking_misaligned');
+  });
+});
+
+test('a resident abroad books in estate time, inside the weekly limit, and cancels', async ({
+  estate,
+  open,
+}) => {
+  await addGym(estate, 60);
+  const anna = await estate.add('Anna');
+  const page = await open(anna, '/', { timezoneId: 'America/New_York' });
+  await openTab(page, 'Services');
+  await tap(page, /^Reservations/);
+  await tap(page, /^Gym/);
+  await field(page, 'Day').fill(DATE);
+
+  await pick(page, '17:00–18:00');
+  await pick(page, '19:00–20:00');
+  await expect(text(page, /17:00–20:00 · 3 h$/)).toBeVisible();
+  await tap(page, 'Book');
+  await expect(page.getByRole('alert')).toContainText('over your hours');
+  await pick(page, '19:00–20:00');
+  await tap(page, 'Book');
+  await expect(text(page, /^You have 0 h left of 2 h/)).toBeVisible();
+  expect((await anna.get('/bookings')).items[0].start).toContain(`${DATE}T17:00`);
+
+  await tap(page, 'Back');
+  await tap(page, 'My bookings');
+  await tap(page, /^Cancel Gym, .*17:00–19:00$/);
+  await agree(page, 'Cancel booking');
+  await expect(text(page, 'You have no coming bookings')).toBeVisible();
+  await openTab(page, 'Past');
+  await expect(text(page, 'Cancelled')).toBeVisible();
+});
+
+test('offline, the slots stay on screen and a booking is not sent', async ({ estate, open }) => {
+  const anna = await estate.add('Anna');
+  const page = await openDay(open, anna, await addGym(estate, 60));
+  await pick(page, '18:00–19:00');
+  await page.context().setOffline(true);
+  await tap(page, 'Book');
+  await expect(text(page, "You're offline")).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: '18:00–19:00, Free' })).toBeChecked();
+  expect((await anna.get('/bookings')).items).toEqual([]);
+});
+
+test('an admin adds a space, and can remove it once nothing is booked', async ({ estate, open }) => {
+  const page = await open(estate.admin, '/admin/spaces');
+  await tap(page, 'Add a space');
+  await field(page, 'Name').fill('Roof terrace');
+  await choose(page, 'Other');
+  await field(page, 'Closes').fill('00:00');
+  await field(page, 'Slot length in minutes').fill('an hour');
+  await tap(page, 'Save');
+  await expect(text(page, 'Type a whole number')).toBeVisible();
+  await field(page, 'Slot length in minutes').fill('120');
+  await tap(page, 'Save');
+  await expect(text(page, '08:00–24:00 · 2 h slots')).toBeVisible();
+
+  const anna = await estate.add('Anna');
+  const [{ id: spaceId }] = (await anna.get('/spaces')).items;
+  const booking = await anna.post('/bookings', { spaceId, start: `${DATE}T22:00` });
+  await tap(page, /^Roof terrace/);
+  await expect(text(page, /^1 coming booking, until/)).toBeVisible();
+  await tap(page, 'Remove space');
+  await agree(page, 'Remove');
+  await expect(text(page, /^This space has coming bookings/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Take new bookings' }).click();
+  await tap(page, 'Save');
+  await expect(text(page, /^Not taking new bookings/)).toBeVisible();
+
+  await anna.post(`/bookings/${booking.id}/cancel`);
+  await tap(page, /^Roof terrace/);
+  await tap(page, 'Remove space');
+  await agree(page, 'Remove');
+  await expect(text(page, 'No spaces to book yet')).toBeVisible();
+});

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StickyBar } from '@/components/layout/ScreenFrame';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { SpaceRow } from '@/components/reservations/SpaceRow';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useManagedSpaces } from '@/hooks/useReservations';
+import { wordComing } from '@/lib/reservations/wording';
+
+export default function ManagedSpacesRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('reservations.admin.title')} list="/admin">
+      <PagedList
+        paged={useManagedSpaces()}
+        empty={
+          <BlankSlate
+            glyph={CalendarDays}
+            title={t('reservations.noSpaces')}
+            body={t('reservations.admin.emptyBody')}
+          />
+        }
+        renderItem={(space) => (
+          <SpaceRow
+            space={space}
+            note={wordComing(space)}
+            onPress={() => router.push({ pathname: '/admin/space', params: { id: space.id } })}
+          />
+        )}
+      />
+      <StickyBar>
+        <ActionButton label={t('reservations.admin.add')} onPress={() => router.push('/admin/space')} />
+      </StickyBar>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { BookingRow } from '@/components/reservations/BookingRow';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { PagedList } from '@/components/shared/PagedList';
+import { Segments } from '@/components/ui/Segments';
+import { useBookings } from '@/hooks/useReservations';
+
+const TABS = ['coming', 'past'] as const;
+
+export default function MyBookingsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const [when, setWhen] = useState<(typeof TABS)[number]>('coming');
+  return (
+    <StackScreen title={t('reservations.mine')} list="/reservations">
+      <PagedList
+        paged={useBookings(when)}
+        header={
+          <Segments
+            value={when}
+            onChange={setWhen}
+            choices={TABS.map((value) => ({ value, label: t(`reservations.${value}`) }))}
+          />
+        }
+        empty={
+          <BlankSlate
+            glyph={CalendarCheck}
+            title={t(when === 'coming' ? 'reservations.noneComing' : 'reservations.nonePast')}
+            action={{ label: t('reservations.findSpace'), onPress: () => router.dismissTo('/reservations') }}
+          />
+        }
+        renderItem={(booking) => <BookingRow booking={booking} />}
+      />
+    </StackScreen>
+  );
+}

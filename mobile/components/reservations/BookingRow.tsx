@@ -1,0 +1,56 @@
+import { bookingApi, type Booking } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Tag } from '@/components/ui/Tag';
+import { useWrite } from '@/hooks/useApi';
+import { AFTER_BOOKING } from '@/hooks/useReservations';
+import { wordClocks, wordRun } from '@/lib/reservations/wording';
+import { isAhead } from '@/lib/time/wall-clock';
+import { wordDay } from '@/lib/time/wording';
+import { confirm } from '@/lib/utils/confirm';
+import { SpaceDisc } from './SpaceDisc';
+
+function Standing({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const cancel = useWrite(bookingApi.cancel, AFTER_BOOKING);
+  const named = { name: booking.spaceName, time: wordRun(booking) };
+
+  async function askAndCancel(): Promise<void> {
+    const question = {
+      title: t('reservations.cancelTitle'),
+      body: t('reservations.cancelBody', named),
+      action: t('reservations.cancelAction'),
+      destructive: true,
+    };
+    if (await confirm(question)) await cancel.run({ id: booking.id });
+  }
+
+  if (booking.status === 'cancelled') return <Tag label={t('reservations.cancelled')} />;
+  if (!isAhead(booking.start))
+    return isAhead(booking.end) && <Tag accent="success" label={t('reservations.started')} />;
+  return (
+    <ActionButton
+      compact
+      look="danger"
+      label={t('common.cancel')}
+      aria-label={t('reservations.cancelNamed', named)}
+      busy={cancel.pending}
+      onPress={askAndCancel}
+    />
+  );
+}
+
+export function BookingRow({ booking }: { booking: Booking }): ReactNode {
+  return (
+    <ListGroup>
+      <ListRow
+        label={booking.spaceName}
+        detail={`${wordDay(booking.start)}\n${wordClocks(booking)}`}
+        leading={<SpaceDisc kind={booking.spaceKind} />}
+        trailing={<Standing booking={booking} />}
+      />
+    </ListGroup>
+  );
+}

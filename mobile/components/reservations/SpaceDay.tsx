@@ -1,0 +1,107 @@
+import { bookingApi, limits, MINUTE, type Space } from '@estate/contract';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { Loaded } from '@/components/shared/Loaded';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { Section } from '@/components/ui/Section';
+import { TIME_FORMATS } from '@/components/ui/time-field';
+import { Words } from '@/components/ui/Words';
+import { useWrite } from '@/hooks/useApi';
+import { useEstateNow } from '@/hooks/useMe';
+import { AFTER_BOOKING, useSlots } from '@/hooks/useReservations';
+import { hasCode } from '@/lib/api/http';
+import { feel } from '@/lib/device/touch';
+import { wordFailure } from '@/lib/i18n/failures';
+import { pickSlot, type Run } from '@/lib/reservations/picking';
+import { wordLength, wordRun } from '@/lib/reservations/wording';
+import { isAhead } from '@/lib/time/wall-clock';
+import { wordDay } from '@/lib/time/wording';
+import { showToast } from '@/lib/utils/toast';
+import { DayStepper, stepDate } from './DayStepper';
+import { SlotGrid } from './SlotGrid';
+
+const minutesIn = ({ start, end }: Run): number => (Date.parse(end) - Date.parse(start)) / MINUTE;
+
+export function SpaceDay({ space }: { space: Space }): ReactNode {
+  const { t } = useTranslation();
+  const now = useEstateNow();
+  const today = now.format(TIME_FORMATS.date);
+  const lastDay = stepDate(today, limits.bookingDaysAhead);
+  const [date, setDate] = useState(today);
+  const [run, setRun] = useState<Run | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const day = useSlots(space.id, date);
+  const create = useWrite(bookingApi.create, AFTER_BOOKING);
+  const slots = day.data?.items.filter(({ start }) => isAhead(start)) ?? [];
+
+  function pick(next: Run | null): void {
+    setRun(next);
+    setFailure(null);
+  }
+
+  function showDay(next: string): void {
+    setDate(next);
+    pick(null);
+  }
+
+  async function book(wanted: Run): Promise<void> {
+    try {
+      await create.send({ spaceId: space.id, ...wanted });
+      pick(null);
+      showToast(t('reservations.booked'), { detail: wordRun(wanted) });
+    } catch (error) {
+      feel.failure();
+      if (hasCode(error, 'slot_taken') || hasCode(error, 'booking_past')) setRun(null);
+      setFailure(wordFailure(error));
+    }
+  }
+
+  function listing(minutesLeft: number): ReactNode {
+    if (date > lastDay) return <BlankSlate glyph={CalendarX} title={t('refusals.booking_too_far')} />;
+    if (slots.length === 0) {
+      const action = { label: t('reservations.seeTomorrow'), onPress: () => showDay(stepDate(today, 1)) };
+      return <BlankSlate glyph={CalendarX} title={t('reservations.dayOver')} action={action} />;
+    }
+    const allowance = { left: wordLength(minutesLeft), most: wordLength(space.maxHoursPerWeek * 60) };
+    return (
+      <Section title={wordDay(date, now)}>
+        <Words kind="fact" ink="second">
+          {t('reservations.allowance', allowance)}
+        </Words>
+        <SlotGrid slots={slots} run={run} onPick={(slot) => pick(pickSlot(slots, run, slot))} />
+      </Section>
+    );
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        {!space.bookable && <Callout accent="warning" text={t('refusals.space_paused')} />}
+        <DayStepper date={date} first={today} last={lastDay} onChange={showDay} />
+        <Loaded query={day} inset={false}>
+          {({ minutesLeft }) => listing(minutesLeft)}
+        </Loaded>
+      </ScrollBody>
+      {space.bookable && (
+        <StickyBar>
+          {failure && <Callout accent="danger" text={failure} />}
+          <Words kind={run ? 'label' : 'small'} ink={run ? 'main' : 'second'} aria-live="polite" centred>
+            {run
+              ? t('reservations.picked', { time: wordRun(run), length: wordLength(minutesIn(run)) })
+              : t('reservations.pickHint')}
+          </Words>
+          <ActionButton
+            label={t('reservations.book')}
+            disabled={!run}
+            busy={create.pending}
+            onPress={() => run && book(run)}
+          />
+        </StickyBar>
+      )}
+    </>
+  );
+}

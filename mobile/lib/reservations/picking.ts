@@ -1,0 +1,24 @@
+import type { Slot } from '@estate/contract';
+
+/** Slots in a row. */
+export type Run = Pick<Slot, 'start' | 'end'>;
+
+export function isInRun(run: Run | null, { start, end }: Run): boolean {
+  return run !== null && Date.parse(start) >= Date.parse(run.start) && Date.parse(end) <= Date.parse(run.end);
+}
+
+/**
+ * A tap outside the run stretches it that far, or starts again where something is in the way. A tap on
+ * one of its ends lets go of that slot, and a tap in its middle ends it there.
+ */
+export function pickSlot(slots: readonly Slot[], run: Run | null, tapped: Run): Run | null {
+  const alone = { start: tapped.start, end: tapped.end };
+  if (!run) return alone;
+  if (isInRun(run, tapped)) {
+    if (tapped.start === run.start) return tapped.end === run.end ? null : { ...run, start: tapped.end };
+    return { ...run, end: tapped.end === run.end ? tapped.start : tapped.end };
+  }
+  const isEarlier = Date.parse(tapped.start) < Date.parse(run.start);
+  const stretched = isEarlier ? { ...run, start: tapped.start } : { ...run, end: tapped.end };
+  return slots.some((slot) => isInRun(stretched, slot) && slot.status !== 'free') ? alone : stretched;
+}

@@ -1,0 +1,136 @@
+import {
+  fold,
+  limits,
+  spaceInput,
+  type ManagedSpace,
+  type Page,
+  type Received,
+  type Space,
+  type spaceApi,
+} from '@estate/contract';
+import { touchDirectory } from '../../platform/access/directory';
+import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { createOnce } from '../../platform/create-once';
+import { toFlag } from '../../platform/database/tables';
+import { found, Refusal, validate } from '../../platform/errors';
+import { wholePage } from '../../platform/paging';
+import { tellEstate } from '../../platform/realtime/realtime';
+import type { SpaceRow } from './tables';
+
+function describeSpace(row: SpaceRow): Space {
+  const { id, name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable } = row;
+  return { id, name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable: bookable === 1 };
+}
+
+export function announceSpaces(tx: EstateContext): void {
+  tellEstate(tx, 'changed', { topic: 'spaces' });
+}
+
+export async function getSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
+  const row = await db
+    .selectFrom('spaces')
+    .selectAll()
+    .where('id', '=', id)
+    .where('estateId', '=', estate.id)
+    .where('removed', '=', 0)
+    .executeTakeFirst();
+  return describeSpace(found(row));
+}
+
+/** Locks the space until the transaction ends, so that its bookings, edits and removal take turns. */
+export async function holdSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
+  const row = await db
+    .updateTable('spaces')
+    .set({ removed: 0 })
+    .where('id', '=', id)
+    .where('estateId', '=', estate.id)
+    .where('removed', '=', 0)
+    .returningAll()
+    .executeTakeFirst();
+  return describeSpace(found(row));
+}
+
+export async function listSpaces({ db, estate }: EstateContext): Promise<Page<Space>> {
+  const rows = await db
+    .selectFrom('spaces')
+    .selectAll()
+    .where('estateId', '=', estate.id)
+    .where('removed', '=', 0)
+    .orderBy('id')
+    .execute();
+  rows.sort((a, b) => fold(a.name).localeCompare(fold(b.name), 'en', { numeric: true }));
+  return wholePage(rows.map(describeSpace));
+}
+
+/** The confirmed bookings that have not ended, for each space that has any. */
+async function countComing(
+  { db, now }: EstateContext,
+  spaceIds: string[],
+): Promise<Map<string, { count: number; until: number }>> {
+  if (spaceIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('bookings')
+    .select(({ fn }) => ['spaceId', fn.countAll<number>().as('count'), fn.max('end').as('until')])
+    .where('spaceId', 'in', spaceIds)
+    .where('status', '=', 'confirmed')
+    .where('end', '>', now)
+    .groupBy('spaceId')
+    .execute();
+  return new Map(rows.map((row) => [row.spaceId, row]));
+}
+
+export async function listManagedSpaces(ctx: MemberContext): Promise<Page<ManagedSpace>> {
+  const { items } = await listSpaces(ctx);
+  const ids = items.map(({ id }) => id);
+  const coming = await countComing(ctx, ids);
+  return wholePage(
+    items.map((space) => {
+      const { count = 0, until } = coming.get(space.id) ?? {};
+      return { ...space, comingBookings: count, bookedUntil: until ? ctx.estate.zone.format(until) : null };
+    }),
+  );
+}
+
+export async function createSpace(
+  ctx: MemberContext,
+  { clientId, ...terms }: Received<typeof spaceApi.create>,
+): Promise<Space> {
+  const spaceId = await createOnce(ctx, 'space', clientId, async (tx, id) => {
+    // The estate's row is the lock that keeps two admins from passing the limit together.
+    await touchDirectory(tx, tx.estate.id);
+    if ((await listSpaces(tx)).items.length >= limits.spaces) throw new Refusal('too_many_spaces');
+    await tx.db
+      .insertInto('spaces')
+      .values({ ...terms, id, estateId: tx.estate.id, bookable: toFlag(terms.bookable), removed: 0 })
+      .execute();
+    announceSpaces(tx);
+  });
+  return getSpace(ctx, spaceId);
+}
+
+/** Bookings stay as they were made, and take up every new slot that they overlap. */
+export function editSpace(
+  ctx: MemberContext,
+  { id, ...changes }: Received<typeof spaceApi.edit>,
+): Promise<Space> {
+  return transact(ctx, async (tx) => {
+    const terms = validate(spaceInput, { ...(await holdSpace(tx, id)), ...changes });
+    await tx.db
+      .updateTable('spaces')
+      .set({ ...terms, bookable: toFlag(terms.bookable) })
+      .where('id', '=', id)
+      .execute();
+    announceSpaces(tx);
+    tellEstate(tx, 'changed', { topic: 'bookings' });
+    return { ...terms, id };
+  });
+}
+
+export function removeSpace(ctx: MemberContext, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    await holdSpace(tx, id);
+    if ((await countComing(tx, [id])).has(id)) throw new Refusal('space_in_use');
+    await tx.db.updateTable('spaces').set({ removed: 1 }).where('id', '=', id).execute();
+    announceSpaces(tx);
+  });
+}
