@@ -1,3 +1,4 @@
+import '@/lib/validation';
 import '@/lib/i18n';
 import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

@@ -1,0 +1,142 @@
+import sharp from 'sharp';
+import { test as base, button, cards, expect, field, openTab, tap, text } from './support/app';
+import { gateBefore } from './support/gate';
+
+const test = base.extend({
+  async gate({ server }, use) {
+    const gate = await gateBefore(server.url);
+    await use(gate);
+    gate.close();
+  },
+});
+
+const jpeg = () =>
+  sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const loadedPhotos = (page) =>
+  page
+    .locator('img[src^="blob:"]')
+    .evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length);
+
+test('11. Offline feed', async ({ open, estate }) => {
+  await estate.admin.post('/posts', { text: 'Loaded earlier' });
+  const page = await open(await estate.add('Ola'));
+  await expect(cards(page, 'post')).toHaveCount(1);
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expect(cards(page, 'post')).toContainText('Loaded earlier');
+
+  await page.getByRole('checkbox', { name: 'Like, 0' }).click();
+  await expect(page.getByTestId('toast')).toHaveText("You're offline");
+  await expect(page.getByRole('checkbox', { name: 'Like, 0' })).not.toBeChecked();
+  await page.getByTestId('toast').click();
+
+  await tap(page, 'New post');
+  await field(page, 'Post text').fill('Written in the lift');
+  await tap(page, 'Post');
+  await expect(text(page, "You're offline")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(text(page, 'Offline')).toBeHidden();
+  expect((await estate.admin.get('/posts')).items).toHaveLength(1);
+  await tap(page, 'Post');
+  await expect(cards(page, 'post')).toContainText(['Written in the lift', 'Loaded earlier']);
+});
+
+test('with the server down, a restart shows the posts, photos and loans from before', async ({
+  open,
+  estate,
+  gate,
+}) => {
+  const { admin } = estate;
+  const ola = await estate.add('Ola');
+  const form = new FormData();
+  form.append('file', new Blob([await jpeg()]), 'a.jpg');
+  await admin.post('/posts', { text: 'With a photo', photoUrls: [(await admin.post('/uploads', form)).url] });
+  const [from, to] = [1, 2].map((days) => new Date(Date.now() + days * 86_400_000).toISOString());
+  const offer = await admin.post('/parking/offers', {
+    spotLabel: 'B-12',
+    spot: { directions: 'Third bay on the left' },
+    from,
+    to,
+    instant: true,
+  });
+  await ola.post('/parking/requests', { offerId: offer.id });
+
+  const page = await open(ola, gate.url);
+  await expect.poll(() => loadedPhotos(page)).toBe(1);
+  await expect.poll(() => stored(page)).toMatch(/With a photo.*Third bay|Third bay.*With a photo/);
+  gate.cut();
+  // Twice, since what fails to refresh must be stored again.
+  for (let restarts = 0; restarts < 2; restarts++) {
+    await page.reload();
+    await expect(text(page, 'Offline')).toBeVisible();
+    await expect(cards(page, 'post')).toContainText('With a photo');
+    await expect.poll(() => loadedPhotos(page)).toBe(1);
+    await page.waitForTimeout(1200);
+  }
+  await openTab(page, 'Services');
+  await tap(page, /^Parking/);
+  await expect(text(page, 'Not saved on this device')).toBeVisible();
+  await tap(page, 'My parking');
+  await tap(page, /Borrowed from Marta Lis/);
+  await expect(text(page, 'Third bay on the left')).toBeVisible();
+  gate.restore();
+  await expect(text(page, 'Offline')).toBeHidden();
+});
+
+test('the cached feed shows before any request returns', async ({ open, estate }) => {
+  await estate.admin.post('/posts', { text: 'Loaded earlier' });
+  const page = await open(estate.admin);
+  await expect.poll(() => stored(page)).toContain('Loaded earlier');
+  await page.route('**/api/**', () => {});
+  await page.reload();
+  await expect(cards(page, 'post')).toContainText('Loaded earlier');
+});
+
+test('an upload is retried three times, the draft is kept, and a lost reply posts once', async ({
+  open,
+  estate,
+  gate,
+}) => {
+  const ola = await estate.add('Ola');
+  const page = await open(ola, `${gate.url}/post/new`);
+  let uploads = 0;
+  page.on('request', (request) => (uploads += Number(request.url().endsWith('/uploads'))));
+  gate.loseReplies('POST /api/v1/uploads', 4);
+  await field(page, 'Post text').fill('First words');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
+  await chooser.setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
+  await expect(page.getByRole('progressbar', { name: 'Uploading photo 1' })).toBeVisible();
+  await expect(button(page, 'Upload photo 1 again')).toBeVisible();
+  expect(uploads).toBe(4);
+
+  await page.reload();
+  gate.loseReplies('POST /api/v1/posts');
+  await tap(page, 'Post');
+  await expect(text(page, "You're offline")).toBeVisible();
+  await field(page, 'Post text').fill('Better words');
+  await tap(page, 'Post');
+  await expect(cards(page, 'post')).toContainText(['Better words']);
+  expect((await ola.get('/posts')).items).toMatchObject([{ text: 'Better words', photos: [{ width: 300 }] }]);
+});
+
+test("after A signs out and B signs in, nothing of A's is on the phone", async ({ open, estate, gate }) => {
+  const ola = await estate.add('Ola Private');
+  await ola.post('/posts', { text: 'For my estate only' });
+  const page = await open(ola, gate.url);
+  await expect.poll(() => stored(page)).toContain('For my estate only');
+  await openTab(page, 'Profile');
+  await tap(page, 'Sign out');
+  await tap(page, /Anna Kowal/);
+  await expect(cards(page, 'post').first()).toBeVisible();
+  gate.cut();
+  await page.reload();
+  await expect(text(page, 'Offline')).toBeVisible();
+  expect((await stored(page)) + (await page.content())).not.toMatch(
+    new RegExp(`Ola Private|For my estate only|${ola.id}|${ola.token}`),
+  );
+  expect((await ola.try.get('/me')).status).toBe(401);
+});

@@ -1,0 +1,23 @@
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { queryClient } from '@/lib/api/query-client';
+import { isSocketOpen } from '@/lib/api/socket';
+import * as wording from '@/lib/feed/wording';
+import { foundEstate } from '../../../server/test/support/residents';
+import { openAs, SERVER } from '../support/app';
+
+test('rapid reactions render only their own card again, and go as one request', async () => {
+  const { admin } = await foundEstate(SERVER);
+  const posts = [];
+  for (const text of ['One', 'Two', 'Three']) posts.push(await admin.post('/posts', { text }));
+  await openAs(admin);
+  await screen.findByText('One');
+  await waitFor(() => expect([isSocketOpen(), queryClient.isFetching()]).toEqual([true, 0]));
+
+  // Every render of a card words its post's history once.
+  const renders = jest.spyOn(wording, 'wordHistory');
+  const card = within(screen.getAllByTestId('post')[1]);
+  for (const name of [/Love/, /Laugh/, /Like/]) fireEvent.press(card.getByRole('checkbox', { name }));
+  await card.findByRole('checkbox', { name: 'Like, 1', checked: true });
+  await waitFor(async () => expect(await admin.get(`/posts/${posts[1].id}`)).toMatchObject({ myReaction: 'like', revision: 1 }));
+  expect(new Set(renders.mock.calls.map(([post]) => post.text))).toEqual(new Set(['Two']));
+});

@@ -1,0 +1,34 @@
+// Without this, Expo's own fetch is used, whose native half is a mock that answers nothing.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const inPackage = (name, file) => require.resolve(`../node_modules/${name}/${file}`);
+
+function on(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-modules.tsx'],
+    // The tests talk to a real server, so they need Node's builds of the network libraries, and real time.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+      '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    fakeTimers: {
+      doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask'].concat(
+        ['Immediate', 'Interval', 'Timeout'].flatMap((timer) => [`set${timer}`, `clear${timer}`]),
+        ['requestAnimationFrame', 'cancelAnimationFrame'],
+      ),
+    },
+  };
+}
+
+module.exports = {
+  projects: [on('ios'), on('android')],
+  globalSetup: '<rootDir>/__tests__/support/start-server.js',
+  globalTeardown: '<rootDir>/__tests__/support/stop-server.js',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};
