@@ -78,10 +78,12 @@ test('a new chat is direct with one neighbour, and a named group with several', 
   await tap(page, 'New chat');
   await pick(page, 'luc', 'Łucja Bąk');
   await pick(page, 'soren', 'Søren Holm');
+  await tap(page, 'Continue');
   await tap(page, 'Create group');
   await expect(text(page, 'Fill this in')).toBeVisible();
   await field(page, 'Group name').fill('Chess');
   await page.reload();
+  await tap(page, 'Continue');
   await tap(page, 'Create group');
   await write(page, 'All three');
 

@@ -31,18 +31,17 @@ function ChatFooter({ conversation: { id, partner }, hasLeft }: ChatBodyProps): 
 }
 
 export function ChatBody({ conversation, hasLeft }: ChatBodyProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(sheets);
   const { listingId, parkingOfferId, subject, partner } = conversation;
   return (
     <>
       {parkingOfferId && <OfferChatCard offerId={parkingOfferId} partnerId={partner?.id} />}
-      {listingId && (
+      {listingId && subject && (
         <Column padding="md" style={styles.subject}>
           <Strip
             glyph={ShoppingBag}
             accent="brand"
-            text={subject ?? t('chat.viewListing')}
+            text={subject}
             onPress={() => router.push(links.listing(listingId))}
           />
         </Column>

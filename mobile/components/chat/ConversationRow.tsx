@@ -15,7 +15,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { id, partner, subject, lastMessage, unreadCount: count } = conversation;
   return (
     <InboxRow
-      avatar={partner ? <Avatar person={partner} size={44} /> : <GlyphDisc glyph={Users} size={44} />}
+      avatar={
+        partner ? <Avatar person={partner} size={44} /> : <GlyphDisc glyph={Users} accent="info" size={44} />
+      }
       title={titleOf(conversation)}
       context={subject && conversation.parkingOfferId ? t('chat.aboutSpot', { label: subject }) : subject}
       preview={wordPreview(conversation, user.id)}
