@@ -1,0 +1,80 @@
+import { limits, metresBetween, type Page, type Place, type placeApi, type Received } from '@estate/contract';
+import { requireOwnerOrAdmin } from '../../platform/access/sessions';
+import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { createOnce } from '../../platform/create-once';
+import { found, Refusal } from '../../platform/errors';
+import { wholePage } from '../../platform/paging';
+import { tellEstate } from '../../platform/realtime/realtime';
+import type { PlaceRow } from './tables';
+
+export function announcePlaces(tx: EstateContext): void {
+  tellEstate(tx, 'changed', { topic: 'places' });
+}
+
+function selectPlaces({ db, estate, userId }: MemberContext) {
+  return db
+    .selectFrom('places')
+    .leftJoin('ratings', (join) => join.onRef('placeId', '=', 'id').on('userId', '=', userId))
+    .selectAll('places')
+    .select('stars as myStars')
+    .where('estateId', '=', estate.id);
+}
+
+function describePlace({ estateId: _estateId, ...place }: PlaceRow & Pick<Place, 'myStars'>): Place {
+  const { ratingSum, ratingCount } = place;
+  // Multiplying first keeps a half exact, so that 4.35 rounds up.
+  const averageRating = ratingCount === 0 ? null : Math.round((ratingSum * 10) / ratingCount) / 10;
+  return { ...place, averageRating };
+}
+
+export async function listPlaces(ctx: MemberContext): Promise<Page<Place>> {
+  const rows = await selectPlaces(ctx).orderBy('id').execute();
+  return wholePage(
+    rows
+      .map((row) => ({ row, metres: metresBetween(ctx.estate, row) }))
+      .sort((a, b) => a.metres - b.metres)
+      .map(({ row }) => describePlace(row)),
+  );
+}
+
+export async function getPlace(ctx: MemberContext, id: string): Promise<Place> {
+  return describePlace(found(await selectPlaces(ctx).where('id', '=', id).executeTakeFirst()));
+}
+
+async function requireRoom({ db, estate }: EstateContext): Promise<void> {
+  // The update changes nothing. It makes additions take turns, so that the limit cannot be raced.
+  await db
+    .updateTable('estates')
+    .set((row) => ({ name: row.ref('name') }))
+    .where('id', '=', estate.id)
+    .execute();
+  const { count } = await db
+    .selectFrom('places')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('estateId', '=', estate.id)
+    .executeTakeFirstOrThrow();
+  if (count >= limits.places) throw new Refusal('too_many_places');
+}
+
+export async function createPlace(
+  ctx: MemberContext,
+  { clientId, ...place }: Received<typeof placeApi.create>,
+): Promise<Place> {
+  const placeId = await createOnce(ctx, 'place', clientId, async (tx, id) => {
+    await requireRoom(tx);
+    await tx.db
+      .insertInto('places')
+      .values({ ...place, id, estateId: tx.estate.id, creatorId: tx.userId, ratingSum: 0, ratingCount: 0 })
+      .execute();
+    announcePlaces(tx);
+  });
+  return getPlace(ctx, placeId);
+}
+
+export function removePlace(ctx: MemberContext, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    requireOwnerOrAdmin(tx, (await getPlace(tx, id)).creatorId);
+    await tx.db.deleteFrom('places').where('id', '=', id).execute();
+    announcePlaces(tx);
+  });
+}
