@@ -1,0 +1,162 @@
+import { metresBetween } from '../contract/src/rules/position';
+import { ESTATE } from '../server/test/support/residents';
+import { agree, button, cards, choose, expect, field, tap, test, text } from './support/app';
+
+const CLINIC = { name: 'Linden Clinic', category: 'clinic', lat: 52.202, lng: 21.002 };
+
+async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+const estateMark = (page) => page.getByRole('img', { name: ESTATE.name });
+
+async function offCentre(page, mark) {
+  const [plan, point] = [await middleOf(cards(page, 'plan')), await middleOf(mark)];
+  return Math.round(Math.hypot(plan.x - point.x, plan.y - point.y));
+}
+
+async function longPress(page, { x, y }) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(field(page, 'Name')).toBeVisible();
+  await page.mouse.up();
+}
+
+async function describePlace(page, name, category) {
+  await field(page, 'Name').fill(name);
+  await choose(page, category);
+  await tap(page, 'Save');
+  await expect(text(page, 'No ratings yet')).toBeVisible();
+}
+
+test('8. Rating replaced, not added', async ({ estate, open }) => {
+  const page = await open(await estate.add('Anna'), '/places');
+  await expect(text(page, 'No places yet')).toBeVisible();
+  const home = await middleOf(estateMark(page));
+  const spot = { x: home.x + 70, y: home.y - 90 };
+  await longPress(page, spot);
+  await describePlace(page, 'Linden Clinic', 'Clinic');
+
+  await choose(page, '4 stars');
+  await expect(text(page, '4.0 from 1 rating')).toBeVisible();
+  await choose(page, '2 stars');
+  await expect(text(page, '2.0 from 1 rating')).toBeVisible();
+  await expect(page.getByRole('radio', { name: '2 stars' })).toBeChecked();
+
+  await tap(page, 'Back');
+  await tap(page, 'Linden Clinic, Clinic');
+  await expect(cards(page, 'place')).toContainText('2.0 from 1 rating');
+  const pin = await middleOf(button(page, 'Linden Clinic, Clinic'));
+  expect(Math.hypot(pin.x - spot.x, pin.y - spot.y)).toBeLessThan(2);
+});
+
+test('the add button puts a place under the cross, as far away as the scale says', async ({
+  estate,
+  open,
+}) => {
+  const page = await open(estate.admin, '/places');
+  await expect(page.getByRole('img', { name: 'Scale: one square is 200 m wide' })).toBeVisible();
+  await tap(page, 'Add a place');
+  const { x, y } = await middleOf(estateMark(page));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 120, y, { steps: 12 });
+  await page.mouse.up();
+  await expect.poll(() => offCentre(page, estateMark(page))).toBeGreaterThan(90);
+  const dragged = await offCentre(page, estateMark(page));
+  const square = await page
+    .getByRole('img', { name: /^Scale/ })
+    .locator('div')
+    .first()
+    .boundingBox();
+
+  await tap(page, 'Add here');
+  await tap(page, 'Save');
+  await expect(text(page, 'Fill this in')).toHaveCount(2);
+  await describePlace(page, 'Bakery', 'Shop');
+  const [bakery] = (await estate.admin.get('/places')).items;
+  expect(bakery.lng).toBeGreaterThan(ESTATE.lng);
+  expect(metresBetween(ESTATE, bakery)).toBeCloseTo((dragged / square.width) * 200, -1);
+});
+
+test('a draft keeps its name, and takes the spot that was pressed last', async ({ estate, open }) => {
+  const page = await open(estate.admin, '/places');
+  await expect(estateMark(page)).toBeVisible();
+  const home = await middleOf(estateMark(page));
+  await longPress(page, { ...home, y: home.y - 100 });
+  await field(page, 'Name').fill('Nursery');
+  await tap(page, 'Back');
+  await longPress(page, { ...home, y: home.y + 100 });
+  await expect(field(page, 'Name')).toHaveValue('Nursery');
+  await expect(field(page, 'Position')).toHaveValue(/^52\.197/);
+});
+
+test('crowded and far-away pins leave every place within reach', async ({ estate, open }) => {
+  for (const place of [
+    CLINIC,
+    { ...CLINIC, name: 'Dentist upstairs' },
+    { ...CLINIC, name: 'Kiosk', category: 'shop', lat: 52.2028 },
+    { ...CLINIC, name: 'Far away', lat: -90, lng: -170 },
+  ])
+    await estate.admin.post('/places', place);
+  const page = await open(estate.admin, '/places');
+  await tap(page, '3 places here');
+  await expect(button(page, 'Kiosk, Shop')).toBeVisible();
+  await tap(page, '2 places here');
+  await tap(page.getByRole('dialog'), /Dentist upstairs/);
+  await expect(cards(page, 'place')).toContainText('Dentist upstairs');
+
+  await tap(page, 'List');
+  await expect(cards(page, 'place')).toHaveText([/Linden Clinic/, /Dentist/, /Kiosk/, /Far away/]);
+  await cards(page, 'place').last().click();
+  await expect(page.getByRole('heading', { name: 'Far away' })).toBeVisible();
+});
+
+test('the map centres on a phone nearby, and on the estate when location is denied', async ({
+  estate,
+  open,
+}) => {
+  const geolocation = { latitude: 52.201, longitude: 21.003 };
+  const located = await open(estate.admin, '/places', { geolocation, permissions: ['geolocation'] });
+  await expect.poll(() => offCentre(located, located.getByRole('img', { name: 'Your position' }))).toBe(0);
+  await tap(located, 'Show the estate');
+  await expect.poll(() => offCentre(located, estateMark(located))).toBe(0);
+
+  const denied = await open(estate.admin, '/places', { permissions: [] });
+  await tap(denied, 'Show my position');
+  await expect(text(denied, /Your position is not available/)).toBeVisible();
+  expect(await offCentre(denied, estateMark(denied))).toBe(0);
+});
+
+test('its creator removes a place, and it leaves the map of a neighbour who cannot', async ({
+  estate,
+  open,
+}) => {
+  const [anna, ola] = [await estate.add('Anna'), await estate.add('Ola')];
+  const { id } = await anna.post('/places', CLINIC);
+  const neighbour = await open(ola, `/places/${id}`);
+  await expect(text(neighbour, 'No ratings yet')).toBeVisible();
+  await expect(button(neighbour, 'Remove place')).toHaveCount(0);
+  await tap(neighbour, 'Back');
+  await expect(button(neighbour, 'Linden Clinic, Clinic')).toBeVisible();
+
+  const creator = await open(anna, `/places/${id}`);
+  await tap(creator, 'Remove place');
+  await agree(creator, 'Remove');
+  for (const page of [creator, neighbour]) await expect(text(page, 'No places yet')).toBeVisible();
+});
+
+test('offline, a listed place still opens, and a rating says that it was not sent', async ({
+  estate,
+  open,
+}) => {
+  await estate.admin.post('/places', CLINIC);
+  const page = await open(estate.admin, '/places');
+  await tap(page, 'Linden Clinic, Clinic');
+  await page.context().setOffline(true);
+  await cards(page, 'place').click();
+  await choose(page, '5 stars');
+  await expect(text(page, "You're offline")).toBeVisible();
+  await expect(text(page, 'No ratings yet')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import List from 'lucide-react-native/icons/list';
+import MapGlyph from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { FloatingPill } from '@/components/places/FloatingControls';
+import { MapPanel } from '@/components/places/MapPanel';
+import { PlaceCard } from '@/components/places/PlaceCard';
+import { BlankSlate } from '@/components/shared/BlankSlate';
+import { Loaded } from '@/components/shared/Loaded';
+import { PagedList } from '@/components/shared/PagedList';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { useMapCentre, usePlaces } from '@/hooks/usePlaces';
+
+export default function PlacesRoute(): ReactNode {
+  const { t } = useTranslation();
+  const places = usePlaces();
+  const mapCentre = useMapCentre();
+  const [mode, setMode] = useState<'map' | 'aiming' | 'list'>('map');
+  const aim = (): void => setMode('aiming');
+  const showMap = (): void => setMode('map');
+
+  return (
+    <StackScreen
+      title={t('places.title')}
+      list="/services"
+      action={<GlyphButton glyph={MapPinPlus} size={24} look="brand" label={t('places.add')} onPress={aim} />}
+    >
+      {mode === 'list' ? (
+        <PagedList
+          paged={places}
+          header={<FloatingPill glyph={MapGlyph} label={t('places.map')} onPress={showMap} />}
+          renderItem={(place) => <PlaceCard place={place} />}
+          empty={
+            <BlankSlate
+              glyph={MapPin}
+              title={t('places.empty')}
+              body={t('places.emptyBody')}
+              action={{ label: t('places.add'), onPress: aim }}
+            />
+          }
+        />
+      ) : (
+        <Loaded query={places.query}>
+          {() => (
+            <MapPanel
+              places={places.items}
+              mapCentre={mapCentre}
+              aiming={mode === 'aiming'}
+              onAimed={showMap}
+            >
+              <FloatingPill glyph={List} label={t('places.list')} onPress={() => setMode('list')} />
+            </MapPanel>
+          )}
+        </Loaded>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Place } from '@estate/contract';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Flex';
+import { Glyph } from '@/components/ui/Glyph';
+import { Words } from '@/components/ui/Words';
+import { useResident } from '@/hooks/useMe';
+import { wordRating, wordWhereabouts } from '@/lib/places/wording';
+import { CategoryDisc } from './CategoryDisc';
+
+export function PlaceCard({ place }: { place: Place }): ReactNode {
+  const { estate } = useResident();
+  return (
+    <Card testID="place" onPress={() => router.push(`/places/${place.id}`)}>
+      <Row gap="md">
+        <CategoryDisc category={place.category} />
+        <Column grow gap="xs">
+          <Words kind="strong" numberOfLines={2}>
+            {place.name}
+          </Words>
+          <Words kind="fact" ink="faint">
+            {wordWhereabouts(place, estate)}
+          </Words>
+          <Fact glyph={Star} text={wordRating(place)} />
+        </Column>
+        <Glyph shape={ChevronRight} size={18} ink="faint" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { MOST_STARS, placeApi, type Place } from '@estate/contract';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/components/layout/Headers';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Glyph } from '@/components/ui/Glyph';
+import { Section } from '@/components/ui/Section';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+import { useWrite } from '@/hooks/useApi';
+import { useResident } from '@/hooks/useMe';
+import { useRating } from '@/hooks/usePlaces';
+import { wordRating, wordWhereabouts } from '@/lib/places/wording';
+import { confirm } from '@/lib/utils/confirm';
+import { CategoryDisc } from './CategoryDisc';
+
+const STARS = Array.from({ length: MOST_STARS }, (_, at) => at + 1);
+
+function StarPicker({ place: { id, myStars } }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  const rate = useRating();
+  return (
+    <Row role="radiogroup" aria-label={t('places.yourRating')} gap="xs">
+      {STARS.map((stars) => {
+        const lit = stars <= (myStars ?? 0);
+        return (
+          <Tappable
+            key={stars}
+            role="radio"
+            aria-label={t('places.stars', { count: stars })}
+            aria-checked={stars === myStars}
+            // Two ratings on their way could arrive in either order.
+            disabled={rate.pending}
+            onPress={() => rate.run({ id, stars })}
+          >
+            <Glyph shape={Star} size={34} ink={lit ? 'brand' : 'faint'} filled={lit} />
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function PlaceDetail({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  const { user, estate, isAdmin } = useResident();
+  const remove = useWrite(placeApi.remove);
+  const { id, name, category, creatorId, ratingCount } = place;
+
+  async function askAndRemove(): Promise<void> {
+    const question = {
+      title: t('places.removeTitle', { name }),
+      body: t('places.removeBody'),
+      action: t('common.remove'),
+      destructive: true,
+    };
+    if (await confirm(question)) await remove.run({ id }, () => goBack('/places'));
+  }
+
+  return (
+    <ScrollBody>
+      <Row gap="md">
+        <CategoryDisc category={category} />
+        <Column grow gap="xs">
+          <Words kind="title">{name}</Words>
+          <Words ink="second">{wordWhereabouts(place, estate)}</Words>
+        </Column>
+      </Row>
+      <Card>
+        <Row>
+          <Glyph shape={Star} size={24} ink="coral" filled={ratingCount > 0} />
+          <Words kind="lead" aria-live="polite">
+            {wordRating(place)}
+          </Words>
+        </Row>
+      </Card>
+      <Section title={t('places.yourRating')}>
+        <StarPicker place={place} />
+        <Words kind="fact" ink="faint">
+          {t('places.ratingHint')}
+        </Words>
+      </Section>
+      {(isAdmin || creatorId === user.id) && (
+        <ActionButton
+          compact
+          look="danger"
+          label={t('places.remove')}
+          busy={remove.pending}
+          onPress={askAndRemove}
+        />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,2 @@
+// react-native-maps crashes a browser as it is imported.
+export { Plan as PlacesMap } from './Plan';
