@@ -1,3 +1,4 @@
+import { signIn } from '../server/test/support/residents';
 import { agree, button, cards, choose, expect, field, openTab, tap, test, text } from './support/app';
 
 const bubbles = (page) => cards(page, 'bubble');
@@ -213,4 +214,14 @@ test('when the other person deletes their account, the chat stays and says why i
   ).toBeVisible();
   await expect(field(page, 'Write a message')).toBeHidden();
   await expect(bubbles(page)).toHaveText(starting('Goodbye'));
+});
+
+test('a chat about a listing leads back to it', async ({ server, open }) => {
+  const buyer = await signIn(server.url, 'Buyer', 'sample-borrower');
+  const listing = (await buyer.get('/listings')).items.find(({ seller }) => seller.id !== buyer.id);
+  const chat = await buyer.post('/conversations', { memberIds: [listing.seller.id], listingId: listing.id });
+  const page = await open(buyer, `/chat/${chat.id}`);
+  await tap(page, listing.title);
+  await expect(page).toHaveURL(`/listing/${listing.id}`);
+  await expect(button(page, 'Message seller')).toBeVisible();
 });
