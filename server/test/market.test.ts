@@ -130,7 +130,7 @@ describe('changing a listing', () => {
     ['sold', 'active', 'listing_sold'],
     ['sold', 'reserved', 'listing_sold'],
     ['sold', 'sold', null],
-  ])('%s to %s is refused as %s', async (from, to, code) => {
+  ])('%s to %s (refusal: %s)', async (from, to, code) => {
     const listing = await listingIn(from);
     expect(await mark(anna, listing, to)).toMatchObject(code ? refusal(409, code) : { status: 200 });
     expect((await ola.get(`/listings/${listing.id}`)).status).toBe(code ? from : to);
