@@ -1,3 +1,78 @@
-import type { Refusals } from '../endpoint';
+import { z } from 'zod';
+import { endpoint, type Refusals } from '../endpoint';
+import { clientId, id, line, pageOf, paragraph } from '../fields';
+import { limits } from '../limits';
+import { buildingNames } from './memberships';
 
-export const structureRefusals = {} as const satisfies Refusals;
+export const structureRefusals = {
+  phase_name_taken: [409, 'Another phase has this name'],
+  phase_has_buildings: [409, 'This phase still has buildings. Move or remove them first'],
+  too_many_phases: [409, `An estate can have at most ${limits.phases} phases`],
+  building_name_taken: [409, 'Another building has this name'],
+  building_has_residents: [409, 'Members live in this building. It can be removed once they have all left'],
+  building_has_requests: [409, 'Someone is asking to join in this building. Answer the request first'],
+  too_many_buildings: [409, `An estate can have at most ${limits.buildings} buildings`],
+} as const satisfies Refusals;
+
+const phaseSchema = z.object({ id, name: z.string(), description: z.string() });
+export type Phase = z.output<typeof phaseSchema>;
+
+const buildingSchema = z.object({ id, name: z.string(), phaseId: id.nullable() });
+export type Building = z.output<typeof buildingSchema>;
+
+const overviewSchema = z.object({
+  id,
+  name: z.string(),
+  phases: z.array(phaseSchema),
+  buildings: z.array(buildingSchema),
+  contacts: z.string(),
+});
+export type EstateOverview = z.output<typeof overviewSchema>;
+
+const phaseInput = z.object({
+  name: line(1, limits.phaseName),
+  description: paragraph(0, limits.phaseDescription).default(''),
+});
+
+export const structureApi = {
+  overview: endpoint('GET /estate', 'member', {
+    summary: "The estate's phases and buildings in the order of adding, and the administration's contacts",
+    output: overviewSchema,
+  }),
+  addPhase: endpoint('POST /admin/phases', 'admin', {
+    summary: 'Add a phase',
+    input: phaseInput.extend({ clientId: clientId.optional() }),
+    output: phaseSchema,
+  }),
+  editPhase: endpoint('PUT /admin/phases/:id', 'admin', {
+    summary: "Replace a phase's name and description",
+    input: phaseInput,
+    output: phaseSchema,
+    example: { name: 'Phase I' },
+  }),
+  removePhase: endpoint('DELETE /admin/phases/:id', 'admin', {
+    summary: 'Remove a phase that has no buildings',
+  }),
+  addBuildings: endpoint('POST /admin/buildings', 'admin', {
+    summary: 'Add buildings, and get all of those named. One that the estate already has is left as it is',
+    input: z.object({
+      names: buildingNames,
+      phaseId: id.nullable().default(null),
+      clientId: clientId.optional(),
+    }),
+    output: pageOf(buildingSchema),
+  }),
+  editBuilding: endpoint('PUT /admin/buildings/:id', 'admin', {
+    summary: "Replace a building's name and phase",
+    input: z.object({ name: line(1, limits.buildingName), phaseId: id.nullable() }),
+    output: buildingSchema,
+    example: { name: 'Alder House', phaseId: null },
+  }),
+  removeBuilding: endpoint('DELETE /admin/buildings/:id', 'admin', {
+    summary: 'Remove a building in which no one lives or asks to join',
+  }),
+  setContacts: endpoint('PUT /admin/contacts', 'admin', {
+    summary: "Replace the administration's contacts",
+    input: z.object({ contacts: paragraph(0, limits.contacts) }),
+  }),
+};

@@ -1,3 +1,26 @@
+import { voteApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { announceVote } from './announcing';
+import { castBallot } from './ballots';
+import { createVote, editVote, removeVote } from './managing';
+import { getVote, listVotes } from './reading';
 
-export const votes: Feature = { routes: [] };
+export const votes: Feature = {
+  routes: [
+    route(voteApi.list, (ctx, paging) => listVotes(ctx, paging, { withDrafts: false })),
+    route(voteApi.get, (ctx, { id }) => getVote(ctx, id)),
+    route(voteApi.castBallot, castBallot),
+    route(voteApi.listAll, (ctx, paging) => listVotes(ctx, paging, { withDrafts: true })),
+    route(voteApi.create, createVote),
+    route(voteApi.edit, editVote),
+    route(voteApi.remove, (ctx, { id }) => removeVote(ctx, id)),
+  ],
+
+  jobs: [announceVote],
+
+  // Their votes stay counted. What goes is the record that they voted and, in a poll, how.
+  async onErasure({ db }, userId) {
+    await db.deleteFrom('ballots').where('userId', '=', userId).execute();
+  },
+};

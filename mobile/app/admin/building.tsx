@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuildingForm, NewBuildingsForm } from '@/components/estate/BuildingForms';
+import { Removed } from '@/components/estate/Removed';
+import { StructureEditor } from '@/components/estate/StructureEditor';
+
+export default function BuildingRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return (
+    <StructureEditor title={t(id ? 'estate.building' : 'estate.addBuildings')}>
+      {({ buildings, phases }) => {
+        if (!id) return <NewBuildingsForm phases={phases} />;
+        const building = buildings.find((each) => each.id === id);
+        return building ? <BuildingForm building={building} phases={phases} /> : <Removed />;
+      }}
+    </StructureEditor>
+  );
+}

@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhaseForm } from '@/components/estate/PhaseForm';
+import { Removed } from '@/components/estate/Removed';
+import { StructureEditor } from '@/components/estate/StructureEditor';
+
+export default function PhaseRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return (
+    <StructureEditor title={t(id ? 'estate.phase' : 'estate.addPhase')}>
+      {({ phases }) => {
+        const phase = phases.find((each) => each.id === id);
+        return id && !phase ? <Removed /> : <PhaseForm phase={phase} />;
+      }}
+    </StructureEditor>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StructureMenu } from '@/components/estate/StructureMenu';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Loaded } from '@/components/shared/Loaded';
+import { useStructure } from '@/hooks/useStructure';
+
+export default function StructureRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('estate.manage')} list="/admin">
+      <Loaded query={useStructure()}>{(overview) => <StructureMenu overview={overview} />}</Loaded>
+    </StackScreen>
+  );
+}

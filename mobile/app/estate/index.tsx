@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EstateFacts } from '@/components/estate/EstateFacts';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Loaded } from '@/components/shared/Loaded';
+import { useStructure } from '@/hooks/useStructure';
+
+export default function EstateRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('estate.title')} list="/services">
+      <Loaded query={useStructure()}>{(overview) => <EstateFacts overview={overview} />}</Loaded>
+    </StackScreen>
+  );
+}

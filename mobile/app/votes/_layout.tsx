@@ -1,0 +1,1 @@
+export { AreaNavigator as default } from '@/components/layout/AreaNavigator';

@@ -1,0 +1,56 @@
+import type { EstateOverview } from '@estate/contract';
+import { router } from 'expo-router';
+import House from 'lucide-react-native/icons/building';
+import Layers from 'lucide-react-native/icons/layers';
+import BallotBox from 'lucide-react-native/icons/vote';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { Column } from '@/components/ui/Flex';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Tag } from '@/components/ui/Tag';
+import { Words } from '@/components/ui/Words';
+import { useResident } from '@/hooks/useMe';
+import { phaseNameOf } from '@/lib/estate/wording';
+
+export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNode {
+  const { t } = useTranslation();
+  const { name, phases, buildings, contacts } = overview;
+  const { buildingId } = useResident().membership;
+  return (
+    <ScrollBody>
+      <Words kind="title">{name}</Words>
+      <ListGroup>
+        <ListRow
+          glyph={BallotBox}
+          label={t('votes.title')}
+          detail={t('estate.votesDetail')}
+          onPress={() => router.push('/votes')}
+        />
+      </ListGroup>
+      <ListGroup label={t('estate.phases')}>
+        {phases.map((phase) => (
+          <ListRow key={phase.id} glyph={Layers} label={phase.name} detail={phase.description} />
+        ))}
+      </ListGroup>
+      <ListGroup label={t('estate.buildings')}>
+        {buildings.map((building) => (
+          <ListRow
+            key={building.id}
+            glyph={House}
+            label={building.name}
+            detail={phaseNameOf(building, phases)}
+            trailing={building.id === buildingId && <Tag label={t('estate.yourBuilding')} accent="brand" />}
+          />
+        ))}
+      </ListGroup>
+      <ListGroup label={t('estate.administration')}>
+        <Column padding="lg">
+          <Words selectable ink={contacts ? 'main' : 'faint'}>
+            {contacts || t('estate.noContacts')}
+          </Words>
+        </Column>
+      </ListGroup>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,84 @@
+import { voteApi, type Vote } from '@estate/contract';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { Glyph } from '@/components/ui/Glyph';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { Section } from '@/components/ui/Section';
+import { useVoteWrite } from '@/hooks/useVotes';
+import { feel } from '@/lib/device/touch';
+import { confirm } from '@/lib/utils/confirm';
+import { VoteSummary } from './VoteSummary';
+
+const MARKS = {
+  radio: { blank: Circle, marked: CircleCheck },
+  checkbox: { blank: Square, marked: SquareCheck },
+};
+
+export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
+  const { t } = useTranslation();
+  const { id, kind, options, maxChoices } = vote;
+  const cast = useVoteWrite(voteApi.castBallot);
+  // Held in memory only. A stored draft would leave an election's choice on the phone.
+  const [optionIds, setOptionIds] = useState<string[]>([]);
+  const role = maxChoices === 1 ? 'radio' : 'checkbox';
+  const isFull = role === 'checkbox' && optionIds.length === maxChoices;
+
+  function mark(optionId: string): void {
+    feel.choice();
+    const others = role === 'radio' ? [] : optionIds.filter((each) => each !== optionId);
+    setOptionIds(role === 'checkbox' && optionIds.includes(optionId) ? others : [...others, optionId]);
+  }
+
+  async function askAndCast(): Promise<void> {
+    const choices = options.filter((option) => optionIds.includes(option.id)).map(({ label }) => label);
+    const question = {
+      title: t('votes.castTitle'),
+      body: t('votes.castBody', { choices: choices.join('\n') }),
+      action: t('votes.cast'),
+    };
+    if (await confirm(question)) await cast.run({ id, optionIds });
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        <VoteSummary vote={vote} size="title" />
+        <Section title={t('votes.choose', { count: maxChoices })}>
+          {options.map((option) => {
+            const chosen = optionIds.includes(option.id);
+            return (
+              <OptionCard
+                key={option.id}
+                role={role}
+                label={option.label}
+                chosen={chosen}
+                disabled={isFull && !chosen}
+                leading={
+                  <Glyph shape={MARKS[role][chosen ? 'marked' : 'blank']} ink={chosen ? 'brand' : 'faint'} />
+                }
+                onPress={() => mark(option.id)}
+              />
+            );
+          })}
+        </Section>
+        <Callout glyph={Lock} text={t(`votes.privacy.${kind}`)} />
+      </ScrollBody>
+      <StickyBar>
+        <ActionButton
+          label={t('votes.cast')}
+          disabled={optionIds.length === 0}
+          busy={cast.pending}
+          onPress={askAndCast}
+        />
+      </StickyBar>
+    </>
+  );
+}

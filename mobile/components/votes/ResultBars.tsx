@@ -1,0 +1,58 @@
+import type { VoteResults } from '@estate/contract';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Flex';
+import { Section } from '@/components/ui/Section';
+import { Tag } from '@/components/ui/Tag';
+import { Words } from '@/components/ui/Words';
+import { corners, space } from '@/constants/theme';
+import { themed, useStyles } from '@/lib/theme';
+
+interface ResultBarsProps {
+  results: VoteResults;
+  myOptionIds: string[];
+}
+
+/** A full bar is an option that was on every ballot. */
+export function ResultBars({ results: { standings, ...turnout }, myOptionIds }: ResultBarsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  return (
+    <Section title={t('votes.results')}>
+      <Fact glyph={Users} text={t('votes.turnout', turnout)} />
+      <Card style={styles.card}>
+        {standings.map(({ id, label, count, rank, tied }) => {
+          const isLeading = rank === 1 && count > 0;
+          const share = count && count / turnout.ballots;
+          return (
+            <Column key={id} testID="standing" gap="sm" accessible>
+              <Words kind="strong">{label}</Words>
+              <View style={styles.track}>
+                <View style={[styles.bar, isLeading && styles.leading, { width: `${100 * share}%` }]} />
+              </View>
+              <Row wrap>
+                <Words kind="fact" ink="second">
+                  {t('votes.count', { count })}
+                </Words>
+                {isLeading && <Tag label={t('votes.leading')} accent="success" />}
+                {tied && <Tag label={t('votes.tied')} accent="warning" />}
+                {myOptionIds.includes(id) && <Tag label={t('votes.yourChoice')} accent="brand" />}
+              </Row>
+            </Column>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+const sheets = themed((hues) => ({
+  card: { gap: space.xl },
+  track: { height: 10, borderRadius: corners.pill, backgroundColor: hues.divider },
+  bar: { height: '100%', borderRadius: corners.pill, backgroundColor: hues.outline },
+  leading: { backgroundColor: hues.brandFill },
+}));

@@ -1,0 +1,40 @@
+import type { Vote } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { Callout } from '@/components/ui/Callout';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Tag } from '@/components/ui/Tag';
+import { BallotPaper } from './BallotPaper';
+import { ResultBars } from './ResultBars';
+import { VoteSummary } from './VoteSummary';
+
+export function VoteDetail({ vote }: { vote: Vote }): ReactNode {
+  const { t } = useTranslation();
+  const { status, hasVoted, options, myOptionIds, results } = vote;
+  if (status === 'open' && !hasVoted) return <BallotPaper vote={vote} />;
+  return (
+    <ScrollBody>
+      <VoteSummary vote={vote} size="title" />
+      {results ? (
+        <ResultBars results={results} myOptionIds={myOptionIds} />
+      ) : (
+        <>
+          <Callout
+            accent={hasVoted ? 'success' : 'info'}
+            text={t(hasVoted ? 'votes.alreadyVoted' : 'votes.draftNote')}
+          />
+          <ListGroup label={t('votes.form.options')}>
+            {options.map(({ id, label }) => (
+              <ListRow
+                key={id}
+                label={label}
+                trailing={myOptionIds.includes(id) && <Tag label={t('votes.yourChoice')} accent="brand" />}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </ScrollBody>
+  );
+}

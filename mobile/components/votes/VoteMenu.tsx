@@ -1,0 +1,40 @@
+import { voteApi, type Vote } from '@estate/contract';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/components/layout/Headers';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { useVoteWrite } from '@/hooks/useVotes';
+import { confirm } from '@/lib/utils/confirm';
+
+/** What an admin can do with a vote. */
+export function VoteMenu({ vote: { id, title, status } }: { vote: Vote }): ReactNode {
+  const { t } = useTranslation();
+  const remove = useVoteWrite(voteApi.remove);
+
+  async function askAndRemove(): Promise<void> {
+    const question = {
+      title: t('votes.deleteTitle'),
+      body: status === 'draft' ? undefined : t('votes.deleteBody'),
+      action: t('common.delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) await remove.run({ id }, () => goBack('/votes'));
+  }
+
+  return (
+    <MenuButton
+      title={title}
+      actions={[
+        status === 'draft' && {
+          label: t('votes.edit'),
+          glyph: Pencil,
+          onPress: () => router.push(`/admin/vote?id=${id}`),
+        },
+        { label: t('votes.delete'), glyph: Trash, destructive: true, onPress: askAndRemove },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { Vote, VoteStatus } from '@estate/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Flex';
+import { Tag } from '@/components/ui/Tag';
+import { Words } from '@/components/ui/Words';
+import type { Accent } from '@/constants/theme';
+import { wordMoment } from '@/lib/time/wording';
+
+const ACCENTS: Partial<Record<VoteStatus, Accent>> = { draft: 'warning', open: 'success' };
+
+export function VoteSummary({ vote, size }: { vote: Vote; size: 'strong' | 'title' }): ReactNode {
+  const { t } = useTranslation();
+  const { title, kind, status, opensAt, closesAt, hasVoted } = vote;
+  return (
+    <Column gap="sm">
+      <Row gap="xs" wrap>
+        <Tag label={t(`votes.statuses.${status}`)} accent={ACCENTS[status]} />
+        <Tag label={t(`votes.kinds.${kind}`)} accent="info" />
+        {hasVoted && <Tag label={t('votes.voted')} accent="brand" glyph={Check} />}
+      </Row>
+      <Words kind={size}>{title}</Words>
+      {status === 'draft' && (
+        <Fact glyph={CalendarClock} text={t('votes.opens', { time: wordMoment(opensAt) })} />
+      )}
+      <Fact
+        glyph={Clock}
+        text={t(status === 'closed' ? 'votes.closed' : 'votes.closes', { time: wordMoment(closesAt) })}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import { limits, type Building, type Page, type Received, type structureApi } from '@estate/contract';
+import type { EstateContext, MemberContext } from '../../platform/context';
+import { createOnce } from '../../platform/create-once';
+import { found, invalidField, Refusal } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import { wholePage } from '../../platform/paging';
+import { tellEstate } from '../../platform/realtime/realtime';
+import { buildingsOf, hasNamesake, nameKey, phasesOf, restructure } from './overview';
+
+async function requirePhase(tx: EstateContext, phaseId: string | null): Promise<void> {
+  if (phaseId !== null && !(await phasesOf(tx)).some(({ id }) => id === phaseId))
+    throw invalidField('phaseId', { problem: 'invalid' });
+}
+
+async function insertMissing(tx: EstateContext, names: string[], phaseId: string | null): Promise<void> {
+  await requirePhase(tx, phaseId);
+  const buildings = await buildingsOf(tx);
+  const taken = new Set(buildings.map(({ name }) => nameKey(name)));
+  const missing = names.filter((name) => !taken.has(nameKey(name)));
+  if (missing.length === 0) return;
+  if (buildings.length + missing.length > limits.buildings) throw new Refusal('too_many_buildings');
+  await tx.db
+    .insertInto('buildings')
+    .values(missing.map((name) => ({ id: newId(tx.now), estateId: tx.estate.id, phaseId, name })))
+    .execute();
+}
+
+export async function addBuildings(
+  ctx: MemberContext,
+  { names, phaseId, clientId }: Received<typeof structureApi.addBuildings>,
+): Promise<Page<Building>> {
+  await createOnce(ctx, 'buildings', clientId, (once) =>
+    restructure(once, (tx) => insertMissing(tx, names, phaseId)),
+  );
+  const named = new Set(names.map(nameKey));
+  return wholePage((await buildingsOf(ctx)).filter(({ name }) => named.has(nameKey(name))));
+}
+
+/** The other topics whose replies hold a building's name. */
+const NAMING_TOPICS = ['me', 'members', 'admin'];
+
+export function editBuilding(ctx: MemberContext, building: Building): Promise<Building> {
+  const { id, name, phaseId } = building;
+  return restructure(ctx, async (tx) => {
+    const buildings = await buildingsOf(tx);
+    const before = found(buildings.find((each) => each.id === id));
+    if (hasNamesake(buildings, building)) throw new Refusal('building_name_taken');
+    await requirePhase(tx, phaseId);
+    await tx.db.updateTable('buildings').set({ name, phaseId }).where('id', '=', id).execute();
+    if (name !== before.name) for (const topic of NAMING_TOPICS) tellEstate(tx, 'changed', { topic });
+    return building;
+  });
+}
+
+export function removeBuilding(ctx: MemberContext, id: string): Promise<void> {
+  return restructure(ctx, async (tx) => {
+    found((await buildingsOf(tx)).find((building) => building.id === id));
+    const claims = await tx.db
+      .selectFrom('memberships')
+      .select('status')
+      .distinct()
+      .where('estateId', '=', tx.estate.id)
+      .where('buildingId', '=', id)
+      .execute();
+    if (claims.some(({ status }) => status === 'active')) throw new Refusal('building_has_residents');
+    if (claims.some(({ status }) => status === 'pending')) throw new Refusal('building_has_requests');
+    await tx.db.deleteFrom('buildings').where('id', '=', id).execute();
+  });
+}

@@ -1,0 +1,53 @@
+import type { Building, EstateOverview, Phase } from '@estate/contract';
+import { touchDirectory } from '../../platform/access/directory';
+import { transact, type EstateContext } from '../../platform/context';
+import { tellEstate } from '../../platform/realtime/realtime';
+
+export function phasesOf({ db, estate }: EstateContext): Promise<Phase[]> {
+  return db
+    .selectFrom('phases')
+    .select(['id', 'name', 'description'])
+    .where('estateId', '=', estate.id)
+    .orderBy('id')
+    .execute();
+}
+
+export function buildingsOf({ db, estate }: EstateContext): Promise<Building[]> {
+  return db
+    .selectFrom('buildings')
+    .select(['id', 'name', 'phaseId'])
+    .where('estateId', '=', estate.id)
+    .orderBy('id')
+    .execute();
+}
+
+export async function describeStructure(ctx: EstateContext): Promise<EstateOverview> {
+  const { id, name, contacts } = ctx.estate;
+  const [phases, buildings] = await Promise.all([phasesOf(ctx), buildingsOf(ctx)]);
+  return { id, name, phases, buildings, contacts };
+}
+
+/** Changes to the structure take turns, so what `change` reads stays true until it commits. */
+export function restructure<Result>(
+  ctx: EstateContext,
+  change: (tx: EstateContext) => Promise<Result>,
+): Promise<Result> {
+  return transact(ctx, async (tx) => {
+    await touchDirectory(tx, tx.estate.id);
+    tellEstate(tx, 'changed', { topic: 'estate' });
+    return change(tx);
+  });
+}
+
+/** Two names that differ only in case are one name. */
+export const nameKey = (name: string): string => name.toLowerCase();
+
+export function hasNamesake(all: (Phase | Building)[], { id, name }: Phase | Building): boolean {
+  return all.some((other) => other.id !== id && nameKey(other.name) === nameKey(name));
+}
+
+export function setContacts(ctx: EstateContext, contacts: string): Promise<void> {
+  return restructure(ctx, async ({ db, estate }) => {
+    await db.updateTable('estates').set({ contacts }).where('id', '=', estate.id).execute();
+  });
+}

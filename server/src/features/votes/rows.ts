@@ -1,0 +1,43 @@
+import type { VoteStatus } from '@estate/contract';
+import type { Context, EstateContext } from '../../platform/context';
+import type { OptionRow, VoteRow } from './tables';
+
+/** A request can wait for the row while the vote moves on, so what has since happened outranks its clock. */
+export function statusOf(vote: VoteRow, now: number): VoteStatus {
+  if (now >= vote.closesAt || vote.announced === 'closed') return 'closed';
+  return now >= vote.opensAt || vote.announced === 'open' || vote.ballotCount > 0 ? 'open' : 'draft';
+}
+
+/** Ballots, edits and announcements of one vote take turns behind this update. */
+export function lockVote({ db, estate }: EstateContext, id: string): Promise<VoteRow | undefined> {
+  return db
+    .updateTable('votes')
+    .set({ estateId: estate.id })
+    .where('id', '=', id)
+    .where('estateId', '=', estate.id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function optionsOf({ db }: Context, voteIds: string[]): Promise<OptionRow[]> {
+  return db
+    .selectFrom('voteOptions')
+    .selectAll()
+    .where('voteId', 'in', voteIds)
+    .orderBy('position')
+    .execute();
+}
+
+export async function countAbstainers({ db }: Context, vote: VoteRow): Promise<number> {
+  const { count } = await db
+    .selectFrom('memberships')
+    .leftJoin('ballots', (join) =>
+      join.onRef('ballots.userId', '=', 'memberships.userId').on('ballots.voteId', '=', vote.id),
+    )
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('estateId', '=', vote.estateId)
+    .where('status', '=', 'active')
+    .where('ballots.userId', 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
+}

@@ -1,0 +1,252 @@
+import { DAY, HOUR } from '@estate/contract';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { everything } from './support/residents';
+import { inboxKinds, onPostgres, refusal, startServer, statusCounts } from './support/server';
+
+const server = await startServer();
+let estate, admin, ola, jan;
+beforeEach(async () => {
+  estate = await server.foundEstate();
+  admin = estate.admin;
+  [ola, jan] = [await estate.add('Ola'), await estate.add('Jan')];
+});
+
+const after = (milliseconds) => new Date(server.now() + milliseconds).toISOString();
+const plan = (overrides = {}) => ({
+  title: 'The board',
+  kind: 'election',
+  options: ['Ada', 'Bo', 'Cy'],
+  closesAt: after(DAY),
+  ...overrides,
+});
+const create = (overrides = {}) => admin.post('/admin/votes', plan(overrides));
+const cast = (person, vote, ...positions) =>
+  person.try.post(`/votes/${vote.id}/ballot`, { optionIds: positions.map((at) => vote.options[at].id) });
+const read = (person, vote) => person.get(`/votes/${vote.id}`);
+const wrong = (field) => refusal(400, 'invalid', { fields: { [field]: expect.any(String) } });
+
+async function close(vote) {
+  await server.moveClock(vote.closesAt);
+  return (await read(admin, vote)).results;
+}
+
+describe('ballots', () => {
+  test('are taken from the opening up to, but not at, the close', async () => {
+    const vote = await create({ opensAt: after(HOUR), closesAt: after(2 * HOUR) });
+    await server.moveClock(HOUR - 1);
+    expect(await cast(ola, vote, 0)).toEqual(refusal(409, 'vote_not_open'));
+    await server.moveClock(1);
+    expect((await cast(ola, vote, 0)).body).toMatchObject({ status: 'open', hasVoted: true });
+    await server.moveClock(HOUR - 1);
+    expect((await cast(jan, vote, 0)).status).toBe(200);
+    await server.moveClock(1);
+    expect(await cast(admin, vote, 0)).toEqual(refusal(409, 'vote_over'));
+  });
+
+  test('hold 1 to maxChoices distinct options of this vote, and a spoilt one is not used up', async () => {
+    const [vote, other] = [await create({ maxChoices: 2 }), await create()];
+    for (const positions of [[], [0, 0], [0, 1, 2]])
+      expect(await cast(ola, vote, ...positions)).toEqual(wrong('optionIds'));
+    expect(await cast(ola, { ...other, id: vote.id }, 0)).toEqual(wrong('optionIds'));
+    expect((await cast(ola, vote, 0, 2)).status).toBe(200);
+  });
+
+  test('in a race, each member is counted exactly once', async () => {
+    const voters = [ola, jan];
+    while (voters.length < 8) voters.push(await estate.add('Voter'));
+    const vote = await create();
+    const tries = voters.flatMap((voter) => [0, 1, 2, 0, 1, 2].map((at) => ({ voter, at })));
+    const replies = await Promise.all(tries.map(({ voter, at }) => cast(voter, vote, at)));
+    expect(statusCounts(replies)).toEqual({ 200: 8, 409: 40 });
+
+    const taken = tries.filter((_, at) => replies[at].status === 200);
+    const { ballots, standings } = await close(vote);
+    expect(ballots).toBe(8);
+    expect(vote.options.map(({ id }) => standings.find((each) => each.id === id).count)).toEqual(
+      [0, 1, 2].map((position) => taken.filter(({ at }) => at === position).length),
+    );
+  });
+
+  test('leaving and rejoining gives no second one', async () => {
+    const vote = await create();
+    await cast(ola, vote, 0);
+    await ola.delete('/me/membership');
+    const again = {
+      code: estate.joinCode,
+      displayName: 'Ola',
+      buildingId: estate.buildings[1].id,
+      unit: '9',
+    };
+    await admin.post('/admin/memberships/approve', { ids: [(await ola.post('/join', again)).id] });
+    expect(await cast(ola, vote, 1)).toEqual(refusal(409, 'already_voted'));
+  });
+
+  test('a poll shows each member their own choice, until their account is deleted', async () => {
+    const vote = await create({ kind: 'poll' });
+    await cast(ola, vote, 1);
+    expect((await read(ola, vote)).myOptionIds).toEqual([vote.options[1].id]);
+    expect(await read(admin, vote)).toMatchObject({ hasVoted: false, myOptionIds: [] });
+
+    await ola.delete('/me');
+    const { ballots, pollChoices } = await server.dump();
+    expect(JSON.stringify([ballots, pollChoices])).not.toContain(ola.id);
+    expect((await close(vote)).standings[0]).toMatchObject({ label: 'Bo', count: 1 });
+  });
+});
+
+describe('secrecy', () => {
+  test('before the close, a ballot changes nothing that anyone else can read', async () => {
+    const vote = await create({ kind: 'poll' });
+    const seen = () => Promise.all([read(admin, vote), admin.get('/votes'), admin.get('/admin/votes')]);
+    const before = await seen();
+    expect((await cast(ola, vote, 0)).body.results).toBeNull();
+    expect(await seen()).toEqual(before);
+  });
+
+  test("an election's ballot leaves only who voted, and the counts", async () => {
+    const vote = await create();
+    await server.settle();
+    const before = await server.dump();
+    const ballot = { optionIds: [vote.options[1].id], clientId: 'again' };
+    expect(await ola.post(`/votes/${vote.id}/ballot`, ballot)).toEqual({ ...vote, hasVoted: true });
+    expect(await ola.try.post(`/votes/${vote.id}/ballot`, ballot)).toEqual(refusal(409, 'already_voted'));
+
+    const rows = await server.dump();
+    const changed = Object.keys(rows).filter(
+      (table) => JSON.stringify(rows[table]) !== JSON.stringify(before[table]),
+    );
+    expect(changed.sort()).toEqual(['ballots', 'voteOptions', 'votes']);
+    expect(rows.ballots.filter(({ voteId }) => voteId === vote.id)).toEqual([
+      { voteId: vote.id, userId: ola.id },
+    ]);
+  });
+
+  test('neither the order nor the stamps of the stored rows single out the last choice', async () => {
+    const vote = await create();
+    await cast(ola, vote, 0);
+    const stamp = onPostgres ? sql`xmin::text` : sql`0`;
+    const stored = sql`select label, ${stamp} as stamp from "voteOptions" where "voteId" = ${vote.id}
+      order by ${sql.raw(onPostgres ? 'ctid' : 'rowid')}`;
+    const { rows } = await stored.execute(server.services.engine.db);
+    expect(rows).toEqual(['Ada', 'Bo', 'Cy'].map((label) => ({ label, stamp: Object(rows[0]).stamp })));
+  });
+});
+
+describe('results', () => {
+  test('rank the options and show ties', async () => {
+    const vote = await create({ options: ['Ada', 'Bo', 'Cy', 'Di', 'Ed'], maxChoices: 3 });
+    await cast(ola, vote, 1, 2, 3);
+    await cast(jan, vote, 2, 3);
+    expect(await close(vote)).toMatchObject({
+      ballots: 2,
+      eligible: 3,
+      turnoutPercent: 66.7,
+      standings: [
+        { label: 'Cy', count: 2, rank: 1, tied: true },
+        { label: 'Di', count: 2, rank: 1, tied: true },
+        { label: 'Bo', count: 1, rank: 3, tied: false },
+        { label: 'Ada', count: 0, rank: 4, tied: false },
+        { label: 'Ed', count: 0, rank: 4, tied: false },
+      ],
+    });
+  });
+
+  test('turnout stays within 100% when voters leave, and is fixed at the close', async () => {
+    const vote = await create();
+    for (const person of [admin, ola, jan]) await cast(person, vote, 0);
+    await ola.delete('/me/membership');
+    await jan.delete('/me');
+    const results = await close(vote);
+    expect(results).toMatchObject({ ballots: 3, eligible: 3, turnoutPercent: 100 });
+    expect((await read(await estate.add('Newcomer'), vote)).results).toEqual(results);
+  });
+
+  test('with no ballots, nothing is tied', async () => {
+    const { standings, ...turnout } = await close(await create());
+    expect(turnout).toEqual({ ballots: 0, eligible: 3, turnoutPercent: 0 });
+    expect(standings.map(({ tied }) => tied)).toEqual([false, false, false]);
+  });
+});
+
+describe('managing', () => {
+  test('a draft is for admins, and can be edited until it opens', async () => {
+    const vote = await create({ opensAt: after(HOUR) });
+    expect([(await ola.get('/votes')).items, (await admin.get('/admin/votes')).items]).toEqual([[], [vote]]);
+    expect(await ola.try.get(`/votes/${vote.id}`)).toEqual(refusal(404, 'not_found'));
+
+    const edit = () =>
+      admin.try.put(`/admin/votes/${vote.id}`, { ...vote, options: [vote.options[1], ' Di '] });
+    expect((await edit()).body).toMatchObject({
+      status: 'draft',
+      options: [{ label: 'Bo' }, { label: 'Di' }],
+    });
+    await server.moveClock(HOUR);
+    expect(await edit()).toEqual(refusal(409, 'vote_frozen'));
+  });
+
+  test('opening and closing notify once each, at the edited times, under the events preference', async () => {
+    const [pushes, muted] = [await server.device(ola), await server.device(jan, { events: false })];
+    const vote = await create({ opensAt: after(HOUR), closesAt: after(3 * HOUR) });
+    for (const opensIn of [4, 2, 2])
+      await admin.put(
+        `/admin/votes/${vote.id}`,
+        plan({ opensAt: after(opensIn * HOUR), closesAt: after(5 * HOUR) }),
+      );
+    const heard = [];
+    for (let hour = 1; hour <= 6; hour++) {
+      await server.moveClock(HOUR);
+      heard.push((await pushes()).length);
+    }
+    expect(heard).toEqual([0, 1, 1, 1, 2, 2]);
+    expect(await pushes()).toEqual(
+      ['vote_opened', 'vote_closed'].map((kind) => ({
+        kind,
+        actor: null,
+        preview: 'The board',
+        link: `/votes/${vote.id}`,
+      })),
+    );
+    expect([await muted(), await inboxKinds(jan)]).toEqual([[], ['vote_opened', 'vote_closed']]);
+  });
+
+  test('removal takes the ballots and the notifications along', async () => {
+    const vote = await create({ kind: 'poll' });
+    await cast(ola, vote, 0);
+    await server.settle();
+    await admin.delete(`/admin/votes/${vote.id}`);
+    await server.moveClock(DAY);
+    expect(JSON.stringify(await server.dump())).not.toContain(vote.id);
+  });
+
+  test('a repeated create makes one vote, and pages put open votes first', async () => {
+    const first = await create({ title: 'Closed', closesAt: after(HOUR), clientId: 'once' });
+    expect(await create({ clientId: 'once' })).toEqual(first);
+    for (const title of ['A', 'B', 'C']) await create({ title });
+    await server.moveClock(HOUR);
+    expect((await everything(ola, '/votes', { limit: 2 })).map(({ title }) => title)).toEqual([
+      'C',
+      'B',
+      'A',
+      'Closed',
+    ]);
+    expect(await ola.try.get('/votes', { cursor: '1.x' })).toEqual(wrong('cursor'));
+  });
+
+  test.each([
+    ['title', () => ({ title: 'nul\0' })],
+    ['options', () => ({ options: ['Alone'] })],
+    ['options', () => ({ options: ['Yes', ' yes'] })],
+    ['options', () => ({ options: 'Yes, No' })],
+    ['options.1', () => ({ options: ['Yes', ' '] })],
+    ['options.1', () => ({ options: ['Yes', 2] })],
+    ['maxChoices', () => ({ maxChoices: 0 })],
+    ['maxChoices', () => ({ maxChoices: 2 ** 40 })],
+    ['opensAt', () => ({ opensAt: after(400 * DAY), closesAt: after(401 * DAY) })],
+    ['closesAt', () => ({ closesAt: after(0) })],
+    ['closesAt', () => ({ opensAt: after(DAY) })],
+    ['closesAt', () => ({ closesAt: after(400 * DAY) })],
+  ])('bad input %# names %s', async (field, overrides) => {
+    expect(await admin.try.post('/admin/votes', plan(overrides()))).toEqual(wrong(field));
+  });
+});
