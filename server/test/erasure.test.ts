@@ -12,6 +12,8 @@ const PLATE = 'ZQ 7731X';
 const PUSH_TOKEN = 'push-token-of-an-old-phone';
 const DIRECTIONS = 'The remote is under the gnome';
 
+const GYM = { name: 'Gym', slotMinutes: 60, openFrom: '06:00', openTo: '22:00', maxHoursPerWeek: 5 };
+
 const photoIdOf = (url) => url.split('/').at(-1);
 
 /** The names of the traces that are anywhere in any table, or in the photo folder. */
@@ -28,7 +30,7 @@ async function identityOf(person) {
   return { firstName, surname, unit: UNIT, authSubject };
 }
 
-/** Someone who has left a mark in every part of the app. */
+/** Someone who has used the feed, chats, the market, a space and parking. */
 async function busyResident(estate, ola) {
   const zenobia = await estate.add(NAME, { unit: UNIT });
   const [photo, unusedPhoto] = [await uploadPhoto(zenobia), await uploadPhoto(zenobia)];
@@ -45,6 +47,15 @@ async function busyResident(estate, ola) {
   const chat = await zenobia.post('/conversations', { memberIds: [ola.id] });
   await zenobia.post(`/conversations/${chat.id}/messages`, { body: 'See you at six' });
 
+  await ola.post('/conversations', { name: 'Gardeners', memberIds: [zenobia.id, estate.admin.id] });
+  await estate.admin.post(`/members/${zenobia.id}/greeting`);
+
+  const listingPhoto = await uploadPhoto(zenobia);
+  await zenobia.post('/listings', { title: 'Oak table', priceMinor: 4000, photoUrls: [listingPhoto] });
+  const gym = await estate.admin.post('/admin/spaces', GYM);
+  const slot = { spaceId: gym.id, start: '2027-06-08T18:00' };
+  await zenobia.post('/bookings', slot);
+
   const offer = await offerSpot(zenobia, { spotLabel: 'P-9', spot: { directions: DIRECTIONS } });
   await lend(zenobia, offer, ola);
   const borrowed = await lend(ola, await offerSpot(ola, hours(8, 20, 13)), zenobia, hours(9, 12, 13));
@@ -54,11 +65,12 @@ async function busyResident(estate, ola) {
     ...(await identityOf(zenobia)),
     photo: photoIdOf(photo),
     unusedPhoto: photoIdOf(unusedPhoto),
+    listingPhoto: photoIdOf(listingPhoto),
     plate: PLATE,
     pushToken: PUSH_TOKEN,
     directions: DIRECTIONS,
   };
-  return { zenobia, traces, photo, post, mention, chat, offer };
+  return { zenobia, traces, photo, post, mention, chat, offer, slot };
 }
 
 const departures = {
@@ -98,10 +110,10 @@ test.each(Object.keys(departures))(
   },
 );
 
-test('deleting ends every session, offer and coming loan, and signing in again starts afresh', async () => {
+test('deleting ends sessions, offers, listings, loans and bookings, and the next sign-in starts afresh', async () => {
   const estate = await server.foundEstate();
   const ola = await estate.add('Ola');
-  const { zenobia, offer } = await busyResident(estate, ola);
+  const { zenobia, offer, slot } = await busyResident(estate, ola);
   const otherPhone = await server.signIn(NAME, zenobia.idToken);
   const socket = await server.connect(otherPhone);
 
@@ -114,6 +126,8 @@ test('deleting ends every session, offer and coming loan, and signing in again s
     'cancelled',
     'cancelled',
   ]);
+  expect((await ola.get('/listings')).items).toEqual([]);
+  expect((await ola.post('/bookings', slot)).status).toBe('confirmed');
 
   const again = await server.signIn(NAME, zenobia.idToken);
   expect(again.id).not.toBe(zenobia.id);
