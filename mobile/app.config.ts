@@ -32,7 +32,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { appId: APP_ID, hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
-    'expo-router',
+    // In a browser each screen's code loads when it is first opened.
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     'expo-web-browser',
     'expo-localization',
     '@react-native-community/datetimepicker',
