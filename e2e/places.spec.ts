@@ -92,6 +92,21 @@ test('a draft keeps its name, and takes the spot that was pressed last', async (
   await expect(field(page, 'Position')).toHaveValue(/^52\.197/);
 });
 
+test('the finger that ends a long press chooses nothing on the form', async ({ estate, open }) => {
+  const page = await open(estate.admin, '/places/new', { hasTouch: true, isMobile: true });
+  const chip = page.getByRole('radio', { name: 'Clinic' });
+  const spot = await middleOf(chip);
+  await tap(page, 'Back');
+  await expect(estateMark(page)).toBeVisible();
+
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [spot] });
+  await expect(chip).toBeVisible();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await tap(page, 'Save');
+  await expect(text(page, 'Fill this in')).toHaveCount(2);
+});
+
 test('crowded and far-away pins leave every place within reach', async ({ estate, open }) => {
   for (const place of [
     CLINIC,

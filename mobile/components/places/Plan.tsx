@@ -50,7 +50,12 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
   return (
     <View testID="plan" style={styles.plan} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), longPress, tap)}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          // A browser would turn the end of a long press into a click on the form that it opened.
+          onTouchEnd={(touch) => touch.cancelable && touch.preventDefault()}
+        >
           <PlanGrid size={size} through={project(estate, view)} square={scale.length} />
         </View>
       </GestureDetector>
