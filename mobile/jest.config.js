@@ -14,7 +14,8 @@ function on(platform) {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/$1',
       '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
-      '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     fakeTimers: {
       doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask'].concat(

@@ -45,18 +45,29 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   const [stored] = useState(() => (draftKey ? useDrafts.getState()[draftKey] : undefined));
   const clientId = useRef(stored?.clientId ?? randomId());
   const submitting = useRef(false);
+  const touched = useRef(stored !== undefined);
   const [failure, setFailure] = useState<string | null>(null);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema, { error: wordIssue }),
     defaultValues: { ...defaults, ...(stored?.values as object) } as DefaultValues<Values>,
   });
 
-  const { subscribe } = form;
+  const { subscribe, reset } = form;
+
+  // A form often opens on a cached copy. Until something is typed, it follows the fresh one.
+  const defaultsJson = JSON.stringify(defaults);
+  const followedJson = useRef(defaultsJson);
+  useEffect(() => {
+    if (!touched.current && followedJson.current !== defaultsJson) reset(JSON.parse(defaultsJson) as Values);
+    followedJson.current = defaultsJson;
+  }, [defaultsJson, reset]);
+
   useEffect(() => {
     return subscribe({
       formState: { values: true },
       callback({ values, name }) {
         if (!name) return;
+        touched.current = true;
         setFailure(null);
         if (draftKey) saveDraft(draftKey, { values, clientId: clientId.current });
       },
@@ -89,7 +100,8 @@ export function useDraftedForm<Values extends FieldValues, Output>({
     ...form,
     failure,
     startOver() {
-      form.reset(defaults);
+      reset(defaults);
+      touched.current = false;
       forgetDraft();
     },
     submit: (save) => async () => {

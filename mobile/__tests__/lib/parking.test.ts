@@ -25,18 +25,36 @@ test('every preset is a valid window at any moment', () => {
 });
 
 test('a start moved past the end takes the end along', () => {
-  expect(moveStart({ from: '2027-06-09T14:00', to: '2027-06-09T20:00' }, '2027-06-12T14:00').to).toBe('2027-06-12T20:00');
+  expect(moveStart({ from: '2027-06-09T14:00', to: '2027-06-09T20:00' }, '2027-06-12T14:00').to).toBe(
+    '2027-06-12T20:00',
+  );
 });
 
-test("a weekly night offer holds its last night whole, and its continuation starts with the next", () => {
+test('a weekly night offer holds its last night whole, and its continuation starts with the next', () => {
   const now = wall('2027-06-07T09:00');
   const weekly = { days: [1, 2, 3, 4, 5, 6, 7], start: '22:00', end: '06:00' };
-  const offer = offerFormSchema(EUROS).parse({ ...offerValues([], now, EUROS), spotLabel: 'B-12', repeats: true, weekly });
-  expect([offer.from, offer.to, problemWith(offer, now)]).toEqual(['2027-06-07T22:00', '2027-09-05T06:00', null]);
+  const offer = offerFormSchema(EUROS).parse({
+    ...offerValues([], now, EUROS),
+    spotLabel: 'B-12',
+    repeats: true,
+    weekly,
+  });
+  expect([offer.from, offer.to, problemWith(offer, now)]).toEqual([
+    '2027-06-07T22:00',
+    '2027-09-05T06:00',
+    null,
+  ]);
   expect(offerValues([], now, EUROS, offer).firstDay).toBe('2027-09-05');
 });
 
-test.each([['2.1', 210], ['2,10 m', 210], ['210', 210], ['195 cm', 195], ['', null], ['tall', undefined]])('a height of %j is %j cm', (height, cm) => {
+test.each([
+  ['2.1', 210],
+  ['2,10 m', 210],
+  ['210', 210],
+  ['195 cm', 195],
+  ['', null],
+  ['tall', undefined],
+])('a height of %j is %j cm', (height, cm) => {
   const values = offerValues([], wall('2027-06-07T09:00'), EUROS);
   const typed = { ...values, spotLabel: 'B-12', spot: { ...values.spot, covered: true, height } };
   expect(offerFormSchema(EUROS).safeParse(typed).data?.spot.heightLimitCm).toBe(cm);

@@ -4,7 +4,10 @@ import { foundEstate } from '../../../server/test/support/residents';
 import { launch, openAs, SERVER } from '../support/app';
 
 const editor = () => screen.getByLabelText('Post text');
-const tinted = () => screen.queryAllByTestId('typed-mention', { includeHiddenElements: true }).map(({ props }) => props.children);
+const tinted = () =>
+  screen
+    .queryAllByTestId('typed-mention', { includeHiddenElements: true })
+    .map(({ props }) => props.children);
 const suggested = () => screen.queryAllByRole('menuitem');
 
 /** As a phone reports it: the text first, then where the caret is. */
@@ -35,7 +38,10 @@ test("the picker matches as people type, and puts the author's building first", 
   type('@kow');
   await waitFor(() => expect(suggested()).toHaveLength(2));
   expect(suggested()[0]).toHaveTextContent(/Zofia Kowalska/);
-  for (const [typed, name] of [['@kow an', /Anna Kowal/], ['@lucja', /Łucja Bąk/]]) {
+  for (const [typed, name] of [
+    ['@kow an', /Anna Kowal/],
+    ['@lucja', /Łucja Bąk/],
+  ]) {
     type(typed);
     expect(screen.getByRole('menuitem')).toHaveTextContent(name);
   }

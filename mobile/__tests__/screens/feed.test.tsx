@@ -18,6 +18,8 @@ test('rapid reactions render only their own card again, and go as one request', 
   const card = within(screen.getAllByTestId('post')[1]);
   for (const name of [/Love/, /Laugh/, /Like/]) fireEvent.press(card.getByRole('checkbox', { name }));
   await card.findByRole('checkbox', { name: 'Like, 1', checked: true });
-  await waitFor(async () => expect(await admin.get(`/posts/${posts[1].id}`)).toMatchObject({ myReaction: 'like', revision: 1 }));
+  await waitFor(async () =>
+    expect(await admin.get(`/posts/${posts[1].id}`)).toMatchObject({ myReaction: 'like', revision: 1 }),
+  );
   expect(new Set(renders.mock.calls.map(([post]) => post.text))).toEqual(new Set(['Two']));
 });

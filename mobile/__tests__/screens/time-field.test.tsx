@@ -13,7 +13,10 @@ const pickers = {
 
   android(label, time) {
     fireEvent.press(screen.getByRole('button', { name: new RegExp(`^${label}:`) }));
-    for (const [mode, answer] of [['date', `${time.slice(0, 10)}T08:00`], ['time', time]]) {
+    for (const [mode, answer] of [
+      ['date', `${time.slice(0, 10)}T08:00`],
+      ['time', time],
+    ]) {
       const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
       expect(dialog).toMatchObject({ mode, timeZoneName: 'UTC' });
       act(() => dialog.onValueChange({}, new Date(`${answer}Z`)));
@@ -29,6 +32,8 @@ test("times picked on the phone are the estate's wall clock", async () => {
   pickers[Platform.OS]('Until', `${dateIn(9)}T20:30`);
   fireEvent.press(screen.getByRole('button', { name: 'Publish offer' }));
   await waitFor(async () =>
-    expect((await admin.get('/parking/offers')).items).toMatchObject([{ from: `${dateIn(9)}T14:00:00+09:00`, to: `${dateIn(9)}T20:30:00+09:00` }]),
+    expect((await admin.get('/parking/offers')).items).toMatchObject([
+      { from: `${dateIn(9)}T14:00:00+09:00`, to: `${dateIn(9)}T20:30:00+09:00` },
+    ]),
   );
 });

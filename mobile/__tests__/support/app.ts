@@ -16,7 +16,11 @@ const errors = [];
 beforeEach(() => {
   errors.length = 0;
   // Answers from a real server arrive when they will, which React reports as updates outside `act`.
-  jest.spyOn(console, 'error').mockImplementation((...words) => /not wrapped in act|overlapping act/.test(words[0]) || errors.push(words.join(' ')));
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation(
+      (...words) => /not wrapped in act|overlapping act/.test(words[0]) || errors.push(words.join(' ')),
+    );
 });
 
 afterEach(async () => {

@@ -3,8 +3,12 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -18,7 +22,10 @@ jest.mock('react-native-maps', () => {
 });
 
 jest.mock('expo-image', () => ({
-  Image: Object.assign((props) => require('react').createElement('Image', props), { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }),
+  Image: Object.assign((props) => require('react').createElement('Image', props), {
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn(),
+  }),
 }));
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));

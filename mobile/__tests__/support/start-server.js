@@ -7,7 +7,11 @@ const { require: requireTypeScript } = require('tsx/cjs/api');
 module.exports = async function startServer() {
   const { runEstate } = requireTypeScript('../../../server/test/support/command.ts', __filename);
   const dataDir = mkdtempSync(path.join(tmpdir(), 'estate-jest-'));
-  const command = runEstate(['serve', '--demo', '--in-memory'], { DATA_DIR: dataDir }, path.join(__dirname, '../../..'));
+  const command = runEstate(
+    ['serve', '--demo', '--in-memory'],
+    { DATA_DIR: dataDir },
+    path.join(__dirname, '../../..'),
+  );
   globalThis.estateServer = { command, dataDir };
   process.env.EXPO_PUBLIC_SERVER_URL = await command.ready();
 };

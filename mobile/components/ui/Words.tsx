@@ -23,7 +23,7 @@ export function Words({ kind = 'body', ink = 'main', centred, grow, style, ...te
       maxFontSizeMultiplier={2}
       style={[
         typeScale[kind],
-        { color, flexShrink: 1 },
+        { color, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         centred && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

@@ -56,6 +56,6 @@ export async function setBlock(ctx: MemberContext, blockedId: string, blocked: b
       .where('blockerId', '=', blockerId)
       .where('blockedId', '=', blockedId)
       .execute();
-  for (const topic of ['blocks', 'notifications', 'parking'])
+  for (const topic of ['blocks', 'members', 'notifications', 'posts', 'parking', 'listings'])
     tellUsers(ctx, [blockerId], 'changed', { topic });
 }

@@ -1,0 +1,73 @@
+// Each screen at its hardest: 320 wide, with long names, in both themes.
+import { createRequire } from 'node:module';
+import { readFileSync } from 'node:fs';
+import { signIn } from '../server/test/support/residents';
+import { test as base, expect, serve } from './support/app';
+import { allScreens, visitTo } from './support/screens';
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+const LONG_NAMES = {
+  'sample-admin': 'Maria-Magdalena Wolfeschlegelsteinhausenbergerdorff-Lis',
+  'sample-lender': 'Anna Konstancja Kowal de la Cruz y Fernández de Córdoba',
+  'sample Ola Berg': 'Olawalewhohasaverylongnamewithnospacesinitatall',
+};
+
+const test = base.extend({
+  samples: [
+    async ({}, use) => {
+      const server = await serve();
+      for (const [idToken, displayName] of Object.entries(LONG_NAMES))
+        await (await signIn(server.url, '', idToken)).patch('/me', { displayName });
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+test.describe.configure({ mode: 'parallel' });
+
+async function seriousViolations(page) {
+  const { violations } = await page.evaluate(`${AXE}; axe.run({ resultTypes: ['violations'] })`);
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
+    );
+}
+
+/** Controls that are too small for a thumb, and text that runs off the side. Links inside a sentence are exempt. */
+function layoutFaults() {
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  const controls = [...document.querySelectorAll('button, input, textarea, [role][tabindex="0"]:not(span)')];
+  const small = controls.filter((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    return width > 0 && Math.min(width, height) < 43.5;
+  });
+  const overflowing = [...document.querySelectorAll('[dir="auto"]')].filter((text) => {
+    const { left, right, width } = text.getBoundingClientRect();
+    return width > 0 && (left < -1 || right > innerWidth + 1) && !scrollsSideways(text.parentElement);
+  });
+  return [
+    ...small.map(({ outerHTML }) => `small: ${outerHTML.slice(0, 160)}`),
+    ...overflowing.map(({ textContent }) => `off the side: ${textContent}`),
+  ];
+}
+
+for (const screen of allScreens('mobile/app')) {
+  test(`${screen} is accessible, and fits a small phone`, async ({ open, samples }, testInfo) => {
+    const { person, url } = await visitTo(samples.url, screen);
+    const page = await open(person, samples.url + url, { viewport: { width: 320, height: 720 } });
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    expect(await page.evaluate(layoutFaults)).toEqual([]);
+
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await page.screenshot({ path: testInfo.outputPath(`${colorScheme}.png`) });
+      expect(await seriousViolations(page)).toEqual([]);
+    }
+  });
+}
