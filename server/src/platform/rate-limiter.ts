@@ -1,5 +1,6 @@
 import { rates, type RateName } from '@estate/contract';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+// The package's index would load a limiter for every kind of store.
+import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 import { Refusal } from './errors';
 
 /** Counts in this process's memory, so several processes each allow the full rate. */
