@@ -70,12 +70,14 @@ test('a shutdown finishes the request under way, and then does not wait for its 
 
 test('list and make-admin give an admin to an estate that has none, beside the running server', async () => {
   const storage = await scratchStorage();
-  const { admin, apply, joinCode } = await (await startServer({ storage })).foundEstate();
+  const server = await startServer({ storage });
+  const { admin, buildings } = await server.foundEstate();
   await admin.delete('/me');
-  const ola = await apply('Ola Nowak');
 
-  expect((await run(['list'], storage).exited).output).toMatch(/'Test Court' +│ 0 +│ 0 /);
-  const { output } = await run(['list', joinCode.toLowerCase()], storage).exited;
+  const [, code] = /([\w-]{9}) +│ 'Test Court' +│ 0 +│ 0 /.exec((await run(['list'], storage).exited).output);
+  const ola = await server.signIn('Ola');
+  await ola.post('/join', { code, displayName: 'Ola Nowak', buildingId: buildings[0].id, unit: '2' });
+  const { output } = await run(['list', code.toLowerCase()], storage).exited;
   const [, id] = /([\w-]{36}) +│ 'Ola Nowak'.*'pending'/.exec(output);
   expect((await run(['make-admin', id], storage).exited).code).toBe(0);
   expect((await ola.get('/me')).membership).toMatchObject({ status: 'active', role: 'admin' });
