@@ -81,8 +81,10 @@ describe('an archive of the sample estate', async () => {
     const inSqlite = await restore(archive, { DATA_DIR: await scratchFolder() });
     expect(await contents(await startServer({ storage: inSqlite }))).toEqual(original);
 
+    // A move to PostgreSQL keeps its data folder, where the photos already are.
+    const target = { ...(await scratchStorage()), ...(onPostgres && inSqlite) };
     const again = await startServer({
-      storage: await restore(await backUp(inSqlite), await scratchStorage()),
+      storage: await restore(await backUp(inSqlite), target),
     });
     expect(await contents(again)).toEqual(original);
     expect(await client(again.url, admin.token).get('/posts')).toEqual(await admin.get('/posts'));

@@ -46,7 +46,7 @@ test('--help names every command, --version gives the version, and a typo gets a
   expect(typo).toEqual({ code: 1, output: expect.stringContaining('Did you mean backup?') });
 });
 
-test('a shutdown finishes the request under way, and then does not wait for its idle connection', async () => {
+test('a shutdown finishes the request under way, and takes no new one', async () => {
   const storage = await scratchStorage();
   const server = await serveDemo(storage);
   const { admin } = await foundEstate(server.url);

@@ -56,7 +56,7 @@ export function plausible(anyShape, id) {
         (shape.required ?? []).map((key) => [key, plausible(shape.properties[key], id)]),
       );
     case 'array':
-      return Array.from({ length: shape.minItems ?? 0 }, () => plausible(shape.items, id));
+      return Array.from({ length: shape.minItems || 1 }, () => plausible(shape.items, id));
     case 'string':
       return takesId(shape) ? id : 'a'.repeat(shape.minLength || 1);
     case 'boolean':
