@@ -8,6 +8,4 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
 
 export const AboveKeyboard = PlatformRoot;
 
-export function useIsKeyboardOpen(): boolean {
-  return false;
-}
+export { ScrollView as FieldScroller } from 'react-native';

@@ -1,11 +1,11 @@
 import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/shared/OfflineBanner';
 import { Column } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
-import { AboveKeyboard, useIsKeyboardOpen } from './PlatformRoot';
+import { AboveKeyboard, FieldScroller } from './PlatformRoot';
 
 /** The tab bar keeps its screens off the home bar. */
 export const AboveTabBar = createContext(false);
@@ -19,15 +19,14 @@ interface ScreenFrameProps {
 export function ScreenFrame({ header, children }: ScreenFrameProps): ReactNode {
   const styles = useStyles(sheets);
   const { top, bottom } = useSafeAreaInsets();
-  const hasTabBar = use(AboveTabBar);
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const homeBar = use(AboveTabBar) ? 0 : bottom;
   return (
     <View style={[styles.frame, { paddingTop: top }]}>
-      <AboveKeyboard>
+      <AboveKeyboard spare={homeBar}>
         {header}
         <OfflineBanner />
         <View style={styles.content}>{children}</View>
-        {!hasTabBar && !isKeyboardOpen && <View style={{ height: bottom }} />}
+        <View style={{ height: homeBar }} />
       </AboveKeyboard>
     </View>
   );
@@ -36,9 +35,9 @@ export function ScreenFrame({ header, children }: ScreenFrameProps): ReactNode {
 /** A screen's content, with gutters, where it is not a list. */
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles(sheets).body}>
+    <FieldScroller keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles(sheets).body}>
       {children}
-    </ScrollView>
+    </FieldScroller>
   );
 }
 

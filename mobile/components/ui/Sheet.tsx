@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, space } from '@/constants/theme';
 import { usePalette } from '@/lib/theme';
@@ -22,6 +22,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const sheet = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    // An open keyboard would cover the sheet.
+    Keyboard.dismiss();
     sheet.current?.present();
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       sheet.current?.dismiss();
