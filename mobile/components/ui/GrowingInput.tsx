@@ -62,7 +62,8 @@ export function GrowingInput({
 }
 
 const styles = StyleSheet.create({
-  unseen: { color: 'transparent' },
+  // Android reads `transparent` as no colour at all, and would draw the copy in black.
+  unseen: { color: '#ffffff00' },
   input: {
     height: '100%',
     overflow: 'hidden',
