@@ -52,6 +52,7 @@ function Thumbnail({ photo, number, onRetry, onRemove }: ThumbnailProps): ReactN
             />
           ) : (
             <View
+              accessible
               role="progressbar"
               aria-label={t('photos.uploading', { number })}
               aria-valuenow={Math.round(progress * 100)}

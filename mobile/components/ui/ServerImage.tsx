@@ -32,6 +32,7 @@ export function ServerImage({ url, thumbhash, alt = '', ...image }: ServerImageP
       source={source}
       placeholder={placeholder}
       placeholderContentFit="cover"
+      accessible={alt !== ''}
       accessibilityLabel={alt}
       cachePolicy="memory-disk"
       {...image}

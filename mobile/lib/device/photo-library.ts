@@ -19,9 +19,10 @@ export async function shrinkPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > limits.photoEdge) {
-    image = await context
-      .resize(image.width > image.height ? { width: limits.photoEdge } : { height: limits.photoEdge })
-      .renderAsync();
+    context.resize(image.width > image.height ? { width: limits.photoEdge } : { height: limits.photoEdge });
+    // A camera's full picture takes tens of megabytes, which would wait for the garbage collector.
+    image.release();
+    image = await context.renderAsync();
   }
   // A browser's own URI ends with the page.
   const inline = Platform.OS === 'web';
