@@ -180,7 +180,7 @@ test('photos are shrunk upright before upload, six at most, and the viewer swipe
       .toBuffer();
   const buffers = [await jpeg(4000, 3000), ...Array(6).fill(await jpeg(80, 60))];
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^Add photos/)]);
   await chooser.setFiles(
     buffers.map((buffer, at) => ({ name: `${at}.jpg`, mimeType: 'image/jpeg', buffer })),
   );

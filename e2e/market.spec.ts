@@ -6,7 +6,7 @@ const photo = await sharp({ create: { width: 400, height: 300, channels: 3, back
   .toBuffer();
 
 async function addPhotos(page, count = 1) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^Add photos/)]);
   await chooser.setFiles(Array(count).fill({ name: 'bike.jpg', mimeType: 'image/jpeg', buffer: photo }));
 }
 

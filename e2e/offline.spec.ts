@@ -107,7 +107,7 @@ test('an upload is retried three times, the draft is kept, and a lost reply post
   page.on('request', (request) => (uploads += Number(request.url().endsWith('/uploads'))));
   gate.loseReplies('POST /api/v1/uploads', 4);
   await field(page, 'Post text').fill('First words');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^Add photos/)]);
   await chooser.setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
   await expect(page.getByRole('progressbar', { name: 'Uploading photo 1' })).toBeVisible();
   await expect(button(page, 'Upload photo 1 again')).toBeVisible();
@@ -139,4 +139,20 @@ test("after A signs out and B signs in, nothing of A's is on the phone", async (
     new RegExp(`Ola Private|For my estate only|${ola.id}|${ola.token}`),
   );
   expect((await ola.try.get('/me')).status).toBe(401);
+});
+
+test('new words after a lost reply make a new comment, and leave the first alone', async ({
+  open,
+  estate,
+  gate,
+}) => {
+  const { id } = await estate.admin.post('/posts', { text: 'A post' });
+  const page = await open(estate.admin, `${gate.url}/post/${id}`);
+  gate.loseReplies(`POST /api/v1/posts/${id}/comments`);
+  await field(page, 'Write a comment').fill('I have a ladder');
+  await tap(page, 'Send comment');
+  await expect(text(page, "You're offline")).toBeVisible();
+  await field(page, 'Write a comment').fill('Something else');
+  await tap(page, 'Send comment');
+  await expect(cards(page, 'comment')).toContainText(['I have a ladder', 'Something else']);
 });

@@ -11,14 +11,14 @@ export const clientId = z.string().regex(/^[ -~]{1,100}$/);
 // PostgreSQL refuses NUL, and a lone surrogate has no UTF-8 form.
 const UNSTORABLE = /[\0\p{Cs}]/u;
 
-function bounded(schema: z.ZodString, min: number, max: number): z.ZodString {
+function bounded(schema: z.ZodString, min: number, max: number, leeway = 0): z.ZodString {
   return schema
     .refine((value) => !UNSTORABLE.test(value), flag('unreadable_text'))
     .refine(
       (value) => countCharacters(value.trim()) >= min,
       min > 1 ? flag('too_short', min) : flag('required'),
     )
-    .refine((value) => countCharacters(value) <= max, flag('too_long', max))
+    .refine((value) => countCharacters(value) <= max + leeway, flag('too_long', max))
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -40,9 +40,9 @@ export function paragraph(min: number, max: number): z.ZodString {
   );
 }
 
-/** Text left exactly as sent, because ranges point into it. */
-export function verbatim(min: number, max: number): z.ZodString {
-  return bounded(z.string(), min, max);
+/** Text left exactly as sent, because ranges point into it. With `leeway`, a closer check must follow. */
+export function verbatim(min: number, max: number, leeway = 0): z.ZodString {
+  return bounded(z.string(), min, max, leeway);
 }
 
 export function distinct<Item extends z.ZodType>(list: z.ZodArray<Item>): z.ZodArray<Item> {

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { ApiFailure } from '@/lib/api/http';
+import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { feel } from '@/lib/device/touch';
 import { wordFailure, wordIssue } from '@/lib/i18n/failures';
@@ -21,6 +21,11 @@ interface FormOptions<Values extends FieldValues, Output> {
   defaults: Values;
   /** With a key, what is typed survives Back, a restart and a failed send. */
   draftKey?: string;
+  /**
+   * A send that seemed to fail may have been stored. Any change then makes a new item, unless this says that
+   * it is still the same one, whose sender must then bring the stored item up to date. Pass a constant.
+   */
+  isSameItem?(before: Values, after: Values): boolean;
 }
 
 export interface DraftedForm<Values extends FieldValues, Output> extends UseFormReturn<
@@ -40,6 +45,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   schema,
   defaults,
   draftKey,
+  isSameItem,
 }: FormOptions<Values, Output>): DraftedForm<Values, Output> {
   const { t } = useTranslation();
   const [stored] = useState(() => (draftKey ? useDrafts.getState()[draftKey] : undefined));
@@ -52,7 +58,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
     defaultValues: { ...defaults, ...(stored?.values as object) } as DefaultValues<Values>,
   });
 
-  const { subscribe, reset } = form;
+  const { subscribe, reset, getValues } = form;
 
   // A form often opens on a cached copy. Until something is typed, it follows the fresh one.
   const defaultsJson = JSON.stringify(defaults);
@@ -63,16 +69,19 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   }, [defaultsJson, reset]);
 
   useEffect(() => {
+    let before = { ...getValues() };
     return subscribe({
       formState: { values: true },
       callback({ values, name }) {
         if (!name) return;
+        if (!isSameItem?.(before, values)) clientId.current = randomId();
+        before = { ...values };
         touched.current = true;
         setFailure(null);
         if (draftKey) saveDraft(draftKey, { values, clientId: clientId.current });
       },
     });
-  }, [subscribe, draftKey]);
+  }, [subscribe, getValues, draftKey, isSameItem]);
 
   function forgetDraft(): void {
     if (draftKey) dropDraft(draftKey);
@@ -90,6 +99,8 @@ export function useDraftedForm<Values extends FieldValues, Output>({
       await save();
       forgetDraft();
     } catch (error) {
+      // What an earlier try stored has been deleted since, so the next try starts afresh.
+      if (hasCode(error, 'not_found')) clientId.current = randomId();
       const fields = error instanceof ApiFailure ? error.fields : {};
       for (const [name, message] of Object.entries(fields)) form.setError(name as Path<Values>, { message });
       fail(wordFailure(error));

@@ -79,6 +79,7 @@ export function buildWebApp() {
     'public',
     'app.config.ts',
     'babel.config.js',
+    'metro.config.js',
   ];
   const inputs = [LOCK, 'contract/src', ...sources.map((name) => `mobile/${name}`)];
   return whenStale(

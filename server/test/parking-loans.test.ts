@@ -253,3 +253,56 @@ test('reminders come once each, across restarts', async () => {
   }
   expect(kinds).toEqual(['parking_accepted', 'parking_starts_soon', 'parking_ends_soon']);
 });
+
+describe('matching, after a loan', () => {
+  test("booking a spot meets one of its borrower's requests to everyone, and a cancellation reopens it", async () => {
+    const [first, second] = [await ask(jan, null), await ask(jan, null)];
+    const loan = await lend(anna, await offerSpot(anna), jan);
+    expect([await requestNow(jan, first.id), await requestNow(jan, second.id)]).toMatchObject([
+      { loanId: loan.id },
+      { status: 'open' },
+    ]);
+    await anna.post(`/parking/loans/${loan.id}/cancel`);
+    expect((await requestNow(jan, first.id)).status).toBe('open');
+  });
+
+  test('an offer made by "Lend my spot" ends with its loan, and other owners are asked again', async () => {
+    await offerSpot(ola);
+    const loan = await anna.post(`/parking/requests/${(await ask(jan, null)).id}/lend`, { spotLabel: 'A' });
+    expect(await inboxKinds(ola)).toEqual([]);
+    await anna.post(`/parking/loans/${loan.id}/cancel`);
+    expect([(await offerNow({ id: loan.offerId })).status, await inboxKinds(ola)]).toEqual([
+      'withdrawn',
+      ['parking_request_fits'],
+    ]);
+  });
+
+  test('the news that time has gone is taken back when it is free again, and given again', async () => {
+    const offer = await offerSpot(anna);
+    await ask(ola, offer);
+    await jan.post(`/parking/loans/${(await lend(anna, offer, jan)).id}/cancel`);
+    expect(await inboxKinds(ola)).toEqual([]);
+    await lend(anna, offer, jan);
+    expect(await inboxKinds(ola)).toEqual(['parking_gone']);
+  });
+});
+
+test('a loan that has outlasted its offer gets no more time once the label has been released', async () => {
+  const offer = await offerSpot(anna, hours(8, 10));
+  const path = `/parking/loans/${(await lend(anna, offer, jan, hours(8, 10))).id}/extend`;
+  await at('09:00');
+  await tryAccept(anna, offer, await jan.post(path, { to: '2027-06-12T12:00' }));
+  await at('11:00');
+  await estate.admin.delete(`/parking/spots/${offer.spot.id}`);
+  expect(await jan.try.post(path, { to: '2027-06-12T14:00' })).toEqual(refusal(409, 'offer_closed'));
+});
+
+test('a block declines the requests between the two, and hides the offer', async () => {
+  const offer = await offerSpot(anna);
+  const { id } = await ask(jan, offer);
+  await anna.put(`/blocks/${jan.id}`);
+  expect([
+    (await requestNow(jan, id)).status,
+    (await jan.try.get(`/parking/offers/${offer.id}`)).status,
+  ]).toEqual(['declined', 404]);
+});

@@ -39,7 +39,7 @@ describe('an offer', () => {
   test.each([
     [hours(14, 14), { to: 'The end must be after the start' }],
     [hours(6, 8, 7), { to: 'This time has already passed' }],
-    [{ to: '2027-09-11T08:00' }, { to: 'Choose at most 90 days' }],
+    [{ to: '2027-09-10T08:30' }, { to: 'Choose at most 90 days' }],
     [{ from: '2028-06-20T08:00', to: '2028-06-21T08:00' }, { from: 'Start within a year from now' }],
     [{ free: false }, { pricePerDayMinor: 'A paid offer needs a price above 0' }],
     [{ free: false, pricePerDayMinor: 0 }, { pricePerDayMinor: 'A paid offer needs a price above 0' }],
@@ -111,6 +111,20 @@ describe('a weekly offer', () => {
       '2027-10-30T06:00:00.000Z',
       '2027-10-31T07:00:00.000Z',
     ]);
+  });
+
+  test('can last 90 days by the wall clock, and end in the hour that is skipped', async () => {
+    expect((await tryOffer({ from: '2027-09-01T08:00', to: '2027-11-30T08:00' })).status).toBe(200);
+    const weekly = { days: [1, 2, 3, 4, 5, 6, 7], start: '03:00', end: '02:30' };
+    expect((await tryOffer({ from: '2028-03-24T00:00', to: '2028-03-26T03:15', weekly })).status).toBe(200);
+  });
+
+  test('that is shortened still reminds its owner', async () => {
+    await anna.post(`/parking/offers/${(await offerSpot(anna, weekdays)).id}/shorten`, {
+      to: '2027-06-15T00:00',
+    });
+    await server.moveClock('2027-06-12T12:00+02:00');
+    expect(await inboxKinds(anna)).toEqual(['parking_weekly_ending']);
   });
 
   test('can run overnight', async () => {

@@ -151,6 +151,33 @@ describe('mentions', () => {
     ).toHaveProperty('mentions');
   });
 
+  test('a full post can be edited after a name in it has grown, but not made longer', async () => {
+    const { id } = await anna.post('/posts', rich(['', ` ${'x'.repeat(4995)}`], ola));
+    await ola.delete('/me');
+    const { text, mentions } = await anna.get(`/posts/${id}`);
+    expect((await anna.try.patch(`/posts/${id}`, { text: text.replace(/x$/, 'y'), mentions })).status).toBe(
+      200,
+    );
+    for (const more of [' and more', 'x'.repeat(5000)]) {
+      expect((await anna.try.patch(`/posts/${id}`, { text: text + more, mentions })).body.fields).toEqual({
+        text: 'Use at most 5000 characters',
+      });
+    }
+  });
+
+  test('someone who has left cannot change the name on their posts', async () => {
+    const { id } = await ola.post('/posts', { text: 'Bye' });
+    await ola.delete('/me/membership');
+    await ola.patch('/me', { displayName: 'Anything at all' });
+    expect((await anna.get(`/posts/${id}`)).author.displayName).toBe('Ola');
+  });
+
+  test('no one is notified of a comment under a post that they have hidden', async () => {
+    await ola.put(`/blocks/${anna.id}`);
+    await admin.post(`/posts/${(await anna.post('/posts', { text: 'Hidden' })).id}/comments`, rich`${ola}`);
+    expect((await ola.get('/notifications')).items).toEqual([]);
+  });
+
   test('text cannot forge a stored mention', async () => {
     expect((await anna.post('/posts', { text: `\u0001${ola.id}\u0001` })).mentions).toEqual([]);
   });

@@ -6,10 +6,10 @@ import { client } from './support/residents';
 import { fetchPhoto, picture, refusal, startServer, tryUpload, uploadPhoto } from './support/server';
 
 const server = await startServer();
-let anna, ola;
+let admin, anna, ola;
 beforeEach(async () => {
   const estate = await server.foundEstate();
-  [anna, ola] = [await estate.add('Anna'), await estate.add('Ola')];
+  [admin, anna, ola] = [estate.admin, await estate.add('Anna'), await estate.add('Ola')];
 });
 
 const inspect = async (url) => sharp(await (await fetchPhoto(anna, url)).arrayBuffer()).metadata();
@@ -77,4 +77,12 @@ test('photos that are edited out, deleted or never used are removed', async () =
   await anna.delete(`/posts/${id}`);
   await server.settle();
   expect(await filesOf(kept)).toEqual([]);
+});
+
+test("an admin can take a photo off a resident's post, but not put one on", async () => {
+  const path = `/posts/${(await anna.post('/posts', { text: 'x', photoUrls: [await uploadPhoto(anna)] })).id}`;
+  expect(await admin.try.patch(path, { photoUrls: [await uploadPhoto(admin)] })).toEqual(
+    refusal(400, 'photo_not_yours'),
+  );
+  expect((await admin.patch(path, { photoUrls: [] })).photos).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clockInput, distinct, id, line, paragraph, time } from '../fields';
-import { DAY, HOUR, limits } from '../limits';
+import { DAY, limits } from '../limits';
 import { flag, type FieldProblem } from '../problems';
 import type { Stretch } from '../rules/stretches';
 import { labelKey } from '../rules/text';
@@ -10,12 +10,13 @@ import { personSchema } from './people';
 export function windowProblem(
   { from, to }: Stretch,
   now: number,
+  clocksGoBackBy = 0,
 ): (FieldProblem & { field: 'from' | 'to' }) | null {
   if (to <= from) return { field: 'to', problem: 'window_order' };
   if (to <= now) return { field: 'to', problem: 'window_past' };
   if (from > now + (limits.parkingDaysAhead + 1) * DAY) return { field: 'from', problem: 'window_too_far' };
   // Ninety days on the wall clock are an hour longer when the clocks go back.
-  if (to - from > limits.parkingWindowDays * DAY + HOUR) {
+  if (to - from > limits.parkingWindowDays * DAY + clocksGoBackBy) {
     return { field: 'to', problem: 'window_too_long', limit: limits.parkingWindowDays };
   }
   return null;

@@ -3,7 +3,8 @@ import { endpoint, type Refusals } from '../endpoint';
 import { clientId, distinct, id, line, pageOf, paging, queryFlag, time, verbatim } from '../fields';
 import { limits } from '../limits';
 import { flag } from '../problems';
-import { hasSoundRanges, type Mention } from '../rules/rich-text';
+import { hasSoundRanges, splitAtMentions, type RichText } from '../rules/rich-text';
+import { countCharacters } from '../rules/text';
 import { personSchema } from './people';
 import { photoSchema, photoUrl } from './uploads';
 
@@ -25,7 +26,7 @@ export function isResolvable(category: PostCategory): boolean {
 const mentionSchema = z.object({ userId: id, start: z.int().min(0), end: z.int().min(0) });
 const mentionsInput = z.array(mentionSchema).max(limits.mentions);
 
-function checkRanges({ text = '', mentions = [] }: { text?: string; mentions?: Mention[] }): boolean {
+function checkRanges({ text = '', mentions = [] }: Partial<RichText>): boolean {
   return hasSoundRanges({ text, mentions });
 }
 const badRanges = { ...flag('bad_mention'), path: ['mentions'] };
@@ -78,6 +79,27 @@ const postFields = {
   important: z.boolean(),
 };
 
+/** An edit leaves its mentions out of the count, since a name that has grown since must not make it fail. */
+const revisedText = (limit: number): z.ZodString =>
+  verbatim(1, limit, limits.mentions * (limits.displayName + 1));
+
+function checkRevision(limit: number): (rich: Partial<RichText>, ctx: z.RefinementCtx) => void {
+  return ({ text = '', mentions = [] }, ctx) => {
+    const ownWords = splitAtMentions({ text, mentions })
+      .filter(({ kind }) => kind === 'plain')
+      .map((part) => part.text);
+    if (!checkRanges({ text, mentions }))
+      ctx.addIssue({ code: 'custom', path: ['mentions'], params: { problem: 'bad_mention' } });
+    else if (countCharacters(ownWords.join('')) > limit)
+      ctx.addIssue({ code: 'custom', path: ['text'], ...flag('too_long', limit) });
+  };
+}
+
+const revisedPostFields = z.object({ ...postFields, text: revisedText(limits.postText) });
+
+/** A whole post, as its editor holds it. */
+export const revisedPostInput = revisedPostFields.superRefine(checkRevision(limits.postText));
+
 const commentFields = { text: verbatim(1, limits.commentText), mentions: mentionsInput.default([]) };
 
 export const postApi = {
@@ -119,7 +141,7 @@ export const postApi = {
   get: endpoint('GET /posts/:id', 'member', { summary: 'One post', output: postSchema }),
   edit: endpoint('PATCH /posts/:id', 'member', {
     summary: 'Edit a post, as its author or an admin. New text replaces the mentions too',
-    input: z.object(postFields).partial().refine(checkRanges, badRanges),
+    input: revisedPostFields.partial().superRefine(checkRevision(limits.postText)),
     output: postSchema,
   }),
   remove: endpoint('DELETE /posts/:id', 'member', { summary: 'Delete a post, as its author or an admin' }),
@@ -161,7 +183,9 @@ export const commentApi = {
   }),
   edit: endpoint('PATCH /comments/:id', 'member', {
     summary: 'Edit a comment, as its author or an admin',
-    input: z.object(commentFields).refine(checkRanges, badRanges),
+    input: z
+      .object({ ...commentFields, text: revisedText(limits.commentText) })
+      .superRefine(checkRevision(limits.commentText)),
     example: { text: 'I have two ladders' },
     output: commentSchema,
   }),

@@ -44,6 +44,7 @@ export default function JoinCodeRoute(): ReactNode {
                 </Words>
                 {/* White in dark mode too, or scanners would not find it. */}
                 <View
+                  accessible
                   role="img"
                   aria-label={t('admin.joinCode')}
                   style={{ padding: space.xl, borderRadius: corners.xl, backgroundColor: white }}

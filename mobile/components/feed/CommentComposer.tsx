@@ -3,6 +3,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { MentionInput } from '@/components/mentions/MentionInput';
 import { MentionPicker } from '@/components/mentions/MentionPicker';
@@ -14,7 +15,7 @@ import { Words } from '@/components/ui/Words';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { useRichField } from '@/hooks/useRichField';
-import type { z } from 'zod';
+import { isSameWriting } from '@/lib/feed/post-form';
 
 export interface CommentTarget {
   act: 'reply' | 'edit';
@@ -41,6 +42,7 @@ export function CommentComposer({ postId, threadIds, target, onDone }: CommentCo
     schema,
     defaults: { text: edited?.text ?? '', mentions: edited?.mentions ?? [] },
     draftKey: `comment:${edited?.id ?? postId}`,
+    isSameItem: isSameWriting,
   });
   const { editor, error } = useRichField(form.control, threadIds);
 
@@ -48,9 +50,10 @@ export function CommentComposer({ postId, threadIds, target, onDone }: CommentCo
   useEffect(() => void (target && input.current?.focus()), [target, input]);
 
   const send = form.submit(async (rich, clientId) => {
+    const parentId = target?.comment.id;
     let sent = await (edited
       ? edit.send({ ...rich, id: edited.id })
-      : create.send({ ...rich, id: postId, parentId: target?.comment.id, clientId }));
+      : create.send({ ...rich, id: postId, parentId, clientId: `${clientId} ${parentId}` }));
     // An earlier try may have been stored with earlier words.
     if (!edited && sent.text !== rich.text.trim()) sent = await edit.send({ ...rich, id: sent.id });
     form.startOver();

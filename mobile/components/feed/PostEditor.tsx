@@ -14,7 +14,7 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
 import { useRichField } from '@/hooks/useRichField';
-import { postFormSchema, type PostValues } from '@/lib/feed/post-form';
+import { isSameWriting, postFormSchema, type PostValues } from '@/lib/feed/post-form';
 import { uploadedUrls } from '@/lib/photos/upload';
 import { useDrafts } from '@/lib/stores/drafts.store';
 import { confirm } from '@/lib/utils/confirm';
@@ -23,13 +23,21 @@ interface PostEditorProps {
   draftKey: string;
   defaults: PostValues;
   action: string;
+  /** False for an admin who edits a resident's post. */
+  addsPhotos?: boolean;
   onSave(post: Received<typeof postApi.create>): Promise<void>;
 }
 
-export function PostEditor({ draftKey, defaults, action, onSave }: PostEditorProps): ReactNode {
+export function PostEditor({
+  draftKey,
+  defaults,
+  action,
+  addsPhotos = true,
+  onSave,
+}: PostEditorProps): ReactNode {
   const { t } = useTranslation();
   const { isAdmin } = useResident();
-  const form = useDraftedForm({ schema: postFormSchema, defaults, draftKey });
+  const form = useDraftedForm({ schema: postFormSchema, defaults, draftKey, isSameItem: isSameWriting });
   const { control } = form;
   const { editor, error } = useRichField(control);
   const hasDraft = useDrafts((drafts) => draftKey in drafts);
@@ -73,7 +81,7 @@ export function PostEditor({ draftKey, defaults, action, onSave }: PostEditorPro
             hint={t('editor.importantHint')}
           />
         )}
-        <PhotoField control={control} name="photos" most={limits.postPhotos} />
+        <PhotoField control={control} name="photos" most={addsPhotos ? limits.postPhotos : 0} />
         {hasDraft && <ActionButton compact look="quiet" label={t('editor.discard')} onPress={discard} />}
       </ScrollBody>
       <MentionPicker editor={editor} />

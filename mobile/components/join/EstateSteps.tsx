@@ -1,4 +1,4 @@
-import { splitNames } from '@estate/contract';
+import { formatPosition, splitNames } from '@estate/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
@@ -25,8 +25,7 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
     setLocating(true);
     const here = await currentPosition();
     setLocating(false);
-    if (here)
-      setValue('position', `${here.lat.toFixed(5)}, ${here.lng.toFixed(5)}`, { shouldValidate: true });
+    if (here) setValue('position', formatPosition(here), { shouldValidate: true });
     else showProblem(t('founding.noPosition'));
   }
 

@@ -22,8 +22,8 @@ export function LendForm({ request, spots }: { request: ParkingRequest; spots: O
     defaults: firstSpotChoice(spots),
     draftKey: `lend:${request.id}`,
   });
-  const submit = form.submit(async (spot) =>
-    router.replace(links.loan((await lend.send({ ...spot, id: request.id })).id)),
+  const submit = form.submit(async (spot, clientId) =>
+    router.replace(links.loan((await lend.send({ ...spot, id: request.id, clientId })).id)),
   );
   return (
     <>

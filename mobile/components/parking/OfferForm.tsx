@@ -67,7 +67,9 @@ export function OfferForm({ spots, before }: { spots: OwnSpot[]; before?: Offer 
   });
   const suggestsSharing = !shared && wall(to).diff(wall(from), 'hour', true) > 24;
 
-  const publish = form.submit(async (offer) => router.replace(links.offer((await create.send(offer)).id)));
+  const publish = form.submit(async (offer, clientId) =>
+    router.replace(links.offer((await create.send({ ...offer, clientId })).id)),
+  );
 
   return (
     <>

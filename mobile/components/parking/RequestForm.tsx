@@ -37,8 +37,8 @@ export function RequestForm({ offer, wanted }: RequestFormProps): ReactNode {
     draftKey: `parking-request:${offer?.id}:${wanted?.from}:${wanted?.to}`,
   });
 
-  const send = form.submit(async (request) => {
-    const { id, loanId } = await ask.send(request);
+  const send = form.submit(async (request, clientId) => {
+    const { id, loanId } = await ask.send({ ...request, clientId });
     router.replace(loanId ? links.loan(loanId) : links.parkingRequest(id));
   });
 

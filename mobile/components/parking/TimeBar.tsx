@@ -44,7 +44,7 @@ export function TimeBar({ offer: { freeWindows, lentWindows }, sought }: TimeBar
       ));
 
   return (
-    <Column gap="xs" role="img" aria-label={t('offer.barLabel')}>
+    <Column gap="xs" accessible role="img" aria-label={t('offer.barLabel')}>
       <View style={styles.track}>
         {draw(freeWindows, 'free')}
         {draw(lentWindows, 'lent')}

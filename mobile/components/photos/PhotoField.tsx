@@ -100,7 +100,7 @@ export function PhotoField<Values extends FieldValues>({
           />
         ))}
         {photos.length < most && (
-          <Tappable aria-label={t('photos.add')} style={styles.box} onPress={add}>
+          <Tappable style={styles.box} onPress={add}>
             <Glyph shape={ImagePlus} size={24} ink="brand" />
             <Words kind="chip" ink="brand" centred>
               {t('photos.add')}

@@ -43,7 +43,8 @@ function GoogleMap({ places, centre, onMove, here, onChoose, onLongPress }: Plac
         reported.current = toPosition(region);
         onMove(reported.current);
       }}
-      onPress={() => onChoose(null)}
+      // A marker's press reaches the map too.
+      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onChoose(null)}
       onLongPress={({ nativeEvent }) => onLongPress(toPosition(nativeEvent.coordinate))}
     >
       <Marker

@@ -27,6 +27,7 @@ export function Placeholder({ inset = true }: { inset?: boolean }): ReactNode {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.stack, inset && styles.inset, { opacity }]}

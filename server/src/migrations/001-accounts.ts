@@ -60,6 +60,7 @@ create table memberships (
   status bytetext not null check (status in ('pending', 'active', 'rejected', 'left')),
   "requestedAt" bigint not null,
   "joinedAt" bigint,
+  "nameOnLeaving" bytetext,
   unique ("userId", "estateId")
 );
 create unique index one_estate_at_a_time on memberships ("userId") where status in ('pending', 'active');

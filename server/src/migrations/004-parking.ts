@@ -30,6 +30,7 @@ create table offers (
   "weeklyDays" integer,
   "weeklyStart" bytetext,
   "weeklyEnd" bytetext,
+  "forOneLoan" integer not null,
   withdrawn integer not null,
   "takenById" bytetext references users
 );

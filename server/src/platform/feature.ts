@@ -36,6 +36,8 @@ export interface Feature {
   jobs?: Job<never>[];
   reportables?: Partial<Record<ReportableKind, Reportable>>;
   chatSubjects?: Partial<Record<ChatSubjectKind, ChatSubject>>;
+  /** In the transaction in which the caller blocks someone. */
+  onBlock?(tx: MemberContext, blockedId: string): Promise<void>;
   /** In the transaction in which a member leaves, is removed or deletes their account. */
   onDeparture?(tx: EstateContext, userId: string): Promise<void>;
   /** In the transaction that deletes an account, after any departure. */

@@ -6,6 +6,7 @@ import { toFlag } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { tellEstate } from '../../platform/realtime/realtime';
 import { notify, retractNotices, reviseNotices } from '../notifications/notify';
+import { thoseWhoSee } from '../people/blocks';
 import { dropReports } from '../reports/queue';
 import { describeComment } from './comments';
 import { checkText } from './mentions';
@@ -23,14 +24,17 @@ export function findComment({ db, estate }: MemberContext, id: string): Promise<
     .executeTakeFirst();
 }
 
-function notifyOf(
+async function notifyOf(
   tx: MemberContext,
+  post: PostRow,
   comment: CommentRow,
   kind: 'mention' | 'reply' | 'comment',
   userIds: string[],
 ): Promise<void> {
   const { id, postId, body } = comment;
-  return notify(tx, userIds, {
+  // Someone who has blocked the post's author could not open it.
+  const readers = post.category === 'announcement' ? userIds : await thoseWhoSee(tx, post.authorId, userIds);
+  return notify(tx, readers, {
     kind,
     sourceId: id,
     itemId: postId,
@@ -73,9 +77,9 @@ export async function createComment(
     await recount(tx, post, 1);
 
     // A person keeps only their first notice of a comment, so the order here is the rank.
-    await notifyOf(tx, comment, 'mention', newlyMentioned);
-    await notifyOf(tx, comment, 'reply', parent && !parent.deleted ? [parent.authorId] : []);
-    await notifyOf(tx, comment, 'comment', [post.authorId]);
+    await notifyOf(tx, post, comment, 'mention', newlyMentioned);
+    await notifyOf(tx, post, comment, 'reply', parent && !parent.deleted ? [parent.authorId] : []);
+    await notifyOf(tx, post, comment, 'comment', [post.authorId]);
   });
   return describeComment(found(await findComment(ctx, commentId)), ctx.estate);
 }
@@ -100,7 +104,7 @@ export function editComment(
     const comment = { ...before, ...edit };
     await tx.db.updateTable('comments').set(edit).where('id', '=', comment.id).execute();
     await reviseNotices(tx, comment.id, body, newlyMentioned);
-    await notifyOf(tx, comment, 'mention', newlyMentioned);
+    await notifyOf(tx, post, comment, 'mention', newlyMentioned);
     await recount(tx, post, 0);
     return describeComment(comment, tx.estate);
   });

@@ -65,13 +65,15 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
 /** Returns how many photos the post now has, or null if they are the same as before. */
 async function changePhotos(
   tx: MemberContext,
-  postId: string,
+  { id, authorId }: PostRow,
   urls: string[] | undefined,
 ): Promise<number | null> {
-  const before = (await photosOf(tx, [postId]))(postId).map(({ url }) => url);
-  return urls === undefined || urls.join() === before.join()
-    ? null
-    : (await setPhotos(tx, postId, urls)).length;
+  const before = (await photosOf(tx, [id]))(id).map(({ url }) => url);
+  if (urls === undefined || urls.join() === before.join()) return null;
+  // An admin may take photos off a resident's post, but not put any on.
+  if (tx.userId !== authorId && !urls.every((url) => before.includes(url)))
+    throw new Refusal('photo_not_yours');
+  return (await setPhotos(tx, id, urls)).length;
 }
 
 export async function editPost(ctx: MemberContext, input: Received<typeof postApi.edit>): Promise<Post> {
@@ -86,7 +88,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
       text === undefined
         ? { body: before.body, newlyMentioned: [] }
         : checkText(tx, { text, mentions }, before.body);
-    const photoCount = await changePhotos(tx, id, input.photoUrls);
+    const photoCount = await changePhotos(tx, before, input.photoUrls);
     if (
       body === before.body &&
       category === before.category &&

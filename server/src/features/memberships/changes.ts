@@ -19,8 +19,8 @@ export async function tellAdmins(tx: Context, estateId: string): Promise<void> {
 }
 
 /**
- * Call first in a transaction that changes the caller's name or standing. Estates that they have left still
- * show their name on what they wrote, and those that rejected them show it to admins.
+ * Call first in a transaction that changes the caller's name or standing. Estates that they have left must
+ * forget them if the account goes, and those that rejected them show their name to admins.
  */
 export async function touchEveryDirectory(tx: UserContext): Promise<void> {
   const rows = await tx.db

@@ -50,6 +50,9 @@ export async function endMembership(tx: Context, estateId: string, userId: strin
   const wasActive =
     (await mine.where('status', '=', 'active').set(ENDED).executeTakeFirst()).numUpdatedRows > 0;
   if (wasActive) {
+    await mine
+      .set({ nameOnLeaving: tx.db.selectFrom('users').select('displayName').where('id', '=', userId) })
+      .execute();
     await tx.db.updateTable('users').set({ photoUrl: null }).where('id', '=', userId).execute();
     moveSockets(tx, estateId, [userId], 'socketsLeave');
     const inside = await inEstate(tx, estateId);

@@ -6,6 +6,7 @@ import {
   type RefusalCode,
   type Reply,
 } from '@estate/contract';
+import { touchDirectory } from '../../platform/access/directory';
 import type { UserContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
@@ -120,6 +121,8 @@ export async function join(
   const { code, displayName, buildingId, unit } = input;
   await createOnce(ctx, 'membership', input.clientId, async (tx) => {
     const { id: estateId } = await estateBehind(tx, code);
+    // So that the building cannot be removed meanwhile.
+    await touchDirectory(tx, estateId);
     const building = await tx.db
       .selectFrom('buildings')
       .select('id')

@@ -29,6 +29,7 @@ import {
   holdRequest,
   offerRow,
   setRequestStatus,
+  spotRow,
 } from './rows';
 import type { OfferRow, RequestRow } from './tables';
 
@@ -140,7 +141,7 @@ export function askForMore(
     checkWindow(tx, { from: loan.from, to: more.to });
 
     const offer = await offerRow(tx, loan.offerId);
-    if (offer.withdrawn) throw new Refusal('offer_closed');
+    if (offer.withdrawn || (await spotRow(tx, offer.spotId)).released) throw new Refusal('offer_closed');
     const calendar = await calendarOf(tx, offer, more);
     if (isLent(calendar, more)) throw new Refusal('already_taken');
     await withdrawExtensions(tx, loan);

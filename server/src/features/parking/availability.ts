@@ -11,8 +11,8 @@ import {
 } from '@estate/contract';
 import { batches, groupBy } from '../../platform/collections';
 import type { EstateContext } from '../../platform/context';
-import { present } from './rows';
-import type { OfferRow } from './tables';
+import { fromNow, present } from './rows';
+import type { OfferRow, RequestRow } from './tables';
 
 export const SHORTEST_STRETCH = limits.shortestStretchMinutes * MINUTE;
 
@@ -117,4 +117,10 @@ export function obstacleTo(calendar: Calendar, wanted: Stretch): RefusalCode | n
   if (offer.withdrawn) return 'offer_closed';
   if (offer.takenById || isLent(calendar, wanted)) return 'already_taken';
   return covers(offered, wanted) ? null : 'outside_offer';
+}
+
+/** Whether the time that a request asks this offer for has been lent to someone else. */
+export function isGone(ctx: EstateContext, calendar: Calendar, request: RequestRow): boolean {
+  const wanted = fromNow(ctx, request);
+  return request.extendsLoanId ? isLent(calendar, wanted) : obstacleTo(calendar, wanted) === 'already_taken';
 }

@@ -9,9 +9,17 @@ import { labelOf, remindOfLoan, remindOfWeeklyEnd } from './notices';
 import { createOffer } from './offering';
 import { getOffer, listOffers, summarise } from './offers';
 import { getRequest, listRequests } from './requests';
-import { findOffer } from './rows';
+import { findOffer, isLentBetween } from './rows';
 import { editSpot, listClaims, listOwnSpots } from './spots';
-import { clearOut, listDays, releaseSpot, shortenOffer, skipDay, withdrawOffer } from './taking-back';
+import {
+  clearOut,
+  declineBetween,
+  listDays,
+  releaseSpot,
+  shortenOffer,
+  skipDay,
+  withdrawOffer,
+} from './taking-back';
 
 export const parking: Feature = {
   routes: [
@@ -54,18 +62,11 @@ export const parking: Feature = {
         const offer = await findOffer(ctx, id);
         return offer && { title: await labelOf(ctx, offer), ownerId: offer.ownerId };
       },
-      async outlastsBlock({ db, userId, now }, offerId, partnerId) {
-        const loans = db
-          .selectFrom('loans')
-          .select('id')
-          .where('offerId', '=', offerId)
-          .where('cancelled', '=', 0)
-          .where('to', '>', now);
-        return (await loans.where('borrowerId', 'in', [userId, partnerId]).executeTakeFirst()) !== undefined;
-      },
+      outlastsBlock: isLentBetween,
     },
   },
 
+  onBlock: declineBetween,
   onDeparture: clearOut,
 
   async onErasure({ db }, userId) {

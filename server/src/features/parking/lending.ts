@@ -18,7 +18,8 @@ import type { LoanRow, OfferRow, RequestRow } from './tables';
 async function requireFulfillable(tx: MemberContext, ownerId: string, request: RequestRow): Promise<void> {
   if (request.requesterId === ownerId) throw new Refusal('own_spot');
   if (request.status === 'fulfilled') throw new Refusal('already_taken');
-  if (request.status !== 'open' || request.to <= tx.now) throw new Refusal('request_closed');
+  const isOpen = request.status === 'open' && request.to > tx.now;
+  if (!isOpen || !tx.estate.isActive(request.requesterId)) throw new Refusal('request_closed');
   await requireNoBlock(tx, ownerId, request.requesterId);
 }
 
@@ -71,6 +72,27 @@ async function extendLoan(
     .executeTakeFirstOrThrow(() => new Refusal('request_closed'));
 }
 
+/** Someone who asked everyone, and then found a spot themselves, has been helped. Only one request is met, since they may have two guests. */
+async function meetOpenRequest({ db, now }: MemberContext, loan: LoanRow): Promise<string | undefined> {
+  const covered = db
+    .selectFrom('parkingRequests')
+    .select('id')
+    .where('requesterId', '=', loan.borrowerId)
+    .where('status', '=', 'open')
+    .where('to', '>', now)
+    .where('to', '<=', loan.to)
+    .where('from', '>=', loan.from > now ? loan.from : 0)
+    .where('offerId', 'is', null);
+  const met = await db
+    .updateTable('parkingRequests')
+    .set({ status: 'fulfilled', loanId: loan.id })
+    .where('id', '=', covered.orderBy('id').limit(1))
+    .where('status', '=', 'open')
+    .returning('id')
+    .executeTakeFirst();
+  return met?.id;
+}
+
 /** Lends the time and fulfils the request, with the spot and the request both held. Returns the loan's id. */
 export async function fulfil(
   tx: MemberContext,
@@ -85,14 +107,15 @@ export async function fulfil(
   await setRequestStatus(tx, request.id, 'fulfilled', loan.id);
   await scheduleReminder(tx, loan, 'to');
   // Other owners need no longer be asked to help.
-  if (!request.offerId) await retractNotices(tx, 'itemId', request.id);
+  const openToAllId = request.offerId ? await meetOpenRequest(tx, loan) : request.id;
+  if (openToAllId) await retractNotices(tx, 'itemId', openToAllId);
   await notifyOfLoan(
     tx,
     loan,
     tx.userId === offer.ownerId ? 'parking_accepted' : 'parking_booked',
     tx.userId,
   );
-  await notifyOutbid(tx, loan, offer, await labelOf(tx, offer));
+  await notifyOutbid(tx, loan, await labelOf(tx, offer));
   return loan.id;
 }
 
@@ -140,7 +163,12 @@ export async function lendMySpot(
         .filter((calendar) => !obstacleTo(calendar, wanted))
         .map(({ offer }) => offer)
         .sort((a, b) => (a.pricePerDayMinor ?? 0) - (b.pricePerDayMinor ?? 0) || b.shared - a.shared);
-      await fulfil(tx, covering ?? (await insertOffer(tx, newId(tx.now), spot, wanted)), request, id);
+      await fulfil(
+        tx,
+        covering ?? (await insertOffer(tx, newId(tx.now), spot, { ...wanted, forOneLoan: true })),
+        request,
+        id,
+      );
     }),
   );
   return getLoan(ctx, loanId);

@@ -4,8 +4,9 @@ import type { EstateContext, MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { retractNotices } from '../notifications/notify';
 import { getLoan, statusOfLoan } from './loans';
+import { notifyFittingOwners, retractOutbid } from './matching';
 import { notifyOfLoan } from './notices';
-import { changeParking, holdLoan, present, setRequestStatus } from './rows';
+import { changeParking, holdLoan, present } from './rows';
 import type { LoanRow } from './tables';
 
 export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
@@ -27,9 +28,22 @@ export async function withdrawExtensions(tx: EstateContext, loan: LoanRow): Prom
 /** Frees the time of a loan that has not started, with its spot held. Unless the borrower cancelled, their request reopens. */
 export async function callOff(tx: EstateContext, loan: LoanRow, actorId: string): Promise<void> {
   await tx.db.updateTable('loans').set({ cancelled: 1 }).where('id', '=', loan.id).execute();
-  await tx.db.updateTable('offers').set({ takenById: null }).where('id', '=', loan.offerId).execute();
-  await setRequestStatus(tx, loan.requestId, actorId === loan.borrowerId ? 'withdrawn' : 'open');
+  const offer = tx.db.updateTable('offers').where('id', '=', loan.offerId);
+  await offer.set({ takenById: null }).execute();
+  await offer.set({ withdrawn: 1 }).where('forOneLoan', '=', 1).execute();
+  const requests = await tx.db
+    .updateTable('parkingRequests')
+    .set({ status: actorId === loan.borrowerId ? 'withdrawn' : 'open', loanId: null })
+    .where('requesterId', '=', loan.borrowerId)
+    .where('status', '=', 'fulfilled')
+    .where('loanId', '=', loan.id)
+    .returningAll()
+    .execute();
   await notifyOfLoan(tx, loan, 'parking_cancelled', actorId);
+  await retractOutbid(tx, loan);
+  for (const request of requests) {
+    if (request.status === 'open' && !request.offerId) await notifyFittingOwners(tx, request, loan.ownerId);
+  }
 }
 
 /** Ends a running loan now, with its spot held. */

@@ -1,8 +1,8 @@
-import { overlaps } from '@estate/contract';
-import type { MemberContext } from '../../platform/context';
+import type { EstateContext, MemberContext } from '../../platform/context';
+import { retractNotices } from '../notifications/notify';
 import { estrangedFrom } from '../people/blocks';
-import { allThatIsLeft, calendarOf, calendarsDuring, obstacleTo } from './availability';
-import { notifyParking } from './notices';
+import { allThatIsLeft, calendarOf, calendarsDuring, calendarsOf, isGone, obstacleTo } from './availability';
+import { notifyParking, sourceOf } from './notices';
 import { outOfReach } from './offers';
 import { fromNow } from './rows';
 import type { LoanRow, OfferRow, RequestRow } from './tables';
@@ -43,53 +43,70 @@ export async function notifyCoveredRequests(
   );
 }
 
-/** Tells the owners whose free time fits the caller's new request. */
-export async function notifyFittingOwners(tx: MemberContext, request: RequestRow): Promise<void> {
+/** Tells the owners whose free time fits a request that is open to all, except one who has just backed out of it. */
+export async function notifyFittingOwners(
+  tx: EstateContext,
+  request: RequestRow,
+  backedOutId = '',
+): Promise<void> {
+  const { id, requesterId, note } = request;
   const wanted = fromNow(tx, request);
-  const fitting = (await calendarsDuring(tx, wanted, await outOfReach(tx))).filter(
-    (calendar) => !obstacleTo(calendar, wanted),
-  );
-  const notice = {
+  const calendars = await calendarsDuring(tx, wanted, (await outOfReach(tx, requesterId)).add(backedOutId));
+  const ownerIds = calendars
+    .filter((calendar) => !obstacleTo(calendar, wanted))
+    .map(({ offer }) => offer.ownerId);
+  await notifyParking(tx, ownerIds, {
     kind: 'parking_request_fits',
     about: 'request',
-    id: request.id,
-    actorId: tx.userId,
-    preview: request.note,
-  } as const;
-  await notifyParking(
-    tx,
-    fitting.map(({ offer }) => offer.ownerId),
-    notice,
-  );
+    id,
+    actorId: requesterId,
+    preview: note,
+  });
 }
 
-/** Tells those who asked for time that this loan has taken. Their requests stay open, since it may be cancelled. */
-export async function notifyOutbid(
-  tx: MemberContext,
-  loan: LoanRow,
-  offer: OfferRow,
-  label: string,
-): Promise<void> {
-  const waiting = await tx.db
+/** The open requests for a loan's spot, under any of its offers. */
+async function requestsBeside(
+  tx: EstateContext,
+  { spotId }: LoanRow,
+): Promise<{ request: RequestRow; gone: boolean }[]> {
+  const offers = tx.db.selectFrom('offers').where('spotId', '=', spotId).where('to', '>', tx.now);
+  const requests = await tx.db
     .selectFrom('parkingRequests')
     .selectAll()
-    .where(
-      'offerId',
-      'in',
-      tx.db.selectFrom('offers').select('id').where('spotId', '=', loan.spotId).where('to', '>', tx.now),
-    )
+    .where('offerId', 'in', offers.select('id'))
     .where('status', '=', 'open')
     .where('to', '>', tx.now)
     .execute();
-  for (const request of waiting) {
-    const offerIsTaken = !offer.shared && request.offerId === offer.id && !request.extendsLoanId;
-    if (!offerIsTaken && !overlaps(request, loan)) continue;
-    await notifyParking(tx, [request.requesterId], {
-      kind: 'parking_gone',
-      about: 'request',
-      id: request.id,
-      actorId: null,
-      preview: label,
-    });
+  if (requests.length === 0) return [];
+  const calendars = await calendarsOf(tx, await offers.selectAll().execute(), allThatIsLeft(tx));
+  return requests.map((request) => ({
+    request,
+    gone: calendars.some(
+      (calendar) => calendar.offer.id === request.offerId && isGone(tx, calendar, request),
+    ),
+  }));
+}
+
+/** Tells those who asked for time that this loan has taken. Their requests stay open, since it may be cancelled. */
+export async function notifyOutbid(tx: EstateContext, loan: LoanRow, label: string): Promise<void> {
+  for (const {
+    request: { id, requesterId },
+    gone,
+  } of await requestsBeside(tx, loan)) {
+    if (gone)
+      await notifyParking(tx, [requesterId], {
+        kind: 'parking_gone',
+        about: 'request',
+        id,
+        actorId: null,
+        preview: label,
+      });
+  }
+}
+
+/** Takes that news back where a cancellation has made it untrue, so it can be given again. */
+export async function retractOutbid(tx: EstateContext, loan: LoanRow): Promise<void> {
+  for (const { request, gone } of await requestsBeside(tx, loan)) {
+    if (!gone) await retractNotices(tx, 'sourceId', sourceOf(request.id, 'parking_gone'));
   }
 }

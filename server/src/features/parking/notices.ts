@@ -26,16 +26,20 @@ interface ParkingNotice {
   occasion?: string | number;
 }
 
+export function sourceOf(id: string, kind: ParkingKind, occasion: string | number = ''): string {
+  return `${id} ${kind} ${occasion}`;
+}
+
 export function notifyParking(
   tx: EstateContext,
   userIds: string[],
-  { kind, about, id, actorId, preview, occasion = '' }: ParkingNotice,
+  { kind, about, id, actorId, preview, occasion }: ParkingNotice,
 ): Promise<void> {
   return notify(tx, userIds, {
     kind,
     actorId,
     itemId: id,
-    sourceId: `${id} ${kind} ${occasion}`,
+    sourceId: sourceOf(id, kind, occasion),
     link: LINK_TO[about](id),
     preview: storeText({ text: preview, mentions: [] }),
   });

@@ -23,6 +23,7 @@ interface Terms extends Stretch {
   pricePerDayMinor?: number | null;
   shared?: boolean;
   instant?: boolean;
+  forOneLoan?: boolean;
   weekly?: WeeklyHours | null;
 }
 
@@ -55,6 +56,7 @@ export async function insertOffer(
     shared: toFlag(shared || Boolean(weekly)),
     instant: toFlag(instant),
     ...toWeeklyColumns(weekly),
+    forOneLoan: toFlag(terms.forOneLoan ?? false),
     withdrawn: 0,
     takenById: null,
   };

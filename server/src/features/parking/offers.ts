@@ -10,12 +10,12 @@ import {
   type Reply,
   type Stretch,
 } from '@estate/contract';
-import type { MemberContext } from '../../platform/context';
-import { invalidField } from '../../platform/errors';
+import type { EstateContext, MemberContext } from '../../platform/context';
+import { invalidField, Refusal } from '../../platform/errors';
 import { slicePage } from '../../platform/paging';
 import { estrangedFrom } from '../people/blocks';
 import { allThatIsLeft, calendarsDuring, calendarsOf, SHORTEST_STRETCH, statusOf } from './availability';
-import { checkWindow, fromNow, offerRow, present } from './rows';
+import { checkWindow, fromNow, isLentBetween, offerRow, present } from './rows';
 import { describeSpot, spotsById } from './spots';
 import type { OfferRow } from './tables';
 import { fromWeeklyColumns } from './weekly';
@@ -79,20 +79,23 @@ export async function getOffer(
   ctx: MemberContext,
   { id, ...window }: Received<typeof offerApi.get>,
 ): Promise<Offer> {
-  const [offer] = await describeOffers(ctx, [await offerRow(ctx, id)], soughtWindow(ctx, window), () =>
-    allThatIsLeft(ctx),
-  );
+  const row = await offerRow(ctx, id);
+  // An offer says when its owner is away, which a block hides unless a loan is under way.
+  const isHidden =
+    (await estrangedFrom(ctx, ctx.userId)).has(row.ownerId) && !(await isLentBetween(ctx, id, row.ownerId));
+  if (isHidden) throw new Refusal('not_found');
+  const [offer] = await describeOffers(ctx, [row], soughtWindow(ctx, window), () => allThatIsLeft(ctx));
   return offer as Offer;
 }
 
-/** The caller's own offers, and those of people with a block between them, are of no use to a borrower. */
-export async function outOfReach(ctx: MemberContext): Promise<Set<string>> {
-  return (await estrangedFrom(ctx, ctx.userId)).add(ctx.userId);
+/** A borrower's own offers, and those of people with a block between them, are of no use to them. */
+export async function outOfReach(ctx: EstateContext, borrowerId: string): Promise<Set<string>> {
+  return (await estrangedFrom(ctx, borrowerId)).add(borrowerId);
 }
 
 /** Full matches first, free before paid, then those that cover the most. */
 async function searchOffers(ctx: MemberContext, sought: Stretch): Promise<OfferRow[]> {
-  const fits = (await calendarsDuring(ctx, sought, await outOfReach(ctx))).flatMap(
+  const fits = (await calendarsDuring(ctx, sought, await outOfReach(ctx, ctx.userId))).flatMap(
     ({ offer, offered, lent }) => {
       const free = freeTime(offered, lent, sought);
       const match = matchOf(free, sought);
@@ -158,7 +161,7 @@ export async function listOffers(
 
 export async function summarise(ctx: MemberContext): Promise<Reply<typeof offerApi.summary>> {
   const { db, estate, userId, now } = ctx;
-  const except = await outOfReach(ctx);
+  const except = await outOfReach(ctx, ctx.userId);
   const soon = { from: present(ctx), to: present(ctx) + SHORTEST_STRETCH };
   const freeNow = (await calendarsDuring(ctx, soon, except)).filter(({ offered, lent }) =>
     covers(freeTime(offered, lent, soon), soon),

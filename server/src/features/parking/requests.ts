@@ -3,8 +3,8 @@ import type { MemberContext } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import { cursorParts, toPage } from '../../platform/paging';
 import { estrangedFrom } from '../people/blocks';
-import { calendarsOf, isLent, obstacleTo } from './availability';
-import { fromNow, present } from './rows';
+import { calendarsOf, isGone } from './availability';
+import { present } from './rows';
 import { spotsById } from './spots';
 import type { RequestRow } from './tables';
 
@@ -38,10 +38,6 @@ async function describeRequests(ctx: MemberContext, rows: RequestRow[]): Promise
     const { id, note, offerId, extendsLoanId, loanId } = row;
     const calendar = calendars.find(({ offer }) => offer.id === offerId);
     const status = row.status === 'open' && row.to <= ctx.now ? 'expired' : row.status;
-    const wanted = fromNow(ctx, row);
-    const isGone =
-      calendar &&
-      (extendsLoanId ? isLent(calendar, wanted) : obstacleTo(calendar, wanted) === 'already_taken');
     return {
       id,
       ...estate.zone.formatWindow(row),
@@ -51,7 +47,7 @@ async function describeRequests(ctx: MemberContext, rows: RequestRow[]): Promise
       offerId,
       spotLabel: calendar ? spots(calendar.offer.spotId).label : null,
       owner: calendar ? estate.person(calendar.offer.ownerId) : null,
-      gone: status === 'open' && Boolean(isGone),
+      gone: status === 'open' && calendar !== undefined && isGone(ctx, calendar, row),
       extendsLoanId,
       loanId: row.requesterId === userId || lentByMe.some((loan) => loan.id === loanId) ? loanId : null,
     };

@@ -1,4 +1,4 @@
-import { windowProblem, type Stretch } from '@estate/contract';
+import { MINUTE, windowProblem, type Stretch } from '@estate/contract';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { found, invalidField } from '../../platform/errors';
 import { tellEstate } from '../../platform/realtime/realtime';
@@ -15,7 +15,9 @@ export function fromNow(ctx: EstateContext, { from, to }: Stretch): Stretch {
 }
 
 export function checkWindow(ctx: EstateContext, window: Stretch): Stretch {
-  const problem = windowProblem(window, ctx.now);
+  const { zone } = ctx.estate;
+  const clocksGoBackBy = Math.max(0, zone.offsetAt(window.from) - zone.offsetAt(window.to)) * MINUTE;
+  const problem = windowProblem(window, ctx.now, clocksGoBackBy);
   if (problem) throw invalidField(problem.field, problem);
   return window;
 }
@@ -97,4 +99,19 @@ export async function setRequestStatus(
   loanId: string | null = null,
 ): Promise<void> {
   await db.updateTable('parkingRequests').set({ status, loanId }).where('id', '=', id).execute();
+}
+
+/** Whether the caller and the other person have a loan of this offer that has not ended. */
+export async function isLentBetween(
+  { db, userId, now }: MemberContext,
+  offerId: string,
+  otherId: string,
+): Promise<boolean> {
+  const loans = db
+    .selectFrom('loans')
+    .select('id')
+    .where('offerId', '=', offerId)
+    .where('cancelled', '=', 0)
+    .where('to', '>', now);
+  return (await loans.where('borrowerId', 'in', [userId, otherId]).executeTakeFirst()) !== undefined;
 }

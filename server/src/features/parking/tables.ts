@@ -29,6 +29,8 @@ export interface OfferRow extends Stretch {
   weeklyDays: number | null;
   weeklyStart: string | null;
   weeklyEnd: string | null;
+  /** Made by "Lend my spot". Its owner never published it, so it ends with its loan. */
+  forOneLoan: Flag;
   withdrawn: Flag;
   /** Only ever set on an offer that is not shared. */
   takenById: string | null;

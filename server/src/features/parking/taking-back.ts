@@ -14,7 +14,7 @@ import { wholePage } from '../../platform/paging';
 import { retractNotices } from '../notifications/notify';
 import { allThatIsLeft } from './availability';
 import { callOff, cutShort } from './loan-changes';
-import { labelOf, notifyParking } from './notices';
+import { labelOf, notifyParking, scheduleWeeklyReminder } from './notices';
 import { getOffer } from './offers';
 import { changeParking, checkWindow, holdOffer, holdSpot, offerRow } from './rows';
 import { spotsOwnedBy } from './spots';
@@ -102,6 +102,7 @@ export function shortenOffer(ctx: MemberContext, input: Received<typeof offerApi
       .where('to', '>', to)
       .execute();
     await takeBack(tx, offer, { from: to, to: offer.to }, tx.userId);
+    if (offer.weeklyDays !== null) await scheduleWeeklyReminder(tx, { ...offer, to });
   });
 }
 
@@ -182,15 +183,6 @@ export function clearOut(ctx: EstateContext, userId: string): Promise<void> {
     for (const { id } of await spotsOwnedBy(tx, userId))
       await release(tx, (await holdSpot(tx, id)).id, userId);
 
-    const withdrawn = await tx.db
-      .updateTable('parkingRequests')
-      .set({ status: 'withdrawn' })
-      .where('requesterId', '=', userId)
-      .where('status', '=', 'open')
-      .returning('id')
-      .execute();
-    for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
-
     const borrowed = tx.db
       .selectFrom('loans')
       .selectAll()
@@ -200,5 +192,31 @@ export function clearOut(ctx: EstateContext, userId: string): Promise<void> {
     for (const { spotId } of await borrowed.execute()) await holdSpot(tx, spotId);
     for (const loan of await borrowed.execute())
       await (loan.from > tx.now ? callOff(tx, loan, userId) : cutShort(tx, loan));
+
+    // Last, since an owner who cancels meanwhile reopens a request.
+    const withdrawn = await tx.db
+      .updateTable('parkingRequests')
+      .set({ status: 'withdrawn' })
+      .where('requesterId', '=', userId)
+      .where('status', '=', 'open')
+      .returning('id')
+      .execute();
+    for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
+  });
+}
+
+/** Requests between the two could never be answered now. No one is notified, since a block is not announced. */
+export function declineBetween(ctx: MemberContext, otherId: string): Promise<void> {
+  const pair = [ctx.userId, otherId];
+  return changeParking(ctx, async (tx) => {
+    const declined = await tx.db
+      .updateTable('parkingRequests')
+      .set({ status: 'declined' })
+      .where('requesterId', 'in', pair)
+      .where('status', '=', 'open')
+      .where('offerId', 'in', tx.db.selectFrom('offers').select('id').where('ownerId', 'in', pair))
+      .returning('id')
+      .execute();
+    for (const { id } of declined) await retractNotices(tx, 'itemId', id);
   });
 }

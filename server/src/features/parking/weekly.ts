@@ -30,11 +30,12 @@ export function expandWeekly(weekly: WeeklyHours, span: Stretch, zone: Zone): (S
   const start = minutesOf(weekly.start);
   const end = minutesOf(weekly.end) + (weekly.end <= weekly.start ? MINUTES_A_DAY : 0);
   const lastDate = zone.dateAt(span.to);
-  const windows = [];
+  const windows: (Stretch & { date: string })[] = [];
   for (let date = addDays(zone.dateAt(span.from), -1); date <= lastDate; date = addDays(date, 1)) {
     const window = {
       date,
-      from: Math.max(span.from, zone.at(date, start)),
+      // A skipped hour can push one night's end past the next day's start.
+      from: Math.max(windows.at(-1)?.to ?? span.from, zone.at(date, start)),
       to: Math.min(span.to, zone.at(date, end)),
     };
     if (weekly.days.includes(weekdayOf(date)) && window.to > window.from) windows.push(window);

@@ -1,5 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { Context, MemberContext, UserContext } from '../../platform/context';
+import { transact, type Context, type MemberContext, type UserContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
@@ -40,22 +40,39 @@ export async function requireNoBlock(ctx: Context, userId: string, otherId: stri
   if ((await estrangedFrom(ctx, userId)).has(otherId)) throw new Refusal('blocked');
 }
 
-export async function setBlock(ctx: MemberContext, blockedId: string, blocked: boolean): Promise<void> {
-  const { db, userId: blockerId } = ctx;
+/** Those of these people who have not blocked this author. */
+export async function thoseWhoSee({ db }: Context, authorId: string, userIds: string[]): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const blocks = await db
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where('blockedId', '=', authorId)
+    .where('blockerId', 'in', userIds)
+    .execute();
+  return userIds.filter((userId) => !blocks.some(({ blockerId }) => blockerId === userId));
+}
+
+const TOPICS_THAT_HIDE = ['blocks', 'members', 'notifications', 'posts', 'parking', 'listings'];
+
+export function setBlock(ctx: MemberContext, blockedId: string, blocked: boolean): Promise<void> {
+  const { userId: blockerId } = ctx;
   if (!ctx.estate.hasLivedHere(blockedId)) throw new Refusal('not_found');
   if (blockedId === blockerId) throw new Refusal('not_yourself');
-  if (blocked)
-    await db
-      .insertInto('blocks')
-      .values({ blockerId, blockedId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  else
-    await db
-      .deleteFrom('blocks')
-      .where('blockerId', '=', blockerId)
-      .where('blockedId', '=', blockedId)
-      .execute();
-  for (const topic of ['blocks', 'members', 'notifications', 'posts', 'parking', 'listings'])
-    tellUsers(ctx, [blockerId], 'changed', { topic });
+  return transact(ctx, async (tx) => {
+    if (blocked) {
+      await tx.db
+        .insertInto('blocks')
+        .values({ blockerId, blockedId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      for (const feature of tx.services.features) await feature.onBlock?.(tx, blockedId);
+    } else {
+      await tx.db
+        .deleteFrom('blocks')
+        .where('blockerId', '=', blockerId)
+        .where('blockedId', '=', blockedId)
+        .execute();
+    }
+    for (const topic of TOPICS_THAT_HIDE) tellUsers(tx, [blockerId], 'changed', { topic });
+  });
 }

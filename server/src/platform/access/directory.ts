@@ -34,6 +34,7 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
       'buildingId',
       'buildings.name as buildingName',
       'joinedAt',
+      'nameOnLeaving',
     ])
     .where('memberships.estateId', '=', estateId)
     .where('joinedAt', 'is not', null)
@@ -43,11 +44,20 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
   const zone = Zone.named(estate.timeZone);
   const people = new Map<string, Person>();
   const sortable: { key: string; member: Member }[] = [];
-  for (const { id, displayName, photoUrl, status, buildingId, buildingName, joinedAt } of rows) {
+  for (const {
+    id,
+    displayName,
+    photoUrl,
+    status,
+    buildingId,
+    buildingName,
+    joinedAt,
+    nameOnLeaving,
+  } of rows) {
     const person =
       status === 'active'
         ? { id, displayName, photoUrl, buildingName, active: true }
-        : departed(id, displayName);
+        : departed(id, nameOnLeaving ?? displayName);
     people.set(id, person);
     if (person.active) {
       sortable.push({

@@ -54,6 +54,8 @@ export interface Tables {
     status: MembershipStatus;
     requestedAt: number;
     joinedAt: number | null;
+    /** What the estate goes on calling someone who left, so that they cannot write to it by renaming themselves. */
+    nameOnLeaving?: string | null;
   };
 }
 
