@@ -25,7 +25,7 @@ interface FormOptions<Values extends FieldValues, Output> {
    * A send that seemed to fail may have been stored. Any change then makes a new item, unless this says that
    * it is still the same one, whose sender must then bring the stored item up to date. Pass a constant.
    */
-  isSameItem?(before: Values, after: Values): boolean;
+  isSameItem?(before: NoInfer<Values>, after: NoInfer<Values>): boolean;
 }
 
 export interface DraftedForm<Values extends FieldValues, Output> extends UseFormReturn<

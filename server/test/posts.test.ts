@@ -55,6 +55,21 @@ describe('reading', () => {
     ]);
   });
 
+  test('a first page that has been read follows every change, and each reader has their own reaction', async () => {
+    const { id } = await anna.post('/posts', rich`Hi ${ola}`);
+    const top = async (person) => (await person.get('/posts')).items[0];
+    await top(ola);
+    await ola.put(`/posts/${id}/reaction`, { kind: 'wow' });
+    expect([await top(ola), await top(anna)]).toMatchObject([
+      { myReaction: 'wow' },
+      { myReaction: null, reactions: { wow: 1 } },
+    ]);
+    await ola.patch('/me', { displayName: 'Oleńka' });
+    expect((await top(anna)).text).toBe('Hi @Oleńka');
+    await anna.patch(`/posts/${id}`, { text: 'Bye' });
+    expect((await top(ola)).text).toBe('Bye');
+  });
+
   test("times carry the estate's offset", async () => {
     expect((await anna.post('/posts', { text: 'Now' })).createdAt).toMatch(/^2027-06-\d\dT09:00:00\+02:00$/);
   });

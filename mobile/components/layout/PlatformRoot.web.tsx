@@ -6,6 +6,8 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
-export const AboveKeyboard = PlatformRoot;
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
 
 export { ScrollView as FieldScroller } from 'react-native';

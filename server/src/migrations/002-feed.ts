@@ -16,6 +16,7 @@ create table posts (
   "createdAt" bigint not null,
   "editedAt" bigint,
   "editedByAdmin" integer not null,
+  hashtags bytetext not null,
   body bytetext not null
 );
 create index posts_newest on posts ("estateId", id);
@@ -41,9 +42,10 @@ create table "estateTags" (
 );
 
 create table "postMentions" (
+  "estateId" bytetext not null references estates,
   "userId" bytetext not null references users,
   "postId" bytetext not null references posts on delete cascade,
-  primary key ("userId", "postId")
+  primary key ("userId", "estateId", "postId")
 );
 create index mentions_by_post on "postMentions" ("postId");
 

@@ -9,6 +9,7 @@ import {
   type EstateContext,
   type Services,
 } from './context';
+import { insertion } from './database/precompiled';
 import type { Tables } from './database/tables';
 import { newId } from './ids';
 
@@ -18,23 +19,22 @@ export interface Job<Payload> {
   run(tx: EstateContext, payload: Payload): Promise<void>;
 }
 
+const insertJob = insertion('jobs');
+
 export async function enqueue<Payload>(
   tx: EstateContext,
   job: Job<Payload>,
   payload: Payload,
   runAt = tx.now,
 ): Promise<void> {
-  await tx.db
-    .insertInto('jobs')
-    .values({
-      id: newId(tx.now),
-      estateId: tx.estate.id,
-      kind: job.kind,
-      payload: JSON.stringify(payload),
-      runAt,
-      failures: 0,
-    })
-    .execute();
+  await insertJob(tx, {
+    id: newId(tx.now),
+    estateId: tx.estate.id,
+    kind: job.kind,
+    payload: JSON.stringify(payload),
+    runAt,
+    failures: 0,
+  });
   if (runAt <= tx.now) afterCommit(tx, ({ services }) => services.jobs.runDue());
 }
 

@@ -2,6 +2,7 @@ import { isResolvable, type Post, type postApi, type PostCategory, type Received
 import { requireAdmin, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
 import { transact, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
+import { insertion } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
 import { invalidField, Refusal } from '../../platform/errors';
 import { enqueue } from '../../platform/jobs';
@@ -14,7 +15,7 @@ import { checkText } from './mentions';
 import { notifyMentioned, spreadPost } from './post-notices';
 import { getPost, holdPost } from './posts';
 import type { PostRow } from './tables';
-import { indexTags, unindexTags } from './tags';
+import { hashtagsIn, indexTags, unindexTags } from './tags';
 
 function checkStanding(ctx: MemberContext, category: PostCategory, important: boolean): void {
   if (category === 'announcement' || important) requireAdmin(ctx);
@@ -22,10 +23,15 @@ function checkStanding(ctx: MemberContext, category: PostCategory, important: bo
     throw invalidField('important', { problem: 'important_needs_announcement' });
 }
 
-async function indexText(tx: MemberContext, { id: postId, body }: PostRow): Promise<void> {
-  await indexTags(tx, postId, body);
-  const mentions = mentionedIn(body).map((userId) => ({ userId, postId }));
-  if (mentions.length > 0) await tx.db.insertInto('postMentions').values(mentions).execute();
+const insertPost = insertion('posts');
+const insertMention = insertion('postMentions');
+
+async function indexText(
+  tx: MemberContext,
+  { id: postId, estateId, body, hashtags }: PostRow,
+): Promise<void> {
+  await indexTags(tx, postId, hashtags);
+  for (const userId of mentionedIn(body)) await insertMention(tx, { estateId, userId, postId });
 }
 
 export async function createPost(ctx: MemberContext, input: Received<typeof postApi.create>): Promise<Post> {
@@ -40,6 +46,7 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
       authorId: tx.userId,
       category,
       body,
+      hashtags: hashtagsIn(tx, body),
       important: toFlag(important),
       resolved: 0,
       revision: 0,
@@ -53,7 +60,7 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
       editedAt: null,
       editedByAdmin: 0,
     };
-    await tx.db.insertInto('posts').values(post).execute();
+    await insertPost(tx, post);
     await indexText(tx, post);
     await notifyMentioned(tx, post, newlyMentioned);
     await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
@@ -101,6 +108,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
       .updateTable('posts')
       .set({
         body,
+        hashtags: hashtagsIn(tx, body),
         category,
         important: toFlag(important),
         resolved: isResolvable(category) ? before.resolved : 0,

@@ -1,7 +1,7 @@
 import {
   DAY,
-  hashtagsOf,
   limits,
+  reactionKinds,
   tagKey,
   type Page,
   type Photo,
@@ -13,6 +13,7 @@ import {
   type Received,
 } from '@estate/contract';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { EstateView } from '../../platform/access/directory';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
@@ -46,7 +47,7 @@ function describePost(row: ViewedRow, photos: Photo[], estate: EstateView): Post
     category: row.category,
     text: rich.text,
     mentions: rich.mentions,
-    hashtags: row.body.includes('#') ? hashtagsOf(rich) : [],
+    hashtags: row.hashtags ? row.hashtags.split(' ') : [],
     photoUrls: photos.map(({ url }) => url),
     photos,
     important: row.important === 1,
@@ -92,21 +93,11 @@ interface PostFilter {
   hideBlocked?: true;
 }
 
-const findPosts = precompiled((db, filter: PostFilter) => {
+function postsMatching(db: Db, filter: PostFilter) {
   const { estateId, viewerId, id, before, category, authorId, tag, mentionedId, importantSince } = filter;
   let posts = db
     .selectFrom('posts')
-    .select([
-      'posts.id',
-      'authorId',
-      'category',
-      'important',
-      'resolved',
-      'revision',
-      'photoCount',
-      'commentCount',
-    ])
-    .select(['like', 'love', 'laugh', 'wow', 'createdAt', 'editedAt', 'editedByAdmin', 'body'])
+    .select(['posts.id', 'revision'])
     .select((eb) =>
       eb
         .selectFrom('reactions')
@@ -114,8 +105,9 @@ const findPosts = precompiled((db, filter: PostFilter) => {
         .where('reactions.userId', '=', viewerId)
         .whereRef('reactions.postId', '=', 'posts.id')
         .as('myReaction'),
-    )
-    .where('posts.estateId', '=', estateId);
+    );
+  // A tag or a mention names the estate itself. Naming it here too would tempt SQLite to scan every post.
+  if (!tag && !mentionedId) posts = posts.where('posts.estateId', '=', estateId);
   if (filter.hideBlocked) posts = posts.where(shownTo(db, viewerId));
   if (id) posts = posts.where('posts.id', '=', id);
   if (category) posts = posts.where('category', '=', category);
@@ -138,30 +130,58 @@ const findPosts = precompiled((db, filter: PostFilter) => {
       query.innerJoin('postMentions', (join) =>
         join
           .onRef('postMentions.postId', '=', 'posts.id')
-          .on('postMentions.userId', '=', mentionedId as string),
+          .on('postMentions.userId', '=', mentionedId as string)
+          .on('postMentions.estateId', '=', estateId),
       ),
     )
     .$if(before !== undefined, (query) => query.where(order, '<', before as string))
     .$if(importantSince !== undefined, (query) => query.orderBy('createdAt', 'desc'))
     .orderBy(order, 'desc')
     .limit(filter.limit);
-});
+}
+
+const findRevisions = precompiled(postsMatching);
+
+const findPosts = precompiled((db, filter: PostFilter) =>
+  postsMatching(db, filter)
+    .select(['authorId', 'category', 'important', 'resolved', 'photoCount', 'commentCount', ...reactionKinds])
+    .select(['createdAt', 'editedAt', 'editedByAdmin', 'hashtags', 'body']),
+);
+
+/** Everyone reads the same first pages. A post looks the same until its revision or a name changes. */
+const lately = new LRUCache<string, { post: Post; directoryStamp: string }>({ max: 2000 });
+
+async function recall(ctx: MemberContext, filter: PostFilter): Promise<Post[] | null> {
+  const posts: Post[] = [];
+  for (const { id, revision, myReaction } of await findRevisions(ctx, filter)) {
+    const known = lately.get(id);
+    if (known?.post.revision !== revision || known.directoryStamp !== ctx.estate.directoryStamp) return null;
+    posts.push(known.post.myReaction === myReaction ? known.post : { ...known.post, myReaction });
+  }
+  return posts;
+}
 
 async function pageOfPosts(
   ctx: MemberContext,
   { cursor, limit }: Paging,
-  filter: Partial<PostFilter>,
+  narrowed: Partial<PostFilter>,
 ): Promise<Page<Post>> {
-  const rows = await findPosts(ctx, {
-    estateId: ctx.estate.id,
+  const { id: estateId, directoryStamp } = ctx.estate;
+  const filter: PostFilter = {
+    estateId,
     viewerId: ctx.userId,
     limit: limit + 1,
     before: idCursor(cursor),
     hideBlocked: true,
-    ...filter,
-  });
-  const { items, nextCursor } = toPage(rows, limit, ({ id }) => id);
-  return { items: await describePosts(ctx, items), nextCursor };
+    ...narrowed,
+  };
+  const isCommon = !cursor && !filter.tag && !filter.authorId && !filter.mentionedId;
+  let posts = isCommon ? await recall(ctx, filter) : null;
+  if (!posts) {
+    posts = await describePosts(ctx, await findPosts(ctx, filter));
+    if (isCommon) for (const post of posts) lately.set(post.id, { post, directoryStamp });
+  }
+  return toPage(posts, limit, ({ id }) => id);
 }
 
 export function listPosts(ctx: MemberContext, input: Received<typeof postApi.list>): Promise<Page<Post>> {

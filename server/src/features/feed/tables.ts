@@ -18,6 +18,8 @@ export interface PostRow extends WritingRow, Record<ReactionKind, number> {
   important: Flag;
   resolved: Flag;
   revision: number;
+  /** In lowercase, with spaces between. `postTags` serves the search. */
+  hashtags: string;
   photoCount: number;
   commentCount: number;
 }
@@ -36,7 +38,7 @@ declare module '../../platform/database/tables' {
     /** `tag` is in lowercase, and `key` is also without accents. */
     postTags: { estateId: string; key: string; postId: string; tag: string };
     estateTags: { estateId: string; key: string; tag: string; uses: number };
-    postMentions: { userId: string; postId: string };
+    postMentions: { estateId: string; userId: string; postId: string };
     reactions: { postId: string; userId: string; kind: ReactionKind };
   }
 }

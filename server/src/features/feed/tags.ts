@@ -3,8 +3,22 @@ import type { MemberContext } from '../../platform/context';
 import { wholePage } from '../../platform/paging';
 import { readText } from '../people/stored-text';
 
-export async function indexTags({ db, estate }: MemberContext, postId: string, body: string): Promise<void> {
-  const byKey = new Map(hashtagsOf(readText(body, estate)).map((tag) => [tagKey(tag), tag]));
+/** In the form in which a post stores them. */
+export function hashtagsIn({ estate }: MemberContext, body: string): string {
+  return hashtagsOf(readText(body, estate)).join(' ');
+}
+
+export async function indexTags(
+  { db, estate }: MemberContext,
+  postId: string,
+  hashtags: string,
+): Promise<void> {
+  const byKey = new Map(
+    hashtags
+      .split(' ')
+      .filter(Boolean)
+      .map((tag) => [tagKey(tag), tag]),
+  );
   if (byKey.size === 0) return;
   // In one order, so that two posts cannot wait for each other's counters.
   const tags = [...byKey].sort().map(([key, tag]) => ({ estateId: estate.id, key, tag }));

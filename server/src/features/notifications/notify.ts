@@ -2,11 +2,13 @@ import { preferenceOf, type NotificationKind, type Push } from '@estate/contract
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
 import { afterCommit, type Context, type EstateContext } from '../../platform/context';
-import { toFlag } from '../../platform/database/tables';
+import { precompiled } from '../../platform/database/precompiled';
+import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { tellUsers } from '../../platform/realtime/realtime';
 import { previewOf, readText } from '../people/stored-text';
 import './tables';
+import { findTargets, type Audience } from './targets';
 
 export interface Alert {
   kind: NotificationKind;
@@ -37,33 +39,16 @@ export function describeAlert({ kind, actorId, preview, link }: Alert, estate: E
 }
 
 /** Pushes to active members' devices after the commit, leaving nothing in their inboxes. */
-export function push(
-  tx: EstateContext,
-  audience: { only: readonly string[] } | { except: readonly string[] },
-  alert: Alert,
-): void {
+export function push(tx: EstateContext, audience: Audience, alert: Alert): void {
   const { actorId } = alert;
   const preference = alert.urgent ? null : preferenceOf[alert.kind];
   if ('only' in audience && audience.only.length === 0) return;
 
-  afterCommit(tx, async ({ db, services }) => {
-    let devices = db
-      .selectFrom('devices')
-      .select(['pushToken', 'platform', 'sessionId'])
-      .where('estateId', '=', tx.estate.id);
-    if (preference) devices = devices.where(preference, '=', 1);
-    if (actorId) devices = devices.where('userId', '<>', actorId);
-    if (actorId && alert.blockable) {
-      devices = devices.where(
-        'userId',
-        'not in',
-        db.selectFrom('blocks').select('blockerId').where('blockedId', '=', actorId),
-      );
-    }
-    if ('only' in audience) devices = devices.where('userId', 'in', audience.only);
-    else if (audience.except.length > 0) devices = devices.where('userId', 'not in', audience.except);
+  const filter = { estateId: tx.estate.id, preference, actorId, blockable: alert.blockable ?? false };
 
-    const targets = await devices.execute();
+  afterCommit(tx, async (ctx) => {
+    const { services } = ctx;
+    const targets = await findTargets(ctx, audience, filter);
     if (targets.length > 0)
       await services.pushSender.send(
         targets,
@@ -80,6 +65,17 @@ export function tellInboxes(tx: Context, rows: { userId: string }[]): void {
     { topic: 'notifications' },
   );
 }
+
+type Row = Tables['notifications'];
+
+const insertAll = (db: Db, rows: Row[]) =>
+  db
+    .insertInto('notifications')
+    .values(rows)
+    .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
+    .returning('userId');
+
+const insertOne = precompiled((db, row: Row) => insertAll(db, [row]));
 
 /** Writes to each person's inbox in this transaction, then pushes. Never to the actor, and never twice. */
 export async function notify(tx: EstateContext, userIds: Iterable<string>, notice: Notice): Promise<void> {
@@ -98,21 +94,18 @@ export async function notify(tx: EstateContext, userIds: Iterable<string>, notic
     preview: previewOf(notice.preview),
   };
 
-  for (const batch of batches(recipients)) {
-    const told = await tx.db
-      .insertInto('notifications')
-      .values(
-        batch.map((userId) => ({
-          ...shared,
-          id: newId(tx.now),
-          userId,
-          blockable: toFlag(notice.blockable ?? false),
-          read: 0 as const,
-        })),
-      )
-      .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
-      .returning('userId')
-      .execute();
+  const blockable = toFlag(notice.blockable ?? false);
+  const rows = recipients.map((userId) => ({
+    ...shared,
+    id: newId(tx.now),
+    userId,
+    blockable,
+    read: 0 as const,
+  }));
+  for (const batch of batches(rows)) {
+    const told = await (batch.length === 1
+      ? insertOne(tx, batch[0] as Row)
+      : insertAll(tx.db, batch).execute());
     tellInboxes(tx, told);
     push(tx, { only: told.map(({ userId }) => userId) }, notice);
   }

@@ -2,6 +2,7 @@ import { API_ROOT, type Photo } from '@estate/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import { afterCommit, type Context, type MemberContext } from '../../platform/context';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Flag, Tables } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 
@@ -34,15 +35,18 @@ export function photoOf({
   return { url, listUrl: `${url}?size=list`, width, height, placeholder };
 }
 
-/** Each item's photos, in order. */
-export async function photosOf({ db }: Context, itemIds: string[]): Promise<(itemId: string) => Photo[]> {
-  if (itemIds.length === 0) return () => [];
-  const rows = await db
+const findPhotos = precompiled((db, itemIds: string[]) =>
+  db
     .selectFrom('uploads')
     .select(['id', 'itemId', 'width', 'height', 'placeholder'])
-    .where('itemId', 'in', itemIds)
-    .orderBy('position')
-    .execute();
+    .where('itemId', 'in', Object.values(itemIds))
+    .orderBy('position'),
+);
+
+/** Each item's photos, in order. For one page of items at most. */
+export async function photosOf(ctx: Context, itemIds: string[]): Promise<(itemId: string) => Photo[]> {
+  if (itemIds.length === 0) return () => [];
+  const rows = await findPhotos(ctx, itemIds);
   const byItem = groupBy(rows, ({ itemId }) => itemId);
   return (itemId) => byItem.get(itemId)?.map(photoOf) ?? [];
 }

@@ -12,6 +12,8 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
+// Each further thread keeps memory of its own, and a photo of 1,600 px is quick with one.
+sharp.concurrency(1);
 sharp.cache(false);
 
 export interface Picture {

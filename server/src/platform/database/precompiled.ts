@@ -1,6 +1,6 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Context } from '../context';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 
 class Slot {
   constructor(readonly name: string) {}
@@ -28,4 +28,11 @@ export function precompiled<Args extends object, Row>(
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
+}
+
+/** A precompiled insert of one row. */
+export function insertion<Table extends keyof Tables>(
+  table: Table,
+): (ctx: Context, row: Tables[Table]) => Promise<unknown> {
+  return precompiled((db, row: Tables[Table]) => db.insertInto(table).values(row as never));
 }

@@ -9,6 +9,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type SqliteDialectConfig,
+  type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -69,15 +70,42 @@ async function describeTables(tx: Db): Promise<TableShape[]> {
   }));
 }
 
+/** better-sqlite3 is slow to build row objects, so it returns arrays and they are built here. */
+function prepare(database: Database.Database, text: string): SqliteStatement {
+  // SQLite plans a statement anew each time a bare parameter is bound as its limit.
+  const statement = database.prepare<unknown[], unknown[]>(text.replaceAll(' limit ?', ' limit +?'));
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  statement.raw();
+
+  function toRow(values: unknown[]): object {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at++) row[names[at] as string] = values[at];
+    return row;
+  }
+
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 export function openSqlite(file: string): Engine {
   const database = new Database(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Busy pages are then copied from the log once in 32 MB of writes, not once in 4.
+  database.pragma('wal_autocheckpoint = 8000');
 
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => database.prepare(text),
+    memoMethod: (text) => prepare(database, text),
   });
   const config: SqliteDialectConfig = {
     database: { prepare: (text) => statements.memo(text), close: () => database.close() },

@@ -42,10 +42,11 @@ function mount(app: FastifyInstance, services: Services, route: Route): void {
         readPhoto: () => readPhoto(request),
       });
       logIfSlow(services.log, name, startedAt);
-      return reply
-        .headers(headers)
-        .code(result === undefined ? 204 : 200)
-        .send(result);
+      reply.headers(headers);
+      if (result === undefined) return reply.code(204).send();
+      if (endpoint.photo === 'download') return reply.send(result);
+      // As bytes, since a string would be encoded once for its length and again for the socket.
+      return reply.type('application/json; charset=utf-8').send(Buffer.from(JSON.stringify(result)));
     },
   });
 }
