@@ -33,7 +33,7 @@ export function InboxRow({
       {avatar}
       <Column grow>
         <Row align="flex-start">
-          <Words kind="label" numberOfLines={2} grow>
+          <Words kind="label" grow>
             {title}
           </Words>
           <Words kind="meta" ink="second" style={styles.time}>

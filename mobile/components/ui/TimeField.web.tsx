@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { corners, typeScale } from '@/constants/theme';
 import { useIsDark, usePalette } from '@/lib/theme';
+import { wall } from '@/lib/time/wall-clock';
 import { FieldFrame } from './FieldFrame';
 import type { TimeFieldProps } from './time-field';
 
@@ -8,6 +10,7 @@ const INPUT_TYPES = { datetime: 'datetime-local', date: 'date', time: 'time' };
 
 /** The browser's own input, whose value has no time zone. */
 export function TimeField({ mode = 'datetime', value, onChange, ...frame }: TimeFieldProps): ReactNode {
+  const { t } = useTranslation();
   const hues = usePalette();
   const colorScheme = useIsDark() ? 'dark' : 'light';
   // A half-typed value is empty, or in the year 0002. It stays in the input and goes no further.
@@ -20,7 +23,11 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
   }
 
   return (
-    <FieldFrame {...frame}>
+    // The browser orders day and month by its own language, so the date is also put in words.
+    <FieldFrame
+      {...frame}
+      hint={frame.hint ?? (mode === 'time' ? undefined : wall(value).format(t('time.dayWithYearFormat')))}
+    >
       <input
         type={INPUT_TYPES[mode]}
         aria-label={frame.label}
