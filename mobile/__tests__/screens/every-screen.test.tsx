@@ -9,9 +9,7 @@ test.each(allScreens('app'))('%s renders against the real server', async (route)
   await screen.findAllByRole('heading');
   await waitFor(() => {
     expect(queryClient.isFetching()).toBe(0);
-    expect(screen.queryAllByLabelText('Loading').filter(({ props }) => props.role === 'progressbar')).toEqual(
-      [],
-    );
+    expect(screen.queryAllByRole('progressbar').length).toBe(0);
   });
   expect(app.getPathname()).toBe(url.split('?')[0]);
   expect(screen.queryByText(/^(Something went wrong|This could not be loaded|Offline$)/)).toBeNull();

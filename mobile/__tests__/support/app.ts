@@ -1,7 +1,9 @@
 import { act, cleanupAsync, configure, getMockContext, renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/query-client';
 import { endSession, startSession } from '@/lib/session/lifecycle';
+import { closePersonalStorage } from '@/lib/session/personal-storage';
 import { useConnection } from '@/lib/stores/connection.store';
+import { useDrafts } from '@/lib/stores/drafts.store';
 import { useSession } from '@/lib/stores/session.store';
 
 export const SERVER = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -33,7 +35,10 @@ afterEach(async () => {
 /** Starts the app from cold, with whatever it has stored. */
 export async function launch(initialUrl = '/') {
   await cleanupAsync();
+  closePersonalStorage();
   queryClient.clear();
+  useDrafts.setState({}, true);
+  useConnection.setState({ hasNetwork: true });
   useSession.setState({ session: undefined });
   const app = renderRouter('./app', { initialUrl });
   await act(async () => {});
