@@ -50,6 +50,7 @@ describe('prices', () => {
 
   test.each([
     ['1.500', 'ambiguous_price'],
+    ['1500,000', 'ambiguous_price'],
     ['', 'required'],
     ['-5', 'bad_price'],
     ['5k', 'bad_price'],

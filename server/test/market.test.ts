@@ -240,3 +240,16 @@ test('a chat about a listing is its own, follows its title and outlasts it', asy
     unreadCount: 1,
   });
 });
+
+test("a removed listing's title leaves its chats too", async () => {
+  const { admin, add } = await server.foundEstate();
+  const seller = await add('Seller');
+  const { id } = await seller.post('/listings', {
+    title: 'Sofa, flat 21',
+    priceMinor: 0,
+    photoUrls: [await uploadPhoto(seller)],
+  });
+  const chat = await admin.post('/conversations', { memberIds: [seller.id], listingId: id });
+  await seller.delete(`/listings/${id}`);
+  expect((await admin.get(`/conversations/${chat.id}`)).subject).toBeNull();
+});

@@ -211,3 +211,12 @@ test('when the last member goes, no one is left waiting and the code ends', asyn
   expect((await ola.get('/me')).membership).toBeNull();
   expect(await ola.try.get(`/join/${joinCode}`)).toEqual(unknownCode);
 });
+
+test('undoing a rejection whose building has gone lets the person ask again', async () => {
+  const estate = await server.foundEstate();
+  const ola = await estate.apply('Ola', { building: 1 });
+  await estate.admin.post('/admin/memberships/reject', { ids: [ola.membershipId] });
+  await estate.admin.delete(`/admin/buildings/${estate.buildings[1].id}`);
+  await estate.admin.post(`/admin/memberships/${ola.membershipId}/reopen`);
+  expect((await ola.post('/join', application(estate))).buildingName).toBe('Alder House');
+});

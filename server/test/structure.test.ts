@@ -109,3 +109,15 @@ test.each([
     refusal(400, 'invalid', { fields: { [field]: expect.any(String) } }),
   );
 });
+
+test("pasting another phase's building names is refused, not ignored", async () => {
+  const { admin } = await server.foundEstate();
+  const [first, second] = [
+    await admin.post('/admin/phases', { name: 'I' }),
+    await admin.post('/admin/phases', { name: 'II' }),
+  ];
+  await admin.post('/admin/buildings', { names: ['A'], phaseId: first.id });
+  expect(
+    (await admin.try.post('/admin/buildings', { names: ['a', 'B'], phaseId: second.id })).body.code,
+  ).toBe('building_in_other_phase');
+});

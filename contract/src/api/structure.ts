@@ -9,6 +9,10 @@ export const structureRefusals = {
   phase_has_buildings: [409, 'This phase still has buildings. Move or remove them first'],
   too_many_phases: [409, `An estate can have at most ${limits.phases} phases`],
   building_name_taken: [409, 'Another building has this name'],
+  building_in_other_phase: [
+    409,
+    'One of these names belongs to a building of another phase. Give each building its own name',
+  ],
   building_has_residents: [409, 'Members live in this building. It can be removed once they have all left'],
   building_has_requests: [409, 'Someone is asking to join in this building. Answer the request first'],
   too_many_buildings: [409, `An estate can have at most ${limits.buildings} buildings`],

@@ -31,6 +31,7 @@ function splitDecimals(amount: string, digits: number): [whole: string, decimals
   const at = Math.max(amount.lastIndexOf('.'), amount.lastIndexOf(','));
   if (at < 0) return [amount, ''];
   const split: [string, string] = [amount.slice(0, at), amount.slice(at + 1)];
+  if (digits < 3 && /^[1-9]\d{3,}[.,]\d{3}$/.test(amount)) return null;
   if (!GROUPED.test(amount)) return split;
   if (!/^\d+[.,]\d+$/.test(amount)) return [amount, ''];
   if (amount.includes(',')) return digits === 3 ? null : [amount, ''];

@@ -51,12 +51,17 @@ export async function catchUp(id: string): Promise<Transcript> {
   for (let cursor: string | null | undefined; cursor !== null;) {
     const page: { items: Message[]; nextCursor: string | null } = await request(chatApi.messages, {
       id,
-      after: lastSeqOf(known),
+      after: lastSeqOf(known) - 1,
       cursor,
       limit: limits.largestPage,
     });
     missed.push(...page.items);
     cursor = page.nextCursor;
+  }
+  // The last one known is asked for again. If it is gone, as after the server was restored, so is the copy.
+  if (missed[0]?.id !== known.messages[known.messages.length - 1]?.id) {
+    editCached<Transcript>(transcriptKey(id), () => ({ messages: [], olderCursor: null }));
+    return catchUp(id);
   }
   matchEchoes(missed);
   const latest = cached(id) ?? known;
@@ -73,13 +78,13 @@ export async function loadOlder(id: string): Promise<void> {
   }));
 }
 
-/** Takes the next message as it is. One that skips a number means that others were missed. */
+/** Takes the next message as it is. Any other new one means that the copy is out of step. */
 export function receiveMessage(message: Message): void {
   const queryKey = transcriptKey(message.conversationId);
   const transcript = cached(message.conversationId);
   if (transcript && message.seq === lastSeqOf(transcript) + 1) {
     editCached<Transcript>(queryKey, () => ({ ...transcript, messages: [...transcript.messages, message] }));
-  } else if (message.seq > lastSeqOf(transcript)) {
+  } else if (!transcript?.messages.some(({ id }) => id === message.id)) {
     // A first load that is under way may have been answered before this message was stored.
     void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
   }

@@ -1,7 +1,9 @@
 import type { Conversation, ConversationDetail, Message, Page } from '@estate/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
+import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { cursorParts, toPage, type Paging } from '../../platform/paging';
 import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
@@ -145,4 +147,16 @@ export async function countUnread({ db, userId, estate }: MemberContext): Promis
     .where('estateId', '=', estate.id)
     .executeTakeFirstOrThrow();
   return { count: count ?? 0 };
+}
+
+/** The chats about these items stay, without their titles. */
+export async function forgetSubjects<Table extends keyof Tables>(
+  { db }: EstateContext,
+  subjectIds: SelectQueryBuilder<Tables, Table, { id: string }>,
+): Promise<void> {
+  await db
+    .updateTable('conversations')
+    .set({ subjectTitle: null })
+    .where('subjectId', 'in', subjectIds)
+    .execute();
 }

@@ -5,6 +5,7 @@ import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 import { tellEstate, tellUsers } from '../../platform/realtime/realtime';
+import { forgetSubjects } from '../chat/conversations';
 import { dropReports } from '../reports/queue';
 import { discardWhere, setPhotos } from '../uploads/attachments';
 import { getListing, holdListing } from './listings';
@@ -107,6 +108,7 @@ export async function withdrawListings(tx: EstateContext, by: 'id' | 'sellerId',
     .where('estateId', '=', estate.id)
     .where(by, '=', id);
   await discardWhere(tx, (eb) => eb('itemId', 'in', withdrawn));
+  await forgetSubjects(tx, withdrawn);
   const reported = await db
     .selectFrom('reports')
     .select('itemId')

@@ -150,7 +150,10 @@ export function undoRejection(ctx: MemberContext, { id }: { id: string }): Promi
   return transact(ctx, async (tx) => {
     const userId = await userBehind(tx, id, 'rejected');
     await requireNoMembership(tx, userId, 'joined_elsewhere');
-    await tx.db.updateTable('memberships').set({ status: 'pending' }).where('id', '=', id).execute();
+    const request = tx.db.updateTable('memberships').where('id', '=', id);
+    await request.set({ status: 'pending' }).execute();
+    // If their building has been removed since, they are free to ask again with another.
+    await request.set({ status: 'left', unit: '' }).where('buildingId', 'is', null).execute();
     await announceChange(tx, tx.estate.id, [userId]);
   });
 }

@@ -15,6 +15,12 @@ async function requirePhase(tx: EstateContext, phaseId: string | null): Promise<
 async function insertMissing(tx: EstateContext, names: string[], phaseId: string | null): Promise<void> {
   await requirePhase(tx, phaseId);
   const buildings = await buildingsOf(tx);
+  const named = new Set(names.map(nameKey));
+  if (
+    phaseId &&
+    buildings.some((each) => named.has(nameKey(each.name)) && each.phaseId && each.phaseId !== phaseId)
+  )
+    throw new Refusal('building_in_other_phase');
   const taken = new Set(buildings.map(({ name }) => nameKey(name)));
   const missing = names.filter((name) => !taken.has(nameKey(name)));
   if (missing.length === 0) return;

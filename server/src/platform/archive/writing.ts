@@ -33,7 +33,8 @@ async function writeTable(
   await pipeline(async function* () {
     for await (const row of engine.stream(tx, inOrder)) {
       count++;
-      yield `${JSON.stringify(row)}\n`;
+      // JSON leaves these two separators raw, and newer Node ends a line at them.
+      yield `${JSON.stringify(row).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;
     }
   }, createWriteStream(file));
   return count;

@@ -56,5 +56,4 @@ export const time = {
   hoursAgo: '{{count}} h ago',
   from: 'From',
   until: 'Until',
-  done: 'Done',
 } as const;

@@ -3,7 +3,6 @@ export const signIn = {
   body: 'Ask for help, lend a parking spot and keep up with your estate.',
   action: 'Sign in',
   demo: 'This is a demo. The residents are samples, and anyone can sign in as any of them.',
-  residents: 'Sign in as a sample resident',
   parts: {
     admin: 'Admin of the estate',
     lender: 'Owns a parking spot',
@@ -38,7 +37,6 @@ export const join = {
     'An admin of {{estate}} will check your request for {{building}}, unit {{unit}}. The Feed opens here as soon as they approve.',
   cancelRequest: 'Cancel request',
   cancelTitle: 'Cancel your request to join?',
-  keepWaiting: 'Keep waiting',
 } as const;
 
 export const founding = {

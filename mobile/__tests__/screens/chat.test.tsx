@@ -1,0 +1,20 @@
+import { act, screen } from 'expo-router/testing-library';
+import { editCached } from '@/lib/api/query-client';
+import { transcriptKey } from '@/lib/chat/transcript';
+import { foundEstate } from '../../../server/test/support/residents';
+import { openAs, SERVER } from '../support/app';
+
+test('a chat that is ahead of a restored server loads afresh', async () => {
+  const { admin, add } = await foundEstate(SERVER);
+  const ola = await add('Ola');
+  const { id } = await admin.post('/conversations', { memberIds: [ola.id] });
+  const kept = await admin.post(`/conversations/${id}/messages`, { body: 'In the backup' });
+  await openAs(ola, `/chat/${id}`);
+  await screen.findByText('In the backup');
+
+  const lost = [2, 3].map((seq) => ({ ...kept, id: `lost-${seq}`, seq, body: 'After the backup' }));
+  act(() => editCached(transcriptKey(id), (transcript) => ({ ...transcript, messages: [kept, ...lost] })));
+  await admin.post(`/conversations/${id}/messages`, { body: 'After the restore' });
+  await screen.findByText('After the restore');
+  expect(screen.queryAllByText('After the backup').length).toBe(0);
+});
