@@ -8,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
 import { BlankSlate } from '@/components/shared/BlankSlate';
 import { PagedList } from '@/components/shared/PagedList';
+import { Placeholder } from '@/components/shared/Placeholder';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
 import { corners, floatingShadow, space } from '@/constants/theme';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useWaitsForHighlights } from '@/hooks/useHighlights';
 import { useFeed } from '@/hooks/usePosts';
 import { resetFeedFilter, useFeedFilter } from '@/lib/stores/feed-filter.store';
 import { PostCard } from './PostCard';
@@ -22,12 +24,15 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
   const { category, mentionsMe, tag: typed, timesPosted } = useFeedFilter();
   const tag = useDebounced(tagKey(typed)) || undefined;
   const feed = useFeed({ category, mentionsMe, tag });
+  const waits = useWaitsForHighlights(feed.query);
   const isFiltered = Boolean(category ?? mentionsMe ?? tag);
 
   const list = useRef<FlatList<Post>>(null);
   useScrollToTop(list);
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(toTop, [category, mentionsMe, tag, timesPosted]);
+
+  if (waits) return <Placeholder />;
 
   const empty = isFiltered ? (
     <BlankSlate
