@@ -185,7 +185,13 @@ test('a running loan gets more time, is found occupied, ends early and is thanke
   await tap(page, 'Ask for more time');
   await tap(page, 'Send request');
   await expect(text(page, 'The spot is yours for longer')).toBeVisible();
+  await page.context().setOffline(true);
   await tap(page, 'The spot is occupied');
+  await expect(text(page, 'What else is free')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(text(page, 'Offline')).toBeHidden();
+  await tap(page, 'Tell the owner it is occupied');
+  await expect(text(page, 'Anna has your message.')).toBeVisible();
   await expect(cards(page, 'offer')).toContainText(['Spare']);
   expect((await anna.get('/conversations')).items[0].lastMessage.body).toContain('B-12 is occupied');
   await tap(page, 'End early');

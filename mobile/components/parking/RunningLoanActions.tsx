@@ -71,6 +71,8 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
   const end = useWrite(loanApi.endEarly);
   const openChat = useOpenChat();
   const message = useWrite(chatApi.send);
+  // The car needs another spot whether or not the message gets through.
+  const [isOccupied, setOccupied] = useState(false);
   const [reported, setReported] = useState(false);
   const name = loan.owner.displayName;
 
@@ -86,6 +88,7 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
   }
 
   function reportOccupied(): Promise<void> {
+    setOccupied(true);
     const body = t('loan.occupiedMessage', { label: loan.spotLabel });
     return openChat.run({ memberIds: [loan.owner.id], parkingOfferId: loan.offerId }, ({ id }) =>
       message.run({ id, body }, () => setReported(true)),
@@ -109,13 +112,13 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
           <ActionButton
             compact
             look="danger"
-            label={t('loan.occupied')}
+            label={t(isOccupied ? 'loan.tellOwner' : 'loan.occupied')}
             busy={openChat.pending || message.pending}
             onPress={reportOccupied}
           />
         )}
       </Column>
-      {reported && <Alternatives window={loan} exceptLabel={loan.spotLabel} />}
+      {isOccupied && <Alternatives window={loan} exceptLabel={loan.spotLabel} />}
     </>
   );
 }

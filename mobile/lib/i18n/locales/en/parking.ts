@@ -164,6 +164,7 @@ export const loan = {
   extended: 'The spot is yours for longer',
   moreAsked: 'You have asked to stay until {{until}}.',
   occupied: 'The spot is occupied',
+  tellOwner: 'Tell the owner it is occupied',
   occupiedMessage: 'Hi! Spot {{label}} is occupied by another car. Do you know whose it is?',
   occupiedSent: '{{name}} has your message.',
   thank: 'Say thank you',
