@@ -41,7 +41,9 @@ export function JoinForm({ estate: { code, estateName, buildings } }: { estate: 
           control={control}
           name="buildingId"
           label={t('join.building')}
-          choices={buildings.map(({ id, name }) => ({ value: id, label: name }))}
+          choices={buildings
+            .map(({ id, name }) => ({ value: id, label: name }))
+            .sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true }))}
         />
         <FormText
           control={control}
