@@ -1,5 +1,5 @@
 import { chatApi, type Message } from '@estate/contract';
-import { request } from '@/lib/api/http';
+import { hasCode, request } from '@/lib/api/http';
 import { askServer, isSocketOpen } from '@/lib/api/socket';
 import { randomId } from '@/lib/device/random-id';
 import { useConnection } from '@/lib/stores/connection.store';
@@ -21,7 +21,8 @@ export async function deliver(message: UnsentMessage): Promise<void> {
   try {
     receiveMessage(await transmit(message));
   } catch (error) {
-    showFailure(error);
+    // Offline, the banner and the message's own Retry say it all.
+    if (!hasCode(error, 'offline')) showFailure(error);
   } finally {
     useOutbox.setState(({ sending }) => ({ sending: sending.filter((each) => each !== clientId) }));
   }

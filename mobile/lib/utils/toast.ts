@@ -10,7 +10,7 @@ export function showToast(
     type: onPress ? 'alert' : 'done',
     text1: text,
     text2: detail,
-    visibilityTime: onPress ? 6000 : 2500,
+    visibilityTime: onPress ? 4000 : 2000,
     onPress() {
       Toast.hide();
       onPress?.();
@@ -20,7 +20,7 @@ export function showToast(
 
 export function showProblem(text: string): void {
   feel.failure();
-  Toast.show({ type: 'problem', text1: text, visibilityTime: 5000, onPress: () => Toast.hide() });
+  Toast.show({ type: 'problem', text1: text, visibilityTime: 3500, onPress: () => Toast.hide() });
 }
 
 export function showFailure(error: unknown): void {
