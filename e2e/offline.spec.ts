@@ -10,6 +10,8 @@ const test = base.extend({
   },
 });
 
+const BACK_ONLINE = 'The connection is back. Try again';
+
 const jpeg = () =>
   sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
     .jpeg()
@@ -40,6 +42,7 @@ test('11. Offline feed', async ({ open, estate }) => {
   await expect(text(page, "You're offline")).toBeVisible();
   await page.context().setOffline(false);
   await expect(text(page, 'Offline')).toBeHidden();
+  await expect(text(page, BACK_ONLINE)).toBeVisible();
   expect((await estate.admin.get('/posts')).items).toHaveLength(1);
   await tap(page, 'Post');
   await expect(cards(page, 'post')).toContainText(['Written in the lift', 'Loaded earlier']);
@@ -116,7 +119,7 @@ test('an upload is retried three times, the draft is kept, and a lost reply post
   await page.reload();
   gate.loseReplies('POST /api/v1/posts');
   await tap(page, 'Post');
-  await expect(text(page, "You're offline")).toBeVisible();
+  await expect(text(page, BACK_ONLINE)).toBeVisible();
   await field(page, 'Post text').fill('Better words');
   await tap(page, 'Post');
   await expect(cards(page, 'post')).toContainText(['Better words']);
@@ -151,8 +154,30 @@ test('new words after a lost reply make a new comment, and leave the first alone
   gate.loseReplies(`POST /api/v1/posts/${id}/comments`);
   await field(page, 'Write a comment').fill('I have a ladder');
   await tap(page, 'Send comment');
-  await expect(text(page, "You're offline")).toBeVisible();
+  await expect(text(page, BACK_ONLINE)).toBeVisible();
   await field(page, 'Write a comment').fill('Something else');
   await tap(page, 'Send comment');
   await expect(cards(page, 'comment')).toContainText(['I have a ladder', 'Something else']);
+});
+
+test('on a slow first load, the posts wait for what stands above them', async ({ open, estate }) => {
+  await estate.admin.post('/posts', { text: 'Water cut', category: 'announcement', important: true });
+  const page = await open(estate.admin, '/services');
+  const held = [];
+  await page.route('**/api/v1/posts/important*', (route) => void held.push(route));
+  await Promise.all([page.waitForResponse(/\/posts\?limit=1/), openTab(page, 'Feed')]);
+  await expect(cards(page, 'post')).toHaveCount(0);
+  await page.unrouteAll();
+  await Promise.allSettled(held.map((route) => route.continue()));
+  await expect(cards(page, 'post')).toHaveCount(1);
+  await expect(button(page, /^Important.*Water cut/)).toBeVisible();
+});
+
+test('the banner clears by itself after one lost request', async ({ open, estate, gate }) => {
+  const page = await open(estate.admin, `${gate.url}/services`);
+  await page.waitForLoadState('networkidle');
+  gate.loseReplies('GET /api/v1/conversations');
+  await openTab(page, 'Messages');
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expect(text(page, 'Offline')).toBeHidden();
 });

@@ -13,6 +13,7 @@ import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { feel } from '@/lib/device/touch';
 import { wordFailure, wordIssue } from '@/lib/i18n/failures';
+import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { dropDraft, saveDraft, useDrafts } from '@/lib/stores/drafts.store';
 
 interface FormOptions<Values extends FieldValues, Output> {
@@ -52,7 +53,8 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   const clientId = useRef(stored?.clientId ?? randomId());
   const submitting = useRef(false);
   const touched = useRef(stored !== undefined);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ words: string; wasOffline: boolean } | null>(null);
+  const isBackOnline = useConnection((connection) => Boolean(failure?.wasOffline) && !isOffline(connection));
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema, { error: wordIssue }),
     defaultValues: { ...defaults, ...(stored?.values as object) } as DefaultValues<Values>,
@@ -88,9 +90,9 @@ export function useDraftedForm<Values extends FieldValues, Output>({
     clientId.current = randomId();
   }
 
-  function fail(words: string): void {
+  function fail(words: string, wasOffline = false): void {
     feel.failure();
-    setFailure(words);
+    setFailure({ words, wasOffline });
   }
 
   async function attempt(save: () => Promise<unknown>): Promise<void> {
@@ -103,13 +105,14 @@ export function useDraftedForm<Values extends FieldValues, Output>({
       if (hasCode(error, 'not_found')) clientId.current = randomId();
       const fields = error instanceof ApiFailure ? error.fields : {};
       for (const [name, message] of Object.entries(fields)) form.setError(name as Path<Values>, { message });
-      fail(wordFailure(error));
+      fail(wordFailure(error), hasCode(error, 'offline'));
     }
   }
 
   return {
     ...form,
-    failure,
+    // Nothing is sent by itself, so the note stays and says what is left to do.
+    failure: isBackOnline ? t('common.backOnline') : (failure?.words ?? null),
     startOver() {
       reset(defaults);
       touched.current = false;

@@ -1,8 +1,8 @@
-import { chatApi } from '@estate/contract';
+import { accountApi, chatApi } from '@estate/contract';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { queryClient, refresh } from '@/lib/api/query-client';
+import { keyOf, queryClient, refresh } from '@/lib/api/query-client';
 import { holdSocket, onServerEvent, reconnectNow } from '@/lib/api/socket';
 import { receiveMessage } from '@/lib/chat/transcript';
 import { watchNetwork } from '@/lib/device/network';
@@ -10,6 +10,8 @@ import { followPostEvent } from '@/lib/feed/post-cache';
 import { isReacting } from '@/lib/feed/reactions';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
+
+const PROBE_INTERVAL = 3000;
 
 const refreshEverything = (): void => void queryClient.invalidateQueries();
 
@@ -48,6 +50,15 @@ function watchServer(): (() => void)[] {
   ];
 }
 
+/** One lost request marks the server as silent, and a quiet screen makes no other that would clear the mark. */
+function probeUntilAnswered(): () => void {
+  const timer = setInterval(
+    () => void queryClient.refetchQueries({ queryKey: keyOf(accountApi.me) }, { cancelRefetch: false }),
+    PROBE_INTERVAL,
+  );
+  return () => clearInterval(timer);
+}
+
 function stopAll(stops: (() => void)[]): () => void {
   return () => stops.forEach((stop) => stop());
 }
@@ -55,6 +66,8 @@ function stopAll(stops: (() => void)[]): () => void {
 /** Keeps the cache in step with the server. Call it once, at the root. */
 export function useLiveUpdates(): void {
   const token = useSession(({ session }) => session?.token);
+  const isServerSilent = useConnection(({ hasNetwork, serverAnswers }) => hasNetwork && !serverAnswers);
+  useEffect(() => (isServerSilent ? probeUntilAnswered() : undefined), [isServerSilent]);
   useEffect(() => stopAll(watchDevice()), []);
   useEffect(() => (token ? stopAll(watchServer()) : undefined), [token]);
 }

@@ -18,6 +18,7 @@ export const common = {
   free: 'Free',
   you: 'You',
   offline: 'Offline',
+  backOnline: 'The connection is back. Try again',
   notSaved: 'Not saved on this device',
   offlineEmpty: 'It will load when the connection is back.',
   loadFailed: 'This could not be loaded',
