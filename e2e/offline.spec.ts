@@ -178,6 +178,6 @@ test('the banner clears by itself after one lost request', async ({ open, estate
   await page.waitForLoadState('networkidle');
   gate.loseReplies('GET /api/v1/conversations');
   await openTab(page, 'Messages');
-  await expect(text(page, 'Offline')).toBeVisible();
-  await expect(text(page, 'Offline')).toBeHidden();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeHidden();
 });
