@@ -169,6 +169,7 @@ test('offline, a listed place still opens, and a rating says that it was not sen
   await estate.admin.post('/places', CLINIC);
   const page = await open(estate.admin, '/places');
   await tap(page, 'Linden Clinic, Clinic');
+  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await cards(page, 'place').click();
   await choose(page, '5 stars');
