@@ -9,10 +9,12 @@ import { RequestsTab } from '@/components/parking/RequestsTab';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
 import { Segments } from '@/components/ui/Segments';
-import { useParkingSummary } from '@/hooks/useParking';
+import { useOwnSpots, useParkingSummary } from '@/hooks/useParking';
 
 export default function ParkingRoute(): ReactNode {
   const { t } = useTranslation();
+  // Kept fresh here, so that the offer form opens with a spot that was only just registered.
+  useOwnSpots();
   const [tab, setTab] = useState(
     useLocalSearchParams<{ tab?: string }>().tab === 'requests' ? 'requests' : 'offers',
   );
