@@ -32,8 +32,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { appId: APP_ID, hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
-    // In a browser each screen's code loads when it is first opened.
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    // Screens are not split into bundles, or a browser could not open a new one offline.
+    ['expo-router', { sitemap: false }],
     'expo-web-browser',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useDevice } from '@/hooks/useNotifications';
 import { useLoans } from '@/hooks/useParking';
 import { pushGateway } from '@/lib/device/push-gateway';
-import { loadEveryScreen } from '@/lib/device/screen-code';
 import { listOf } from '@/lib/utils/destinations';
 
 /** Opens the item above its list, wherever in the app the notification found its reader. */
@@ -20,6 +19,5 @@ export function MemberServices(): null {
   // Loans are needed in a garage, with no signal, by someone who may never have opened their list.
   useLoans();
   useEffect(() => pushGateway.onOpen(openAboveList), []);
-  useEffect(() => void loadEveryScreen(), []);
   return null;
 }

@@ -1,10 +1,12 @@
 import { API_ROOT } from '@estate/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ServerImage } from '@/components/ui/ServerImage';
 import { usePalette } from '@/lib/theme';
 import { Pager } from './Pager';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { Zoomable } from './Zoomable';
 
 interface PhotoViewerProps {
   uploadIds: string[];
@@ -16,17 +18,27 @@ export function PhotoViewer({ uploadIds, index, onIndex }: PhotoViewerProps): Re
   const { t } = useTranslation();
   const { black } = usePalette();
   const [zoomedIds, setZoomedIds] = useState<string[]>([]);
-  const pages = uploadIds.map((id, at) => (
-    <ZoomablePhoto
-      key={id}
-      url={`${API_ROOT}/uploads/${encodeURIComponent(id)}`}
-      alt={t('photos.numbered', { number: at + 1, count: uploadIds.length })}
-      zoomed={zoomedIds.includes(id)}
-      onZoomed={(zoomed) =>
-        setZoomedIds((ids) => (zoomed ? [...ids, id] : ids.filter((each) => each !== id)))
-      }
-    />
-  ));
+  const pages = uploadIds.map((id, at) => {
+    const url = `${API_ROOT}/uploads/${encodeURIComponent(id)}`;
+    return (
+      <Zoomable
+        key={id}
+        zoomed={zoomedIds.includes(id)}
+        onZoomed={(zoomed) =>
+          setZoomedIds((ids) => (zoomed ? [...ids, id] : ids.filter((each) => each !== id)))
+        }
+      >
+        {/* The small copy has been seen already, so it shows at once, and offline. */}
+        <ServerImage url={`${url}?size=list`} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <ServerImage
+          url={url}
+          alt={t('photos.numbered', { number: at + 1, count: uploadIds.length })}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </Zoomable>
+    );
+  });
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: black }}>
       <Pager

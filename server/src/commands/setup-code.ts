@@ -1,7 +1,9 @@
 import { groupCode } from '@estate/contract';
+import { openDatabase } from '../app';
 import { issueSetupCode } from '../features/memberships/setup-codes';
-import { withStoredData } from './stored-data';
+import { readSettings } from '../platform/settings';
 
 export async function printSetupCode(): Promise<void> {
-  console.log(groupCode(await withStoredData({}, ({ db }) => issueSetupCode(db, Date.now()))));
+  const { db, close } = await openDatabase(readSettings('real', process.env), console.error);
+  console.log(groupCode(await issueSetupCode(db, Date.now()).finally(close)));
 }

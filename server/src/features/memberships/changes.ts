@@ -50,7 +50,7 @@ export function moveSockets(
 ): void {
   if (userIds.length === 0) return;
   afterCommit(tx, ({ services: { realtime } }) => {
-    realtime.io.in(userIds.map(rooms.user))[move](rooms.estate(estateId));
+    realtime.move(userIds.map(rooms.user), move, rooms.estate(estateId));
     realtime.emit([rooms.estate(estateId)], 'changed', { topic: 'members' });
   });
 }

@@ -53,7 +53,10 @@ export async function buildHttpServer(services: Services): Promise<FastifyInstan
   await app.register((web) => serveWebApp(web, services.settings));
 
   const { io } = services.realtime;
-  services.engine.shareEvents?.(io);
+  if (services.engine.shareEvents) {
+    services.engine.shareEvents(io);
+    services.realtime.relayToPeers();
+  }
   io.attach(app.server);
   serveSockets(services);
   app.addHook('preClose', async () => {

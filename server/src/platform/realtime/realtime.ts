@@ -18,9 +18,28 @@ export class Realtime {
     cors: { origin: '*' },
   });
 
+  private hasPeers = false;
+
+  /** Call once the server has an adapter that reaches other processes. */
+  relayToPeers(): void {
+    this.hasPeers = true;
+    this.io.on('relay', (to: string[], name: string, payload: unknown) =>
+      this.io.local.to(to).emit(name, payload),
+    );
+  }
+
+  /** The adapter would hold each event until the database had taken it, and so reorder them for this process's own sockets too. */
   emit<Name extends keyof ServerEvents>(to: string[], name: Name, payload: ServerEvents[Name]): void {
     // To Socket.IO, no rooms means everyone.
-    if (to.length > 0) this.io.to(to).emit<string>(name, payload);
+    if (to.length === 0) return;
+    this.io.local.to(to).emit<string>(name, payload);
+    if (this.hasPeers) this.io.serverSideEmit('relay', to, name, payload);
+  }
+
+  /** Takes the sockets of some rooms into another, or out of it: at once here, and then on every process. */
+  move(from: string[], move: 'socketsJoin' | 'socketsLeave', room: string): void {
+    this.io.local.in(from)[move](room);
+    if (this.hasPeers) this.io.in(from)[move](room);
   }
 
   /** The users with a socket in this room, on any process. If one has died and cannot answer, on this one. */

@@ -3,20 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ServerImage } from '@/components/ui/ServerImage';
 
 const DOUBLE_TAP_ZOOM = 2.5;
 const MOST_ZOOM = 5;
 
-interface ZoomablePhotoProps {
-  url: string;
-  alt: string;
+export interface PinchZoomProps {
+  children: ReactNode;
   /** While zoomed, a drag moves the photo and does not turn the page. */
   zoomed: boolean;
   onZoomed(zoomed: boolean): void;
 }
 
-export function ZoomablePhoto({ url, alt, zoomed, onZoomed }: ZoomablePhotoProps): ReactNode {
+export function PinchZoom({ children, zoomed, onZoomed }: PinchZoomProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
@@ -62,9 +60,7 @@ export function ZoomablePhoto({ url, alt, zoomed, onZoomed }: ZoomablePhotoProps
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <Animated.View style={[StyleSheet.absoluteFill, transform]} testID="zoomable">
-          {/* The small copy has been seen already, so it shows at once, and offline. */}
-          <ServerImage url={`${url}?size=list`} contentFit="contain" style={StyleSheet.absoluteFill} />
-          <ServerImage url={url} alt={alt} contentFit="contain" style={StyleSheet.absoluteFill} />
+          {children}
         </Animated.View>
       </View>
     </GestureDetector>

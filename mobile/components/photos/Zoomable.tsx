@@ -1,0 +1,1 @@
+export { PinchZoom as Zoomable } from './PinchZoom';

@@ -1,2 +1,0 @@
-/** A phone has every screen's code from the start. */
-export async function loadEveryScreen(): Promise<void> {}
