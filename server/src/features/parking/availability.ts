@@ -97,14 +97,27 @@ export async function calendarsDuring(
   );
 }
 
-/** Needs the calendar of all that is left. */
-export function statusOf(ctx: EstateContext, { offer, offered, lent }: Calendar): Offer['status'] {
-  if (offer.withdrawn) return 'withdrawn';
-  if (offer.takenById) return 'taken';
-  if (offer.to <= ctx.now) return 'expired';
+function hasRoom({ offered, lent }: Calendar, within: Stretch): boolean {
+  return freeTime(offered, lent, within).some(({ from, to }) => to - from >= SHORTEST_STRETCH);
+}
+
+/** Each offer's status, given its calendar for some coming time. Only those with no room in it need the rest. */
+export async function statusesOf(
+  ctx: EstateContext,
+  calendars: Calendar[],
+  within: Stretch,
+): Promise<(offer: OfferRow) => Offer['status']> {
   const left = allThatIsLeft(ctx);
-  const hasRoom = freeTime(offered, lent, left).some(({ from, to }) => to - from >= SHORTEST_STRETCH);
-  return hasRoom || !lent.some((loan) => offered.some((window) => overlaps(loan, window))) ? 'open' : 'taken';
+  const inDoubt = calendars.filter((calendar) => !hasRoom(calendar, within)).map(({ offer }) => offer);
+  const full = (await calendarsOf(ctx, inDoubt, left)).filter(
+    (calendar) => !hasRoom(calendar, left) && calendar.offered.some((window) => isLent(calendar, window)),
+  );
+  return (offer) => {
+    if (offer.withdrawn) return 'withdrawn';
+    if (offer.takenById) return 'taken';
+    if (offer.to <= ctx.now) return 'expired';
+    return full.some((calendar) => calendar.offer.id === offer.id) ? 'taken' : 'open';
+  };
 }
 
 export function isLent({ lent }: Calendar, wanted: Stretch): boolean {

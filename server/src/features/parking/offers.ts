@@ -14,7 +14,7 @@ import type { EstateContext, MemberContext } from '../../platform/context';
 import { invalidField, Refusal } from '../../platform/errors';
 import { slicePage } from '../../platform/paging';
 import { estrangedFrom } from '../people/blocks';
-import { allThatIsLeft, calendarsDuring, calendarsOf, SHORTEST_STRETCH, statusOf } from './availability';
+import { allThatIsLeft, calendarsDuring, calendarsOf, SHORTEST_STRETCH, statusesOf } from './availability';
 import { checkWindow, fromNow, isLentBetween, offerRow, present } from './rows';
 import { describeSpot, spotsById } from './spots';
 import type { OfferRow } from './tables';
@@ -48,9 +48,12 @@ async function describeOffers(
   const inWords = (stretches: Stretch[]): Offer['freeWindows'] =>
     stretches.map((stretch) => estate.zone.formatWindow(stretch));
 
-  return (await calendarsOf(ctx, offers, allThatIsLeft(ctx))).map((calendar) => {
-    const { offer, offered, lent } = calendar;
-    const status = statusOf(ctx, calendar);
+  const span = sought ?? { from: present(ctx), to: Math.max(0, ...offers.map((offer) => shown(offer).to)) };
+  const calendars = await calendarsOf(ctx, offers, span);
+  const statusOf = await statusesOf(ctx, calendars, span);
+
+  return calendars.map(({ offer, offered, lent }) => {
+    const status = statusOf(offer);
     const within = sought ?? shown(offer);
     const unlent = freeTime(offered, lent, within);
     const free = status === 'open' ? unlent : [];

@@ -104,7 +104,9 @@ export function openSqlite(file: string): Engine {
   database.pragma('wal_autocheckpoint = 8000');
 
   const statements = new LRUCache<string, SqliteStatement>({
-    max: 500,
+    // A statement with a long list of parameters is large, and seldom comes twice.
+    maxSize: 100_000,
+    sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => prepare(database, text),
   });
   const config: SqliteDialectConfig = {
