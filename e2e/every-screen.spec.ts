@@ -2,7 +2,7 @@
 import { createRequire } from 'node:module';
 import { readFileSync } from 'node:fs';
 import { signIn } from '../server/test/support/residents';
-import { test as base, expect, serve } from './support/app';
+import { test as base, expect, serve, settled } from './support/app';
 import { allScreens, visitTo } from './support/screens';
 
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
@@ -60,8 +60,7 @@ for (const screen of allScreens('mobile/app')) {
   test(`${screen} is accessible, and fits a small phone`, async ({ open, samples }, testInfo) => {
     const { person, url } = await visitTo(samples.url, screen);
     const page = await open(person, samples.url + url, { viewport: { width: 320, height: 720 } });
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await page.waitForLoadState('networkidle');
+    await settled(page);
     expect(await page.evaluate(layoutFaults)).toEqual([]);
 
     for (const colorScheme of ['light', 'dark']) {

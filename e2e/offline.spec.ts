@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { test as base, button, cards, expect, field, openTab, tap, text } from './support/app';
+import { test as base, button, cards, expect, field, openTab, settled, tap, text } from './support/app';
 import { gateBefore } from './support/gate';
 
 const test = base.extend({
@@ -26,7 +26,7 @@ test('11. Offline feed', async ({ open, estate }) => {
   await estate.admin.post('/posts', { text: 'Loaded earlier' });
   const page = await open(await estate.add('Ola'));
   await expect(cards(page, 'post')).toHaveCount(1);
-  await page.waitForLoadState('networkidle');
+  await settled(page);
   await page.context().setOffline(true);
   await expect(text(page, 'Offline')).toBeVisible();
   await expect(cards(page, 'post')).toContainText('Loaded earlier');
@@ -175,7 +175,7 @@ test('on a slow first load, the posts wait for what stands above them', async ({
 
 test('the banner clears by itself after one lost request', async ({ open, estate, gate }) => {
   const page = await open(estate.admin, `${gate.url}/services`);
-  await page.waitForLoadState('networkidle');
+  await settled(page);
   gate.loseReplies('GET /api/v1/conversations');
   await openTab(page, 'Messages');
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();

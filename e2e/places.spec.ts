@@ -1,6 +1,6 @@
 import { metresBetween } from '../contract/src/rules/position';
 import { ESTATE } from '../server/test/support/residents';
-import { agree, button, cards, choose, expect, field, tap, test, text } from './support/app';
+import { agree, button, cards, choose, expect, field, settled, tap, test, text } from './support/app';
 
 const CLINIC = { name: 'Linden Clinic', category: 'clinic', lat: 52.202, lng: 21.002 };
 
@@ -169,7 +169,7 @@ test('offline, a listed place still opens, and a rating says that it was not sen
   await estate.admin.post('/places', CLINIC);
   const page = await open(estate.admin, '/places');
   await tap(page, 'Linden Clinic, Clinic');
-  await page.waitForLoadState('networkidle');
+  await settled(page);
   await page.context().setOffline(true);
   await cards(page, 'place').click();
   await choose(page, '5 stars');

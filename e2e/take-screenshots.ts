@@ -2,7 +2,7 @@
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { signIn } from '../server/test/support/residents';
-import { field, PHONE, serve, storeSession } from './support/app';
+import { field, PHONE, serve, settled, storeSession } from './support/app';
 
 const { width, height } = PHONE.viewport;
 const [SCALE, GAP] = [1.5, 16];
@@ -27,7 +27,8 @@ try {
     const context = await browser.newContext({ ...PHONE, colorScheme, deviceScaleFactor: SCALE });
     await storeSession(context, await signIn(server.url, who, `sample-${who}`));
     const page = await context.newPage();
-    await page.goto(server.url + url, { waitUntil: 'networkidle' });
+    await page.goto(server.url + url);
+    await settled(page);
     await act?.(page);
     layers.push({
       input: await page.screenshot(),

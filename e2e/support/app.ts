@@ -91,3 +91,13 @@ export const choose = (scope, name, role = 'radio') =>
   scope.getByRole(role, { name, exact: typeof name === 'string' }).click();
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const agree = (page, action) => tap(page.getByRole('dialog'), action);
+
+/** Waits until the screen has loaded all that it will. Playwright's own idle state can pass while the app is still starting. */
+export async function settled(page) {
+  await page.getByRole('heading').first().waitFor();
+  const fetched = () => page.evaluate(() => performance.getEntriesByType('resource').length);
+  for (let before = -1; before !== (await fetched()); await page.waitForTimeout(500)) {
+    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+    before = await fetched();
+  }
+}
