@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/Flex';
 import { Strip } from '@/components/ui/Strip';
 import { themed, useStyles } from '@/lib/theme';
 import { MessageComposer } from './MessageComposer';
-import { MessageList } from './MessageList';
+import { ChatHistory } from './ChatHistory';
 
 interface ChatBodyProps {
   conversation: ConversationDetail;
@@ -46,7 +46,7 @@ export function ChatBody({ conversation, hasLeft }: ChatBodyProps): ReactNode {
           />
         </Column>
       )}
-      <MessageList conversation={conversation} />
+      <ChatHistory conversation={conversation} />
       <ChatFooter conversation={conversation} hasLeft={hasLeft} />
     </>
   );

@@ -4,10 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { TimeField } from '@/components/ui/TimeField';
 import { Words } from '@/components/ui/Words';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
@@ -18,6 +17,7 @@ import { isAhead } from '@/lib/time/wall-clock';
 import { wordDay, wordMoment } from '@/lib/time/wording';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
+import { EndPicker } from './EndPicker';
 import { LoanRow } from './LoanRow';
 import { RequestCard } from './RequestCard';
 
@@ -76,7 +76,7 @@ function Ending({ offer, loans }: PartProps): ReactNode {
   const now = useEstateNow();
   const shorten = useWrite(offerApi.shorten);
   const withdraw = useWrite(offerApi.withdraw);
-  const [newEnd, setNewEnd] = useState<string | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
   const { id } = offer;
 
   async function endSooner(to: string): Promise<void> {
@@ -88,7 +88,7 @@ function Ending({ offer, loans }: PartProps): ReactNode {
         action: t('offer.shortenAction'),
       })
     ) {
-      await shorten.run({ id, to }, () => setNewEnd(null));
+      await shorten.run({ id, to }, () => setIsPicking(false));
     }
   }
 
@@ -105,27 +105,16 @@ function Ending({ offer, loans }: PartProps): ReactNode {
     }
   }
 
-  if (newEnd !== null) {
+  if (isPicking) {
     return (
-      <Column gap="md">
-        <TimeField label={t('offer.newEnd')} value={newEnd} onChange={setNewEnd} />
-        <Row>
-          <ActionButton
-            grow
-            compact
-            look="outlined"
-            label={t('common.cancel')}
-            onPress={() => setNewEnd(null)}
-          />
-          <ActionButton
-            grow
-            compact
-            label={t('common.continue')}
-            busy={shorten.pending}
-            onPress={() => endSooner(newEnd)}
-          />
-        </Row>
-      </Column>
+      <EndPicker
+        label={t('offer.newEnd')}
+        initial={asWallWindow(offer).to}
+        action={t('common.continue')}
+        busy={shorten.pending}
+        onPick={endSooner}
+        onCancel={() => setIsPicking(false)}
+      />
     );
   }
   return (
@@ -135,7 +124,7 @@ function Ending({ offer, loans }: PartProps): ReactNode {
         compact
         look="outlined"
         label={t('offer.shorten')}
-        onPress={() => setNewEnd(asWallWindow(offer).to)}
+        onPress={() => setIsPicking(true)}
       />
       <ActionButton
         grow

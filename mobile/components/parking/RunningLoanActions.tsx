@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { Column, Row } from '@/components/ui/Flex';
-import { TimeField } from '@/components/ui/TimeField';
+import { Column } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
 import { useOpenChat } from '@/hooks/useChat';
 import { useParkingRequests } from '@/hooks/useParking';
@@ -13,6 +12,7 @@ import { wordMoment } from '@/lib/time/wording';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 import { Alternatives } from './Alternatives';
+import { EndPicker } from './EndPicker';
 
 function MoreTime({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
@@ -20,16 +20,16 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
   const asked = useParkingRequests({ box: 'sent', offerId: loan.offerId }).items.find(
     ({ extendsLoanId }) => extendsLoanId === loan.id,
   );
-  const [until, setUntil] = useState<string | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
 
   function send(to: string): Promise<void> {
     return ask.run({ id: loan.id, to }, ({ status }) => {
-      setUntil(null);
+      setIsPicking(false);
       showToast(t(status === 'fulfilled' ? 'loan.extended' : 'parkingRequest.sent'));
     });
   }
 
-  if (until === null) {
+  if (!isPicking) {
     return (
       <>
         {asked && <Callout text={t('loan.moreAsked', { until: wordMoment(asked.to) })} />}
@@ -37,31 +37,20 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
           compact
           look="outlined"
           label={t('loan.askForMore')}
-          onPress={() => setUntil(toWallTime(wall(loan.to).add(1, 'hour')))}
+          onPress={() => setIsPicking(true)}
         />
       </>
     );
   }
   return (
-    <>
-      <TimeField label={t('loan.keepUntil')} value={until} onChange={setUntil} />
-      <Row>
-        <ActionButton
-          grow
-          compact
-          look="outlined"
-          label={t('common.cancel')}
-          onPress={() => setUntil(null)}
-        />
-        <ActionButton
-          grow
-          compact
-          label={t('parkingRequest.send')}
-          busy={ask.pending}
-          onPress={() => send(until)}
-        />
-      </Row>
-    </>
+    <EndPicker
+      label={t('loan.keepUntil')}
+      initial={toWallTime(wall(loan.to).add(1, 'hour'))}
+      action={t('parkingRequest.send')}
+      busy={ask.pending}
+      onPick={send}
+      onCancel={() => setIsPicking(false)}
+    />
   );
 }
 

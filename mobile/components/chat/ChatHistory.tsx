@@ -18,7 +18,7 @@ import { PendingMessage, SentMessage } from './Bubbles';
 // A new message moves the list only for a reader who is at its end.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
-export function MessageList({
+export function ChatHistory({
   conversation: { id, kind, members, formerMembers },
 }: {
   conversation: ConversationDetail;

@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Column, Row } from '@/components/ui/Flex';
+import { TimeField } from '@/components/ui/TimeField';
+
+interface EndPickerProps {
+  label: string;
+  initial: string;
+  action: string;
+  busy: boolean;
+  onPick(end: string): unknown;
+  onCancel(): void;
+}
+
+/** Picks a new end for an offer or a loan. */
+export function EndPicker({ label, initial, action, busy, onPick, onCancel }: EndPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [end, setEnd] = useState(initial);
+  return (
+    <Column gap="md">
+      <TimeField label={label} value={end} onChange={setEnd} />
+      <Row>
+        <ActionButton grow compact look="outlined" label={t('common.cancel')} onPress={onCancel} />
+        <ActionButton grow compact label={action} busy={busy} onPress={() => onPick(end)} />
+      </Row>
+    </Column>
+  );
+}
