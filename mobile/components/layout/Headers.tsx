@@ -19,7 +19,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
   const styles = useStyles(sheets);
   return (
     <Row gap="xs" style={[styles.bar, styles.tab]}>
-      <Words kind="lead" role="heading" numberOfLines={1} grow>
+      <Words kind="lead" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} grow>
         {title}
       </Words>
       {children}

@@ -39,7 +39,13 @@ export function ActionButton({
     <Tappable
       aria-busy={busy}
       disabled={busy || disabled}
-      style={[styles.base, styles[look], !compact && styles.large, grow && styles.grow, style]}
+      style={[
+        styles.base,
+        styles[look],
+        !compact && styles.large,
+        grow && [styles.grow, label.includes(' ') && styles.wraps],
+        style,
+      ]}
       {...tappable}
     >
       {busy ? (
@@ -64,7 +70,9 @@ const sheets = themed((hues) => ({
     borderRadius: corners.md,
   },
   large: { minHeight: 52 },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  grow: { flexGrow: 1 },
+  // With large text, a label of several words gives way, so that a single word is never broken.
+  wraps: { flexShrink: 1 },
   filled: { backgroundColor: hues.brandFill },
   outlined: { borderWidth: 1.5, borderColor: hues.brand },
   quiet: {},

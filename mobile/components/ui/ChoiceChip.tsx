@@ -56,7 +56,7 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
 
 const sheets = themed((hues) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
