@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { limits, type ServerEvents } from '@estate/contract';
 import { Server } from 'socket.io';
 import { afterCommit, type Context, type EstateContext } from '../context';
@@ -66,5 +67,9 @@ export function tellEstate<Name extends keyof ServerEvents>(
   name: Name,
   payload: ServerEvents[Name],
 ): void {
-  afterCommit(ctx, () => ctx.services.realtime.emit([rooms.estate(ctx.estate.id)], name, payload));
+  afterCommit(ctx, async () => {
+    // Writing to thousands of sockets takes a while, so the caller's own reply goes first.
+    await setImmediate();
+    ctx.services.realtime.emit([rooms.estate(ctx.estate.id)], name, payload);
+  });
 }
