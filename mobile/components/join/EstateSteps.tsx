@@ -11,6 +11,7 @@ import { useSignInOptions } from '@/hooks/useSignIn';
 import { currentPosition } from '@/lib/device/location';
 import type { EstateValues } from '@/lib/utils/estate-form';
 import { showProblem } from '@/lib/utils/toast';
+import { NameField, UnitField } from './ResidentFields';
 
 interface StepProps {
   control: FormControl<EstateValues>;
@@ -96,19 +97,8 @@ export function FounderStep({ control }: Pick<StepProps, 'control'>): ReactNode 
           choices={buildings.map((name) => ({ value: name, label: name }))}
         />
       )}
-      <FormText
-        control={control}
-        name="displayName"
-        label={t('join.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormText
-        control={control}
-        name="unit"
-        label={t('join.unit')}
-        placeholder={t('join.unitPlaceholder')}
-      />
+      <NameField control={control} name="displayName" />
+      <UnitField control={control} name="unit" />
       {!isDemo && (
         <FormText
           control={control}

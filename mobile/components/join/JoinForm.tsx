@@ -1,7 +1,7 @@
 import { membershipApi } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '@/components/forms/Fields';
+import { FormChips } from '@/components/forms/Fields';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StepHeading } from '@/components/layout/StepHeading';
@@ -9,6 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useMe } from '@/hooks/useMe';
 import type { FoundEstate } from './FindEstate';
+import { NameField, UnitField } from './ResidentFields';
 
 export function JoinForm({ estate: { code, estateName, buildings } }: { estate: FoundEstate }): ReactNode {
   const { t } = useTranslation();
@@ -30,13 +31,7 @@ export function JoinForm({ estate: { code, estateName, buildings } }: { estate: 
     <>
       <ScrollBody>
         <StepHeading step={2} steps={2} title={estateName} body={t('join.detailsBody')} />
-        <FormText
-          control={control}
-          name="displayName"
-          label={t('join.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <NameField control={control} name="displayName" />
         <FormChips
           control={control}
           name="buildingId"
@@ -45,12 +40,7 @@ export function JoinForm({ estate: { code, estateName, buildings } }: { estate: 
             .map(({ id, name }) => ({ value: id, label: name }))
             .sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true }))}
         />
-        <FormText
-          control={control}
-          name="unit"
-          label={t('join.unit')}
-          placeholder={t('join.unitPlaceholder')}
-        />
+        <UnitField control={control} name="unit" />
       </ScrollBody>
       <SubmitBar form={form} label={t('join.ask')} onPress={form.submit(join.send)} />
     </>
