@@ -17,6 +17,8 @@ export type AnyTables = Record<string, Record<string, unknown>>;
 export interface Engine {
   name: 'sqlite' | 'postgres';
   db: Db;
+  /** Settles once `work` is on disk, or has been undone. */
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
   /** Runs first in the migrating transaction, and makes other processes wait. */
   prepareMigration(tx: Db): Promise<void>;
   /** Keeps a copy of the database as it is at this version, where the engine can. */

@@ -1,7 +1,15 @@
-import { Kysely, PostgresDialect, sql, type SelectQueryBuilder } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  sql,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type SelectQueryBuilder,
+} from 'kysely';
 import pg from 'pg';
 import type { AnyTables, Engine, TableShape } from './engine';
 import { shareEventsThrough } from './postgres-events';
+import { statementNames } from './precompiled';
 import type { Db, Tables } from './tables';
 
 const MIGRATION_LOCK = 4_000_001;
@@ -51,6 +59,19 @@ async function* stream<Row>(tx: Db, query: SelectQueryBuilder<AnyTables, string,
   await sql`close reading`.execute(tx);
 }
 
+/** A named statement is parsed once for each connection. Only the few precompiled ones have a name. */
+function preparing(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): unknown =>
+        client.query({ name: statementNames.get(text), text, values });
+      return { query, release: client.release } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
+
 export function openPostgres(connectionString: string, onFault: (error: Error) => void): Engine {
   const pool = new pg.Pool({
     connectionString,
@@ -62,12 +83,13 @@ export function openPostgres(connectionString: string, onFault: (error: Error) =
   // Without these listeners a dropped connection ends the process.
   pool.on('error', onFault);
   pool.on('connect', (client) => client.on('error', onFault));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) });
   let stopSharing: (() => Promise<void>) | undefined;
 
   return {
     name: 'postgres',
     db,
+    transaction: (work) => db.transaction().execute(work),
     prepareMigration,
     describeTables,
     stream,

@@ -6,6 +6,9 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
+/** A name for the SQL of each precompiled query. */
+export const statementNames = new Map<string, string>();
+
 /**
  * For the hottest queries, where building the SQL costs as much as running it. `build` runs once for each
  * combination of arguments that are defined. It may test an argument for undefined, and otherwise only pass
@@ -24,6 +27,7 @@ export function precompiled<Args extends object, Row>(
     if (!query) {
       query = build(db, Object.fromEntries(names.map((name) => [name, new Slot(name)])) as Args).compile();
       variants.set(key, query);
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
     }
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;

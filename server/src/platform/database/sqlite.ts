@@ -14,6 +14,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Engine, TableShape } from './engine';
+import { groupCommits } from './group-commit';
 import type { Db, Tables } from './tables';
 
 class ImmediateDriver extends SqliteDriver {
@@ -114,10 +115,12 @@ export function openSqlite(file: string): Engine {
   };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new ImmediateDriver(config, database);
+  const db = new Kysely<Tables>({ dialect });
 
   return {
     name: 'sqlite',
-    db: new Kysely<Tables>({ dialect }),
+    db,
+    transaction: groupCommits(db),
     prepareMigration: async () => {},
     keepCopy: database.memory ? undefined : (version) => keepCopy(file, version),
     describeTables,
