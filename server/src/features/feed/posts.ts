@@ -19,6 +19,7 @@ import type { EstateContext, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
+import { keepEncoded } from '../../platform/http/json';
 import { idCursor, toPage, type Paging } from '../../platform/paging';
 import { hiddenFrom } from '../people/blocks';
 import { readText } from '../people/stored-text';
@@ -156,7 +157,7 @@ async function recall(ctx: MemberContext, filter: PostFilter): Promise<Post[] | 
   for (const { id, revision, myReaction } of await findRevisions(ctx, filter)) {
     const known = lately.get(id);
     if (known?.post.revision !== revision || known.directoryStamp !== ctx.estate.directoryStamp) return null;
-    posts.push(known.post.myReaction === myReaction ? known.post : { ...known.post, myReaction });
+    posts.push(myReaction ? { ...known.post, myReaction } : known.post);
   }
   return posts;
 }
@@ -179,7 +180,9 @@ async function pageOfPosts(
   let posts = isCommon ? await recall(ctx, filter) : null;
   if (!posts) {
     posts = await describePosts(ctx, await findPosts(ctx, filter));
-    if (isCommon) for (const post of posts) lately.set(post.id, { post, directoryStamp });
+    if (isCommon)
+      for (const post of posts)
+        lately.set(post.id, { post: keepEncoded({ ...post, myReaction: null }), directoryStamp });
   }
   return toPage(posts, limit, ({ id }) => id);
 }

@@ -6,6 +6,7 @@ import { newContext, type Services } from '../context';
 import { invalidField, Refusal } from '../errors';
 import { logIfSlow } from '../log';
 import { API_HEADERS, PHOTO_HEADERS } from './headers';
+import { encodeReply } from './json';
 import { runRoute, type Route } from './route';
 
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
@@ -34,19 +35,20 @@ function mount(app: FastifyInstance, services: Services, route: Route): void {
     url,
     handler: async (request, reply) => {
       const startedAt = performance.now();
-      const result = await runRoute(newContext(services), route, {
+      const running = runRoute(newContext(services), route, {
         token: bearerToken(request.headers.authorization),
         address: request.ip,
         params: request.params as Record<string, string>,
         input: hasBody(endpoint) ? request.body : withoutBlanks(request.query),
         readPhoto: () => readPhoto(request),
       });
+      // A request goes on when its client hangs up, and the HTTP server does not wait for it then.
+      const result = await services.background.waitFor(running);
       logIfSlow(services.log, name, startedAt);
       reply.headers(headers);
       if (result === undefined) return reply.code(204).send();
       if (endpoint.photo === 'download') return reply.send(result);
-      // As bytes, since a string would be encoded once for its length and again for the socket.
-      return reply.type('application/json; charset=utf-8').send(Buffer.from(JSON.stringify(result)));
+      return reply.type('application/json; charset=utf-8').send(encodeReply(result as object));
     },
   });
 }
