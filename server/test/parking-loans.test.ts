@@ -1,6 +1,17 @@
 import { DAY } from '@estate/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { ask, clocks, hours, lend, offerSpot, tryAccept } from './support/parking';
+import {
+  ask,
+  clocks,
+  hours,
+  lend,
+  offerNow,
+  offerSpot,
+  requestNow,
+  saturdayAt,
+  taken,
+  tryAccept,
+} from './support/parking';
 import { client } from './support/residents';
 import { inboxKinds, refusal, scratchStorage, START, startServer } from './support/server';
 
@@ -11,11 +22,6 @@ beforeEach(async () => {
   estate = await server.foundEstate();
   [anna, jan, ola] = [await estate.add('Anna'), await estate.add('Jan'), await estate.add('Ola')];
 });
-
-const taken = refusal(409, 'already_taken', { message: 'Already taken' });
-const offerNow = (offer) => anna.get(`/parking/offers/${offer.id}`);
-const requestNow = (person, id) => person.get(`/parking/requests/${id}`);
-const at = (clock) => server.moveClock(`2027-06-12T${clock}+02:00`);
 
 describe('a loan', () => {
   let offer, loan, path;
@@ -31,7 +37,7 @@ describe('a loan', () => {
       Array(2).fill({ directions: 'Third bay', plate: 'WX 4711Z' }),
     );
     expect((await estate.admin.try.get(path)).status).toBe(404);
-    await at('18:00');
+    await server.moveClock(saturdayAt('18:00'));
     await server.moveClock(29 * DAY);
     expect(await jan.get(path)).toMatchObject({ status: 'finished', directions: null, plate: 'WX 4711Z' });
     await server.moveClock(DAY);
@@ -40,11 +46,11 @@ describe('a loan', () => {
 
   test('cancelled by the owner reopens the offer and the request', async () => {
     expect(await anna.post(`${path}/cancel`)).toMatchObject({ status: 'cancelled', directions: null });
-    expect([await offerNow(offer), await requestNow(jan, loan.requestId)]).toMatchObject([
+    expect([await offerNow(anna, offer), await requestNow(jan, loan.requestId)]).toMatchObject([
       { status: 'open', takenById: null },
       { status: 'open' },
     ]);
-    await at('13:30');
+    await server.moveClock(saturdayAt('13:30'));
     expect(await inboxKinds(jan)).toEqual(['parking_accepted', 'parking_cancelled']);
   });
 
@@ -58,7 +64,7 @@ describe('a loan', () => {
 
   test('once started can be ended early but not cancelled, and is thanked once', async () => {
     expect(await jan.try.post(`${path}/end`)).toEqual(refusal(409, 'loan_not_running'));
-    await at('15:00');
+    await server.moveClock(saturdayAt('15:00'));
     expect(await anna.try.post(`${path}/cancel`)).toEqual(refusal(409, 'loan_started'));
     expect(await jan.post(`${path}/end`)).toMatchObject({
       status: 'finished',
@@ -70,7 +76,7 @@ describe('a loan', () => {
 
   test('gets more time with approval, under the overlap guard', async () => {
     await lend(anna, await offerSpot(anna, hours(21, 23)), ola, hours(21, 23));
-    await at('17:00');
+    await server.moveClock(saturdayAt('17:00'));
     expect(await jan.try.post(`${path}/extend`, { to: '2027-06-12T22:00' })).toEqual(taken);
     const request = await jan.post(`${path}/extend`, { to: '2027-06-12T21:00' });
     expect(request).toMatchObject({ status: 'open', gone: false, extendsLoanId: loan.id });
@@ -89,7 +95,7 @@ describe('a loan', () => {
     expect(
       await jan.post(`/conversations/${chat.id}/messages`, { body: 'The spot is occupied' }),
     ).toMatchObject({ seq: 1 });
-    await at('18:00');
+    await server.moveClock(saturdayAt('18:00'));
     expect(await jan.try.post(`/conversations/${chat.id}/messages`, { body: 'Hello?' })).toEqual(blocked);
   });
 
@@ -106,7 +112,7 @@ describe('a loan', () => {
   test('is cancelled when its borrower leaves, whose requests are withdrawn', async () => {
     await ask(jan, null);
     await jan.delete('/me/membership');
-    expect([(await offerNow(offer)).status, (await anna.get('/parking/requests')).items]).toEqual([
+    expect([(await offerNow(anna, offer)).status, (await anna.get('/parking/requests')).items]).toEqual([
       'open',
       [],
     ]);
@@ -134,9 +140,9 @@ test('reminders come once each, across restarts', async () => {
 test('a loan that has outlasted its offer gets no more time once the label has been released', async () => {
   const offer = await offerSpot(anna, hours(8, 10));
   const path = `/parking/loans/${(await lend(anna, offer, jan, hours(8, 10))).id}/extend`;
-  await at('09:00');
+  await server.moveClock(saturdayAt('09:00'));
   await tryAccept(anna, offer, await jan.post(path, { to: '2027-06-12T12:00' }));
-  await at('11:00');
+  await server.moveClock(saturdayAt('11:00'));
   await estate.admin.delete(`/parking/spots/${offer.spot.id}`);
   expect(await jan.try.post(path, { to: '2027-06-12T14:00' })).toEqual(refusal(409, 'offer_closed'));
 });

@@ -192,6 +192,30 @@ describe('searching', () => {
     ]);
   });
 
+  test('a spot is listed twice only where its second offer adds time or costs less', async () => {
+    const found = async () =>
+      (await jan.get('/parking/offers', hours(10, 20))).items.map(({ freeWindows, pricePerDayMinor }) => [
+        ...clocks(freeWindows),
+        pricePerDayMinor,
+      ]);
+    for (const window of [hours(8, 14), hours(11, 13), hours(16, 22)]) await offerSpot(anna, window);
+    const halves = [
+      ['10:00-14:00', null],
+      ['16:00-20:00', null],
+    ];
+    expect(await found()).toEqual(halves);
+    for (const pricePerDayMinor of [500, 300]) await offerSpot(anna, { pricePerDayMinor });
+    expect(await found()).toEqual([['10:00-20:00', 300], ...halves]);
+    await offerSpot(anna);
+    expect(await found()).toEqual([['10:00-20:00', null]]);
+  });
+
+  test('lending a spot that was never offered does not tell the estate that its owner is away', async () => {
+    await anna.post(`/parking/requests/${(await ask(jan, null)).id}/lend`, { spotLabel: 'B-12' });
+    expect((await ola.get('/parking/offers')).items).toEqual([]);
+    expect((await anna.get('/parking/offers', { mine: true })).items).toMatchObject([{ status: 'taken' }]);
+  });
+
   test('the summary counts spots and people, not offers and requests', async () => {
     for (const to of [18, 20]) await offerSpot(anna, hours(8, to, 7));
     for (const to of [18, 20]) await ask(ola, null, hours(8, to));

@@ -1,5 +1,15 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { ask, hours, lend, offerSpot, tryAccept } from './support/parking';
+import {
+  ask,
+  hours,
+  lend,
+  offerNow,
+  offerSpot,
+  requestNow,
+  saturdayAt,
+  taken,
+  tryAccept,
+} from './support/parking';
 import { inboxKinds, refusal, START, startServer, statusCounts } from './support/server';
 
 const server = await startServer();
@@ -10,11 +20,6 @@ beforeEach(async () => {
   [anna, jan, ola] = [await estate.add('Anna'), await estate.add('Jan'), await estate.add('Ola')];
 });
 
-const taken = refusal(409, 'already_taken', { message: 'Already taken' });
-const offerNow = (offer) => anna.get(`/parking/offers/${offer.id}`);
-const requestNow = (person, id) => person.get(`/parking/requests/${id}`);
-const at = (clock) => server.moveClock(`2027-06-12T${clock}+02:00`);
-
 describe('accepting', () => {
   test('the first accept takes an ordinary offer whole; the other request stays open, and is told', async () => {
     const offer = await offerSpot(anna);
@@ -23,7 +28,11 @@ describe('accepting', () => {
       status: 'confirmed',
       to: '2027-06-12T10:00:00+02:00',
     });
-    expect(await offerNow(offer)).toMatchObject({ status: 'taken', takenById: jan.id, freeWindows: [] });
+    expect(await offerNow(anna, offer)).toMatchObject({
+      status: 'taken',
+      takenById: jan.id,
+      freeWindows: [],
+    });
     for (const request of [second, first]) expect(await tryAccept(anna, offer, request)).toEqual(taken);
     expect([await requestNow(jan, first.id), await requestNow(ola, second.id)]).toMatchObject([
       { status: 'fulfilled' },
@@ -45,8 +54,8 @@ describe('accepting', () => {
     ];
     await tryAccept(anna, offer, evening);
     expect(await tryAccept(anna, offer, inside)).toEqual(taken);
-    expect(await offerNow(offer)).toMatchObject({ status: 'open', takenById: null });
-    expect([(await tryAccept(anna, offer, morning)).status, (await offerNow(offer)).status]).toEqual([
+    expect(await offerNow(anna, offer)).toMatchObject({ status: 'open', takenById: null });
+    expect([(await tryAccept(anna, offer, morning)).status, (await offerNow(anna, offer)).status]).toEqual([
       200,
       'taken',
     ]);
@@ -83,7 +92,8 @@ describe('accepting', () => {
       [anna, ola].map((owner) => owner.try.post(`/parking/requests/${id}/lend`, { spotLabel: owner.name })),
     );
     expect(statusCounts(replies)).toEqual({ 200: 1, 409: 1 });
-    expect((await jan.get('/parking/offers')).items).toMatchObject([
+    const offersOf = async (owner) => (await owner.get('/parking/offers', { mine: true })).items;
+    expect([...(await offersOf(anna)), ...(await offersOf(ola))]).toMatchObject([
       { status: 'taken', free: true, takenById: jan.id },
     ]);
   });
@@ -130,7 +140,7 @@ describe('a request', () => {
     ];
     await ola.delete(`/parking/requests/${dropped.id}`);
     expect((await anna.get('/parking/requests')).items.map(({ id }) => id)).toEqual([early.id, late.id]);
-    await at('10:00');
+    await server.moveClock(saturdayAt('10:00'));
     expect([
       (await anna.get('/parking/requests')).items.length,
       (await requestNow(anna, early.id)).status,
@@ -155,7 +165,7 @@ describe('matching, after a loan', () => {
     const loan = await anna.post(`/parking/requests/${(await ask(jan, null)).id}/lend`, { spotLabel: 'A' });
     expect(await inboxKinds(ola)).toEqual([]);
     await anna.post(`/parking/loans/${loan.id}/cancel`);
-    expect([(await offerNow({ id: loan.offerId })).status, await inboxKinds(ola)]).toEqual([
+    expect([(await offerNow(anna, { id: loan.offerId })).status, await inboxKinds(ola)]).toEqual([
       'withdrawn',
       ['parking_request_fits'],
     ]);

@@ -1,6 +1,6 @@
 import { DAY } from '@estate/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { everything, rich } from './support/residents';
+import { postTexts, rich } from './support/residents';
 import { refusal, startServer } from './support/server';
 
 const server = await startServer();
@@ -9,9 +9,6 @@ beforeEach(async () => {
   estate = await server.foundEstate();
   [admin, anna, ola] = [estate.admin, await estate.add('Anna Kowal'), await estate.add('Ola')];
 });
-
-const texts = async (person, query = {}) =>
-  (await everything(person, '/posts', query)).map(({ text }) => text);
 
 describe('reading', () => {
   test('25 posts of one millisecond come once each, while more arrive', async () => {
@@ -32,22 +29,22 @@ describe('reading', () => {
     await anna.post('/posts', { ...rich`${ola} your dog #pets`, category: 'lost_found' });
     await anna.post('/posts', rich`${ola} #pets`);
     await anna.post('/posts', { ...rich`${ola} keys`, category: 'lost_found' });
-    expect(await texts(ola, { category: 'lost_found', tag: '#Pets', limit: 1 })).toEqual([
+    expect(await postTexts(ola, { category: 'lost_found', tag: '#Pets', limit: 1 })).toEqual([
       '@Ola your dog #pets',
       'Lost cat #pets',
     ]);
-    expect(await texts(ola, { category: 'lost_found', tag: 'pets', mentionsMe: true })).toEqual([
+    expect(await postTexts(ola, { category: 'lost_found', tag: 'pets', mentionsMe: true })).toEqual([
       '@Ola your dog #pets',
     ]);
-    expect(await texts(ola, { mentionsMe: true, limit: 2 })).toHaveLength(3);
-    expect(await texts(anna, { mentionsMe: true })).toEqual([]);
+    expect(await postTexts(ola, { mentionsMe: true, limit: 2 })).toHaveLength(3);
+    expect(await postTexts(anna, { mentionsMe: true })).toEqual([]);
   });
 
   test('tags are stored in lowercase, found without accents, and follow edits', async () => {
     const post = await anna.post('/posts', { text: '#Sprzątanie #sprzatanie2' });
     await anna.post('/posts', { text: '#sprzątanie' });
     expect(post.hashtags).toEqual(['sprzątanie', 'sprzatanie2']);
-    for (const tag of ['#SPRZĄTANIE', 'sprzatanie']) expect(await texts(ola, { tag })).toHaveLength(2);
+    for (const tag of ['#SPRZĄTANIE', 'sprzatanie']) expect(await postTexts(ola, { tag })).toHaveLength(2);
     await anna.patch(`/posts/${post.id}`, { text: '#spring' });
     expect((await ola.get('/tags', { prefix: '#SPR' })).items).toEqual([
       { tag: 'spring', uses: 1 },
@@ -87,7 +84,7 @@ describe('writing', () => {
       [1, 2, 3].map(() => anna.post('/posts', { ...rich`Hi ${ola}`, clientId: 'draft-1' })),
     );
     expect(new Set(replies.map(({ id }) => id)).size).toBe(1);
-    expect([await texts(ola), (await ola.get('/notifications')).items.length]).toEqual([['Hi @Ola'], 1]);
+    expect([await postTexts(ola), (await ola.get('/notifications')).items.length]).toEqual([['Hi @Ola'], 1]);
   });
 
   test("an edit is marked, an admin's says so, and others may not", async () => {

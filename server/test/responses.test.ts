@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { everything, rich } from './support/residents';
+import { everything, postTexts, rich } from './support/residents';
 import { refusal, startServer } from './support/server';
 
 const server = await startServer();
@@ -8,9 +8,6 @@ beforeEach(async () => {
   estate = await server.foundEstate();
   [admin, anna, ola] = [estate.admin, await estate.add('Anna Kowal'), await estate.add('Ola')];
 });
-
-const texts = async (person, query = {}) =>
-  (await everything(person, '/posts', query)).map(({ text }) => text);
 
 describe('reactions', () => {
   test('one replaces another, and comes off', async () => {
@@ -104,13 +101,13 @@ describe('blocks and reports', () => {
     await admin.post(`/posts/${own.id}/comments`, { text: 'Hidden' });
     await admin.post('/posts', { text: 'No water', category: 'announcement', important: true });
     await server.settle();
-    expect(await texts(anna)).toEqual(['No water', 'Own']);
+    expect(await postTexts(anna)).toEqual(['No water', 'Own']);
     expect((await anna.try.get(`/posts/${hidden.id}`)).status).toBe(404);
     expect((await anna.get(`/posts/${own.id}/comments`)).items).toEqual([]);
     expect((await anna.get('/notifications')).items).toMatchObject([{ kind: 'announcement' }]);
-    expect(await texts(ola)).toHaveLength(3);
+    expect(await postTexts(ola)).toHaveLength(3);
     await anna.delete(`/blocks/${admin.id}`);
-    expect(await texts(anna)).toHaveLength(3);
+    expect(await postTexts(anna)).toHaveLength(3);
   });
 
   test('admins remove or dismiss what is reported', async () => {

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startScratchCluster } from '../../scripts/lib/postgres.js';
 import { eventually, listenAs, scratchFolder, serveDemo } from './support/processes';
-import { client, everything, foundEstate } from './support/residents';
+import { client, foundEstate, postTexts } from './support/residents';
 import {
   afterThisFile,
   fetchPhoto,
@@ -16,8 +16,6 @@ import {
   startServer,
   tryUpload,
 } from './support/server';
-
-const texts = async (person) => (await everything(person, '/posts')).map(({ text }) => text);
 
 test.runIf(process.platform === 'linux')(
   'a full disk, by prlimit: saves are refused, reads go on, and space ends it',
@@ -37,12 +35,12 @@ test.runIf(process.platform === 'linux')(
     expect(await photoFiles()).toEqual(filesBefore);
     if (!onPostgres)
       expect(await admin.try.post('/posts', { text: 'Refused' })).toEqual(refusal(507, 'storage_full'));
-    expect(await texts(admin)).toEqual(['Before']);
+    expect(await postTexts(admin)).toEqual(['Before']);
 
     limitFilesTo('unlimited');
     const { body } = await tryUpload(admin, photo);
     await admin.post('/posts', { text: 'After', photoUrls: [body.url] });
-    expect(await texts(admin)).toEqual(['After', 'Before']);
+    expect(await postTexts(admin)).toEqual(['After', 'Before']);
     expect((await fetchPhoto(admin, body.url)).status).toBe(200);
   },
 );
@@ -63,10 +61,10 @@ test('a full database refuses a post whole, and takes the same one once there is
 
   await sql.raw(database.fill).execute(server.services.engine.db);
   expect(await admin.try.post('/posts', post)).toEqual(refusal(507, 'storage_full'));
-  expect(await texts(admin)).toEqual([]);
+  expect(await postTexts(admin)).toEqual([]);
   await sql.raw(database.free).execute(server.services.engine.db);
   await admin.post('/posts', post);
-  expect(await texts(admin)).toEqual([post.text]);
+  expect(await postTexts(admin)).toEqual([post.text]);
 });
 
 test.runIf(onPostgres)(
@@ -97,7 +95,7 @@ test.runIf(onPostgres)(
     cluster.start();
     expect(await admin.get('/health')).toEqual({ status: 'ok' });
     const saved = replies.filter(({ status }) => status === 200).map(({ body }) => body.text);
-    expect(await texts(admin)).toEqual(expect.arrayContaining(saved));
+    expect(await postTexts(admin)).toEqual(expect.arrayContaining(saved));
 
     // A process that was deaf for a while has its clients reconnect, so that they fetch what they missed.
     await eventually(() => socket.connected && socket.id !== firstConnection).toBe(true);

@@ -1,3 +1,5 @@
+import { refusal } from './server';
+
 /** Hours of one day of June 2027, on the estate's wall clock. The tests' clock starts on Monday the 7th. */
 export function hours(from, to, day = 12) {
   const time = (hour) =>
@@ -22,3 +24,12 @@ export async function lend(owner, offer, borrower, window = hours(14, 20)) {
 
 /** Windows as `14:00-20:00`. */
 export const clocks = (windows) => windows.map(({ from, to }) => `${from.slice(11, 16)}-${to.slice(11, 16)}`);
+
+export const taken = refusal(409, 'already_taken', { message: 'Already taken' });
+
+export const offerNow = (person, offer) => person.get(`/parking/offers/${offer.id}`);
+
+export const requestNow = (person, id) => person.get(`/parking/requests/${id}`);
+
+/** A time of day on the date that `hours` means by default. */
+export const saturdayAt = (clock) => `2027-06-12T${clock}+02:00`;

@@ -96,6 +96,9 @@ export async function everything(person, path, query = {}) {
   return items;
 }
 
+export const postTexts = async (person, query = {}) =>
+  (await everything(person, '/posts', query)).map(({ text }) => text);
+
 /** A date this many days from now, for tests that run on the real clock. */
 export function dateIn(days) {
   return new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);

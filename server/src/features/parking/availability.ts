@@ -9,8 +9,10 @@ import {
   type RefusalCode,
   type Stretch,
 } from '@estate/contract';
-import { batches, groupBy } from '../../platform/collections';
+import type { SelectQueryBuilder } from 'kysely';
+import { groupBy } from '../../platform/collections';
 import type { EstateContext } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
 import { fromNow, present } from './rows';
 import type { OfferRow, RequestRow } from './tables';
 
@@ -27,48 +29,54 @@ export function allThatIsLeft(ctx: EstateContext): Stretch {
   return { from: present(ctx), to: ctx.now + 2 * limits.parkingDaysAhead * DAY };
 }
 
-export async function calendarsOf(
+type OfferQuery = SelectQueryBuilder<Tables, 'offers', object>;
+
+/** `query` selects these offers, and perhaps more. Hundreds of ids would take longer to send than to find. */
+async function withCalendars(
   { db }: EstateContext,
+  offers: OfferRow[],
+  query: OfferQuery,
+  within: Stretch,
+): Promise<Calendar[]> {
+  const windows = offers.every(({ weeklyDays }) => weeklyDays === null)
+    ? []
+    : await db
+        .selectFrom('weeklyWindows')
+        .select(['offerId', 'from', 'to'])
+        .where('offerId', 'in', query.select('id'))
+        .where('to', '>', within.from)
+        // No weekly window lasts two days, so this bounds the index scan and loses none.
+        .where('to', '<', within.to + 2 * DAY)
+        .where('from', '<', within.to)
+        .where('skipped', '=', 0)
+        .execute();
+  const loans = await db
+    .selectFrom('loans')
+    .select(['spotId', 'from', 'to'])
+    .where('spotId', 'in', query.select('spotId'))
+    .where('cancelled', '=', 0)
+    .where('to', '>', within.from)
+    .where('from', '<', within.to)
+    .execute();
+
+  const windowsOf = groupBy(windows, ({ offerId }) => offerId);
+  const loansOf = groupBy(loans, ({ spotId }) => spotId);
+  return offers.map((offer) => ({
+    offer,
+    offered: freeTime(offer.weeklyDays === null ? [offer] : (windowsOf.get(offer.id) ?? []), [], offer),
+    lent: loansOf.get(offer.spotId) ?? [],
+  }));
+}
+
+/** For a page of offers, or those of one spot. */
+export async function calendarsOf(
+  ctx: EstateContext,
   offers: OfferRow[],
   within: Stretch,
 ): Promise<Calendar[]> {
-  const calendars: Calendar[] = [];
-  for (const batch of batches(offers)) {
-    const weeklyIds = batch.filter(({ weeklyDays }) => weeklyDays !== null).map(({ id }) => id);
-    const windows =
-      weeklyIds.length === 0
-        ? []
-        : await db
-            .selectFrom('weeklyWindows')
-            .select(['offerId', 'from', 'to'])
-            .where('offerId', 'in', weeklyIds)
-            .where('to', '>', within.from)
-            // No weekly window lasts two days, so this bounds the index scan and loses none.
-            .where('to', '<', within.to + 2 * DAY)
-            .where('from', '<', within.to)
-            .where('skipped', '=', 0)
-            .execute();
-    const loans = await db
-      .selectFrom('loans')
-      .select(['spotId', 'from', 'to'])
-      .where(
-        'spotId',
-        'in',
-        batch.map(({ spotId }) => spotId),
-      )
-      .where('cancelled', '=', 0)
-      .where('to', '>', within.from)
-      .where('from', '<', within.to)
-      .execute();
-
-    const windowsOf = groupBy(windows, ({ offerId }) => offerId);
-    const loansOf = groupBy(loans, ({ spotId }) => spotId);
-    for (const offer of batch) {
-      const offered = offer.weeklyDays === null ? [offer] : (windowsOf.get(offer.id) ?? []);
-      calendars.push({ offer, offered: freeTime(offered, [], offer), lent: loansOf.get(offer.spotId) ?? [] });
-    }
-  }
-  return calendars;
+  if (offers.length === 0) return [];
+  const ids = offers.map(({ id }) => id);
+  return withCalendars(ctx, offers, ctx.db.selectFrom('offers').where('id', 'in', ids), within);
 }
 
 export async function calendarOf(ctx: EstateContext, offer: OfferRow, within: Stretch): Promise<Calendar> {
@@ -81,20 +89,15 @@ export async function calendarsDuring(
   window: Stretch,
   except: ReadonlySet<string>,
 ): Promise<Calendar[]> {
-  const offers = await ctx.db
+  const query = ctx.db
     .selectFrom('offers')
-    .selectAll()
     .where('estateId', '=', ctx.estate.id)
     .where('withdrawn', '=', 0)
     .where('to', '>', window.from)
     .where('from', '<', window.to)
-    .where('takenById', 'is', null)
-    .execute();
-  return calendarsOf(
-    ctx,
-    offers.filter(({ ownerId }) => !except.has(ownerId)),
-    window,
-  );
+    .where('takenById', 'is', null);
+  const offers = (await query.selectAll().execute()).filter(({ ownerId }) => !except.has(ownerId));
+  return withCalendars(ctx, offers, query, window);
 }
 
 function hasRoom({ offered, lent }: Calendar, within: Stretch): boolean {

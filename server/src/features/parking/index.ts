@@ -7,9 +7,10 @@ import { cancelLoan, endEarly, setPlate, thankOwner } from './loan-changes';
 import { getLoan, listLoans } from './loans';
 import { labelOf, remindOfLoan, remindOfWeeklyEnd } from './notices';
 import { createOffer } from './offering';
-import { getOffer, listOffers, summarise } from './offers';
+import { getOffer, listOffers } from './offers';
 import { getRequest, listRequests } from './requests';
 import { findOffer, isLentBetween } from './rows';
+import { summarise } from './search';
 import { editSpot, listClaims, listOwnSpots } from './spots';
 import {
   clearOut,

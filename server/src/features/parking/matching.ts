@@ -3,8 +3,8 @@ import { retractNotices } from '../notifications/notify';
 import { estrangedFrom } from '../people/blocks';
 import { allThatIsLeft, calendarOf, calendarsDuring, calendarsOf, isGone, obstacleTo } from './availability';
 import { notifyParking, sourceOf } from './notices';
-import { outOfReach } from './offers';
 import { fromNow } from './rows';
+import { outOfReach } from './search';
 import type { LoanRow, OfferRow, RequestRow } from './tables';
 
 /** Tells those with a request open to all that the caller's new offer covers it. */

@@ -1,21 +1,19 @@
 import {
-  covers,
   DAY,
   freeTime,
-  totalLength,
   type Offer,
   type offerApi,
   type Page,
   type Received,
-  type Reply,
   type Stretch,
 } from '@estate/contract';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { MemberContext } from '../../platform/context';
 import { invalidField, Refusal } from '../../platform/errors';
 import { slicePage } from '../../platform/paging';
 import { estrangedFrom } from '../people/blocks';
-import { allThatIsLeft, calendarsDuring, calendarsOf, SHORTEST_STRETCH, statusesOf } from './availability';
+import { allThatIsLeft, calendarsOf, statusesOf } from './availability';
 import { checkWindow, fromNow, isLentBetween, offerRow, present } from './rows';
+import { matchOf, searchOffers } from './search';
 import { describeSpot, spotsById } from './spots';
 import type { OfferRow } from './tables';
 import { fromWeeklyColumns } from './weekly';
@@ -26,11 +24,6 @@ function soughtWindow(ctx: MemberContext, { from, to }: { from?: string; to?: st
   if (from === undefined || to === undefined)
     throw invalidField(from ? 'to' : 'from', { problem: 'required' });
   return fromNow(ctx, checkWindow(ctx, { from: ctx.estate.zone.parse(from), to: ctx.estate.zone.parse(to) }));
-}
-
-function matchOf(free: Stretch[], sought: Stretch): NonNullable<Offer['match']> {
-  if (covers(free, sought)) return 'full';
-  return free.some(({ from, to }) => to - from >= SHORTEST_STRETCH) ? 'partial' : 'none';
 }
 
 /** `shown` says which part of an offer's time to spell out. */
@@ -91,40 +84,10 @@ export async function getOffer(
   return offer as Offer;
 }
 
-/** A borrower's own offers, and those of people with a block between them, are of no use to them. */
-export async function outOfReach(ctx: EstateContext, borrowerId: string): Promise<Set<string>> {
-  return (await estrangedFrom(ctx, borrowerId)).add(borrowerId);
-}
-
-/** Full matches first, free before paid, then those that cover the most. */
-async function searchOffers(ctx: MemberContext, sought: Stretch): Promise<OfferRow[]> {
-  const fits = (await calendarsDuring(ctx, sought, await outOfReach(ctx, ctx.userId))).flatMap(
-    ({ offer, offered, lent }) => {
-      const free = freeTime(offered, lent, sought);
-      const match = matchOf(free, sought);
-      return match === 'none'
-        ? []
-        : {
-            offer,
-            partial: Number(match === 'partial'),
-            paid: Number(offer.pricePerDayMinor !== null),
-            length: totalLength(free),
-          };
-    },
-  );
-  return fits
-    .sort(
-      (a, b) =>
-        a.partial - b.partial ||
-        a.paid - b.paid ||
-        b.length - a.length ||
-        b.offer.instant - a.offer.instant ||
-        (a.offer.id < b.offer.id ? -1 : 1),
-    )
-    .map(({ offer }) => offer);
-}
-
-/** Soonest first, and newest first among those that have begun. Taken ones come last. */
+/**
+ * Soonest first, and newest first among those that have begun. Taken ones come last.
+ * One made for a single loan was never published, so only its owner's own list has it.
+ */
 async function currentOffers(ctx: MemberContext, mine: boolean): Promise<OfferRow[]> {
   const current = ctx.db
     .selectFrom('offers')
@@ -132,7 +95,9 @@ async function currentOffers(ctx: MemberContext, mine: boolean): Promise<OfferRo
     .where('estateId', '=', ctx.estate.id)
     .where('withdrawn', '=', 0)
     .where('to', '>', ctx.now);
-  const offers = await (mine ? current.where('ownerId', '=', ctx.userId) : current).execute();
+  const offers = await (
+    mine ? current.where('ownerId', '=', ctx.userId) : current.where('forOneLoan', '=', 0)
+  ).execute();
   const estranged = await estrangedFrom(ctx, ctx.userId);
   const taken = (offer: OfferRow): number => Number(offer.takenById !== null);
   return offers
@@ -160,30 +125,4 @@ export async function listOffers(
     return { from, to: offer.weeklyDays === null ? to : from + 7 * DAY };
   };
   return { items: await describeOffers(ctx, items, sought, shown), nextCursor };
-}
-
-export async function summarise(ctx: MemberContext): Promise<Reply<typeof offerApi.summary>> {
-  const { db, estate, userId, now } = ctx;
-  const except = await outOfReach(ctx, ctx.userId);
-  const soon = { from: present(ctx), to: present(ctx) + SHORTEST_STRETCH };
-  const freeNow = (await calendarsDuring(ctx, soon, except)).filter(({ offered, lent }) =>
-    covers(freeTime(offered, lent, soon), soon),
-  );
-  const requests = await db
-    .selectFrom('parkingRequests')
-    .leftJoin('offers', 'offers.id', 'parkingRequests.offerId')
-    .select(['requesterId', 'ownerId'])
-    .where('parkingRequests.estateId', '=', estate.id)
-    .where('status', '=', 'open')
-    .where('parkingRequests.to', '>', now)
-    .where((eb) => eb('offerId', 'is', null).or('ownerId', '=', userId))
-    .execute();
-  const reachable = requests.filter(({ requesterId }) => !except.has(requesterId));
-  return {
-    freeNow: new Set(freeNow.map(({ offer }) => offer.spotId)).size,
-    neighboursInNeed: new Set(
-      reachable.filter(({ ownerId }) => ownerId === null).map(({ requesterId }) => requesterId),
-    ).size,
-    waitingForMe: reachable.filter(({ ownerId }) => ownerId !== null).length,
-  };
 }
