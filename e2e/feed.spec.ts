@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { rich } from '../server/test/support/residents';
-import { agree, button, cards, choose, expect, field, tap, test, text } from './support/app';
+import { dateIn, rich } from '../server/test/support/residents';
+import { agree, button, cards, choose, expect, field, settled, tap, test, text } from './support/app';
 
 const reaction = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 
@@ -94,6 +94,19 @@ test('new posts raise a pill and do not move the list; edits and deletions show 
   await tap(page, 'New posts');
   await expect(cards(page, 'post')).toContainText(['Third', 'First, corrected']);
   await expect(button(page, 'New posts')).toBeHidden();
+});
+
+test('the post being read stays put when a highlight appears above it', async ({ open, estate }) => {
+  const { admin } = estate;
+  for (let number = 1; number <= 12; number++) await admin.post('/posts', { text: `Post ${number}` });
+  const page = await open(await estate.add('Ola'));
+  await settled(page);
+  const read = text(page, 'Post 6');
+  await read.evaluate((words) => words.scrollIntoView({ block: 'center' }));
+  const { y } = await read.boundingBox();
+  await admin.post('/parking/requests', { from: `${dateIn(2)}T10:00`, to: `${dateIn(2)}T12:00` });
+  await expect(button(page, '1 neighbour needs a spot')).toBeAttached();
+  expect((await read.boundingBox()).y).toBeCloseTo(y, 0);
 });
 
 test('a push opens its comment far down a thread, and Back leads to the Feed, from a cold start too', async ({

@@ -29,7 +29,6 @@ test('6. Free parking offer taken once', async ({ open, estate }) => {
   await tap(cards(owner, 'request').filter({ hasText: 'Jan' }), 'Accept');
   await expect(text(owner, 'Taken')).toBeVisible();
   await expect(text(owner, 'Free')).toBeVisible();
-  await owner.getByTestId('toast').click();
   await tap(cards(owner, 'request').filter({ hasText: 'Ola' }), 'Accept');
   await expect(text(owner, 'Already taken')).toBeVisible();
   await expect(text(second, 'What else is free')).toBeVisible();
@@ -133,7 +132,10 @@ test('a son finds a spot for his parents on Saturday, agrees it in chat, and tel
   await tap(owner, /It is for my parents/);
   await tap(owner, 'Accept');
 
-  await page.getByTestId('toast').filter({ hasText: 'Anna is lending you a spot' }).click();
+  await page
+    .getByTestId('toast')
+    .filter({ hasText: /Anna is lending you a spot\s*Spot B-12/ })
+    .click();
   await field(page, 'Number plate (optional)').fill('wx 123');
   await tap(page, 'Save plate');
   await expect(field(page, 'Number plate (optional)')).toHaveValue('WX 123');
@@ -164,7 +166,7 @@ test('with no match one tap asks everyone, and an owner lends a spot that she ne
   await tap(owner, 'Lend my spot');
   await expect(text(owner, 'Confirmed')).toBeVisible();
   await tap(borrower, 'Open the loan');
-  await expect(text(borrower, 'Spot C-4')).toBeVisible();
+  await expect(borrower.getByRole('heading', { name: 'Spot C-4' })).toBeVisible();
 });
 
 test('a running loan gets more time, is found occupied, ends early and is thanked for', async ({

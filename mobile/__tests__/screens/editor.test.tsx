@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { useConnection } from '@/lib/stores/connection.store';
 import { foundEstate } from '../../../server/test/support/residents';
 import { launch, openAs, SERVER } from '../support/app';
@@ -78,6 +79,7 @@ test('a send that fails offline keeps the draft, through a restart', async () =>
   act(() => useConnection.setState({ hasNetwork: false }));
   fireEvent.press(screen.getByRole('button', { name: 'Post' }));
   await screen.findByText("You're offline");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
 
   await launch('/post/new');
   await waitFor(() => expect(tinted()).toEqual(['@Anna Kowal']));

@@ -18,6 +18,9 @@ import { useFeed } from '@/hooks/usePosts';
 import { resetFeedFilter, useFeedFilter } from '@/lib/stores/feed-filter.store';
 import { PostCard } from './PostCard';
 
+/** The post being read stays put when something above it comes or goes. A browser does this by itself. */
+const STEADY = { minIndexForVisible: 0, autoscrollToTopThreshold: space.lg };
+
 /** `highlights` stand above the posts while no filter is on. */
 export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
         paged={feed}
         onRefresh={feed.showNews}
         initialNumToRender={5}
+        maintainVisibleContentPosition={STEADY}
         header={!isFiltered && highlights}
         empty={empty}
         renderItem={(post) => <PostCard post={post} />}

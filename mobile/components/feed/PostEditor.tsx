@@ -1,8 +1,8 @@
 import { limits, postCategories, type postApi, type Received } from '@estate/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormToggle } from '@/components/forms/Fields';
+import { FormChips, FormToggle, type FormControl } from '@/components/forms/Fields';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { MentionInput } from '@/components/mentions/MentionInput';
@@ -18,6 +18,38 @@ import { isSameWriting, postFormSchema, type PostValues } from '@/lib/feed/post-
 import { uploadedUrls } from '@/lib/photos/upload';
 import { useDrafts } from '@/lib/stores/drafts.store';
 import { confirm } from '@/lib/utils/confirm';
+
+interface PostOptionsProps {
+  control: FormControl<PostValues>;
+  addsPhotos: boolean;
+}
+
+/** Apart from the text, so that a keystroke renders none of it. */
+const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { isAdmin } = useResident();
+  const isAnnouncement = useWatch({ control, name: 'category' }) === 'announcement';
+  const categories = postCategories.filter((category) => isAdmin || category !== 'announcement');
+  return (
+    <>
+      <FormChips
+        control={control}
+        name="category"
+        label={t('editor.category')}
+        choices={categories.map((value) => ({ value, label: t(`feed.categories.${value}`) }))}
+      />
+      {isAnnouncement && (
+        <FormToggle
+          control={control}
+          name="important"
+          label={t('editor.important')}
+          hint={t('editor.importantHint')}
+        />
+      )}
+      <PhotoField control={control} name="photos" most={addsPhotos ? limits.postPhotos : 0} />
+    </>
+  );
+});
 
 interface PostEditorProps {
   draftKey: string;
@@ -36,13 +68,10 @@ export function PostEditor({
   onSave,
 }: PostEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useResident();
   const form = useDraftedForm({ schema: postFormSchema, defaults, draftKey, isSameItem: isSameWriting });
   const { control } = form;
   const { editor, error } = useRichField(control);
   const hasDraft = useDrafts((drafts) => draftKey in drafts);
-  const isAnnouncement = useWatch({ control, name: 'category' }) === 'announcement';
-  const categories = postCategories.filter((category) => isAdmin || category !== 'announcement');
 
   const save = form.submit(async ({ photos, ...post }, clientId) =>
     onSave({ ...post, clientId, photoUrls: await uploadedUrls(photos) }),
@@ -67,21 +96,7 @@ export function PostEditor({
           />
           <CharacterCount text={editor.value.text} limit={limits.postText} />
         </FieldFrame>
-        <FormChips
-          control={control}
-          name="category"
-          label={t('editor.category')}
-          choices={categories.map((value) => ({ value, label: t(`feed.categories.${value}`) }))}
-        />
-        {isAnnouncement && (
-          <FormToggle
-            control={control}
-            name="important"
-            label={t('editor.important')}
-            hint={t('editor.importantHint')}
-          />
-        )}
-        <PhotoField control={control} name="photos" most={addsPhotos ? limits.postPhotos : 0} />
+        <PostOptions control={control} addsPhotos={addsPhotos} />
         {hasDraft && <ActionButton compact look="quiet" label={t('editor.discard')} onPress={discard} />}
       </ScrollBody>
       <MentionPicker editor={editor} />

@@ -43,6 +43,7 @@ export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode 
             person={member}
             size={32}
             opensCard={false}
+            oneLine
             details={[
               namesakes.has(member.id) && t('mentions.joined', { month: wordMonth(member.joinedAt) }),
             ]}

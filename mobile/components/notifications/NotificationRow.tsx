@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useWrite } from '@/hooks/useApi';
-import { wordAlert } from '@/lib/i18n/alerts';
+import { wordAlert, wordPreview } from '@/lib/i18n/alerts';
 import { wordAge } from '@/lib/time/wording';
 
 export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
@@ -30,7 +30,7 @@ export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
         )
       }
       title={wordAlert(item)}
-      preview={item.preview}
+      preview={wordPreview(item)}
       time={wordAge(item.createdAt)}
       unread={item.read ? undefined : { label: t('inbox.unread') }}
       onPress={open}

@@ -15,7 +15,12 @@ import { usePalette } from '@/lib/theme';
 import { Loaded } from './Loaded';
 
 type PassedOn =
-  'numColumns' | 'columnWrapperStyle' | 'onScrollToIndexFailed' | 'initialNumToRender' | 'testID';
+  | 'numColumns'
+  | 'columnWrapperStyle'
+  | 'onScrollToIndexFailed'
+  | 'initialNumToRender'
+  | 'maintainVisibleContentPosition'
+  | 'testID';
 
 interface PagedListProps<Item> extends Pick<FlatListProps<Item>, PassedOn> {
   paged: Paged<Item>;

@@ -13,6 +13,8 @@ interface PersonLineProps {
   size?: number;
   /** False inside something that is itself a button. */
   opensCard?: boolean;
+  /** Cuts a long name, for rows of a fixed height. */
+  oneLine?: boolean;
 }
 
 export function openNeighbour(id: string): void {
@@ -24,12 +26,13 @@ export function PersonLine({
   details = [],
   size = 40,
   opensCard = true,
+  oneLine,
 }: PersonLineProps): ReactNode {
   const line = (
     <Row gap="md">
       <Avatar person={person} size={size} />
       <Column grow>
-        <Words kind="label" numberOfLines={1}>
+        <Words kind="label" numberOfLines={oneLine ? 1 : undefined}>
           {person.displayName}
         </Words>
         <Words kind="meta" ink="faint">

@@ -1,8 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Column } from '@/components/ui/Flex';
@@ -10,15 +9,14 @@ import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { corners, floatingShadow, space, type Accent } from '@/constants/theme';
+import { useSpoken } from '@/hooks/useSpoken';
 import { themed, useStyles } from '@/lib/theme';
 
 type ToastCardProps = ToastConfigParams<unknown> & { glyph: GlyphShape; accent: Accent };
 
 function ToastCard({ text1, text2, isVisible, onPress, glyph, accent }: ToastCardProps): ReactNode {
   const styles = useStyles(sheets);
-  useEffect(() => {
-    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
-  }, [isVisible, text1]);
+  useSpoken(isVisible && text1);
 
   if (!isVisible) return null;
   return (
@@ -42,11 +40,20 @@ const config: ToastConfig = {
   alert: (toast) => <ToastCard {...toast} glyph={Bell} accent="brand" />,
 };
 
-/** Below the header, so that a toast never covers Back. */
+// A toast covers neither Back, nor the tab bar or a pinned button.
 const HEADER_CLEARANCE = 60;
+const BAR_CLEARANCE = 88;
 
 export function ToastHost(): ReactNode {
-  return <Toast config={config} type="done" topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="done"
+      topOffset={top + HEADER_CLEARANCE}
+      bottomOffset={bottom + BAR_CLEARANCE}
+    />
+  );
 }
 
 const sheets = themed((hues) => ({

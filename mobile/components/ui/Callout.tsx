@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { corners, type Accent } from '@/constants/theme';
+import { useSpoken } from '@/hooks/useSpoken';
 import { usePalette } from '@/lib/theme';
 import { Column, Row } from './Flex';
 import { Glyph, type GlyphShape } from './Glyph';
@@ -16,6 +17,8 @@ interface CalloutProps {
 /** A tinted note. One of danger is announced as it appears. */
 export function Callout({ text, accent = 'info', glyph, children }: CalloutProps): ReactNode {
   const backgroundColor = usePalette()[`${accent}Tint`];
+  const isFailure = accent === 'danger';
+  useSpoken(isFailure && text);
   return (
     <Column gap="sm" padding="md" style={{ backgroundColor, borderRadius: corners.md }}>
       <Row>
@@ -23,8 +26,8 @@ export function Callout({ text, accent = 'info', glyph, children }: CalloutProps
         <Words
           kind="small"
           ink={accent}
-          role={accent === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isFailure ? 'alert' : undefined}
+          aria-live={isFailure ? undefined : 'polite'}
           grow
         >
           {text}

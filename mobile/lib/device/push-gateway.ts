@@ -1,7 +1,7 @@
 import { onServerEvent } from '@/lib/api/socket';
-import { wordAlert } from '@/lib/i18n/alerts';
+import { wordAlert, wordPreview } from '@/lib/i18n/alerts';
 import { personalStorage } from '@/lib/session/personal-storage';
-import { showToast } from '@/lib/utils/toast';
+import { showBanner } from '@/lib/utils/toast';
 import { randomId } from './random-id';
 
 /** Where a push vendor plugs in. */
@@ -21,7 +21,5 @@ export const pushGateway: PushGateway = {
   },
 
   onOpen: (handler) =>
-    onServerEvent('push', (push) =>
-      showToast(wordAlert(push), { detail: push.preview, onPress: () => handler(push.link) }),
-    ),
+    onServerEvent('push', (push) => showBanner(wordAlert(push), wordPreview(push), () => handler(push.link))),
 };

@@ -1,28 +1,38 @@
-import Toast from 'react-native-toast-message';
+import { Keyboard } from 'react-native';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { feel } from '@/lib/device/touch';
 import { wordFailure } from '@/lib/i18n/failures';
 
-export function showToast(
-  text: string,
-  { detail, onPress }: { detail?: string; onPress?: () => void } = {},
-): void {
-  Toast.show({
-    type: onPress ? 'alert' : 'done',
-    text1: text,
-    text2: detail,
-    visibilityTime: onPress ? 4000 : 2000,
-    onPress() {
-      Toast.hide();
-      onPress?.();
-    },
-  });
+/** What came of a tap shows near the thumb, unless Android's keyboard might hide it there. */
+function showOutcome(toast: ToastShowParams): void {
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ ...toast, position, onPress: () => Toast.hide() });
+}
+
+export function showToast(text: string, { detail }: { detail?: string } = {}): void {
+  showOutcome({ type: 'done', text1: text, text2: detail, visibilityTime: 2000 });
 }
 
 export function showProblem(text: string): void {
   feel.failure();
-  Toast.show({ type: 'problem', text1: text, visibilityTime: 3500, onPress: () => Toast.hide() });
+  showOutcome({ type: 'problem', text1: text, visibilityTime: 3500 });
 }
 
 export function showFailure(error: unknown): void {
   showProblem(wordFailure(error));
+}
+
+/** News from someone else comes from the top, as the phone's own notifications do. */
+export function showBanner(headline: string, detail: string, onOpen: () => void): void {
+  Toast.show({
+    type: 'alert',
+    text1: headline,
+    text2: detail,
+    visibilityTime: 4000,
+    position: 'top',
+    onPress() {
+      Toast.hide();
+      onOpen();
+    },
+  });
 }
