@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@estate/contract';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { INBOXES_PER_JOB } from '../src/features/votes/announcing';
 import { everything } from './support/residents';
 import { inboxKinds, onPostgres, refusal, startServer, statusCounts } from './support/server';
 
@@ -25,6 +26,16 @@ const cast = (person, vote, ...positions) =>
   person.try.post(`/votes/${vote.id}/ballot`, { optionIds: positions.map((at) => vote.options[at].id) });
 const read = (person, vote) => person.get(`/votes/${vote.id}`);
 const wrong = (field) => refusal(400, 'invalid', { fields: { [field]: expect.any(String) } });
+
+async function rejoin(person) {
+  const home = { buildingId: estate.buildings[1].id, unit: '9' };
+  const { id } = await person.post('/join', { code: estate.joinCode, displayName: person.name, ...home });
+  await admin.post('/admin/memberships/approve', { ids: [id] });
+  return person;
+}
+
+const comeBack = async ({ name, idToken }) => rejoin(await server.signIn(name, idToken));
+const marksIn = async (vote) => (await server.dump()).erasedVoters.filter(({ voteId }) => voteId === vote.id);
 
 async function close(vote) {
   await server.moveClock(vote.closesAt);
@@ -72,14 +83,46 @@ describe('ballots', () => {
     const vote = await create();
     await cast(ola, vote, 0);
     await ola.delete('/me/membership');
-    const again = {
-      code: estate.joinCode,
-      displayName: 'Ola',
-      buildingId: estate.buildings[1].id,
-      unit: '9',
-    };
-    await admin.post('/admin/memberships/approve', { ids: [(await ola.post('/join', again)).id] });
+    await rejoin(ola);
     expect(await cast(ola, vote, 1)).toEqual(refusal(409, 'already_voted'));
+  });
+
+  test.each(['election', 'poll'])('nor does a new account with the same sign-in (%s)', async (kind) => {
+    const [vote, skipped] = [await create({ kind }), await create({ kind })];
+    await cast(ola, vote, 0);
+    for (let round = 0; round < 2; round++) {
+      await ola.delete('/me');
+      ola = await comeBack(ola);
+      expect(await read(ola, vote)).toMatchObject({ hasVoted: true, myOptionIds: [] });
+      expect(await cast(ola, vote, 0)).toEqual(refusal(409, 'already_voted'));
+    }
+    expect((await cast(ola, skipped, 0)).status).toBe(200);
+    expect((await cast(await estate.add('Newcomer'), vote, 1)).status).toBe(200);
+    expect(await close(vote)).toMatchObject({ ballots: 2, eligible: 4 });
+  });
+
+  test('nor does a ballot that races the deletion', async () => {
+    const vote = await create();
+    const voters = await Promise.all(Array.from({ length: 8 }, () => estate.add('Voter')));
+    for (const voter of voters) {
+      await Promise.all([voter.delete('/me'), cast(voter, vote, 0)]);
+      await cast(await comeBack(voter), vote, 0);
+    }
+    expect((await close(vote)).ballots).toBe(voters.length);
+  });
+
+  test('a deleted account leaves a different mark in each open vote, and none after the close', async () => {
+    const votes = [await create({ closesAt: after(HOUR) }), await create(), await create()];
+    for (const vote of votes) await cast(ola, vote, 0);
+    await close(votes[0]);
+    await ola.delete('/me');
+    const marks = await Promise.all(votes.map(marksIn));
+    expect(marks.map(({ length }) => length)).toEqual([0, 1, 1]);
+    expect(marks[1][0].mark).not.toBe(marks[2][0].mark);
+    expect(JSON.stringify(await server.dump())).not.toContain(ola.idToken);
+
+    await close(votes[1]);
+    expect(await Promise.all(votes.map(marksIn))).toEqual([[], [], []]);
   });
 
   test('a poll shows each member their own choice, until their account is deleted', async () => {
@@ -113,9 +156,8 @@ describe('secrecy', () => {
     expect(await ola.try.post(`/votes/${vote.id}/ballot`, ballot)).toEqual(refusal(409, 'already_voted'));
 
     const rows = await server.dump();
-    const changed = Object.keys(rows).filter(
-      (table) => JSON.stringify(rows[table]) !== JSON.stringify(before[table]),
-    );
+    const contents = (table) => String(table.map((row) => JSON.stringify(row)).sort());
+    const changed = Object.keys(rows).filter((table) => contents(rows[table]) !== contents(before[table]));
     expect(changed.sort()).toEqual(['ballots', 'voteOptions', 'votes']);
     expect(rows.ballots.filter(({ voteId }) => voteId === vote.id)).toEqual([
       { voteId: vote.id, userId: ola.id },
@@ -208,6 +250,32 @@ describe('managing', () => {
       })),
     );
     expect([await muted(), await inboxKinds(jan)]).toEqual([[], ['vote_opened', 'vote_closed']]);
+  });
+
+  test('an admin hears of a scheduled opening and of every close, but not of opening a vote', async () => {
+    await create();
+    const draft = await create({ opensAt: after(HOUR) });
+    await admin.put(`/admin/votes/${draft.id}`, plan());
+    await create({ opensAt: after(HOUR) });
+    await server.settle();
+    const heard = async (person) => (await inboxKinds(person)).filter((kind) => kind.startsWith('vote'));
+    expect([await heard(admin), await heard(ola)]).toEqual([[], ['vote_opened', 'vote_opened']]);
+    await server.moveClock(HOUR);
+    await server.moveClock(DAY);
+    expect(await heard(admin)).toEqual(['vote_opened', 'vote_closed', 'vote_closed', 'vote_closed']);
+  });
+
+  test('an estate too large for one job hears once each', async () => {
+    const applicants = await Promise.all(
+      Array.from({ length: INBOXES_PER_JOB }, () => estate.apply('Voter')),
+    );
+    await admin.post('/admin/memberships/approve', { ids: applicants.map((each) => each.membershipId) });
+    const vote = await create();
+    await server.settle();
+    const told = (await server.dump()).notifications.filter(({ itemId }) => itemId === vote.id);
+    expect(told.map(({ userId }) => userId).sort()).toEqual(
+      [ola, jan, ...applicants].map(({ id }) => id).sort(),
+    );
   });
 
   test('removal takes the ballots and the notifications along', async () => {

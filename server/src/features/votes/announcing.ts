@@ -1,44 +1,64 @@
-import { links } from '@estate/contract';
+import { links, type VoteStatus } from '@estate/contract';
+import { batches } from '../../platform/collections';
 import type { EstateContext } from '../../platform/context';
-import type { Job } from '../../platform/jobs';
+import { enqueue, type Job } from '../../platform/jobs';
 import { tellEstate } from '../../platform/realtime/realtime';
 import { tellAdmins } from '../memberships/changes';
 import { notify } from '../notifications/notify';
 import { storeText } from '../people/stored-text';
 import { countAbstainers, lockVote, statusOf } from './rows';
+import type { VoteRow } from './tables';
+
+/** Other requests wait while a job writes, and are served between jobs. */
+export const INBOXES_PER_JOB = 100;
 
 export async function tellOfVotes(tx: EstateContext): Promise<void> {
   tellEstate(tx, 'changed', { topic: 'votes' });
   await tellAdmins(tx, tx.estate.id);
 }
 
-/** Announces whatever is news when it runs, so a job left from before an edit does nothing. */
-export const announceVote: Job<{ id: string }> = {
+/** Tells some of the members, unless the vote has since gone or moved on. */
+export const notifyOfVote: Job<{ id: string; status: VoteStatus; userIds: string[] }> = {
+  kind: 'notify-of-vote',
+  async run(tx, { id, status, userIds }) {
+    const vote = await lockVote(tx, id);
+    if (!vote || statusOf(vote, tx.now) !== status) return;
+    await notify(tx, userIds, {
+      kind: status === 'closed' ? 'vote_closed' : 'vote_opened',
+      actorId: null,
+      preview: storeText({ text: vote.title, mentions: [] }),
+      link: links.vote(id),
+      sourceId: `${id}:${status}`,
+      itemId: id,
+    });
+  },
+};
+
+async function settleTurnout(tx: EstateContext, vote: VoteRow): Promise<void> {
+  const abstained = await countAbstainers(tx, vote);
+  await tx.db.updateTable('votes').set({ abstained }).where('id', '=', vote.id).execute();
+  await tx.db.deleteFrom('erasedVoters').where('voteId', '=', vote.id).execute();
+}
+
+/**
+ * Announces whatever is news when it runs, so a job left from before an edit does nothing. `openerId` is
+ * the admin who opened the vote by hand, to whom its opening is no news.
+ */
+export const announceVote: Job<{ id: string; openerId?: string }> = {
   kind: 'announce-vote',
-  async run(tx, { id }) {
+  async run(tx, { id, openerId }) {
     const vote = await lockVote(tx, id);
     if (!vote) return;
     const status = statusOf(vote, tx.now);
     if (status === vote.announced) return;
 
-    const isClosed = status === 'closed';
-    await tx.db
-      .updateTable('votes')
-      .set({ announced: status, abstained: isClosed ? await countAbstainers(tx, vote) : null })
-      .where('id', '=', id)
-      .execute();
-    await notify(
-      tx,
-      tx.estate.members.map((member) => member.id),
-      {
-        kind: isClosed ? 'vote_closed' : 'vote_opened',
-        actorId: null,
-        preview: storeText({ text: vote.title, mentions: [] }),
-        link: links.vote(id),
-        sourceId: `${id}:${status}`,
-        itemId: id,
-      },
-    );
+    await tx.db.updateTable('votes').set({ announced: status }).where('id', '=', id).execute();
+    if (status === 'closed') await settleTurnout(tx, vote);
+    const audience = tx.estate.members
+      .map((member) => member.id)
+      .filter((userId) => status === 'closed' || userId !== openerId);
+    for (const userIds of batches(audience, INBOXES_PER_JOB))
+      await enqueue(tx, notifyOfVote, { id, status, userIds });
     await tellOfVotes(tx);
   },
 };

@@ -1,18 +1,21 @@
 import type { Received, Vote, voteApi } from '@estate/contract';
 import { sql } from 'kysely';
+import { holdMembership } from '../../platform/access/sessions';
 import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { tellUsers } from '../../platform/realtime/realtime';
+import { votedBeforeErasure } from './erasure';
 import { getVote } from './reading';
 import { lockVote, optionsOf, statusOf } from './rows';
 import type { VoteRow } from './tables';
 
-async function markAsVoted({ db, userId, now }: MemberContext, vote: VoteRow): Promise<void> {
-  const status = statusOf(vote, now);
+async function recordVoter(tx: MemberContext, vote: VoteRow): Promise<void> {
+  const status = statusOf(vote, tx.now);
   if (status !== 'open') throw new Refusal(status === 'draft' ? 'vote_not_open' : 'vote_over');
-  await db
+  if ((await votedBeforeErasure(tx, [vote.id])).length > 0) throw new Refusal('already_voted');
+  await tx.db
     .insertInto('ballots')
-    .values({ voteId: vote.id, userId })
+    .values({ voteId: vote.id, userId: tx.userId })
     .onConflict((conflict) => conflict.doNothing())
     .returning('voteId')
     .executeTakeFirstOrThrow(() => new Refusal('already_voted'));
@@ -55,8 +58,9 @@ export async function castBallot(
   { id, optionIds }: Received<typeof voteApi.castBallot>,
 ): Promise<Vote> {
   await transact(ctx, async (tx) => {
+    await holdMembership(tx);
     const vote = found(await lockVote(tx, id));
-    await markAsVoted(tx, vote);
+    await recordVoter(tx, vote);
     await checkChoices(tx, vote, optionIds);
     await countChoices(tx, vote, optionIds);
     tellUsers(tx, [tx.userId], 'changed', { topic: 'votes' });

@@ -1,8 +1,9 @@
 import { voteApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { announceVote } from './announcing';
+import { announceVote, notifyOfVote } from './announcing';
 import { castBallot } from './ballots';
+import { eraseVoter } from './erasure';
 import { createVote, editVote, removeVote } from './managing';
 import { getVote, listVotes } from './reading';
 
@@ -17,10 +18,7 @@ export const votes: Feature = {
     route(voteApi.remove, (ctx, { id }) => removeVote(ctx, id)),
   ],
 
-  jobs: [announceVote],
+  jobs: [announceVote, notifyOfVote],
 
-  // Their votes stay counted. What goes is the record that they voted and, in a poll, how.
-  async onErasure({ db }, userId) {
-    await db.deleteFrom('ballots').where('userId', '=', userId).execute();
-  },
+  onErasure: eraseVoter,
 };

@@ -33,8 +33,9 @@ async function addOptions({ db, now }: EstateContext, voteId: string, labels: st
     .execute();
 }
 
-async function schedule(tx: EstateContext, id: string, { opensAt, closesAt }: Terms): Promise<void> {
-  for (const runAt of [opensAt, closesAt]) await enqueue(tx, announceVote, { id }, runAt);
+async function schedule(tx: MemberContext, id: string, { opensAt, closesAt }: Terms): Promise<void> {
+  await enqueue(tx, announceVote, opensAt <= tx.now ? { id, openerId: tx.userId } : { id }, opensAt);
+  await enqueue(tx, announceVote, { id }, closesAt);
   await tellOfVotes(tx);
 }
 

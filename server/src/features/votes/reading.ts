@@ -3,6 +3,7 @@ import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import { cursorParts, toPage, type Paging } from '../../platform/paging';
+import { votedBeforeErasure } from './erasure';
 import { tally } from './results';
 import { countAbstainers, optionsOf, statusOf } from './rows';
 import type { VoteRow } from './tables';
@@ -23,7 +24,7 @@ async function describeVotes(ctx: MemberContext, votes: VoteRow[]): Promise<Vote
     .where('ballots.userId', '=', userId)
     .where('ballots.voteId', 'in', ids)
     .execute();
-  const voted = new Set(ownChoices.map(({ voteId }) => voteId));
+  const voted = new Set([...ownChoices.map(({ voteId }) => voteId), ...(await votedBeforeErasure(ctx, ids))]);
   const chosen = new Set(ownChoices.map(({ optionId }) => optionId));
   const optionsByVote = groupBy(await optionsOf(ctx, ids), ({ voteId }) => voteId);
 

@@ -1,5 +1,6 @@
 import type { VoteStatus } from '@estate/contract';
 import type { Context, EstateContext } from '../../platform/context';
+import { markOf, marksIn } from './erasure';
 import type { OptionRow, VoteRow } from './tables';
 
 /** A request can wait for the row while the vote moves on, so what has since happened outranks its clock. */
@@ -28,16 +29,19 @@ export function optionsOf({ db }: Context, voteIds: string[]): Promise<OptionRow
     .execute();
 }
 
-export async function countAbstainers({ db }: Context, vote: VoteRow): Promise<number> {
-  const { count } = await db
+export async function countAbstainers(ctx: Context, vote: VoteRow): Promise<number> {
+  const withNoBallot = await ctx.db
     .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
     .leftJoin('ballots', (join) =>
       join.onRef('ballots.userId', '=', 'memberships.userId').on('ballots.voteId', '=', vote.id),
     )
-    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .select('authSubject')
     .where('estateId', '=', vote.estateId)
     .where('status', '=', 'active')
     .where('ballots.userId', 'is', null)
-    .executeTakeFirstOrThrow();
-  return count;
+    .execute();
+  const marks = await marksIn(ctx, [vote.id]);
+  if (marks.size === 0) return withNoBallot.length;
+  return withNoBallot.filter(({ authSubject }) => !marks.has(markOf(vote.id, authSubject))).length;
 }

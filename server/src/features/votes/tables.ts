@@ -29,6 +29,8 @@ declare module '../../platform/database/tables' {
     voteOptions: OptionRow;
     /** Who has voted, with no time and no choice. A row outlasts the membership, so rejoining gives no second vote. */
     ballots: { voteId: string; userId: string };
+    /** Stands in for the `ballots` row of a deleted account, until the close. */
+    erasedVoters: { voteId: string; mark: string };
     /** Never written for an election. */
     pollChoices: { voteId: string; userId: string; optionId: string };
   }
