@@ -64,6 +64,9 @@ test('an admin schedules, edits, opens and deletes a poll', async ({ estate, ope
   const page = await open(estate.admin, '/admin/votes');
   await tap(page, 'New vote');
   await field(page, 'Question or title').fill('What shall we plant?');
+  await field(page, 'Options').fill('Roses, Herbs');
+  await tap(page, 'Open the vote');
+  await expect(text(page, 'Type at least two options, one to a line')).toBeVisible();
   await field(page, 'Options').fill('Roses\nroses');
   await choose(page, 'Open right away', 'switch');
   await field(page, 'Opens').fill(`${dateIn(2)}T08:00`);
@@ -95,4 +98,21 @@ test('an admin schedules, edits, opens and deletes a poll', async ({ estate, ope
   await agree(page, 'Delete');
   await expect(text(page, 'No votes yet')).toBeVisible();
   await expect(text(resident, 'This is no longer here')).toBeVisible();
+});
+
+test('an opening time that has passed asks first, and says when the vote closes', async ({
+  estate,
+  open,
+}) => {
+  const page = await open(estate.admin, '/admin/vote');
+  await field(page, 'Question or title').fill('Plant a hedge?');
+  await field(page, 'Options').fill('Yes\nNo');
+  await choose(page, 'Open right away', 'switch');
+  await field(page, 'Opens').fill(`${dateIn(-2)}T08:00`);
+  await field(page, 'Closes').fill(`${dateIn(4)}T19:30`);
+  await tap(page, 'Schedule the vote');
+  await expect(page.getByRole('dialog')).toContainText(/Closes: .*, 19:30/);
+  expect((await estate.admin.get('/admin/votes')).items).toEqual([]);
+  await agree(page, 'Open the vote');
+  await expect(cards(page, 'vote')).toContainText(/^OpenPoll/);
 });

@@ -38,7 +38,9 @@ export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
   }
 
   async function askAndCast(): Promise<void> {
-    const choices = options.filter((option) => optionIds.includes(option.id)).map(({ label }) => label);
+    const choices = options
+      .filter((option) => optionIds.includes(option.id))
+      .map(({ label }) => t('votes.castChoice', { label }));
     const question = {
       title: t('votes.castTitle'),
       body: t('votes.castBody', { choices: choices.join('\n') }),

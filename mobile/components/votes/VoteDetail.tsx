@@ -1,10 +1,11 @@
 import type { Vote } from '@estate/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Callout } from '@/components/ui/Callout';
+import { Glyph } from '@/components/ui/Glyph';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { Tag } from '@/components/ui/Tag';
 import { BallotPaper } from './BallotPaper';
 import { ResultBars } from './ResultBars';
 import { VoteSummary } from './VoteSummary';
@@ -29,7 +30,8 @@ export function VoteDetail({ vote }: { vote: Vote }): ReactNode {
               <ListRow
                 key={id}
                 label={label}
-                trailing={myOptionIds.includes(id) && <Tag label={t('votes.yourChoice')} accent="brand" />}
+                detail={myOptionIds.includes(id) ? t('votes.yourChoice') : null}
+                trailing={myOptionIds.includes(id) && <Glyph shape={CircleCheck} ink="brand" />}
               />
             ))}
           </ListGroup>

@@ -7,19 +7,22 @@ import { SubmitBar } from '@/components/forms/SubmitBar';
 import { goBack } from '@/components/layout/Headers';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
-import { useEstateNow } from '@/hooks/useMe';
+import { useResident } from '@/hooks/useMe';
 import { useVoteWrite } from '@/hooks/useVotes';
+import { wallNow } from '@/lib/time/wall-clock';
+import { wordMoment } from '@/lib/time/wording';
 import { confirm } from '@/lib/utils/confirm';
-import { voteFormSchema, voteValues } from '@/lib/votes/form';
+import { opensAtOnce, voteFormSchema, voteValues } from '@/lib/votes/form';
 
 /** A new vote or, given one that has not opened, its editor. */
 export function VoteForm({ vote }: { vote?: Vote }): ReactNode {
   const { t } = useTranslation();
+  const { utcOffsetMinutes } = useResident().estate;
   const create = useVoteWrite(voteApi.create);
   const edit = useVoteWrite(voteApi.edit);
   const form = useDraftedForm({
     schema: voteFormSchema,
-    defaults: voteValues(useEstateNow(), vote),
+    defaults: voteValues(wallNow(utcOffsetMinutes), vote),
     draftKey: `vote:${vote?.id ?? 'new'}`,
   });
   const { control } = form;
@@ -31,13 +34,14 @@ export function VoteForm({ vote }: { vote?: Vote }): ReactNode {
   });
 
   async function askAndSave(): Promise<void> {
+    const [values, now] = [form.getValues(), wallNow(utcOffsetMinutes)];
     const question = {
       title: t('votes.form.openTitle'),
-      body: t('votes.form.openBody'),
+      body: t('votes.form.openBody', { time: wordMoment(values.closesAt, now) }),
       action: t('votes.form.open'),
     };
     // A form with mistakes goes straight on, to have them marked.
-    const wouldOpen = opensNow && voteFormSchema.safeParse(form.getValues()).success;
+    const wouldOpen = opensAtOnce(values, now) && voteFormSchema.safeParse(values).success;
     if (!wouldOpen || (await confirm(question))) await save();
   }
 

@@ -1,6 +1,6 @@
-import { parsePosition, placeApi } from '@estate/contract';
+import { placeApi } from '@estate/contract';
 import { z } from 'zod';
-import { failField } from '@/lib/utils/form-schemas';
+import { typedPosition } from '@/lib/utils/form-schemas';
 
 const { name, category } = placeApi.create.input.shape;
 
@@ -9,8 +9,6 @@ export const placeFormSchema = z
     name,
     // Starts with none chosen.
     category: z.string().pipe(category),
-    position: z
-      .string()
-      .transform((typed, ctx) => parsePosition(typed) ?? failField(ctx, [], { problem: 'bad_position' })),
+    position: typedPosition,
   })
   .transform(({ position, ...place }) => ({ ...place, ...position }));

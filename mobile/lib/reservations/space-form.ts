@@ -1,9 +1,6 @@
 import { spaceInput, type Space } from '@estate/contract';
 import { z } from 'zod';
-import { failField } from '@/lib/utils/form-schemas';
-
-type TypedNumber = 'slotMinutes' | 'maxHoursPerWeek';
-type SpaceValues = Omit<Space, 'id' | TypedNumber> & Record<TypedNumber, string>;
+import { typedWholeNumber } from '@/lib/utils/form-schemas';
 
 const NEW_SPACE: Omit<Space, 'id'> = {
   name: '',
@@ -15,7 +12,7 @@ const NEW_SPACE: Omit<Space, 'id'> = {
   bookable: true,
 };
 
-export function spaceValues(space = NEW_SPACE): SpaceValues {
+export function spaceValues(space = NEW_SPACE): z.input<typeof spaceFormSchema> {
   const { name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable } = space;
   return {
     name,
@@ -30,12 +27,6 @@ export function spaceValues(space = NEW_SPACE): SpaceValues {
 }
 
 export const spaceFormSchema = z
-  .custom<SpaceValues>()
-  .transform((values, ctx): z.input<typeof spaceInput> => {
-    const whole = (field: TypedNumber): number =>
-      /^\d{1,9}$/.test(values[field].trim())
-        ? Number(values[field])
-        : failField(ctx, [field], { problem: 'bad_number' });
-    return { ...values, slotMinutes: whole('slotMinutes'), maxHoursPerWeek: whole('maxHoursPerWeek') };
-  })
+  .object({ ...spaceInput.shape, slotMinutes: typedWholeNumber, maxHoursPerWeek: typedWholeNumber })
+  .transform((terms): z.input<typeof spaceInput> => terms)
   .pipe(spaceInput);

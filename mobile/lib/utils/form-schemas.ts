@@ -1,4 +1,4 @@
-import type { FieldProblem } from '@estate/contract';
+import { parsePosition, type FieldProblem } from '@estate/contract';
 import { z } from 'zod';
 
 /** Marks one field as wrong, from inside a transform that turns typed values into a request. */
@@ -6,3 +6,14 @@ export function failField(ctx: z.RefinementCtx, path: string[], problem: FieldPr
   ctx.addIssue({ code: 'custom', path, params: problem });
   return z.NEVER;
 }
+
+export const typedWholeNumber = z
+  .string()
+  .trim()
+  .transform((typed, ctx) =>
+    /^\d{1,9}$/.test(typed) ? Number(typed) : failField(ctx, [], { problem: 'bad_number' }),
+  );
+
+export const typedPosition = z
+  .string()
+  .transform((typed, ctx) => parsePosition(typed) ?? failField(ctx, [], { problem: 'bad_position' }));

@@ -1,8 +1,9 @@
 import { voteInput, voteOptionsInput, type Vote, type VoteKind } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
-import { failField } from '@/lib/utils/form-schemas';
+import { typedWholeNumber } from '@/lib/utils/form-schemas';
 import { typedList } from '@/lib/utils/typed-list';
 
 interface VoteValues extends Record<'title' | 'options' | 'maxChoices' | 'opensAt' | 'closesAt', string> {
@@ -17,13 +18,11 @@ export const voteFormSchema = z
   .object({
     title: voteInput.shape.title,
     kind: voteInput.shape.kind.unwrap(),
-    options: typedList(splitOptions, voteOptionsInput),
-    maxChoices: z
+    options: z
       .string()
-      .trim()
-      .transform((typed, ctx) =>
-        /^\d{1,9}$/.test(typed) ? Number(typed) : failField(ctx, [], { problem: 'bad_number' }),
-      ),
+      .refine((typed) => splitOptions(typed).length > 1, { error: () => t('votes.form.tooFewOptions') })
+      .pipe(typedList(splitOptions, voteOptionsInput)),
+    maxChoices: typedWholeNumber,
     opensNow: z.boolean(),
     opensAt: z.string(),
     closesAt: z.string(),
@@ -32,6 +31,11 @@ export const voteFormSchema = z
     opensNow ? plan : { ...plan, opensAt },
   )
   .pipe(voteInput);
+
+/** An opening time that has passed, as in an old draft, opens the vote too. */
+export function opensAtOnce({ opensNow, opensAt }: VoteValues, now: Dayjs): boolean {
+  return opensNow || !wall(opensAt).isAfter(now);
+}
 
 const USUAL_DAYS_OPEN = 7;
 
