@@ -92,6 +92,20 @@ test('a draft keeps its name, and takes the spot that was pressed last', async (
   await expect(field(page, 'Position')).toHaveValue(/^52\.197/);
 });
 
+test('a place whose reply was lost is added once, also after a restart', async ({ estate, open }) => {
+  const page = await open(estate.admin, '/places/new?at=52.2,21.001');
+  await page.route('**/api/v1/places', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await field(page, 'Name').fill('Bakery');
+  await choose(page, 'Shop');
+  await tap(page, 'Save');
+  await expect.poll(async () => (await estate.admin.get('/places')).items).toHaveLength(1);
+  await settled(page);
+  await page.reload();
+  await tap(page, 'Save');
+  await expect(text(page, 'No ratings yet')).toBeVisible();
+  expect((await estate.admin.get('/places')).items).toHaveLength(1);
+});
+
 test('the finger that ends a long press chooses nothing on the form', async ({ estate, open }) => {
   const page = await open(estate.admin, '/places/new', { hasTouch: true, isMobile: true });
   const chip = page.getByRole('radio', { name: 'Clinic' });

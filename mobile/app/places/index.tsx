@@ -26,7 +26,11 @@ export default function PlacesRoute(): ReactNode {
     <StackScreen
       title={t('places.title')}
       list="/services"
-      action={<GlyphButton glyph={MapPinPlus} size={24} look="brand" label={t('places.add')} onPress={aim} />}
+      action={
+        places.query.data && (
+          <GlyphButton glyph={MapPinPlus} size={24} look="brand" label={t('places.add')} onPress={aim} />
+        )
+      }
     >
       {mode === 'list' ? (
         <PagedList

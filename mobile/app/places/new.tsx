@@ -19,15 +19,15 @@ export default function NewPlaceRoute(): ReactNode {
     defaults: { name: '', category: '', position: '' },
     draftKey: 'place',
   });
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
 
   // A draft keeps its name and category, but the spot just pressed outranks the one stored with it.
   useEffect(() => {
-    if (at) setValue('position', at);
-  }, [at, setValue]);
+    if (at && at !== getValues('position')) setValue('position', at);
+  }, [at, getValues, setValue]);
 
-  const save = form.submit(async (place) => {
-    const { id } = await create.send(place);
+  const save = form.submit(async (place, clientId) => {
+    const { id } = await create.send({ ...place, clientId });
     router.replace(`/places/${id}`);
   });
 
