@@ -71,6 +71,24 @@ test('a resident abroad books in estate time, inside the weekly limit, and cance
   await expect(text(page, 'Cancelled')).toBeVisible();
 });
 
+test('a pick that is no longer on offer gives way to the next tap', async ({ estate, open }) => {
+  const gym = await addGym(estate, 30);
+  const page = await openDay(open, estate.admin, gym);
+  await pick(page, '16:30–17:00');
+  await estate.admin.patch(`/admin/spaces/${gym.id}`, { slotMinutes: 60 });
+  await pick(page, '17:00–18:00');
+  await tap(page, 'Book');
+  await expect(field(page, '17:00–18:00, Yours')).toBeVisible();
+});
+
+test('a day that has passed leads to today', async ({ estate, open }) => {
+  const page = await openDay(open, estate.admin, await addGym(estate, 60));
+  await field(page, 'Day').fill(dateIn(-3));
+  await expect(button(page, 'Book')).toHaveCount(0);
+  await tap(page, 'See today');
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
 test('offline, the slots stay on screen and a booking is not sent', async ({ estate, open }) => {
   const anna = await estate.add('Anna');
   const page = await openDay(open, anna, await addGym(estate, 60));
@@ -85,12 +103,13 @@ test('offline, the slots stay on screen and a booking is not sent', async ({ est
 test('an admin adds a space, and can remove it once nothing is booked', async ({ estate, open }) => {
   const page = await open(estate.admin, '/admin/spaces');
   await tap(page, 'Add a space');
-  await field(page, 'Name').fill('Roof terrace');
   await choose(page, 'Other');
   await field(page, 'Closes').fill('00:00');
   await field(page, 'Slot length in minutes').fill('an hour');
   await tap(page, 'Save');
   await expect(text(page, 'Type a whole number')).toBeVisible();
+  await expect(text(page, 'Fill this in')).toBeVisible();
+  await field(page, 'Name').fill('Roof terrace');
   await field(page, 'Slot length in minutes').fill('120');
   await tap(page, 'Save');
   await expect(text(page, '08:00–24:00 · 2 h slots')).toBeVisible();

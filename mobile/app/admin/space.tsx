@@ -15,7 +15,11 @@ function ExistingSpace({ id }: { id: string }): ReactNode {
   return (
     <Loaded query={query}>
       {() =>
-        space ? <SpaceForm space={space} /> : <BlankSlate glyph={SearchX} title={t('refusals.not_found')} />
+        space ? (
+          <SpaceForm space={space} />
+        ) : (
+          <BlankSlate glyph={SearchX} title={t('refusals.not_found')} body={t('common.gone')} />
+        )
       }
     </Loaded>
   );

@@ -1,9 +1,12 @@
 import { bookingApi, type Booking } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
+import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
 import { AFTER_BOOKING } from '@/hooks/useReservations';
 import { wordClocks, wordRun } from '@/lib/reservations/wording';
@@ -44,13 +47,25 @@ function Standing({ booking }: { booking: Booking }): ReactNode {
 
 export function BookingRow({ booking }: { booking: Booking }): ReactNode {
   return (
-    <ListGroup>
-      <ListRow
-        label={booking.spaceName}
-        detail={`${wordDay(booking.start)}\n${wordClocks(booking)}`}
-        leading={<SpaceDisc kind={booking.spaceKind} />}
-        trailing={<Standing booking={booking} />}
-      />
-    </ListGroup>
+    <Card>
+      <Row wrap style={styles.row}>
+        <Row gap="md" style={styles.facts}>
+          <SpaceDisc kind={booking.spaceKind} />
+          <Column style={styles.facts}>
+            <Words>{booking.spaceName}</Words>
+            <Words kind="fact" ink="faint">
+              {`${wordDay(booking.start)}\n${wordClocks(booking)}`}
+            </Words>
+          </Column>
+        </Row>
+        <Standing booking={booking} />
+      </Row>
+    </Card>
   );
 }
+
+// The button moves to a line of its own before it would squeeze the name.
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  facts: { flexGrow: 1, flexShrink: 1 },
+});

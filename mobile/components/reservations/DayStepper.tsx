@@ -2,11 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { TIME_FORMATS } from '@/components/ui/time-field';
 import { TimeField } from '@/components/ui/TimeField';
+import { Words } from '@/components/ui/Words';
+import { useEstateNow } from '@/hooks/useMe';
 import { wall } from '@/lib/time/wall-clock';
+import { wordDay } from '@/lib/time/wording';
 
 export const stepDate = (date: string, days: number): string =>
   wall(date).add(days, 'day').format(TIME_FORMATS.date);
@@ -20,23 +23,29 @@ interface DayStepperProps {
 
 export function DayStepper({ date, first, last, onChange }: DayStepperProps): ReactNode {
   const { t } = useTranslation();
+  const now = useEstateNow();
   return (
-    <Row align="flex-end">
-      <TimeField grow mode="date" label={t('reservations.day')} value={date} onChange={onChange} />
-      <GlyphButton
-        look="sunken"
-        glyph={ChevronLeft}
-        label={t('reservations.dayBefore')}
-        disabled={date <= first}
-        onPress={() => onChange(stepDate(date, -1))}
-      />
-      <GlyphButton
-        look="sunken"
-        glyph={ChevronRight}
-        label={t('reservations.dayAfter')}
-        disabled={date >= last}
-        onPress={() => onChange(stepDate(date, 1))}
-      />
-    </Row>
+    <Column gap="sm">
+      <TimeField mode="date" label={t('reservations.day')} value={date} onChange={onChange} />
+      <Row>
+        <Words kind="section" grow>
+          {wordDay(date, now)}
+        </Words>
+        <GlyphButton
+          look="sunken"
+          glyph={ChevronLeft}
+          label={t('reservations.dayBefore')}
+          disabled={date <= first}
+          onPress={() => onChange(stepDate(date, -1))}
+        />
+        <GlyphButton
+          look="sunken"
+          glyph={ChevronRight}
+          label={t('reservations.dayAfter')}
+          disabled={date >= last}
+          onPress={() => onChange(stepDate(date, 1))}
+        />
+      </Row>
+    </Column>
   );
 }

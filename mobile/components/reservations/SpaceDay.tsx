@@ -7,7 +7,7 @@ import { BlankSlate } from '@/components/shared/BlankSlate';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Flex';
 import { TIME_FORMATS } from '@/components/ui/time-field';
 import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
@@ -19,7 +19,6 @@ import { wordFailure } from '@/lib/i18n/failures';
 import { pickSlot, type Run } from '@/lib/reservations/picking';
 import { wordLength, wordRun } from '@/lib/reservations/wording';
 import { isAhead } from '@/lib/time/wall-clock';
-import { wordDay } from '@/lib/time/wording';
 import { showToast } from '@/lib/utils/toast';
 import { DayStepper, stepDate } from './DayStepper';
 import { SlotGrid } from './SlotGrid';
@@ -28,8 +27,7 @@ const minutesIn = ({ start, end }: Run): number => (Date.parse(end) - Date.parse
 
 export function SpaceDay({ space }: { space: Space }): ReactNode {
   const { t } = useTranslation();
-  const now = useEstateNow();
-  const today = now.format(TIME_FORMATS.date);
+  const today = useEstateNow().format(TIME_FORMATS.date);
   const lastDay = stepDate(today, limits.bookingDaysAhead);
   const [date, setDate] = useState(today);
   const [run, setRun] = useState<Run | null>(null);
@@ -37,6 +35,7 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
   const day = useSlots(space.id, date);
   const create = useWrite(bookingApi.create, AFTER_BOOKING);
   const slots = day.data?.items.filter(({ start }) => isAhead(start)) ?? [];
+  const nothingToBook = date > lastDay || (day.data !== undefined && slots.length === 0);
 
   function pick(next: Run | null): void {
     setRun(next);
@@ -61,19 +60,22 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
   }
 
   function listing(minutesLeft: number): ReactNode {
-    if (date > lastDay) return <BlankSlate glyph={CalendarX} title={t('refusals.booking_too_far')} />;
-    if (slots.length === 0) {
-      const action = { label: t('reservations.seeTomorrow'), onPress: () => showDay(stepDate(today, 1)) };
-      return <BlankSlate glyph={CalendarX} title={t('reservations.dayOver')} action={action} />;
+    if (nothingToBook) {
+      const title = t(date > lastDay ? 'refusals.booking_too_far' : 'reservations.dayOver');
+      const action =
+        date === today
+          ? { label: t('reservations.seeTomorrow'), onPress: () => showDay(stepDate(today, 1)) }
+          : { label: t('reservations.seeToday'), onPress: () => showDay(today) };
+      return <BlankSlate glyph={CalendarX} title={title} action={action} />;
     }
     const allowance = { left: wordLength(minutesLeft), most: wordLength(space.maxHoursPerWeek * 60) };
     return (
-      <Section title={wordDay(date, now)}>
+      <Column gap="sm">
         <Words kind="fact" ink="second">
           {t('reservations.allowance', allowance)}
         </Words>
         <SlotGrid slots={slots} run={run} onPick={(slot) => pick(pickSlot(slots, run, slot))} />
-      </Section>
+      </Column>
     );
   }
 
@@ -81,12 +83,14 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
     <>
       <ScrollBody>
         {!space.bookable && <Callout accent="warning" text={t('refusals.space_paused')} />}
-        <DayStepper date={date} first={today} last={lastDay} onChange={showDay} />
-        <Loaded query={day} inset={false}>
-          {({ minutesLeft }) => listing(minutesLeft)}
-        </Loaded>
+        <Column gap="xs">
+          <DayStepper date={date} first={today} last={lastDay} onChange={showDay} />
+          <Loaded query={day} inset={false}>
+            {({ minutesLeft }) => listing(minutesLeft)}
+          </Loaded>
+        </Column>
       </ScrollBody>
-      {space.bookable && (
+      {space.bookable && (!nothingToBook || failure !== null) && (
         <StickyBar>
           {failure && <Callout accent="danger" text={failure} />}
           <Words kind={run ? 'label' : 'small'} ink={run ? 'main' : 'second'} aria-live="polite" centred>

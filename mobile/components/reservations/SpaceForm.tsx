@@ -7,7 +7,6 @@ import { goBack } from '@/components/layout/Headers';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { AFTER_MANAGING } from '@/hooks/useReservations';
@@ -56,23 +55,14 @@ export function SpaceForm({ space }: { space?: ManagedSpace }): ReactNode {
           label={t('reservations.admin.kind')}
           choices={spaceKinds.map((value) => ({ value, label: t(`reservations.kinds.${value}`) }))}
         />
-        <Row gap="md" align="flex-start">
-          <FormTime
-            grow
-            control={control}
-            name="openFrom"
-            mode="time"
-            label={t('reservations.admin.opens')}
-          />
-          <FormTime
-            grow
-            control={control}
-            name="openTo"
-            mode="time"
-            label={t('reservations.admin.closes')}
-            hint={t('reservations.admin.closesHint')}
-          />
-        </Row>
+        <FormTime control={control} name="openFrom" mode="time" label={t('reservations.admin.opens')} />
+        <FormTime
+          control={control}
+          name="openTo"
+          mode="time"
+          label={t('reservations.admin.closes')}
+          hint={t('reservations.admin.closesHint')}
+        />
         <FormText
           control={control}
           name="slotMinutes"
