@@ -44,6 +44,14 @@ test.each([
   expect(await tryUpload(anna, bytes)).toEqual(refusal(400, 'photo_unreadable'));
 });
 
+test('a bad file holds up none of those sent with it', async () => {
+  const good = await picture(300, 200).jpeg().toBuffer();
+  const replies = await Promise.all(
+    [good, Buffer.from('no photo'), good].map((bytes) => tryUpload(anna, bytes)),
+  );
+  expect(replies.map(({ body }) => body.width ?? body.code)).toEqual([300, 'photo_unreadable', 300]);
+});
+
 test('too many bytes or pixels, or no file, is refused', async () => {
   expect(await tryUpload(anna, Buffer.alloc(limits.photoBytes + 1))).toEqual(refusal(413, 'photo_too_large'));
   expect(await tryUpload(anna, await picture(8000, 7000).jpeg({ quality: 1 }).toBuffer())).toEqual(

@@ -6,6 +6,8 @@ import type { PhotoSize } from '../../platform/photo-store';
 
 const LIST_EDGE = 800;
 const PLACEHOLDER_EDGE = 64;
+// Optimising saves under a tenth of a file but holds the whole picture, and glibc then keeps that much per thread.
+const STREAMED = { optimiseCoding: false };
 
 // Only these three decoders ever see a resident's bytes. sharp would otherwise render SVG too.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -33,12 +35,15 @@ async function convert(bytes: Buffer): Promise<Picture> {
   // sharp writes no metadata unless asked, so the place and the camera are gone.
   const upright = sharp(bytes, { failOn: 'error' }).autoOrient().flatten({ background: 'white' });
   const full = await within(upright, limits.photoEdge)
-    .jpeg({ quality: 82 })
+    .jpeg({ ...STREAMED, quality: 82 })
     .toBuffer({ resolveWithObject: true });
-  const [list, tiny] = await Promise.all([
-    within(sharp(full.data), LIST_EDGE).jpeg({ quality: 76 }).toBuffer(),
-    within(sharp(full.data), PLACEHOLDER_EDGE).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
-  ]);
+  const list = await within(sharp(full.data), LIST_EDGE)
+    .jpeg({ ...STREAMED, quality: 76 })
+    .toBuffer();
+  const tiny = await within(sharp(list), PLACEHOLDER_EDGE)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return {
     copies: { full: full.data, list },
     width: full.info.width,
@@ -49,9 +54,14 @@ async function convert(bytes: Buffer): Promise<Picture> {
   };
 }
 
+// One at a time bounds the memory, and leaves Node's other threads free to read photos from the disk.
+let lastInLine: Promise<unknown> = Promise.resolve();
+
 /** Judges a file by its bytes, whatever its name or stated type. */
 export function preparePicture(bytes: Buffer): Promise<Picture> {
-  return convert(bytes).catch((error: unknown) => {
+  const converted = lastInLine.then(() => convert(bytes));
+  lastInLine = Promise.allSettled([converted]);
+  return converted.catch((error: unknown) => {
     throw error instanceof Refusal ? error : new Refusal('photo_unreadable');
   });
 }
