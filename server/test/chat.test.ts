@@ -87,6 +87,18 @@ test('a block stops writing both ways', async () => {
     expect(await person.try.post(`${path}/messages`, { body: 'x' })).toEqual(refusal(403, 'blocked'));
 });
 
+test('a refused message takes no number and no count, and a repeat outlasts a block', async () => {
+  const first = await anna.post(`${path}/messages`, { body: 'one', clientId: 'one' });
+  await estate.admin.try.post(`${path}/messages`, { body: 'not theirs', clientId: 'one' });
+  await ola.put(`/blocks/${anna.id}`);
+  await anna.try.post(`${path}/messages`, { body: 'blocked' });
+  expect(await anna.post(`${path}/messages`, { body: 'one', clientId: 'one' })).toEqual(first);
+  await ola.delete(`/blocks/${anna.id}`);
+  const repeats = [1, 2, 3, 4].map(() => anna.post(`${path}/messages`, { body: 'two', clientId: 'two' }));
+  expect((await Promise.all(repeats)).map(({ seq }) => seq)).toEqual([2, 2, 2, 2]);
+  expect([(await ola.get(path)).unreadCount, (await anna.get(path)).unreadCount]).toEqual([2, 0]);
+});
+
 test('after the sender deletes their account, the chat opens and the count clears', async () => {
   await anna.post(`${path}/messages`, { body: 'Bye' });
   await anna.delete('/me');

@@ -233,7 +233,10 @@ test('a chat about a listing is its own, follows its title, and outlasts it with
   expect((await open({})).id).not.toBe(chat.id);
 
   await anna.patch(`/listings/${listingId}`, { title: 'Racing bike' });
+  expect((await ola.get(`/conversations/${chat.id}`)).subject).toBe('Racing bike');
+  const socket = await server.connect(ola);
   await anna.delete(`/listings/${listingId}`);
+  expect(await socket.heard('changed')).toContainEqual({ topic: 'conversations' });
   await ola.post(`/conversations/${chat.id}/messages`, { body: 'Has it gone?' });
   expect(await anna.get(`/conversations/${chat.id}`)).toMatchObject({
     subject: null,

@@ -1,9 +1,7 @@
 import type { Conversation, ConversationDetail, Message, Page } from '@estate/contract';
-import type { SelectQueryBuilder } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
-import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { cursorParts, toPage, type Paging } from '../../platform/paging';
 import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
@@ -46,7 +44,7 @@ const lockConversation = precompiled((db, { id, estateId }: { id: string; estate
     .where('estateId', '=', estateId),
 );
 
-/** Every write to a conversation starts here, which numbers its messages without gaps. */
+/** Every write to a conversation starts here or with `takeSeqs`, so that its writers take turns. */
 export async function holdConversation(tx: EstateContext, id: string): Promise<void> {
   await lockConversation(tx, { id, estateId: tx.estate.id });
 }
@@ -88,6 +86,7 @@ async function leaversSince({ db }: MemberContext, { id, firstSeq }: Seat): Prom
     .distinct()
     .where('conversationId', '=', id)
     .where('seq', '>=', firstSeq)
+    // Implied by the next line, but it lets the partial index serve the query.
     .where('event', 'is not', null)
     .where('event', '=', 'left')
     .execute();
@@ -147,16 +146,4 @@ export async function countUnread({ db, userId, estate }: MemberContext): Promis
     .where('estateId', '=', estate.id)
     .executeTakeFirstOrThrow();
   return { count: count ?? 0 };
-}
-
-/** The chats about these items stay, without their titles. */
-export async function forgetSubjects<Table extends keyof Tables>(
-  { db }: EstateContext,
-  subjectIds: SelectQueryBuilder<Tables, Table, { id: string }>,
-): Promise<void> {
-  await db
-    .updateTable('conversations')
-    .set({ subjectTitle: null })
-    .where('subjectId', 'in', subjectIds)
-    .execute();
 }

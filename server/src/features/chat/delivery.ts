@@ -2,36 +2,40 @@ import type { Message } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import type { EstateContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
+import { found } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { tellUsers } from '../../platform/realtime/realtime';
 import { describeMessage } from './conversations';
-import type { MessageRow, ParticipantRow } from './tables';
+import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
 
 export type Reader = Pick<ParticipantRow, 'userId' | 'unreadCount'>;
 
-const takeSeqs = precompiled((db, { id, count, activeAt }: { id: string; count: number; activeAt: number }) =>
-  db
-    .updateTable('conversations')
-    .set((eb) => ({ lastSeq: eb('lastSeq', '+', count), activeAt }))
-    .where('id', '=', id)
-    .returning('lastSeq'),
+const advance = precompiled(
+  (db, { id, estateId, count, now }: { id: string; estateId: string; count: number; now: number }) =>
+    db
+      .updateTable('conversations')
+      .set((eb) => ({ lastSeq: eb('lastSeq', '+', count), activeAt: now }))
+      .where('id', '=', id)
+      .where('estateId', '=', estateId)
+      .returningAll(),
 );
 
-/** Numbers and stores messages or system lines in a held conversation. */
-export async function appendMessages(
+/** Holds the conversation, and takes its next numbers. A rollback gives them back, so none is skipped. */
+export async function takeSeqs(tx: EstateContext, id: string, count: number): Promise<ConversationRow> {
+  return found((await advance(tx, { id, estateId: tx.estate.id, count, now: tx.now }))[0]);
+}
+
+/** Stores messages or system lines under the numbers that `takeSeqs` has just taken for them. */
+export async function storeMessages(
   tx: EstateContext,
-  conversationId: string,
+  { id: conversationId, lastSeq }: ConversationRow,
   contents: Pick<MessageRow, 'authorId' | 'body' | 'clientId' | 'event'>[],
 ): Promise<Message[]> {
-  const count = contents.length;
-  const [{ lastSeq }] = (await takeSeqs(tx, { id: conversationId, count, activeAt: tx.now })) as [
-    { lastSeq: number },
-  ];
   const rows = contents.map((content, at) => ({
     ...content,
     conversationId,
     id: newId(tx.now),
-    seq: lastSeq - count + 1 + at,
+    seq: lastSeq - contents.length + 1 + at,
     sentAt: tx.now,
   }));
   await tx.db.insertInto('messages').values(rows).execute();

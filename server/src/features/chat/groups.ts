@@ -11,7 +11,7 @@ import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
 import { estrangedFrom } from '../people/blocks';
 import { getConversation, holdConversation, seatIn, type Seat } from './conversations';
-import { appendMessages, tellReaders, type Reader } from './delivery';
+import { storeMessages, takeSeqs, tellReaders, type Reader } from './delivery';
 import { seatPeople } from './opening';
 
 function readersOf({ db }: EstateContext, id: string): Promise<Reader[]> {
@@ -22,15 +22,15 @@ function readersOf({ db }: EstateContext, id: string): Promise<Reader[]> {
     .execute();
 }
 
-function writeLines(
+async function writeLines(
   tx: EstateContext,
   id: string,
   event: NonNullable<Message['event']>,
   userIds: string[],
 ): Promise<Message[]> {
-  return appendMessages(
+  return storeMessages(
     tx,
-    id,
+    await takeSeqs(tx, id, userIds.length),
     userIds.map((authorId) => ({ authorId, event, body: '', clientId: null })),
   );
 }

@@ -2,11 +2,12 @@ import { links, type Message, type messageInput } from '@estate/contract';
 import type { z } from 'zod';
 import { afterCommit, transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
+import { Refusal } from '../../platform/errors';
 import { rooms } from '../../platform/realtime/realtime';
 import { push } from '../notifications/notify';
 import { storeText } from '../people/stored-text';
-import { describeMessage, holdConversation, partnerOf, seatIn } from './conversations';
-import { appendMessages, tellReaders } from './delivery';
+import { describeMessage, partnerOf } from './conversations';
+import { storeMessages, takeSeqs, tellReaders } from './delivery';
 import { requireReachable } from './opening';
 
 const findSent = precompiled((db, sent: { conversationId: string; authorId: string; clientId: string }) =>
@@ -49,26 +50,41 @@ function pushToThoseAway(
   });
 }
 
+type MessageInput = z.output<typeof messageInput>;
+
+/** The writes also bring back what the checks need, which saves PostgreSQL a round trip for each. */
+async function addMessage(
+  tx: MemberContext,
+  conversationId: string,
+  { body, clientId }: MessageInput,
+): Promise<Message> {
+  const authorId = tx.userId;
+  const conversation = await takeSeqs(tx, conversationId, 1);
+  const readers = await addUnread(tx, { id: conversationId, authorId });
+  if (!readers.some(({ userId }) => userId === authorId)) throw new Refusal('not_found');
+  const partnerId = partnerOf(conversation, authorId);
+  if (partnerId) await requireReachable(tx, partnerId, conversation);
+
+  const content = { authorId, body, clientId: clientId ?? null, event: null };
+  const [message] = (await storeMessages(tx, conversation, [content])) as [Message];
+  const toldIds = tellReaders(tx, conversationId, readers, [message]);
+  pushToThoseAway(tx, message, toldIds, conversation.kind === 'group');
+  return message;
+}
+
 /** Stored before it is acknowledged, and once however often its `clientId` is sent. */
-export function sendMessage(
+export async function sendMessage(
   ctx: MemberContext,
   conversationId: string,
-  { body, clientId }: z.output<typeof messageInput>,
+  input: MessageInput,
 ): Promise<Message> {
-  const authorId = ctx.userId;
-  return transact(ctx, async (tx) => {
-    await holdConversation(tx, conversationId);
-    const seat = await seatIn(tx, conversationId);
-    const [sent] = clientId ? await findSent(tx, { conversationId, authorId, clientId }) : [];
-    if (sent) return describeMessage(sent, tx.estate);
-
-    const partnerId = partnerOf(seat, authorId);
-    if (partnerId) await requireReachable(tx, partnerId, seat);
-    const content = { authorId, body, clientId: clientId ?? null, event: null };
-    const [message] = (await appendMessages(tx, conversationId, [content])) as [Message];
-    const readers = await addUnread(tx, { id: conversationId, authorId });
-    const toldIds = tellReaders(tx, conversationId, readers, [message]);
-    pushToThoseAway(tx, message, toldIds, seat.kind === 'group');
-    return message;
-  });
+  try {
+    return await transact(ctx, (tx) => addMessage(tx, conversationId, input));
+  } catch (error) {
+    // A repeat breaks the table's unique key, or meets a block that came after the first try.
+    const { clientId } = input;
+    const [sent] = clientId ? await findSent(ctx, { conversationId, authorId: ctx.userId, clientId }) : [];
+    if (!sent) throw error;
+    return describeMessage(sent, ctx.estate);
+  }
 }

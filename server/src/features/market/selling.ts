@@ -4,8 +4,8 @@ import { transact, type EstateContext, type MemberContext } from '../../platform
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
-import { tellEstate, tellUsers } from '../../platform/realtime/realtime';
-import { forgetSubjects } from '../chat/conversations';
+import { tellEstate } from '../../platform/realtime/realtime';
+import { retitleChats } from '../chat/subjects';
 import { dropReports } from '../reports/queue';
 import { discardWhere, setPhotos } from '../uploads/attachments';
 import { getListing, holdListing } from './listings';
@@ -43,17 +43,6 @@ export async function createListing(
   return getListing(ctx, listingId);
 }
 
-async function retitleChats(tx: MemberContext, listingId: string, subjectTitle: string): Promise<void> {
-  const chats = await tx.db
-    .updateTable('conversations')
-    .set({ subjectTitle })
-    .where('subjectId', '=', listingId)
-    .returning(['creatorId', 'inviteeId'])
-    .execute();
-  const talkers = chats.flatMap(({ creatorId, inviteeId }) => [creatorId, inviteeId ?? creatorId]);
-  tellUsers(tx, talkers, 'changed', { topic: 'conversations' });
-}
-
 export function editListing(
   ctx: MemberContext,
   { id, photoUrls, negotiable, ...fields }: Received<typeof listingApi.edit>,
@@ -67,7 +56,7 @@ export function editListing(
       .set({ ...fields, negotiable: negotiable === undefined ? before.negotiable : toFlag(negotiable) })
       .where('id', '=', id)
       .execute();
-    if (fields.title && fields.title !== before.title) await retitleChats(tx, id, fields.title);
+    if (fields.title && fields.title !== before.title) await retitleChats(tx, [id], fields.title);
     refreshMarket(tx);
     return getListing(tx, id);
   });
@@ -108,7 +97,7 @@ export async function withdrawListings(tx: EstateContext, by: 'id' | 'sellerId',
     .where('estateId', '=', estate.id)
     .where(by, '=', id);
   await discardWhere(tx, (eb) => eb('itemId', 'in', withdrawn));
-  await forgetSubjects(tx, withdrawn);
+  await retitleChats(tx, withdrawn, null);
   const reported = await db
     .selectFrom('reports')
     .select('itemId')
