@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { choosePhotos, shrinkPhoto } from '@/lib/device/photo-library';
 import { randomId } from '@/lib/device/random-id';
-import { uploadPhoto, type DraftPhoto } from '@/lib/photos/upload';
+import { hasStartedUploading, uploadPhoto, type DraftPhoto } from '@/lib/photos/upload';
 import { showFailure, showProblem } from '@/lib/utils/toast';
 
 interface DraftPhotoActions {
@@ -26,13 +26,28 @@ export function useDraftPhotos(
     onChange(next);
   }
 
+  /** A photo that was taken out meanwhile neither changes the form nor reports a failure. */
   function upload(photo: DraftPhoto): Promise<void> {
     const { key } = photo;
+    const isKept = (): boolean => latest.current.some((each) => each.key === key);
     return uploadPhoto(photo).then(
-      (uploaded) => change(latest.current.map((each) => (each.key === key ? { key, uploaded } : each))),
-      showFailure,
+      (uploaded) => {
+        if (isKept()) change(latest.current.map((each) => (each.key === key ? { key, uploaded } : each)));
+      },
+      (error: unknown) => {
+        if (isKept()) showFailure(error);
+      },
     );
   }
+
+  // An upload goes on when its form is closed, and the draft learns of its end when the form opens again.
+  const followUploads = useEffectEvent(() =>
+    photos
+      .filter(hasStartedUploading)
+      .filter(({ uploaded }) => !uploaded)
+      .forEach(upload),
+  );
+  useEffect(() => followUploads(), []);
 
   async function add(): Promise<void> {
     // A browser's picker throws on a file that is no image.

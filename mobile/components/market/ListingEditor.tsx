@@ -8,7 +8,12 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
-import { listingFormSchema, type ListingDraft, type ListingValues } from '@/lib/market/listing-form';
+import {
+  isSameListing,
+  listingFormSchema,
+  type ListingDraft,
+  type ListingValues,
+} from '@/lib/market/listing-form';
 import { listingCategories, wordCategory } from '@/lib/market/wording';
 import { uploadedUrls } from '@/lib/photos/upload';
 import { useDrafts } from '@/lib/stores/drafts.store';
@@ -25,7 +30,7 @@ export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEdi
   const { t } = useTranslation();
   const { estate } = useResident();
   const schema = useMemo(() => listingFormSchema(estate), [estate]);
-  const form = useDraftedForm({ schema, defaults, draftKey });
+  const form = useDraftedForm({ schema, defaults, draftKey, isSameItem: isSameListing });
   const { control } = form;
   const hasDraft = useDrafts((drafts) => draftKey in drafts);
   const categories = [...new Set([...listingCategories, defaults.category])];

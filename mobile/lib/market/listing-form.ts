@@ -55,6 +55,11 @@ export function listingFormSchema(money: Currency): z.ZodType<CheckedValues, Lis
     .pipe(fields);
 }
 
+/** A photo can be on one listing only, so a draft that keeps any of its photos is still the same listing. */
+export function isSameListing(before: ListingValues, after: ListingValues): boolean {
+  return before.photos.some(({ key }) => after.photos.some((photo) => photo.key === key));
+}
+
 export function matchesDraft(listing: Listing, draft: ListingDraft): boolean {
   const gist = ({ title, description, category, negotiable, priceMinor, photoUrls }: ListingDraft): string =>
     JSON.stringify([title, description, category, negotiable, priceMinor, photoUrls]);

@@ -53,6 +53,8 @@ async function sendWithRetries(key: string, uri: string): Promise<Photo> {
 
 const uploads = new Map<string, Promise<Photo>>();
 
+export const hasStartedUploading = ({ key }: DraftPhoto): boolean => uploads.has(key);
+
 /** Joins an upload that is under way or done, and starts one that is new or has failed. */
 export function uploadPhoto(photo: DraftPhoto): Promise<Photo> {
   if (photo.uploaded) return Promise.resolve(photo.uploaded);
