@@ -40,6 +40,8 @@ test('5. Group join and leave lines', async ({ estate, open }) => {
 
   await tap(annas, 'Members');
   await tap(annas, 'Add people');
+  await field(annas, 'Search neighbours').fill('ola');
+  await expect(text(annas, 'Already in the group')).toBeVisible();
   await pick(annas, 'ja', 'Jana');
   await tap(annas, 'Add to group');
   await expect(text(olas, 'Jana joined')).toBeVisible();
@@ -189,6 +191,9 @@ test('an unsent message survives a reload, and Retry sends it once', async ({ es
   await expect(text(annas, 'No messages yet. Say hello.')).toBeVisible();
   await annas.context().setOffline(true);
   await expect(text(annas, 'Offline')).toBeVisible();
+  await write(annas, 'Never mind');
+  await tap(annas, 'Delete');
+  await agree(annas, 'Delete');
   await write(annas, 'From the garage');
   await expect(text(annas, 'Not sent')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { agree, button, cards, choose, expect, field, openTab, tap, test, text } from './support/app';
+import { gateBefore } from './support/gate';
 
 const photo = await sharp({ create: { width: 400, height: 300, channels: 3, background: 'teal' } })
   .jpeg()
@@ -56,6 +57,9 @@ test('4. Negotiable listing and seller chat', async ({ estate, open }) => {
   const [listing] = (await anna.get('/listings')).items;
   expect(listing).toMatchObject({ priceMinor: 150000, negotiable: true, category: 'sport' });
   expect((await anna.get('/conversations')).items).toMatchObject([{ listingId: listing.id }]);
+
+  await anna.delete(`/listings/${listing.id}`);
+  await expect(button(seller, /Would you take 1,400/)).toContainText('Removed listing');
 });
 
 test('the form names every problem, and keeps its draft offline and over a restart', async ({
@@ -84,6 +88,37 @@ test('the form names every problem, and keeps its draft offline and over a resta
   await tap(page, 'Publish listing');
   await expect(text(page, 'Free')).toBeVisible();
   await expect(text(page, '1 / 8')).toBeVisible();
+});
+
+test('a listing whose reply was lost is corrected, not listed twice', async ({ estate, open, server }) => {
+  const gate = await gateBefore(server.url);
+  const page = await open(estate.admin, `${gate.url}/listing/new`);
+  await addPhotos(page);
+  await field(page, 'Title').fill('City bike');
+  await field(page, 'Price (EUR)').fill('85');
+  gate.loseReplies('POST /api/v1/listings');
+  await tap(page, 'Publish listing');
+  await expect(text(page, 'The connection is back. Try again')).toBeVisible();
+  await field(page, 'Price (EUR)').fill('80');
+  await tap(page, 'Publish listing');
+  await expect(text(page, '€80')).toBeVisible();
+  expect((await estate.admin.get('/listings')).items).toMatchObject([{ priceMinor: 8000 }]);
+  gate.close();
+});
+
+test('an upload that ends while its form is closed shows as done', async ({ estate, open }) => {
+  const page = await open(estate.admin, '/market');
+  const held = new Promise((resolve) => page.route('**/uploads', resolve));
+  await tap(page, 'New listing');
+  await addPhotos(page);
+  const upload = await held;
+  await tap(page, 'Back');
+  await expect(field(page, 'Title')).toHaveCount(0);
+  await Promise.all([page.waitForResponse('**/uploads'), upload.continue()]);
+  await tap(page, 'New listing');
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(button(page, 'Upload photo 1 again')).toHaveCount(0);
 });
 
 test('a listing is edited, reserved, released and sold while a neighbour watches', async ({

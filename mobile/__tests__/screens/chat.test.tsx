@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
-import { editCached } from '@/lib/api/query-client';
-import { transcriptKey } from '@/lib/chat/transcript';
+import { limits } from '@estate/contract';
+import { editCached, queryClient } from '@/lib/api/query-client';
+import { catchUp, transcriptKey } from '@/lib/chat/transcript';
 import { foundEstate } from '../../../server/test/support/residents';
 import { openAs, SERVER } from '../support/app';
 
@@ -17,4 +18,20 @@ test('a chat that is ahead of a restored server loads afresh', async () => {
   await admin.post(`/conversations/${id}/messages`, { body: 'After the restore' });
   await screen.findByText('After the restore');
   expect(screen.queryAllByText('After the backup').length).toBe(0);
+});
+
+test('a chat that is far behind skips to its latest messages, with a way back to the rest', async () => {
+  const { admin, add } = await foundEstate(SERVER);
+  const ola = await add('Ola');
+  const { id } = await admin.post('/conversations', { memberIds: [ola.id] });
+  const say = (body) => admin.post(`/conversations/${id}/messages`, { body });
+  const first = await say('Long ago');
+  for (let number = 1; number <= limits.largestPage; number++) await say(`Note ${number}`);
+  await openAs(ola, '/messages');
+  await screen.findByText(`Note ${limits.largestPage}`);
+
+  queryClient.setQueryData(transcriptKey(id), { messages: [first], olderCursor: null });
+  const { messages, olderCursor } = await act(() => catchUp(id));
+  expect(messages.map(({ seq }) => seq)).toEqual(Array.from({ length: 50 }, (_, at) => 52 + at));
+  expect(olderCursor).toBe('52');
 });

@@ -11,6 +11,7 @@ import { wordMessage } from '@/lib/chat/wording';
 import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { themed, useStyles } from '@/lib/theme';
 import { wordClock, wordDay } from '@/lib/time/wording';
+import { confirm } from '@/lib/utils/confirm';
 
 interface BubbleProps {
   body: string;
@@ -77,17 +78,18 @@ export function SentMessage({ message, previous, mine, inGroup }: SentMessagePro
 export function PendingMessage({ message }: { message: UnsentMessage }): ReactNode {
   const { t } = useTranslation();
   const isSending = useOutbox(({ sending }) => sending.includes(message.clientId));
+
+  async function askAndDelete(): Promise<void> {
+    if (await confirm({ title: t('chat.deleteTitle'), action: t('common.delete'), destructive: true }))
+      dropUnsent(message.clientId);
+  }
+
   return (
     <Column>
       <Bubble body={message.body} note={t(isSending ? 'chat.sending' : 'chat.notSent')} mine />
       {!isSending && (
         <Row style={{ alignSelf: 'flex-end' }}>
-          <ActionButton
-            compact
-            look="quiet"
-            label={t('common.delete')}
-            onPress={() => dropUnsent(message.clientId)}
-          />
+          <ActionButton compact look="quiet" label={t('common.delete')} onPress={askAndDelete} />
           <ActionButton compact look="quiet" label={t('chat.retry')} onPress={() => deliver(message)} />
         </Row>
       )}

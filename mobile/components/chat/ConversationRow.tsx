@@ -6,20 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useResident } from '@/hooks/useMe';
-import { titleOf, wordPreview } from '@/lib/chat/wording';
+import { titleOf, wordPreview, wordSubject } from '@/lib/chat/wording';
 import { wordAge } from '@/lib/time/wording';
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
-  const { id, partner, subject, lastMessage, unreadCount: count } = conversation;
+  const { id, partner, lastMessage, unreadCount: count } = conversation;
   return (
     <InboxRow
       avatar={
         partner ? <Avatar person={partner} size={44} /> : <GlyphDisc glyph={Users} accent="info" size={44} />
       }
       title={titleOf(conversation)}
-      context={subject && conversation.parkingOfferId ? t('chat.aboutSpot', { label: subject }) : subject}
+      context={wordSubject(conversation)}
       preview={wordPreview(conversation, user.id)}
       time={lastMessage ? wordAge(lastMessage.sentAt) : undefined}
       unread={count > 0 ? { count, label: t('chat.unreadCount', { count }) } : undefined}

@@ -82,6 +82,7 @@ function ChosenPeople({ ids, members, onDrop }: ChosenPeopleProps): ReactNode {
 interface PeoplePickerProps<Values extends FieldValues> extends Bound<Values> {
   /** Shown until someone is chosen. */
   hint: string;
+  /** Those who are in the group already. */
   excludedIds?: string[];
 }
 
@@ -105,10 +106,14 @@ export function PeoplePicker<Values extends FieldValues>({
     setTyped('');
   }
 
-  const empty = typed ? (
-    <BlankSlate glyph={SearchX} title={t('chat.picker.noMatches')} body={t('chat.picker.noMatchesBody')} />
-  ) : (
-    <BlankSlate glyph={Users} title={t('chat.picker.nobody')} body={t('chat.picker.nobodyBody')} />
+  const matches = find(typed);
+  const lack = matches.length > 0 ? 'allIn' : typed ? 'noMatches' : 'nobody';
+  const empty = (
+    <BlankSlate
+      glyph={lack === 'noMatches' ? SearchX : Users}
+      title={t(`chat.picker.${lack}`)}
+      body={t(`chat.picker.${lack}Body`)}
+    />
   );
 
   return (
@@ -122,7 +127,7 @@ export function PeoplePicker<Values extends FieldValues>({
         )}
       </Column>
       <FlatList
-        data={find(typed).filter(({ id }) => !excluded.has(id))}
+        data={matches.filter(({ id }) => !excluded.has(id))}
         renderItem={({ item }) => (
           <PersonChoice
             member={item}

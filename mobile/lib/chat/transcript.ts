@@ -37,41 +37,37 @@ function matchEchoes(messages: Message[]): void {
   }
 }
 
-/** Loads the latest messages or, where some are loaded, all that came after them. */
+/** What came after the last message known. Nothing where that is over a page, or the copy cannot be trusted. */
+async function loadMissed(id: string, last: Message): Promise<Message[] | undefined> {
+  const asked = { id, after: last.seq - 1, limit: limits.largestPage };
+  const { items, nextCursor } = await request(chatApi.messages, asked);
+  // The last one known is asked for again. It may be gone, as after the server was restored.
+  return !nextCursor && items[0]?.id === last.id ? items : undefined;
+}
+
+/** Adds what the loaded messages lack, or else starts again from the latest. */
 export async function catchUp(id: string): Promise<Transcript> {
+  const last = lastOf(cached(id));
+  const missed = last && (await loadMissed(id, last));
   const known = cached(id);
-  if (!known || known.messages.length === 0) {
-    const { items, nextCursor } = await request(chatApi.messages, { id, limit: PAGE });
-    matchEchoes(items);
-    // The first message may have come over the socket in the meantime.
-    return { messages: merge(items, cached(id)?.messages ?? []), olderCursor: nextCursor };
+  if (missed && known) {
+    matchEchoes(missed);
+    return { ...known, messages: merge(known.messages, missed) };
   }
 
-  const missed: Message[] = [];
-  for (let cursor: string | null | undefined; cursor !== null;) {
-    const page: { items: Message[]; nextCursor: string | null } = await request(chatApi.messages, {
-      id,
-      after: lastSeqOf(known) - 1,
-      cursor,
-      limit: limits.largestPage,
-    });
-    missed.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  // The last one known is asked for again. If it is gone, as after the server was restored, so is the copy.
-  if (missed[0]?.id !== known.messages[known.messages.length - 1]?.id) {
-    editCached<Transcript>(transcriptKey(id), () => ({ messages: [], olderCursor: null }));
-    return catchUp(id);
-  }
-  matchEchoes(missed);
-  const latest = cached(id) ?? known;
-  return { ...latest, messages: merge(latest.messages, missed) };
+  const { items, nextCursor } = await request(chatApi.messages, { id, limit: PAGE });
+  matchEchoes(items);
+  // An empty chat's first message may have come over the socket in the meantime.
+  const early = last ? [] : (cached(id)?.messages ?? []);
+  return { messages: merge(items, early), olderCursor: nextCursor };
 }
 
 export async function loadOlder(id: string): Promise<void> {
   const cursor = cached(id)?.olderCursor;
   if (!cursor) return;
   const { items, nextCursor } = await request(chatApi.messages, { id, cursor, limit: PAGE });
+  // If the transcript has started again since, these would leave a gap.
+  if (cached(id)?.olderCursor !== cursor) return;
   editCached<Transcript>(transcriptKey(id), ({ messages }) => ({
     messages: merge(items, messages),
     olderCursor: nextCursor,

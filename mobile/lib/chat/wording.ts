@@ -5,6 +5,12 @@ export function titleOf({ name, partner }: Conversation): string {
   return partner?.displayName ?? name ?? '';
 }
 
+/** What a direct chat is about, which tells a pair's chats apart. */
+export function wordSubject({ subject, listingId, parkingOfferId }: Conversation): string | null {
+  if (listingId) return subject ?? t('chat.aboutRemovedListing');
+  return parkingOfferId && subject && t('chat.aboutSpot', { label: subject });
+}
+
 /** A system line is worded here from its event, so that it can be translated. */
 export function wordMessage({ event, author, body }: Message): string {
   return event ? t(`chat.events.${event}`, { name: author.displayName }) : body;
