@@ -1,61 +1,89 @@
 import { links, type Newcomer } from '@estate/contract';
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
-import { corners, space } from '@/constants/theme';
+import { Row } from '@/components/ui/Flex';
+import { Glyph } from '@/components/ui/Glyph';
+import { Words } from '@/components/ui/Words';
+import { corners, space, TOUCH_TARGET } from '@/constants/theme';
 import { useGreet } from '@/hooks/useGreetings';
+import { themed, useStyles } from '@/lib/theme';
+
+/** Disabled, but not faded as other buttons are, since it tells what has happened. */
+function SaidHi({ name }: { name: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row
+      accessible
+      role="button"
+      aria-disabled
+      aria-label={t('greetings.saidHiTo', { name })}
+      gap="xs"
+      style={useStyles(sheets).said}
+    >
+      <Glyph shape={Check} size={14} ink="second" />
+      <Words kind="label" ink="second">
+        {t('greetings.saidHi')}
+      </Words>
+    </Row>
+  );
+}
 
 /** A pair has one greeting, so whoever was greeted first is offered the chat in its place. */
 function GreetButton({ newcomer: { id, displayName: name, greeting } }: { newcomer: Newcomer }): ReactNode {
   const { t } = useTranslation();
   const greet = useGreet();
-  if (greeting && !greeting.mine) {
-    return (
-      <ActionButton
-        compact
-        look="outlined"
-        label={t('greetings.reply')}
-        aria-label={t('greetings.replyTo', { name })}
-        onPress={() => router.push(links.chat(greeting.conversationId))}
-      />
-    );
-  }
+  if (greeting?.mine) return <SaidHi name={name} />;
   return (
     <ActionButton
       compact
       look="outlined"
-      label={t(greeting ? 'greetings.saidHi' : 'greetings.sayHi')}
-      aria-label={t(greeting ? 'greetings.saidHiTo' : 'greetings.sayHiTo', { name })}
-      disabled={greeting !== null || greet.pending}
-      onPress={() => greet.run({ id })}
+      label={t(greeting ? 'greetings.reply' : 'greetings.sayHi')}
+      aria-label={t(greeting ? 'greetings.replyTo' : 'greetings.sayHiTo', { name })}
+      disabled={greet.pending}
+      onPress={() => (greeting ? router.push(links.chat(greeting.conversationId)) : greet.run({ id }))}
     />
   );
 }
 
+const USUAL_WIDTH = 264;
+const MOST_WIDTH = 400;
+
 export function NewcomerCard({ newcomer }: { newcomer: Newcomer }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { width, fontScale } = useWindowDimensions();
+  // It grows with its text, until only a sliver of the next card shows.
+  const maxWidth = Math.min(MOST_WIDTH, width - 2 * space.lg);
+  const minWidth = Math.min(USUAL_WIDTH * fontScale, maxWidth);
   const greetedMe = newcomer.greeting?.mine === false;
   return (
-    <Card flush testID="newcomer" style={styles.card}>
+    <Card flush testID="newcomer" style={[styles.card, { minWidth, maxWidth }]}>
       <PersonLine person={newcomer} size={36} details={[greetedMe && t('greetings.greetedYou')]} />
       <GreetButton newcomer={newcomer} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const sheets = themed((hues) => ({
   card: {
     flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
     gap: space.sm,
-    width: 264,
     marginRight: space.sm,
     padding: space.sm,
     borderRadius: corners.lg,
   },
-});
+  said: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.md,
+    backgroundColor: hues.sunken,
+  },
+}));

@@ -29,7 +29,7 @@ export function ListingDetail({ listing }: { listing: Listing }): ReactNode {
         <PhotoCarousel large photos={listing.photos} />
         <Column gap="xl" padding="lg">
           <Column gap="sm">
-            <ListingLead listing={listing} kind="title" />
+            <ListingLead listing={listing} />
             <Words kind="header">{listing.title}</Words>
             <Row wrap gap="md">
               <Fact glyph={Shapes} text={wordCategory(listing.category)} />

@@ -3,18 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { Words, type WordsKind } from '@/components/ui/Words';
+import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
 import { wordListingPrice } from '@/lib/market/wording';
 
 /** The price, with the tags that qualify it. */
-export function ListingLead({ listing, kind }: { listing: Listing; kind: WordsKind }): ReactNode {
+export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { estate } = useResident();
   const { priceMinor, negotiable, status } = listing;
   return (
     <Row wrap>
-      <Words kind={kind} role="none" ink={priceMinor === 0 ? 'success' : 'main'}>
+      <Words
+        kind={inTile ? 'section' : 'title'}
+        // Any larger, and a price would break between its digits.
+        maxFontSizeMultiplier={inTile ? 1.2 : undefined}
+        role="none"
+        ink={priceMinor === 0 ? 'success' : 'main'}
+      >
         {wordListingPrice(priceMinor, estate)}
       </Words>
       {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}

@@ -25,7 +25,7 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Lis
         )}
       </View>
       <Column gap="xs" padding="md" style={styles.words}>
-        <ListingLead listing={listing} kind="section" />
+        <ListingLead inTile listing={listing} />
         <Words kind="small" numberOfLines={2}>
           {listing.title}
         </Words>
