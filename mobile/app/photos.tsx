@@ -7,8 +7,8 @@ import { PhotoViewer } from '@/components/photos/PhotoViewer';
 export default function PhotosRoute(): ReactNode {
   const { t } = useTranslation();
   const { ids = '', at } = useLocalSearchParams<{ ids?: string; at?: string }>();
-  const [index, setIndex] = useState(Number(at) || 0);
   const uploadIds = ids.split(',');
+  const [index, setIndex] = useState(uploadIds[Number(at)] ? Number(at) : 0);
   return (
     <StackScreen title={t('photos.numbered', { number: index + 1, count: uploadIds.length })} list="/">
       <PhotoViewer uploadIds={uploadIds} index={index} onIndex={setIndex} />

@@ -30,12 +30,14 @@ export function PhotoViewer({ uploadIds, index, onIndex }: PhotoViewerProps): Re
       >
         {/* The small copy has been seen already, so it shows at once, and offline. */}
         <ServerImage url={`${url}?size=list`} contentFit="contain" style={StyleSheet.absoluteFill} />
-        <ServerImage
-          url={url}
-          alt={t('photos.numbered', { number: at + 1, count: uploadIds.length })}
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-        />
+        {Math.abs(at - index) <= 1 && (
+          <ServerImage
+            url={url}
+            alt={t('photos.numbered', { number: at + 1, count: uploadIds.length })}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Zoomable>
     );
   });
