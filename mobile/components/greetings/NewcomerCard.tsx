@@ -53,6 +53,8 @@ function GreetButton({ newcomer: { id, displayName: name, greeting } }: { newcom
 
 const USUAL_WIDTH = 264;
 const MOST_WIDTH = 400;
+// Every card is as tall as the tallest, so a longer name is cut.
+const LONGEST_WRAPPED_NAME = 26;
 
 export function NewcomerCard({ newcomer }: { newcomer: Newcomer }): ReactNode {
   const { t } = useTranslation();
@@ -64,7 +66,12 @@ export function NewcomerCard({ newcomer }: { newcomer: Newcomer }): ReactNode {
   const greetedMe = newcomer.greeting?.mine === false;
   return (
     <Card flush testID="newcomer" style={[styles.card, { minWidth, maxWidth }]}>
-      <PersonLine person={newcomer} size={36} details={[greetedMe && t('greetings.greetedYou')]} />
+      <PersonLine
+        person={newcomer}
+        size={36}
+        oneLine={newcomer.displayName.length > LONGEST_WRAPPED_NAME}
+        details={[greetedMe && t('greetings.greetedYou')]}
+      />
       <GreetButton newcomer={newcomer} />
     </Card>
   );

@@ -7,6 +7,9 @@ import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
 import { wordListingPrice } from '@/lib/market/wording';
 
+// Any larger, and a price would break between its digits.
+const TILE_PRICE = { kind: 'section', maxFontSizeMultiplier: 1.2 } as const;
+
 /** The price, with the tags that qualify it. */
 export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -14,13 +17,7 @@ export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: bo
   const { priceMinor, negotiable, status } = listing;
   return (
     <Row wrap>
-      <Words
-        kind={inTile ? 'section' : 'title'}
-        // Any larger, and a price would break between its digits.
-        maxFontSizeMultiplier={inTile ? 1.2 : undefined}
-        role="none"
-        ink={priceMinor === 0 ? 'success' : 'main'}
-      >
+      <Words kind="title" {...(inTile && TILE_PRICE)} role="none" ink={priceMinor === 0 ? 'success' : 'main'}>
         {wordListingPrice(priceMinor, estate)}
       </Words>
       {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}
