@@ -26,6 +26,24 @@ test('an estate is created from input as people type it', async () => {
   });
 });
 
+test('the founder lives in the building that they name, and the list keeps its order', async () => {
+  const { admin, buildings } = await server.foundEstate({ buildings: ['A', 'B', 'C'], ownBuilding: ' b' });
+  expect(buildings.map(({ name }) => name)).toEqual(['A', 'B', 'C']);
+  expect((await admin.get('/me')).membership.buildingName).toBe('B');
+});
+
+test.each([
+  [{ ownBuilding: 'Elm House' }, { ownBuilding: 'This value is not valid' }],
+  [{ currency: 'EUT' }, { currency: 'Use a three-letter currency code, such as EUR' }],
+  [{ buildings: [' '] }, { buildings: 'Fill this in' }],
+])('no estate is created with %j', async (wrong, fields) => {
+  const person = await server.signIn('Founder');
+  expect(await person.try.post('/estates', { ...ESTATE, ...wrong })).toEqual(
+    refusal(400, 'invalid', { fields }),
+  );
+  expect((await person.get('/me')).membership).toBeNull();
+});
+
 test('bad input names each field', async () => {
   const person = await server.signIn('Founder');
   const { status, body } = await person.try.post('/estates', {
@@ -165,6 +183,12 @@ test('members are listed admins first, then by name, and found as admins type', 
   expect(await find('Birch, 21a')).toEqual(['Zofia Nowak-Wilk']);
   expect(await find('wilk nowak')).toEqual(['Zofia Nowak-Wilk']);
   expect(await find(' bak  LUCJA')).toEqual(['Łucja Bąk']);
+});
+
+test('a new request joins the end of the queue', async () => {
+  const { admin, apply } = await server.foundEstate();
+  for (const name of ['Zofia', 'Ada', 'Ben']) await apply(name);
+  expect(await namesIn(admin, { status: 'pending' })).toEqual(['Zofia', 'Ada', 'Ben']);
 });
 
 test('approving many leaves alone those who were rejected or gave up meanwhile', async () => {

@@ -42,7 +42,7 @@ export const estateSchema = z.object({
 });
 export type Estate = z.output<typeof estateSchema>;
 
-const applicantSchema = membershipSchema.omit({ estateName: true }).extend({
+const adminMembershipSchema = membershipSchema.omit({ estateName: true }).extend({
   userId: id,
   displayName: z.string(),
   photoUrl: z.string().nullable(),
@@ -50,7 +50,7 @@ const applicantSchema = membershipSchema.omit({ estateName: true }).extend({
   /** The names of the others who live in, or ask to join with, the same unit. */
   sameUnit: z.array(z.string()),
 });
-export type AdminMembership = z.output<typeof applicantSchema>;
+export type AdminMembership = z.output<typeof adminMembershipSchema>;
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -65,7 +65,13 @@ export const buildingNames = z
   .array(z.string())
   .max(limits.buildings * 5)
   .overwrite(cleanNames)
-  .pipe(z.array(line(1, limits.buildingName)).min(1).max(limits.buildings));
+  .pipe(
+    z
+      .array(line(1, limits.buildingName))
+      .max(limits.buildings)
+      .refine((names) => names.length > 0, flag('required'))
+      .meta({ minItems: 1 }),
+  );
 
 export const positionFields = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 
@@ -89,6 +95,9 @@ export const membershipApi = {
         .refine((code) => /^[A-Z]{3}$/.test(code), flag('unknown_currency')),
       ...positionFields,
       buildings: buildingNames,
+      ownBuilding: line(1, limits.buildingName)
+        .optional()
+        .describe('Which of the buildings the caller lives in. Without it, the first'),
       ...residentFields,
       setupCode: line(0, 200).overwrite(cleanCode).optional(),
       clientId: clientId.optional(),
@@ -108,13 +117,14 @@ export const membershipApi = {
     summary: 'Leave the estate, or cancel a request to join',
   }),
   list: endpoint('GET /admin/memberships', 'admin', {
-    summary: 'Join requests or rejections, newest first, or members: admins first, then by name',
+    summary:
+      'Join requests, oldest first; rejections, newest first; or members, admins first and then by name',
     input: z.object({
       status: membershipStatusSchema.exclude(['left']).default('pending'),
       search: line(0, 100).default(''),
       ...paging,
     }),
-    output: pageOf(applicantSchema),
+    output: pageOf(adminMembershipSchema),
   }),
   approve: endpoint('POST /admin/memberships/approve', 'admin', {
     summary: 'Approve join requests',

@@ -1,5 +1,6 @@
 import { membershipApi } from '@estate/contract';
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { AboutEstateStep, FounderStep } from '@/components/join/EstateSteps';
@@ -9,15 +10,22 @@ import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useMe } from '@/hooks/useMe';
 import { deviceRegion } from '@/lib/device/region';
-import { estateFormSchema } from '@/lib/utils/estate-form';
+import { newEstateSchema, type EstateValues } from '@/lib/estate/forms';
+import { showBanner } from '@/lib/utils/toast';
+
+const FIRST_STEP = ['name', 'position', 'timeZone', 'currency'] as const;
 
 export default function CreateEstateRoute(): ReactNode {
   const { t } = useTranslation();
   const displayName = useMe().data?.user.displayName ?? '';
-  const create = useWrite(membershipApi.createEstate, { refreshes: ['me'] });
+  const create = useWrite(membershipApi.createEstate, {
+    refreshes: ['me'],
+    onDone: () =>
+      showBanner(t('founding.done'), t('founding.doneDetail'), () => router.push('/admin/join-code')),
+  });
   const [isLastStep, setIsLastStep] = useState(false);
   const form = useDraftedForm({
-    schema: estateFormSchema,
+    schema: newEstateSchema,
     defaults: {
       ...deviceRegion(),
       displayName,
@@ -31,8 +39,25 @@ export default function CreateEstateRoute(): ReactNode {
     draftKey: 'estate',
   });
 
-  const goOn = async (): Promise<void> =>
-    setIsLastStep(await form.trigger(['name', 'timeZone', 'currency', 'position'], { shouldFocus: true }));
+  // The form checks a field again as it is typed only after a submit, and the first step has none.
+  const { subscribe, clearErrors } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => name && clearErrors(name as keyof EstateValues),
+      }),
+    [subscribe, clearErrors],
+  );
+
+  async function goOn(): Promise<void> {
+    setIsLastStep(await form.trigger(FIRST_STEP, { shouldFocus: true }));
+  }
+
+  async function finish(): Promise<void> {
+    await form.submit(create.send)();
+    if (FIRST_STEP.some((name) => form.getFieldState(name).invalid)) setIsLastStep(false);
+  }
 
   return (
     <ScreenFrame
@@ -54,7 +79,7 @@ export default function CreateEstateRoute(): ReactNode {
       <SubmitBar
         form={form}
         label={t(isLastStep ? 'founding.action' : 'common.continue')}
-        onPress={isLastStep ? form.submit(create.send) : goOn}
+        onPress={isLastStep ? finish : goOn}
       />
     </ScreenFrame>
   );

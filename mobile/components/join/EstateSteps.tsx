@@ -9,7 +9,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
 import { useSignInOptions } from '@/hooks/useSignIn';
 import { currentPosition } from '@/lib/device/location';
-import type { EstateValues } from '@/lib/utils/estate-form';
+import type { EstateValues } from '@/lib/estate/forms';
 import { showProblem } from '@/lib/utils/toast';
 import { NameField, UnitField } from './ResidentFields';
 
@@ -34,20 +34,6 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
     <>
       <StepHeading step={1} steps={2} title={t('founding.estateHeading')} />
       <FormText control={control} name="name" label={t('founding.name')} autoCapitalize="words" />
-      <FormText
-        control={control}
-        name="timeZone"
-        label={t('founding.timeZone')}
-        hint={t('founding.timeZoneHint')}
-        autoCorrect={false}
-      />
-      <FormText
-        control={control}
-        name="currency"
-        label={t('founding.currency')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
       <Column gap="sm">
         <FormText
           control={control}
@@ -65,6 +51,21 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
           onPress={locate}
         />
       </Column>
+      <FormText
+        control={control}
+        name="timeZone"
+        label={t('founding.timeZone')}
+        hint={t('founding.timeZoneHint')}
+        autoCorrect={false}
+      />
+      <FormText
+        control={control}
+        name="currency"
+        label={t('founding.currency')}
+        hint={t('founding.currencyHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </>
   );
 }
@@ -72,8 +73,7 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
 export function FounderStep({ control }: Pick<StepProps, 'control'>): ReactNode {
   const { t } = useTranslation();
   const isDemo = useSignInOptions().data?.mode === 'demo';
-  const [typed, ownBuilding] = useWatch({ control, name: ['buildings', 'ownBuilding'] });
-  const buildings = splitNames(typed);
+  const buildings = splitNames(useWatch({ control, name: 'buildings' }));
   return (
     <>
       <StepHeading step={2} steps={2} title={t('founding.peopleHeading')} />
@@ -89,11 +89,6 @@ export function FounderStep({ control }: Pick<StepProps, 'control'>): ReactNode 
           control={control}
           name="ownBuilding"
           label={t('founding.ownBuilding')}
-          hint={
-            buildings.includes(ownBuilding)
-              ? undefined
-              : t('founding.ownBuildingHint', { name: buildings[0] ?? '' })
-          }
           choices={buildings.map((name) => ({ value: name, label: name }))}
         />
       )}

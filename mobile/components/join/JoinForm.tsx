@@ -8,6 +8,7 @@ import { StepHeading } from '@/components/layout/StepHeading';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useMe } from '@/hooks/useMe';
+import { joinSchema } from '@/lib/estate/forms';
 import type { FoundEstate } from './FindEstate';
 import { NameField, UnitField } from './ResidentFields';
 
@@ -16,7 +17,7 @@ export function JoinForm({ estate: { code, estateName, buildings } }: { estate: 
   const displayName = useMe().data?.user.displayName ?? '';
   const join = useWrite(membershipApi.join, { refreshes: ['me'] });
   const form = useDraftedForm({
-    schema: membershipApi.join.input,
+    schema: joinSchema,
     defaults: {
       code,
       displayName,

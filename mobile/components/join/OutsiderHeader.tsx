@@ -1,8 +1,8 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useDeleteAccount } from '@/hooks/useAccount';
 import { useSignOut } from '@/hooks/useSignIn';
@@ -11,13 +11,14 @@ import { showFailure } from '@/lib/utils/toast';
 /** The header of someone who has no estate yet, and so no Profile. */
 export function OutsiderHeader(): ReactNode {
   const { t } = useTranslation();
+  const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   return (
     <TabHeader title={t('join.title')}>
-      <ActionButton compact look="quiet" label={t('common.signOut')} onPress={useSignOut()} />
       <MenuButton
         title={t('profile.account')}
         actions={[
+          { glyph: LogOut, label: t('common.signOut'), onPress: signOut },
           {
             glyph: Trash2,
             label: t('profile.delete.action'),

@@ -1,6 +1,34 @@
-import { buildingNames, splitNames, structureApi } from '@estate/contract';
+import { buildingNames, membershipApi, parsePosition, splitNames, structureApi } from '@estate/contract';
+import { t } from 'i18next';
+import { z } from 'zod';
+import { failField } from '@/lib/utils/form-schemas';
 import { typedList } from '@/lib/utils/typed-list';
 
-export const newBuildingsSchema = structureApi.addBuildings.input.extend({
-  names: typedList(splitNames, buildingNames),
+const typedBuildings = typedList(splitNames, buildingNames);
+const chosenBuilding = z.string().min(1, { error: () => t('join.chooseBuilding') });
+
+export const newBuildingsSchema = structureApi.addBuildings.input.extend({ names: typedBuildings });
+
+export const joinSchema = membershipApi.join.input.extend({ buildingId: chosenBuilding });
+
+const estateFields = membershipApi.createEstate.input.omit({ lat: true, lng: true }).extend({
+  position: z
+    .string()
+    .transform((typed, ctx) => parsePosition(typed) ?? failField(ctx, [], { problem: 'bad_position' })),
+  buildings: typedBuildings,
+  ownBuilding: chosenBuilding,
 });
+
+export type EstateValues = z.input<typeof estateFields>;
+
+/** An only building needs no choosing, and a choice lapses when its name leaves the list. */
+function ownBuildingIn({ buildings, ownBuilding }: EstateValues): string {
+  const names = splitNames(buildings);
+  return names.find((name) => names.length === 1 || name === ownBuilding) ?? '';
+}
+
+export const newEstateSchema = z
+  .custom<EstateValues>()
+  .transform((values) => ({ ...values, ownBuilding: ownBuildingIn(values) }))
+  .pipe(estateFields)
+  .transform(({ position, ...fields }) => ({ ...fields, ...position }));

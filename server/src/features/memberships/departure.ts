@@ -1,9 +1,9 @@
-import { JOIN_CODE_LENGTH } from '@estate/contract';
 import { inEstate, touchDirectory } from '../../platform/access/directory';
 import { transact, type Context, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { newCode } from '../../platform/ids';
 import { adminIdsOf, announceChange, moveSockets } from './changes';
+import { replaceJoinCode } from './join-code';
+import { currentEstateOf } from './joining';
 
 /** Call after `touchDirectory`, so that two admins cannot each leave the estate to the other. */
 export async function requireAnotherAdmin(tx: Context, estateId: string, userId: string): Promise<void> {
@@ -15,8 +15,7 @@ const ENDED = { status: 'left', role: 'resident', unit: '' } as const;
 
 /** With no one left to approve them, requests would wait for ever. So they end, and so does the code. */
 async function closeDoors(tx: Context, estateId: string): Promise<void> {
-  const joinCode = newCode(JOIN_CODE_LENGTH);
-  await tx.db.updateTable('estates').set({ joinCode }).where('id', '=', estateId).execute();
+  await replaceJoinCode(tx, estateId);
   const waiting = await tx.db
     .updateTable('memberships')
     .set(ENDED)
@@ -64,12 +63,7 @@ export async function endMembership(tx: Context, estateId: string, userId: strin
 /** Leaves the estate, or cancels the request to join it. */
 export function leave(ctx: UserContext): Promise<void> {
   return transact(ctx, async (tx) => {
-    const current = await tx.db
-      .selectFrom('memberships')
-      .select('estateId')
-      .where('userId', '=', tx.userId)
-      .where('status', 'in', ['pending', 'active'])
-      .executeTakeFirst();
-    if (current) await endMembership(tx, current.estateId, tx.userId);
+    const estateId = await currentEstateOf(tx, tx.userId);
+    if (estateId) await endMembership(tx, estateId, tx.userId);
   });
 }

@@ -1,17 +1,27 @@
 import { JOIN_CODE_LENGTH, type membershipApi, type Received, type Reply } from '@estate/contract';
 import type { UserContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
-import { found } from '../../platform/errors';
+import { found, invalidField } from '../../platform/errors';
 import { newCode, newId } from '../../platform/ids';
+import { nameKey } from '../structure/overview';
 import { announceChange, moveSockets } from './changes';
 import { guessing, startMembership } from './joining';
 import { spendSetupCode } from './setup-codes';
 
 type CreateEstate = typeof membershipApi.createEstate;
 
+/** The currency cannot be changed later, so a mistyped code must not pass. */
+function digitsOf(currency: string): number {
+  if (!Intl.supportedValuesOf('currency').includes(currency))
+    throw invalidField('currency', { problem: 'unknown_currency' });
+  return (
+    new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2
+  );
+}
+
 async function establish(tx: UserContext, id: string, input: Received<CreateEstate>): Promise<void> {
   const { db, now } = tx;
-  const { name, currency, lat, lng, displayName, unit } = input;
+  const { name, currency, lat, lng, displayName, ownBuilding, unit } = input;
   if (tx.services.settings.mode === 'real') await spendSetupCode(tx, input.setupCode);
 
   await db
@@ -22,9 +32,7 @@ async function establish(tx: UserContext, id: string, input: Received<CreateEsta
       lat,
       lng,
       currency,
-      currencyDigits:
-        new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
-          .maximumFractionDigits ?? 2,
+      currencyDigits: digitsOf(currency),
       timeZone: new Intl.DateTimeFormat('en', { timeZone: input.timeZone }).resolvedOptions().timeZone,
       joinCode: newCode(JOIN_CODE_LENGTH),
       contacts: '',
@@ -40,10 +48,13 @@ async function establish(tx: UserContext, id: string, input: Received<CreateEsta
   }));
   await db.insertInto('buildings').values(buildings).execute();
 
-  const buildingId = buildings[0]?.id ?? null;
+  const home = ownBuilding
+    ? buildings.find((each) => nameKey(each.name) === nameKey(ownBuilding))
+    : buildings[0];
+  if (!home) throw invalidField('ownBuilding', { problem: 'invalid' });
   await startMembership(tx, displayName, {
     estateId: id,
-    buildingId,
+    buildingId: home.id,
     unit,
     role: 'admin',
     status: 'active',
@@ -53,7 +64,6 @@ async function establish(tx: UserContext, id: string, input: Received<CreateEsta
   await announceChange(tx, id, [tx.userId]);
 }
 
-/** The founder lives in the first building listed. */
 export async function createEstate(
   ctx: UserContext,
   input: Received<CreateEstate>,

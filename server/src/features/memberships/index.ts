@@ -1,19 +1,12 @@
 import { membershipApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import {
-  approve,
-  describeJoinCode,
-  listMemberships,
-  reject,
-  removeMember,
-  renewJoinCode,
-  setRole,
-  undoRejection,
-} from './admin';
+import { approve, reject, removeMember, setRole, undoRejection } from './decisions';
 import { leave } from './departure';
 import { createEstate } from './founding';
+import { describeJoinCode, renewJoinCode } from './join-code';
 import { join, lookUpCode } from './joining';
+import { listMemberships } from './roster';
 
 export const memberships: Feature = {
   routes: [

@@ -1,13 +1,6 @@
-import {
-  cleanCode,
-  type Membership,
-  type membershipApi,
-  type Received,
-  type RefusalCode,
-  type Reply,
-} from '@estate/contract';
+import { cleanCode, type Membership, type membershipApi, type Received, type Reply } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import type { UserContext } from '../../platform/context';
+import type { Context, UserContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
@@ -77,21 +70,18 @@ export async function ownMembership({ db, userId }: UserContext): Promise<Member
   return current ?? (rows[0]?.status === 'rejected' ? rows[0] : null);
 }
 
-type NewMembership = Omit<Tables['memberships'], 'id' | 'userId' | 'requestedAt'>;
-
-export async function requireNoMembership(
-  { db }: UserContext,
-  userId: string,
-  otherwise: RefusalCode,
-): Promise<void> {
+/** The estate that this person belongs to, or waits to join. */
+export async function currentEstateOf({ db }: Context, userId: string): Promise<string | undefined> {
   const current = await db
     .selectFrom('memberships')
-    .select('id')
+    .select('estateId')
     .where('userId', '=', userId)
     .where('status', 'in', ['pending', 'active'])
     .executeTakeFirst();
-  if (current) throw new Refusal(otherwise);
+  return current?.estateId;
 }
+
+type NewMembership = Omit<Tables['memberships'], 'id' | 'userId' | 'requestedAt'>;
 
 export async function startMembership(
   tx: UserContext,
@@ -102,7 +92,7 @@ export async function startMembership(
   await touchEveryDirectory(tx);
   // Updating the user before the check makes two joins at once take turns.
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-  await requireNoMembership(tx, userId, 'already_member');
+  if (await currentEstateOf(tx, userId)) throw new Refusal('already_member');
   // Someone who comes back keeps their row, and so their name on old posts.
   const { joinedAt: _first, ...again } = membership;
   await db

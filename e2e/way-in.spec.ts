@@ -1,0 +1,75 @@
+import { signIn } from '../server/test/support/residents';
+import { choose, expect, field, tap, test, text } from './support/app';
+
+test('a founder is shown each mistake at its field, and lives where they chose', async ({ server, open }) => {
+  const marta = await signIn(server.url, 'Marta Lis');
+  const page = await open(marta, '/join/create');
+  await tap(page, 'Continue');
+  await expect(text(page, 'Fill this in')).toBeVisible();
+  await field(page, 'Estate name').fill('Linden Court');
+  await expect(text(page, 'Fill this in')).toBeHidden();
+  await field(page, 'Position').fill('52.2297, 21.0122');
+  await field(page, 'Currency').fill('eut');
+  await tap(page, 'Continue');
+
+  await field(page, 'Your name').fill('Marta Lis');
+  await field(page, 'Unit').fill('1');
+  await field(page, 'Buildings').fill('x'.repeat(61));
+  await tap(page, 'Create estate');
+  await expect(text(page, 'Use at most 60 characters')).toBeVisible();
+
+  await field(page, 'Buildings').fill('Block 1\nBlock 2\nBlok 3');
+  await choose(page, 'Blok 3');
+  await field(page, 'Buildings').fill('Block 1\nBlock 2\nBlock 3');
+  await tap(page, 'Create estate');
+  await expect(text(page, 'Choose your building')).toBeVisible();
+  await choose(page, 'Block 3');
+  await tap(page, 'Create estate');
+
+  await expect(text(page, 'About the estate')).toBeVisible();
+  await expect(text(page, /^Use a three-letter currency code/).first()).toBeVisible();
+  await field(page, 'Currency').fill('pln');
+  await tap(page, 'Continue');
+  await tap(page, 'Create estate');
+  await text(page, 'Your estate is ready').click();
+  await expect(page.getByTestId('join-code')).toBeVisible();
+
+  expect(await marta.get('/me')).toMatchObject({
+    membership: { buildingName: 'Block 3' },
+    estate: { currency: 'PLN' },
+  });
+  expect((await marta.get('/estate')).buildings.map(({ name }) => name)).toEqual([
+    'Block 1',
+    'Block 2',
+    'Block 3',
+  ]);
+});
+
+test('an only building needs no choosing', async ({ server, open }) => {
+  const marta = await signIn(server.url, 'Marta Lis');
+  const page = await open(marta, '/join/create');
+  await field(page, 'Estate name').fill('The Tower');
+  await field(page, 'Position').fill('52.2297, 21.0122');
+  await tap(page, 'Continue');
+  await field(page, 'Buildings').fill(' Tower\n');
+  await field(page, 'Your name').fill('Marta Lis');
+  await field(page, 'Unit').fill('1');
+  await tap(page, 'Create estate');
+  await expect(text(page, /^No posts yet/)).toBeVisible();
+  expect((await marta.get('/me')).membership.buildingName).toBe('Tower');
+});
+
+test('a newcomer is asked for their building, and can sign out while waiting', async ({ estate, open }) => {
+  const page = await open(await signIn(estate.admin.url, 'Ola Berg'), `/invite/${estate.joinCode}`);
+  await field(page, 'Your name').fill('Ola Berg');
+  await field(page, 'Unit').fill('4');
+  await tap(page, 'Ask to join');
+  await expect(text(page, 'Choose your building')).toBeVisible();
+  await choose(page, 'Birch House');
+  await tap(page, 'Ask to join');
+  await expect(text(page, /request for Birch House, unit 4/)).toBeVisible();
+
+  await tap(page, 'More actions');
+  await tap(page, 'Sign out');
+  await expect(page).toHaveURL(/sign-in/);
+});
