@@ -38,6 +38,17 @@ test('a pasted list is cleaned, and adds only what is missing', async () => {
   expect((await admin.get(`/join/${estate.joinCode}`)).buildings).toHaveLength(4);
 });
 
+test('pasting names with a phase puts the buildings that had none in it', async () => {
+  const { id: phaseId } = await admin.post('/admin/phases', { name: 'North' });
+  await admin.post('/admin/buildings', { names: ['birch house', 'Elm House'], phaseId });
+  await admin.post('/admin/buildings', { names: ['Birch House'] });
+  expect((await ola.get('/estate')).buildings).toMatchObject([
+    { name: 'Alder House', phaseId: null },
+    { name: 'Birch House', phaseId },
+    { name: 'Elm House', phaseId },
+  ]);
+});
+
 test("a building's new name shows beside its residents at once", async () => {
   const post = await ola.post('/posts', { text: 'Hello' });
   await admin.put(`/admin/buildings/${estate.buildings[0].id}`, { name: 'Ash House', phaseId: null });

@@ -58,7 +58,8 @@ export const structureApi = {
     summary: 'Remove a phase that has no buildings',
   }),
   addBuildings: endpoint('POST /admin/buildings', 'admin', {
-    summary: 'Add buildings, and get all of those named. One that the estate already has is left as it is',
+    summary:
+      'Add buildings, and get all of those named. One that exists with no phase is put in the given one',
     input: z.object({
       names: buildingNames,
       phaseId: id.nullable().default(null),

@@ -8,7 +8,7 @@ import { useStructure } from '@/hooks/useStructure';
 export default function StructureRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('estate.manage')} list="/admin">
+    <StackScreen title={t('admin.structure')} list="/admin">
       <Loaded query={useStructure()}>{(overview) => <StructureMenu overview={overview} />}</Loaded>
     </StackScreen>
   );

@@ -15,6 +15,7 @@ function PhaseChips<Values extends FieldValues>({
   ...bound
 }: Bound<Values> & { phases: Phase[] }): ReactNode {
   const { t } = useTranslation();
+  if (phases.length === 0) return null;
   const choices = [
     { value: null, label: t('estate.noPhase') },
     ...phases.map(({ id, name }) => ({ value: id, label: name })),

@@ -25,7 +25,7 @@ export function PhaseForm({ phase }: { phase?: Phase }): ReactNode {
   return (
     <>
       <ScrollBody>
-        <FormText control={form.control} name="name" label={t('estate.name')} />
+        <FormText control={form.control} name="name" label={t('estate.name')} hint={t('estate.phaseHint')} />
         <FormText control={form.control} name="description" label={t('estate.description')} multiline />
         {phase && (
           <RemoveButton endpoint={structureApi.removePhase} item={phase} label={t('estate.removePhase')} />

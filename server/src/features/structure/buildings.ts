@@ -12,15 +12,24 @@ async function requirePhase(tx: EstateContext, phaseId: string | null): Promise<
     throw invalidField('phaseId', { problem: 'invalid' });
 }
 
-async function insertMissing(tx: EstateContext, names: string[], phaseId: string | null): Promise<void> {
+function thoseNamed(buildings: Building[], names: string[]): Building[] {
+  const named = new Set(names.map(nameKey));
+  return buildings.filter(({ name }) => named.has(nameKey(name)));
+}
+
+/** An estate is founded with no phases, so pasting names again is how its buildings get theirs. */
+async function putInPhase(tx: EstateContext, buildings: Building[], phaseId: string): Promise<void> {
+  if (buildings.some((each) => each.phaseId !== null && each.phaseId !== phaseId))
+    throw new Refusal('building_in_other_phase');
+  const ids = buildings.map(({ id }) => id);
+  if (ids.length > 0) await tx.db.updateTable('buildings').set({ phaseId }).where('id', 'in', ids).execute();
+}
+
+async function mergeBuildings(tx: EstateContext, names: string[], phaseId: string | null): Promise<void> {
   await requirePhase(tx, phaseId);
   const buildings = await buildingsOf(tx);
-  const named = new Set(names.map(nameKey));
-  if (
-    phaseId &&
-    buildings.some((each) => named.has(nameKey(each.name)) && each.phaseId && each.phaseId !== phaseId)
-  )
-    throw new Refusal('building_in_other_phase');
+  if (phaseId) await putInPhase(tx, thoseNamed(buildings, names), phaseId);
+
   const taken = new Set(buildings.map(({ name }) => nameKey(name)));
   const missing = names.filter((name) => !taken.has(nameKey(name)));
   if (missing.length === 0) return;
@@ -36,10 +45,9 @@ export async function addBuildings(
   { names, phaseId, clientId }: Received<typeof structureApi.addBuildings>,
 ): Promise<Page<Building>> {
   await createOnce(ctx, 'buildings', clientId, (once) =>
-    restructure(once, (tx) => insertMissing(tx, names, phaseId)),
+    restructure(once, (tx) => mergeBuildings(tx, names, phaseId)),
   );
-  const named = new Set(names.map(nameKey));
-  return wholePage((await buildingsOf(ctx)).filter(({ name }) => named.has(nameKey(name))));
+  return wholePage(thoseNamed(await buildingsOf(ctx), names));
 }
 
 /** The other topics whose replies hold a building's name. */
