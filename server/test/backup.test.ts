@@ -188,27 +188,30 @@ test('an archive keeps no trace of the order in which rows were written', async 
   );
 });
 
-test('a backup of the wrong place says so, and creates no database', async () => {
+test('a command that is given the wrong place says so, and creates no database', async () => {
   const storage = await scratchStorage();
-  expect(await estate(['backup', await newArchive()], storage)).toEqual(failure('There is no data'));
+  for (const command of [['backup', await newArchive()], ['setup-code'], ['list']])
+    expect(await estate(command, storage)).toEqual(failure('There is no data'));
   expect(await readdir(storage.DATA_DIR)).toEqual([]);
 });
 
 describe('versions', () => {
+  const provider = { OIDC_ISSUER: 'http://127.0.0.1:1', OIDC_CLIENT_ID: 'app' };
+  const startOnce = async (storage) => (await startServer({ mode: 'real', env: provider, storage })).close();
   const versionIn = (storage) =>
     withDatabase(storage, async ({ db }) => Number(await readMeta(db, 'version')));
 
-  test('backup and restore leave an older database as it is, and its next use migrates it', async () => {
+  test('backup and restore leave an older database as it is, and its next start migrates it', async () => {
     const older = await olderStorage(2);
     const restored = await restore(await backUp(older), await scratchStorage());
     expect([await versionIn(older), await versionIn(restored)]).toEqual([2, 2]);
-    await estate(['setup-code'], restored);
+    await startOnce(restored);
     expect(await versionIn(restored)).toBe(migrations.length);
   });
 
   test.runIf(!onPostgres)('SQLite is copied before a migration', async () => {
     const storage = await olderStorage(2);
-    await estate(['setup-code'], storage);
+    await startOnce(storage);
     expect(await readdir(storage.DATA_DIR)).toEqual(['estate.sqlite', 'estate.version-2.sqlite']);
     const copy = openSqlite(path.join(storage.DATA_DIR, 'estate.version-2.sqlite'));
     expect([await readMeta(copy.db, 'version'), await readMeta(copy.db, 'kept')]).toEqual(['2', 'yes']);
@@ -222,7 +225,6 @@ describe('versions', () => {
     const bytes = () => existsSync(file) && readFile(file, 'base64');
     const before = await bytes();
 
-    const provider = { OIDC_ISSUER: 'http://127.0.0.1:1', OIDC_CLIENT_ID: 'app' };
     expect(await estate(['serve'], { ...storage, ...provider })).toEqual(failure('newer version'));
     expect(await bytes()).toBe(before);
     expect(await versionIn(storage)).toBe(999);

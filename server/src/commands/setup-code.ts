@@ -1,9 +1,13 @@
 import { groupCode } from '@estate/contract';
-import { openDatabase } from '../app';
 import { issueSetupCode } from '../features/memberships/setup-codes';
-import { readSettings } from '../platform/settings';
+import { readMeta } from '../platform/database/migrate';
+import { OperatorError } from '../platform/errors';
+import { withStoredData } from './stored-data';
 
-export async function printSetupCode(): Promise<void> {
-  const { db, close } = await openDatabase(readSettings('real', process.env), console.error);
-  console.log(groupCode(await issueSetupCode(db, Date.now()).finally(close)));
+export function printSetupCode(): Promise<void> {
+  return withStoredData({}, async ({ db }) => {
+    if ((await readMeta(db, 'mode')) === 'demo')
+      throw new OperatorError('This database was made in demo mode, which asks for no setup code.');
+    console.log(groupCode(await issueSetupCode(db, Date.now())));
+  });
 }
