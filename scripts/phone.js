@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { buildEverything } from './lib/builds.js';
-import { announce, EXPO_ENV, inRoot, run, stop } from './lib/shell.js';
+import { announce, EXPO_ENV, inRoot, launch, stop } from './lib/shell.js';
 
 const onNetwork = Object.values(networkInterfaces())
   .flat()
@@ -23,11 +23,10 @@ process.once('exit', () => server.kill());
 server.once('exit', (code) => process.exit(code));
 server.stdout.pipe(process.stdout);
 
-// Its first words are that it is ready.
+// Its first words are that it is ready. Expo must not block this process, which passes on the server's log.
 server.stdout.once('data', () => {
-  run('expo', ['start', '--go'], {
-    cwd: inRoot('mobile'),
-    env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: PUBLIC_URL, REACT_NATIVE_PACKAGER_HOSTNAME: HOST },
-  });
-  server.kill();
+  const env = { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: PUBLIC_URL, REACT_NATIVE_PACKAGER_HOSTNAME: HOST };
+  const expo = launch('expo', ['start', '--go'], { cwd: inRoot('mobile'), env });
+  process.once('exit', () => expo.kill());
+  expo.once('exit', (code) => process.exit(code));
 });

@@ -43,9 +43,12 @@ const parts = {
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(parts);
+const unknown = chosen.find((name) => !Object.hasOwn(parts, name));
+if (unknown) stop(`There is no part "${unknown}". Choose from ${Object.keys(parts).join(', ')}.`);
+
 await install();
 for (const name of chosen) {
   announce(`Testing: ${name}`);
-  await (parts[name] ?? stop(`There is no part "${name}". Choose from ${Object.keys(parts).join(', ')}.`))();
+  await parts[name]?.();
 }
 announce(`Passed: ${chosen.join(', ')}`);

@@ -87,7 +87,7 @@ export function buildWebApp() {
     'babel.config.js',
     'metro.config.js',
   ];
-  const inputs = [LOCK, 'contract/src', ...sources.map((name) => `mobile/${name}`)];
+  const inputs = [LOCK, 'scripts/lib/builds.js', 'contract/src', ...sources.map((name) => `mobile/${name}`)];
   return whenStale(
     { name: 'web', doing: 'Building the web app (a minute or two)', inputs, output: 'dist/web/index.html' },
     () => {

@@ -1,5 +1,5 @@
 // These scripts run before anything is installed, so they are plain JavaScript on Node's own modules.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -24,21 +24,36 @@ export function stop(sentence) {
   process.exit(1);
 }
 
+/** @typedef {{ cwd?: string, env?: NodeJS.ProcessEnv }} Where */
+
 /**
- * Runs a program with its output showing, and stops if it fails.
- * @param {string} command
- * @param {string[]} args
- * @param {{ cwd?: string, env?: NodeJS.ProcessEnv }} [options]
+ * Options for spawning one of the installed tools, with its output showing.
+ * @param {Where} where
+ * @returns {import('node:child_process').CommonSpawnOptions}
  */
-export function run(command, args, { cwd = ROOT, env } = {}) {
+function asTool({ cwd = ROOT, env }) {
   const PATH = inRoot('node_modules', '.bin') + path.delimiter + process.env.PATH;
   // On Windows, npm and the tools that it installs are .cmd files, which only a shell can start.
   const shell = process.platform === 'win32';
-  const { status } = spawnSync(command, args, {
-    cwd,
-    shell,
-    stdio: 'inherit',
-    env: { ...process.env, PATH, ...env },
-  });
-  if (status !== 0) stop(`"${[command, ...args].join(' ')}" failed.`);
+  return { cwd, shell, stdio: 'inherit', env: { ...process.env, PATH, ...env } };
+}
+
+/**
+ * Runs a program to its end, and stops if it fails.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {Where} [where]
+ */
+export function run(command, args, where = {}) {
+  if (spawnSync(command, args, asTool(where)).status !== 0) stop(`"${[command, ...args].join(' ')}" failed.`);
+}
+
+/**
+ * Starts a program without waiting for it.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {Where} where
+ */
+export function launch(command, args, where) {
+  return spawn(command, args, asTool(where));
 }
