@@ -181,7 +181,7 @@ test('the last admin is told to hand over, and can then leave', async ({ estate,
   await tap(page, 'Manage Ola Berg');
   await tap(page, 'Make admin');
   await agree(page, 'Make admin');
-  await expect(text(page, 'Admin')).toHaveCount(2);
+  await expect(text(page, /· Admin/)).toHaveCount(2);
 
   await tap(page, 'Back');
   await tap(page, 'Leave the estate');

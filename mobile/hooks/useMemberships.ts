@@ -12,7 +12,8 @@ export interface MembershipSearch extends Paged<AdminMembership> {
 export function useMembershipSearch(status: Exclude<MembershipStatus, 'left'>): MembershipSearch {
   const [search, setSearch] = useState('');
   const input = { status, search: useDebounced(search), limit: limits.largestPage };
-  return { ...usePages(membershipApi.list, input, { keepPrevious: true }), search, setSearch };
+  const paged = usePages(membershipApi.list, input, { keepPrevious: true, fleeting: input.search !== '' });
+  return { ...paged, search, setSearch };
 }
 
 interface BulkApproval {

@@ -60,7 +60,7 @@ export default function JoinCodeRoute(): ReactNode {
               </Column>
             </ScrollBody>
             <StickyBar>
-              <Row>
+              <Row align="stretch">
                 <ActionButton
                   grow
                   look="outlined"

@@ -14,7 +14,7 @@ export default function ReportsRoute(): ReactNode {
     <StackScreen title={t('admin.reports')} list="/admin">
       <PagedList
         paged={usePages(reportApi.queue, {})}
-        empty={<BlankSlate glyph={Flag} title={t('admin.noReports')} />}
+        empty={<BlankSlate glyph={Flag} title={t('admin.noReports')} body={t('admin.noReportsBody')} />}
         renderItem={(item) => <ReportCard item={item} />}
       />
     </StackScreen>

@@ -29,7 +29,7 @@ export function ApplicantCard({ request, trailing, children }: ApplicantCardProp
         {trailing}
       </Row>
       {sameUnit.length > 0 && <Callout text={t('admin.sameUnit', { names: sameUnit.join(', ') })} />}
-      <Row>{children}</Row>
+      <Row wrap>{children}</Row>
     </Card>
   );
 }

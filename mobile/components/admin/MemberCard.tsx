@@ -8,7 +8,6 @@ import { PersonLine } from '@/components/shared/PersonLine';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { Tag } from '@/components/ui/Tag';
 import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
@@ -44,9 +43,8 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
       <Row gap="xs">
         <PersonLine
           person={{ ...member, id: userId, active: true }}
-          details={[t('admin.unit', { unit }), isMe && t('common.you')]}
+          details={[t('admin.unit', { unit }), isAdmin && t('admin.adminRole'), isMe && t('common.you')]}
         />
-        {isAdmin && <Tag accent="brand" label={t('admin.adminTag')} />}
         <MenuButton
           title={name}
           label={t('admin.manageName', { name })}

@@ -12,7 +12,8 @@ import { MembershipList } from './MembershipList';
 function RejectionCard({ request }: { request: AdminMembership }): ReactNode {
   const { t } = useTranslation();
   const undo = useWrite(membershipApi.undoRejection);
-  const { id, displayName: name } = request;
+  const { id, displayName: name, buildingId } = request;
+  const outcome = t(buildingId ? 'admin.undone' : 'admin.mayAskAgain', { name });
   return (
     <ApplicantCard request={request}>
       <ActionButton
@@ -22,7 +23,7 @@ function RejectionCard({ request }: { request: AdminMembership }): ReactNode {
         label={t('admin.undo')}
         aria-label={t('admin.undoName', { name })}
         busy={undo.pending}
-        onPress={() => undo.run({ id }, () => showToast(t('admin.undone', { name })))}
+        onPress={() => undo.run({ id }, () => showToast(outcome))}
       />
     </ApplicantCard>
   );

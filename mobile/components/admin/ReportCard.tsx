@@ -7,7 +7,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
 import { confirm } from '@/lib/utils/confirm';
@@ -25,8 +24,7 @@ export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
   return (
     <Card testID="report">
       <Row>
-        <PersonLine person={item.author} />
-        <Tag label={t(`admin.reportedKinds.${item.kind}`)} />
+        <PersonLine person={item.author} details={[t(`admin.reportedKinds.${item.kind}`)]} />
       </Row>
       <Words numberOfLines={6}>{item.preview}</Words>
       {item.reports.map(({ reporter, reason }) => (

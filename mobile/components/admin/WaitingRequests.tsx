@@ -55,7 +55,7 @@ export function WaitingRequests(): ReactNode {
               onPress={bulk.selectAll}
             />
           ) : (
-            <Row>
+            <Row align="stretch">
               <ActionButton grow look="outlined" label={t('admin.selectNone')} onPress={bulk.clear} />
               <ActionButton
                 grow

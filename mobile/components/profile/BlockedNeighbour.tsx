@@ -14,15 +14,15 @@ export function BlockedNeighbour({ person }: { person: Person }): ReactNode {
     <Card>
       <Row>
         <PersonLine person={person} />
-        <ActionButton
-          compact
-          look="outlined"
-          label={t('neighbour.unblock')}
-          aria-label={t('profile.unblockName', { name: person.displayName })}
-          busy={unblock.pending}
-          onPress={() => unblock.run({ id: person.id })}
-        />
       </Row>
+      <ActionButton
+        compact
+        look="outlined"
+        label={t('neighbour.unblock')}
+        aria-label={t('profile.unblockName', { name: person.displayName })}
+        busy={unblock.pending}
+        onPress={() => unblock.run({ id: person.id })}
+      />
     </Card>
   );
 }

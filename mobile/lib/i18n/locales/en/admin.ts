@@ -33,8 +33,9 @@ export const admin = {
   undo: 'Undo rejection',
   undoName: 'Undo the rejection of {{name}}',
   undone: '{{name}} is waiting again',
+  mayAskAgain: 'That building is gone, so {{name}} must ask again',
   members: 'Members',
-  adminTag: 'Admin',
+  adminRole: 'Admin',
   manageName: 'Manage {{name}}',
   roles: {
     admin: {
@@ -52,7 +53,7 @@ export const admin = {
   removeMemberTitle: 'Remove {{name}} from the estate?',
   removeMemberBody:
     'They lose access at once. Their listings and offers are withdrawn, and their coming loans and bookings cancelled. Their posts stay, and they can ask to join again.',
-  unit: 'Unit {{unit}}',
+  unit: 'Unit\u00a0{{unit}}',
   sameUnit: 'Also in this unit: {{names}}',
   joinCode: 'Join QR code',
   joinCodeBody:
@@ -65,6 +66,7 @@ export const admin = {
   announce: 'New announcement',
   reports: 'Reports',
   noReports: 'Nothing is reported',
+  noReportsBody: 'Posts, comments and listings that neighbours report appear here.',
   reportedKinds: { post: 'Post', comment: 'Comment', listing: 'Listing' },
   reportedBy: 'Reported by {{name}}',
   open: 'Open',
