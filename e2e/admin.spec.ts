@@ -97,6 +97,6 @@ test('a member is found, made an admin, unmade and removed', async ({ estate, op
 
 test('the only admin cannot step down', async ({ estate, open }) => {
   const page = await open(estate.admin, '/admin/members');
-  await manage(page, 'Marta Lis', 'Take away admin rights');
+  await manage(page, 'Marta Lis', 'Step down as admin');
   await expect(text(page, 'An estate needs an admin. Make someone else an admin first')).toBeVisible();
 });

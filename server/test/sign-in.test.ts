@@ -66,7 +66,9 @@ describe('real mode', async () => {
     ];
     const wrong = refusal(403, 'setup_code_wrong');
 
-    expect(await first.try.post('/estates', ESTATE)).toEqual(wrong);
+    expect(await first.try.post('/estates', ESTATE)).toEqual(
+      refusal(400, 'invalid', { fields: { setupCode: 'Fill this in' } }),
+    );
     await first.post('/estates', { ...ESTATE, setupCode: ` ${code.toLowerCase()} ` });
     for (const setupCode of [code, older])
       expect(await second.try.post('/estates', { ...ESTATE, setupCode })).toEqual(wrong);

@@ -60,7 +60,7 @@ export default function JoinCodeRoute(): ReactNode {
               </Column>
             </ScrollBody>
             <StickyBar>
-              <Row align="stretch">
+              <Row wrap>
                 <ActionButton
                   grow
                   look="outlined"

@@ -22,10 +22,14 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
   const isAdmin = member.role === 'admin';
   const isMe = userId === user.id;
   const role = isAdmin ? 'resident' : 'admin';
+  const demotion = isMe ? 'steppingDown' : 'demoting';
+  const roleChange = t(`admin.roleChanges.${isAdmin ? demotion : 'promoting'}`, {
+    returnObjects: true,
+    name,
+  });
 
   async function changeRole(): Promise<void> {
-    const question = t(`admin.roles.${role}`, { returnObjects: true, name });
-    if (await confirm({ ...question, destructive: isAdmin })) await setRole.run({ id, role });
+    if (await confirm({ ...roleChange, destructive: isAdmin })) await setRole.run({ id, role });
   }
 
   async function askAndRemove(): Promise<void> {
@@ -51,7 +55,7 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
           actions={[
             {
               glyph: isAdmin ? ShieldOff : ShieldCheck,
-              label: t(`admin.roles.${role}.action`),
+              label: roleChange.action,
               onPress: changeRole,
             },
             !isMe && {

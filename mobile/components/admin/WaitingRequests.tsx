@@ -55,8 +55,8 @@ export function WaitingRequests(): ReactNode {
               onPress={bulk.selectAll}
             />
           ) : (
-            <Row align="stretch">
-              <ActionButton grow look="outlined" label={t('admin.selectNone')} onPress={bulk.clear} />
+            <Row wrap>
+              <ActionButton grow look="outlined" label={t('common.clear')} onPress={bulk.clear} />
               <ActionButton
                 grow
                 label={t('admin.approveCount', { count })}

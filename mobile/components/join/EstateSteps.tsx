@@ -40,7 +40,6 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
           name="position"
           label={t('founding.position')}
           hint={t('founding.positionHint')}
-          placeholder={t('founding.positionPlaceholder')}
         />
         <ActionButton
           compact

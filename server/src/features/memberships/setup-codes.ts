@@ -1,7 +1,7 @@
 import { hashSecret } from '../../platform/access/sessions';
 import type { UserContext } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
-import { Refusal } from '../../platform/errors';
+import { invalidField, Refusal } from '../../platform/errors';
 import { newCode } from '../../platform/ids';
 
 const SETUP_CODE_LENGTH = 12;
@@ -15,7 +15,8 @@ export async function issueSetupCode(db: Db, now: number): Promise<string> {
   return code;
 }
 
-export async function spendSetupCode({ db }: UserContext, code = ''): Promise<void> {
+export async function spendSetupCode({ db }: UserContext, code?: string): Promise<void> {
+  if (!code) throw invalidField('setupCode', { problem: 'required' });
   const spent = await db.deleteFrom('setupCodes').where('codeHash', '=', hashSecret(code)).executeTakeFirst();
   if (spent.numDeletedRows === 0n) throw new Refusal('setup_code_wrong');
   // Each start with no estate printed a code. Those left in old logs must not outlive the first estate.

@@ -19,7 +19,6 @@ export const admin = {
   rejectName: 'Reject {{name}}',
   selectName: 'Select {{name}}',
   selectAll: 'Select all',
-  selectNone: 'Clear selection',
   approveCount: 'Approve {{count}}',
   approveTitle_one: 'Let {{count}} person in?',
   approveTitle_other: 'Let {{count}} people in?',
@@ -37,16 +36,21 @@ export const admin = {
   members: 'Members',
   adminRole: 'Admin',
   manageName: 'Manage {{name}}',
-  roles: {
-    admin: {
+  roleChanges: {
+    promoting: {
       action: 'Make admin',
       title: 'Make {{name}} an admin?',
       body: 'Admins see everyone’s unit, approve and remove members, and can remove any content.',
     },
-    resident: {
+    demoting: {
       action: 'Take away admin rights',
       title: 'Take away admin rights from {{name}}?',
       body: 'The admin console closes to them at once. They stay a member.',
+    },
+    steppingDown: {
+      action: 'Step down as admin',
+      title: 'Step down as admin?',
+      body: 'You stay a member. Only another admin can make you one again.',
     },
   },
   removeMember: 'Remove from the estate',
