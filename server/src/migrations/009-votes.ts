@@ -29,12 +29,6 @@ create table ballots (
 );
 create index ballots_by_vote on ballots ("voteId");
 
-create table "erasedVoters" (
-  "voteId" bytetext not null references votes on delete cascade,
-  mark bytetext not null,
-  primary key ("voteId", mark)
-);
-
 create table "pollChoices" (
   "voteId" bytetext not null,
   "userId" bytetext not null,

@@ -8,6 +8,7 @@ import { market } from './006-market';
 import { reservations } from './007-reservations';
 import { places } from './008-places';
 import { votes } from './009-votes';
+import { erasedVoters } from './010-erased-voters';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -20,4 +21,5 @@ export const migrations: readonly Migration[] = [
   reservations,
   places,
   votes,
+  erasedVoters,
 ];
