@@ -86,6 +86,16 @@ describe('accepting', () => {
     expect(await inboxKinds(anna)).toEqual(['parking_booked']);
   });
 
+  test('a request that has been answered is no longer unread', async () => {
+    const offer = await offerSpot(anna, { shared: true });
+    const [first, second] = [await ask(jan, offer, hours(8, 10)), await ask(ola, offer)];
+    const unread = async () => (await anna.get('/notifications/unread')).count;
+    await tryAccept(anna, offer, first);
+    expect(await unread()).toBe(1);
+    await anna.post(`/parking/requests/${second.id}/decline`);
+    expect(await unread()).toBe(0);
+  });
+
   test('two owners cannot both fulfil one request, and the loser is left with no offer', async () => {
     const { id } = await ask(jan, null);
     const replies = await Promise.all(

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@estate/contract';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { INBOXES_PER_JOB } from '../src/features/votes/announcing';
+import { INBOXES_PER_JOB } from '../src/features/notifications/fan-out';
 import { everything } from './support/residents';
 import { inboxKinds, onPostgres, refusal, startServer, statusCounts } from './support/server';
 

@@ -67,7 +67,10 @@ export const notificationApi = {
     output: z.object({ count: z.int() }),
   }),
   markRead: endpoint('POST /notifications/:id/read', 'member', { summary: 'Mark one as read' }),
-  markAllRead: endpoint('POST /notifications/read', 'member', { summary: 'Mark all as read' }),
+  markAllRead: endpoint('POST /notifications/read', 'member', {
+    summary: 'Mark all as read, or all that lead to one link',
+    input: z.object({ link: line(1, 200).optional() }),
+  }),
   putDevice: endpoint('PUT /devices', 'member', {
     summary: "Register this session's device. Preferences start on, and those left out stay as they are",
     input: z.object({

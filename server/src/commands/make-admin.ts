@@ -1,5 +1,4 @@
 import { touchDirectory } from '../platform/access/directory';
-import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/tables';
 import { OperatorError } from '../platform/errors';
 import { withStoredData, type DataOptions } from './stored-data';
@@ -14,7 +13,7 @@ async function promote(db: Db, id: string, now: number): Promise<void> {
     .select('estateId')
     .where('id', '=', id)
     .executeTakeFirstOrThrow(unknownMember);
-  await touchDirectory({ db, now } as Context, estateId);
+  await touchDirectory({ db, now }, estateId);
 
   const membership = db.updateTable('memberships').where('id', '=', id);
   await membership.where('status', '=', 'pending').set({ status: 'active', joinedAt: now }).execute();

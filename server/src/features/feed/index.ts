@@ -4,7 +4,7 @@ import { route } from '../../platform/http/route';
 import { readText } from '../people/stored-text';
 import { createComment, editComment, findComment, removeComment } from './comment-writing';
 import { listComments } from './comments';
-import { spreadPost } from './post-notices';
+import { announcePost, spreadPost } from './post-notices';
 import { createPost, editPost, removePost, resolvePost } from './post-writing';
 import { findPost, getPost, listImportant, listPosts } from './posts';
 import { listReactions, setReaction } from './reactions';
@@ -29,7 +29,7 @@ export const feed: Feature = {
     route(commentApi.remove, (ctx, { id }) => removeComment(ctx, id)),
   ],
 
-  jobs: [spreadPost],
+  jobs: [spreadPost, announcePost],
 
   reportables: {
     post: {

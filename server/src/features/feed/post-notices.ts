@@ -1,6 +1,7 @@
 import { links } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
+import { enqueueForEveryone } from '../notifications/fan-out';
 import { notify, push, type Notice } from '../notifications/notify';
 import { mentionedIn } from '../people/stored-text';
 import { findPost } from './posts';
@@ -22,17 +23,21 @@ export function notifyMentioned(tx: MemberContext, post: PostRow, userIds: strin
   return notify(tx, userIds, { ...noticeOf(post), kind: 'mention', actorId: tx.userId });
 }
 
+export const announcePost: Job<{ postId: string; userIds: string[] }> = {
+  kind: 'announce-post',
+  async run(tx, { postId, userIds }) {
+    const post = await findPost(tx, postId);
+    if (post?.important) await notify(tx, userIds, { ...noticeOf(post), kind: 'announcement' });
+  },
+};
+
 /** Tells the whole estate, as a job, so that the author does not wait for it. */
 export const spreadPost: Job<{ postId: string; byId: string }> = {
   kind: 'spread-post',
   async run(tx, { postId, byId }) {
     const post = await findPost(tx, postId);
     if (!post) return;
-    if (post.important) {
-      const everyone = tx.estate.members.map(({ id }) => id).filter((id) => id !== byId);
-      await notify(tx, everyone, { ...noticeOf(post), kind: 'announcement' });
-    } else {
-      push(tx, { except: mentionedIn(post.body) }, { ...noticeOf(post), kind: 'post' });
-    }
+    if (post.important) await enqueueForEveryone(tx, announcePost, { postId }, byId);
+    else push(tx, { except: mentionedIn(post.body) }, { ...noticeOf(post), kind: 'post' });
   },
 };

@@ -2,7 +2,7 @@ import type { InboxItem, Page } from '@estate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
-import { Refusal } from '../../platform/errors';
+import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
 import { hiddenFrom } from '../people/blocks';
 import { describeAlert, tellInboxes } from './notify';
@@ -42,12 +42,17 @@ export function countUnread(ctx: MemberContext): Promise<{ count: number }> {
     .executeTakeFirstOrThrow();
 }
 
-/** With no id, marks them all. */
-export async function markRead(ctx: MemberContext, id?: string): Promise<void> {
-  const mine = ctx.db.updateTable('notifications').set({ read: 1 }).where('userId', '=', ctx.userId);
-  const { numUpdatedRows } = await (
-    id ? mine.where('id', '=', id) : mine.where('read', '=', sql.lit(0))
-  ).executeTakeFirst();
-  if (id && numUpdatedRows === 0n) throw new Refusal('not_found');
+const readingOwn = ({ db, userId }: MemberContext) =>
+  db.updateTable('notifications').set({ read: 1 }).where('userId', '=', userId);
+
+export async function markRead(ctx: MemberContext, id: string): Promise<void> {
+  found(await readingOwn(ctx).where('id', '=', id).returning('id').executeTakeFirst());
+  tellInboxes(ctx, [ctx]);
+}
+
+/** With a link, only those that lead there. */
+export async function markAllRead(ctx: MemberContext, { link }: { link?: string }): Promise<void> {
+  const unread = readingOwn(ctx).where('read', '=', sql.lit(0));
+  await (link ? unread.where('link', '=', link) : unread).execute();
   tellInboxes(ctx, [ctx]);
 }

@@ -2,14 +2,14 @@ import { notificationApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { putDevice } from './devices';
-import { countUnread, listInbox, markRead } from './inbox';
+import { countUnread, listInbox, markAllRead, markRead } from './inbox';
 
 export const notifications: Feature = {
   routes: [
     route(notificationApi.list, listInbox),
     route(notificationApi.unread, countUnread),
     route(notificationApi.markRead, (ctx, { id }) => markRead(ctx, id)),
-    route(notificationApi.markAllRead, (ctx) => markRead(ctx)),
+    route(notificationApi.markAllRead, markAllRead),
     route(notificationApi.putDevice, putDevice),
   ],
 

@@ -2,6 +2,7 @@ import {
   covers,
   freeTime,
   limits,
+  links,
   type loanApi,
   type ParkingRequest,
   type parkingRequestApi,
@@ -12,6 +13,7 @@ import { holdMembership, requireOwner, requireOwnerOrAdmin } from '../../platfor
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
+import { markAllRead } from '../notifications/inbox';
 import { retractNotices } from '../notifications/notify';
 import { requireNoBlock } from '../people/blocks';
 import { allThatIsLeft, calendarOf, isLent, obstacleTo } from './availability';
@@ -170,6 +172,7 @@ export async function declineRequest(ctx: MemberContext, id: string): Promise<Pa
     if (owner?.id !== tx.userId) throw new Refusal('not_yours');
     await holdOpenRequest(tx, id);
     await setRequestStatus(tx, id, 'declined');
+    await markAllRead(tx, { link: links.parkingRequest(id) });
     await notifyParking(tx, [requester.id], {
       kind: 'parking_declined',
       about: 'request',

@@ -1,9 +1,10 @@
-import type { Loan, offerApi, parkingRequestApi, Received } from '@estate/contract';
+import { links, type Loan, type offerApi, type parkingRequestApi, type Received } from '@estate/contract';
 import { holdMembership, requireOwner } from '../../platform/access/sessions';
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
+import { markAllRead } from '../notifications/inbox';
 import { retractNotices } from '../notifications/notify';
 import { requireNoBlock } from '../people/blocks';
 import { calendarOf, calendarsOf, isLent, obstacleTo } from './availability';
@@ -128,6 +129,7 @@ export async function accept(
     requireOwner(tx, offer.ownerId);
     const request = await holdRequest(tx, requestId);
     if (request.offerId !== null && request.offerId !== id) throw new Refusal('not_found');
+    await markAllRead(tx, { link: links.parkingRequest(requestId) });
     return fulfil(tx, offer, request);
   });
   return getLoan(ctx, loanId);

@@ -1,16 +1,13 @@
 import { links, type VoteStatus } from '@estate/contract';
-import { batches } from '../../platform/collections';
 import type { EstateContext } from '../../platform/context';
-import { enqueue, type Job } from '../../platform/jobs';
+import type { Job } from '../../platform/jobs';
 import { tellEstate } from '../../platform/realtime/realtime';
 import { tellAdmins } from '../memberships/changes';
+import { enqueueForEveryone } from '../notifications/fan-out';
 import { notify } from '../notifications/notify';
 import { storeText } from '../people/stored-text';
 import { countAbstainers, lockVote, statusOf } from './rows';
 import type { VoteRow } from './tables';
-
-/** Other requests wait while a job writes, and are served between jobs. */
-export const INBOXES_PER_JOB = 100;
 
 export async function tellOfVotes(tx: EstateContext): Promise<void> {
   tellEstate(tx, 'changed', { topic: 'votes' });
@@ -54,11 +51,7 @@ export const announceVote: Job<{ id: string; openerId?: string }> = {
 
     await tx.db.updateTable('votes').set({ announced: status }).where('id', '=', id).execute();
     if (status === 'closed') await settleTurnout(tx, vote);
-    const audience = tx.estate.members
-      .map((member) => member.id)
-      .filter((userId) => status === 'closed' || userId !== openerId);
-    for (const userIds of batches(audience, INBOXES_PER_JOB))
-      await enqueue(tx, notifyOfVote, { id, status, userIds });
+    await enqueueForEveryone(tx, notifyOfVote, { id, status }, status === 'closed' ? undefined : openerId);
     await tellOfVotes(tx);
   },
 };

@@ -126,7 +126,7 @@ export async function inEstate<Ctx extends Context>(
  * Call first in any transaction that changes the estate's row, its buildings, or a member's name, photo or
  * status. It also makes such transactions wait for each other.
  */
-export async function touchDirectory(tx: Context, estateId: string): Promise<void> {
+export async function touchDirectory(tx: Pick<Context, 'db' | 'now'>, estateId: string): Promise<void> {
   await tx.db
     .updateTable('estates')
     .set({ directoryStamp: newId(tx.now) })
