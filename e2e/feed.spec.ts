@@ -127,6 +127,7 @@ test('a push opens its comment far down a thread, and Back leads to the Feed, fr
 
   await page.getByTestId('toast').filter({ hasText: 'mentioned you' }).click();
   await expect(text(page, 'What do you think, @Ola?')).toBeInViewport();
+  await expect.poll(() => ola.get('/notifications/unread')).toEqual({ count: 0 });
   const cold = await open(ola, page.url());
   await expect(text(cold, 'What do you think, @Ola?')).toBeInViewport();
   for (const phone of [page, cold]) {

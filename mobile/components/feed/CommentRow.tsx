@@ -82,7 +82,8 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
 const sheets = themed((hues) => ({
   comment: {
     paddingHorizontal: space.md,
-    paddingTop: space.xs,
+    gap: space.xs,
+    paddingTop: space.sm,
     paddingBottom: space.md,
     borderRadius: corners.lg,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import { router, useFocusEffect, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
@@ -40,6 +40,7 @@ interface StackHeaderProps {
 export function StackHeader({ title, list, onBack, children }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
+  const [actionWidth, setActionWidth] = useState(TOUCH_TARGET);
   const back = useCallback(() => (onBack ? onBack() : goBack(list)), [onBack, list]);
 
   useFocusEffect(
@@ -54,12 +55,15 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
   );
 
   return (
-    <Row gap="xs" style={styles.bar}>
+    <Row style={[styles.bar, styles.stack]}>
       <GlyphButton glyph={ChevronLeft} size={24} look="brand" label={t('common.back')} onPress={back} />
-      <Words kind="header" numberOfLines={1} centred grow>
+      <View style={[styles.counterweight, { width: Math.max(0, actionWidth - TOUCH_TARGET) }]} />
+      <Words kind="header" numberOfLines={2} centred style={styles.title}>
         {title}
       </Words>
-      <View style={styles.action}>{children}</View>
+      <View style={styles.action} onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
+        {children}
+      </View>
     </Row>
   );
 }
@@ -67,5 +71,9 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
 const sheets = themed((hues) => ({
   bar: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1, borderBottomColor: hues.divider },
   tab: { paddingLeft: space.lg, paddingRight: space.md },
+  stack: { gap: 0 },
+  title: { flexGrow: 1, paddingHorizontal: space.xs },
+  // Centres the title beside a wide action, and gives way long before the title does.
+  counterweight: { flexShrink: 100_000 },
   action: { minWidth: TOUCH_TARGET },
 }));

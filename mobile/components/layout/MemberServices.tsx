@@ -1,7 +1,9 @@
+import { notificationApi } from '@estate/contract';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '@/hooks/useNotifications';
 import { useLoans } from '@/hooks/useParking';
+import { request } from '@/lib/api/http';
 import { pushGateway } from '@/lib/device/push-gateway';
 import { listOf } from '@/lib/utils/destinations';
 
@@ -11,6 +13,8 @@ function openAboveList(link: string): void {
   if (router.canDismiss()) router.dismissAll();
   router.navigate(list);
   if (link !== list) router.push(link);
+  // Offline, the item still opens, and its notification stays unread.
+  request(notificationApi.markAllRead, { link }).catch(() => {});
 }
 
 /** What runs for a member whichever screen is open. */

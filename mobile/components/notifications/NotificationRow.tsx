@@ -1,7 +1,7 @@
 import { notificationApi, preferenceOf, type InboxItem } from '@estate/contract';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import Car from 'lucide-react-native/icons/car';
+import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
@@ -26,7 +26,7 @@ export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
         item.actor ? (
           <Avatar person={item.actor} size={44} />
         ) : (
-          <GlyphDisc glyph={preferenceOf[item.kind] === 'parking' ? Car : Bell} size={44} />
+          <GlyphDisc glyph={preferenceOf[item.kind] === 'parking' ? Car : Vote} size={44} />
         )
       }
       title={wordAlert(item)}

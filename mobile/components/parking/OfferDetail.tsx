@@ -17,8 +17,8 @@ import { Section } from '@/components/ui/Section';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useParkingRequests } from '@/hooks/useParking';
-import { wordOfferTime } from '@/lib/parking/wording';
-import { wordDay, wordWindow } from '@/lib/time/wording';
+import { wordOfferDates, wordOfferTime } from '@/lib/parking/wording';
+import { wordWindow } from '@/lib/time/wording';
 import { confirm } from '@/lib/utils/confirm';
 import { LoanRow } from './LoanRow';
 import { OfferLead } from './OfferCard';
@@ -97,12 +97,7 @@ export function OfferDetail({ offer, wanted }: { offer: Offer; wanted?: TimeWind
           <OfferLead offer={offer} kind="title" />
           <Column gap="xs">
             <Fact glyph={offer.weekly ? Repeat : CalendarClock} ink="main" text={wordOfferTime(offer)} />
-            {offer.weekly && (
-              <Fact
-                glyph={CalendarClock}
-                text={t('offer.between', { from: wordDay(offer.from), to: wordDay(offer.to) })}
-              />
-            )}
+            {offer.weekly && <Fact glyph={CalendarClock} text={wordOfferDates(offer)} />}
             <SpotFacts spot={offer.spot} />
           </Column>
           <TimeBar offer={offer} />

@@ -31,7 +31,7 @@ function WeeklyFields({ control }: { control: FormControl<OfferValues> }): React
         label={t('offerForm.days')}
         choices={[1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: wordWeekday(value) }))}
       />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <FormTime grow control={control} name="weekly.start" mode="time" label={t('time.from')} />
         <FormTime
           grow
@@ -42,7 +42,7 @@ function WeeklyFields({ control }: { control: FormControl<OfferValues> }): React
           hint={end <= start ? t('offerForm.overnight') : undefined}
         />
       </Row>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <FormTime grow control={control} name="firstDay" mode="date" label={t('offerForm.firstDay')} />
         <FormTime grow control={control} name="lastDay" mode="date" label={t('offerForm.lastDay')} />
       </Row>

@@ -23,11 +23,13 @@ export function RequestCard({ request }: { request: ParkingRequest }): ReactNode
     <Card testID="request" holdsControls onPress={open}>
       <Row style={{ marginRight: -space.md }}>
         <PersonLine person={request.requester} details={[wordAim(request)]} />
-        {isMine && <Tag label={t('offer.yours')} accent="brand" />}
         <GlyphButton glyph={ChevronRight} label={t('parkingRequest.open')} onPress={open} />
       </Row>
       <Column gap="xs" align="flex-start">
-        <Words kind="strong">{wordWindow(request)}</Words>
+        <Row wrap>
+          <Words kind="strong">{wordWindow(request)}</Words>
+          {isMine && <Tag label={t('offer.yours')} accent="brand" />}
+        </Row>
         {request.note ? (
           <Words kind="small" ink="second" numberOfLines={3}>
             {request.note}

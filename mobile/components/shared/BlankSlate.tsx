@@ -3,6 +3,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
 import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
 import { Words } from '@/components/ui/Words';
+import { space } from '@/constants/theme';
 
 export interface BlankSlateProps {
   glyph: GlyphShape;
@@ -23,7 +24,7 @@ export function BlankSlate({ glyph, title, body, action }: BlankSlateProps): Rea
           {body}
         </Words>
       ) : null}
-      {action && <ActionButton compact {...action} />}
+      {action && <ActionButton compact style={{ paddingHorizontal: space.xl }} {...action} />}
     </Column>
   );
 }

@@ -9,7 +9,7 @@ import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { corners, floatingShadow, space, type Accent } from '@/constants/theme';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useSpoken } from '@/lib/device/screen-reader';
 import { themed, useStyles } from '@/lib/theme';
 
 type ToastCardProps = ToastConfigParams<unknown> & { glyph: GlyphShape; accent: Accent };
@@ -65,7 +65,7 @@ const sheets = themed((hues) => ({
     padding: space.md,
     borderRadius: corners.lg,
     borderWidth: 1,
-    borderColor: hues.divider,
+    borderColor: hues.outline,
     backgroundColor: hues.card,
     ...floatingShadow,
   },

@@ -70,7 +70,7 @@ const sheets = themed((hues) => ({
     borderRadius: corners.md,
   },
   large: { minHeight: 52 },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, alignSelf: 'stretch' },
   // With large text, a label of several words gives way, so that a single word is never broken.
   wraps: { flexShrink: 1 },
   filled: { backgroundColor: hues.brandFill },

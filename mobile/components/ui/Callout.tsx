@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { corners, type Accent } from '@/constants/theme';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useSpoken } from '@/lib/device/screen-reader';
 import { usePalette } from '@/lib/theme';
 import { Column, Row } from './Flex';
 import { Glyph, type GlyphShape } from './Glyph';

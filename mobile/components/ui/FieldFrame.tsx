@@ -8,7 +8,7 @@ export interface FieldFrameProps {
   label?: string;
   hint?: string;
   error?: string;
-  /** Shares its row with another field. */
+  /** Shares a wrapping row with another field, for as long as both fit whole. */
   grow?: boolean;
 }
 
@@ -21,7 +21,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
   return (
-    <Column gap="xs" grow={grow}>
+    <Column gap="xs" style={grow && { flexGrow: 1, maxWidth: '100%' }}>
       {label ? <Words kind="label">{label}</Words> : null}
       {children}
       {error || hint ? (

@@ -32,8 +32,8 @@ export function InboxRow({
     <Tappable onPress={onPress} style={[styles.row, unread && styles.unread]}>
       {avatar}
       <Column grow>
-        <Row align="flex-start">
-          <Words kind="label" grow>
+        <Row align="flex-start" wrap style={styles.heading}>
+          <Words kind="label" style={styles.title}>
             {title}
           </Words>
           <Words kind="meta" ink="second" style={styles.time}>
@@ -72,6 +72,9 @@ const sheets = themed((hues) => ({
     backgroundColor: hues.card,
   },
   unread: { backgroundColor: hues.brandTint },
+  heading: { rowGap: 0 },
+  // A long date or large text sends the time below, and does not squeeze the title.
+  title: { flexGrow: 1, flexBasis: '60%' },
   time: { flexShrink: 0, marginTop: 2 },
   dot: { width: 10, height: 10, borderRadius: corners.pill, backgroundColor: hues.brandFill },
 }));

@@ -29,7 +29,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
         enterKeyHint="search"
         maxLength={100}
         maxFontSizeMultiplier={2}
-        style={styles.input}
+        style={[styles.input, input.value !== '' && styles.clearable]}
         {...input}
       />
       <View style={styles.lens}>
@@ -54,13 +54,13 @@ const sheets = themed((hues) => ({
     ...typeScale.input,
     minHeight: TOUCH_TARGET,
     paddingLeft: 40,
-    paddingRight: TOUCH_TARGET,
     color: hues.main,
     borderRadius: corners.md,
     borderWidth: 1,
     borderColor: hues.divider,
     backgroundColor: hues.sunken,
   },
+  clearable: { paddingRight: TOUCH_TARGET },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { corners, typeScale } from '@/constants/theme';
 import { useIsDark, usePalette } from '@/lib/theme';
 import { wall } from '@/lib/time/wall-clock';
+import { wordClock } from '@/lib/time/wording';
 import { FieldFrame } from './FieldFrame';
 import type { TimeFieldProps } from './time-field';
 
 const INPUT_TYPES = { datetime: 'datetime-local', date: 'date', time: 'time' };
+// What react-native-web gives every other field.
+const FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 /** The browser's own input, whose value has no time zone. */
 export function TimeField({ mode = 'datetime', value, onChange, ...frame }: TimeFieldProps): ReactNode {
@@ -22,12 +25,12 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
     if (isWhole) onChange(typed);
   }
 
+  // The browser orders day and month, and counts hours, by its own language. So the value is also put in words.
+  const day = mode === 'time' ? undefined : wall(value).format(t('time.dayWithYearFormat'));
+  const inWords = mode === 'datetime' ? `${day}, ${wordClock(value)}` : day;
+
   return (
-    // The browser orders day and month by its own language, so the date is also put in words.
-    <FieldFrame
-      {...frame}
-      hint={frame.hint ?? (mode === 'time' ? undefined : wall(value).format(t('time.dayWithYearFormat')))}
-    >
+    <FieldFrame {...frame} hint={frame.hint ?? inWords}>
       <input
         type={INPUT_TYPES[mode]}
         aria-label={frame.label}
@@ -40,7 +43,7 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
           minWidth: 0,
           minHeight: 48,
           padding: '0 12px',
-          font: `${typeScale.input.fontSize}px system-ui, sans-serif`,
+          font: `${typeScale.input.fontSize}px ${FONT}`,
           color: hues.main,
           background: hues.sunken,
           border: `1px solid ${frame.error ? hues.danger : hues.outline}`,

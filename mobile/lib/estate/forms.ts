@@ -1,7 +1,7 @@
-import { buildingNames, membershipApi, parsePosition, splitNames, structureApi } from '@estate/contract';
+import { buildingNames, membershipApi, splitNames, structureApi } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
-import { failField } from '@/lib/utils/form-schemas';
+import { typedPosition } from '@/lib/utils/form-schemas';
 import { typedList } from '@/lib/utils/typed-list';
 
 const typedBuildings = typedList(splitNames, buildingNames);
@@ -12,9 +12,7 @@ export const newBuildingsSchema = structureApi.addBuildings.input.extend({ names
 export const joinSchema = membershipApi.join.input.extend({ buildingId: chosenBuilding });
 
 const estateFields = membershipApi.createEstate.input.omit({ lat: true, lng: true }).extend({
-  position: z
-    .string()
-    .transform((typed, ctx) => parsePosition(typed) ?? failField(ctx, [], { problem: 'bad_position' })),
+  position: typedPosition,
   buildings: typedBuildings,
   ownBuilding: chosenBuilding,
 });

@@ -10,8 +10,8 @@ import {
   overlaps,
 } from '@estate/contract';
 import { t } from 'i18next';
-import { wall } from '@/lib/time/wall-clock';
-import { wordMoment, wordWeekday, wordWindow } from '@/lib/time/wording';
+import { isAhead, wall } from '@/lib/time/wall-clock';
+import { wordDay, wordMoment, wordWeekday, wordWindow } from '@/lib/time/wording';
 
 export function wordPrice(pricePerDayMinor: number | null, money: Currency): string {
   return pricePerDayMinor === null
@@ -34,8 +34,19 @@ function wordWeekly({ days, start, end }: WeeklyHours): string {
   });
 }
 
+const isUnderWay = ({ from, to }: TimeWindow): boolean => !isAhead(from) && isAhead(to);
+
 export function wordOfferTime(offer: Offer): string {
-  return offer.weekly ? wordWeekly(offer.weekly) : wordWindow(offer);
+  if (offer.weekly) return wordWeekly(offer.weekly);
+  return isUnderWay(offer) ? t('offer.until', { end: wordMoment(offer.to) }) : wordWindow(offer);
+}
+
+/** The dates between which a weekly offer holds. */
+export function wordOfferDates(offer: Offer): string {
+  const end = wordDay(offer.to);
+  return isUnderWay(offer)
+    ? t('offer.until', { end })
+    : t('offer.between', { start: wordDay(offer.from), end });
 }
 
 /** For a guest, who may read it on another day, so it has dates in place of "Tomorrow". */

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { forceColourScheme } from '@/lib/device/colour-scheme';
@@ -5,12 +6,30 @@ import { deviceStorage } from '@/lib/device/storage';
 
 export type AppearanceChoice = 'system' | 'light' | 'dark';
 
+interface AppearanceState {
+  choice: AppearanceChoice;
+  /** Kept here, so that one listener serves every piece of text on screen. */
+  isSystemDark: boolean;
+}
+
+const readSystem = (): Pick<AppearanceState, 'isSystemDark'> => ({
+  isSystemDark: Appearance.getColorScheme() === 'dark',
+});
+
 /** Belongs to the device, so it outlasts signing out. */
-export const useAppearance = create<{ choice: AppearanceChoice }>()(
-  persist((): { choice: AppearanceChoice } => ({ choice: 'system' }), {
+export const useAppearance = create<AppearanceState>()(
+  persist((): AppearanceState => ({ choice: 'system', ...readSystem() }), {
     name: 'appearance',
     storage: createJSONStorage(() => deviceStorage),
+    partialize: ({ choice }) => ({ choice }),
   }),
 );
 
-useAppearance.subscribe(({ choice }) => forceColourScheme(choice === 'system' ? null : choice));
+Appearance.addChangeListener(() => useAppearance.setState(readSystem()));
+
+useAppearance.subscribe(({ choice }, before) => {
+  if (choice === before.choice) return;
+  forceColourScheme(choice === 'system' ? null : choice);
+  // A phone reports the forced scheme as its own, so it is read again.
+  useAppearance.setState(readSystem());
+});

@@ -1,11 +1,11 @@
-import { useColorScheme, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { daylight, night, type Hues } from '@/constants/theme';
 import { useAppearance } from '@/lib/stores/appearance.store';
 
 export function useIsDark(): boolean {
-  const choice = useAppearance((state) => state.choice);
-  const system = useColorScheme();
-  return (choice === 'system' ? system : choice) === 'dark';
+  return useAppearance(({ choice, isSystemDark }) =>
+    choice === 'system' ? isSystemDark : choice === 'dark',
+  );
 }
 
 export function usePalette(): Hues {

@@ -101,7 +101,7 @@ export const neighbour = {
 export const report = {
   action: 'Report',
   title: 'Report to the admins',
-  body: 'The admins see what you reported and your name. The author is not told.',
+  body: 'The admins see what you reported and your name. The author is not told, unless they are an admin.',
   reason: 'What is wrong? (optional)',
   send: 'Send report',
   sent: 'Reported to the admins',

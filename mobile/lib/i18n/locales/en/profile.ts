@@ -40,7 +40,7 @@ export const profile = {
   delete: {
     action: 'Delete account',
     title: 'Delete your account?',
-    body: 'This cannot be undone. Your name, profile photo, unit and number plates are erased. Your listings and offers are withdrawn, and your coming loans and bookings cancelled. Any posts, comments and messages stay, under “Former resident”.',
+    body: 'This cannot be undone. Your name, profile photo, unit and number plates are erased. Your listings and offers are withdrawn, and your coming loans and bookings cancelled. Any posts, comments and messages stay, under “Former resident”. Your ballots stay counted, and until those votes close a coded mark stops you voting twice.',
   },
   handOver: {
     action: 'Choose an admin',
