@@ -1,6 +1,5 @@
 import { accountRefusals } from './api/accounts';
 import { chatRefusals } from './api/chat';
-import { greetingRefusals } from './api/greetings';
 import { groupRefusals } from './api/groups';
 import { listingRefusals } from './api/listings';
 import { membershipRefusals } from './api/memberships';
@@ -34,7 +33,6 @@ export const refusals = {
   ...chatRefusals,
   ...parkingRefusals,
   ...groupRefusals,
-  ...greetingRefusals,
   ...listingRefusals,
   ...reservationRefusals,
   ...placeRefusals,

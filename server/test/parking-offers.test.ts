@@ -222,6 +222,18 @@ describe('searching', () => {
     expect(await jan.get('/parking/summary')).toEqual({ freeNow: 1, neighboursInNeed: 1, waitingForMe: 0 });
   });
 
+  test('summaries asked for at once are each for their own caller and estate', async () => {
+    await ask(jan, await offerSpot(anna, hours(8, 20, 7)), hours(14, 20, 7));
+    await ask(ola, null);
+    const people = [anna, jan, ola, (await server.foundEstate()).admin];
+    expect(await Promise.all(people.map((person) => person.get('/parking/summary')))).toEqual([
+      { freeNow: 0, neighboursInNeed: 1, waitingForMe: 1 },
+      { freeNow: 1, neighboursInNeed: 1, waitingForMe: 0 },
+      { freeNow: 1, neighboursInNeed: 0, waitingForMe: 0 },
+      { freeNow: 0, neighboursInNeed: 0, waitingForMe: 0 },
+    ]);
+  });
+
   test('matching notifies both ways, and only those who fit', async () => {
     await ask(jan, null, hours(14, 20));
     await ask(ola, null, hours(14, 22));

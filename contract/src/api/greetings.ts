@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { endpoint, type Refusals } from '../endpoint';
+import { endpoint } from '../endpoint';
 import { id, pageOf, paging } from '../fields';
 import { memberSchema } from './people';
-
-export const greetingRefusals = {} as const satisfies Refusals;
 
 const greetingSchema = z.object({
   /** False where the other person said hi first. */

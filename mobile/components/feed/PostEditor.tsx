@@ -2,6 +2,7 @@ import { limits, postCategories, type postApi, type Received } from '@estate/con
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DiscardDraft } from '@/components/forms/DiscardDraft';
 import { FormChips, FormToggle, type FormControl } from '@/components/forms/Fields';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
@@ -9,15 +10,12 @@ import { MentionInput } from '@/components/mentions/MentionInput';
 import { MentionPicker } from '@/components/mentions/MentionPicker';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { CharacterCount } from '@/components/shared/CharacterCount';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
 import { useRichField } from '@/hooks/useRichField';
 import { isSameWriting, postFormSchema, type PostValues } from '@/lib/feed/post-form';
 import { uploadedUrls } from '@/lib/photos/upload';
-import { useDrafts } from '@/lib/stores/drafts.store';
-import { confirm } from '@/lib/utils/confirm';
 
 interface PostOptionsProps {
   control: FormControl<PostValues>;
@@ -71,16 +69,10 @@ export function PostEditor({
   const form = useDraftedForm({ schema: postFormSchema, defaults, draftKey, isSameItem: isSameWriting });
   const { control } = form;
   const { editor, error } = useRichField(control);
-  const hasDraft = useDrafts((drafts) => draftKey in drafts);
 
   const save = form.submit(async ({ photos, ...post }, clientId) =>
     onSave({ ...post, clientId, photoUrls: await uploadedUrls(photos) }),
   );
-
-  async function discard(): Promise<void> {
-    if (await confirm({ title: t('editor.discardTitle'), action: t('editor.discard'), destructive: true }))
-      form.startOver();
-  }
 
   return (
     <>
@@ -97,7 +89,7 @@ export function PostEditor({
           <CharacterCount text={editor.value.text} limit={limits.postText} />
         </FieldFrame>
         <PostOptions control={control} addsPhotos={addsPhotos} />
-        {hasDraft && <ActionButton compact look="quiet" label={t('editor.discard')} onPress={discard} />}
+        <DiscardDraft draftKey={draftKey} onDiscard={form.startOver} />
       </ScrollBody>
       <MentionPicker editor={editor} />
       <SubmitBar form={form} label={action} onPress={save} />

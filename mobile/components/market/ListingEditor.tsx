@@ -1,11 +1,11 @@
 import { limits } from '@estate/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardDraft } from '@/components/forms/DiscardDraft';
 import { FormChips, FormText, FormToggle } from '@/components/forms/Fields';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { PhotoField } from '@/components/photos/PhotoField';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
 import {
@@ -16,8 +16,6 @@ import {
 } from '@/lib/market/listing-form';
 import { listingCategories, wordCategory } from '@/lib/market/wording';
 import { uploadedUrls } from '@/lib/photos/upload';
-import { useDrafts } from '@/lib/stores/drafts.store';
-import { confirm } from '@/lib/utils/confirm';
 
 interface ListingEditorProps {
   draftKey: string;
@@ -32,17 +30,11 @@ export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEdi
   const schema = useMemo(() => listingFormSchema(estate), [estate]);
   const form = useDraftedForm({ schema, defaults, draftKey, isSameItem: isSameListing });
   const { control } = form;
-  const hasDraft = useDrafts((drafts) => draftKey in drafts);
   const categories = [...new Set([...listingCategories, defaults.category])];
 
   const save = form.submit(async ({ photos, ...listing }, clientId) =>
     onSave({ ...listing, clientId, photoUrls: await uploadedUrls(photos) }),
   );
-
-  async function discard(): Promise<void> {
-    if (await confirm({ title: t('editor.discardTitle'), action: t('editor.discard'), destructive: true }))
-      form.startOver();
-  }
 
   return (
     <>
@@ -70,7 +62,7 @@ export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEdi
           hint={t('market.descriptionHint')}
           multiline
         />
-        {hasDraft && <ActionButton compact look="quiet" label={t('editor.discard')} onPress={discard} />}
+        <DiscardDraft draftKey={draftKey} onDiscard={form.startOver} />
       </ScrollBody>
       <SubmitBar form={form} label={action} onPress={save} />
     </>

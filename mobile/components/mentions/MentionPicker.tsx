@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { Member } from '@estate/contract';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
@@ -10,6 +11,19 @@ import { wordMonth } from '@/lib/time/wording';
 
 const ROW_HEIGHT = 52;
 const ROWS_SHOWN = 3.5;
+
+/** Most keystrokes leave most rows as they are. */
+const Suggestion = memo(function Suggestion({
+  member,
+  hasNamesake,
+}: {
+  member: Member;
+  hasNamesake: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const joined = hasNamesake && t('mentions.joined', { month: wordMonth(member.joinedAt) });
+  return <PersonLine person={member} size={32} opensCard={false} oneLine details={[joined]} />;
+});
 
 /** Goes just above the sticky bar, and so above the keyboard. */
 export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode {
@@ -39,15 +53,7 @@ export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode 
           style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
           onPress={() => pick(member)}
         >
-          <PersonLine
-            person={member}
-            size={32}
-            opensCard={false}
-            oneLine
-            details={[
-              namesakes.has(member.id) && t('mentions.joined', { month: wordMonth(member.joinedAt) }),
-            ]}
-          />
+          <Suggestion member={member} hasNamesake={namesakes.has(member.id)} />
         </Tappable>
       ))}
     </ScrollView>

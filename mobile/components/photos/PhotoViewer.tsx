@@ -3,7 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Column } from '@/components/ui/Flex';
 import { ServerImage } from '@/components/ui/ServerImage';
+import { Words } from '@/components/ui/Words';
 import { usePalette } from '@/lib/theme';
 import { Pager } from './Pager';
 import { Zoomable } from './Zoomable';
@@ -18,6 +20,13 @@ export function PhotoViewer({ uploadIds, index, onIndex }: PhotoViewerProps): Re
   const { t } = useTranslation();
   const { black } = usePalette();
   const [zoomedIds, setZoomedIds] = useState<string[]>([]);
+  const notLoaded = (
+    <Column grow padding="xl" style={{ justifyContent: 'center' }}>
+      <Words ink="onBrand" centred>
+        {t('common.loadFailed')}
+      </Words>
+    </Column>
+  );
   const pages = uploadIds.map((id, at) => {
     const url = `${API_ROOT}/uploads/${encodeURIComponent(id)}`;
     return (
@@ -29,7 +38,12 @@ export function PhotoViewer({ uploadIds, index, onIndex }: PhotoViewerProps): Re
         }
       >
         {/* The small copy has been seen already, so it shows at once, and offline. */}
-        <ServerImage url={`${url}?size=list`} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <ServerImage
+          url={`${url}?size=list`}
+          fallback={notLoaded}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
         {Math.abs(at - index) <= 1 && (
           <ServerImage
             url={url}

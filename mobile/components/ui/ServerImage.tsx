@@ -10,10 +10,12 @@ interface ServerImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   thumbhash?: string;
   /** Left out where the picture only decorates. */
   alt?: string;
+  /** Shown while it cannot be loaded. */
+  fallback?: ReactNode;
 }
 
 /** An upload, fetched with the session's token and kept on the device. */
-export function ServerImage({ url, thumbhash, alt = '', ...image }: ServerImageProps): ReactNode {
+export function ServerImage({ url, thumbhash, alt = '', fallback, ...image }: ServerImageProps): ReactNode {
   const token = useSession(({ session }) => session?.token);
   const offline = useConnection(isOffline);
   const [failed, setFailed] = useState(false);
@@ -25,17 +27,21 @@ export function ServerImage({ url, thumbhash, alt = '', ...image }: ServerImageP
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
   if (!token) return null;
   return (
-    <Image
-      // One that failed is tried again when the connection changes.
-      key={String(failed && offline)}
-      onError={() => setFailed(true)}
-      source={source}
-      placeholder={placeholder}
-      placeholderContentFit="cover"
-      accessible={alt !== ''}
-      accessibilityLabel={alt}
-      cachePolicy="memory-disk"
-      {...image}
-    />
+    <>
+      {failed && fallback}
+      <Image
+        // One that failed is tried again when the connection changes.
+        key={String(failed && offline)}
+        onError={() => setFailed(true)}
+        onLoad={() => setFailed(false)}
+        source={source}
+        placeholder={placeholder}
+        placeholderContentFit="cover"
+        accessible={alt !== ''}
+        accessibilityLabel={alt}
+        cachePolicy="memory-disk"
+        {...image}
+      />
+    </>
   );
 }

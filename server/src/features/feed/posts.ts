@@ -13,17 +13,16 @@ import {
   type Received,
 } from '@estate/contract';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { EstateView } from '../../platform/access/directory';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
-import { keepEncoded } from '../../platform/http/json';
 import { idCursor, toPage, type Paging } from '../../platform/paging';
 import { hiddenFrom } from '../people/blocks';
 import { readText } from '../people/stored-text';
 import { photosOf } from '../uploads/attachments';
+import { isRecent, recallPosts, rememberPosts } from './recent-posts';
 import type { PostRow } from './tables';
 
 type ViewedRow = Omit<PostRow, 'estateId'> & { myReaction: ReactionKind | null };
@@ -149,40 +148,25 @@ const findPosts = precompiled((db, filter: PostFilter) =>
     .select(['createdAt', 'editedAt', 'editedByAdmin', 'hashtags', 'body']),
 );
 
-/** Everyone reads the same first pages. A post looks the same until its revision or a name changes. */
-const lately = new LRUCache<string, { post: Post; directoryStamp: string }>({ max: 2000 });
-
-async function recall(ctx: MemberContext, filter: PostFilter): Promise<Post[] | null> {
-  const posts: Post[] = [];
-  for (const { id, revision, myReaction } of await findRevisions(ctx, filter)) {
-    const known = lately.get(id);
-    if (known?.post.revision !== revision || known.directoryStamp !== ctx.estate.directoryStamp) return null;
-    posts.push(myReaction ? { ...known.post, myReaction } : known.post);
-  }
-  return posts;
-}
-
 async function pageOfPosts(
   ctx: MemberContext,
   { cursor, limit }: Paging,
   narrowed: Partial<PostFilter>,
 ): Promise<Page<Post>> {
-  const { id: estateId, directoryStamp } = ctx.estate;
   const filter: PostFilter = {
-    estateId,
+    estateId: ctx.estate.id,
     viewerId: ctx.userId,
     limit: limit + 1,
     before: idCursor(cursor),
     hideBlocked: true,
     ...narrowed,
   };
-  const isCommon = !cursor && !filter.tag && !filter.authorId && !filter.mentionedId;
-  let posts = isCommon ? await recall(ctx, filter) : null;
+  // Pages that many members read: a first one, or one that goes on from such a page.
+  const isCommon = !filter.authorId && !filter.mentionedId && (!cursor || isRecent(cursor));
+  let posts = isCommon ? recallPosts(ctx.estate, await findRevisions(ctx, filter)) : null;
   if (!posts) {
     posts = await describePosts(ctx, await findPosts(ctx, filter));
-    if (isCommon)
-      for (const post of posts)
-        lately.set(post.id, { post: keepEncoded({ ...post, myReaction: null }), directoryStamp });
+    if (isCommon) rememberPosts(ctx.estate, posts);
   }
   return toPage(posts, limit, ({ id }) => id);
 }

@@ -10,8 +10,8 @@ import { createOffer } from './offering';
 import { getOffer, listOffers } from './offers';
 import { getRequest, listRequests } from './requests';
 import { findOffer, isLentBetween } from './rows';
-import { summarise } from './search';
 import { editSpot, listClaims, listOwnSpots } from './spots';
+import { summarise } from './summary';
 import {
   clearOut,
   declineBetween,

@@ -1,17 +1,8 @@
-import {
-  covers,
-  freeTime,
-  totalLength,
-  type Offer,
-  type offerApi,
-  type Reply,
-  type Stretch,
-} from '@estate/contract';
+import { covers, freeTime, totalLength, type Offer, type Stretch } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { estrangedFrom } from '../people/blocks';
 import { calendarsDuring, SHORTEST_STRETCH } from './availability';
-import { present } from './rows';
 import type { OfferRow } from './tables';
 
 export function matchOf(free: Stretch[], sought: Stretch): NonNullable<Offer['match']> {
@@ -65,30 +56,4 @@ export async function searchOffers(ctx: MemberContext, sought: Stretch): Promise
   return fits
     .filter((fit) => !addsNothing(fit, bySpot.get(fit.offer.spotId) ?? []))
     .map(({ offer }) => offer);
-}
-
-export async function summarise(ctx: MemberContext): Promise<Reply<typeof offerApi.summary>> {
-  const { db, estate, userId, now } = ctx;
-  const except = await outOfReach(ctx, ctx.userId);
-  const soon = { from: present(ctx), to: present(ctx) + SHORTEST_STRETCH };
-  const freeNow = (await calendarsDuring(ctx, soon, except)).filter(({ offered, lent }) =>
-    covers(freeTime(offered, lent, soon), soon),
-  );
-  const requests = await db
-    .selectFrom('parkingRequests')
-    .leftJoin('offers', 'offers.id', 'parkingRequests.offerId')
-    .select(['requesterId', 'ownerId'])
-    .where('parkingRequests.estateId', '=', estate.id)
-    .where('status', '=', 'open')
-    .where('parkingRequests.to', '>', now)
-    .where((eb) => eb('offerId', 'is', null).or('ownerId', '=', userId))
-    .execute();
-  const reachable = requests.filter(({ requesterId }) => !except.has(requesterId));
-  return {
-    freeNow: new Set(freeNow.map(({ offer }) => offer.spotId)).size,
-    neighboursInNeed: new Set(
-      reachable.filter(({ ownerId }) => ownerId === null).map(({ requesterId }) => requesterId),
-    ).size,
-    waitingForMe: reachable.filter(({ ownerId }) => ownerId !== null).length,
-  };
 }

@@ -51,14 +51,11 @@ export async function identify(
       .execute()
       .catch((err: unknown) => ctx.services.log.warn({ err }, 'session not renewed'));
   }
-  if (!role || !estateId || !directoryStamp) return { ...ctx, userId, sessionId };
-  return {
-    ...ctx,
-    userId,
-    sessionId,
-    role,
-    estate: await ctx.services.directories.get(ctx.db, estateId, directoryStamp),
-  };
+  // Spelt out, since a spread costs every request several times as much.
+  const { services, db, now, effects } = ctx;
+  if (!role || !estateId || !directoryStamp) return { services, db, now, effects, userId, sessionId };
+  const estate = await services.directories.get(db, estateId, directoryStamp);
+  return { services, db, now, effects, userId, sessionId, role, estate };
 }
 
 export function isMember(ctx: UserContext): ctx is MemberContext {

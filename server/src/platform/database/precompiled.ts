@@ -21,10 +21,11 @@ export function precompiled<Args extends object, Row>(
 
   return async ({ db, services }, args) => {
     const values = args as Record<string, unknown>;
-    const names = Object.keys(values).filter((name) => values[name] !== undefined);
-    const key = `${services.engine.name} ${names.join()}`;
+    let key: string = services.engine.name;
+    for (const name in values) if (values[name] !== undefined) key += ` ${name}`;
     let query = variants.get(key);
     if (!query) {
+      const names = Object.keys(values).filter((name) => values[name] !== undefined);
       query = build(db, Object.fromEntries(names.map((name) => [name, new Slot(name)])) as Args).compile();
       variants.set(key, query);
       if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
