@@ -1,6 +1,6 @@
 import { DAY } from '@estate/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { postTexts, rich } from './support/residents';
+import { everything, postTexts, rich } from './support/residents';
 import { refusal, startServer } from './support/server';
 
 const server = await startServer();
@@ -11,6 +11,29 @@ beforeEach(async () => {
 });
 
 describe('reading', () => {
+  test.each([{}, { tag: 'lift' }])(
+    'pages of %j that were read before show every change since',
+    async (filter) => {
+      const ids = [];
+      for (const number of [1, 2, 3, 4, 5, 6])
+        ids.unshift((await anna.post('/posts', { text: `${number} 🎉 #lift` })).id);
+      const changes = [
+        () => ola.put(`/posts/${ids[3]}/reaction`, { kind: 'love' }),
+        () => anna.patch(`/posts/${ids[4]}`, { text: 'Edited #lift' }),
+        () => ola.post(`/posts/${ids[2]}/comments`, { text: 'Noted' }),
+        () => anna.patch('/me', { displayName: 'Anna Nowak' }),
+        () => anna.delete(`/posts/${ids.pop()}`),
+      ];
+      for (const change of changes) {
+        await change();
+        for (const reader of [ola, anna, ola]) {
+          const oneByOne = await Promise.all(ids.map((id) => reader.get(`/posts/${id}`)));
+          expect(await everything(reader, '/posts', { ...filter, limit: 2 })).toEqual(oneByOne);
+        }
+      }
+    },
+  );
+
   test('25 posts of one millisecond come once each, while more arrive', async () => {
     for (let number = 1; number <= 25; number++) await anna.post('/posts', { text: `${number}` });
     const first = await ola.get('/posts', { limit: 10 });
