@@ -50,6 +50,7 @@ test('hundreds of writes at once each get their own answer', async () => {
 
 test.runIf(!onPostgres)('when SQLite abandons a shared commit, no write in it is acknowledged', async () => {
   const server = await startServer();
+  await server.settle();
   const abandon = async ({ db }) => {
     await sql`rollback`.execute(db);
     throw new Error('Disk full');

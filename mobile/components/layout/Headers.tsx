@@ -2,7 +2,7 @@ import { router, useFocusEffect, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Words } from '@/components/ui/Words';
@@ -27,6 +27,8 @@ export function TabHeader({ title, children }: { title: string; children?: React
   );
 }
 
+const SHORT_TITLE_WIDTH = 100;
+
 interface StackHeaderProps {
   title: string;
   /** Where Back leads when there is no history. */
@@ -41,6 +43,9 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
   const { t } = useTranslation();
   const styles = useStyles(sheets);
   const [actionWidth, setActionWidth] = useState(TOUCH_TARGET);
+  const { width, fontScale } = useWindowDimensions();
+  // Beside a wide action, a gap of the same width centres the title.
+  const hasRoomToCentre = width - 2 * actionWidth > SHORT_TITLE_WIDTH * fontScale;
   const back = useCallback(() => (onBack ? onBack() : goBack(list)), [onBack, list]);
 
   useFocusEffect(
@@ -57,8 +62,8 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
   return (
     <Row style={[styles.bar, styles.stack]}>
       <GlyphButton glyph={ChevronLeft} size={24} look="brand" label={t('common.back')} onPress={back} />
-      <View style={[styles.counterweight, { width: Math.max(0, actionWidth - TOUCH_TARGET) }]} />
-      <Words kind="header" numberOfLines={2} centred style={styles.title}>
+      {hasRoomToCentre && <View style={{ width: Math.max(0, actionWidth - TOUCH_TARGET) }} />}
+      <Words kind="header" numberOfLines={2} centred grow style={styles.title}>
         {title}
       </Words>
       <View style={styles.action} onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
@@ -72,8 +77,6 @@ const sheets = themed((hues) => ({
   bar: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1, borderBottomColor: hues.divider },
   tab: { paddingLeft: space.lg, paddingRight: space.md },
   stack: { gap: 0 },
-  title: { flexGrow: 1, paddingHorizontal: space.xs },
-  // Centres the title beside a wide action, and gives way long before the title does.
-  counterweight: { flexShrink: 100_000 },
+  title: { paddingHorizontal: space.xs },
   action: { minWidth: TOUCH_TARGET },
 }));

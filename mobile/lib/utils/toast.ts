@@ -3,10 +3,14 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { feel } from '@/lib/device/touch';
 import { wordFailure } from '@/lib/i18n/failures';
 
+// The library moves a toast that is showing when an offset changes, and not when only its position does.
+const AT_TOP = { position: 'top', bottomOffset: 0 } as const;
+const AT_BOTTOM = { position: 'bottom', topOffset: 0 } as const;
+
 /** What came of a tap shows near the thumb, unless Android's keyboard might hide it there. */
 function showOutcome(toast: ToastShowParams): void {
-  const position = Keyboard.isVisible() ? 'top' : 'bottom';
-  Toast.show({ ...toast, position, onPress: () => Toast.hide() });
+  const place = Keyboard.isVisible() ? AT_TOP : AT_BOTTOM;
+  Toast.show({ ...toast, ...place, onPress: () => Toast.hide() });
 }
 
 export function showToast(text: string, { detail }: { detail?: string } = {}): void {
@@ -29,7 +33,7 @@ export function showBanner(headline: string, detail: string, onOpen: () => void)
     text1: headline,
     text2: detail,
     visibilityTime: 4000,
-    position: 'top',
+    ...AT_TOP,
     onPress() {
       Toast.hide();
       onOpen();

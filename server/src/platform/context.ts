@@ -79,7 +79,7 @@ export async function transact<Ctx extends Context, Result>(
   for (let tries = 1; ; tries++) {
     const effects: Effect[] = [];
     try {
-      const result = await ctx.services.engine.transaction((db) => work({ ...ctx, db, effects }));
+      const result = await ctx.services.engine.transaction(async (db) => work({ ...ctx, db, effects }));
       for (const effect of effects) afterCommit(ctx, effect);
       return result;
     } catch (error) {

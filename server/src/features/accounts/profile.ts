@@ -1,5 +1,5 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
-import { isMember, requireMember } from '../../platform/access/sessions';
+import { holdSession, isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
 import { rooms, tellEstate, tellUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
@@ -38,6 +38,7 @@ export async function editMe(
   { displayName, photoUrl }: Received<typeof accountApi.editMe>,
 ): Promise<Me> {
   await transact(ctx, async (tx) => {
+    await holdSession(tx);
     await touchEveryDirectory(tx);
     const user = tx.db.updateTable('users').where('id', '=', tx.userId);
     if (displayName !== undefined) await user.set({ displayName }).execute();
@@ -54,12 +55,13 @@ export async function editMe(
 export function deleteAccount(ctx: UserContext): Promise<void> {
   return transact(ctx, async (tx) => {
     const { db, userId } = tx;
+    // First, so that a change from any of their devices comes wholly before this, or is refused.
+    await db.deleteFrom('sessions').where('userId', '=', userId).execute();
     await touchEveryDirectory(tx);
     await leave(tx);
     for (const feature of tx.services.features) await feature.onErasure?.(tx, userId);
 
     await db.deleteFrom('memberships').where('userId', '=', userId).execute();
-    await db.deleteFrom('sessions').where('userId', '=', userId).execute();
     await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
     await db
       .updateTable('users')

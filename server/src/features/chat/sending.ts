@@ -72,7 +72,10 @@ async function addMessage(
   return message;
 }
 
-/** Stored before it is acknowledged, and once however often its `clientId` is sent. */
+/**
+ * Stored before it is acknowledged, and once however often its `clientId` is sent. Inside another
+ * transaction give none, since only a rollback undoes a repeat.
+ */
 export async function sendMessage(
   ctx: MemberContext,
   conversationId: string,

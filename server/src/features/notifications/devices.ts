@@ -5,7 +5,7 @@ import {
   type PreferenceName,
   type Received,
 } from '@estate/contract';
-import { holdMembership } from '../../platform/access/sessions';
+import { holdMembership, holdSession } from '../../platform/access/sessions';
 import { transact, type MemberContext } from '../../platform/context';
 import { toFlag } from '../../platform/database/tables';
 
@@ -23,6 +23,7 @@ export function putDevice(
   const { sessionId, userId } = ctx;
   const { pushToken, platform } = input;
   return transact(ctx, async (tx) => {
+    await holdSession(tx);
     await holdMembership(tx);
     // A token belongs to whoever used the device last, so an earlier user's pushes stop.
     const replaced = await tx.db

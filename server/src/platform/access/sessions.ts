@@ -91,6 +91,16 @@ export async function authorise(
   return member;
 }
 
+/** Locks the caller's session until the transaction ends, so that nothing is written behind a sign-out or an erasure. */
+export async function holdSession(tx: UserContext): Promise<void> {
+  await tx.db
+    .updateTable('sessions')
+    .set({ userId: tx.userId })
+    .where('id', '=', tx.sessionId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('unauthorized'));
+}
+
 /**
  * Locks the caller's membership until the transaction ends. Their own writes then take turns, so a limit
  * per member cannot be raced, and nothing is created behind the clean-up of their departure.

@@ -11,7 +11,8 @@ import { runRoute, type Route } from './route';
 
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
   try {
-    const part = request.isMultipart() ? await request.file() : undefined;
+    // The parser would wait for ever on a client that has already hung up.
+    const part = request.isMultipart() && !request.raw.destroyed ? await request.file() : undefined;
     if (part?.fieldname === 'file') return await part.toBuffer();
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)

@@ -14,10 +14,10 @@ export function keepEncoded<Item extends object>(item: Item): Item {
 
 /** As bytes, since a string would be encoded once for its length and again for the socket. */
 export function encodeReply(reply: object): Buffer {
-  const { items, nextCursor } = reply as Partial<Page<object>>;
+  const { items, ...rest } = reply as Partial<Page<object>>;
   if (!items?.some((item) => kept.has(item))) return Buffer.from(JSON.stringify(reply));
 
   const parts = items.map((item) => kept.get(item) ?? Buffer.from(`,${JSON.stringify(item)}`));
   parts[0] = (parts[0] as Uint8Array).subarray(','.length);
-  return Buffer.concat([PAGE_START, ...parts, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
+  return Buffer.concat([PAGE_START, ...parts, Buffer.from(`],${JSON.stringify(rest).slice('{'.length)}`)]);
 }
