@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   ask,
+  clocks,
   hours,
   lend,
   offerNow,
@@ -84,6 +85,16 @@ describe('accepting', () => {
       loanId: expect.any(String),
     });
     expect(await inboxKinds(anna)).toEqual(['parking_booked']);
+  });
+
+  test('asking again for an overlapping time corrects the first request, and the news says when', async () => {
+    const offer = await offerSpot(anna, { shared: true });
+    for (const window of [hours(8, 14), hours(14, 18), hours(14, 20)]) await ask(jan, offer, window);
+    const expected = ['08:00-14:00', '14:00-20:00'];
+    expect(clocks((await anna.get('/parking/requests', { box: 'received' })).items)).toEqual(expected);
+    expect(clocks((await anna.get('/notifications')).items.map(({ window }) => window)).sort()).toEqual(
+      expected,
+    );
   });
 
   test('a request that has been answered is no longer unread', async () => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { id, line, pageOf, paging, time } from '../fields';
+import { windowSchema } from './parking-shapes';
 import { personSchema } from './people';
 
 export const preferenceNames = ['posts', 'comments', 'mentions', 'messages', 'parking', 'events'] as const;
@@ -40,6 +41,8 @@ const pushSchema = z.object({
   actor: personSchema.nullable(),
   /** The start of the text concerned, or a spot's label. */
   preview: z.string(),
+  /** The time that parking news is about. */
+  window: windowSchema.nullable(),
   /** The path in the app that opens the item. */
   link: z.string(),
 });

@@ -164,7 +164,7 @@ export const parkingRequestApi = {
 export const loanApi = {
   list: endpoint('GET /parking/loans', 'member', {
     summary: "The caller's loans, lent or borrowed: coming ones next first, then past and cancelled ones",
-    input: z.object({ offerId: id.optional(), ...paging }),
+    input: z.object({ offerId: id.optional(), spotId: id.optional(), ...paging }),
     output: pageOf(loanSchema),
   }),
   get: endpoint('GET /parking/loans/:id', 'member', { summary: 'One loan', output: loanSchema }),

@@ -9,6 +9,7 @@ import { reservations } from './007-reservations';
 import { places } from './008-places';
 import { votes } from './009-votes';
 import { erasedVoters } from './010-erased-voters';
+import { noticeWindows } from './011-notice-windows';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -22,4 +23,5 @@ export const migrations: readonly Migration[] = [
   places,
   votes,
   erasedVoters,
+  noticeWindows,
 ];

@@ -24,8 +24,11 @@ export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): 
   const rows = await (before ? query.where('id', '<', before) : query).execute();
   return mapPage(
     toPage(rows, limit, ({ id }) => id),
-    ({ id, itemId, read, createdAt, kind, actorId, preview, link }) => ({
-      ...describeAlert({ kind, actorId, preview, link }, ctx.estate),
+    ({ id, itemId, read, createdAt, kind, actorId, preview, link, from, to }) => ({
+      ...describeAlert(
+        { kind, actorId, preview, link, window: from && to ? { from, to } : undefined },
+        ctx.estate,
+      ),
       id,
       itemId,
       read: read === 1,

@@ -1,4 +1,4 @@
-import { preferenceOf, type NotificationKind, type Push } from '@estate/contract';
+import { preferenceOf, type NotificationKind, type Push, type Stretch } from '@estate/contract';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
 import { afterCommit, type Context, type EstateContext } from '../../platform/context';
@@ -15,6 +15,8 @@ export interface Alert {
   actorId: string | null;
   /** In the form that `storeText` gives. Its start is shown. */
   preview: string;
+  /** The time that it is about, such as a loan's. */
+  window?: Stretch;
   link: string;
   /** Hidden from those who have blocked the actor. */
   blockable?: boolean;
@@ -29,11 +31,12 @@ export interface Notice extends Alert {
   itemId: string;
 }
 
-export function describeAlert({ kind, actorId, preview, link }: Alert, estate: EstateView): Push {
+export function describeAlert({ kind, actorId, preview, window, link }: Alert, estate: EstateView): Push {
   return {
     kind,
     actor: actorId ? estate.person(actorId) : null,
     preview: readText(preview, estate).text,
+    window: window ? estate.zone.formatWindow(window) : null,
     link,
   };
 }
@@ -92,6 +95,8 @@ export async function notify(tx: EstateContext, userIds: Iterable<string>, notic
     estateId: tx.estate.id,
     createdAt: tx.now,
     preview: previewOf(notice.preview),
+    from: notice.window?.from ?? null,
+    to: notice.window?.to ?? null,
   };
 
   const blockable = toFlag(notice.blockable ?? false);

@@ -16,6 +16,8 @@ declare module '../../platform/database/tables' {
       createdAt: number;
       link: string;
       preview: string;
+      from: number | null;
+      to: number | null;
     };
     devices: Record<PreferenceName, Flag> & {
       sessionId: string;

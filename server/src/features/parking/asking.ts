@@ -81,7 +81,23 @@ async function passToOwner(
     id: request.id,
     actorId: tx.userId,
     preview: await labelOf(tx, offer),
+    window: request,
   });
+}
+
+/** One person cannot use a spot twice at once, so a request that overlaps their earlier one corrects it. */
+async function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Stretch): Promise<void> {
+  const corrected = await tx.db
+    .updateTable('parkingRequests')
+    .set({ status: 'withdrawn' })
+    .where('requesterId', '=', tx.userId)
+    .where('status', '=', 'open')
+    .where('offerId', '=', offerId)
+    .where('from', '<', to)
+    .where('to', '>', from)
+    .returning('id')
+    .execute();
+  for (const { id } of corrected) await retractNotices(tx, 'itemId', id);
 }
 
 /** With no window, it asks for the offer's first free stretch. */
@@ -99,6 +115,7 @@ async function askForSpot(tx: MemberContext, id: string, offerId: string, input:
   );
   const obstacle = obstacleTo(calendar, fromNow(tx, window));
   if (obstacle) throw new Refusal(obstacle);
+  await withdrawCorrected(tx, offerId, window);
   await passToOwner(
     tx,
     offer,
@@ -152,8 +169,10 @@ export function askForMore(
   });
 }
 
-async function holdOpenRequest(tx: MemberContext, id: string): Promise<void> {
-  if ((await holdRequest(tx, id)).status !== 'open') throw new Refusal('request_closed');
+async function holdOpenRequest(tx: MemberContext, id: string): Promise<RequestRow> {
+  const request = await holdRequest(tx, id);
+  if (request.status !== 'open') throw new Refusal('request_closed');
+  return request;
 }
 
 export function withdrawRequest(ctx: MemberContext, id: string): Promise<void> {
@@ -170,7 +189,7 @@ export async function declineRequest(ctx: MemberContext, id: string): Promise<Pa
   await changeParking(ctx, async (tx) => {
     const { owner, requester, spotLabel } = await getRequest(tx, id);
     if (owner?.id !== tx.userId) throw new Refusal('not_yours');
-    await holdOpenRequest(tx, id);
+    const request = await holdOpenRequest(tx, id);
     await setRequestStatus(tx, id, 'declined');
     await markAllRead(tx, { link: links.parkingRequest(id) });
     await notifyParking(tx, [requester.id], {
@@ -179,6 +198,7 @@ export async function declineRequest(ctx: MemberContext, id: string): Promise<Pa
       id,
       actorId: tx.userId,
       preview: spotLabel ?? '',
+      window: request,
     });
   });
   return getRequest(ctx, id);

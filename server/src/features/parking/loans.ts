@@ -55,7 +55,7 @@ export async function getLoan(ctx: MemberContext, id: string): Promise<Loan> {
 
 export async function listLoans(
   ctx: MemberContext,
-  { offerId, cursor, limit }: Received<typeof loanApi.list>,
+  { offerId, spotId, cursor, limit }: Received<typeof loanApi.list>,
 ): Promise<Page<Loan>> {
   const { db, userId, now } = ctx;
   const offset = Number(cursorParts(cursor, 'number')[0] ?? 0);
@@ -65,7 +65,8 @@ export async function listLoans(
     .selectAll()
     .where('estateId', '=', ctx.estate.id)
     .where((eb) => eb('ownerId', '=', userId).or('borrowerId', '=', userId));
-  const rows = await (offerId ? mine.where('offerId', '=', offerId) : mine)
+  const rows = await mine
+    .where((eb) => eb.and({ offerId, spotId }))
     .orderBy(isComing, 'desc')
     .orderBy(sql`case when ${isComing} then "from" else -"from" end`)
     .orderBy('id')

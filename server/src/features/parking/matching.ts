@@ -61,6 +61,7 @@ export async function notifyFittingOwners(
     id,
     actorId: requesterId,
     preview: note,
+    window: request,
   });
 }
 
@@ -89,15 +90,13 @@ async function requestsBeside(
 
 /** Tells those who asked for time that this loan has taken. Their requests stay open, since it may be cancelled. */
 export async function notifyOutbid(tx: EstateContext, loan: LoanRow, label: string): Promise<void> {
-  for (const {
-    request: { id, requesterId },
-    gone,
-  } of await requestsBeside(tx, loan)) {
+  for (const { request, gone } of await requestsBeside(tx, loan)) {
     if (gone)
-      await notifyParking(tx, [requesterId], {
+      await notifyParking(tx, [request.requesterId], {
         kind: 'parking_gone',
         about: 'request',
-        id,
+        id: request.id,
+        window: request,
         actorId: null,
         preview: label,
       });

@@ -1,4 +1,4 @@
-import { HOUR, DAY, links, MINUTE, type NotificationKind } from '@estate/contract';
+import { HOUR, DAY, links, MINUTE, type NotificationKind, type Stretch } from '@estate/contract';
 import type { EstateContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { notify } from '../notifications/notify';
@@ -22,6 +22,7 @@ interface ParkingNotice {
   actorId: string | null;
   /** The spot's label, or the note of a request that is open to all. */
   preview: string;
+  window?: Stretch;
   /** Tells apart notices of one kind about one item, where more than one may be due. */
   occasion?: string | number;
 }
@@ -33,11 +34,12 @@ export function sourceOf(id: string, kind: ParkingKind, occasion: string | numbe
 export function notifyParking(
   tx: EstateContext,
   userIds: string[],
-  { kind, about, id, actorId, preview, occasion }: ParkingNotice,
+  { kind, about, id, actorId, preview, window, occasion }: ParkingNotice,
 ): Promise<void> {
   return notify(tx, userIds, {
     kind,
     actorId,
+    window,
     itemId: id,
     sourceId: sourceOf(id, kind, occasion),
     link: LINK_TO[about](id),
@@ -61,7 +63,15 @@ export async function notifyOfLoan(
     kind === 'parking_starts_soon' || kind === 'parking_ends_soon'
       ? [loan.borrowerId]
       : [loan.ownerId, loan.borrowerId];
-  await notifyParking(tx, to, { kind, about: 'loan', id: loan.id, actorId, preview, occasion: loan.to });
+  await notifyParking(tx, to, {
+    kind,
+    about: 'loan',
+    id: loan.id,
+    actorId,
+    preview,
+    window: loan,
+    occasion: loan.to,
+  });
 }
 
 const LOAN_REMINDERS = {

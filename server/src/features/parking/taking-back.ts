@@ -45,10 +45,10 @@ async function takeBack(
     .where('status', '=', 'open')
     .where('from', '<', to)
     .where('to', '>', Math.max(from, tx.now))
-    .returning(['id', 'requesterId'])
+    .returning(['id', 'requesterId', 'from', 'to'])
     .execute();
   const preview = await labelOf(tx, offer);
-  for (const { id, requesterId } of declined.filter(
+  for (const { id, requesterId, ...window } of declined.filter(
     (request) => !loans.some(({ requestId }) => requestId === request.id),
   )) {
     await notifyParking(tx, [requesterId], {
@@ -57,6 +57,7 @@ async function takeBack(
       id,
       actorId,
       preview,
+      window,
     });
   }
 }
