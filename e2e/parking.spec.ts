@@ -131,10 +131,11 @@ test('a son finds a spot for his parents on Saturday, agrees it in chat, and tel
   await openTab(owner, 'Messages, 1 unread');
   await tap(owner, /It is for my parents/);
   await tap(owner, 'Accept');
+  await expect(button(owner, /^B-12 Confirmed · .*14:00–20:00/)).toBeVisible();
 
   await page
     .getByTestId('toast')
-    .filter({ hasText: /Anna is lending you a spot\s*Spot B-12/ })
+    .filter({ hasText: /Anna is lending you a spot.*14:00–20:00 · Spot B-12/ })
     .click();
   await field(page, 'Number plate (optional)').fill('wx 123');
   await tap(page, 'Save plate');
@@ -225,4 +226,29 @@ test("the form says why a neighbour's label or a bad price is refused; an admin 
   await expect(text(admin, 'No spots found')).toBeVisible();
   await tap(page, 'Publish offer');
   await expect(text(page, '€1.50 a day')).toBeVisible();
+});
+
+test("taking time back names the spot's other offer and its loans, and Back drops the question", async ({
+  open,
+  estate,
+}) => {
+  const [anna, jan] = [await estate.add('Anna'), await estate.add('Jan')];
+  const day = (from, to) => ({ from: `${saturday}T${from}`, to: `${saturday}T${to}` });
+  const offer = (window) =>
+    anna.post('/parking/offers', { spotLabel: 'B-12', shared: true, instant: true, ...window });
+  const first = await offer(day('08:00', '17:00'));
+  await jan.post('/parking/requests', {
+    offerId: (await offer(day('06:00', '22:00'))).id,
+    ...day('09:00', '12:00'),
+  });
+
+  const page = await open(anna, '/parking/mine');
+  await tap(page, /08:00–17:00/);
+  await tap(page, 'Withdraw');
+  await expect(page.getByRole('dialog')).toContainText(
+    /another offer.*On offer: .*06:00–22:00.*Jan: .*09:00–12:00/s,
+  );
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await anna.get(`/parking/offers/${first.id}`)).status).toBe('open');
 });

@@ -1,11 +1,14 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { choosePhotos, shrinkPhoto } from '@/lib/device/photo-library';
 import { randomId } from '@/lib/device/random-id';
+import { expectPhotos } from '@/lib/photos/arrivals';
 import { hasStartedUploading, uploadPhoto, type DraftPhoto } from '@/lib/photos/upload';
 import { showFailure, showProblem } from '@/lib/utils/toast';
 
 interface DraftPhotoActions {
+  /** How many have been chosen and are still being shrunk. */
+  preparing: number;
   add(): Promise<void>;
   upload(photo: DraftPhoto): Promise<void>;
   remove(photo: DraftPhoto): void;
@@ -17,6 +20,7 @@ export function useDraftPhotos(
   most: number,
 ): DraftPhotoActions {
   const { t } = useTranslation();
+  const [preparing, setPreparing] = useState(0);
   // Several uploads may finish between two renders.
   const latest = useRef(photos);
   useEffect(() => void (latest.current = photos), [photos]);
@@ -49,12 +53,17 @@ export function useDraftPhotos(
   );
   useEffect(() => followUploads(), []);
 
-  async function add(): Promise<void> {
+  async function chooseAndShrink(): Promise<void> {
     // A browser's picker throws on a file that is no image.
     const unreadable = (): undefined => void showProblem(t('photos.unreadable'));
-    for (const uri of (await choosePhotos(most - photos.length).catch(unreadable)) ?? []) {
+    const room = most - photos.length - preparing;
+    const uris = (await choosePhotos(room).catch(unreadable)) ?? [];
+    if (uris.length > room) showProblem(t('photos.tooMany', { count: most }));
+    const fitting = uris.slice(0, room);
+    setPreparing((count) => count + fitting.length);
+    for (const uri of fitting) {
       const localUri = await shrinkPhoto(uri).catch(unreadable);
-      if (latest.current.length >= most) return showProblem(t('photos.tooMany', { count: most }));
+      setPreparing((count) => count - 1);
       if (!localUri) continue;
       const photo = { key: randomId(), localUri };
       change([...latest.current, photo]);
@@ -62,5 +71,10 @@ export function useDraftPhotos(
     }
   }
 
-  return { add, upload, remove: ({ key }) => change(latest.current.filter((each) => each.key !== key)) };
+  return {
+    preparing,
+    add: () => expectPhotos(chooseAndShrink()),
+    upload,
+    remove: ({ key }) => change(latest.current.filter((each) => each.key !== key)),
+  };
 }

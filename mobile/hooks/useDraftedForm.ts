@@ -13,6 +13,7 @@ import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { feel } from '@/lib/device/touch';
 import { wordFailure, wordIssue } from '@/lib/i18n/failures';
+import { photosHaveArrived } from '@/lib/photos/arrivals';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { dropDraft, saveDraft, useDrafts } from '@/lib/stores/drafts.store';
 
@@ -38,6 +39,8 @@ export interface DraftedForm<Values extends FieldValues, Output> extends UseForm
   submit(save: (output: Output, clientId: string) => Promise<unknown>): () => Promise<void>;
   /** Drops the draft, and goes back to the defaults. */
   startOver(): void;
+  /** A submit is under way, or waits for photos that were just chosen. */
+  busy: boolean;
   /** Why the last submit failed, in words. */
   failure: string | null;
 }
@@ -52,6 +55,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   const [stored] = useState(() => (draftKey ? useDrafts.getState()[draftKey] : undefined));
   const clientId = useRef(stored?.clientId ?? randomId());
   const submitting = useRef(false);
+  const [busy, setBusy] = useState(false);
   const touched = useRef(stored !== undefined);
   const [failure, setFailure] = useState<{ words: string; wasOffline: boolean } | null>(null);
   const isBackOnline = useConnection((connection) => Boolean(failure?.wasOffline) && !isOffline(connection));
@@ -111,6 +115,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
 
   return {
     ...form,
+    busy,
     // Nothing is sent by itself, so the note stays and says what is left to do.
     failure: isBackOnline ? t('common.backOnline') : (failure?.words ?? null),
     startOver() {
@@ -121,11 +126,14 @@ export function useDraftedForm<Values extends FieldValues, Output>({
     submit: (save) => async () => {
       if (submitting.current) return;
       submitting.current = true;
+      setBusy(true);
+      await photosHaveArrived();
       await form.handleSubmit(
         (output) => attempt(() => save(output, clientId.current)),
         () => fail(t('common.checkFields')),
       )();
       submitting.current = false;
+      setBusy(false);
     },
   };
 }

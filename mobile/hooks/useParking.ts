@@ -11,6 +11,7 @@ import {
   type Sent,
 } from '@estate/contract';
 import { findListed } from '@/lib/api/query-client';
+import type { RestOfSpot } from '@/lib/parking/consequences';
 import { usePages, useResource, type Paged, type Resource } from './useApi';
 
 /** Offers expire and loans start with no event to say so. */
@@ -47,6 +48,17 @@ export function useParkingRequest(id: string): Resource<typeof parkingRequestApi
 /** All of one's own loans, or those of one offer. */
 export function useLoans(offerId?: string): Paged<Loan> {
   return usePages(loanApi.list, offerId ? { offerId, limit: limits.largestPage } : {}, WITH_THE_CLOCK);
+}
+
+/** What else the caller has going on an offer's spot. Undefined until both are known. */
+export function useRestOfSpot({ id, spot }: Offer): RestOfSpot | undefined {
+  const offers = useOffers({ mine: true, limit: limits.openOffersPerMember });
+  const loans = usePages(loanApi.list, { spotId: spot.id, limit: limits.largestPage }, WITH_THE_CLOCK);
+  if (!offers.query.data || !loans.query.data) return undefined;
+  return {
+    offers: offers.items.filter((other) => other.spot.id === spot.id && other.id !== id),
+    loans: loans.items.filter(({ offerId }) => offerId !== id),
+  };
 }
 
 export function useLoan(id: string): Resource<typeof loanApi.get> {

@@ -1,13 +1,11 @@
-import { links, type ConversationDetail } from '@estate/contract';
-import { router } from 'expo-router';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ConversationDetail } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
+import { ListingChatCard } from '@/components/market/ListingChatCard';
 import { OfferChatCard } from '@/components/parking/OfferChatCard';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
-import { Strip } from '@/components/ui/Strip';
 import { themed, useStyles } from '@/lib/theme';
 import { MessageComposer } from './MessageComposer';
 import { ChatHistory } from './ChatHistory';
@@ -38,12 +36,7 @@ export function ChatBody({ conversation, hasLeft }: ChatBodyProps): ReactNode {
       {parkingOfferId && <OfferChatCard offerId={parkingOfferId} partnerId={partner?.id} />}
       {listingId && subject && (
         <Column padding="md" style={styles.subject}>
-          <Strip
-            glyph={ShoppingBag}
-            accent="brand"
-            text={subject}
-            onPress={() => router.push(links.listing(listingId))}
-          />
+          <ListingChatCard listingId={listingId} title={subject} />
         </Column>
       )}
       <ChatHistory conversation={conversation} />

@@ -89,7 +89,7 @@ export function CommentComposer({ postId, threadIds, target, onDone }: CommentCo
             look="filled"
             size={22}
             label={t('comments.send')}
-            disabled={!editor.value.text.trim() || form.formState.isSubmitting}
+            disabled={!editor.value.text.trim() || form.busy}
             onPress={send}
           />
         </Row>

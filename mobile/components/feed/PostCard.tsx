@@ -48,6 +48,7 @@ function PostTags({ post: { category, important, resolved } }: { post: Post }): 
 export const PostCard = memo(function PostCard({ post, detail }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const [showReactors, setShowReactors] = useState(false);
+  const hasReactions = Object.values(post.reactions).some(Boolean);
   const open = (): void => router.push(links.post(post.id));
 
   return (
@@ -65,11 +66,13 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
         <Row gap="xs" wrap style={styles.bottom}>
           <ReactionButtons post={post} onLongPress={() => setShowReactors(true)} />
           {detail ? (
-            <Tappable style={styles.last} onPress={() => setShowReactors(true)}>
-              <Words kind="chip" ink="brand">
-                {t('feed.whoReacted')}
-              </Words>
-            </Tappable>
+            hasReactions && (
+              <Tappable style={styles.last} onPress={() => setShowReactors(true)}>
+                <Words kind="chip" ink="brand">
+                  {t('feed.whoReacted')}
+                </Words>
+              </Tappable>
+            )
           ) : (
             <Tappable
               aria-label={t('feed.commentCount', { count: post.commentCount })}

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 
 interface SubmitBarProps {
-  form: { failure: string | null; formState: { isSubmitting: boolean } };
+  form: { failure: string | null; busy: boolean };
   label: string;
   onPress(): unknown;
 }
@@ -14,7 +14,7 @@ export function SubmitBar({ form, label, onPress }: SubmitBarProps): ReactNode {
   return (
     <StickyBar>
       {form.failure && <Callout accent="danger" text={form.failure} />}
-      <ActionButton label={label} busy={form.formState.isSubmitting} onPress={onPress} />
+      <ActionButton label={label} busy={form.busy} onPress={onPress} />
     </StickyBar>
   );
 }

@@ -97,7 +97,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
         {isConfirmed && (
           <Section title={t('loan.directions')}>
             <Words ink={loan.directions ? 'main' : 'faint'} selectable>
-              {loan.directions || t('loan.noDirections')}
+              {loan.directions || t(isBorrower ? 'loan.noDirections' : 'loan.noOwnDirections')}
             </Words>
           </Section>
         )}

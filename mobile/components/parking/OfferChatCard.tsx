@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/Flex';
 import { Strip } from '@/components/ui/Strip';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
-import { useOffer, useParkingRequests } from '@/hooks/useParking';
+import { useLoans, useOffer, useParkingRequests } from '@/hooks/useParking';
 import { wordOfferTime, wordPrice } from '@/lib/parking/wording';
 import { usePalette } from '@/lib/theme';
 import { wordWindow } from '@/lib/time/wording';
@@ -22,6 +22,10 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
   const request = useParkingRequests({ box: 'received', offerId }).items.find(
     ({ requester }) => requester.id === partnerId,
   );
+  const loan = useLoans(offerId).items.find(
+    ({ status, owner, borrower }) =>
+      status === 'confirmed' && [owner.id, borrower.id].includes(partnerId ?? ''),
+  );
   if (!offer) return null;
 
   const state =
@@ -32,13 +36,23 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
       padding="md"
       style={{ backgroundColor: card, borderBottomWidth: 1, borderBottomColor: divider }}
     >
-      <Strip
-        glyph={SquareParking}
-        accent="brand"
-        lead={offer.spotLabel}
-        text={`${state} · ${wordOfferTime(offer)}`}
-        onPress={() => router.push(links.offer(offerId))}
-      />
+      {loan ? (
+        <Strip
+          glyph={SquareParking}
+          accent="success"
+          lead={loan.spotLabel}
+          text={`${t('loan.statuses.confirmed')} · ${wordWindow(loan)}`}
+          onPress={() => router.push(links.loan(loan.id))}
+        />
+      ) : (
+        <Strip
+          glyph={SquareParking}
+          accent="brand"
+          lead={offer.spotLabel}
+          text={`${state} · ${wordOfferTime(offer)}`}
+          onPress={() => router.push(links.offer(offerId))}
+        />
+      )}
       {request && (
         <>
           <Words kind="label">{t('parkingRequest.asksFor', { when: wordWindow(request) })}</Words>

@@ -1,4 +1,4 @@
-import { offerApi, type Loan, type Offer, type TimeWindow } from '@estate/contract';
+import { offerApi, type Offer, type TimeWindow } from '@estate/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +10,9 @@ import { Section } from '@/components/ui/Section';
 import { Words } from '@/components/ui/Words';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
-import { useLoans, useParkingRequests } from '@/hooks/useParking';
+import { useLoans, useParkingRequests, useRestOfSpot } from '@/hooks/useParking';
+import { wordConsequences } from '@/lib/parking/consequences';
 import { asWallWindow } from '@/lib/parking/presets';
-import { wordConsequences } from '@/lib/parking/wording';
 import { isAhead } from '@/lib/time/wall-clock';
 import { wordDay, wordMoment } from '@/lib/time/wording';
 import { confirm } from '@/lib/utils/confirm';
@@ -23,12 +23,13 @@ import { RequestCard } from './RequestCard';
 
 interface PartProps {
   offer: Offer;
-  loans: Loan[];
+  /** Says what taking back this time would do. */
+  consequencesOf(window: TimeWindow): string;
 }
 
 const DAYS_AT_FIRST = 10;
 
-function WeeklyDays({ offer: { id }, loans }: PartProps): ReactNode {
+function WeeklyDays({ offer: { id }, consequencesOf }: PartProps): ReactNode {
   const { t } = useTranslation();
   const now = useEstateNow();
   const days = useResource(offerApi.days, { id }).data?.items ?? [];
@@ -42,7 +43,7 @@ function WeeklyDays({ offer: { id }, loans }: PartProps): ReactNode {
   }: TimeWindow & { date: string; skipped: boolean }): Promise<void> {
     const question = {
       title: t('offer.skipTitle', { day: wordDay(date, now) }),
-      body: wordConsequences(loans, window),
+      body: consequencesOf(window),
       action: t('offer.skip'),
     };
     if (skipped || (await confirm(question))) await skip.run({ id, date, skipped: !skipped });
@@ -71,7 +72,7 @@ function WeeklyDays({ offer: { id }, loans }: PartProps): ReactNode {
   );
 }
 
-function Ending({ offer, loans }: PartProps): ReactNode {
+function Ending({ offer, consequencesOf }: PartProps): ReactNode {
   const { t } = useTranslation();
   const now = useEstateNow();
   const shorten = useWrite(offerApi.shorten);
@@ -80,7 +81,7 @@ function Ending({ offer, loans }: PartProps): ReactNode {
   const { id } = offer;
 
   async function endSooner(to: string): Promise<void> {
-    const body = wordConsequences(loans, { from: to, to: offer.to });
+    const body = consequencesOf({ from: to, to: offer.to });
     if (
       await confirm({
         title: t('offer.shortenTitle', { when: wordMoment(to, now) }),
@@ -96,7 +97,7 @@ function Ending({ offer, loans }: PartProps): ReactNode {
     if (
       await confirm({
         title: t('offer.withdrawTitle'),
-        body: wordConsequences(loans),
+        body: consequencesOf(offer),
         action: t('offer.withdraw'),
         destructive: true,
       })
@@ -145,7 +146,9 @@ export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
   const { items: loans, query } = useLoans(offer.id);
   const isCurrent = offer.status !== 'withdrawn' && isAhead(offer.to);
   // Taking time back names the loans that it cancels, so it waits until they are known.
-  const mayTakeBack = isCurrent && query.data !== undefined;
+  const rest = useRestOfSpot(offer);
+  const consequencesOf =
+    isCurrent && query.data && rest && ((window: TimeWindow) => wordConsequences(window, loans, rest));
 
   return (
     <>
@@ -166,8 +169,8 @@ export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
           </ListGroup>
         </Section>
       )}
-      {mayTakeBack && offer.weekly && <WeeklyDays offer={offer} loans={loans} />}
-      {mayTakeBack && <Ending offer={offer} loans={loans} />}
+      {consequencesOf && offer.weekly && <WeeklyDays offer={offer} consequencesOf={consequencesOf} />}
+      {consequencesOf && <Ending offer={offer} consequencesOf={consequencesOf} />}
       {(offer.weekly || !isCurrent) && (
         <ActionButton
           compact

@@ -48,6 +48,7 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
       </ScrollView>
       {Platform.OS === 'web' && index > 0 && (
         <GlyphButton
+          repeats
           glyph={ChevronLeft}
           look="overPhoto"
           label={t('photos.previous')}
@@ -57,6 +58,7 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
       )}
       {Platform.OS === 'web' && index < pages.length - 1 && (
         <GlyphButton
+          repeats
           glyph={ChevronRight}
           look="overPhoto"
           label={t('photos.next')}

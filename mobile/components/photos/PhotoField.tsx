@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Bound } from '@/components/forms/Fields';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Flex';
@@ -17,7 +17,7 @@ import { Words } from '@/components/ui/Words';
 import { corners, space } from '@/constants/theme';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useUploadProgress, type DraftPhoto } from '@/lib/photos/upload';
-import { themed, useStyles } from '@/lib/theme';
+import { themed, usePalette, useStyles } from '@/lib/theme';
 
 interface ThumbnailProps {
   photo: DraftPhoto;
@@ -83,9 +83,11 @@ export function PhotoField<Values extends FieldValues>({
 }: Bound<Values> & { most: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
+  const { brand } = usePalette();
   const { field, fieldState } = useController({ control, name });
   const photos: DraftPhoto[] = field.value;
-  const { add, upload, remove } = useDraftPhotos(photos, field.onChange, most);
+  const { preparing, add, upload, remove } = useDraftPhotos(photos, field.onChange, most);
+  const count = photos.length + preparing;
 
   return (
     <FieldFrame label={t('photos.label')} error={fieldState.error?.message}>
@@ -99,14 +101,23 @@ export function PhotoField<Values extends FieldValues>({
             onRemove={() => remove(photo)}
           />
         ))}
-        {photos.length < most && (
+        {Array.from({ length: preparing }, (_, at) => (
+          <View key={at} style={styles.thumbnail}>
+            <ActivityIndicator
+              aria-label={t('photos.preparing')}
+              color={brand}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        ))}
+        {count < most && (
           <Tappable style={styles.box} onPress={add}>
             <Glyph shape={ImagePlus} size={24} ink="brand" />
             <Words kind="chip" ink="brand" centred>
               {t('photos.add')}
             </Words>
             <Words kind="meta" ink="faint">
-              {t('photos.room', { count: photos.length, most })}
+              {t('photos.room', { count, most })}
             </Words>
           </Tappable>
         )}

@@ -14,7 +14,7 @@ interface ControlProps {
 }
 
 export function RoundControl(props: ControlProps): ReactNode {
-  return <GlyphButton style={useStyles(sheets).floating} {...props} />;
+  return <GlyphButton repeats style={useStyles(sheets).floating} {...props} />;
 }
 
 export function FloatingPill({ glyph, label, ...tappable }: ControlProps): ReactNode {

@@ -8,6 +8,7 @@ import { corners } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
 import { choosePhotos, shrinkPhoto } from '@/lib/device/photo-library';
 import { randomId } from '@/lib/device/random-id';
+import { expectPhotos } from '@/lib/photos/arrivals';
 import { showProblem } from '@/lib/utils/toast';
 
 /** What becomes of the profile photo on saving. */
@@ -47,7 +48,7 @@ export function PortraitField({ value, onChange }: PortraitFieldProps): ReactNod
           compact
           look="outlined"
           label={t('profile.choosePhoto')}
-          onPress={() => choose().catch(() => showProblem(t('photos.unreadable')))}
+          onPress={() => expectPhotos(choose()).catch(() => showProblem(t('photos.unreadable')))}
         />
         {(isNew || photoUrl !== null) && (
           <ActionButton

@@ -32,6 +32,7 @@ export function DayStepper({ date, first, last, onChange }: DayStepperProps): Re
           {wordDay(date, now)}
         </Words>
         <GlyphButton
+          repeats
           look="sunken"
           glyph={ChevronLeft}
           label={t('reservations.dayBefore')}
@@ -39,6 +40,7 @@ export function DayStepper({ date, first, last, onChange }: DayStepperProps): Re
           onPress={() => onChange(stepDate(date, -1))}
         />
         <GlyphButton
+          repeats
           look="sunken"
           glyph={ChevronRight}
           label={t('reservations.dayAfter')}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -11,6 +12,9 @@ import { useOpenQuestion } from '@/lib/utils/confirm';
 export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
   const question = useOpenQuestion(({ open }) => open);
+  // A question belongs to the screen that asked it, which the browser's Back can take away.
+  const screen = usePathname();
+  useEffect(() => () => useOpenQuestion.getState().open?.answer(false), [screen]);
   if (!question) return null;
   const { title, body, action, destructive, answer } = question;
   return (

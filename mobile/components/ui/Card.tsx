@@ -3,6 +3,7 @@ import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corners, faintShadow, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 import { Tappable } from './Tappable';
+import { useSingleTap } from './useSingleTap';
 
 interface CardProps {
   children: ReactNode;
@@ -17,10 +18,11 @@ interface CardProps {
 
 export function Card({ onPress, holdsControls, flush, style, ...view }: CardProps): ReactNode {
   const styles = useStyles(sheets);
+  const tap = useSingleTap(() => onPress?.());
   const look = [styles.card, !flush && styles.padded, style];
   if (!onPress) return <View style={look} {...view} />;
   if (holdsControls)
-    return <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={look} {...view} />;
+    return <Pressable accessible={false} tabIndex={-1} onPress={tap} style={look} {...view} />;
   return <Tappable onPress={onPress} style={look} {...view} />;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/lib/theme';
+import { useSingleTap } from './useSingleTap';
 
 interface OverlayProps {
   label: string;
@@ -12,6 +13,7 @@ interface OverlayProps {
 /** Dims the app behind its content. A tap outside, Escape or Android's Back closes it. */
 export function Overlay({ label, place, onClose, children }: OverlayProps): ReactNode {
   const { scrim } = usePalette();
+  const tapOutside = useSingleTap(onClose);
   return (
     <Modal
       transparent
@@ -21,7 +23,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
       onRequestClose={onClose}
     >
       <View style={{ flex: 1, alignItems: 'center', justifyContent: place, backgroundColor: scrim }}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={tapOutside} />
         {children}
       </View>
     </Modal>

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
+import { useSingleTap } from './useSingleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): unknown;
+  /** For what is meant to be tapped quickly again, such as a stepper. A checkbox or a switch is, by default. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -14,13 +17,15 @@ export function Tappable({
   style,
   onPress,
   disabled,
+  repeats = role === 'checkbox' || role === 'switch',
   ...pressable
 }: TappableProps): ReactNode {
+  const tap = useSingleTap(onPress, repeats);
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={tap}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressable}
     />

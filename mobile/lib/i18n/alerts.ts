@@ -1,5 +1,6 @@
 import { preferenceOf, type Push } from '@estate/contract';
 import { t } from 'i18next';
+import { wordWindow } from '@/lib/time/wording';
 
 /** A notification's headline, the same in the inbox and in a push. */
 export function wordAlert({ kind, actor }: Push): string {
@@ -7,7 +8,8 @@ export function wordAlert({ kind, actor }: Push): string {
 }
 
 /** Parking news is about a spot, and carries its label. A request to all owners has none, and carries its note. */
-export function wordPreview({ kind, preview }: Push): string {
+export function wordPreview({ kind, preview, window }: Push): string {
   const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits';
-  return isLabel ? t('offer.title', { label: preview }) : preview;
+  const subject = isLabel ? t('offer.title', { label: preview }) : preview;
+  return [window && wordWindow(window), subject].filter(Boolean).join(' · ');
 }

@@ -7,7 +7,6 @@ import {
   type Stretch,
   type TimeWindow,
   type WeeklyHours,
-  overlaps,
 } from '@estate/contract';
 import { t } from 'i18next';
 import { isAhead, wall } from '@/lib/time/wall-clock';
@@ -66,22 +65,6 @@ export const wallStretch = ({ from, to }: TimeWindow): Stretch => ({
   from: wall(from).valueOf(),
   to: wall(to).valueOf(),
 });
-
-/** What taking back this time, or all of an offer, would do to its loans. */
-export function wordConsequences(loans: Loan[], window?: TimeWindow): string {
-  const affected = loans.filter(
-    (loan) => loan.status === 'confirmed' && (!window || overlaps(wallStretch(loan), wallStretch(window))),
-  );
-  const coming = affected
-    .filter(({ started }) => !started)
-    .map((loan) => `• ${loan.borrower.displayName}: ${wordWindow(loan)}`);
-  const running = affected
-    .filter(({ started }) => started)
-    .map(({ borrower, to }) =>
-      t('offer.runningStays', { name: borrower.displayName, until: wordMoment(to) }),
-    );
-  return [t(coming.length > 0 ? 'offer.cancels' : 'offer.cancelsNothing'), ...coming, ...running].join('\n');
-}
 
 export function wordAim({ spotLabel: label, extendsLoanId }: ParkingRequest): string {
   if (label === null) return t('parkingRequest.toAll');

@@ -76,6 +76,7 @@ export const photos = {
   numbered: 'Photo {{number}} of {{count}}',
   remove: 'Remove photo {{number}}',
   retry: 'Upload photo {{number}} again',
+  preparing: 'Preparing a photo',
   uploading: 'Uploading photo {{number}}',
   tooMany: 'Only {{count}} photos fit, so the rest were left out',
   unreadable: 'A file could not be read as a picture. Save it as JPEG and try again',

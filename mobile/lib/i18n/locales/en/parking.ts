@@ -77,6 +77,8 @@ export const offer = {
   continue: 'Continue it after the last day',
   cancelsNothing: 'No loan is cancelled.',
   cancels: 'These loans will be cancelled, and the borrowers told:',
+  othersStay: 'The spot is still offered or lent through another offer, which you can change in My parking:',
+  otherOffer: 'On offer: {{when}}',
   runningStays:
     '{{name}} is parked there until {{until}}. That loan stays, so contact them if you need the spot.',
 } as const;
@@ -124,7 +126,7 @@ export const parkingRequest = {
     expired: 'Expired',
   },
   gone: 'Time already lent',
-  goneHint: 'This time has been lent to someone else. The request stays open in case that loan is cancelled.',
+  goneHint: 'This time has since been lent. The request stays open in case that loan is cancelled.',
   waitingFor: 'Waiting for {{name}} to answer. You will be notified.',
   waitingForAnyone: 'You will be notified when someone lends you a spot, or offers one that fits.',
   accept: 'Accept',
@@ -147,6 +149,7 @@ export const loan = {
   lentTo: 'Lent to {{name}}',
   borrowedFrom: 'Borrowed from {{name}}',
   directions: 'Directions',
+  noOwnDirections: 'You have given none. Add them to your spot in My parking.',
   noDirections: 'The owner has given no directions.',
   plate: 'Number plate',
   plateOptional: 'Number plate (optional)',
