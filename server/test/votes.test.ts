@@ -244,6 +244,7 @@ describe('managing', () => {
     expect(await pushes()).toEqual(
       ['vote_opened', 'vote_closed'].map((kind) => ({
         kind,
+        window: null,
         actor: null,
         preview: 'The board',
         link: `/votes/${vote.id}`,

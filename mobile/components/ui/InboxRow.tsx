@@ -74,7 +74,7 @@ const sheets = themed((hues) => ({
   unread: { backgroundColor: hues.brandTint },
   heading: { rowGap: 0 },
   // A long date or large text sends the time below, and does not squeeze the title.
-  title: { flexGrow: 1, flexBasis: '60%' },
+  title: { flexGrow: 1, flexBasis: '65%' },
   time: { flexShrink: 0, marginTop: 2 },
   dot: { width: 10, height: 10, borderRadius: corners.pill, backgroundColor: hues.brandFill },
 }));
