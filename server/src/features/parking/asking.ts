@@ -32,6 +32,7 @@ import {
   offerRow,
   setRequestStatus,
   spotRow,
+  withdrawRequests,
 } from './rows';
 import type { OfferRow, RequestRow } from './tables';
 
@@ -86,18 +87,10 @@ async function passToOwner(
 }
 
 /** One person cannot use a spot twice at once, so a request that overlaps their earlier one corrects it. */
-async function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Stretch): Promise<void> {
-  const corrected = await tx.db
-    .updateTable('parkingRequests')
-    .set({ status: 'withdrawn' })
-    .where('requesterId', '=', tx.userId)
-    .where('status', '=', 'open')
-    .where('offerId', '=', offerId)
-    .where('from', '<', to)
-    .where('to', '>', from)
-    .returning('id')
-    .execute();
-  for (const { id } of corrected) await retractNotices(tx, 'itemId', id);
+function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Stretch): Promise<void> {
+  return withdrawRequests(tx, (eb) =>
+    eb.and({ requesterId: tx.userId, offerId }).and('from', '<', to).and('to', '>', from),
+  );
 }
 
 /** With no window, it asks for the offer's first free stretch. */

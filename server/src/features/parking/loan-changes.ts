@@ -2,27 +2,18 @@ import type { Loan, loanApi, Received } from '@estate/contract';
 import { requireOwner } from '../../platform/access/sessions';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { retractNotices } from '../notifications/notify';
 import { getLoan, statusOfLoan } from './loans';
 import { notifyFittingOwners, retractOutbid } from './matching';
 import { notifyOfLoan } from './notices';
-import { changeParking, holdLoan, present } from './rows';
+import { changeParking, holdLoan, present, withdrawRequests } from './rows';
 import type { LoanRow } from './tables';
 
 export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
   if (statusOfLoan(ctx, loan) !== 'confirmed' || loan.from > ctx.now) throw new Refusal('loan_not_running');
 }
 
-export async function withdrawExtensions(tx: EstateContext, loan: LoanRow): Promise<void> {
-  const withdrawn = await tx.db
-    .updateTable('parkingRequests')
-    .set({ status: 'withdrawn' })
-    .where('offerId', '=', loan.offerId)
-    .where('status', '=', 'open')
-    .where('extendsLoanId', '=', loan.id)
-    .returning('id')
-    .execute();
-  for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
+export function withdrawExtensions(tx: EstateContext, loan: LoanRow): Promise<void> {
+  return withdrawRequests(tx, (eb) => eb.and({ offerId: loan.offerId, extendsLoanId: loan.id }));
 }
 
 /** Frees the time of a loan that has not started, with its spot held. Unless the borrower cancelled, their request reopens. */

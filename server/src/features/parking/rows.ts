@@ -1,7 +1,10 @@
 import { MINUTE, windowProblem, type Stretch } from '@estate/contract';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
 import { found, invalidField } from '../../platform/errors';
 import { tellEstate } from '../../platform/realtime/realtime';
+import { retractNotices } from '../notifications/notify';
 import type { LoanRow, OfferRow, RequestRow, SpotRow } from './tables';
 
 /** Parking counts in whole seconds, as its times are sent, so a time that was read can be sent back. */
@@ -99,6 +102,21 @@ export async function setRequestStatus(
   loanId: string | null = null,
 ): Promise<void> {
   await db.updateTable('parkingRequests').set({ status, loanId }).where('id', '=', id).execute();
+}
+
+/** Withdraws those open requests that fit, and takes back what was said of them. */
+export async function withdrawRequests(
+  tx: EstateContext,
+  fits: (eb: ExpressionBuilder<Tables, 'parkingRequests'>) => Expression<SqlBool>,
+): Promise<void> {
+  const withdrawn = await tx.db
+    .updateTable('parkingRequests')
+    .set({ status: 'withdrawn' })
+    .where('status', '=', 'open')
+    .where(fits)
+    .returning('id')
+    .execute();
+  for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
 }
 
 /** Whether the caller and the other person have a loan of this offer that has not ended. */

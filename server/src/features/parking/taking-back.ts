@@ -16,7 +16,7 @@ import { allThatIsLeft } from './availability';
 import { callOff, cutShort } from './loan-changes';
 import { labelOf, notifyParking, scheduleWeeklyReminder } from './notices';
 import { getOffer } from './offers';
-import { changeParking, checkWindow, holdOffer, holdSpot, offerRow } from './rows';
+import { changeParking, checkWindow, holdOffer, holdSpot, offerRow, withdrawRequests } from './rows';
 import { spotsOwnedBy } from './spots';
 import type { OfferRow } from './tables';
 
@@ -195,14 +195,7 @@ export function clearOut(ctx: EstateContext, userId: string): Promise<void> {
       await (loan.from > tx.now ? callOff(tx, loan, userId) : cutShort(tx, loan));
 
     // Last, since an owner who cancels meanwhile reopens a request.
-    const withdrawn = await tx.db
-      .updateTable('parkingRequests')
-      .set({ status: 'withdrawn' })
-      .where('requesterId', '=', userId)
-      .where('status', '=', 'open')
-      .returning('id')
-      .execute();
-    for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
+    await withdrawRequests(tx, (eb) => eb('requesterId', '=', userId));
   });
 }
 
