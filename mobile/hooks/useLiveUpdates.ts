@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { keyOf, queryClient, refresh } from '@/lib/api/query-client';
-import { holdSocket, onServerEvent, reconnectNow } from '@/lib/api/socket';
+import { keepSocketOpen, onServerEvent, reconnectNow } from '@/lib/api/socket';
 import { receiveMessage } from '@/lib/chat/transcript';
 import { watchNetwork } from '@/lib/device/network';
 import { followPostEvent } from '@/lib/feed/post-cache';
@@ -46,7 +46,7 @@ function watchServer(): (() => void)[] {
     onServerEvent('conversation:update', () =>
       [chatApi.list, chatApi.unread].forEach((endpoint) => void refresh(endpoint)),
     ),
-    holdSocket(),
+    keepSocketOpen(),
   ];
 }
 

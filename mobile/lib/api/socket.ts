@@ -45,7 +45,7 @@ socket.on('connect_error', ({ data }: Error & { data?: ErrorBody }) => {
 socket.on('disconnect', (reason) => reason === 'io server disconnect' && reconnectNow());
 
 /** Keeps the socket open until the function returned is called. */
-export function holdSocket(): () => void {
+export function keepSocketOpen(): () => void {
   wanted = true;
   socket.connect();
   return () => {

@@ -1,5 +1,5 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
-import { holdSession, isMember, requireMember } from '../../platform/access/sessions';
+import { lockSession, isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
 import { rooms, tellEstate, tellUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
@@ -38,7 +38,7 @@ export async function editMe(
   { displayName, photoUrl }: Received<typeof accountApi.editMe>,
 ): Promise<Me> {
   await transact(ctx, async (tx) => {
-    await holdSession(tx);
+    await lockSession(tx);
     await touchEveryDirectory(tx);
     const user = tx.db.updateTable('users').where('id', '=', tx.userId);
     if (displayName !== undefined) await user.set({ displayName }).execute();

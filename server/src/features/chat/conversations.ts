@@ -45,7 +45,7 @@ const lockConversation = precompiled((db, { id, estateId }: { id: string; estate
 );
 
 /** Every write to a conversation starts here or with `takeSeqs`, so that its writers take turns. */
-export async function holdConversation(tx: EstateContext, id: string): Promise<void> {
+export async function lockConversation(tx: EstateContext, id: string): Promise<void> {
   await lockConversation(tx, { id, estateId: tx.estate.id });
 }
 

@@ -20,7 +20,7 @@ const advance = precompiled(
       .returningAll(),
 );
 
-/** Holds the conversation, and takes its next numbers. A rollback gives them back, so none is skipped. */
+/** Locks the conversation, and takes its next numbers. A rollback gives them back, so none is skipped. */
 export async function takeSeqs(tx: EstateContext, id: string, count: number): Promise<ConversationRow> {
   return found((await advance(tx, { id, estateId: tx.estate.id, count, now: tx.now }))[0]);
 }

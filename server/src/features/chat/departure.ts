@@ -1,6 +1,6 @@
 import type { EstateContext } from '../../platform/context';
 import { tellUsers } from '../../platform/realtime/realtime';
-import { holdConversation, partnerOf } from './conversations';
+import { lockConversation, partnerOf } from './conversations';
 import { unseat } from './groups';
 
 /** They leave each group. A direct chat stays for the other person, who can read it but no longer write. */
@@ -15,7 +15,7 @@ export async function leaveChats(tx: EstateContext, userId: string): Promise<voi
     .execute();
 
   for (const { id } of theirs.filter(({ kind }) => kind === 'group')) {
-    await holdConversation(tx, id);
+    await lockConversation(tx, id);
     await unseat(tx, id, userId);
   }
   const partnerIds = theirs.flatMap((conversation) => partnerOf(conversation, userId) ?? []);

@@ -10,7 +10,7 @@ import { transact, type EstateContext, type MemberContext } from '../../platform
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
 import { estrangedFrom } from '../people/blocks';
-import { getConversation, holdConversation, seatIn, type Seat } from './conversations';
+import { getConversation, lockConversation, seatIn, type Seat } from './conversations';
 import { storeMessages, takeSeqs, tellReaders, type Reader } from './delivery';
 import { seatPeople } from './opening';
 
@@ -35,8 +35,8 @@ async function writeLines(
   );
 }
 
-async function holdGroup(tx: MemberContext, id: string): Promise<Seat> {
-  await holdConversation(tx, id);
+async function lockGroup(tx: MemberContext, id: string): Promise<Seat> {
+  await lockConversation(tx, id);
   const seat = await seatIn(tx, id);
   if (seat.kind !== 'group') throw new Refusal('not_a_group');
   return seat;
@@ -93,7 +93,7 @@ export function addMembers(
   { id, userIds }: Received<typeof groupApi.add>,
 ): Promise<ConversationDetail> {
   return transact(ctx, async (tx) => {
-    const { lastSeq } = await holdGroup(tx, id);
+    const { lastSeq } = await lockGroup(tx, id);
     const seated = new Set((await readersOf(tx, id)).map(({ userId }) => userId));
     const joining = userIds.filter((userId) => !seated.has(userId));
     if (joining.length > 0) {
@@ -130,7 +130,7 @@ export function removeMember(
   { id, userId }: Received<typeof groupApi.remove>,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { creatorId } = await holdGroup(tx, id);
+    const { creatorId } = await lockGroup(tx, id);
     if (userId !== tx.userId && creatorId !== tx.userId) throw new Refusal('creator_only');
     if (!tx.estate.hasLivedHere(userId) || !(await unseat(tx, id, userId))) throw new Refusal('not_found');
   });

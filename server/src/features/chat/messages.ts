@@ -2,7 +2,7 @@ import type { chatApi, Message, Page, Received } from '@estate/contract';
 import { transact, type MemberContext } from '../../platform/context';
 import { cursorParts, mapPage, toPage } from '../../platform/paging';
 import { tellUsers } from '../../platform/realtime/realtime';
-import { describeMessage, holdConversation, seatIn } from './conversations';
+import { describeMessage, lockConversation, seatIn } from './conversations';
 
 /** With `after`, the cursor leads on to newer messages; without, back to older ones. Either way a page is in order. */
 export async function listMessages(
@@ -36,7 +36,7 @@ export function markRead(
   { id, seq = Infinity }: Received<typeof chatApi.markRead>,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
-    await holdConversation(tx, id);
+    await lockConversation(tx, id);
     const seat = await seatIn(tx, id);
     const readSeq = Math.max(seat.readSeq, Math.min(seq, seat.lastSeq));
     const { unreadCount } = await tx.db

@@ -10,7 +10,7 @@ import { thoseWhoSee } from '../people/blocks';
 import { dropReports } from '../reports/queue';
 import { describeComment } from './comments';
 import { checkText } from './mentions';
-import { countsOf, holdPost } from './posts';
+import { countsOf, lockPost } from './posts';
 import type { CommentRow, PostRow } from './tables';
 
 export function findComment({ db, estate }: MemberContext, id: string): Promise<CommentRow | undefined> {
@@ -57,7 +57,7 @@ export async function createComment(
 ): Promise<PostComment> {
   const { id: postId, parentId } = input;
   const commentId = await createOnce(ctx, 'comment', input.clientId, async (tx, id) => {
-    const post = await holdPost(tx, postId);
+    const post = await lockPost(tx, postId);
     // A thread goes on under a deleted parent, so a reply that was being typed is not lost.
     const parents = tx.db.selectFrom('comments').selectAll().where('postId', '=', postId);
     const parent = parentId ? found(await parents.where('id', '=', parentId).executeTakeFirst()) : undefined;
@@ -84,8 +84,8 @@ export async function createComment(
   return describeComment(found(await findComment(ctx, commentId)), ctx.estate);
 }
 
-async function holdComment(tx: MemberContext, id: string): Promise<{ post: PostRow; comment: CommentRow }> {
-  const post = await holdPost(tx, found(await findComment(tx, id)).postId);
+async function lockComment(tx: MemberContext, id: string): Promise<{ post: PostRow; comment: CommentRow }> {
+  const post = await lockPost(tx, found(await findComment(tx, id)).postId);
   const comment = found(await findComment(tx, id));
   requireOwnerOrAdmin(tx, comment.authorId);
   return { post, comment };
@@ -96,7 +96,7 @@ export function editComment(
   input: Received<typeof commentApi.edit>,
 ): Promise<PostComment> {
   return transact(ctx, async (tx) => {
-    const { post, comment: before } = await holdComment(tx, input.id);
+    const { post, comment: before } = await lockComment(tx, input.id);
     const { body, newlyMentioned } = checkText(tx, input, before.body);
     if (body === before.body) return describeComment(before, tx.estate);
 
@@ -112,7 +112,7 @@ export function editComment(
 
 export function removeComment(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { post } = await holdComment(tx, id);
+    const { post } = await lockComment(tx, id);
     await tx.db.updateTable('comments').set({ deleted: 1, body: '' }).where('id', '=', id).execute();
     await recount(tx, post, -1);
     await retractNotices(tx, 'sourceId', id);

@@ -13,7 +13,7 @@ import { dropReports } from '../reports/queue';
 import { discardPhotosOf, photosOf, setPhotos } from '../uploads/attachments';
 import { checkText } from './mentions';
 import { notifyMentioned, spreadPost } from './post-notices';
-import { getPost, holdPost } from './posts';
+import { getPost, lockPost } from './posts';
 import type { PostRow } from './tables';
 import { hashtagsIn, indexTags, unindexTags } from './tags';
 
@@ -86,7 +86,7 @@ async function changePhotos(
 export async function editPost(ctx: MemberContext, input: Received<typeof postApi.edit>): Promise<Post> {
   const { id, text, mentions = [] } = input;
   await transact(ctx, async (tx) => {
-    const before = await holdPost(tx, id);
+    const before = await lockPost(tx, id);
     requireOwnerOrAdmin(tx, before.authorId);
     const category = input.category ?? before.category;
     const important = input.important ?? (before.important === 1 && category === 'announcement');
@@ -135,7 +135,7 @@ export async function resolvePost(
   { id, resolved }: Received<typeof postApi.resolve>,
 ): Promise<Post> {
   await transact(ctx, async (tx) => {
-    const post = await holdPost(tx, id);
+    const post = await lockPost(tx, id);
     requireOwner(tx, post.authorId);
     if (!isResolvable(post.category)) throw new Refusal('not_resolvable');
     await tx.db
@@ -150,7 +150,7 @@ export async function resolvePost(
 
 export function removePost(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    requireOwnerOrAdmin(tx, (await holdPost(tx, id)).authorId);
+    requireOwnerOrAdmin(tx, (await lockPost(tx, id)).authorId);
     await unindexTags(tx, id);
     await tx.db.deleteFrom('posts').where('id', '=', id).execute();
     await discardPhotosOf(tx, id);

@@ -203,12 +203,12 @@ export async function findPost(ctx: EstateContext, id: string): Promise<PostRow 
 }
 
 /** Every change to a post, its reactions or its comments starts here, so they take turns. */
-export async function holdPost(tx: MemberContext, id: string): Promise<PostRow> {
-  const held = tx.db
+export async function lockPost(tx: MemberContext, id: string): Promise<PostRow> {
+  const locked = tx.db
     .updateTable('posts')
     .set((eb) => ({ revision: eb('revision', '+', 1) }))
     .where('id', '=', id)
     .where('estateId', '=', tx.estate.id)
     .$if(tx.role !== 'admin', (query) => query.where(shownTo(tx.db, tx.userId)));
-  return found(await held.returningAll().executeTakeFirst());
+  return found(await locked.returningAll().executeTakeFirst());
 }

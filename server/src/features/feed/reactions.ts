@@ -3,7 +3,7 @@ import { transact, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage } from '../../platform/paging';
 import { tellEstate } from '../../platform/realtime/realtime';
-import { countsOf, findPost, getPost, holdPost } from './posts';
+import { countsOf, findPost, getPost, lockPost } from './posts';
 
 export async function setReaction(
   ctx: MemberContext,
@@ -12,7 +12,7 @@ export async function setReaction(
 ): Promise<Post> {
   await transact(ctx, async (tx) => {
     const { db, userId } = tx;
-    const counts = countsOf(await holdPost(tx, postId));
+    const counts = countsOf(await lockPost(tx, postId));
     const before = await db
       .deleteFrom('reactions')
       .where('userId', '=', userId)

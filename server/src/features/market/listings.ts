@@ -83,7 +83,7 @@ export async function getListing(ctx: MemberContext, id: string): Promise<Listin
 }
 
 /** Every change to a listing starts here, so that changes take turns. */
-export async function holdListing(tx: MemberContext, id: string): Promise<ListingRow> {
+export async function lockListing(tx: MemberContext, id: string): Promise<ListingRow> {
   await tx.db
     .updateTable('listings')
     .set((eb) => ({ createdAt: eb.ref('createdAt') }))

@@ -8,7 +8,7 @@ import { tellEstate } from '../../platform/realtime/realtime';
 import { retitleChats } from '../chat/subjects';
 import { dropReports } from '../reports/queue';
 import { discardWhere, setPhotos } from '../uploads/attachments';
-import { getListing, holdListing } from './listings';
+import { getListing, lockListing } from './listings';
 import type { ListingRow } from './tables';
 
 function refreshMarket(tx: EstateContext): void {
@@ -48,7 +48,7 @@ export function editListing(
   { id, photoUrls, negotiable, ...fields }: Received<typeof listingApi.edit>,
 ): Promise<Listing> {
   return transact(ctx, async (tx) => {
-    const before = await holdListing(tx, id);
+    const before = await lockListing(tx, id);
     requireOwnUnsold(tx, before);
     if (photoUrls) await setPhotos(tx, id, photoUrls);
     await tx.db
@@ -68,7 +68,7 @@ export function markListing(
   { id, status }: Received<typeof listingApi.mark>,
 ): Promise<Listing> {
   return transact(ctx, async (tx) => {
-    const before = await holdListing(tx, id);
+    const before = await lockListing(tx, id);
     requireOwner(tx, before.sellerId);
     if (status !== before.status) {
       if (before.status === 'sold') throw new Refusal('listing_sold');
@@ -111,7 +111,7 @@ export async function withdrawListings(tx: EstateContext, by: 'id' | 'sellerId',
 
 export function removeListing(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    const listing = await holdListing(tx, id);
+    const listing = await lockListing(tx, id);
     if (tx.role !== 'admin') requireOwnUnsold(tx, listing);
     await withdrawListings(tx, 'id', id);
   });

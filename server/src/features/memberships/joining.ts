@@ -1,6 +1,6 @@
 import { cleanCode, type Membership, type membershipApi, type Received, type Reply } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import { holdSession } from '../../platform/access/sessions';
+import { lockSession } from '../../platform/access/sessions';
 import type { Context, UserContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
@@ -90,7 +90,7 @@ export async function startMembership(
   membership: NewMembership,
 ): Promise<void> {
   const { db, userId, now } = tx;
-  await holdSession(tx);
+  await lockSession(tx);
   await touchEveryDirectory(tx);
   // Updating the user before the check makes two joins at once take turns.
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();

@@ -5,7 +5,7 @@ import {
   type PreferenceName,
   type Received,
 } from '@estate/contract';
-import { holdMembership, holdSession } from '../../platform/access/sessions';
+import { lockMembership, lockSession } from '../../platform/access/sessions';
 import { transact, type MemberContext } from '../../platform/context';
 import { toFlag } from '../../platform/database/tables';
 
@@ -23,8 +23,8 @@ export function putDevice(
   const { sessionId, userId } = ctx;
   const { pushToken, platform } = input;
   return transact(ctx, async (tx) => {
-    await holdSession(tx);
-    await holdMembership(tx);
+    await lockSession(tx);
+    await lockMembership(tx);
     // A token belongs to whoever used the device last, so an earlier user's pushes stop.
     const replaced = await tx.db
       .deleteFrom('devices')

@@ -9,7 +9,7 @@ import {
   type Received,
   type Stretch,
 } from '@estate/contract';
-import { holdMembership, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
+import { lockMembership, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
@@ -26,9 +26,9 @@ import {
   changeParking,
   checkWindow,
   fromNow,
-  holdLoan,
-  holdOffer,
-  holdRequest,
+  lockLoan,
+  lockOffer,
+  lockRequest,
   offerRow,
   setRequestStatus,
   spotRow,
@@ -95,7 +95,7 @@ function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Str
 
 /** With no window, it asks for the offer's first free stretch. */
 async function askForSpot(tx: MemberContext, id: string, offerId: string, input: Asking): Promise<void> {
-  const offer = await holdOffer(tx, offerId);
+  const offer = await lockOffer(tx, offerId);
   if (offer.ownerId === tx.userId) throw new Refusal('own_spot');
   await requireNoBlock(tx, tx.userId, offer.ownerId);
   if (offer.to <= tx.now) throw new Refusal('offer_closed');
@@ -124,7 +124,7 @@ async function askOnce(
 ): Promise<ParkingRequest> {
   const requestId = await changeParking(ctx, (outer) =>
     createOnce(outer, 'parking-request', clientId, async (tx, id) => {
-      await holdMembership(tx);
+      await lockMembership(tx);
       await ask(tx, id);
     }),
   );
@@ -145,7 +145,7 @@ export function askForMore(
   input: Received<typeof loanApi.askForMore>,
 ): Promise<ParkingRequest> {
   return askOnce(ctx, input.clientId, async (tx, id) => {
-    const loan = await holdLoan(tx, input.id);
+    const loan = await lockLoan(tx, input.id);
     requireOwner(tx, loan.borrowerId);
     requireRunning(tx, loan);
     await requireNoBlock(tx, tx.userId, loan.ownerId);
@@ -162,8 +162,8 @@ export function askForMore(
   });
 }
 
-async function holdOpenRequest(tx: MemberContext, id: string): Promise<RequestRow> {
-  const request = await holdRequest(tx, id);
+async function lockOpenRequest(tx: MemberContext, id: string): Promise<RequestRow> {
+  const request = await lockRequest(tx, id);
   if (request.status !== 'open') throw new Refusal('request_closed');
   return request;
 }
@@ -172,7 +172,7 @@ export function withdrawRequest(ctx: MemberContext, id: string): Promise<void> {
   return changeParking(ctx, async (tx) => {
     const { requester, offerId } = await getRequest(tx, id);
     (offerId ? requireOwner : requireOwnerOrAdmin)(tx, requester.id);
-    await holdOpenRequest(tx, id);
+    await lockOpenRequest(tx, id);
     await setRequestStatus(tx, id, 'withdrawn');
     await retractNotices(tx, 'itemId', id);
   });
@@ -182,7 +182,7 @@ export async function declineRequest(ctx: MemberContext, id: string): Promise<Pa
   await changeParking(ctx, async (tx) => {
     const { owner, requester, spotLabel } = await getRequest(tx, id);
     if (owner?.id !== tx.userId) throw new Refusal('not_yours');
-    const request = await holdOpenRequest(tx, id);
+    const request = await lockOpenRequest(tx, id);
     await setRequestStatus(tx, id, 'declined');
     await markAllRead(tx, { link: links.parkingRequest(id) });
     await notifyParking(tx, [requester.id], {

@@ -1,5 +1,5 @@
 import { links, type Loan, type offerApi, type parkingRequestApi, type Received } from '@estate/contract';
-import { holdMembership, requireOwner } from '../../platform/access/sessions';
+import { lockMembership, requireOwner } from '../../platform/access/sessions';
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
@@ -12,7 +12,7 @@ import { getLoan } from './loans';
 import { notifyOutbid } from './matching';
 import { labelOf, notifyOfLoan, scheduleReminder } from './notices';
 import { insertOffer } from './offering';
-import { changeParking, fromNow, holdOffer, holdRequest, setRequestStatus } from './rows';
+import { changeParking, fromNow, lockOffer, lockRequest, setRequestStatus } from './rows';
 import { claimSpot } from './spots';
 import type { LoanRow, OfferRow, RequestRow } from './tables';
 
@@ -94,7 +94,7 @@ async function meetOpenRequest({ db, now }: MemberContext, loan: LoanRow): Promi
   return met?.id;
 }
 
-/** Lends the time and fulfils the request, with the spot and the request both held. Returns the loan's id. */
+/** Lends the time and fulfils the request, with the spot and the request both locked. Returns the loan's id. */
 export async function fulfil(
   tx: MemberContext,
   offer: OfferRow,
@@ -125,9 +125,9 @@ export async function accept(
   { id, requestId }: Received<typeof offerApi.accept>,
 ): Promise<Loan> {
   const loanId = await changeParking(ctx, async (tx) => {
-    const offer = await holdOffer(tx, id);
+    const offer = await lockOffer(tx, id);
     requireOwner(tx, offer.ownerId);
-    const request = await holdRequest(tx, requestId);
+    const request = await lockRequest(tx, requestId);
     if (request.offerId !== null && request.offerId !== id) throw new Refusal('not_found');
     await markAllRead(tx, { link: links.parkingRequest(requestId) });
     return fulfil(tx, offer, request);
@@ -148,9 +148,9 @@ export async function lendMySpot(
         .where('estateId', '=', tx.estate.id)
         .where('offerId', 'is', null);
       found(await openToAll.where('id', '=', input.id).executeTakeFirst());
-      await holdMembership(tx);
+      await lockMembership(tx);
       const spot = await claimSpot(tx, input.spotLabel, input.spot);
-      const request = await holdRequest(tx, input.id);
+      const request = await lockRequest(tx, input.id);
       await requireFulfillable(tx, tx.userId, request);
 
       const wanted = fromNow(tx, request);

@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/errors';
 import { getLoan, statusOfLoan } from './loans';
 import { notifyFittingOwners, retractOutbid } from './matching';
 import { notifyOfLoan } from './notices';
-import { changeParking, holdLoan, present, withdrawRequests } from './rows';
+import { changeParking, lockLoan, present, withdrawRequests } from './rows';
 import type { LoanRow } from './tables';
 
 export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
@@ -16,7 +16,7 @@ export function withdrawExtensions(tx: EstateContext, loan: LoanRow): Promise<vo
   return withdrawRequests(tx, (eb) => eb.and({ offerId: loan.offerId, extendsLoanId: loan.id }));
 }
 
-/** Frees the time of a loan that has not started, with its spot held. Unless the borrower cancelled, their request reopens. */
+/** Frees the time of a loan that has not started, with its spot locked. Unless the borrower cancelled, their request reopens. */
 export async function callOff(tx: EstateContext, loan: LoanRow, actorId: string): Promise<void> {
   await tx.db.updateTable('loans').set({ cancelled: 1 }).where('id', '=', loan.id).execute();
   const offer = tx.db.updateTable('offers').where('id', '=', loan.offerId);
@@ -37,7 +37,7 @@ export async function callOff(tx: EstateContext, loan: LoanRow, actorId: string)
   }
 }
 
-/** Ends a running loan now, with its spot held. */
+/** Ends a running loan now, with its spot locked. */
 export async function cutShort(tx: EstateContext, loan: LoanRow): Promise<void> {
   await tx.db
     .updateTable('loans')
@@ -53,7 +53,7 @@ async function changeLoan(
   id: string,
   change: (tx: MemberContext, loan: LoanRow) => Promise<unknown>,
 ): Promise<Loan> {
-  await changeParking(ctx, async (tx) => change(tx, await holdLoan(tx, id)));
+  await changeParking(ctx, async (tx) => change(tx, await lockLoan(tx, id)));
   return getLoan(ctx, id);
 }
 

@@ -6,7 +6,7 @@ import {
   type Stretch,
   type WeeklyHours,
 } from '@estate/contract';
-import { holdMembership } from '../../platform/access/sessions';
+import { lockMembership } from '../../platform/access/sessions';
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
@@ -27,7 +27,7 @@ interface Terms extends Stretch {
   weekly?: WeeklyHours | null;
 }
 
-/** Call with the spot held. */
+/** Call with the spot locked. */
 export async function insertOffer(
   tx: MemberContext,
   id: string,
@@ -82,7 +82,7 @@ export async function createOffer(
   const offerId = await changeParking(ctx, (outer) =>
     createOnce(outer, 'offer', input.clientId, async (tx, id) => {
       const window = checkWindow(tx, { from: zone.parse(input.from), to: zone.parse(input.to) });
-      await holdMembership(tx);
+      await lockMembership(tx);
       const spot = await claimSpot(tx, input.spotLabel, input.spot);
       const offer = await insertOffer(tx, id, spot, {
         ...input,

@@ -70,28 +70,28 @@ export async function ownLoan({ db, estate, userId }: MemberContext, id: string)
 }
 
 /** Whatever changes a spot's offers or loans holds the spot first, and reads after. That is the overlap guard. */
-export async function holdSpot({ db, estate }: EstateContext, id: string): Promise<SpotRow> {
-  const hold = db.updateTable('spots').set((eb) => ({ released: eb.ref('released') }));
+export async function lockSpot({ db, estate }: EstateContext, id: string): Promise<SpotRow> {
+  const lock = db.updateTable('spots').set((eb) => ({ released: eb.ref('released') }));
   return found(
-    await hold.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
+    await lock.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
   );
 }
 
-export async function holdOffer(tx: EstateContext, id: string): Promise<OfferRow> {
-  await holdSpot(tx, (await offerRow(tx, id)).spotId);
+export async function lockOffer(tx: EstateContext, id: string): Promise<OfferRow> {
+  await lockSpot(tx, (await offerRow(tx, id)).spotId);
   return offerRow(tx, id);
 }
 
-export async function holdLoan(tx: MemberContext, id: string): Promise<LoanRow> {
-  await holdSpot(tx, (await ownLoan(tx, id)).spotId);
+export async function lockLoan(tx: MemberContext, id: string): Promise<LoanRow> {
+  await lockSpot(tx, (await ownLoan(tx, id)).spotId);
   return ownLoan(tx, id);
 }
 
 /** Held after the spot, so that two owners cannot both fulfil it. */
-export async function holdRequest({ db, estate }: EstateContext, id: string): Promise<RequestRow> {
-  const hold = db.updateTable('parkingRequests').set((eb) => ({ status: eb.ref('status') }));
+export async function lockRequest({ db, estate }: EstateContext, id: string): Promise<RequestRow> {
+  const lock = db.updateTable('parkingRequests').set((eb) => ({ status: eb.ref('status') }));
   return found(
-    await hold.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
+    await lock.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
   );
 }
 

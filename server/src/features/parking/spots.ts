@@ -10,13 +10,13 @@ import {
   type spotApi,
   type SpotDetails,
 } from '@estate/contract';
-import { holdMembership, requireOwner } from '../../platform/access/sessions';
+import { lockMembership, requireOwner } from '../../platform/access/sessions';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { toFlag, type Flag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { mapPage, slicePage, wholePage } from '../../platform/paging';
-import { changeParking, holdSpot } from './rows';
+import { changeParking, lockSpot } from './rows';
 import type { SpotRow } from './tables';
 
 /** What every neighbour may see: not the directions. */
@@ -107,12 +107,12 @@ async function saveSpot({ db }: EstateContext, spot: SpotRow): Promise<SpotRow> 
   return spot;
 }
 
-/** Holds the caller's spot of this label, registering it if the label is new. Call after `holdMembership`. */
+/** Locks the caller's spot of this label, registering it if the label is new. Call after `lockMembership`. */
 export async function claimSpot(tx: MemberContext, label: string, details: SpotDetails): Promise<SpotRow> {
   const own = await spotsOwnedBy(tx, tx.userId);
   const known = own.find((spot) => spot.labelKey === labelKey(label));
-  const held = known && (await holdSpot(tx, known.id));
-  if (held && !held.released) return saveSpot(tx, withDetails(held, details));
+  const locked = known && (await lockSpot(tx, known.id));
+  if (locked && !locked.released) return saveSpot(tx, withDetails(locked, details));
   if (own.length >= limits.spotsPerMember) throw new Refusal('too_many_spots');
 
   const blank = {
@@ -151,8 +151,8 @@ export function editSpot(
   { id, label, ...details }: Received<typeof spotApi.edit>,
 ): Promise<OwnSpot> {
   return changeParking(ctx, async (tx) => {
-    await holdMembership(tx);
-    const before = await holdSpot(tx, id);
+    await lockMembership(tx);
+    const before = await lockSpot(tx, id);
     if (before.released) throw new Refusal('not_found');
     requireOwner(tx, before.ownerId);
     // Loans were agreed for the place that the label names, so only its spelling may change.

@@ -16,7 +16,7 @@ import { allThatIsLeft } from './availability';
 import { callOff, cutShort } from './loan-changes';
 import { labelOf, notifyParking, scheduleWeeklyReminder } from './notices';
 import { getOffer } from './offers';
-import { changeParking, checkWindow, holdOffer, holdSpot, offerRow, withdrawRequests } from './rows';
+import { changeParking, checkWindow, lockOffer, lockSpot, offerRow, withdrawRequests } from './rows';
 import { spotsOwnedBy } from './spots';
 import type { OfferRow } from './tables';
 
@@ -70,7 +70,7 @@ async function withdraw(tx: EstateContext, offer: OfferRow, actorId: string): Pr
 
 export function withdrawOffer(ctx: MemberContext, id: string): Promise<void> {
   return changeParking(ctx, async (tx) => {
-    const offer = await holdOffer(tx, id);
+    const offer = await lockOffer(tx, id);
     requireOwnerOrAdmin(tx, offer.ownerId);
     await withdraw(tx, offer, tx.userId);
   });
@@ -82,7 +82,7 @@ async function changeOwnOffer(
   change: (tx: MemberContext, offer: OfferRow) => Promise<void>,
 ): Promise<Offer> {
   await changeParking(ctx, async (tx) => {
-    const offer = await holdOffer(tx, id);
+    const offer = await lockOffer(tx, id);
     requireOwner(tx, offer.ownerId);
     if (offer.withdrawn || offer.to <= tx.now) throw new Refusal('offer_closed');
     await change(tx, offer);
@@ -140,7 +140,7 @@ export function skipDay(
   });
 }
 
-/** Call with the spot held. */
+/** Call with the spot locked. */
 async function release(tx: EstateContext, spotId: string, actorId: string): Promise<void> {
   await tx.db.updateTable('spots').set({ released: 1 }).where('id', '=', spotId).execute();
   const offers = await tx.db
@@ -164,7 +164,7 @@ async function release(tx: EstateContext, spotId: string, actorId: string): Prom
 
 export function releaseSpot(ctx: MemberContext, id: string): Promise<void> {
   return changeParking(ctx, async (tx) => {
-    const spot = await holdSpot(tx, id);
+    const spot = await lockSpot(tx, id);
     if (spot.released) throw new Refusal('not_found');
     requireOwnerOrAdmin(tx, spot.ownerId);
     await release(tx, id, tx.userId);
@@ -182,7 +182,7 @@ export function releaseSpot(ctx: MemberContext, id: string): Promise<void> {
 export function clearOut(ctx: EstateContext, userId: string): Promise<void> {
   return changeParking(ctx, async (tx) => {
     for (const { id } of await spotsOwnedBy(tx, userId))
-      await release(tx, (await holdSpot(tx, id)).id, userId);
+      await release(tx, (await lockSpot(tx, id)).id, userId);
 
     const borrowed = tx.db
       .selectFrom('loans')
@@ -190,7 +190,7 @@ export function clearOut(ctx: EstateContext, userId: string): Promise<void> {
       .where('borrowerId', '=', userId)
       .where('cancelled', '=', 0)
       .where('to', '>', tx.now);
-    for (const { spotId } of await borrowed.execute()) await holdSpot(tx, spotId);
+    for (const { spotId } of await borrowed.execute()) await lockSpot(tx, spotId);
     for (const loan of await borrowed.execute())
       await (loan.from > tx.now ? callOff(tx, loan, userId) : cutShort(tx, loan));
 

@@ -1,5 +1,5 @@
 import type { Place, placeApi, Received } from '@estate/contract';
-import { holdMembership } from '../../platform/access/sessions';
+import { lockMembership } from '../../platform/access/sessions';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { announcePlaces, getPlace } from './places';
@@ -19,7 +19,7 @@ export function ratePlace(ctx: MemberContext, { id, stars }: Received<typeof pla
         .returning('id')
         .executeTakeFirst();
 
-    await holdMembership(tx);
+    await lockMembership(tx);
     // Counting the new rating first also locks the place, against other ratings and its removal.
     found(await addToTotals(stars, 1));
     const before = await db

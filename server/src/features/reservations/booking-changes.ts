@@ -1,5 +1,5 @@
 import type { Booking, bookingApi, Received, Space, Stretch } from '@estate/contract';
-import { holdMembership, requireOwner } from '../../platform/access/sessions';
+import { lockMembership, requireOwner } from '../../platform/access/sessions';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
@@ -7,7 +7,7 @@ import { tellUsers } from '../../platform/realtime/realtime';
 import type { Zone } from '../../platform/zone';
 import { allowanceLeft, bookedDuring, whyClosed } from './availability';
 import { describeBooking, findBooking } from './bookings';
-import { announceSpaces, holdSpace } from './spaces';
+import { announceSpaces, lockSpace } from './spaces';
 import { openingOn, slotsOn } from './timetable';
 
 function announceBooking(tx: MemberContext): void {
@@ -34,8 +34,8 @@ export async function createBooking(
 ): Promise<Booking> {
   const { zone } = ctx.estate;
   const bookingId = await createOnce(ctx, 'booking', clientId, async (tx, id) => {
-    await holdMembership(tx);
-    const space = await holdSpace(tx, spaceId);
+    await lockMembership(tx);
+    const space = await lockSpace(tx, spaceId);
     const from = zone.parse(start);
     const closed = whyClosed(tx, space, from);
     if (closed) throw new Refusal(closed);

@@ -38,7 +38,7 @@ export async function getSpace({ db, estate }: EstateContext, id: string): Promi
 }
 
 /** Locks the space until the transaction ends, so that its bookings, edits and removal take turns. */
-export async function holdSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
+export async function lockSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
   const row = await db
     .updateTable('spaces')
     .set({ removed: 0 })
@@ -114,7 +114,7 @@ export function editSpace(
   { id, ...changes }: Received<typeof spaceApi.edit>,
 ): Promise<Space> {
   return transact(ctx, async (tx) => {
-    const terms = validate(spaceInput, { ...(await holdSpace(tx, id)), ...changes });
+    const terms = validate(spaceInput, { ...(await lockSpace(tx, id)), ...changes });
     await tx.db
       .updateTable('spaces')
       .set({ ...terms, bookable: toFlag(terms.bookable) })
@@ -128,7 +128,7 @@ export function editSpace(
 
 export function removeSpace(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    await holdSpace(tx, id);
+    await lockSpace(tx, id);
     if ((await countComing(tx, [id])).has(id)) throw new Refusal('space_in_use');
     await tx.db.updateTable('spaces').set({ removed: 1 }).where('id', '=', id).execute();
     announceSpaces(tx);

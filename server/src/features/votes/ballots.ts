@@ -1,6 +1,6 @@
 import type { Received, Vote, voteApi } from '@estate/contract';
 import { sql } from 'kysely';
-import { holdMembership } from '../../platform/access/sessions';
+import { lockMembership } from '../../platform/access/sessions';
 import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { tellUsers } from '../../platform/realtime/realtime';
@@ -58,7 +58,7 @@ export async function castBallot(
   { id, optionIds }: Received<typeof voteApi.castBallot>,
 ): Promise<Vote> {
   await transact(ctx, async (tx) => {
-    await holdMembership(tx);
+    await lockMembership(tx);
     const vote = found(await lockVote(tx, id));
     await recordVoter(tx, vote);
     await checkChoices(tx, vote, optionIds);

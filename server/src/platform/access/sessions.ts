@@ -92,7 +92,7 @@ export async function authorise(
 }
 
 /** Locks the caller's session until the transaction ends, so that nothing is written behind a sign-out or an erasure. */
-export async function holdSession(tx: UserContext): Promise<void> {
+export async function lockSession(tx: UserContext): Promise<void> {
   await tx.db
     .updateTable('sessions')
     .set({ userId: tx.userId })
@@ -105,13 +105,13 @@ export async function holdSession(tx: UserContext): Promise<void> {
  * Locks the caller's membership until the transaction ends. Their own writes then take turns, so a limit
  * per member cannot be raced, and nothing is created behind the clean-up of their departure.
  */
-export async function holdMembership(tx: MemberContext): Promise<void> {
-  const held = await tx.db
+export async function lockMembership(tx: MemberContext): Promise<void> {
+  const locked = await tx.db
     .updateTable('memberships')
     .set({ status: 'active' })
     .where('userId', '=', tx.userId)
     .where('estateId', '=', tx.estate.id)
     .where('status', '=', 'active')
     .executeTakeFirst();
-  if (held.numUpdatedRows === 0n) throw new Refusal('not_member');
+  if (locked.numUpdatedRows === 0n) throw new Refusal('not_member');
 }
