@@ -71,6 +71,6 @@ function boundProblem(origin: string, ofList: Problem, ofText: Problem, ofNumber
   return origin === 'string' ? ofText : ofNumber;
 }
 
-export function wordProblem({ problem, limit }: FieldProblem): string {
+export function formatProblem({ problem, limit }: FieldProblem): string {
   return problems[problem].replace('{{limit}}', String(limit));
 }

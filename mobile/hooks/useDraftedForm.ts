@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { feel } from '@/lib/device/touch';
-import { wordFailure, wordIssue } from '@/lib/i18n/failures';
+import { formatFailure, formatIssue } from '@/lib/i18n/failures';
 import { photosHaveArrived } from '@/lib/photos/arrivals';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { dropDraft, saveDraft, useDrafts } from '@/lib/stores/drafts.store';
@@ -60,7 +60,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   const [failure, setFailure] = useState<{ words: string; wasOffline: boolean } | null>(null);
   const isBackOnline = useConnection((connection) => Boolean(failure?.wasOffline) && !isOffline(connection));
   const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema, { error: wordIssue }),
+    resolver: zodResolver(schema, { error: formatIssue }),
     defaultValues: { ...defaults, ...(stored?.values as object) } as DefaultValues<Values>,
   });
 
@@ -109,7 +109,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
       if (hasCode(error, 'not_found')) clientId.current = randomId();
       const fields = error instanceof ApiFailure ? error.fields : {};
       for (const [name, message] of Object.entries(fields)) form.setError(name as Path<Values>, { message });
-      fail(wordFailure(error), hasCode(error, 'offline'));
+      fail(formatFailure(error), hasCode(error, 'offline'));
     }
   }
 

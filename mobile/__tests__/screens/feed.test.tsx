@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/query-client';
 import { isSocketOpen } from '@/lib/api/socket';
-import * as wording from '@/lib/feed/wording';
+import * as format from '@/lib/feed/format';
 import { foundEstate } from '../../../server/test/support/residents';
 import { openAs, SERVER } from '../support/app';
 
@@ -14,7 +14,7 @@ test('rapid reactions render only their own card again, and go as one request', 
   await waitFor(() => expect([isSocketOpen(), queryClient.isFetching()]).toEqual([true, 0]));
 
   // Every render of a card words its post's history once.
-  const renders = jest.spyOn(wording, 'wordHistory');
+  const renders = jest.spyOn(format, 'formatWrittenAt');
   const card = within(screen.getAllByTestId('post')[1]);
   for (const name of [/Love/, /Laugh/, /Like/]) fireEvent.press(card.getByRole('checkbox', { name }));
   await card.findByRole('checkbox', { name: 'Like, 1', checked: true });

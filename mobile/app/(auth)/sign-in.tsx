@@ -11,7 +11,7 @@ import { Column } from '@/components/ui/Flex';
 import { Words } from '@/components/ui/Words';
 import { corners, space } from '@/constants/theme';
 import { useSignInOptions } from '@/hooks/useSignIn';
-import { wordFailure } from '@/lib/i18n/failures';
+import { formatFailure } from '@/lib/i18n/failures';
 import { themed, useStyles } from '@/lib/theme';
 
 export default function SignInRoute(): ReactNode {
@@ -32,7 +32,7 @@ export default function SignInRoute(): ReactNode {
           <SignInChoices options={options} />
         ) : (
           <>
-            {error && <Callout accent="danger" text={wordFailure(error)} />}
+            {error && <Callout accent="danger" text={formatFailure(error)} />}
             <ActionButton
               label={t(error ? 'common.retry' : 'common.loading')}
               busy={isFetching}

@@ -9,7 +9,7 @@ import { BlankSlate } from '@/components/shared/BlankSlate';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useManagedSpaces } from '@/hooks/useReservations';
-import { wordComing } from '@/lib/reservations/wording';
+import { formatComingBookings } from '@/lib/reservations/format';
 
 export default function ManagedSpacesRoute(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export default function ManagedSpacesRoute(): ReactNode {
         renderItem={(space) => (
           <SpaceRow
             space={space}
-            note={wordComing(space)}
+            note={formatComingBookings(space)}
             onPress={() => router.push({ pathname: '/admin/space', params: { id: space.id } })}
           />
         )}

@@ -8,7 +8,7 @@ import { Loaded } from '@/components/shared/Loaded';
 import { useConversation, useTranscript } from '@/hooks/useChat';
 import { useResident } from '@/hooks/useMe';
 import { endsWithLeaving } from '@/lib/chat/transcript';
-import { titleOf } from '@/lib/chat/wording';
+import { titleOf } from '@/lib/chat/format';
 
 export default function ChatRoute(): ReactNode {
   const { t } = useTranslation();

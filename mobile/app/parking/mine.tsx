@@ -13,8 +13,8 @@ import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useLoans, useOffers, useOwnSpots, useParkingRequests } from '@/hooks/useParking';
-import { wordAim, wordOfferTime } from '@/lib/parking/wording';
-import { wordWindow } from '@/lib/time/wording';
+import { formatRequestTarget, formatOfferTime } from '@/lib/parking/format';
+import { formatWindow } from '@/lib/time/format';
 
 export default function MyParkingRoute(): ReactNode {
   const { t } = useTranslation();
@@ -49,8 +49,8 @@ export default function MyParkingRoute(): ReactNode {
               {sent.map((request) => (
                 <ListRow
                   key={request.id}
-                  label={wordWindow(request)}
-                  detail={wordAim(request)}
+                  label={formatWindow(request)}
+                  detail={formatRequestTarget(request)}
                   onPress={() => router.push(links.parkingRequest(request.id))}
                 />
               ))}
@@ -59,7 +59,7 @@ export default function MyParkingRoute(): ReactNode {
               {offers.map((offer) => (
                 <ListRow
                   key={offer.id}
-                  label={wordOfferTime(offer)}
+                  label={formatOfferTime(offer)}
                   detail={offer.spotLabel}
                   onPress={() => router.push(links.offer(offer.id))}
                 />

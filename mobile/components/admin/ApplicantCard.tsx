@@ -5,7 +5,7 @@ import { PersonLine } from '@/components/shared/PersonLine';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { wordAge } from '@/lib/time/wording';
+import { formatAge } from '@/lib/time/format';
 
 interface ApplicantCardProps {
   request: AdminMembership;
@@ -24,7 +24,7 @@ export function ApplicantCard({ request, trailing, children }: ApplicantCardProp
       <Row>
         <PersonLine
           person={{ ...request, active: false }}
-          details={[t('admin.unit', { unit }), wordAge(requestedAt)]}
+          details={[t('admin.unit', { unit }), formatAge(requestedAt)]}
         />
         {trailing}
       </Row>

@@ -7,10 +7,10 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Words } from '@/components/ui/Words';
 import { corners, space } from '@/constants/theme';
 import { deliver } from '@/lib/chat/sending';
-import { wordMessage } from '@/lib/chat/wording';
+import { formatMessage } from '@/lib/chat/format';
 import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { themed, useStyles } from '@/lib/theme';
-import { wordClock, wordDay } from '@/lib/time/wording';
+import { formatClock, formatDay } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 
 interface BubbleProps {
@@ -60,13 +60,13 @@ export function SentMessage({ message, previous, mine, inGroup }: SentMessagePro
   const showsSender = inGroup && !mine && (opensDay || previous.system || previous.authorId !== author.id);
   return (
     <Column>
-      {opensDay && <CentredLine text={wordDay(sentAt)} />}
+      {opensDay && <CentredLine text={formatDay(sentAt)} />}
       {message.system ? (
-        <CentredLine text={wordMessage(message)} />
+        <CentredLine text={formatMessage(message)} />
       ) : (
         <Bubble
           body={message.body}
-          note={wordClock(sentAt)}
+          note={formatClock(sentAt)}
           mine={mine}
           sender={showsSender ? author.displayName : undefined}
         />

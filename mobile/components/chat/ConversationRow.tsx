@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useResident } from '@/hooks/useMe';
-import { titleOf, wordPreview, wordSubject } from '@/lib/chat/wording';
-import { wordAge } from '@/lib/time/wording';
+import { titleOf, formatPreview, formatSubject } from '@/lib/chat/format';
+import { formatAge } from '@/lib/time/format';
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
@@ -19,9 +19,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
         partner ? <Avatar person={partner} size={44} /> : <GlyphDisc glyph={Users} accent="info" size={44} />
       }
       title={titleOf(conversation)}
-      context={wordSubject(conversation)}
-      preview={wordPreview(conversation, user.id)}
-      time={lastMessage ? wordAge(lastMessage.sentAt) : undefined}
+      context={formatSubject(conversation)}
+      preview={formatPreview(conversation, user.id)}
+      time={lastMessage ? formatAge(lastMessage.sentAt) : undefined}
       unread={count > 0 ? { count, label: t('chat.unreadCount', { count }) } : undefined}
       onPress={() => router.push(links.chat(id))}
     />

@@ -13,7 +13,7 @@ import { Words } from '@/components/ui/Words';
 import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
-import { titleOf } from '@/lib/chat/wording';
+import { titleOf } from '@/lib/chat/format';
 import { confirm } from '@/lib/utils/confirm';
 
 interface GroupProps {

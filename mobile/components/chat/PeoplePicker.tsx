@@ -21,7 +21,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/constants/theme';
 import { useMemberSearch } from '@/hooks/useMembers';
 import { themed, useStyles } from '@/lib/theme';
-import { wordMonth } from '@/lib/time/wording';
+import { formatMonth } from '@/lib/time/format';
 
 interface PersonChoiceProps {
   member: Member;
@@ -32,7 +32,7 @@ interface PersonChoiceProps {
 
 function PersonChoice({ member, chosen, hasNamesake, onPress }: PersonChoiceProps): ReactNode {
   const { t } = useTranslation();
-  const details = [hasNamesake && t('mentions.joined', { month: wordMonth(member.joinedAt) })];
+  const details = [hasNamesake && t('mentions.joined', { month: formatMonth(member.joinedAt) })];
   return (
     <Tappable role="checkbox" aria-checked={chosen} style={useStyles(sheets).row} onPress={onPress}>
       <PersonLine person={member} opensCard={false} details={details} />

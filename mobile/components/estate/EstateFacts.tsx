@@ -11,7 +11,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
-import { phaseNameOf } from '@/lib/estate/wording';
+import { phaseNameOf } from '@/lib/estate/format';
 
 export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { phaseNameOf } from '@/lib/estate/wording';
+import { phaseNameOf } from '@/lib/estate/format';
 
 const open = (path: string) => (): void => router.push(path);
 

@@ -14,7 +14,7 @@ import { Words } from '@/components/ui/Words';
 import { corners, space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
 import { useCommentWrite } from '@/hooks/usePosts';
-import { wordHistory } from '@/lib/feed/wording';
+import { formatWrittenAt } from '@/lib/feed/format';
 import { themed, useStyles } from '@/lib/theme';
 import { confirm } from '@/lib/utils/confirm';
 
@@ -52,7 +52,7 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
       style={[styles.comment, comment.parentId !== null && styles.reply, highlighted && styles.highlighted]}
     >
       <View style={styles.byline}>
-        <PersonLine person={author} size={32} details={wordHistory(comment)} />
+        <PersonLine person={author} size={32} details={formatWrittenAt(comment)} />
         <GlyphButton
           glyph={Reply}
           size={18}

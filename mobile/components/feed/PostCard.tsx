@@ -15,7 +15,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { space, type Accent } from '@/constants/theme';
-import { wordHistory } from '@/lib/feed/wording';
+import { formatWrittenAt } from '@/lib/feed/format';
 import { PostMenu } from './PostMenu';
 import { ReactionButtons, ReactorsSheet } from './Reactions';
 
@@ -56,7 +56,7 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
       <Card flush holdsControls onPress={detail ? undefined : open} testID="post">
         <Column gap="sm" style={styles.top}>
           <Row style={styles.byline}>
-            <PersonLine person={post.author} details={wordHistory(post)} />
+            <PersonLine person={post.author} details={formatWrittenAt(post)} />
             <PostMenu post={post} onDeleted={detail?.onDeleted} />
           </Row>
           <PostTags post={post} />

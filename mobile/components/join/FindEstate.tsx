@@ -15,7 +15,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useWrite } from '@/hooks/useApi';
 import { useMe } from '@/hooks/useMe';
 import { useSignInOptions } from '@/hooks/useSignIn';
-import { wordFailure } from '@/lib/i18n/failures';
+import { formatFailure } from '@/lib/i18n/failures';
 import { useSession } from '@/lib/stores/session.store';
 import { CodeScanner } from './CodeScanner';
 
@@ -42,7 +42,7 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
     setTyped(groupCode(code));
     await lookUp.send({ code }).then(
       (estate) => onFound({ ...estate, code }),
-      (failure: unknown) => setError(wordFailure(failure)),
+      (failure: unknown) => setError(formatFailure(failure)),
     );
     looking.current = false;
   }

@@ -14,8 +14,8 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
-import { wordCategory } from '@/lib/market/wording';
-import { wordAge } from '@/lib/time/wording';
+import { formatCategory } from '@/lib/market/format';
+import { formatAge } from '@/lib/time/format';
 import { ListingLead } from './ListingLead';
 import { SellerActions } from './SellerActions';
 
@@ -32,8 +32,8 @@ export function ListingDetail({ listing }: { listing: Listing }): ReactNode {
             <ListingLead listing={listing} />
             <Words kind="header">{listing.title}</Words>
             <Row wrap gap="md">
-              <Fact glyph={Shapes} text={wordCategory(listing.category)} />
-              <Fact glyph={Clock} text={wordAge(listing.createdAt)} />
+              <Fact glyph={Shapes} text={formatCategory(listing.category)} />
+              <Fact glyph={Clock} text={formatAge(listing.createdAt)} />
             </Row>
           </Column>
           {description !== '' && (

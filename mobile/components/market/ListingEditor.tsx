@@ -14,7 +14,7 @@ import {
   type ListingDraft,
   type ListingValues,
 } from '@/lib/market/listing-form';
-import { listingCategories, wordCategory } from '@/lib/market/wording';
+import { listingCategories, formatCategory } from '@/lib/market/format';
 import { uploadedUrls } from '@/lib/photos/upload';
 
 interface ListingEditorProps {
@@ -53,7 +53,7 @@ export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEdi
           control={control}
           name="category"
           label={t('market.category')}
-          choices={categories.map((value) => ({ value, label: wordCategory(value) }))}
+          choices={categories.map((value) => ({ value, label: formatCategory(value) }))}
         />
         <FormText
           control={control}

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
-import { wordListingPrice } from '@/lib/market/wording';
+import { formatListingPrice } from '@/lib/market/format';
 
 // Any larger, and a price would break between its digits.
 const TILE_PRICE = { kind: 'section', maxFontSizeMultiplier: 1.2 } as const;
@@ -18,7 +18,7 @@ export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: bo
   return (
     <Row wrap>
       <Words kind="title" {...(inTile && TILE_PRICE)} role="none" ink={priceMinor === 0 ? 'success' : 'main'}>
-        {wordListingPrice(priceMinor, estate)}
+        {formatListingPrice(priceMinor, estate)}
       </Words>
       {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}
       {status !== 'active' && (

@@ -8,7 +8,7 @@ import { ServerImage } from '@/components/ui/ServerImage';
 import { Words } from '@/components/ui/Words';
 import { space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
-import { wordAge } from '@/lib/time/wording';
+import { formatAge } from '@/lib/time/format';
 import { ListingLead } from './ListingLead';
 
 /** A margin in place of a gap, so that a tile alone in its row is no wider than the rest. */
@@ -30,7 +30,7 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Lis
           {listing.title}
         </Words>
         <Words kind="meta" ink="faint" numberOfLines={1} style={styles.age}>
-          {wordAge(listing.createdAt)}
+          {formatAge(listing.createdAt)}
         </Words>
       </Column>
     </Card>

@@ -7,7 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { floatingShadow, space } from '@/constants/theme';
 import type { MentionEditor } from '@/hooks/useMentionEditor';
 import { themed, useStyles } from '@/lib/theme';
-import { wordMonth } from '@/lib/time/wording';
+import { formatMonth } from '@/lib/time/format';
 
 const ROW_HEIGHT = 52;
 const ROWS_SHOWN = 3.5;
@@ -21,7 +21,7 @@ const Suggestion = memo(function Suggestion({
   hasNamesake: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const joined = hasNamesake && t('mentions.joined', { month: wordMonth(member.joinedAt) });
+  const joined = hasNamesake && t('mentions.joined', { month: formatMonth(member.joinedAt) });
   return <PersonLine person={member} size={32} opensCard={false} oneLine details={[joined]} />;
 });
 

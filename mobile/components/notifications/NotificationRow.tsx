@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useWrite } from '@/hooks/useApi';
-import { wordAlert, wordPreview } from '@/lib/i18n/alerts';
-import { wordAge } from '@/lib/time/wording';
+import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
+import { formatAge } from '@/lib/time/format';
 
 export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
@@ -29,9 +29,9 @@ export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
           <GlyphDisc glyph={preferenceOf[item.kind] === 'parking' ? Car : Vote} size={44} />
         )
       }
-      title={wordAlert(item)}
-      preview={wordPreview(item)}
-      time={wordAge(item.createdAt)}
+      title={formatHeadline(item)}
+      preview={formatPreview(item)}
+      time={formatAge(item.createdAt)}
       unread={item.read ? undefined : { label: t('inbox.unread') }}
       onPress={open}
     />

@@ -11,7 +11,7 @@ import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { firstSpotChoice, lendFormSchema } from '@/lib/parking/forms';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 import { SpotChooser } from './SpotFields';
 
 export function LendForm({ request, spots }: { request: ParkingRequest; spots: OwnSpot[] }): ReactNode {
@@ -32,7 +32,7 @@ export function LendForm({ request, spots }: { request: ParkingRequest; spots: O
           <Row>
             <PersonLine person={request.requester} />
           </Row>
-          <Words kind="strong">{wordWindow(request)}</Words>
+          <Words kind="strong">{formatWindow(request)}</Words>
         </Card>
         <SpotChooser control={form.control} spots={spots} />
         <Words kind="fact" ink="faint">

@@ -17,9 +17,9 @@ import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
 import { shareText } from '@/lib/device/share';
-import { wordLoanForGuest, wordPrice } from '@/lib/parking/wording';
+import { formatLoanForGuest, formatEstatePrice } from '@/lib/parking/format';
 import { isAhead } from '@/lib/time/wall-clock';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { Alternatives } from './Alternatives';
 import { LoanTag } from './LoanRow';
@@ -85,12 +85,12 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
             </Words>
             <LoanTag loan={loan} />
           </Row>
-          <Words kind="strong">{wordWindow(loan)}</Words>
+          <Words kind="strong">{formatWindow(loan)}</Words>
           <SpotFacts spot={loan.spot} />
           <Row>
             <PersonLine person={other} details={[t(isBorrower ? 'loan.owner' : 'loan.borrower')]} />
             <Words kind="strong" ink={loan.pricePerDayMinor === null ? 'success' : 'main'}>
-              {wordPrice(loan.pricePerDayMinor, estate)}
+              {formatEstatePrice(loan.pricePerDayMinor, estate)}
             </Words>
           </Row>
         </Card>
@@ -136,7 +136,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
             <ActionButton
               grow
               label={t('loan.share')}
-              onPress={() => shareText(wordLoanForGuest(loan, estate.name))}
+              onPress={() => shareText(formatLoanForGuest(loan, estate.name))}
             />
           )}
           {isBorrower && status === 'finished' && (

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { useResident } from '@/hooks/useMe';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 
 export function LoanTag({ loan: { status, started } }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function LoanRow({ loan }: { loan: Loan }): ReactNode {
   const isPlain = loan.status === 'confirmed' && !loan.started;
   return (
     <ListRow
-      label={wordWindow(loan)}
+      label={formatWindow(loan)}
       detail={`${loan.spotLabel} · ${t(isLender ? 'loan.lentTo' : 'loan.borrowedFrom', { name: other.displayName })}`}
       leading={<Avatar person={other} />}
       trailing={isPlain ? undefined : <LoanTag loan={loan} />}

@@ -13,8 +13,8 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
-import { wordOfferTime, wordPrice } from '@/lib/parking/wording';
-import { wordWindow } from '@/lib/time/wording';
+import { formatOfferTime, formatEstatePrice } from '@/lib/parking/format';
+import { formatWindow } from '@/lib/time/format';
 import { SpotFacts } from './SpotFacts';
 import { TimeBar } from './TimeBar';
 
@@ -26,7 +26,7 @@ export function OfferLead({ offer, kind = 'lead' }: { offer: Offer; kind?: 'lead
   return (
     <Row gap="xs" wrap>
       <Words kind={kind} ink={offer.free ? 'success' : 'main'} style={{ marginRight: 'auto' }}>
-        {wordPrice(offer.pricePerDayMinor, estate)}
+        {formatEstatePrice(offer.pricePerDayMinor, estate)}
       </Words>
       {offer.owner.id === user.id && <Tag label={t('offer.yours')} accent="brand" />}
       {status === 'open' && offer.instant && <Tag label={t('offer.instant')} accent="info" glyph={Zap} />}
@@ -48,14 +48,14 @@ export function OfferCard({ offer, sought }: { offer: Offer; sought?: TimeWindow
       <OfferLead offer={offer} />
       <Column gap="xs">
         <Fact glyph={SquareParking} ink="main" text={`${offer.spotLabel} · ${offer.owner.displayName}`} />
-        <Fact glyph={offer.weekly ? Repeat : CalendarClock} text={wordOfferTime(offer)} />
+        <Fact glyph={offer.weekly ? Repeat : CalendarClock} text={formatOfferTime(offer)} />
         <SpotFacts spot={offer.spot} />
       </Column>
       {offer.match === 'full' && <Fact glyph={Check} ink="success" text={t('offer.fullMatch')} />}
       {offer.match === 'partial' && (
         <Words kind="fact" ink="warning" numberOfLines={3}>
           {t('offer.partialMatch', {
-            windows: offer.freeWindows.map((window) => wordWindow(window)).join('; '),
+            windows: offer.freeWindows.map((window) => formatWindow(window)).join('; '),
           })}
         </Words>
       )}

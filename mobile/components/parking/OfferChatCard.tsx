@@ -8,9 +8,9 @@ import { Strip } from '@/components/ui/Strip';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useOffer, useParkingRequests } from '@/hooks/useParking';
-import { wordOfferTime, wordPrice } from '@/lib/parking/wording';
+import { formatOfferTime, formatEstatePrice } from '@/lib/parking/format';
 import { usePalette } from '@/lib/theme';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 import { RequestAnswer } from './RequestAnswer';
 
 /** Tops a chat about an offer. The owner can answer the other person's request from here. */
@@ -29,7 +29,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
   if (!offer) return null;
 
   const state =
-    offer.status === 'open' ? wordPrice(offer.pricePerDayMinor, estate) : t(`offer.statuses.${offer.status}`);
+    offer.status === 'open' ? formatEstatePrice(offer.pricePerDayMinor, estate) : t(`offer.statuses.${offer.status}`);
   return (
     <Column
       gap="sm"
@@ -41,7 +41,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
           glyph={SquareParking}
           accent="success"
           lead={loan.spotLabel}
-          text={`${t('loan.statuses.confirmed')} · ${wordWindow(loan)}`}
+          text={`${t('loan.statuses.confirmed')} · ${formatWindow(loan)}`}
           onPress={() => router.push(links.loan(loan.id))}
         />
       ) : (
@@ -49,13 +49,13 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
           glyph={SquareParking}
           accent="brand"
           lead={offer.spotLabel}
-          text={`${state} · ${wordOfferTime(offer)}`}
+          text={`${state} · ${formatOfferTime(offer)}`}
           onPress={() => router.push(links.offer(offerId))}
         />
       )}
       {request && (
         <>
-          <Words kind="label">{t('parkingRequest.asksFor', { when: wordWindow(request) })}</Words>
+          <Words kind="label">{t('parkingRequest.asksFor', { when: formatWindow(request) })}</Words>
           <RequestAnswer request={request} compact />
         </>
       )}

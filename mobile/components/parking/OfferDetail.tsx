@@ -17,8 +17,8 @@ import { Section } from '@/components/ui/Section';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useParkingRequests } from '@/hooks/useParking';
-import { wordOfferDates, wordOfferTime } from '@/lib/parking/wording';
-import { wordWindow } from '@/lib/time/wording';
+import { formatOfferDates, formatOfferTime } from '@/lib/parking/format';
+import { formatWindow } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { LoanRow } from './LoanRow';
 import { OfferLead } from './OfferCard';
@@ -66,7 +66,7 @@ function BorrowerPanel({ offer }: { offer: Offer }): ReactNode {
         <Section title={t('offer.freeTimes')}>
           <ListGroup>
             {offer.freeWindows.slice(0, shown).map((window) => (
-              <ListRow key={window.from} label={wordWindow(window)} onPress={() => askFor(offer, window)} />
+              <ListRow key={window.from} label={formatWindow(window)} onPress={() => askFor(offer, window)} />
             ))}
           </ListGroup>
           {offer.freeWindows.length > shown && (
@@ -96,8 +96,8 @@ export function OfferDetail({ offer, wanted }: { offer: Offer; wanted?: TimeWind
         <Card>
           <OfferLead offer={offer} kind="title" />
           <Column gap="xs">
-            <Fact glyph={offer.weekly ? Repeat : CalendarClock} ink="main" text={wordOfferTime(offer)} />
-            {offer.weekly && <Fact glyph={CalendarClock} text={wordOfferDates(offer)} />}
+            <Fact glyph={offer.weekly ? Repeat : CalendarClock} ink="main" text={formatOfferTime(offer)} />
+            {offer.weekly && <Fact glyph={CalendarClock} text={formatOfferDates(offer)} />}
             <SpotFacts spot={offer.spot} />
           </Column>
           <TimeBar offer={offer} />

@@ -16,7 +16,7 @@ import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useEstateNow, useResident } from '@/hooks/useMe';
 import { offerFormSchema, offerValues, type OfferValues } from '@/lib/parking/forms';
 import { wall } from '@/lib/time/wall-clock';
-import { wordWeekday } from '@/lib/time/wording';
+import { formatWeekday } from '@/lib/time/format';
 import { SpotChooser } from './SpotFields';
 import { FormWindow } from './WindowPicker';
 
@@ -29,7 +29,7 @@ function WeeklyFields({ control }: { control: FormControl<OfferValues> }): React
         control={control}
         name="weekly.days"
         label={t('offerForm.days')}
-        choices={[1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: wordWeekday(value) }))}
+        choices={[1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: formatWeekday(value) }))}
       />
       <Row wrap align="flex-start">
         <FormTime grow control={control} name="weekly.start" mode="time" label={t('time.from')} />

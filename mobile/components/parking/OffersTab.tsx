@@ -16,7 +16,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { useEstateNow } from '@/hooks/useMe';
 import { useOffers } from '@/hooks/useParking';
 import { presetWindow, problemWith } from '@/lib/parking/presets';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 import { OfferCard } from './OfferCard';
 import { PresetChips, WindowFields } from './WindowPicker';
 
@@ -75,7 +75,7 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
           (picking ? (
             <WindowFields value={window} onChange={onWindow} />
           ) : (
-            <Words ink="second">{wordWindow(window, now)}</Words>
+            <Words ink="second">{formatWindow(window, now)}</Words>
           ))}
       </Column>
       {sought && offers.query.isSuccess && offers.items[0]?.match !== 'full' && (

@@ -11,10 +11,10 @@ import { Words } from '@/components/ui/Words';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
 import { useLoans, useParkingRequests, useRestOfSpot } from '@/hooks/useParking';
-import { wordConsequences } from '@/lib/parking/consequences';
+import { formatConsequences } from '@/lib/parking/consequences';
 import { asWallWindow } from '@/lib/parking/presets';
 import { isAhead } from '@/lib/time/wall-clock';
-import { wordDay, wordMoment } from '@/lib/time/wording';
+import { formatDay, formatMoment } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 import { EndPicker } from './EndPicker';
@@ -42,7 +42,7 @@ function WeeklyDays({ offer: { id }, consequencesOf }: PartProps): ReactNode {
     ...window
   }: TimeWindow & { date: string; skipped: boolean }): Promise<void> {
     const question = {
-      title: t('offer.skipTitle', { day: wordDay(date, now) }),
+      title: t('offer.skipTitle', { day: formatDay(date, now) }),
       body: consequencesOf(window),
       action: t('offer.skip'),
     };
@@ -59,7 +59,7 @@ function WeeklyDays({ offer: { id }, consequencesOf }: PartProps): ReactNode {
           <ChoiceChip
             key={day.date}
             role="checkbox"
-            label={wordDay(day.date, now)}
+            label={formatDay(day.date, now)}
             chosen={!day.skipped}
             onPress={() => toggle(day)}
           />
@@ -84,7 +84,7 @@ function Ending({ offer, consequencesOf }: PartProps): ReactNode {
     const body = consequencesOf({ from: to, to: offer.to });
     if (
       await confirm({
-        title: t('offer.shortenTitle', { when: wordMoment(to, now) }),
+        title: t('offer.shortenTitle', { when: formatMoment(to, now) }),
         body,
         action: t('offer.shortenAction'),
       })
@@ -148,7 +148,7 @@ export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
   // Taking time back names the loans that it cancels, so it waits until they are known.
   const rest = useRestOfSpot(offer);
   const consequencesOf =
-    isCurrent && query.data && rest && ((window: TimeWindow) => wordConsequences(window, loans, rest));
+    isCurrent && query.data && rest && ((window: TimeWindow) => formatConsequences(window, loans, rest));
 
   return (
     <>

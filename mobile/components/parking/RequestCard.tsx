@@ -11,8 +11,8 @@ import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
-import { wordAim } from '@/lib/parking/wording';
-import { wordWindow } from '@/lib/time/wording';
+import { formatRequestTarget } from '@/lib/parking/format';
+import { formatWindow } from '@/lib/time/format';
 import { RequestAnswer } from './RequestAnswer';
 
 export function RequestCard({ request }: { request: ParkingRequest }): ReactNode {
@@ -22,12 +22,12 @@ export function RequestCard({ request }: { request: ParkingRequest }): ReactNode
   return (
     <Card testID="request" holdsControls onPress={open}>
       <Row style={{ marginRight: -space.md }}>
-        <PersonLine person={request.requester} details={[wordAim(request)]} />
+        <PersonLine person={request.requester} details={[formatRequestTarget(request)]} />
         <GlyphButton glyph={ChevronRight} label={t('parkingRequest.open')} onPress={open} />
       </Row>
       <Column gap="xs" align="flex-start">
         <Row wrap>
-          <Words kind="strong">{wordWindow(request)}</Words>
+          <Words kind="strong">{formatWindow(request)}</Words>
           {isMine && <Tag label={t('offer.yours')} accent="brand" />}
         </Row>
         {request.note ? (

@@ -13,9 +13,9 @@ import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
-import { wordAim } from '@/lib/parking/wording';
+import { formatRequestTarget } from '@/lib/parking/format';
 import { isAhead } from '@/lib/time/wall-clock';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { Alternatives } from './Alternatives';
 import { RequestAnswer } from './RequestAnswer';
@@ -53,10 +53,10 @@ export function RequestDetail({ request }: { request: ParkingRequest }): ReactNo
       <ScrollBody>
         <Card>
           <Row>
-            <PersonLine person={requester} details={[wordAim(request)]} />
+            <PersonLine person={requester} details={[formatRequestTarget(request)]} />
             <Tag label={t(`parkingRequest.statuses.${status}`)} accent={ACCENTS[status]} />
           </Row>
-          <Words kind="lead">{wordWindow(request)}</Words>
+          <Words kind="lead">{formatWindow(request)}</Words>
           {request.note ? <Words ink="second">{request.note}</Words> : null}
           {owner && offerId && (
             <ContactButton

@@ -12,7 +12,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useEstateNow } from '@/hooks/useMe';
 import { asWallWindow, presetWindow, suggestedWindows } from '@/lib/parking/presets';
-import { wordWindow } from '@/lib/time/wording';
+import { formatWindow } from '@/lib/time/format';
 import { FormWindow } from './WindowPicker';
 
 interface RequestFormProps {
@@ -52,7 +52,7 @@ export function RequestForm({ offer, wanted }: RequestFormProps): ReactNode {
     suggestions.map((window) => (
       <ChoiceChip
         key={window.from + window.to}
-        label={wordWindow(window, now)}
+        label={formatWindow(window, now)}
         chosen={window.from === value.from && window.to === value.to}
         onPress={() => onChange(window)}
       />

@@ -8,7 +8,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useOpenChat } from '@/hooks/useChat';
 import { useParkingRequests } from '@/hooks/useParking';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
-import { wordMoment } from '@/lib/time/wording';
+import { formatMoment } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 import { Alternatives } from './Alternatives';
@@ -32,7 +32,7 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
   if (!isPicking) {
     return (
       <>
-        {asked && <Callout text={t('loan.moreAsked', { until: wordMoment(asked.to) })} />}
+        {asked && <Callout text={t('loan.moreAsked', { until: formatMoment(asked.to) })} />}
         <ActionButton
           compact
           look="outlined"

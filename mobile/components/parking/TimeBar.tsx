@@ -6,9 +6,9 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Words } from '@/components/ui/Words';
 import { corners } from '@/constants/theme';
 import { useEstateNow } from '@/hooks/useMe';
-import { wallStretch } from '@/lib/parking/wording';
+import { wallStretch } from '@/lib/parking/format';
 import { themed, useStyles } from '@/lib/theme';
-import { wordClock, wordDay } from '@/lib/time/wording';
+import { formatClock, formatDay } from '@/lib/time/format';
 
 interface TimeBarProps {
   offer: Offer;
@@ -31,8 +31,8 @@ export function TimeBar({ offer: { freeWindows, lentWindows }, sought }: TimeBar
   const ends = sought ?? spanOf([...freeWindows, ...lentWindows]);
   const span = wallStretch(ends);
   const share = (length: number): `${number}%` => `${(100 * length) / (span.to - span.from)}%`;
-  const wordEnd = (time: string): string =>
-    span.to - span.from > DAY ? wordDay(time, now) : wordClock(time);
+  const formatEnd = (time: string): string =>
+    span.to - span.from > DAY ? formatDay(time, now) : formatClock(time);
   const draw = (windows: TimeWindow[], look: 'free' | 'lent'): ReactNode =>
     windows
       .map(wallStretch)
@@ -51,7 +51,7 @@ export function TimeBar({ offer: { freeWindows, lentWindows }, sought }: TimeBar
       </View>
       <Row style={styles.ends}>
         <Words kind="meta" ink="faint">
-          {wordEnd(ends.from)}
+          {formatEnd(ends.from)}
         </Words>
         {lentWindows.length > 0 && (
           <Row gap="xs">
@@ -62,7 +62,7 @@ export function TimeBar({ offer: { freeWindows, lentWindows }, sought }: TimeBar
           </Row>
         )}
         <Words kind="meta" ink="faint">
-          {wordEnd(ends.to)}
+          {formatEnd(ends.to)}
         </Words>
       </Row>
     </Column>

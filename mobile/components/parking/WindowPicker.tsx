@@ -7,7 +7,7 @@ import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
 import { TimeField } from '@/components/ui/TimeField';
 import { useEstateNow } from '@/hooks/useMe';
-import { wordFieldProblem } from '@/lib/i18n/failures';
+import { formatFieldProblem } from '@/lib/i18n/failures';
 import { moveStart, presetNames, presetWindow, problemWith } from '@/lib/parking/presets';
 
 interface WindowProps<Value> {
@@ -36,7 +36,7 @@ export function WindowFields({ value, onChange }: WindowProps<TimeWindow>): Reac
   const { t } = useTranslation();
   const problem = problemWith(value, useEstateNow());
   const errorAt = (field: 'from' | 'to'): string | undefined =>
-    problem?.field === field ? wordFieldProblem(problem) : undefined;
+    problem?.field === field ? formatFieldProblem(problem) : undefined;
   return (
     <Column gap="md">
       <TimeField

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Glyph } from '@/components/ui/Glyph';
 import { Words } from '@/components/ui/Words';
 import { useResident } from '@/hooks/useMe';
-import { wordRating, wordWhereabouts } from '@/lib/places/wording';
+import { formatRating, formatPlaceLocation } from '@/lib/places/format';
 import { CategoryDisc } from './CategoryDisc';
 
 export function PlaceCard({ place }: { place: Place }): ReactNode {
@@ -23,9 +23,9 @@ export function PlaceCard({ place }: { place: Place }): ReactNode {
             {place.name}
           </Words>
           <Words kind="fact" ink="faint">
-            {wordWhereabouts(place, estate)}
+            {formatPlaceLocation(place, estate)}
           </Words>
-          <Fact glyph={Star} text={wordRating(place)} />
+          <Fact glyph={Star} text={formatRating(place)} />
         </Column>
         <Glyph shape={ChevronRight} size={18} ink="faint" />
       </Row>

@@ -14,7 +14,7 @@ import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { useRating } from '@/hooks/usePlaces';
-import { wordRating, wordWhereabouts } from '@/lib/places/wording';
+import { formatRating, formatPlaceLocation } from '@/lib/places/format';
 import { confirm } from '@/lib/utils/confirm';
 import { CategoryDisc } from './CategoryDisc';
 
@@ -67,14 +67,14 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
         <CategoryDisc category={category} />
         <Column grow gap="xs">
           <Words kind="title">{name}</Words>
-          <Words ink="second">{wordWhereabouts(place, estate)}</Words>
+          <Words ink="second">{formatPlaceLocation(place, estate)}</Words>
         </Column>
       </Row>
       <Card>
         <Row>
           <Glyph shape={Star} size={24} ink="coral" filled={ratingCount > 0} />
           <Words kind="lead" aria-live="polite">
-            {wordRating(place)}
+            {formatRating(place)}
           </Words>
         </Row>
       </Card>

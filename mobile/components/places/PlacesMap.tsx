@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 import { useResident } from '@/hooks/useMe';
-import { wordPin } from '@/lib/places/wording';
+import { formatPin } from '@/lib/places/format';
 import { useIsDark, usePalette } from '@/lib/theme';
 import { categoryLooks } from './CategoryDisc';
 import { FIRST_ZOOM, type PlacesMapProps } from './map-props';
@@ -57,7 +57,7 @@ function GoogleMap({ places, centre, onMove, here, onChoose, onLongPress }: Plac
         <Marker
           key={place.id}
           coordinate={toLatLng(place)}
-          title={wordPin(place)}
+          title={formatPin(place)}
           pinColor={hues[categoryLooks[place.category].accent]}
           tracksViewChanges={false}
           onPress={() => onChoose(place.id)}

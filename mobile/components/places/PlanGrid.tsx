@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Row } from '@/components/ui/Flex';
 import { Words } from '@/components/ui/Words';
 import { space } from '@/constants/theme';
-import { wordDistance } from '@/lib/places/wording';
+import { formatDistance } from '@/lib/places/format';
 import { themed, usePalette, useStyles } from '@/lib/theme';
 
 export interface PlanSize {
@@ -41,7 +41,7 @@ export function PlanGrid({ size: { width, height }, through, square }: PlanGridP
 export function ScaleBar({ metres, length }: { metres: number; length: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  const distance = wordDistance(metres);
+  const distance = formatDistance(metres);
   return (
     <Row accessible role="img" aria-label={t('places.scale', { distance })} style={styles.scale}>
       <View style={[styles.bar, { width: length }]} />

@@ -17,7 +17,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { corners, TOUCH_TARGET } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
-import { wordPin, wordRating } from '@/lib/places/wording';
+import { formatPin, formatRating } from '@/lib/places/format';
 import { themed, useStyles } from '@/lib/theme';
 import { CategoryDisc } from './CategoryDisc';
 import type { PlacesMapProps } from './map-props';
@@ -75,7 +75,7 @@ export function PlanPins({
     const [place] = crowd;
     if (crowd.length === 1)
       return (
-        <Tappable aria-label={wordPin(place)} style={styles.target} onPress={() => onChoose(place.id)}>
+        <Tappable aria-label={formatPin(place)} style={styles.target} onPress={() => onChoose(place.id)}>
           <CategoryDisc category={place.category} chosen={place.id === chosenId} />
         </Tappable>
       );
@@ -114,7 +114,7 @@ export function PlanPins({
             <ListRow
               key={place.id}
               label={place.name}
-              detail={wordRating(place)}
+              detail={formatRating(place)}
               leading={<CategoryDisc category={place.category} />}
               onPress={() => {
                 setListed(null);

@@ -9,16 +9,16 @@ import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import { useWrite } from '@/hooks/useApi';
 import { AFTER_BOOKING } from '@/hooks/useReservations';
-import { wordClocks, wordRun } from '@/lib/reservations/wording';
+import { formatClocks, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
-import { wordDay } from '@/lib/time/wording';
+import { formatDay } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { SpaceDisc } from './SpaceDisc';
 
 function Standing({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const cancel = useWrite(bookingApi.cancel, AFTER_BOOKING);
-  const named = { name: booking.spaceName, time: wordRun(booking) };
+  const named = { name: booking.spaceName, time: formatRun(booking) };
 
   async function askAndCancel(): Promise<void> {
     const question = {
@@ -54,7 +54,7 @@ export function BookingRow({ booking }: { booking: Booking }): ReactNode {
           <Column style={styles.facts}>
             <Words>{booking.spaceName}</Words>
             <Words kind="fact" ink="faint">
-              {`${wordDay(booking.start)}\n${wordClocks(booking)}`}
+              {`${formatDay(booking.start)}\n${formatClocks(booking)}`}
             </Words>
           </Column>
         </Row>

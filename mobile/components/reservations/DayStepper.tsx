@@ -9,7 +9,7 @@ import { TimeField } from '@/components/ui/TimeField';
 import { Words } from '@/components/ui/Words';
 import { useEstateNow } from '@/hooks/useMe';
 import { wall } from '@/lib/time/wall-clock';
-import { wordDay } from '@/lib/time/wording';
+import { formatDay } from '@/lib/time/format';
 
 export const stepDate = (date: string, days: number): string =>
   wall(date).add(days, 'day').format(TIME_FORMATS.date);
@@ -29,7 +29,7 @@ export function DayStepper({ date, first, last, onChange }: DayStepperProps): Re
       <TimeField mode="date" label={t('reservations.day')} value={date} onChange={onChange} />
       <Row>
         <Words kind="section" grow>
-          {wordDay(date, now)}
+          {formatDay(date, now)}
         </Words>
         <GlyphButton
           repeats

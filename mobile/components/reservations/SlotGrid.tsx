@@ -7,7 +7,7 @@ import { Words } from '@/components/ui/Words';
 import { corners, space, type Ink } from '@/constants/theme';
 import { feel } from '@/lib/device/touch';
 import { isInRun, type Run } from '@/lib/reservations/picking';
-import { wordClocks } from '@/lib/reservations/wording';
+import { formatClocks } from '@/lib/reservations/format';
 import { themed, useStyles } from '@/lib/theme';
 
 const INKS = {
@@ -31,7 +31,7 @@ export function SlotGrid({ slots, run, onPick }: SlotGridProps): ReactNode {
     <View style={styles.grid}>
       {slots.map((slot) => {
         const look = slot.status === 'free' && isInRun(run, slot) ? 'picked' : slot.status;
-        const time = wordClocks(slot);
+        const time = formatClocks(slot);
         const status = t(`reservations.statuses.${slot.status}`);
         const label = t('reservations.slotWithStatus', { time, status });
         const style = [styles.slot, styles[look]];

@@ -15,9 +15,9 @@ import { useEstateNow } from '@/hooks/useMe';
 import { AFTER_BOOKING, useSlots } from '@/hooks/useReservations';
 import { hasCode } from '@/lib/api/http';
 import { feel } from '@/lib/device/touch';
-import { wordFailure } from '@/lib/i18n/failures';
+import { formatFailure } from '@/lib/i18n/failures';
 import { pickSlot, type Run } from '@/lib/reservations/picking';
-import { wordLength, wordRun } from '@/lib/reservations/wording';
+import { formatLength, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
 import { showToast } from '@/lib/utils/toast';
 import { DayStepper, stepDate } from './DayStepper';
@@ -51,11 +51,11 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
     try {
       await create.send({ spaceId: space.id, ...wanted });
       pick(null);
-      showToast(t('reservations.booked'), { detail: wordRun(wanted) });
+      showToast(t('reservations.booked'), { detail: formatRun(wanted) });
     } catch (error) {
       feel.failure();
       if (hasCode(error, 'slot_taken') || hasCode(error, 'booking_past')) setRun(null);
-      setFailure(wordFailure(error));
+      setFailure(formatFailure(error));
     }
   }
 
@@ -68,7 +68,7 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
           : { label: t('reservations.seeToday'), onPress: () => showDay(today) };
       return <BlankSlate glyph={CalendarX} title={title} action={action} />;
     }
-    const allowance = { left: wordLength(minutesLeft), most: wordLength(space.maxHoursPerWeek * 60) };
+    const allowance = { left: formatLength(minutesLeft), most: formatLength(space.maxHoursPerWeek * 60) };
     return (
       <Column gap="sm">
         <Words kind="fact" ink="second">
@@ -95,7 +95,7 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
           {failure && <Callout accent="danger" text={failure} />}
           <Words kind={run ? 'label' : 'small'} ink={run ? 'main' : 'second'} aria-live="polite" centred>
             {run
-              ? t('reservations.picked', { time: wordRun(run), length: wordLength(minutesIn(run)) })
+              ? t('reservations.picked', { time: formatRun(run), length: formatLength(minutesIn(run)) })
               : t('reservations.pickHint')}
           </Words>
           <ActionButton

@@ -11,7 +11,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { AFTER_MANAGING } from '@/hooks/useReservations';
 import { spaceFormSchema, spaceValues } from '@/lib/reservations/space-form';
-import { wordComing } from '@/lib/reservations/wording';
+import { formatComingBookings } from '@/lib/reservations/format';
 import { confirm } from '@/lib/utils/confirm';
 
 const leave = (): void => goBack('/admin/spaces');
@@ -28,7 +28,7 @@ export function SpaceForm({ space }: { space?: ManagedSpace }): ReactNode {
     draftKey: `space:${space?.id ?? 'new'}`,
   });
   const { control } = form;
-  const coming = space && wordComing(space);
+  const coming = space && formatComingBookings(space);
 
   const save = form.submit((terms, clientId) =>
     (space ? edit.send({ ...terms, id: space.id }) : create.send({ ...terms, clientId })).then(leave),

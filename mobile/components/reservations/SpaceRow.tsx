@@ -1,7 +1,7 @@
 import type { Space } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { wordTerms } from '@/lib/reservations/wording';
+import { formatTerms } from '@/lib/reservations/format';
 import { SpaceDisc } from './SpaceDisc';
 
 interface SpaceRowProps {
@@ -16,7 +16,7 @@ export function SpaceRow({ space, note, onPress }: SpaceRowProps): ReactNode {
     <ListGroup>
       <ListRow
         label={space.name}
-        detail={[wordTerms(space), note].filter(Boolean).join('\n')}
+        detail={[formatTerms(space), note].filter(Boolean).join('\n')}
         leading={<SpaceDisc kind={space.kind} />}
         onPress={onPress}
       />

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '@/lib/api/http';
-import { wordFailure } from '@/lib/i18n/failures';
+import { formatFailure } from '@/lib/i18n/failures';
 import { BlankSlate } from './BlankSlate';
 import { Placeholder } from './Placeholder';
 
@@ -25,7 +25,7 @@ function LoadFailure({ error, refetch }: Loadable<unknown>): ReactNode {
   const { t } = useTranslation();
   const action = { label: t('common.retry'), onPress: refetch };
   if (hasCode(error, 'not_found'))
-    return <BlankSlate glyph={SearchX} title={wordFailure(error)} body={t('common.gone')} />;
+    return <BlankSlate glyph={SearchX} title={formatFailure(error)} body={t('common.gone')} />;
   if (hasCode(error, 'offline'))
     return (
       <BlankSlate
@@ -39,7 +39,7 @@ function LoadFailure({ error, refetch }: Loadable<unknown>): ReactNode {
     <BlankSlate
       glyph={CircleAlert}
       title={t('common.loadFailed')}
-      body={wordFailure(error)}
+      body={formatFailure(error)}
       action={action}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { corners, typeScale } from '@/constants/theme';
 import { useIsDark, usePalette } from '@/lib/theme';
 import { wall } from '@/lib/time/wall-clock';
-import { wordClock } from '@/lib/time/wording';
+import { formatClock } from '@/lib/time/format';
 import { FieldFrame } from './FieldFrame';
 import type { TimeFieldProps } from './time-field';
 
@@ -27,7 +27,7 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
 
   // The browser orders day and month, and counts hours, by its own language. So the value is also put in words.
   const day = mode === 'time' ? undefined : wall(value).format(t('time.dayWithYearFormat'));
-  const inWords = mode === 'datetime' ? `${day}, ${wordClock(value)}` : day;
+  const inWords = mode === 'datetime' ? `${day}, ${formatClock(value)}` : day;
 
   return (
     <FieldFrame {...frame} hint={frame.hint ?? inWords}>

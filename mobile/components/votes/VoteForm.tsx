@@ -10,7 +10,7 @@ import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
 import { useVoteWrite } from '@/hooks/useVotes';
 import { wallNow } from '@/lib/time/wall-clock';
-import { wordMoment } from '@/lib/time/wording';
+import { formatMoment } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { opensAtOnce, voteFormSchema, voteValues } from '@/lib/votes/form';
 
@@ -37,7 +37,7 @@ export function VoteForm({ vote }: { vote?: Vote }): ReactNode {
     const [values, now] = [form.getValues(), wallNow(utcOffsetMinutes)];
     const question = {
       title: t('votes.form.openTitle'),
-      body: t('votes.form.openBody', { time: wordMoment(values.closesAt, now) }),
+      body: t('votes.form.openBody', { time: formatMoment(values.closesAt, now) }),
       action: t('votes.form.open'),
     };
     // A form with mistakes goes straight on, to have them marked.

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { Words } from '@/components/ui/Words';
 import type { Accent } from '@/constants/theme';
-import { wordMoment } from '@/lib/time/wording';
+import { formatMoment } from '@/lib/time/format';
 
 const ACCENTS: Partial<Record<VoteStatus, Accent>> = { draft: 'warning', open: 'success' };
 
@@ -25,11 +25,11 @@ export function VoteSummary({ vote, size }: { vote: Vote; size: 'strong' | 'titl
       </Row>
       <Words kind={size}>{title}</Words>
       {status === 'draft' && (
-        <Fact glyph={CalendarClock} text={t('votes.opens', { time: wordMoment(opensAt) })} />
+        <Fact glyph={CalendarClock} text={t('votes.opens', { time: formatMoment(opensAt) })} />
       )}
       <Fact
         glyph={Clock}
-        text={t(status === 'closed' ? 'votes.closed' : 'votes.closes', { time: wordMoment(closesAt) })}
+        text={t(status === 'closed' ? 'votes.closed' : 'votes.closes', { time: formatMoment(closesAt) })}
       />
     </Column>
   );

@@ -1,5 +1,5 @@
 import { onServerEvent } from '@/lib/api/socket';
-import { wordAlert, wordPreview } from '@/lib/i18n/alerts';
+import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
 import { personalStorage } from '@/lib/session/personal-storage';
 import { showBanner } from '@/lib/utils/toast';
 import { randomId } from './random-id';
@@ -21,5 +21,5 @@ export const pushGateway: PushGateway = {
   },
 
   onOpen: (handler) =>
-    onServerEvent('push', (push) => showBanner(wordAlert(push), wordPreview(push), () => handler(push.link))),
+    onServerEvent('push', (push) => showBanner(formatHeadline(push), formatPreview(push), () => handler(push.link))),
 };

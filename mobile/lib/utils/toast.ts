@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { feel } from '@/lib/device/touch';
-import { wordFailure } from '@/lib/i18n/failures';
+import { formatFailure } from '@/lib/i18n/failures';
 
 // The library moves a toast that is showing when an offset changes, and not when only its position does.
 const AT_TOP = { position: 'top', bottomOffset: 0 } as const;
@@ -23,7 +23,7 @@ export function showProblem(text: string): void {
 }
 
 export function showFailure(error: unknown): void {
-  showProblem(wordFailure(error));
+  showProblem(formatFailure(error));
 }
 
 /** News from someone else comes from the top, as the phone's own notifications do. */

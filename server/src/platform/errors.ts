@@ -1,7 +1,7 @@
 import {
   problemOf,
   refusals,
-  wordProblem,
+  formatProblem,
   type ErrorBody,
   type FieldProblem,
   type RefusalCode,
@@ -37,7 +37,7 @@ export class Refusal extends Error {
 }
 
 export function invalidField(field: string, problem: FieldProblem): Refusal {
-  return new Refusal('invalid', { [field]: wordProblem(problem) });
+  return new Refusal('invalid', { [field]: formatProblem(problem) });
 }
 
 /** One answer for what is missing and for what is in another estate. */
@@ -46,7 +46,7 @@ export function found<Row>(row: Row | undefined | null): Row {
   return row;
 }
 
-const inWords: z.core.ParseContext<z.core.$ZodIssue> = { error: (issue) => wordProblem(problemOf(issue)) };
+const inWords: z.core.ParseContext<z.core.$ZodIssue> = { error: (issue) => formatProblem(problemOf(issue)) };
 const MOST_FIELDS_REPORTED = 20;
 
 export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {

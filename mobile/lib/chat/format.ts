@@ -6,20 +6,20 @@ export function titleOf({ name, partner }: Conversation): string {
 }
 
 /** What a direct chat is about, which tells a pair's chats apart. */
-export function wordSubject({ subject, listingId, parkingOfferId }: Conversation): string | null {
+export function formatSubject({ subject, listingId, parkingOfferId }: Conversation): string | null {
   if (listingId) return subject ?? t('chat.aboutRemovedListing');
   return parkingOfferId && subject && t('chat.aboutSpot', { label: subject });
 }
 
 /** A system line is worded here from its event, so that it can be translated. */
-export function wordMessage({ event, author, body }: Message): string {
+export function formatMessage({ event, author, body }: Message): string {
   return event ? t(`chat.events.${event}`, { name: author.displayName }) : body;
 }
 
-export function wordPreview({ lastMessage: last, kind }: Conversation, myId: string): string {
+export function formatPreview({ lastMessage: last, kind }: Conversation, myId: string): string {
   if (!last) return '';
   const isPlain = last.system || (kind === 'direct' && last.authorId !== myId);
   return isPlain
-    ? wordMessage(last)
+    ? formatMessage(last)
     : `${last.authorId === myId ? t('common.you') : last.author.displayName}: ${last.body}`;
 }

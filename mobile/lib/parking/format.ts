@@ -10,9 +10,9 @@ import {
 } from '@estate/contract';
 import { t } from 'i18next';
 import { isAhead, wall } from '@/lib/time/wall-clock';
-import { wordDay, wordMoment, wordWeekday, wordWindow } from '@/lib/time/wording';
+import { formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
 
-export function wordPrice(pricePerDayMinor: number | null, money: Currency): string {
+export function formatEstatePrice(pricePerDayMinor: number | null, money: Currency): string {
   return pricePerDayMinor === null
     ? t('common.free')
     : t('offer.perDay', { price: formatMoney(pricePerDayMinor, money) });
@@ -24,10 +24,10 @@ const NAMED_DAYS = {
   '67': 'offer.weekends',
 } as const;
 
-function wordWeekly({ days, start, end }: WeeklyHours): string {
+function formatWeekly({ days, start, end }: WeeklyHours): string {
   const named = NAMED_DAYS[days.join('') as keyof typeof NAMED_DAYS];
   return t('offer.weekly', {
-    days: named ? t(named) : days.map((day) => wordWeekday(day)).join(', '),
+    days: named ? t(named) : days.map((day) => formatWeekday(day)).join(', '),
     start,
     end,
   });
@@ -35,21 +35,21 @@ function wordWeekly({ days, start, end }: WeeklyHours): string {
 
 const isUnderWay = ({ from, to }: TimeWindow): boolean => !isAhead(from) && isAhead(to);
 
-export function wordOfferTime(offer: Offer): string {
-  if (offer.weekly) return wordWeekly(offer.weekly);
-  return isUnderWay(offer) ? t('offer.until', { end: wordMoment(offer.to) }) : wordWindow(offer);
+export function formatOfferTime(offer: Offer): string {
+  if (offer.weekly) return formatWeekly(offer.weekly);
+  return isUnderWay(offer) ? t('offer.until', { end: formatMoment(offer.to) }) : formatWindow(offer);
 }
 
 /** The dates between which a weekly offer holds. */
-export function wordOfferDates(offer: Offer): string {
-  const end = wordDay(offer.to);
+export function formatOfferDates(offer: Offer): string {
+  const end = formatDay(offer.to);
   return isUnderWay(offer)
     ? t('offer.until', { end })
-    : t('offer.between', { start: wordDay(offer.from), end });
+    : t('offer.between', { start: formatDay(offer.from), end });
 }
 
 /** For a guest, who may read it on another day, so it has dates in place of "Tomorrow". */
-export function wordLoanForGuest(loan: Loan, estate: string): string {
+export function formatLoanForGuest(loan: Loan, estate: string): string {
   const [from, to] = [loan.from, loan.to].map((time) => wall(time).format(t('loan.shareWindowFormat')));
   return [
     t('loan.shareIntro', { label: loan.spotLabel, estate }),
@@ -66,7 +66,7 @@ export const wallStretch = ({ from, to }: TimeWindow): Stretch => ({
   to: wall(to).valueOf(),
 });
 
-export function wordAim({ spotLabel: label, extendsLoanId }: ParkingRequest): string {
+export function formatRequestTarget({ spotLabel: label, extendsLoanId }: ParkingRequest): string {
   if (label === null) return t('parkingRequest.toAll');
   return t(extendsLoanId ? 'parkingRequest.moreTime' : 'parkingRequest.forSpot', { label });
 }

@@ -1,14 +1,14 @@
 import type { Post } from '@estate/contract';
 import { t } from 'i18next';
-import { wordAge } from '@/lib/time/wording';
+import { formatAge } from '@/lib/time/format';
 
 /** When a post or a comment was written, and whether it was edited. */
-export function wordHistory({
+export function formatWrittenAt({
   createdAt,
   editedAt,
   editedByAdmin,
 }: Pick<Post, 'createdAt' | 'editedAt' | 'editedByAdmin'>): string[] {
   return editedAt
-    ? [wordAge(createdAt), t(editedByAdmin ? 'feed.editedByAdmin' : 'feed.edited')]
-    : [wordAge(createdAt)];
+    ? [formatAge(createdAt), t(editedByAdmin ? 'feed.editedByAdmin' : 'feed.edited')]
+    : [formatAge(createdAt)];
 }

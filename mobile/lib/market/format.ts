@@ -14,11 +14,11 @@ export const listingCategories = [
   'other',
 ] as const;
 
-export function wordCategory(category: string): string {
+export function formatCategory(category: string): string {
   const known = listingCategories.find((each) => each === category);
   return known ? t(`market.categories.${known}`) : category;
 }
 
-export function wordListingPrice(priceMinor: number, money: Currency): string {
+export function formatListingPrice(priceMinor: number, money: Currency): string {
   return priceMinor === 0 ? t('common.free') : formatMoney(priceMinor, money);
 }

@@ -1,21 +1,21 @@
 import { metresBetween, type Place, type Position } from '@estate/contract';
 import { t } from 'i18next';
 
-export function wordDistance(metres: number): string {
+export function formatDistance(metres: number): string {
   if (Math.round(metres) < 1000) return t('places.metres', { distance: Math.round(metres) });
   return t('places.kilometres', { distance: Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0)) });
 }
 
-export function wordWhereabouts(place: Place, estate: Position): string {
-  const distance = wordDistance(metresBetween(estate, place));
+export function formatPlaceLocation(place: Place, estate: Position): string {
+  const distance = formatDistance(metresBetween(estate, place));
   return `${t(`places.categories.${place.category}`)} · ${t('places.fromEstate', { distance })}`;
 }
 
-export function wordRating({ averageRating, ratingCount }: Place): string {
+export function formatRating({ averageRating, ratingCount }: Place): string {
   if (averageRating === null) return t('places.unrated');
   return t('places.average', { average: averageRating.toFixed(1), count: ratingCount });
 }
 
-export function wordPin({ name, category }: Place): string {
+export function formatPin({ name, category }: Place): string {
   return t('places.pin', { name, category: t(`places.categories.${category}`) });
 }
