@@ -88,22 +88,22 @@ test('a toggle that could not be saved moves back', async ({ estate, open }) => 
 });
 
 test('the theme switches, is kept, and can follow the device again', async ({ estate, open }) => {
-  const [darkInk, lightInk] = ['rgb(15, 15, 20)', 'rgb(241, 243, 247)'];
+  const [darkText, lightText] = ['rgb(15, 15, 20)', 'rgb(241, 243, 247)'];
   const page = await open(estate.admin, '/profile', { colorScheme: 'light' });
   const title = page.getByRole('heading', { name: 'Theme' });
   await tap(page, /^Theme/);
-  await expect(title).toHaveCSS('color', darkInk);
+  await expect(title).toHaveCSS('color', darkText);
 
   await choose(page, 'Dark');
-  await expect(title).toHaveCSS('color', lightInk);
+  await expect(title).toHaveCSS('color', lightText);
   await page.reload();
-  await expect(title).toHaveCSS('color', lightInk);
+  await expect(title).toHaveCSS('color', lightText);
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 
   await choose(page, 'Same as the device');
-  await expect(title).toHaveCSS('color', darkInk);
+  await expect(title).toHaveCSS('color', darkText);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(title).toHaveCSS('color', lightInk);
+  await expect(title).toHaveCSS('color', lightText);
 });
 
 test('unblocking a neighbour brings their posts back', async ({ estate, open }) => {

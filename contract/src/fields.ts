@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits';
-import { flag } from './problems';
+import { asProblem } from './problems';
 import { countCharacters } from './rules/text';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);
@@ -13,12 +13,12 @@ const UNSTORABLE = /[\0\p{Cs}]/u;
 
 function bounded(schema: z.ZodString, min: number, max: number, leeway = 0): z.ZodString {
   return schema
-    .refine((value) => !UNSTORABLE.test(value), flag('unreadable_text'))
+    .refine((value) => !UNSTORABLE.test(value), asProblem('unreadable_text'))
     .refine(
       (value) => countCharacters(value.trim()) >= min,
-      min > 1 ? flag('too_short', min) : flag('required'),
+      min > 1 ? asProblem('too_short', min) : asProblem('required'),
     )
-    .refine((value) => countCharacters(value) <= max + leeway, flag('too_long', max))
+    .refine((value) => countCharacters(value) <= max + leeway, asProblem('too_long', max))
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -46,7 +46,7 @@ export function verbatim(min: number, max: number, leeway = 0): z.ZodString {
 }
 
 export function distinct<Item extends z.ZodType>(list: z.ZodArray<Item>): z.ZodArray<Item> {
-  return list.refine((items) => new Set(items).size === items.length, flag('repeated'));
+  return list.refine((items) => new Set(items).size === items.length, asProblem('repeated'));
 }
 
 const isDate = (value: string): boolean => /^2\d{3}/.test(value) && z.regexes.date.test(value);
@@ -56,15 +56,15 @@ const TIME_OF_DAY = /^[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](
 export const timeInput = z
   .string()
   .trim()
-  .refine((value) => isDate(value.slice(0, 10)) && TIME_OF_DAY.test(value.slice(10)), flag('bad_time'));
+  .refine((value) => isDate(value.slice(0, 10)) && TIME_OF_DAY.test(value.slice(10)), asProblem('bad_time'));
 
-export const dateInput = z.string().trim().refine(isDate, flag('bad_date'));
+export const dateInput = z.string().trim().refine(isDate, asProblem('bad_date'));
 
 /** A time of day. `8:00` and `8.00` become `08:00`; `24:00` is the end of the day. */
 export const clockInput = z
   .string()
   .overwrite((value) => value.trim().replace('.', ':').padStart(5, '0'))
-  .refine((value) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(value), flag('bad_clock'));
+  .refine((value) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(value), asProblem('bad_clock'));
 
 /** ISO 8601 with the estate's offset. */
 export const time = z.string().meta({ format: 'date-time' });
@@ -77,7 +77,7 @@ export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 export const paging = {
   cursor: z
     .string()
-    .refine((value) => /^[\w.-]{1,120}$/.test(value), flag('bad_cursor'))
+    .refine((value) => /^[\w.-]{1,120}$/.test(value), asProblem('bad_cursor'))
     .optional(),
   limit: z.coerce.number<number>().int().min(1).max(limits.largestPage).default(limits.pageSize),
 };

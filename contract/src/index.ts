@@ -28,5 +28,5 @@ export * from './rules/money';
 export * from './rules/name-search';
 export * from './rules/position';
 export * from './rules/rich-text';
-export * from './rules/stretches';
+export * from './rules/intervals';
 export * from './rules/text';

@@ -43,7 +43,7 @@ export interface FieldProblem {
 }
 
 /** Options for `refine`, naming the problem that a failed check stands for. */
-export function flag(problem: Problem, limit?: number): { params: FieldProblem } {
+export function asProblem(problem: Problem, limit?: number): { params: FieldProblem } {
   return { params: { problem, limit } };
 }
 

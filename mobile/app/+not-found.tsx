@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { useHome } from '@/hooks/useMe';
 
 export default function NotFoundRoute(): ReactNode {
   const { t } = useTranslation();
   const home = useHome();
   return (
-    <BlankSlate
-      glyph={SearchX}
+    <EmptyView
+      icon={SearchX}
       title={t('refusals.not_found')}
       action={{ label: t('common.goHome'), onPress: () => router.replace(home) }}
     />

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppShell } from '@/components/layout/AppShell';
 import { MemberServices } from '@/components/layout/MemberServices';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ResidentContext, useLastResident, useMe } from '@/hooks/useMe';
@@ -87,8 +87,8 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   return (
     <AppShell>
-      <BlankSlate
-        glyph={CircleAlert}
+      <EmptyView
+        icon={CircleAlert}
         title={t('common.unexpected')}
         action={{ label: t('common.retry'), onPress: retry }}
       />

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { usePages, useWrite } from '@/hooks/useApi';
 import { useUnreadNotifications } from '@/hooks/useNotifications';
 
@@ -15,8 +15,8 @@ export default function NotificationsRoute(): ReactNode {
   const { t } = useTranslation();
   const markAllRead = useWrite(notificationApi.markAllRead);
   const action = useUnreadNotifications() > 0 && (
-    <GlyphButton
-      glyph={CheckCheck}
+    <IconButton
+      icon={CheckCheck}
       look="brand"
       label={t('inbox.markAllRead')}
       onPress={() => markAllRead.run({})}
@@ -27,7 +27,7 @@ export default function NotificationsRoute(): ReactNode {
       <PagedList
         flush
         paged={usePages(notificationApi.list, {})}
-        empty={<BlankSlate glyph={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')} />}
+        empty={<EmptyView icon={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')} />}
         renderItem={(item) => <NotificationRow item={item} />}
       />
     </StackScreen>

@@ -7,7 +7,7 @@ import { SubmitBar } from '@/components/forms/SubmitBar';
 import { goBack } from '@/components/layout/Headers';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { showToast } from '@/lib/utils/toast';
@@ -31,7 +31,7 @@ export default function ReportRoute(): ReactNode {
   return (
     <StackScreen title={t('report.title')} list="/">
       <ScrollBody>
-        <Words ink="second">{t('report.body')}</Words>
+        <AppText color="second">{t('report.body')}</AppText>
         <FormText control={form.control} name="reason" label={t('report.reason')} multiline />
       </ScrollBody>
       <SubmitBar form={form} label={t('report.send')} onPress={send} />

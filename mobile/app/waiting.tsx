@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OutsiderHeader } from '@/components/join/OutsiderHeader';
 import { ScreenFrame, ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useWrite } from '@/hooks/useApi';
 import { useMe } from '@/hooks/useMe';
@@ -23,8 +23,8 @@ export default function WaitingRoute(): ReactNode {
   return (
     <ScreenFrame header={<OutsiderHeader />}>
       <ScrollBody>
-        <BlankSlate
-          glyph={Hourglass}
+        <EmptyView
+          icon={Hourglass}
           title={t('join.waiting')}
           body={t('join.waitingBody', { estate, building: buildingName ?? '', unit })}
         />

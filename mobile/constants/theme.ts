@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const daylight = {
+export const lightColors = {
   brandFill: '#5f09fe',
   onBrand: '#ffffff',
   brand: '#5f09fe',
@@ -29,10 +29,10 @@ export const daylight = {
   white: '#ffffff',
 };
 
-export type Hues = typeof daylight;
+export type ThemeColors = typeof lightColors;
 
-export const night: Hues = {
-  ...daylight,
+export const darkColors: ThemeColors = {
+  ...lightColors,
   brandFill: '#813dfe',
   brand: '#9f6cfe',
   brandTint: '#1c0547',
@@ -61,7 +61,7 @@ export const night: Hues = {
 /** A colour that has a tint to stand on. */
 export type Accent = 'brand' | 'success' | 'warning' | 'danger' | 'info' | 'coral';
 /** A colour for text and icons. */
-export type Ink = Accent | 'main' | 'second' | 'faint' | 'onBrand';
+export type TextColor = Accent | 'main' | 'second' | 'faint' | 'onBrand';
 
 /** Runs corner to corner. Keep text off its coral end. */
 export const brandGradient = ['#3a0699', '#5f09fe', '#ee8b60'] as const;

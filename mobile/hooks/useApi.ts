@@ -11,7 +11,7 @@ import { useMemo, useRef } from 'react';
 import { request } from '@/lib/api/http';
 import { keyOf, refresh, type Pages } from '@/lib/api/query-client';
 import { randomId } from '@/lib/device/random-id';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { showFailure } from '@/lib/utils/toast';
 
 interface ReadOptions {
@@ -22,16 +22,16 @@ interface ReadOptions {
   /** Shows the last answer while the next loads, as for a search that is being typed. */
   keepPrevious?: boolean;
   /** Not worth storing for offline use. */
-  fleeting?: boolean;
+  transient?: boolean;
 }
 
-const FLEETING_LIFETIME = 60_000;
+const TRANSIENT_LIFETIME = 60_000;
 
-function queryOptions({ keepPrevious, fleeting, ...rest }: ReadOptions): object {
+function queryOptions({ keepPrevious, transient, ...rest }: ReadOptions): object {
   return {
     ...rest,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
-    ...(fleeting && { meta: { fleeting }, gcTime: FLEETING_LIFETIME }),
+    ...(transient && { meta: { transient }, gcTime: TRANSIENT_LIFETIME }),
   };
 }
 
@@ -108,7 +108,7 @@ export function useWrite<E extends Endpoint>(
     },
     onSuccess(reply, input) {
       attempt.current = null;
-      feel.success();
+      haptics.success();
       onDone?.(reply, input);
     },
     // After a refusal too, since that often means that the screen was out of date.

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { formatFailure, formatIssue } from '@/lib/i18n/failures';
 import { photosHaveArrived } from '@/lib/photos/arrivals';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
@@ -95,7 +95,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
   }
 
   function fail(words: string, wasOffline = false): void {
-    feel.failure();
+    haptics.failure();
     setFailure({ words, wasOffline });
   }
 

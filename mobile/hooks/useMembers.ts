@@ -15,7 +15,7 @@ export interface MemberSearch {
 /** Searches on the device, so that a keystroke waits for no request. */
 export function useMemberSearch(threadIds: readonly string[] = []): MemberSearch {
   const { user, membership } = useResident();
-  const query = useResource(peopleApi.everyone, {}, { fleeting: true });
+  const query = useResource(peopleApi.everyone, {}, { transient: true });
   const index = useMemo(() => indexNames(query.data?.items ?? []), [query.data]);
   const namesakes = useMemo(() => findNamesakes(index), [index]);
   const thread = threadIds.join();

@@ -12,7 +12,7 @@ export interface MembershipSearch extends Paged<AdminMembership> {
 export function useMembershipSearch(status: Exclude<MembershipStatus, 'left'>): MembershipSearch {
   const [search, setSearch] = useState('');
   const input = { status, search: useDebounced(search), limit: limits.largestPage };
-  const paged = usePages(membershipApi.list, input, { keepPrevious: true, fleeting: input.search !== '' });
+  const paged = usePages(membershipApi.list, input, { keepPrevious: true, transient: input.search !== '' });
   return { ...paged, search, setSearch };
 }
 

@@ -10,7 +10,7 @@ import {
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { showProblem } from '@/lib/utils/toast';
 import { useMemberSearch } from './useMembers';
 
@@ -60,7 +60,7 @@ export function useMentionEditor(
     if (value.mentions.length >= limits.mentions)
       return showProblem(t('mentions.tooMany', { count: limits.mentions }));
     const edited = insertMention(value, query, member);
-    feel.choice();
+    haptics.choice();
     commit(edited);
     setPlacedCaret({ start: edited.caret, end: edited.caret });
     input.current?.focus();

@@ -22,7 +22,7 @@ export function useParkingSummary(): Resource<typeof offerApi.summary> {
 }
 
 export function useOffers(filter: Sent<typeof offerApi.list>): Paged<Offer> {
-  return usePages(offerApi.list, filter, { ...WITH_THE_CLOCK, fleeting: filter.from !== undefined });
+  return usePages(offerApi.list, filter, { ...WITH_THE_CLOCK, transient: filter.from !== undefined });
 }
 
 export function useOffer(id: string | undefined): Resource<typeof offerApi.get> {

@@ -21,9 +21,9 @@ export interface Feed extends Paged<Post> {
 export function useFeed(filter: PostQuery): Feed {
   const { user } = useResident();
   const filterKey = JSON.stringify(filter);
-  const { items, query } = usePages(postApi.list, filter, { fleeting: Boolean(filter.tag) });
+  const { items, query } = usePages(postApi.list, filter, { transient: Boolean(filter.tag) });
   const newest =
-    useResource(postApi.list, { ...filter, limit: 1 }, { fleeting: true, enabled: query.isSuccess }).data
+    useResource(postApi.list, { ...filter, limit: 1 }, { transient: true, enabled: query.isSuccess }).data
       ?.items[0]?.id ?? '';
 
   const [seen, setSeen] = useState<{ filterKey: string; upTo: string } | null>(null);
@@ -70,7 +70,7 @@ export function useTagSuggestions(prefix: string, enabled: boolean): string[] {
   const { data } = useResource(
     postApi.tags,
     { prefix, limit: 8 },
-    { enabled, keepPrevious: true, fleeting: true },
+    { enabled, keepPrevious: true, transient: true },
   );
   return enabled ? (data?.items.map(({ tag }) => tag) ?? []) : [];
 }

@@ -9,7 +9,7 @@ import { confirm } from '@/lib/utils/confirm';
 import { useResource, type Resource } from './useApi';
 
 export function useSignInOptions(): Resource<typeof accountApi.signInOptions> {
-  return useResource(accountApi.signInOptions, { platform: appPlatform }, { fleeting: true });
+  return useResource(accountApi.signInOptions, { platform: appPlatform }, { transient: true });
 }
 
 type SignInWay = { idToken: string } | Extract<SignInOptions, { mode: 'real' }>;

@@ -35,7 +35,7 @@ async function rejoin(person) {
 }
 
 const comeBack = async ({ name, idToken }) => rejoin(await server.signIn(name, idToken));
-const marksIn = async (vote) => (await server.dump()).erasedVoters.filter(({ voteId }) => voteId === vote.id);
+const erasedVoterHashes = async (vote) => (await server.dump()).erasedVoters.filter(({ voteId }) => voteId === vote.id);
 
 async function close(vote) {
   await server.moveClock(vote.closesAt);
@@ -116,13 +116,13 @@ describe('ballots', () => {
     for (const vote of votes) await cast(ola, vote, 0);
     await close(votes[0]);
     await ola.delete('/me');
-    const marks = await Promise.all(votes.map(marksIn));
+    const marks = await Promise.all(votes.map(erasedVoterHashes));
     expect(marks.map(({ length }) => length)).toEqual([0, 1, 1]);
     expect(marks[1][0].mark).not.toBe(marks[2][0].mark);
     expect(JSON.stringify(await server.dump())).not.toContain(ola.idToken);
 
     await close(votes[1]);
-    expect(await Promise.all(votes.map(marksIn))).toEqual([[], [], []]);
+    expect(await Promise.all(votes.map(erasedVoterHashes))).toEqual([[], [], []]);
   });
 
   test('a poll shows each member their own choice, until their account is deleted', async () => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { clientId, id, line, pageOf, paging, time } from '../fields';
 import { limits } from '../limits';
-import { flag } from '../problems';
+import { asProblem } from '../problems';
 import { cleanCode } from '../rules/join-code';
 import { cleanNames } from '../rules/text';
 
@@ -69,7 +69,7 @@ export const buildingNames = z
     z
       .array(line(1, limits.buildingName))
       .max(limits.buildings)
-      .refine((names) => names.length > 0, flag('required'))
+      .refine((names) => names.length > 0, asProblem('required'))
       .meta({ minItems: 1 }),
   );
 
@@ -87,12 +87,12 @@ export const membershipApi = {
       name: line(1, limits.estateName),
       timeZone: line(1, 60)
         .overwrite((zone) => zone.replace(/ ?\/ ?/g, '/').replace(/ /g, '_'))
-        .refine(isTimeZone, flag('unknown_zone')),
+        .refine(isTimeZone, asProblem('unknown_zone')),
       currency: z
         .string()
         .trim()
         .toUpperCase()
-        .refine((code) => /^[A-Z]{3}$/.test(code), flag('unknown_currency')),
+        .refine((code) => /^[A-Z]{3}$/.test(code), asProblem('unknown_currency')),
       ...positionFields,
       buildings: buildingNames,
       ownBuilding: line(1, limits.buildingName)

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { clockInput, distinct, id, line, paragraph, time } from '../fields';
 import { DAY, limits } from '../limits';
-import { flag, type FieldProblem } from '../problems';
-import type { Stretch } from '../rules/stretches';
+import { asProblem, type FieldProblem } from '../problems';
+import type { Interval } from '../rules/intervals';
 import { labelKey } from '../rules/text';
 import { personSchema } from './people';
 
 /** What is wrong with the window of an offer or a request, and at which end. */
 export function windowProblem(
-  { from, to }: Stretch,
+  { from, to }: Interval,
   now: number,
   clocksGoBackBy = 0,
 ): (FieldProblem & { field: 'from' | 'to' }) | null {
@@ -27,7 +27,7 @@ export type TimeWindow = z.output<typeof windowSchema>;
 
 export const spotLabel = line(1, limits.spotLabel).refine(
   (label) => label === '' || labelKey(label) !== '',
-  flag('invalid'),
+  asProblem('invalid'),
 );
 
 export const spotDetailsInput = z

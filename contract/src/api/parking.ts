@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { clientId, id, line, pageOf, paging, paragraph, priceMinor, queryFlag, timeInput } from '../fields';
 import { limits } from '../limits';
-import { flag } from '../problems';
+import { asProblem } from '../problems';
 import {
   loanSchema,
   offerSchema,
@@ -85,7 +85,7 @@ export const offerApi = {
         clientId: clientId.optional(),
       })
       .refine((offer) => offer.free !== false || Boolean(offer.pricePerDayMinor), {
-        ...flag('price_needed'),
+        ...asProblem('price_needed'),
         path: ['pricePerDayMinor'],
       }),
     output: offerSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { clientId, distinct, id, line, pageOf, paging, queryFlag, time, verbatim } from '../fields';
 import { limits } from '../limits';
-import { flag } from '../problems';
+import { asProblem } from '../problems';
 import { hasSoundRanges, splitAtMentions, type RichText } from '../rules/rich-text';
 import { countCharacters } from '../rules/text';
 import { personSchema } from './people';
@@ -29,7 +29,7 @@ const mentionsInput = z.array(mentionSchema).max(limits.mentions);
 function checkRanges({ text = '', mentions = [] }: Partial<RichText>): boolean {
   return hasSoundRanges({ text, mentions });
 }
-const badRanges = { ...flag('bad_mention'), path: ['mentions'] };
+const badRanges = { ...asProblem('bad_mention'), path: ['mentions'] };
 
 const writingFields = {
   id,
@@ -91,7 +91,7 @@ function checkRevision(limit: number): (rich: Partial<RichText>, ctx: z.Refineme
     if (!checkRanges({ text, mentions }))
       ctx.addIssue({ code: 'custom', path: ['mentions'], params: { problem: 'bad_mention' } });
     else if (countCharacters(ownWords.join('')) > limit)
-      ctx.addIssue({ code: 'custom', path: ['text'], ...flag('too_long', limit) });
+      ctx.addIssue({ code: 'custom', path: ['text'], ...asProblem('too_long', limit) });
   };
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { clientId, distinct, id, line, pageOf, paging, time, timeInput } from '../fields';
 import { limits } from '../limits';
-import { flag } from '../problems';
+import { asProblem } from '../problems';
 
 export const voteRefusals = {
   already_voted: [409, 'You have already voted'],
@@ -63,7 +63,7 @@ export const voteOptionsInput = z
   )
   .min(2)
   .max(limits.voteOptions)
-  .pipe(z.array(z.string()).refine(areDistinct, flag('repeated')));
+  .pipe(z.array(z.string()).refine(areDistinct, asProblem('repeated')));
 
 export const voteInput = z
   .object({
@@ -77,7 +77,7 @@ export const voteInput = z
   })
   .superRefine(({ options, maxChoices }, ctx) => {
     if (options.length > 1 && maxChoices > options.length)
-      ctx.addIssue({ code: 'custom', path: ['maxChoices'], ...flag('too_large', options.length) });
+      ctx.addIssue({ code: 'custom', path: ['maxChoices'], ...asProblem('too_large', options.length) });
   });
 
 export const voteApi = {

@@ -8,7 +8,7 @@ import { SignInHero } from '@/components/auth/SignInHero';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { useSignInOptions } from '@/hooks/useSignIn';
 import { formatFailure } from '@/lib/i18n/failures';
@@ -25,8 +25,8 @@ export default function SignInRoute(): ReactNode {
       <SignInHero />
       <Column gap="lg" padding="xl" style={[styles.panel, { paddingBottom: bottom + space.xl }]}>
         <Column gap="sm">
-          <Words kind="hero">{t('signIn.heading')}</Words>
-          <Words ink="second">{t('signIn.body')}</Words>
+          <AppText kind="hero">{t('signIn.heading')}</AppText>
+          <AppText color="second">{t('signIn.body')}</AppText>
         </Column>
         {options ? (
           <SignInChoices options={options} />
@@ -45,13 +45,13 @@ export default function SignInRoute(): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   page: { flexGrow: 1 },
   panel: {
     flexGrow: 1,
     marginTop: -space.lg,
     borderTopLeftRadius: corners.xxl,
     borderTopRightRadius: corners.xxl,
-    backgroundColor: hues.card,
+    backgroundColor: palette.card,
   },
 }));

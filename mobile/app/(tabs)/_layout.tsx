@@ -13,11 +13,11 @@ import { useUnreadMessages } from '@/hooks/useChat';
 export default function TabsNavigator(): ReactNode {
   const { t } = useTranslation();
   const tabs: Tab[] = [
-    { name: 'index', label: t('tabs.feed'), glyph: House },
-    { name: 'market', label: t('tabs.market'), glyph: ShoppingBag },
-    { name: 'messages', label: t('tabs.messages'), glyph: MessageCircle, unread: useUnreadMessages() },
-    { name: 'services', label: t('tabs.services'), glyph: LayoutGrid },
-    { name: 'profile', label: t('tabs.profile'), glyph: User },
+    { name: 'index', label: t('tabs.feed'), icon: House },
+    { name: 'market', label: t('tabs.market'), icon: ShoppingBag },
+    { name: 'messages', label: t('tabs.messages'), icon: MessageCircle, unread: useUnreadMessages() },
+    { name: 'services', label: t('tabs.services'), icon: LayoutGrid },
+    { name: 'profile', label: t('tabs.profile'), icon: User },
   ];
   return (
     <AboveTabBar value>

@@ -19,7 +19,7 @@ export default function FeedRoute(): ReactNode {
       <ChoiceChip
         role="button"
         chosen
-        glyph={SquarePen}
+        icon={SquarePen}
         label={t('feed.newPost')}
         onPress={() => router.push('/post/new')}
       />

@@ -14,7 +14,7 @@ export default function MarketRoute(): ReactNode {
       <ChoiceChip
         role="button"
         chosen
-        glyph={Plus}
+        icon={Plus}
         label={t('market.newListing')}
         onPress={() => router.push('/listing/new')}
       />

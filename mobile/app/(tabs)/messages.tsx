@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { usePages } from '@/hooks/useApi';
@@ -18,7 +18,7 @@ export default function MessagesRoute(): ReactNode {
   const { t } = useTranslation();
   const header = (
     <TabHeader title={t('tabs.messages')}>
-      <ChoiceChip role="button" chosen glyph={SquarePen} label={t('chat.new.title')} onPress={startChat} />
+      <ChoiceChip role="button" chosen icon={SquarePen} label={t('chat.new.title')} onPress={startChat} />
     </TabHeader>
   );
   return (
@@ -27,8 +27,8 @@ export default function MessagesRoute(): ReactNode {
         flush
         paged={usePages(chatApi.list, {})}
         empty={
-          <BlankSlate
-            glyph={MessageCircle}
+          <EmptyView
+            icon={MessageCircle}
             title={t('chat.empty')}
             body={t('chat.emptyBody')}
             action={{ label: t('chat.writeFirst'), onPress: startChat }}

@@ -12,7 +12,7 @@ import { AccountActions } from '@/components/profile/AccountActions';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useAdminWaiting } from '@/hooks/useAdmin';
 import { useResident } from '@/hooks/useMe';
 import { useAppearance } from '@/lib/stores/appearance.store';
@@ -28,19 +28,19 @@ export default function ProfileRoute(): ReactNode {
         <Row gap="lg">
           <Avatar person={user} size={56} />
           <Column grow>
-            <Words kind="section">{user.displayName}</Words>
-            <Words kind="small" ink="second">
+            <AppText kind="section">{user.displayName}</AppText>
+            <AppText kind="small" color="second">
               {estate.name}
-            </Words>
-            <Words kind="small" ink="second">
+            </AppText>
+            <AppText kind="small" color="second">
               {t('profile.home', { building: membership.buildingName ?? '', unit: membership.unit })}
-            </Words>
+            </AppText>
           </Column>
         </Row>
         <ListGroup>
           {isAdmin && (
             <ListRow
-              glyph={ShieldCheck}
+              icon={ShieldCheck}
               label={t('admin.title')}
               count={joins + reports}
               onPress={() => router.push('/admin')}
@@ -48,19 +48,19 @@ export default function ProfileRoute(): ReactNode {
           )}
         </ListGroup>
         <ListGroup label={t('profile.settings')}>
-          <ListRow glyph={Pencil} label={t('profile.edit')} onPress={() => router.push('/account/edit')} />
+          <ListRow icon={Pencil} label={t('profile.edit')} onPress={() => router.push('/account/edit')} />
           <ListRow
-            glyph={Bell}
+            icon={Bell}
             label={t('profile.notifications')}
             onPress={() => router.push('/account/notifications')}
           />
           <ListRow
-            glyph={SunMoon}
+            icon={SunMoon}
             label={t('profile.theme')}
             detail={t(`profile.themes.${theme}`)}
             onPress={() => router.push('/account/theme')}
           />
-          <ListRow glyph={Ban} label={t('profile.blocked')} onPress={() => router.push('/account/blocked')} />
+          <ListRow icon={Ban} label={t('profile.blocked')} onPress={() => router.push('/account/blocked')} />
         </ListGroup>
         <AccountActions />
       </ScrollBody>

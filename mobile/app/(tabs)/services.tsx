@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
-import { GlyphDisc } from '@/components/ui/Avatar';
+import { IconDisc } from '@/components/ui/Avatar';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useParkingSummary } from '@/hooks/useParking';
 
@@ -21,26 +21,26 @@ export default function ServicesRoute(): ReactNode {
           <ListRow
             label={t('parking.title')}
             detail={t('services.parkingHint')}
-            leading={<GlyphDisc glyph={Car} />}
+            leading={<IconDisc icon={Car} />}
             count={waitingForMe}
             onPress={() => router.push('/parking')}
           />
           <ListRow
             label={t('services.reservations')}
             detail={t('services.reservationsHint')}
-            leading={<GlyphDisc glyph={CalendarDays} />}
+            leading={<IconDisc icon={CalendarDays} />}
             onPress={() => router.push('/reservations')}
           />
           <ListRow
             label={t('services.places')}
             detail={t('services.placesHint')}
-            leading={<GlyphDisc glyph={MapPin} />}
+            leading={<IconDisc icon={MapPin} />}
             onPress={() => router.push('/places')}
           />
           <ListRow
             label={t('services.estate')}
             detail={t('services.estateHint')}
-            leading={<GlyphDisc glyph={Building2} />}
+            leading={<IconDisc icon={Building2} />}
             onPress={() => router.push('/estate')}
           />
         </ListGroup>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BlockedNeighbour } from '@/components/profile/BlockedNeighbour';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { usePages } from '@/hooks/useApi';
 
@@ -14,7 +14,7 @@ export default function BlockedRoute(): ReactNode {
     <StackScreen title={t('profile.blocked')} list="/profile">
       <PagedList
         paged={usePages(peopleApi.blocked, {})}
-        empty={<BlankSlate glyph={Ban} title={t('profile.noBlocks')} body={t('profile.noBlocksBody')} />}
+        empty={<EmptyView icon={Ban} title={t('profile.noBlocks')} body={t('profile.noBlocksBody')} />}
         renderItem={(person) => <BlockedNeighbour person={person} />}
       />
     </StackScreen>

@@ -8,7 +8,7 @@ import { PreferenceToggle } from '@/components/profile/PreferenceToggle';
 import { Loaded } from '@/components/shared/Loaded';
 import { Callout } from '@/components/ui/Callout';
 import { ListGroup } from '@/components/ui/ListRow';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useDevice } from '@/hooks/useNotifications';
 
 export default function NotificationSettingsRoute(): ReactNode {
@@ -18,18 +18,18 @@ export default function NotificationSettingsRoute(): ReactNode {
       <Loaded query={useDevice()}>
         {(device) => (
           <ScrollBody>
-            <Callout glyph={Megaphone} text={t('profile.alwaysNotified')} />
+            <Callout icon={Megaphone} text={t('profile.alwaysNotified')} />
             <ListGroup>
               {preferenceNames.map((name) => (
                 <PreferenceToggle key={name} device={device} name={name} />
               ))}
             </ListGroup>
-            <Words kind="small" ink="second">
+            <AppText kind="small" color="second">
               {t('profile.onlyWhileOpen')}
-            </Words>
-            <Words kind="small" ink="second">
+            </AppText>
+            <AppText kind="small" color="second">
               {t('profile.thisDevice')}
-            </Words>
+            </AppText>
           </ScrollBody>
         )}
       </Loaded>

@@ -5,16 +5,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { GlyphDisc } from '@/components/ui/Avatar';
+import { IconDisc } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Flex';
-import type { GlyphShape } from '@/components/ui/Glyph';
+import type { IconShape } from '@/components/ui/AppIcon';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useAppearance, type AppearanceChoice } from '@/lib/stores/appearance.store';
 
-const THEMES: { choice: AppearanceChoice; glyph: GlyphShape }[] = [
-  { choice: 'system', glyph: Smartphone },
-  { choice: 'light', glyph: Sun },
-  { choice: 'dark', glyph: Moon },
+const THEMES: { choice: AppearanceChoice; icon: IconShape }[] = [
+  { choice: 'system', icon: Smartphone },
+  { choice: 'light', icon: Sun },
+  { choice: 'dark', icon: Moon },
 ];
 
 export default function ThemeRoute(): ReactNode {
@@ -24,12 +24,12 @@ export default function ThemeRoute(): ReactNode {
     <StackScreen title={t('profile.theme')} list="/profile">
       <ScrollBody>
         <Column gap="md" role="radiogroup" aria-label={t('profile.theme')}>
-          {THEMES.map(({ choice, glyph }) => (
+          {THEMES.map(({ choice, icon }) => (
             <OptionCard
               key={choice}
               role="radio"
               label={t(`profile.themes.${choice}`)}
-              leading={<GlyphDisc glyph={glyph} />}
+              leading={<IconDisc icon={icon} />}
               chosen={choice === chosen}
               onPress={() => useAppearance.setState({ choice })}
             />

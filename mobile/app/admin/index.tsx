@@ -24,19 +24,19 @@ export default function AdminRoute(): ReactNode {
     <StackScreen title={t('admin.title')} list="/profile">
       <ScrollBody>
         <ListGroup label={t('admin.people')}>
-          <ListRow glyph={UserPlus} label={t('admin.joins')} count={joins} onPress={open('/admin/joins')} />
-          <ListRow glyph={Users} label={t('admin.members')} onPress={open('/admin/members')} />
-          <ListRow glyph={QrCode} label={t('admin.joinCode')} onPress={open('/admin/join-code')} />
+          <ListRow icon={UserPlus} label={t('admin.joins')} count={joins} onPress={open('/admin/joins')} />
+          <ListRow icon={Users} label={t('admin.members')} onPress={open('/admin/members')} />
+          <ListRow icon={QrCode} label={t('admin.joinCode')} onPress={open('/admin/join-code')} />
         </ListGroup>
         <ListGroup label={t('admin.content')}>
-          <ListRow glyph={Megaphone} label={t('admin.announce')} onPress={open('/post/new?announce=1')} />
-          <ListRow glyph={Vote} label={t('admin.votes')} onPress={open('/admin/votes')} />
-          <ListRow glyph={Flag} label={t('admin.reports')} count={reports} onPress={open('/admin/reports')} />
+          <ListRow icon={Megaphone} label={t('admin.announce')} onPress={open('/post/new?announce=1')} />
+          <ListRow icon={Vote} label={t('admin.votes')} onPress={open('/admin/votes')} />
+          <ListRow icon={Flag} label={t('admin.reports')} count={reports} onPress={open('/admin/reports')} />
         </ListGroup>
         <ListGroup label={t('admin.estate')}>
-          <ListRow glyph={Building2} label={t('admin.structure')} onPress={open('/admin/structure')} />
-          <ListRow glyph={CalendarClock} label={t('admin.spaces')} onPress={open('/admin/spaces')} />
-          <ListRow glyph={SquareParking} label={t('admin.spots')} onPress={open('/admin/spots')} />
+          <ListRow icon={Building2} label={t('admin.structure')} onPress={open('/admin/structure')} />
+          <ListRow icon={CalendarClock} label={t('admin.spaces')} onPress={open('/admin/spaces')} />
+          <ListRow icon={SquareParking} label={t('admin.spots')} onPress={open('/admin/spots')} />
         </ListGroup>
       </ScrollBody>
     </StackScreen>

@@ -8,7 +8,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
@@ -39,9 +39,9 @@ export default function JoinCodeRoute(): ReactNode {
           <>
             <ScrollBody>
               <Column gap="lg" align="center">
-                <Words kind="title" centred>
+                <AppText kind="title" centred>
                   {estate.name}
-                </Words>
+                </AppText>
                 {/* White in dark mode too, or scanners would not find it. */}
                 <View
                   accessible
@@ -51,12 +51,12 @@ export default function JoinCodeRoute(): ReactNode {
                 >
                   <QRCode value={link} size={220} />
                 </View>
-                <Words kind="lead" selectable testID="join-code">
+                <AppText kind="lead" selectable testID="join-code">
                   {groupCode(joinCode)}
-                </Words>
-                <Words ink="second" centred>
+                </AppText>
+                <AppText color="second" centred>
                   {t('admin.joinCodeBody')}
-                </Words>
+                </AppText>
               </Column>
             </ScrollBody>
             <StickyBar>

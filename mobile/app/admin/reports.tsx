@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportCard } from '@/components/admin/ReportCard';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { usePages } from '@/hooks/useApi';
 
@@ -14,7 +14,7 @@ export default function ReportsRoute(): ReactNode {
     <StackScreen title={t('admin.reports')} list="/admin">
       <PagedList
         paged={usePages(reportApi.queue, {})}
-        empty={<BlankSlate glyph={Flag} title={t('admin.noReports')} body={t('admin.noReportsBody')} />}
+        empty={<EmptyView icon={Flag} title={t('admin.noReports')} body={t('admin.noReportsBody')} />}
         renderItem={(item) => <ReportCard item={item} />}
       />
     </StackScreen>

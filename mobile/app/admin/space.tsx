@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { SpaceForm } from '@/components/reservations/SpaceForm';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { useManagedSpaces } from '@/hooks/useReservations';
 
@@ -18,7 +18,7 @@ function ExistingSpace({ id }: { id: string }): ReactNode {
         space ? (
           <SpaceForm space={space} />
         ) : (
-          <BlankSlate glyph={SearchX} title={t('refusals.not_found')} body={t('common.gone')} />
+          <EmptyView icon={SearchX} title={t('refusals.not_found')} body={t('common.gone')} />
         )
       }
     </Loaded>

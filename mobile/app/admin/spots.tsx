@@ -3,7 +3,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -33,7 +33,7 @@ export default function SpotClaimsRoute(): ReactNode {
       <PagedList
         paged={claims}
         header={<SearchField label={t('admin.spotSearch')} value={search} onChangeText={setSearch} />}
-        empty={<BlankSlate glyph={SquareParking} title={t('admin.noSpots')} />}
+        empty={<EmptyView icon={SquareParking} title={t('admin.noSpots')} />}
         renderItem={({ id, label, owner: { displayName } }) => (
           <ListGroup>
             <ListRow

@@ -7,7 +7,7 @@ import { PostCard } from '@/components/feed/PostCard';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { PagedList } from '@/components/shared/PagedList';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { usePages } from '@/hooks/useApi';
 import { useNeighbour } from '@/hooks/useMembers';
 
@@ -24,11 +24,11 @@ export default function NeighbourRoute(): ReactNode {
             header={
               <>
                 <NeighbourCard person={person} />
-                <Words kind="section">{t('neighbour.posts')}</Words>
+                <AppText kind="section">{t('neighbour.posts')}</AppText>
               </>
             }
             empty={
-              <Words ink="faint">{t(person.blocked ? 'neighbour.postsHidden' : 'neighbour.noPosts')}</Words>
+              <AppText color="faint">{t(person.blocked ? 'neighbour.postsHidden' : 'neighbour.noPosts')}</AppText>
             }
             renderItem={(post) => <PostCard post={post} />}
           />

@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { LoanRow } from '@/components/parking/LoanRow';
 import { RequestCard } from '@/components/parking/RequestCard';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -35,8 +35,8 @@ export default function MyParkingRoute(): ReactNode {
         {() => (
           <ScrollBody>
             {isEmpty && (
-              <BlankSlate
-                glyph={Car}
+              <EmptyView
+                icon={Car}
                 title={t('parking.nothingMine')}
                 action={{ label: t('parking.findSpot'), onPress: () => router.dismissTo('/parking') }}
               />
@@ -69,7 +69,7 @@ export default function MyParkingRoute(): ReactNode {
               {spots.map(({ id, label, location }) => (
                 <ListRow
                   key={id}
-                  glyph={SquareParking}
+                  icon={SquareParking}
                   label={label}
                   detail={location}
                   onPress={() => router.push(`/parking/spot/${id}`)}

@@ -1,5 +1,5 @@
 import List from 'lucide-react-native/icons/list';
-import MapGlyph from 'lucide-react-native/icons/map';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState, type ReactNode } from 'react';
@@ -8,10 +8,10 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { FloatingPill } from '@/components/places/FloatingControls';
 import { MapPanel } from '@/components/places/MapPanel';
 import { PlaceCard } from '@/components/places/PlaceCard';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { PagedList } from '@/components/shared/PagedList';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useMapCentre, usePlaces } from '@/hooks/usePlaces';
 
 export default function PlacesRoute(): ReactNode {
@@ -28,18 +28,18 @@ export default function PlacesRoute(): ReactNode {
       list="/services"
       action={
         places.query.data && (
-          <GlyphButton glyph={MapPinPlus} size={24} look="brand" label={t('places.add')} onPress={aim} />
+          <IconButton icon={MapPinPlus} size={24} look="brand" label={t('places.add')} onPress={aim} />
         )
       }
     >
       {mode === 'list' ? (
         <PagedList
           paged={places}
-          header={<FloatingPill glyph={MapGlyph} label={t('places.map')} onPress={showMap} />}
+          header={<FloatingPill icon={MapIcon} label={t('places.map')} onPress={showMap} />}
           renderItem={(place) => <PlaceCard place={place} />}
           empty={
-            <BlankSlate
-              glyph={MapPin}
+            <EmptyView
+              icon={MapPin}
               title={t('places.empty')}
               body={t('places.emptyBody')}
               action={{ label: t('places.add'), onPress: aim }}
@@ -55,7 +55,7 @@ export default function PlacesRoute(): ReactNode {
               aiming={mode === 'aiming'}
               onAimed={showMap}
             >
-              <FloatingPill glyph={List} label={t('places.list')} onPress={() => setMode('list')} />
+              <FloatingPill icon={List} label={t('places.list')} onPress={() => setMode('list')} />
             </MapPanel>
           )}
         </Loaded>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { SpaceRow } from '@/components/reservations/SpaceRow';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useResident } from '@/hooks/useMe';
@@ -20,8 +20,8 @@ export default function ReservationsRoute(): ReactNode {
       <PagedList
         paged={useSpaces()}
         empty={
-          <BlankSlate
-            glyph={CalendarDays}
+          <EmptyView
+            icon={CalendarDays}
             title={t('reservations.noSpaces')}
             body={t('reservations.noSpacesBody')}
             action={isAdmin ? addSpace : undefined}

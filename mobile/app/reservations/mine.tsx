@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BookingRow } from '@/components/reservations/BookingRow';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { Segments } from '@/components/ui/Segments';
 import { useBookings } from '@/hooks/useReservations';
@@ -26,8 +26,8 @@ export default function MyBookingsRoute(): ReactNode {
           />
         }
         empty={
-          <BlankSlate
-            glyph={CalendarCheck}
+          <EmptyView
+            icon={CalendarCheck}
             title={t(when === 'coming' ? 'reservations.noneComing' : 'reservations.nonePast')}
             action={{ label: t('reservations.findSpace'), onPress: () => router.dismissTo('/reservations') }}
           />

@@ -4,7 +4,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useWrite } from '@/hooks/useApi';
 import { ApplicantCard } from './ApplicantCard';
 
@@ -23,11 +23,11 @@ export function JoinRequestCard({ request, selected, onToggle }: JoinRequestCard
     <ApplicantCard
       request={request}
       trailing={
-        <GlyphButton
+        <IconButton
           role="checkbox"
           aria-checked={selected}
           label={t('admin.selectName', { name })}
-          glyph={selected ? SquareCheck : Square}
+          icon={selected ? SquareCheck : Square}
           look={selected ? 'brand' : 'bare'}
           size={24}
           onPress={onToggle}

@@ -54,12 +54,12 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
           label={t('admin.manageName', { name })}
           actions={[
             {
-              glyph: isAdmin ? ShieldOff : ShieldCheck,
+              icon: isAdmin ? ShieldOff : ShieldCheck,
               label: roleChange.action,
               onPress: changeRole,
             },
             !isMe && {
-              glyph: UserMinus,
+              icon: UserMinus,
               label: t('admin.removeMember'),
               destructive: true,
               onPress: askAndRemove,

@@ -2,7 +2,7 @@ import type { AdminMembership } from '@estate/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, type BlankSlateProps } from '@/components/shared/BlankSlate';
+import { EmptyView, type EmptyViewProps } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import type { MembershipSearch } from '@/hooks/useMemberships';
@@ -10,19 +10,19 @@ import type { MembershipSearch } from '@/hooks/useMemberships';
 interface MembershipListProps {
   people: MembershipSearch;
   /** Shown when the list is empty though nothing is searched for. */
-  blank?: BlankSlateProps;
+  blank?: EmptyViewProps;
   renderItem(membership: AdminMembership): ReactNode;
 }
 
 export function MembershipList({ people, blank, renderItem }: MembershipListProps): ReactNode {
   const { t } = useTranslation();
   const { search, setSearch } = people;
-  const noMatch = { glyph: SearchX, title: t('admin.noMatch'), body: t('admin.noMatchBody') };
+  const noMatch = { icon: SearchX, title: t('admin.noMatch'), body: t('admin.noMatchBody') };
   return (
     <PagedList
       paged={people}
       header={<SearchField label={t('admin.peopleSearch')} value={search} onChangeText={setSearch} />}
-      empty={<BlankSlate {...(blank && !search ? blank : noMatch)} />}
+      empty={<EmptyView {...(blank && !search ? blank : noMatch)} />}
       renderItem={renderItem}
     />
   );

@@ -34,7 +34,7 @@ export function Rejections(): ReactNode {
   return (
     <MembershipList
       people={useMembershipSearch('rejected')}
-      blank={{ glyph: UserX, title: t('admin.noRejections'), body: t('admin.noRejectionsBody') }}
+      blank={{ icon: UserX, title: t('admin.noRejections'), body: t('admin.noRejectionsBody') }}
       renderItem={(request) => <RejectionCard request={request} />}
     />
   );

@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { confirm } from '@/lib/utils/confirm';
 
@@ -26,7 +26,7 @@ export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
       <Row>
         <PersonLine person={item.author} details={[t(`admin.reportedKinds.${item.kind}`)]} />
       </Row>
-      <Words numberOfLines={6}>{item.preview}</Words>
+      <AppText numberOfLines={6}>{item.preview}</AppText>
       {item.reports.map(({ reporter, reason }) => (
         <Callout
           key={reporter.id}

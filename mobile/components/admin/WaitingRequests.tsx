@@ -32,7 +32,7 @@ export function WaitingRequests(): ReactNode {
       <MembershipList
         people={requests}
         blank={{
-          glyph: UserPlus,
+          icon: UserPlus,
           title: t('admin.noJoins'),
           body: t('admin.noJoinsBody'),
           action: { label: t('admin.showJoinCode'), onPress: () => router.push('/admin/join-code') },

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import mark from '@/assets/mark.png';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { brandGradient } from '@/constants/theme';
 
 export function SignInHero(): ReactNode {
@@ -18,9 +18,9 @@ export function SignInHero(): ReactNode {
       style={styles.hero}
     >
       <Image source={mark} accessibilityLabel="" style={styles.mark} />
-      <Words kind="hero" ink="onBrand">
+      <AppText kind="hero" color="onBrand">
         {t('common.appName')}
-      </Words>
+      </AppText>
     </LinearGradient>
   );
 }

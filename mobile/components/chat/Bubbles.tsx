@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { deliver } from '@/lib/chat/sending';
 import { formatMessage } from '@/lib/chat/format';
@@ -25,25 +25,25 @@ function Bubble({ body, note, mine, sender }: BubbleProps): ReactNode {
   return (
     <View testID="bubble" style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
       {sender ? (
-        <Words kind="tag" ink="brand" numberOfLines={1}>
+        <AppText kind="tag" color="brand" numberOfLines={1}>
           {sender}
-        </Words>
+        </AppText>
       ) : null}
-      <Words ink={mine ? 'onBrand' : 'main'} selectable>
+      <AppText color={mine ? 'onBrand' : 'main'} selectable>
         {body}
-      </Words>
-      <Words kind="meta" ink={mine ? 'onBrand' : 'faint'} style={styles.note}>
+      </AppText>
+      <AppText kind="meta" color={mine ? 'onBrand' : 'faint'} style={styles.note}>
         {note}
-      </Words>
+      </AppText>
     </View>
   );
 }
 
 function CentredLine({ text }: { text: string }): ReactNode {
   return (
-    <Words kind="meta" ink="faint" centred style={useStyles(sheets).line}>
+    <AppText kind="meta" color="faint" centred style={useStyles(sheets).line}>
       {text}
-    </Words>
+    </AppText>
   );
 }
 
@@ -97,7 +97,7 @@ export function PendingMessage({ message }: { message: UnsentMessage }): ReactNo
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   bubble: {
     maxWidth: '82%',
     marginVertical: 3,
@@ -105,13 +105,13 @@ const sheets = themed((hues) => ({
     paddingVertical: space.sm,
     borderRadius: corners.lg,
   },
-  mine: { alignSelf: 'flex-end', borderBottomRightRadius: corners.xs, backgroundColor: hues.brandFill },
+  mine: { alignSelf: 'flex-end', borderBottomRightRadius: corners.xs, backgroundColor: palette.brandFill },
   theirs: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: corners.xs,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.card,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
   },
   note: { alignSelf: 'flex-end' },
   line: { paddingVertical: space.sm },

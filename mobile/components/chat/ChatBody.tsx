@@ -45,6 +45,6 @@ export function ChatBody({ conversation, hasLeft }: ChatBodyProps): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
-  subject: { borderBottomWidth: 1, borderBottomColor: hues.divider, backgroundColor: hues.card },
+const sheets = themed((palette) => ({
+  subject: { borderBottomWidth: 1, borderBottomColor: palette.divider, backgroundColor: palette.card },
 }));

@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
@@ -46,7 +46,7 @@ export function ChatHistory({
     return (
       <Column grow>
         <Loaded query={transcript}>
-          {() => <BlankSlate glyph={MessageCircle} title={t('chat.start')} />}
+          {() => <EmptyView icon={MessageCircle} title={t('chat.start')} />}
         </Loaded>
       </Column>
     );

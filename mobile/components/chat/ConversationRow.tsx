@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
+import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useResident } from '@/hooks/useMe';
 import { titleOf, formatPreview, formatSubject } from '@/lib/chat/format';
@@ -16,7 +16,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   return (
     <InboxRow
       avatar={
-        partner ? <Avatar person={partner} size={44} /> : <GlyphDisc glyph={Users} accent="info" size={44} />
+        partner ? <Avatar person={partner} size={44} /> : <IconDisc icon={Users} accent="info" size={44} />
       }
       title={titleOf(conversation)}
       context={formatSubject(conversation)}

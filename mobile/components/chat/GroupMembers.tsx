@@ -8,8 +8,8 @@ import { StickyBar } from '@/components/layout/ScreenFrame';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Words } from '@/components/ui/Words';
+import { IconButton } from '@/components/ui/IconButton';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
@@ -44,8 +44,8 @@ function MemberRow({ group: { id, creatorId }, member }: GroupProps & { member: 
         details={[isMe && t('common.you'), userId === creatorId && t('chat.group.creator')]}
       />
       {creatorId === user.id && !isMe && (
-        <GlyphButton
-          glyph={UserMinus}
+        <IconButton
+          icon={UserMinus}
           label={t('chat.group.remove', { name })}
           disabled={remove.pending}
           onPress={askAndRemove}
@@ -101,8 +101,8 @@ export function GroupMembers({ group }: GroupProps): ReactNode {
         renderItem={({ item }) => <MemberRow group={group} member={item} />}
         ListHeaderComponent={
           <Column gap="xs" style={styles.heading}>
-            <Words kind="title">{titleOf(group)}</Words>
-            <Words ink="second">{t('chat.group.count', { count: members.length })}</Words>
+            <AppText kind="title">{titleOf(group)}</AppText>
+            <AppText color="second">{t('chat.group.count', { count: members.length })}</AppText>
           </Column>
         }
         windowSize={7}

@@ -8,7 +8,7 @@ import { StickyBar } from '@/components/layout/ScreenFrame';
 import { CharacterCount } from '@/components/shared/CharacterCount';
 import { Callout } from '@/components/ui/Callout';
 import { Column, Row } from '@/components/ui/Flex';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { GrowingInput } from '@/components/ui/GrowingInput';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { sendMessage } from '@/lib/chat/sending';
@@ -50,8 +50,8 @@ export function MessageComposer({ conversationId }: { conversationId: string }):
             onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
           />
         </Column>
-        <GlyphButton
-          glyph={SendHorizontal}
+        <IconButton
+          icon={SendHorizontal}
           look="filled"
           size={22}
           label={t('chat.send')}

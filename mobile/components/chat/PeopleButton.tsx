@@ -5,15 +5,15 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openNeighbour } from '@/components/shared/PersonLine';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 
 /** Leads from a chat to who is in it. */
 export function PeopleButton({ conversation: { id, partner } }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   if (!partner)
     return (
-      <GlyphButton
-        glyph={Users}
+      <IconButton
+        icon={Users}
         look="brand"
         label={t('chat.group.members')}
         onPress={() => router.push(`/chat/members/${id}`)}
@@ -21,8 +21,8 @@ export function PeopleButton({ conversation: { id, partner } }: { conversation: 
     );
   if (!partner.active) return null;
   return (
-    <GlyphButton
-      glyph={User}
+    <IconButton
+      icon={User}
       look="brand"
       label={t('chat.aboutPartner', { name: partner.displayName })}
       onPress={() => openNeighbour(partner.id)}

@@ -9,13 +9,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView } from 'react-native';
 import type { Bound } from '@/components/forms/Fields';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { SearchField } from '@/components/ui/SearchField';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/constants/theme';
@@ -36,7 +36,7 @@ function PersonChoice({ member, chosen, hasNamesake, onPress }: PersonChoiceProp
   return (
     <Tappable role="checkbox" aria-checked={chosen} style={useStyles(sheets).row} onPress={onPress}>
       <PersonLine person={member} opensCard={false} details={details} />
-      <Glyph shape={chosen ? CircleCheck : Circle} size={22} ink={chosen ? 'brand' : 'faint'} />
+      <AppIcon shape={chosen ? CircleCheck : Circle} size={22} color={chosen ? 'brand' : 'faint'} />
     </Tappable>
   );
 }
@@ -70,7 +70,7 @@ function ChosenPeople({ ids, members, onDrop }: ChosenPeopleProps): ReactNode {
           key={id}
           role="button"
           chosen
-          glyph={X}
+          icon={X}
           label={names.get(id) ?? t('neighbour.left')}
           onPress={() => onDrop(id)}
         />
@@ -109,8 +109,8 @@ export function PeoplePicker<Values extends FieldValues>({
   const matches = find(typed);
   const lack = matches.length > 0 ? 'allIn' : typed ? 'noMatches' : 'nobody';
   const empty = (
-    <BlankSlate
-      glyph={lack === 'noMatches' ? SearchX : Users}
+    <EmptyView
+      icon={lack === 'noMatches' ? SearchX : Users}
       title={t(`chat.picker.${lack}`)}
       body={t(`chat.picker.${lack}Body`)}
     />
@@ -146,13 +146,13 @@ export function PeoplePicker<Values extends FieldValues>({
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   top: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
-    borderBottomColor: hues.divider,
-    backgroundColor: hues.card,
+    borderBottomColor: palette.divider,
+    backgroundColor: palette.card,
   },
   chips: { gap: space.sm },
   list: { flexGrow: 1 },

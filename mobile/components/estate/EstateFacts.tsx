@@ -9,7 +9,7 @@ import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Column } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { phaseNameOf } from '@/lib/estate/format';
 
@@ -19,10 +19,10 @@ export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNo
   const { buildingId } = useResident().membership;
   return (
     <ScrollBody>
-      <Words kind="title">{name}</Words>
+      <AppText kind="title">{name}</AppText>
       <ListGroup>
         <ListRow
-          glyph={BallotBox}
+          icon={BallotBox}
           label={t('votes.title')}
           detail={t('estate.votesDetail')}
           onPress={() => router.push('/votes')}
@@ -30,14 +30,14 @@ export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNo
       </ListGroup>
       <ListGroup label={t('estate.phases')}>
         {phases.map((phase) => (
-          <ListRow key={phase.id} glyph={Layers} label={phase.name} detail={phase.description} />
+          <ListRow key={phase.id} icon={Layers} label={phase.name} detail={phase.description} />
         ))}
       </ListGroup>
       <ListGroup label={t('estate.buildings')}>
         {buildings.map((building) => (
           <ListRow
             key={building.id}
-            glyph={House}
+            icon={House}
             label={building.name}
             detail={phaseNameOf(building, phases)}
             trailing={building.id === buildingId && <Tag label={t('estate.yourBuilding')} accent="brand" />}
@@ -46,9 +46,9 @@ export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNo
       </ListGroup>
       <ListGroup label={t('estate.administration')}>
         <Column padding="lg">
-          <Words selectable ink={contacts ? 'main' : 'faint'}>
+          <AppText selectable color={contacts ? 'main' : 'faint'}>
             {contacts || t('estate.noContacts')}
-          </Words>
+          </AppText>
         </Column>
       </ListGroup>
     </ScrollBody>

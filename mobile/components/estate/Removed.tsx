@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 
 /** In place of the form of a phase or building that the estate no longer has. */
 export function Removed(): ReactNode {
   const { t } = useTranslation();
-  return <BlankSlate glyph={SearchX} title={t('refusals.not_found')} body={t('common.gone')} />;
+  return <EmptyView icon={SearchX} title={t('refusals.not_found')} body={t('common.gone')} />;
 }

@@ -21,19 +21,19 @@ export function StructureMenu({
     <ScrollBody>
       <ListGroup label={t('estate.administration')}>
         <ListRow
-          glyph={contacts ? Pencil : Plus}
+          icon={contacts ? Pencil : Plus}
           label={t(contacts ? 'estate.editContacts' : 'estate.addContacts')}
           onPress={open('/admin/contacts')}
         />
       </ListGroup>
       <ListGroup label={t('estate.phases')}>
-        <ListRow glyph={Plus} label={t('estate.addPhase')} onPress={open('/admin/phase')} />
+        <ListRow icon={Plus} label={t('estate.addPhase')} onPress={open('/admin/phase')} />
         {phases.map(({ id, name }) => (
           <ListRow key={id} label={name} onPress={open(`/admin/phase?id=${id}`)} />
         ))}
       </ListGroup>
       <ListGroup label={t('estate.buildings')}>
-        <ListRow glyph={Plus} label={t('estate.addBuildings')} onPress={open('/admin/building')} />
+        <ListRow icon={Plus} label={t('estate.addBuildings')} onPress={open('/admin/building')} />
         {buildings.map((building) => (
           <ListRow
             key={building.id}

@@ -10,8 +10,8 @@ import { MentionPicker } from '@/components/mentions/MentionPicker';
 import { CharacterCount } from '@/components/shared/CharacterCount';
 import { Callout } from '@/components/ui/Callout';
 import { Column, Row } from '@/components/ui/Flex';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Words } from '@/components/ui/Words';
+import { IconButton } from '@/components/ui/IconButton';
+import { AppText } from '@/components/ui/AppText';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { useRichField } from '@/hooks/useRichField';
@@ -66,12 +66,12 @@ export function CommentComposer({ postId, threadIds, target, onDone }: CommentCo
       <StickyBar>
         {target && (
           <Row style={{ marginVertical: -8 }}>
-            <Words kind="fact" ink="second" numberOfLines={1} grow>
+            <AppText kind="fact" color="second" numberOfLines={1} grow>
               {edited
                 ? t('comments.editing')
                 : t('comments.replyingTo', { name: target.comment.author?.displayName ?? '' })}
-            </Words>
-            <GlyphButton glyph={X} size={16} label={t('common.cancel')} onPress={() => onDone()} />
+            </AppText>
+            <IconButton icon={X} size={16} label={t('common.cancel')} onPress={() => onDone()} />
           </Row>
         )}
         {form.failure && <Callout accent="danger" text={error ?? form.failure} />}
@@ -84,8 +84,8 @@ export function CommentComposer({ postId, threadIds, target, onDone }: CommentCo
               maxHeight={136}
             />
           </Column>
-          <GlyphButton
-            glyph={SendHorizontal}
+          <IconButton
+            icon={SendHorizontal}
             look="filled"
             size={22}
             label={t('comments.send')}

@@ -5,12 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RichWords } from '@/components/mentions/RichWords';
+import { LinkedText } from '@/components/mentions/LinkedText';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { reportAction } from '@/components/shared/report-action';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
 import { useCommentWrite } from '@/hooks/usePosts';
@@ -34,9 +34,9 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
 
   if (!author) {
     return (
-      <Words kind="small" ink="faint" style={styles.placeholder}>
+      <AppText kind="small" color="faint" style={styles.placeholder}>
         {t(comment.deleted ? 'comments.deleted' : 'comments.hidden')}
-      </Words>
+      </AppText>
     );
   }
 
@@ -53,8 +53,8 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
     >
       <View style={styles.byline}>
         <PersonLine person={author} size={32} details={formatWrittenAt(comment)} />
-        <GlyphButton
-          glyph={Reply}
+        <IconButton
+          icon={Reply}
           size={18}
           label={t('comments.replyTo', { name: author.displayName })}
           onPress={onReply}
@@ -63,23 +63,23 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
           title={t('comments.one')}
           label={t('comments.actions')}
           actions={[
-            mayChange && { label: t('common.edit'), glyph: Pencil, onPress: onEdit },
+            mayChange && { label: t('common.edit'), icon: Pencil, onPress: onEdit },
             author.id !== user.id && reportAction('comment', id),
             mayChange && {
               label: t('common.delete'),
-              glyph: Trash,
+              icon: Trash,
               destructive: true,
               onPress: deleteComment,
             },
           ]}
         />
       </View>
-      <RichWords rich={comment} folds />
+      <LinkedText rich={comment} folds />
     </View>
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   comment: {
     paddingHorizontal: space.md,
     gap: space.xs,
@@ -87,11 +87,11 @@ const sheets = themed((hues) => ({
     paddingBottom: space.md,
     borderRadius: corners.lg,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.card,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
   },
   reply: { marginLeft: space.xl, marginTop: -space.xs },
-  highlighted: { borderColor: hues.brand },
+  highlighted: { borderColor: palette.brand },
   byline: { flexDirection: 'row', marginRight: -space.md },
   placeholder: { padding: space.md, fontStyle: 'italic' },
 }));

@@ -75,7 +75,7 @@ export function FeedFilters(): ReactNode {
         />
         <ChoiceChip
           role="checkbox"
-          glyph={AtSign}
+          icon={AtSign}
           label={t('feed.mentionsMe')}
           chosen={mentionsMe}
           onPress={() => choose({ mentionsMe: mentionsMe ? undefined : true })}
@@ -93,12 +93,12 @@ export function FeedFilters(): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   frame: {
     paddingBottom: space.xs,
     borderBottomWidth: 1,
-    borderBottomColor: hues.divider,
-    backgroundColor: hues.card,
+    borderBottomColor: palette.divider,
+    backgroundColor: palette.card,
   },
   search: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   strip: { gap: space.sm, paddingHorizontal: space.lg },

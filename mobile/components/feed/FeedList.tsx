@@ -6,7 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { Placeholder } from '@/components/shared/Placeholder';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -38,14 +38,14 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
   if (waits) return <Placeholder />;
 
   const empty = isFiltered ? (
-    <BlankSlate
-      glyph={SearchX}
+    <EmptyView
+      icon={SearchX}
       title={t('feed.noMatches')}
       action={{ label: t('feed.clearFilters'), onPress: () => resetFeedFilter() }}
     />
   ) : (
-    <BlankSlate
-      glyph={Newspaper}
+    <EmptyView
+      icon={Newspaper}
       title={t('feed.empty')}
       action={{ label: t('feed.writeFirst'), onPress: () => router.push('/post/new') }}
     />
@@ -67,7 +67,7 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
       {feed.hasNews && (
         <ActionButton
           compact
-          glyph={ArrowUp}
+          icon={ArrowUp}
           label={t('feed.newPosts')}
           style={styles.pill}
           onPress={() => feed.showNews().then(toTop)}

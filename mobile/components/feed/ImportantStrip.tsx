@@ -11,7 +11,7 @@ export function ImportantStrip(): ReactNode {
   return useImportantPosts().map(({ id, text }) => (
     <Strip
       key={id}
-      glyph={Megaphone}
+      icon={Megaphone}
       accent="coral"
       lead={t('feed.important')}
       text={text.replace(/\s+/g, ' ')}

@@ -8,7 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { useBlockWrite } from '@/hooks/useMembers';
 import { confirm } from '@/lib/utils/confirm';
@@ -34,10 +34,10 @@ export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card>
     <Card>
       <Column gap="xs" align="center">
         <Avatar person={person} size={80} />
-        <Words kind="title" centred>
+        <AppText kind="title" centred>
           {name}
-        </Words>
-        <Words ink="second">{active ? person.buildingName : t('neighbour.left')}</Words>
+        </AppText>
+        <AppText color="second">{active ? person.buildingName : t('neighbour.left')}</AppText>
       </Column>
       {blocked && <Callout accent="warning" text={t('neighbour.blocked')} />}
       {id !== user.id && (
@@ -66,7 +66,7 @@ export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card>
               grow
               compact
               look="filled"
-              glyph={MessageCircle}
+              icon={MessageCircle}
               label={t('neighbour.message')}
               about={{ memberIds: [id] }}
             />

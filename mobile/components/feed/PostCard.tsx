@@ -5,15 +5,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RichWords } from '@/components/mentions/RichWords';
+import { LinkedText } from '@/components/mentions/LinkedText';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { space, type Accent } from '@/constants/theme';
 import { formatWrittenAt } from '@/lib/feed/format';
 import { PostMenu } from './PostMenu';
@@ -39,7 +39,7 @@ function PostTags({ post: { category, important, resolved } }: { post: Post }): 
     <Row gap="xs" wrap>
       {important && <Tag label={t('feed.important')} accent="coral" />}
       <Tag label={t(`feed.categories.${category}`)} accent={ACCENTS[category]} />
-      {resolved && <Tag label={t('feed.resolved')} accent="success" glyph={Check} />}
+      {resolved && <Tag label={t('feed.resolved')} accent="success" icon={Check} />}
     </Row>
   );
 }
@@ -60,7 +60,7 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
             <PostMenu post={post} onDeleted={detail?.onDeleted} />
           </Row>
           <PostTags post={post} />
-          <RichWords rich={post} folds={!detail} />
+          <LinkedText rich={post} folds={!detail} />
         </Column>
         <PhotoCarousel photos={post.photos} large={Boolean(detail)} />
         <Row gap="xs" wrap style={styles.bottom}>
@@ -68,9 +68,9 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
           {detail ? (
             hasReactions && (
               <Tappable style={styles.last} onPress={() => setShowReactors(true)}>
-                <Words kind="chip" ink="brand">
+                <AppText kind="chip" color="brand">
                   {t('feed.whoReacted')}
-                </Words>
+                </AppText>
               </Tappable>
             )
           ) : (
@@ -79,10 +79,10 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
               style={styles.last}
               onPress={open}
             >
-              <Glyph shape={MessageCircle} size={18} />
-              <Words kind="chip" ink="second">
+              <AppIcon shape={MessageCircle} size={18} />
+              <AppText kind="chip" color="second">
                 {post.commentCount}
-              </Words>
+              </AppText>
             </Tappable>
           )}
         </Row>

@@ -43,18 +43,18 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?(): void }
         isMine &&
           isResolvable(category) && {
             label: t(resolved ? 'feed.markUnresolved' : 'feed.markResolved'),
-            glyph: CircleCheck,
+            icon: CircleCheck,
             onPress: () => resolve.run({ id, resolved: !resolved }),
           },
         (isAdmin || (isMine && category !== 'announcement')) && {
           label: t('common.edit'),
-          glyph: Pencil,
+          icon: Pencil,
           onPress: () => router.push({ pathname: '/post/edit', params: { id } }),
         },
         !isMine && reportAction('post', id),
         (isMine || isAdmin) && {
           label: t('common.delete'),
-          glyph: Trash,
+          icon: Trash,
           destructive: true,
           onPress: deletePost,
         },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { goBack } from '@/components/layout/Headers';
 import { PagedList } from '@/components/shared/PagedList';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useComments } from '@/hooks/usePosts';
 import { CommentComposer, type CommentTarget } from './CommentComposer';
 import { CommentRow } from './CommentRow';
@@ -53,14 +53,14 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
         header={
           <>
             <PostCard post={post} detail={DETAIL} />
-            <Words kind="section">
+            <AppText kind="section">
               {post.commentCount > 0
                 ? t('feed.commentCount', { count: post.commentCount })
                 : t('comments.title')}
-            </Words>
+            </AppText>
           </>
         }
-        empty={<Words ink="faint">{t('comments.empty')}</Words>}
+        empty={<AppText color="faint">{t('comments.empty')}</AppText>}
         renderItem={(comment) => (
           <CommentRow
             comment={comment}

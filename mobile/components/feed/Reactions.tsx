@@ -8,10 +8,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { toggleReaction } from '@/lib/feed/reactions';
 import { themed, useStyles } from '@/lib/theme';
 
@@ -30,16 +30,16 @@ export function ReactionButtons({ post, onLongPress }: { post: Post; onLongPress
         aria-label={t('feed.reactionCount', { name: t(`feed.reactions.${kind}`), count })}
         onLongPress={onLongPress}
         onPress={() => {
-          feel.choice();
+          haptics.choice();
           toggleReaction(post, kind);
         }}
       >
         <View style={[styles.pill, mine && styles.mine]}>
-          <Words kind="small">{EMOJI[kind]}</Words>
+          <AppText kind="small">{EMOJI[kind]}</AppText>
           {count > 0 && (
-            <Words kind="chip" ink={mine ? 'brand' : 'second'}>
+            <AppText kind="chip" color={mine ? 'brand' : 'second'}>
               {count}
-            </Words>
+            </AppText>
           )}
         </View>
       </Tappable>
@@ -49,7 +49,7 @@ export function ReactionButtons({ post, onLongPress }: { post: Post; onLongPress
 
 export function ReactorsSheet({ postId, onClose }: { postId: string; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { items, query } = usePages(postApi.reactions, { id: postId }, { fleeting: true, staleTime: 0 });
+  const { items, query } = usePages(postApi.reactions, { id: postId }, { transient: true, staleTime: 0 });
   return (
     <Sheet title={t('feed.whoReacted')} onClose={onClose}>
       <Loaded query={query}>
@@ -62,7 +62,7 @@ export function ReactorsSheet({ postId, onClose }: { postId: string; onClose(): 
                 label={person.displayName}
                 detail={person.buildingName}
                 leading={<Avatar person={person} size={32} />}
-                trailing={<Words kind="input">{EMOJI[kind]}</Words>}
+                trailing={<AppText kind="input">{EMOJI[kind]}</AppText>}
               />
             ))}
             {query.hasNextPage && (
@@ -75,7 +75,7 @@ export function ReactorsSheet({ postId, onClose }: { postId: string; onClose(): 
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   pill: {
     flexDirection: 'row',
     justifyContent: 'center',
@@ -85,8 +85,8 @@ const sheets = themed((hues) => ({
     paddingVertical: 5,
     borderRadius: corners.pill,
     borderWidth: 1,
-    borderColor: hues.sunken,
-    backgroundColor: hues.sunken,
+    borderColor: palette.sunken,
+    backgroundColor: palette.sunken,
   },
-  mine: { borderColor: hues.brand, backgroundColor: hues.brandTint },
+  mine: { borderColor: palette.brand, backgroundColor: palette.brandTint },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
 import { NewcomerCard } from './NewcomerCard';
@@ -15,9 +15,9 @@ export function NewNeighbours(): ReactNode {
   if (items.length === 0) return null;
   return (
     <Column gap="sm">
-      <Words kind="overline" ink="faint">
+      <AppText kind="overline" color="faint">
         {t('greetings.title')}
-      </Words>
+      </AppText>
       <FlatList
         horizontal
         testID="newcomers"

@@ -8,8 +8,8 @@ import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
-import { Words } from '@/components/ui/Words';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space, TOUCH_TARGET } from '@/constants/theme';
 import { useGreet } from '@/hooks/useGreetings';
 import { themed, useStyles } from '@/lib/theme';
@@ -26,10 +26,10 @@ function SaidHi({ name }: { name: string }): ReactNode {
       gap="xs"
       style={useStyles(sheets).said}
     >
-      <Glyph shape={Check} size={14} ink="second" />
-      <Words kind="label" ink="second">
+      <AppIcon shape={Check} size={14} color="second" />
+      <AppText kind="label" color="second">
         {t('greetings.saidHi')}
-      </Words>
+      </AppText>
     </Row>
   );
 }
@@ -77,7 +77,7 @@ export function NewcomerCard({ newcomer }: { newcomer: Newcomer }): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   card: {
     flexDirection: 'row',
     flexGrow: 1,
@@ -91,6 +91,6 @@ const sheets = themed((hues) => ({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.sm,
     borderRadius: corners.md,
-    backgroundColor: hues.sunken,
+    backgroundColor: palette.sunken,
   },
 }));

@@ -44,7 +44,7 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
         <ActionButton
           compact
           look="outlined"
-          glyph={LocateFixed}
+          icon={LocateFixed}
           label={t('founding.useMyPosition')}
           busy={locating}
           onPress={locate}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StepHeading } from '@/components/layout/StepHeading';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { GlyphDisc } from '@/components/ui/Avatar';
+import { IconDisc } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
 import { OptionCard } from '@/components/ui/OptionCard';
@@ -80,7 +80,7 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
         <OptionCard
           label={t('join.scan')}
           hint={t('join.scanHint')}
-          leading={<GlyphDisc glyph={ScanLine} />}
+          leading={<IconDisc icon={ScanLine} />}
           onPress={() => setCamera('on')}
         />
       )}
@@ -105,7 +105,7 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
       <OptionCard
         label={t('join.create')}
         hint={t('join.createHint')}
-        leading={<GlyphDisc glyph={Building} />}
+        leading={<IconDisc icon={Building} />}
         onPress={() => router.push('/join/create')}
       />
     </ScrollBody>

@@ -18,9 +18,9 @@ export function OutsiderHeader(): ReactNode {
       <MenuButton
         title={t('profile.account')}
         actions={[
-          { glyph: LogOut, label: t('common.signOut'), onPress: signOut },
+          { icon: LogOut, label: t('common.signOut'), onPress: signOut },
           {
-            glyph: Trash2,
+            icon: Trash2,
             label: t('profile.delete.action'),
             destructive: true,
             onPress: () => deleteAccount().catch(showFailure),

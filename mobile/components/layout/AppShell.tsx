@@ -14,20 +14,20 @@ import { PlatformRoot } from './PlatformRoot';
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles(sheets);
   const dark = useIsDark();
-  const hues = usePalette();
+  const palette = usePalette();
   const navigationTheme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return {
       ...base,
       colors: {
         ...base.colors,
-        primary: hues.brand,
-        background: hues.screen,
-        card: hues.card,
-        border: hues.divider,
+        primary: palette.brand,
+        background: palette.screen,
+        card: palette.card,
+        border: palette.divider,
       },
     };
-  }, [dark, hues]);
+  }, [dark, palette]);
 
   return (
     <QueryClientProvider client={queryClient}>
@@ -47,13 +47,13 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: hues.sunken },
+const sheets = themed((palette) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: palette.sunken },
   column: {
     flex: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    backgroundColor: hues.screen,
-    boxShadow: `0 0 0 1px ${hues.divider}`,
+    backgroundColor: palette.screen,
+    boxShadow: `0 0 0 1px ${palette.divider}`,
   },
 }));

@@ -4,8 +4,8 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Words } from '@/components/ui/Words';
+import { IconButton } from '@/components/ui/IconButton';
+import { AppText } from '@/components/ui/AppText';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 
@@ -19,9 +19,9 @@ export function TabHeader({ title, children }: { title: string; children?: React
   const styles = useStyles(sheets);
   return (
     <Row gap="xs" style={[styles.bar, styles.tab]}>
-      <Words kind="lead" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} grow>
+      <AppText kind="lead" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} grow>
         {title}
-      </Words>
+      </AppText>
       {children}
     </Row>
   );
@@ -61,11 +61,11 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
 
   return (
     <Row style={[styles.bar, styles.stack]}>
-      <GlyphButton glyph={ChevronLeft} size={24} look="brand" label={t('common.back')} onPress={back} />
+      <IconButton icon={ChevronLeft} size={24} look="brand" label={t('common.back')} onPress={back} />
       {hasRoomToCentre && <View style={{ width: Math.max(0, actionWidth - TOUCH_TARGET) }} />}
-      <Words kind="header" numberOfLines={2} centred grow style={styles.title}>
+      <AppText kind="header" numberOfLines={2} centred grow style={styles.title}>
         {title}
-      </Words>
+      </AppText>
       <View style={styles.action} onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
         {children}
       </View>
@@ -73,8 +73,8 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
   );
 }
 
-const sheets = themed((hues) => ({
-  bar: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1, borderBottomColor: hues.divider },
+const sheets = themed((palette) => ({
+  bar: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1, borderBottomColor: palette.divider },
   tab: { paddingLeft: space.lg, paddingRight: space.md },
   stack: { gap: 0 },
   title: { paddingHorizontal: space.xs },

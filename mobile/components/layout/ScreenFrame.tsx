@@ -50,15 +50,15 @@ export function StickyBar({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
-  frame: { flex: 1, backgroundColor: hues.card },
-  content: { flex: 1, backgroundColor: hues.screen },
+const sheets = themed((palette) => ({
+  frame: { flex: 1, backgroundColor: palette.card },
+  content: { flex: 1, backgroundColor: palette.screen },
   body: { flexGrow: 1, gap: 20, padding: space.lg },
   bar: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,
-    borderTopColor: hues.divider,
-    backgroundColor: hues.card,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.card,
   },
 }));

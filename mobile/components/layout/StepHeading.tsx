@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 
@@ -18,19 +18,19 @@ export function StepHeading({ step, steps, title, body }: StepHeadingProps): Rea
   const styles = useStyles(sheets);
   return (
     <Column gap="sm">
-      <Words kind="chip" ink="faint">
+      <AppText kind="chip" color="faint">
         {t('common.step', { step, steps })}
-      </Words>
+      </AppText>
       <View style={styles.track}>
         <View style={[styles.progress, { width: `${(100 * step) / steps}%` }]} />
       </View>
-      <Words kind="title">{title}</Words>
-      {body ? <Words ink="second">{body}</Words> : null}
+      <AppText kind="title">{title}</AppText>
+      {body ? <AppText color="second">{body}</AppText> : null}
     </Column>
   );
 }
 
-const sheets = themed((hues) => ({
-  track: { marginBottom: space.sm, borderRadius: corners.pill, backgroundColor: hues.divider },
-  progress: { height: 6, borderRadius: corners.pill, backgroundColor: hues.brandFill },
+const sheets = themed((palette) => ({
+  track: { marginBottom: space.sm, borderRadius: corners.pill, backgroundColor: palette.divider },
+  progress: { height: 6, borderRadius: corners.pill, backgroundColor: palette.brandFill },
 }));

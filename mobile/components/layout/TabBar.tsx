@@ -2,17 +2,17 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
+import { AppIcon, type IconShape } from '@/components/ui/AppIcon';
 import { CountPill } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { themed, useStyles } from '@/lib/theme';
 
 export interface Tab {
   /** The route's name. */
   name: string;
   label: string;
-  glyph: GlyphShape;
+  icon: IconShape;
   unread?: number;
 }
 
@@ -33,9 +33,9 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, label, glyph, unread = 0 }) => {
+      {tabs.map(({ name, label, icon, unread = 0 }) => {
         const isOpen = state.routes[state.index]?.name === name;
-        const ink = isOpen ? 'brand' : 'faint';
+        const color = isOpen ? 'brand' : 'faint';
         return (
           <Tappable
             key={name}
@@ -45,10 +45,10 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
             style={styles.tab}
             onPress={() => open(name)}
           >
-            <Glyph shape={glyph} size={22} ink={ink} />
-            <Words kind="tag" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <AppIcon shape={icon} size={22} color={color} />
+            <AppText kind="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {label}
-            </Words>
+            </AppText>
             <View style={styles.count}>
               <CountPill count={unread} />
             </View>
@@ -59,8 +59,8 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
   );
 }
 
-const sheets = themed((hues) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: hues.divider, backgroundColor: hues.card },
+const sheets = themed((palette) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.divider, backgroundColor: palette.card },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   count: { position: 'absolute', top: 2, left: '55%' },
 }));

@@ -12,7 +12,7 @@ export function ListingChatCard({ listingId, title }: { listingId: string; title
   const status = useListing(listingId).data?.status;
   return (
     <Strip
-      glyph={ShoppingBag}
+      icon={ShoppingBag}
       accent="brand"
       lead={status === 'reserved' || status === 'sold' ? t(`market.statuses.${status}`) : undefined}
       text={title}

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ContactButton } from '@/components/chat/ContactButton';
 import { StickyBar } from '@/components/layout/ScreenFrame';
-import { RichWords } from '@/components/mentions/RichWords';
+import { LinkedText } from '@/components/mentions/LinkedText';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { formatCategory } from '@/lib/market/format';
 import { formatAge } from '@/lib/time/format';
@@ -30,15 +30,15 @@ export function ListingDetail({ listing }: { listing: Listing }): ReactNode {
         <Column gap="xl" padding="lg">
           <Column gap="sm">
             <ListingLead listing={listing} />
-            <Words kind="header">{listing.title}</Words>
+            <AppText kind="header">{listing.title}</AppText>
             <Row wrap gap="md">
-              <Fact glyph={Shapes} text={formatCategory(listing.category)} />
-              <Fact glyph={Clock} text={formatAge(listing.createdAt)} />
+              <Fact icon={Shapes} text={formatCategory(listing.category)} />
+              <Fact icon={Clock} text={formatAge(listing.createdAt)} />
             </Row>
           </Column>
           {description !== '' && (
             <Section title={t('market.description')}>
-              <RichWords folds rich={{ text: description, mentions: [] }} />
+              <LinkedText folds rich={{ text: description, mentions: [] }} />
             </Section>
           )}
           <Section title={t('market.seller')}>

@@ -4,7 +4,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { space } from '@/constants/theme';
@@ -39,8 +39,8 @@ export function ListingGrid(): ReactNode {
         initialNumToRender={4}
         renderItem={(listing) => <ListingTile listing={listing} />}
         empty={
-          <BlankSlate
-            glyph={ShoppingBag}
+          <EmptyView
+            icon={ShoppingBag}
             title={t(`market.empty.${status}`)}
             body={t('market.emptyBody')}
             action={{ label: t('market.sell'), onPress: () => router.push('/listing/new') }}
@@ -51,13 +51,13 @@ export function ListingGrid(): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   filter: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
-    borderBottomColor: hues.divider,
-    backgroundColor: hues.card,
+    borderBottomColor: palette.divider,
+    backgroundColor: palette.card,
   },
   row: { marginHorizontal: -TILE_MARGIN },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { formatListingPrice } from '@/lib/market/format';
 
@@ -17,9 +17,9 @@ export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: bo
   const { priceMinor, negotiable, status } = listing;
   return (
     <Row wrap>
-      <Words kind="title" {...(inTile && TILE_PRICE)} role="none" ink={priceMinor === 0 ? 'success' : 'main'}>
+      <AppText kind="title" {...(inTile && TILE_PRICE)} role="none" color={priceMinor === 0 ? 'success' : 'main'}>
         {formatListingPrice(priceMinor, estate)}
-      </Words>
+      </AppText>
       {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}
       {status !== 'active' && (
         <Tag accent={status === 'reserved' ? 'warning' : undefined} label={t(`market.statuses.${status}`)} />

@@ -39,13 +39,13 @@ export function ListingMenu({ listing: { id, sellerId, status } }: { listing: Li
       actions={[
         canChange && {
           label: t('common.edit'),
-          glyph: Pencil,
+          icon: Pencil,
           onPress: () => router.push({ pathname: '/listing/edit', params: { id } }),
         },
         !isMine && reportAction('listing', id),
         (canChange || isAdmin) && {
           label: t('common.remove'),
-          glyph: Trash,
+          icon: Trash,
           destructive: true,
           onPress: askAndRemove,
         },

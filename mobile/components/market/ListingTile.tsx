@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { ServerImage } from '@/components/ui/ServerImage';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 import { formatAge } from '@/lib/time/format';
@@ -26,21 +26,21 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Lis
       </View>
       <Column gap="xs" padding="md" style={styles.words}>
         <ListingLead inTile listing={listing} />
-        <Words kind="small" numberOfLines={2}>
+        <AppText kind="small" numberOfLines={2}>
           {listing.title}
-        </Words>
-        <Words kind="meta" ink="faint" numberOfLines={1} style={styles.age}>
+        </AppText>
+        <AppText kind="meta" color="faint" numberOfLines={1} style={styles.age}>
           {formatAge(listing.createdAt)}
-        </Words>
+        </AppText>
       </Column>
     </Card>
   );
 });
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   // Both tiles of a row are as tall as the taller one.
   tile: { flexGrow: 1, marginHorizontal: TILE_MARGIN },
-  cover: { aspectRatio: 1, backgroundColor: hues.sunken },
+  cover: { aspectRatio: 1, backgroundColor: palette.sunken },
   words: { flexGrow: 1 },
   age: { marginTop: 'auto' },
 }));

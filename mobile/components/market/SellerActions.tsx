@@ -24,7 +24,7 @@ export function SellerActions({ listing: { id, status } }: { listing: Listing })
       await mark.run({ id, status: 'sold' });
   }
 
-  if (status === 'sold') return <Callout glyph={Lock} text={t('market.soldBody')} />;
+  if (status === 'sold') return <Callout icon={Lock} text={t('market.soldBody')} />;
   if (status === 'active')
     return (
       <ActionButton

@@ -60,16 +60,16 @@ export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode 
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   list: {
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: ROW_HEIGHT * ROWS_SHOWN,
     borderTopWidth: 1,
-    borderTopColor: hues.divider,
-    backgroundColor: hues.card,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.card,
     ...floatingShadow,
   },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: ROW_HEIGHT, paddingHorizontal: space.lg },
-  active: { backgroundColor: hues.sunken },
+  active: { backgroundColor: palette.sunken },
 }));

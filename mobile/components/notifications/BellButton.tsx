@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useUnreadNotifications } from '@/hooks/useNotifications';
 
 export function BellButton(): ReactNode {
@@ -10,8 +10,8 @@ export function BellButton(): ReactNode {
   const count = useUnreadNotifications();
   const name = t('inbox.title');
   return (
-    <GlyphButton
-      glyph={Bell}
+    <IconButton
+      icon={Bell}
       look="sunken"
       count={count}
       label={count > 0 ? t('tabs.withUnread', { name, count }) : name}

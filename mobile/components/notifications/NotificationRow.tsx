@@ -4,7 +4,7 @@ import Car from 'lucide-react-native/icons/car';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, GlyphDisc } from '@/components/ui/Avatar';
+import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useWrite } from '@/hooks/useApi';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
@@ -26,7 +26,7 @@ export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
         item.actor ? (
           <Avatar person={item.actor} size={44} />
         ) : (
-          <GlyphDisc glyph={preferenceOf[item.kind] === 'parking' ? Car : Vote} size={44} />
+          <IconDisc icon={preferenceOf[item.kind] === 'parking' ? Car : Vote} size={44} />
         )
       }
       title={formatHeadline(item)}

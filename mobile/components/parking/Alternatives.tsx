@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Section } from '@/components/ui/Section';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useOffers } from '@/hooks/useParking';
 import { OfferCard } from './OfferCard';
 
@@ -34,7 +34,7 @@ export function Alternatives({
       <Loaded query={query} inset={false}>
         {() => (
           <>
-            {others.length === 0 && <Words ink="faint">{t('parking.nothingElse')}</Words>}
+            {others.length === 0 && <AppText color="faint">{t('parking.nothingElse')}</AppText>}
             {others.map((offer) => (
               <OfferCard key={offer.id} offer={offer} sought={{ from, to }} />
             ))}

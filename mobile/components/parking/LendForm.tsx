@@ -7,7 +7,7 @@ import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { firstSpotChoice, lendFormSchema } from '@/lib/parking/forms';
@@ -32,12 +32,12 @@ export function LendForm({ request, spots }: { request: ParkingRequest; spots: O
           <Row>
             <PersonLine person={request.requester} />
           </Row>
-          <Words kind="strong">{formatWindow(request)}</Words>
+          <AppText kind="strong">{formatWindow(request)}</AppText>
         </Card>
         <SpotChooser control={form.control} spots={spots} />
-        <Words kind="fact" ink="faint">
+        <AppText kind="fact" color="faint">
           {t('parkingRequest.lendHint')}
-        </Words>
+        </AppText>
       </ScrollBody>
       <SubmitBar form={form} label={t('parkingRequest.lend')} onPress={submit} />
     </>

@@ -12,7 +12,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
@@ -80,25 +80,25 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
       <ScrollBody>
         <Card>
           <Row>
-            <Words kind="title" grow>
+            <AppText kind="title" grow>
               {t('offer.title', { label: loan.spotLabel })}
-            </Words>
+            </AppText>
             <LoanTag loan={loan} />
           </Row>
-          <Words kind="strong">{formatWindow(loan)}</Words>
+          <AppText kind="strong">{formatWindow(loan)}</AppText>
           <SpotFacts spot={loan.spot} />
           <Row>
             <PersonLine person={other} details={[t(isBorrower ? 'loan.owner' : 'loan.borrower')]} />
-            <Words kind="strong" ink={loan.pricePerDayMinor === null ? 'success' : 'main'}>
+            <AppText kind="strong" color={loan.pricePerDayMinor === null ? 'success' : 'main'}>
               {formatEstatePrice(loan.pricePerDayMinor, estate)}
-            </Words>
+            </AppText>
           </Row>
         </Card>
         {isConfirmed && (
           <Section title={t('loan.directions')}>
-            <Words ink={loan.directions ? 'main' : 'faint'} selectable>
+            <AppText color={loan.directions ? 'main' : 'faint'} selectable>
               {loan.directions || t(isBorrower ? 'loan.noDirections' : 'loan.noOwnDirections')}
-            </Words>
+            </AppText>
           </Section>
         )}
         {isConfirmed && isBorrower ? (
@@ -106,7 +106,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
         ) : (
           loan.plate && (
             <Section title={t('loan.plate')}>
-              <Words selectable>{loan.plate}</Words>
+              <AppText selectable>{loan.plate}</AppText>
             </Section>
           )
         )}
@@ -142,7 +142,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
           {isBorrower && status === 'finished' && (
             <ActionButton
               grow
-              glyph={HeartHandshake}
+              icon={HeartHandshake}
               label={t(thanked ? 'loan.thanked' : 'loan.thank')}
               disabled={thanked}
               busy={thank.pending}

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { formatOfferTime, formatEstatePrice } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';
@@ -25,11 +25,11 @@ export function OfferLead({ offer, kind = 'lead' }: { offer: Offer; kind?: 'lead
   const { status } = offer;
   return (
     <Row gap="xs" wrap>
-      <Words kind={kind} ink={offer.free ? 'success' : 'main'} style={{ marginRight: 'auto' }}>
+      <AppText kind={kind} color={offer.free ? 'success' : 'main'} style={{ marginRight: 'auto' }}>
         {formatEstatePrice(offer.pricePerDayMinor, estate)}
-      </Words>
+      </AppText>
       {offer.owner.id === user.id && <Tag label={t('offer.yours')} accent="brand" />}
-      {status === 'open' && offer.instant && <Tag label={t('offer.instant')} accent="info" glyph={Zap} />}
+      {status === 'open' && offer.instant && <Tag label={t('offer.instant')} accent="info" icon={Zap} />}
       {status === 'open' && offer.shared && <Tag label={t('offer.shared')} />}
       {status !== 'open' && <Tag label={t(`offer.statuses.${status}`)} accent="warning" />}
     </Row>
@@ -47,17 +47,17 @@ export function OfferCard({ offer, sought }: { offer: Offer; sought?: TimeWindow
     >
       <OfferLead offer={offer} />
       <Column gap="xs">
-        <Fact glyph={SquareParking} ink="main" text={`${offer.spotLabel} · ${offer.owner.displayName}`} />
-        <Fact glyph={offer.weekly ? Repeat : CalendarClock} text={formatOfferTime(offer)} />
+        <Fact icon={SquareParking} color="main" text={`${offer.spotLabel} · ${offer.owner.displayName}`} />
+        <Fact icon={offer.weekly ? Repeat : CalendarClock} text={formatOfferTime(offer)} />
         <SpotFacts spot={offer.spot} />
       </Column>
-      {offer.match === 'full' && <Fact glyph={Check} ink="success" text={t('offer.fullMatch')} />}
+      {offer.match === 'full' && <Fact icon={Check} color="success" text={t('offer.fullMatch')} />}
       {offer.match === 'partial' && (
-        <Words kind="fact" ink="warning" numberOfLines={3}>
+        <AppText kind="fact" color="warning" numberOfLines={3}>
           {t('offer.partialMatch', {
             windows: offer.freeWindows.map((window) => formatWindow(window)).join('; '),
           })}
-        </Words>
+        </AppText>
       )}
       <TimeBar offer={offer} sought={sought} />
     </Card>

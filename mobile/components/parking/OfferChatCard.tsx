@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Flex';
 import { Strip } from '@/components/ui/Strip';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useOffer, useParkingRequests } from '@/hooks/useParking';
 import { formatOfferTime, formatEstatePrice } from '@/lib/parking/format';
@@ -38,7 +38,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
     >
       {loan ? (
         <Strip
-          glyph={SquareParking}
+          icon={SquareParking}
           accent="success"
           lead={loan.spotLabel}
           text={`${t('loan.statuses.confirmed')} · ${formatWindow(loan)}`}
@@ -46,7 +46,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
         />
       ) : (
         <Strip
-          glyph={SquareParking}
+          icon={SquareParking}
           accent="brand"
           lead={offer.spotLabel}
           text={`${state} · ${formatOfferTime(offer)}`}
@@ -55,7 +55,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
       )}
       {request && (
         <>
-          <Words kind="label">{t('parkingRequest.asksFor', { when: formatWindow(request) })}</Words>
+          <AppText kind="label">{t('parkingRequest.asksFor', { when: formatWindow(request) })}</AppText>
           <RequestAnswer request={request} compact />
         </>
       )}

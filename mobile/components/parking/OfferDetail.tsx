@@ -96,8 +96,8 @@ export function OfferDetail({ offer, wanted }: { offer: Offer; wanted?: TimeWind
         <Card>
           <OfferLead offer={offer} kind="title" />
           <Column gap="xs">
-            <Fact glyph={offer.weekly ? Repeat : CalendarClock} ink="main" text={formatOfferTime(offer)} />
-            {offer.weekly && <Fact glyph={CalendarClock} text={formatOfferDates(offer)} />}
+            <Fact icon={offer.weekly ? Repeat : CalendarClock} color="main" text={formatOfferTime(offer)} />
+            {offer.weekly && <Fact icon={CalendarClock} text={formatOfferDates(offer)} />}
             <SpotFacts spot={offer.spot} />
           </Column>
           <TimeBar offer={offer} />

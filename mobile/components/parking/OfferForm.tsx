@@ -119,7 +119,7 @@ export function OfferForm({ spots, before }: { spots: OwnSpot[]; before?: Offer 
             inputMode="decimal"
           />
         )}
-        <Fact glyph={EyeOff} ink="faint" text={t('offerForm.privacy')} />
+        <Fact icon={EyeOff} color="faint" text={t('offerForm.privacy')} />
       </ScrollBody>
       <SubmitBar form={form} label={t('offerForm.action')} onPress={publish} />
     </>

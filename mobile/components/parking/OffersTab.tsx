@@ -4,13 +4,13 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Car from 'lucide-react-native/icons/car';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useEstateNow } from '@/hooks/useMe';
@@ -60,12 +60,12 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
     <>
       {top}
       <Column gap="xs">
-        <Words kind="section">{t('parking.when')}</Words>
+        <AppText kind="section">{t('parking.when')}</AppText>
         <ChipGroup label={t('parking.when')}>
           <ChoiceChip label={t('parking.anyTime')} chosen={!window} onPress={() => choose(null)} />
           <PresetChips value={picking ? null : window} onChange={choose} />
           <ChoiceChip
-            glyph={CalendarClock}
+            icon={CalendarClock}
             label={t('parking.pickTimes')}
             chosen={picking}
             onPress={() => choose(window ?? presetWindow('tomorrow', now), true)}
@@ -75,7 +75,7 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
           (picking ? (
             <WindowFields value={window} onChange={onWindow} />
           ) : (
-            <Words ink="second">{formatWindow(window, now)}</Words>
+            <AppText color="second">{formatWindow(window, now)}</AppText>
           ))}
       </Column>
       {sought && offers.query.isSuccess && offers.items[0]?.match !== 'full' && (
@@ -89,7 +89,7 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
       paged={offers}
       header={header}
       empty={
-        !sought && <BlankSlate glyph={Car} title={t('parking.noOffers')} body={t('parking.noOffersBody')} />
+        !sought && <EmptyView icon={Car} title={t('parking.noOffers')} body={t('parking.noOffersBody')} />
       }
       renderItem={(offer) => <OfferCard offer={offer} sought={sought} />}
     />

@@ -7,7 +7,7 @@ import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/Flex';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
 import { useLoans, useParkingRequests, useRestOfSpot } from '@/hooks/useParking';
@@ -51,9 +51,9 @@ function WeeklyDays({ offer: { id }, consequencesOf }: PartProps): ReactNode {
 
   return (
     <Section title={t('offer.days')}>
-      <Words kind="fact" ink="faint">
+      <AppText kind="fact" color="faint">
         {t('offer.daysHint')}
-      </Words>
+      </AppText>
       <ChipGroup label={t('offer.days')}>
         {days.slice(0, showsAll ? undefined : DAYS_AT_FIRST).map((day) => (
           <ChoiceChip
@@ -154,7 +154,7 @@ export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
     <>
       {(isCurrent || requests.length > 0) && (
         <Section title={t('offer.requests')}>
-          {requests.length === 0 && <Words ink="faint">{t('offer.noRequests')}</Words>}
+          {requests.length === 0 && <AppText color="faint">{t('offer.noRequests')}</AppText>}
           {requests.map((request) => (
             <RequestCard key={request.id} request={request} />
           ))}

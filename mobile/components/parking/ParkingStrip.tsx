@@ -19,7 +19,7 @@ export function ParkingStrip(): ReactNode {
   const tab = waitingForMe > 0 || freeNow === 0 ? 'requests' : 'offers';
   return (
     <Strip
-      glyph={Car}
+      icon={Car}
       accent="brand"
       text={parts.join(' · ')}
       onPress={() => router.push({ pathname: '/parking', params: { tab } })}

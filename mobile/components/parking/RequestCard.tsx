@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
 import { formatRequestTarget } from '@/lib/parking/format';
@@ -23,17 +23,17 @@ export function RequestCard({ request }: { request: ParkingRequest }): ReactNode
     <Card testID="request" holdsControls onPress={open}>
       <Row style={{ marginRight: -space.md }}>
         <PersonLine person={request.requester} details={[formatRequestTarget(request)]} />
-        <GlyphButton glyph={ChevronRight} label={t('parkingRequest.open')} onPress={open} />
+        <IconButton icon={ChevronRight} label={t('parkingRequest.open')} onPress={open} />
       </Row>
       <Column gap="xs" align="flex-start">
         <Row wrap>
-          <Words kind="strong">{formatWindow(request)}</Words>
+          <AppText kind="strong">{formatWindow(request)}</AppText>
           {isMine && <Tag label={t('offer.yours')} accent="brand" />}
         </Row>
         {request.note ? (
-          <Words kind="small" ink="second" numberOfLines={3}>
+          <AppText kind="small" color="second" numberOfLines={3}>
             {request.note}
-          </Words>
+          </AppText>
         ) : null}
         {request.gone && <Tag label={t('parkingRequest.gone')} accent="warning" />}
       </Column>

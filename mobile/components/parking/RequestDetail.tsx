@@ -10,7 +10,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { formatRequestTarget } from '@/lib/parking/format';
@@ -56,8 +56,8 @@ export function RequestDetail({ request }: { request: ParkingRequest }): ReactNo
             <PersonLine person={requester} details={[formatRequestTarget(request)]} />
             <Tag label={t(`parkingRequest.statuses.${status}`)} accent={ACCENTS[status]} />
           </Row>
-          <Words kind="lead">{formatWindow(request)}</Words>
-          {request.note ? <Words ink="second">{request.note}</Words> : null}
+          <AppText kind="lead">{formatWindow(request)}</AppText>
+          {request.note ? <AppText color="second">{request.note}</AppText> : null}
           {owner && offerId && (
             <ContactButton
               compact

@@ -7,7 +7,7 @@ import { SubmitBar } from '@/components/forms/SubmitBar';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useEstateNow } from '@/hooks/useMe';
@@ -67,8 +67,8 @@ export function RequestForm({ offer, wanted }: RequestFormProps): ReactNode {
     <>
       <ScrollBody>
         <Column gap="xs">
-          <Words kind="title">{t('parking.when')}</Words>
-          <Words ink="second">{audience}</Words>
+          <AppText kind="title">{t('parking.when')}</AppText>
+          <AppText color="second">{audience}</AppText>
         </Column>
         <FormWindow control={form.control} shortcuts={offer && freeTimes} />
         {!offer?.instant && (

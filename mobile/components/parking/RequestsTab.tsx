@@ -1,7 +1,7 @@
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { useParkingRequests } from '@/hooks/useParking';
 import { RequestCard } from './RequestCard';
@@ -15,7 +15,7 @@ export function RequestsTab({ top }: { top: ReactNode }): ReactNode {
     <PagedList
       paged={{ items: [...received.items, ...items], query }}
       header={top}
-      empty={<BlankSlate glyph={HandHelping} title={t('parking.noRequests')} />}
+      empty={<EmptyView icon={HandHelping} title={t('parking.noRequests')} />}
       renderItem={(request) => <RequestCard request={request} />}
     />
   );

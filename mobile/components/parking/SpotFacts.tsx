@@ -11,21 +11,21 @@ import { Row } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 
 export const SPOT_FEATURES = [
-  { name: 'covered', glyph: Warehouse },
-  { name: 'charger', glyph: PlugZap },
-  { name: 'accessible', glyph: Accessibility },
+  { name: 'covered', icon: Warehouse },
+  { name: 'charger', icon: PlugZap },
+  { name: 'accessible', icon: Accessibility },
 ] as const;
 
 export function SpotFacts({ spot }: { spot: Spot }): ReactNode {
   const { t } = useTranslation();
   const facts = [
-    ...(spot.location ? [{ glyph: MapPin, text: spot.location }] : []),
-    ...SPOT_FEATURES.filter(({ name }) => spot[name]).map(({ name, glyph }) => ({
-      glyph,
+    ...(spot.location ? [{ icon: MapPin, text: spot.location }] : []),
+    ...SPOT_FEATURES.filter(({ name }) => spot[name]).map(({ name, icon }) => ({
+      icon,
       text: t(`spot.${name}`),
     })),
     ...(spot.heightLimitCm
-      ? [{ glyph: MoveVertical, text: t('spot.height', { metres: spot.heightLimitCm / 100 }) }]
+      ? [{ icon: MoveVertical, text: t('spot.height', { metres: spot.heightLimitCm / 100 }) }]
       : []),
   ];
   if (facts.length === 0) return null;

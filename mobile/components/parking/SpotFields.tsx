@@ -26,7 +26,7 @@ export function SpotDetailFields<Values extends { spot: SpotValues }>(props: {
       />
       <FieldFrame label={t('spot.features')}>
         <ChipGroup label={t('spot.features')}>
-          {SPOT_FEATURES.map(({ name, glyph }) => (
+          {SPOT_FEATURES.map(({ name, icon }) => (
             <Controller
               key={name}
               control={control}
@@ -34,7 +34,7 @@ export function SpotDetailFields<Values extends { spot: SpotValues }>(props: {
               render={({ field }) => (
                 <ChoiceChip
                   role="checkbox"
-                  glyph={glyph}
+                  icon={icon}
                   label={t(`spot.${name}`)}
                   chosen={field.value}
                   onPress={() => field.onChange(!field.value)}
@@ -88,7 +88,7 @@ export function SpotChooser<Values extends SpotChoice>(props: {
               />
             ))}
             <ChoiceChip
-              glyph={Plus}
+              icon={Plus}
               label={t('offerForm.anotherSpot')}
               chosen={isTyping}
               onPress={() => choose()}
@@ -113,7 +113,7 @@ export function SpotChooser<Values extends SpotChoice>(props: {
           <ActionButton
             compact
             look="quiet"
-            glyph={Plus}
+            icon={Plus}
             label={t('spot.addDetails')}
             onPress={() => setWantsDetails(true)}
           />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners } from '@/constants/theme';
 import { useEstateNow } from '@/hooks/useMe';
 import { wallStretch } from '@/lib/parking/format';
@@ -50,30 +50,30 @@ export function TimeBar({ offer: { freeWindows, lentWindows }, sought }: TimeBar
         {draw(lentWindows, 'lent')}
       </View>
       <Row style={styles.ends}>
-        <Words kind="meta" ink="faint">
+        <AppText kind="meta" color="faint">
           {formatEnd(ends.from)}
-        </Words>
+        </AppText>
         {lentWindows.length > 0 && (
           <Row gap="xs">
             <View style={[styles.key, styles.lent]} />
-            <Words kind="meta" ink="faint">
+            <AppText kind="meta" color="faint">
               {t('offer.barLent')}
-            </Words>
+            </AppText>
           </Row>
         )}
-        <Words kind="meta" ink="faint">
+        <AppText kind="meta" color="faint">
           {formatEnd(ends.to)}
-        </Words>
+        </AppText>
       </Row>
     </Column>
   );
 }
 
-const sheets = themed((hues) => ({
-  track: { height: 8, borderRadius: corners.pill, overflow: 'hidden', backgroundColor: hues.divider },
+const sheets = themed((palette) => ({
+  track: { height: 8, borderRadius: corners.pill, overflow: 'hidden', backgroundColor: palette.divider },
   part: { position: 'absolute', height: '100%', minWidth: 2 },
-  free: { backgroundColor: hues.success },
-  lent: { backgroundColor: hues.outline },
+  free: { backgroundColor: palette.success },
+  lent: { backgroundColor: palette.outline },
   ends: { justifyContent: 'space-between' },
   key: { width: 8, height: 8, borderRadius: corners.pill },
 }));

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 
 interface PagerProps {
   pages: ReactNode[];
@@ -47,9 +47,9 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
         ))}
       </ScrollView>
       {Platform.OS === 'web' && index > 0 && (
-        <GlyphButton
+        <IconButton
           repeats
-          glyph={ChevronLeft}
+          icon={ChevronLeft}
           look="overPhoto"
           label={t('photos.previous')}
           style={styles.left}
@@ -57,9 +57,9 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
         />
       )}
       {Platform.OS === 'web' && index < pages.length - 1 && (
-        <GlyphButton
+        <IconButton
           repeats
-          glyph={ChevronRight}
+          icon={ChevronRight}
           look="overPhoto"
           label={t('photos.next')}
           style={styles.right}

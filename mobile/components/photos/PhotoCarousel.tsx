@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 import { Pager } from './Pager';
@@ -41,7 +41,7 @@ export function PhotoCarousel({ photos, large }: PhotoCarouselProps): ReactNode 
       {count > 1 && (
         <View aria-hidden style={styles.position}>
           {large ? (
-            <Words kind="tag" ink="onBrand">{`${index + 1} / ${count}`}</Words>
+            <AppText kind="tag" color="onBrand">{`${index + 1} / ${count}`}</AppText>
           ) : (
             photos.map(({ url }, at) => (
               <View key={url} style={[styles.dot, at !== index && styles.otherDot]} />
@@ -53,8 +53,8 @@ export function PhotoCarousel({ photos, large }: PhotoCarouselProps): ReactNode 
   );
 }
 
-const sheets = themed((hues) => ({
-  frame: { backgroundColor: hues.sunken },
+const sheets = themed((palette) => ({
+  frame: { backgroundColor: palette.sunken },
   fill: { flex: 1 },
   position: {
     position: 'absolute',
@@ -65,9 +65,9 @@ const sheets = themed((hues) => ({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: corners.pill,
-    backgroundColor: hues.scrim,
+    backgroundColor: palette.scrim,
     pointerEvents: 'none',
   },
-  dot: { width: 6, height: 6, borderRadius: corners.pill, backgroundColor: hues.white },
+  dot: { width: 6, height: 6, borderRadius: corners.pill, backgroundColor: palette.white },
   otherDot: { opacity: 0.45 },
 }));

@@ -9,11 +9,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Bound } from '@/components/forms/Fields';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useUploadProgress, type DraftPhoto } from '@/lib/photos/upload';
@@ -43,8 +43,8 @@ function Thumbnail({ photo, number, onRetry, onRemove }: ThumbnailProps): ReactN
         <>
           <Image source={photo.localUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
           {progress === 'failed' ? (
-            <GlyphButton
-              glyph={RotateCw}
+            <IconButton
+              icon={RotateCw}
               look="overPhoto"
               label={t('photos.retry', { number })}
               style={styles.retry}
@@ -63,8 +63,8 @@ function Thumbnail({ photo, number, onRetry, onRemove }: ThumbnailProps): ReactN
           )}
         </>
       )}
-      <GlyphButton
-        glyph={X}
+      <IconButton
+        icon={X}
         size={14}
         look="overPhoto"
         label={t('photos.remove', { number })}
@@ -112,13 +112,13 @@ export function PhotoField<Values extends FieldValues>({
         ))}
         {count < most && (
           <Tappable style={styles.box} onPress={add}>
-            <Glyph shape={ImagePlus} size={24} ink="brand" />
-            <Words kind="chip" ink="brand" centred>
+            <AppIcon shape={ImagePlus} size={24} color="brand" />
+            <AppText kind="chip" color="brand" centred>
               {t('photos.add')}
-            </Words>
-            <Words kind="meta" ink="faint">
+            </AppText>
+            <AppText kind="meta" color="faint">
               {t('photos.room', { count, most })}
-            </Words>
+            </AppText>
           </Tappable>
         )}
       </Row>
@@ -128,7 +128,7 @@ export function PhotoField<Values extends FieldValues>({
 
 const SIDE = 96;
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   box: {
     flexGrow: 1,
     minWidth: SIDE,
@@ -138,7 +138,7 @@ const sheets = themed((hues) => ({
     borderRadius: corners.md,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: hues.outline,
+    borderColor: palette.outline,
   },
   thumbnail: {
     width: SIDE,
@@ -146,10 +146,10 @@ const sheets = themed((hues) => ({
     justifyContent: 'flex-end',
     borderRadius: corners.md,
     overflow: 'hidden',
-    backgroundColor: hues.sunken,
+    backgroundColor: palette.sunken,
   },
-  track: { margin: space.sm, borderRadius: corners.pill, backgroundColor: hues.scrim },
-  sent: { height: 6, borderRadius: corners.pill, backgroundColor: hues.white },
+  track: { margin: space.sm, borderRadius: corners.pill, backgroundColor: palette.scrim },
+  sent: { height: 6, borderRadius: corners.pill, backgroundColor: palette.white },
   retry: { alignSelf: 'flex-start' },
   remove: { position: 'absolute', top: 0, right: 0 },
 }));

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Column } from '@/components/ui/Flex';
 import { ServerImage } from '@/components/ui/ServerImage';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { usePalette } from '@/lib/theme';
 import { Pager } from './Pager';
 import { Zoomable } from './Zoomable';
@@ -22,9 +22,9 @@ export function PhotoViewer({ uploadIds, index, onIndex }: PhotoViewerProps): Re
   const [zoomedIds, setZoomedIds] = useState<string[]>([]);
   const notLoaded = (
     <Column grow padding="xl" style={{ justifyContent: 'center' }}>
-      <Words ink="onBrand" centred>
+      <AppText color="onBrand" centred>
         {t('common.loadFailed')}
-      </Words>
+      </AppText>
     </Column>
   );
   const pages = uploadIds.map((id, at) => {

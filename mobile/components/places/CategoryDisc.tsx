@@ -5,15 +5,15 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
+import { AppIcon, type IconShape } from '@/components/ui/AppIcon';
 import { corners, space, type Accent } from '@/constants/theme';
 import { usePalette } from '@/lib/theme';
 
-export const categoryLooks: Record<PlaceCategory, { glyph: GlyphShape; accent: Accent }> = {
-  shop: { glyph: ShoppingBag, accent: 'success' },
-  clinic: { glyph: Stethoscope, accent: 'danger' },
-  school: { glyph: GraduationCap, accent: 'info' },
-  other: { glyph: MapPin, accent: 'warning' },
+export const categoryLooks: Record<PlaceCategory, { icon: IconShape; accent: Accent }> = {
+  shop: { icon: ShoppingBag, accent: 'success' },
+  clinic: { icon: Stethoscope, accent: 'danger' },
+  school: { icon: GraduationCap, accent: 'info' },
+  other: { icon: MapPin, accent: 'warning' },
 };
 
 interface CategoryDiscProps {
@@ -22,14 +22,14 @@ interface CategoryDiscProps {
 }
 
 export function CategoryDisc({ category, chosen }: CategoryDiscProps): ReactNode {
-  const hues = usePalette();
-  const { glyph, accent } = categoryLooks[category];
+  const palette = usePalette();
+  const { icon, accent } = categoryLooks[category];
   const colours = chosen
-    ? { backgroundColor: hues.brandFill, borderColor: hues.brandFill }
-    : { backgroundColor: hues[`${accent}Tint`], borderColor: hues[accent] };
+    ? { backgroundColor: palette.brandFill, borderColor: palette.brandFill }
+    : { backgroundColor: palette[`${accent}Tint`], borderColor: palette[accent] };
   return (
     <View style={[styles.disc, colours]}>
-      <Glyph shape={glyph} size={18} ink={chosen ? 'onBrand' : accent} />
+      <AppIcon shape={icon} size={18} color={chosen ? 'onBrand' : accent} />
     </View>
   );
 }

@@ -1,39 +1,39 @@
 import type { ReactNode } from 'react';
-import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIcon, type IconShape } from '@/components/ui/AppIcon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, floatingShadow, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 
 interface ControlProps {
-  glyph: GlyphShape;
+  icon: IconShape;
   label: string;
   disabled?: boolean;
   onPress(): unknown;
 }
 
 export function RoundControl(props: ControlProps): ReactNode {
-  return <GlyphButton repeats style={useStyles(sheets).floating} {...props} />;
+  return <IconButton repeats style={useStyles(sheets).floating} {...props} />;
 }
 
-export function FloatingPill({ glyph, label, ...tappable }: ControlProps): ReactNode {
+export function FloatingPill({ icon, label, ...tappable }: ControlProps): ReactNode {
   const styles = useStyles(sheets);
   return (
     <Tappable style={[styles.floating, styles.pill]} {...tappable}>
-      <Glyph shape={glyph} size={16} ink="main" />
-      <Words kind="label">{label}</Words>
+      <AppIcon shape={icon} size={16} color="main" />
+      <AppText kind="label">{label}</AppText>
     </Tappable>
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   floating: {
     alignSelf: 'flex-end',
     borderRadius: corners.pill,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.card,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
     ...floatingShadow,
   },
   pill: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },

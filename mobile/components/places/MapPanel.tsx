@@ -9,11 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
-import { Words } from '@/components/ui/Words';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import type { MapCentre } from '@/hooks/usePlaces';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { RoundControl } from './FloatingControls';
 import { PlaceCard } from './PlaceCard';
 import { PlacesMap } from './PlacesMap';
@@ -36,7 +36,7 @@ export function MapPanel({ places, mapCentre, aiming, onAimed, children }: MapPa
   const chosen = places.find(({ id }) => id === chosenId);
 
   function addAt(position: Position): void {
-    feel.choice();
+    haptics.choice();
     onAimed();
     router.push({ pathname: '/places/new', params: { at: formatPosition(position) } });
   }
@@ -54,18 +54,18 @@ export function MapPanel({ places, mapCentre, aiming, onAimed, children }: MapPa
       />
       {aiming && (
         <View style={[StyleSheet.absoluteFill, styles.cross]}>
-          <Glyph shape={Crosshair} size={56} ink="main" />
+          <AppIcon shape={Crosshair} size={56} color="main" />
         </View>
       )}
       <Column gap="sm" style={styles.controls}>
         {children}
-        <RoundControl glyph={LocateFixed} label={t('places.showMe')} onPress={showMe} />
-        <RoundControl glyph={House} label={t('places.showEstate')} onPress={showEstate} />
+        <RoundControl icon={LocateFixed} label={t('places.showMe')} onPress={showMe} />
+        <RoundControl icon={House} label={t('places.showEstate')} onPress={showEstate} />
       </Column>
       <View style={styles.foot}>
         {aiming && (
           <Card>
-            <Words ink="second">{t('places.aim')}</Words>
+            <AppText color="second">{t('places.aim')}</AppText>
             <Row>
               <ActionButton compact grow look="outlined" label={t('common.cancel')} onPress={onAimed} />
               <ActionButton compact grow label={t('places.addHere')} onPress={() => addAt(centre)} />
@@ -75,8 +75,8 @@ export function MapPanel({ places, mapCentre, aiming, onAimed, children }: MapPa
         {!aiming && chosen && <PlaceCard place={chosen} />}
         {!aiming && places.length === 0 && (
           <Card>
-            <Words kind="strong">{t('places.empty')}</Words>
-            <Words ink="second">{t('places.emptyBody')}</Words>
+            <AppText kind="strong">{t('places.empty')}</AppText>
+            <AppText color="second">{t('places.emptyBody')}</AppText>
           </Card>
         )}
       </View>

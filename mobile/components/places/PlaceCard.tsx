@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
-import { Words } from '@/components/ui/Words';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { formatRating, formatPlaceLocation } from '@/lib/places/format';
 import { CategoryDisc } from './CategoryDisc';
@@ -19,15 +19,15 @@ export function PlaceCard({ place }: { place: Place }): ReactNode {
       <Row gap="md">
         <CategoryDisc category={place.category} />
         <Column grow gap="xs">
-          <Words kind="strong" numberOfLines={2}>
+          <AppText kind="strong" numberOfLines={2}>
             {place.name}
-          </Words>
-          <Words kind="fact" ink="faint">
+          </AppText>
+          <AppText kind="fact" color="faint">
             {formatPlaceLocation(place, estate)}
-          </Words>
-          <Fact glyph={Star} text={formatRating(place)} />
+          </AppText>
+          <Fact icon={Star} text={formatRating(place)} />
         </Column>
-        <Glyph shape={ChevronRight} size={18} ink="faint" />
+        <AppIcon shape={ChevronRight} size={18} color="faint" />
       </Row>
     </Card>
   );

@@ -7,10 +7,10 @@ import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { useRating } from '@/hooks/usePlaces';
@@ -37,7 +37,7 @@ function StarPicker({ place: { id, myStars } }: { place: Place }): ReactNode {
             disabled={rate.pending}
             onPress={() => rate.run({ id, stars })}
           >
-            <Glyph shape={Star} size={34} ink={lit ? 'brand' : 'faint'} filled={lit} />
+            <AppIcon shape={Star} size={34} color={lit ? 'brand' : 'faint'} filled={lit} />
           </Tappable>
         );
       })}
@@ -66,23 +66,23 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
       <Row gap="md">
         <CategoryDisc category={category} />
         <Column grow gap="xs">
-          <Words kind="title">{name}</Words>
-          <Words ink="second">{formatPlaceLocation(place, estate)}</Words>
+          <AppText kind="title">{name}</AppText>
+          <AppText color="second">{formatPlaceLocation(place, estate)}</AppText>
         </Column>
       </Row>
       <Card>
         <Row>
-          <Glyph shape={Star} size={24} ink="coral" filled={ratingCount > 0} />
-          <Words kind="lead" aria-live="polite">
+          <AppIcon shape={Star} size={24} color="coral" filled={ratingCount > 0} />
+          <AppText kind="lead" aria-live="polite">
             {formatRating(place)}
-          </Words>
+          </AppText>
         </Row>
       </Card>
       <Section title={t('places.yourRating')}>
         <StarPicker place={place} />
-        <Words kind="fact" ink="faint">
+        <AppText kind="fact" color="faint">
           {t('places.ratingHint')}
-        </Words>
+        </AppText>
       </Section>
       {(isAdmin || creatorId === user.id) && (
         <ActionButton

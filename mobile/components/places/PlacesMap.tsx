@@ -15,7 +15,7 @@ const toPosition = ({ latitude, longitude }: LatLng): Position => ({ lat: latitu
 
 function GoogleMap({ places, centre, onMove, here, onChoose, onLongPress }: PlacesMapProps): ReactNode {
   const { estate } = useResident();
-  const hues = usePalette();
+  const palette = usePalette();
   const map = useRef<MapView>(null);
   const reported = useRef(centre);
   const [ready, setReady] = useState(false);
@@ -50,7 +50,7 @@ function GoogleMap({ places, centre, onMove, here, onChoose, onLongPress }: Plac
       <Marker
         coordinate={toLatLng(estate)}
         title={estate.name}
-        pinColor={hues.brandFill}
+        pinColor={palette.brandFill}
         onPress={() => onChoose(null)}
       />
       {places.map((place) => (
@@ -58,7 +58,7 @@ function GoogleMap({ places, centre, onMove, here, onChoose, onLongPress }: Plac
           key={place.id}
           coordinate={toLatLng(place)}
           title={formatPin(place)}
-          pinColor={hues[categoryLooks[place.category].accent]}
+          pinColor={palette[categoryLooks[place.category].accent]}
           tracksViewChanges={false}
           onPress={() => onChoose(place.id)}
         />

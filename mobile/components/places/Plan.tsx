@@ -70,13 +70,13 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
       />
       <Column gap="sm" style={styles.zoom}>
         <RoundControl
-          glyph={Plus}
+          icon={Plus}
           label={t('places.zoomIn')}
           disabled={zoom === CLOSEST_ZOOM}
           onPress={() => zoomBy(1)}
         />
         <RoundControl
-          glyph={Minus}
+          icon={Minus}
           label={t('places.zoomOut')}
           disabled={zoom === WIDEST_ZOOM}
           onPress={() => zoomBy(-1)}
@@ -87,7 +87,7 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
   );
 }
 
-const sheets = themed((hues) => ({
-  plan: { flex: 1, overflow: 'hidden', backgroundColor: hues.sunken },
+const sheets = themed((palette) => ({
+  plan: { flex: 1, overflow: 'hidden', backgroundColor: palette.sunken },
   zoom: { position: 'absolute', top: space.lg, left: space.lg },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Row } from '@/components/ui/Flex';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { formatDistance } from '@/lib/places/format';
 import { themed, usePalette, useStyles } from '@/lib/theme';
@@ -45,14 +45,14 @@ export function ScaleBar({ metres, length }: { metres: number; length: number })
   return (
     <Row accessible role="img" aria-label={t('places.scale', { distance })} style={styles.scale}>
       <View style={[styles.bar, { width: length }]} />
-      <Words kind="meta" ink="second">
+      <AppText kind="meta" color="second">
         {distance}
-      </Words>
+      </AppText>
     </Row>
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   scale: { position: 'absolute', left: space.lg, bottom: space.md, pointerEvents: 'none' },
-  bar: { height: space.sm, borderWidth: 2, borderTopWidth: 0, borderColor: hues.second },
+  bar: { height: space.sm, borderWidth: 2, borderTopWidth: 0, borderColor: palette.second },
 }));

@@ -10,11 +10,11 @@ import House from 'lucide-react-native/icons/house';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, TOUCH_TARGET } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
 import { formatPin, formatRating } from '@/lib/places/format';
@@ -85,9 +85,9 @@ export function PlanPins({
         style={[styles.target, styles.crowd]}
         onPress={() => openCrowd(crowd)}
       >
-        <Words kind="label" ink="brand" maxFontSizeMultiplier={1}>
+        <AppText kind="label" color="brand" maxFontSizeMultiplier={1}>
           {crowd.length}
-        </Words>
+        </AppText>
       </Tappable>
     );
   }
@@ -98,7 +98,7 @@ export function PlanPins({
         estate,
         'estate',
         <View accessible role="img" aria-label={estate.name} style={styles.estate}>
-          <Glyph shape={House} size={18} ink="onBrand" />
+          <AppIcon shape={House} size={18} color="onBrand" />
         </View>,
       )}
       {here &&
@@ -128,7 +128,7 @@ export function PlanPins({
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   spot: {
     position: 'absolute',
     width: TOUCH_TARGET,
@@ -141,16 +141,16 @@ const sheets = themed((hues) => ({
   crowd: {
     borderRadius: corners.pill,
     borderWidth: 2,
-    borderColor: hues.brand,
-    backgroundColor: hues.brandTint,
+    borderColor: palette.brand,
+    backgroundColor: palette.brandTint,
   },
-  estate: { padding: 7, borderRadius: corners.sm, backgroundColor: hues.brandFill, pointerEvents: 'none' },
+  estate: { padding: 7, borderRadius: corners.sm, backgroundColor: palette.brandFill, pointerEvents: 'none' },
   here: {
     padding: 7,
     borderRadius: corners.pill,
     borderWidth: 3,
-    borderColor: hues.white,
-    backgroundColor: hues.info,
+    borderColor: palette.white,
+    backgroundColor: palette.info,
     pointerEvents: 'none',
   },
 }));

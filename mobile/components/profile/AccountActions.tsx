@@ -24,16 +24,16 @@ export function AccountActions(): ReactNode {
 
   return (
     <ListGroup label={t('profile.account')}>
-      <ListRow glyph={LogOut} label={t('common.signOut')} trailing={null} onPress={signOut} />
+      <ListRow icon={LogOut} label={t('common.signOut')} trailing={null} onPress={signOut} />
       <ListRow
         destructive
-        glyph={DoorOpen}
+        icon={DoorOpen}
         label={t('profile.leave.action')}
         onPress={() => leave().catch(explain)}
       />
       <ListRow
         destructive
-        glyph={Trash2}
+        icon={Trash2}
         label={t('profile.delete.action')}
         onPress={() => deleteAccount().catch(explain)}
       />

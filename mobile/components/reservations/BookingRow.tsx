@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { AFTER_BOOKING } from '@/hooks/useReservations';
 import { formatClocks, formatRun } from '@/lib/reservations/format';
@@ -52,10 +52,10 @@ export function BookingRow({ booking }: { booking: Booking }): ReactNode {
         <Row gap="md" style={styles.facts}>
           <SpaceDisc kind={booking.spaceKind} />
           <Column style={styles.facts}>
-            <Words>{booking.spaceName}</Words>
-            <Words kind="fact" ink="faint">
+            <AppText>{booking.spaceName}</AppText>
+            <AppText kind="fact" color="faint">
               {`${formatDay(booking.start)}\n${formatClocks(booking)}`}
-            </Words>
+            </AppText>
           </Column>
         </Row>
         <Standing booking={booking} />

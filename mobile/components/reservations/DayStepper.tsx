@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/Flex';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { TIME_FORMATS } from '@/components/ui/time-field';
 import { TimeField } from '@/components/ui/TimeField';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useEstateNow } from '@/hooks/useMe';
 import { wall } from '@/lib/time/wall-clock';
 import { formatDay } from '@/lib/time/format';
@@ -28,21 +28,21 @@ export function DayStepper({ date, first, last, onChange }: DayStepperProps): Re
     <Column gap="sm">
       <TimeField mode="date" label={t('reservations.day')} value={date} onChange={onChange} />
       <Row>
-        <Words kind="section" grow>
+        <AppText kind="section" grow>
           {formatDay(date, now)}
-        </Words>
-        <GlyphButton
+        </AppText>
+        <IconButton
           repeats
           look="sunken"
-          glyph={ChevronLeft}
+          icon={ChevronLeft}
           label={t('reservations.dayBefore')}
           disabled={date <= first}
           onPress={() => onChange(stepDate(date, -1))}
         />
-        <GlyphButton
+        <IconButton
           repeats
           look="sunken"
-          glyph={ChevronRight}
+          icon={ChevronRight}
           label={t('reservations.dayAfter')}
           disabled={date >= last}
           onPress={() => onChange(stepDate(date, 1))}

@@ -3,20 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
-import { corners, space, type Ink } from '@/constants/theme';
-import { feel } from '@/lib/device/touch';
+import { AppText } from '@/components/ui/AppText';
+import { corners, space, type TextColor } from '@/constants/theme';
+import { haptics } from '@/lib/device/haptics';
 import { isInRun, type Run } from '@/lib/reservations/picking';
 import { formatClocks } from '@/lib/reservations/format';
 import { themed, useStyles } from '@/lib/theme';
 
-const INKS = {
+const COLORS = {
   free: { time: 'main', status: 'success' },
   picked: { time: 'onBrand', status: 'onBrand' },
   mine: { time: 'brand', status: 'brand' },
   taken: { time: 'faint', status: 'faint' },
   closed: { time: 'faint', status: 'faint' },
-} satisfies Record<string, Record<string, Ink>>;
+} satisfies Record<string, Record<string, TextColor>>;
 
 interface SlotGridProps {
   slots: Slot[];
@@ -37,12 +37,12 @@ export function SlotGrid({ slots, run, onPick }: SlotGridProps): ReactNode {
         const style = [styles.slot, styles[look]];
         const content = (
           <>
-            <Words kind="label" ink={INKS[look].time} centred>
+            <AppText kind="label" color={COLORS[look].time} centred>
               {time}
-            </Words>
-            <Words kind="meta" ink={INKS[look].status} centred>
+            </AppText>
+            <AppText kind="meta" color={COLORS[look].status} centred>
               {status}
-            </Words>
+            </AppText>
           </>
         );
         // Not a disabled control, which would fade the words that say why.
@@ -60,7 +60,7 @@ export function SlotGrid({ slots, run, onPick }: SlotGridProps): ReactNode {
             aria-label={label}
             style={style}
             onPress={() => {
-              feel.choice();
+              haptics.choice();
               onPick(slot);
             }}
           >
@@ -72,12 +72,12 @@ export function SlotGrid({ slots, run, onPick }: SlotGridProps): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.sm },
   slot: { width: '48.8%', padding: space.sm, borderRadius: corners.md, borderWidth: 1 },
-  free: { borderColor: hues.outline, backgroundColor: hues.card },
-  picked: { borderColor: hues.brandFill, backgroundColor: hues.brandFill },
-  mine: { borderColor: hues.brand, backgroundColor: hues.brandTint },
-  taken: { borderColor: hues.divider, backgroundColor: hues.sunken },
-  closed: { borderColor: hues.divider, backgroundColor: hues.sunken },
+  free: { borderColor: palette.outline, backgroundColor: palette.card },
+  picked: { borderColor: palette.brandFill, backgroundColor: palette.brandFill },
+  mine: { borderColor: palette.brand, backgroundColor: palette.brandTint },
+  taken: { borderColor: palette.divider, backgroundColor: palette.sunken },
+  closed: { borderColor: palette.divider, backgroundColor: palette.sunken },
 }));

@@ -3,18 +3,18 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
 import { TIME_FORMATS } from '@/components/ui/time-field';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
 import { AFTER_BOOKING, useSlots } from '@/hooks/useReservations';
 import { hasCode } from '@/lib/api/http';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { formatFailure } from '@/lib/i18n/failures';
 import { pickSlot, type Run } from '@/lib/reservations/picking';
 import { formatLength, formatRun } from '@/lib/reservations/format';
@@ -53,7 +53,7 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
       pick(null);
       showToast(t('reservations.booked'), { detail: formatRun(wanted) });
     } catch (error) {
-      feel.failure();
+      haptics.failure();
       if (hasCode(error, 'slot_taken') || hasCode(error, 'booking_past')) setRun(null);
       setFailure(formatFailure(error));
     }
@@ -66,14 +66,14 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
         date === today
           ? { label: t('reservations.seeTomorrow'), onPress: () => showDay(stepDate(today, 1)) }
           : { label: t('reservations.seeToday'), onPress: () => showDay(today) };
-      return <BlankSlate glyph={CalendarX} title={title} action={action} />;
+      return <EmptyView icon={CalendarX} title={title} action={action} />;
     }
     const allowance = { left: formatLength(minutesLeft), most: formatLength(space.maxHoursPerWeek * 60) };
     return (
       <Column gap="sm">
-        <Words kind="fact" ink="second">
+        <AppText kind="fact" color="second">
           {t('reservations.allowance', allowance)}
-        </Words>
+        </AppText>
         <SlotGrid slots={slots} run={run} onPick={(slot) => pick(pickSlot(slots, run, slot))} />
       </Column>
     );
@@ -93,11 +93,11 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
       {space.bookable && (!nothingToBook || failure !== null) && (
         <StickyBar>
           {failure && <Callout accent="danger" text={failure} />}
-          <Words kind={run ? 'label' : 'small'} ink={run ? 'main' : 'second'} aria-live="polite" centred>
+          <AppText kind={run ? 'label' : 'small'} color={run ? 'main' : 'second'} aria-live="polite" centred>
             {run
               ? t('reservations.picked', { time: formatRun(run), length: formatLength(minutesIn(run)) })
               : t('reservations.pickHint')}
-          </Words>
+          </AppText>
           <ActionButton
             label={t('reservations.book')}
             disabled={!run}

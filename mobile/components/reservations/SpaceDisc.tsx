@@ -4,10 +4,10 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactNode } from 'react';
-import { GlyphDisc } from '@/components/ui/Avatar';
+import { IconDisc } from '@/components/ui/Avatar';
 
-const GLYPHS = { meeting_room: Presentation, gym: Dumbbell, playground: Blocks, other: DoorOpen };
+const ICONS = { meeting_room: Presentation, gym: Dumbbell, playground: Blocks, other: DoorOpen };
 
 export function SpaceDisc({ kind }: { kind: SpaceKind }): ReactNode {
-  return <GlyphDisc glyph={GLYPHS[kind]} />;
+  return <IconDisc icon={ICONS[kind]} />;
 }

@@ -1,7 +1,7 @@
 import { countCharacters } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 
 const SHOWN_FROM = 0.9;
 
@@ -11,10 +11,10 @@ export function CharacterCount({ text, limit }: { text: string; limit: number })
   const used = countCharacters(text);
   if (used < limit * SHOWN_FROM) return null;
   return (
-    <Words kind="meta" ink={used > limit ? 'danger' : 'faint'} style={{ textAlign: 'right' }}>
+    <AppText kind="meta" color={used > limit ? 'danger' : 'faint'} style={{ textAlign: 'right' }}>
       {used > limit
         ? t('common.charactersOver', { count: used - limit })
         : t('common.charactersLeft', { count: limit - used })}
-    </Words>
+    </AppText>
   );
 }

@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Overlay } from '@/components/ui/Overlay';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { useOpenQuestion } from '@/lib/utils/confirm';
 
 export function ConfirmHost(): ReactNode {
@@ -20,10 +20,10 @@ export function ConfirmHost(): ReactNode {
   return (
     <Overlay label={title} place="center" onClose={() => answer(false)}>
       <Card style={{ width: '88%', maxWidth: 400, maxHeight: '80%' }}>
-        <Words kind="section">{title}</Words>
+        <AppText kind="section">{title}</AppText>
         {body ? (
           <ScrollView style={{ flexGrow: 0 }}>
-            <Words ink="second">{body}</Words>
+            <AppText color="second">{body}</AppText>
           </ScrollView>
         ) : null}
         <Row wrap>

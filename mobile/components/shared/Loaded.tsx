@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '@/lib/api/http';
 import { formatFailure } from '@/lib/i18n/failures';
-import { BlankSlate } from './BlankSlate';
+import { EmptyView } from './EmptyView';
 import { Placeholder } from './Placeholder';
 
 interface Loadable<Data> {
@@ -25,19 +25,19 @@ function LoadFailure({ error, refetch }: Loadable<unknown>): ReactNode {
   const { t } = useTranslation();
   const action = { label: t('common.retry'), onPress: refetch };
   if (hasCode(error, 'not_found'))
-    return <BlankSlate glyph={SearchX} title={formatFailure(error)} body={t('common.gone')} />;
+    return <EmptyView icon={SearchX} title={formatFailure(error)} body={t('common.gone')} />;
   if (hasCode(error, 'offline'))
     return (
-      <BlankSlate
-        glyph={WifiOff}
+      <EmptyView
+        icon={WifiOff}
         title={t('common.notSaved')}
         body={t('common.offlineEmpty')}
         action={action}
       />
     );
   return (
-    <BlankSlate
-      glyph={CircleAlert}
+    <EmptyView
+      icon={CircleAlert}
       title={t('common.loadFailed')}
       body={formatFailure(error)}
       action={action}

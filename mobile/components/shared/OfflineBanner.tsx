@@ -2,8 +2,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Flex';
-import { Glyph } from '@/components/ui/Glyph';
-import { Words } from '@/components/ui/Words';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { usePalette } from '@/lib/theme';
 
@@ -18,10 +18,10 @@ export function OfflineBanner(): ReactNode {
       padding="sm"
       style={{ justifyContent: 'center', backgroundColor: warningTint }}
     >
-      <Glyph shape={WifiOff} size={16} ink="warning" />
-      <Words kind="label" ink="warning">
+      <AppIcon shape={WifiOff} size={16} color="warning" />
+      <AppText kind="label" color="warning">
         {t('common.offline')}
-      </Words>
+      </AppText>
     </Row>
   );
 }

@@ -25,7 +25,7 @@ type PassedOn =
 interface PagedListProps<Item> extends Pick<FlatListProps<Item>, PassedOn> {
   paged: Paged<Item>;
   renderItem(item: Item): ReactNode;
-  /** Usually a `BlankSlate`. */
+  /** Usually a `EmptyView`. */
   empty: ReactNode;
   header?: ReactNode;
   /** For rows that run from edge to edge, in place of cards. */

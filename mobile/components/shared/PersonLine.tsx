@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 
 interface PersonLineProps {
   person: Person;
@@ -32,12 +32,12 @@ export function PersonLine({
     <Row gap="md">
       <Avatar person={person} size={size} />
       <Column grow>
-        <Words kind="label" numberOfLines={oneLine ? 1 : undefined}>
+        <AppText kind="label" numberOfLines={oneLine ? 1 : undefined}>
           {person.displayName}
-        </Words>
-        <Words kind="meta" ink="faint">
+        </AppText>
+        <AppText kind="meta" color="faint">
           {[person.buildingName, ...details].filter(Boolean).join(' · ')}
-        </Words>
+        </AppText>
       </Column>
     </Row>
   );

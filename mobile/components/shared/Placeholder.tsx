@@ -43,8 +43,8 @@ export function Placeholder({ inset = true }: { inset?: boolean }): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   stack: { gap: space.md },
   inset: { padding: space.lg },
-  line: { height: 16, borderRadius: corners.xs, backgroundColor: hues.divider },
+  line: { height: 16, borderRadius: corners.xs, backgroundColor: palette.divider },
 }));

@@ -5,29 +5,29 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Column } from '@/components/ui/Flex';
-import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
+import { AppIcon, type IconShape } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, floatingShadow, space, type Accent } from '@/constants/theme';
 import { useSpoken } from '@/lib/device/screen-reader';
 import { themed, useStyles } from '@/lib/theme';
 
-type ToastCardProps = ToastConfigParams<unknown> & { glyph: GlyphShape; accent: Accent };
+type ToastCardProps = ToastConfigParams<unknown> & { icon: IconShape; accent: Accent };
 
-function ToastCard({ text1, text2, isVisible, onPress, glyph, accent }: ToastCardProps): ReactNode {
+function ToastCard({ text1, text2, isVisible, onPress, icon, accent }: ToastCardProps): ReactNode {
   const styles = useStyles(sheets);
   useSpoken(isVisible && text1);
 
   if (!isVisible) return null;
   return (
     <Tappable onPress={onPress} style={styles.card} testID="toast">
-      <Glyph shape={glyph} ink={accent} />
+      <AppIcon shape={icon} color={accent} />
       <Column grow role="alert">
-        <Words kind="label">{text1}</Words>
+        <AppText kind="label">{text1}</AppText>
         {text2 ? (
-          <Words kind="fact" ink="second" numberOfLines={2}>
+          <AppText kind="fact" color="second" numberOfLines={2}>
             {text2}
-          </Words>
+          </AppText>
         ) : null}
       </Column>
     </Tappable>
@@ -35,9 +35,9 @@ function ToastCard({ text1, text2, isVisible, onPress, glyph, accent }: ToastCar
 }
 
 const config: ToastConfig = {
-  done: (toast) => <ToastCard {...toast} glyph={CircleCheck} accent="success" />,
-  problem: (toast) => <ToastCard {...toast} glyph={CircleAlert} accent="danger" />,
-  alert: (toast) => <ToastCard {...toast} glyph={Bell} accent="brand" />,
+  done: (toast) => <ToastCard {...toast} icon={CircleCheck} accent="success" />,
+  problem: (toast) => <ToastCard {...toast} icon={CircleAlert} accent="danger" />,
+  alert: (toast) => <ToastCard {...toast} icon={Bell} accent="brand" />,
 };
 
 // A toast covers neither Back, nor the tab bar or a pinned button.
@@ -56,7 +56,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   card: {
     width: '92%',
     flexDirection: 'row',
@@ -65,8 +65,8 @@ const sheets = themed((hues) => ({
     padding: space.md,
     borderRadius: corners.lg,
     borderWidth: 1,
-    borderColor: hues.outline,
-    backgroundColor: hues.card,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
     ...floatingShadow,
   },
 }));

@@ -7,7 +7,7 @@ import type { MenuAction } from '@/components/ui/MenuButton';
 export function reportAction(kind: ReportableKind, itemId: string): MenuAction {
   return {
     label: t('report.action'),
-    glyph: Flag,
+    icon: Flag,
     onPress: () => router.push({ pathname: '/report', params: { kind, itemId } }),
   };
 }

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { corners, space, type Ink } from '@/constants/theme';
+import { corners, space, type TextColor } from '@/constants/theme';
 import { themed, usePalette, useStyles } from '@/lib/theme';
-import { Glyph, type GlyphShape } from './Glyph';
+import { AppIcon, type IconShape } from './AppIcon';
 import { Tappable, type TappableProps } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
-const INKS = { filled: 'onBrand', outlined: 'brand', quiet: 'brand', danger: 'danger' } satisfies Record<
+const COLORS = { filled: 'onBrand', outlined: 'brand', quiet: 'brand', danger: 'danger' } satisfies Record<
   string,
-  Ink
+  TextColor
 >;
 
 interface ActionButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
-  look?: keyof typeof INKS;
-  glyph?: GlyphShape;
+  look?: keyof typeof COLORS;
+  icon?: IconShape;
   compact?: boolean;
   /** Shares its row with other buttons. */
   grow?: boolean;
@@ -24,7 +24,7 @@ interface ActionButtonProps extends Omit<TappableProps, 'children'> {
 export function ActionButton({
   label,
   look = 'filled',
-  glyph,
+  icon,
   compact,
   grow,
   busy,
@@ -33,8 +33,8 @@ export function ActionButton({
   ...tappable
 }: ActionButtonProps): ReactNode {
   const styles = useStyles(sheets);
-  const ink = INKS[look];
-  const color = usePalette()[ink];
+  const color = COLORS[look];
+  const color = usePalette()[color];
   return (
     <Tappable
       aria-busy={busy}
@@ -51,16 +51,16 @@ export function ActionButton({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        glyph && <Glyph shape={glyph} size={18} ink={ink} />
+        icon && <AppIcon shape={icon} size={18} color={color} />
       )}
-      <Words kind={compact ? 'label' : 'strong'} ink={ink} centred>
+      <AppText kind={compact ? 'label' : 'strong'} color={color} centred>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   base: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,8 +73,8 @@ const sheets = themed((hues) => ({
   grow: { flexGrow: 1, alignSelf: 'stretch' },
   // With large text, a label of several words gives way, so that a single word is never broken.
   wraps: { flexShrink: 1 },
-  filled: { backgroundColor: hues.brandFill },
-  outlined: { borderWidth: 1.5, borderColor: hues.brand },
+  filled: { backgroundColor: palette.brandFill },
+  outlined: { borderWidth: 1.5, borderColor: palette.brand },
   quiet: {},
-  danger: { borderWidth: 1.5, borderColor: hues.danger },
+  danger: { borderWidth: 1.5, borderColor: palette.danger },
 }));

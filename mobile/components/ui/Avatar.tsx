@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { brandGradient, corners, type Accent } from '@/constants/theme';
 import { usePalette } from '@/lib/theme';
-import { Glyph, type GlyphShape } from './Glyph';
+import { AppIcon, type IconShape } from './AppIcon';
 import { ServerImage } from './ServerImage';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface AvatarProps {
   person: { displayName: string; photoUrl?: string | null };
@@ -27,33 +27,33 @@ export function Avatar({ person: { displayName, photoUrl }, size = 40 }: AvatarP
         end={[1, 1]}
         style={StyleSheet.absoluteFill}
       />
-      <Words
+      <AppText
         kind="label"
-        ink="onBrand"
+        color="onBrand"
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size }}
       >
         {initialsOf(displayName)}
-      </Words>
+      </AppText>
       {photoUrl ? <ServerImage url={photoUrl} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }
 
 /** Stands where an avatar would, for something that is not a person. */
-export function GlyphDisc({
-  glyph,
+export function IconDisc({
+  icon,
   accent = 'brand',
   size = 40,
 }: {
-  glyph: GlyphShape;
+  icon: IconShape;
   accent?: Accent;
   size?: number;
 }): ReactNode {
   const backgroundColor = usePalette()[`${accent}Tint`];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
-      <Glyph shape={glyph} size={size / 2} ink={accent} />
+      <AppIcon shape={icon} size={size / 2} color={accent} />
     </View>
   );
 }

@@ -3,35 +3,35 @@ import { corners, type Accent } from '@/constants/theme';
 import { useSpoken } from '@/lib/device/screen-reader';
 import { usePalette } from '@/lib/theme';
 import { Column, Row } from './Flex';
-import { Glyph, type GlyphShape } from './Glyph';
-import { Words } from './Words';
+import { AppIcon, type IconShape } from './AppIcon';
+import { AppText } from './AppText';
 
 interface CalloutProps {
   text: string;
   accent?: Accent;
-  glyph?: GlyphShape;
+  icon?: IconShape;
   /** A button that follows from the text. */
   children?: ReactNode;
 }
 
 /** A tinted note. One of danger is announced as it appears. */
-export function Callout({ text, accent = 'info', glyph, children }: CalloutProps): ReactNode {
+export function Callout({ text, accent = 'info', icon, children }: CalloutProps): ReactNode {
   const backgroundColor = usePalette()[`${accent}Tint`];
   const isFailure = accent === 'danger';
   useSpoken(isFailure && text);
   return (
     <Column gap="sm" padding="md" style={{ backgroundColor, borderRadius: corners.md }}>
       <Row>
-        {glyph && <Glyph shape={glyph} size={18} ink={accent} />}
-        <Words
+        {icon && <AppIcon shape={icon} size={18} color={accent} />}
+        <AppText
           kind="small"
-          ink={accent}
+          color={accent}
           role={isFailure ? 'alert' : undefined}
           aria-live={isFailure ? undefined : 'polite'}
           grow
         >
           {text}
-        </Words>
+        </AppText>
       </Row>
       {children}
     </Column>

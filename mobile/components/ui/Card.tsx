@@ -26,12 +26,12 @@ export function Card({ onPress, holdsControls, flush, style, ...view }: CardProp
   return <Tappable onPress={onPress} style={look} {...view} />;
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   card: {
     borderRadius: corners.xl,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.card,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
     overflow: 'hidden',
     ...faintShadow,
   },

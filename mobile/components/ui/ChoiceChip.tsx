@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corners, space } from '@/constants/theme';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { themed, useStyles } from '@/lib/theme';
-import { Glyph, type GlyphShape } from './Glyph';
+import { AppIcon, type IconShape } from './AppIcon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface ChoiceChipProps {
   label: string;
@@ -13,7 +13,7 @@ interface ChoiceChipProps {
   onPress(): unknown;
   /** `radio` where a choice replaces another, and `button` where nothing stays chosen. */
   role?: 'radio' | 'checkbox' | 'button';
-  glyph?: GlyphShape;
+  icon?: IconShape;
 }
 
 export function ChoiceChip({
@@ -21,25 +21,25 @@ export function ChoiceChip({
   chosen = false,
   onPress,
   role = 'radio',
-  glyph,
+  icon,
 }: ChoiceChipProps): ReactNode {
   const styles = useStyles(sheets);
-  const ink = chosen ? 'onBrand' : 'second';
+  const color = chosen ? 'onBrand' : 'second';
   return (
     <Tappable
       role={role}
       aria-checked={role === 'button' ? undefined : chosen}
       style={styles.target}
       onPress={() => {
-        feel.choice();
+        haptics.choice();
         onPress();
       }}
     >
       <View style={[styles.chip, chosen && styles.chosen]}>
-        {glyph && <Glyph shape={glyph} size={14} ink={ink} />}
-        <Words kind="chip" ink={ink}>
+        {icon && <AppIcon shape={icon} size={14} color={color} />}
+        <AppText kind="chip" color={color}>
           {label}
-        </Words>
+        </AppText>
       </View>
     </Tappable>
   );
@@ -54,7 +54,7 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { maxWidth: '100%', paddingVertical: 3 },
   chip: {
@@ -66,8 +66,8 @@ const sheets = themed((hues) => ({
     paddingVertical: 7,
     borderRadius: corners.pill,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.card,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
   },
-  chosen: { borderColor: hues.brandFill, backgroundColor: hues.brandFill },
+  chosen: { borderColor: palette.brandFill, backgroundColor: palette.brandFill },
 }));

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
-import type { Ink } from '@/constants/theme';
+import type { TextColor } from '@/constants/theme';
 import { Row } from './Flex';
-import { Glyph, type GlyphShape } from './Glyph';
-import { Words } from './Words';
+import { AppIcon, type IconShape } from './AppIcon';
+import { AppText } from './AppText';
 
 interface FactProps {
-  glyph: GlyphShape;
+  icon: IconShape;
   text: string;
-  ink?: Ink;
+  color?: TextColor;
 }
 
-export function Fact({ glyph, text, ink = 'second' }: FactProps): ReactNode {
+export function Fact({ icon, text, color = 'second' }: FactProps): ReactNode {
   return (
     <Row gap="xs" style={{ maxWidth: '100%' }}>
-      <Glyph shape={glyph} size={15} ink={ink} />
-      <Words kind="fact" ink={ink}>
+      <AppIcon shape={icon} size={15} color={color} />
+      <AppText kind="fact" color={color}>
         {text}
-      </Words>
+      </AppText>
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { corners, space, typeScale } from '@/constants/theme';
 import { themed } from '@/lib/theme';
 import { Column } from './Flex';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface FieldFrameProps {
   label?: string;
@@ -22,27 +22,27 @@ export function FieldFrame({
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
   return (
     <Column gap="xs" style={grow && { flexGrow: 1, maxWidth: '100%' }}>
-      {label ? <Words kind="label">{label}</Words> : null}
+      {label ? <AppText kind="label">{label}</AppText> : null}
       {children}
       {error || hint ? (
-        <Words kind="fact" ink={error ? 'danger' : 'faint'} role={error ? 'alert' : undefined}>
+        <AppText kind="fact" color={error ? 'danger' : 'faint'} role={error ? 'alert' : undefined}>
           {error ?? hint}
-        </Words>
+        </AppText>
       ) : null}
     </Column>
   );
 }
 
 /** The sunken box of every kind of input. */
-export const fieldSheets = themed((hues) => ({
+export const fieldSheets = themed((palette) => ({
   box: {
     minHeight: 48,
     borderRadius: corners.md,
     borderWidth: 1,
-    borderColor: hues.outline,
-    backgroundColor: hues.sunken,
+    borderColor: palette.outline,
+    backgroundColor: palette.sunken,
   },
-  text: { ...typeScale.input, color: hues.main, paddingHorizontal: 14, paddingVertical: space.md },
+  text: { ...typeScale.input, color: palette.main, paddingHorizontal: 14, paddingVertical: space.md },
   tall: { minHeight: 112, textAlignVertical: 'top' },
-  wrong: { borderColor: hues.danger },
+  wrong: { borderColor: palette.danger },
 }));

@@ -5,7 +5,7 @@ import { themed, useStyles } from '@/lib/theme';
 import { Column, Row } from './Flex';
 import { CountPill } from './Tag';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface InboxRowProps {
   avatar: ReactNode;
@@ -33,22 +33,22 @@ export function InboxRow({
       {avatar}
       <Column grow>
         <Row align="flex-start" wrap style={styles.heading}>
-          <Words kind="label" style={styles.title}>
+          <AppText kind="label" style={styles.title}>
             {title}
-          </Words>
-          <Words kind="meta" ink="second" style={styles.time}>
+          </AppText>
+          <AppText kind="meta" color="second" style={styles.time}>
             {time}
-          </Words>
+          </AppText>
         </Row>
         {context ? (
-          <Words kind="meta" ink="brand" numberOfLines={1}>
+          <AppText kind="meta" color="brand" numberOfLines={1}>
             {context}
-          </Words>
+          </AppText>
         ) : null}
         {preview ? (
-          <Words kind="small" ink="second" numberOfLines={2}>
+          <AppText kind="small" color="second" numberOfLines={2}>
             {preview}
-          </Words>
+          </AppText>
         ) : null}
       </Column>
       {unread && (
@@ -60,7 +60,7 @@ export function InboxRow({
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,13 +68,13 @@ const sheets = themed((hues) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderBottomWidth: 1,
-    borderBottomColor: hues.divider,
-    backgroundColor: hues.card,
+    borderBottomColor: palette.divider,
+    backgroundColor: palette.card,
   },
-  unread: { backgroundColor: hues.brandTint },
+  unread: { backgroundColor: palette.brandTint },
   heading: { rowGap: 0 },
   // A long date or large text sends the time below, and does not squeeze the title.
   title: { flexGrow: 1, flexBasis: '65%' },
   time: { flexShrink: 0, marginTop: 2 },
-  dot: { width: 10, height: 10, borderRadius: corners.pill, backgroundColor: hues.brandFill },
+  dot: { width: 10, height: 10, borderRadius: corners.pill, backgroundColor: palette.brandFill },
 }));

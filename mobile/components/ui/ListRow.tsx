@@ -5,16 +5,16 @@ import { corners, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 import { Card } from './Card';
 import { Column } from './Flex';
-import { Glyph, type GlyphShape } from './Glyph';
+import { AppIcon, type IconShape } from './AppIcon';
 import { CountPill } from './Tag';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface ListRowProps {
   label: string;
   detail?: string | null;
-  glyph?: GlyphShape;
-  /** In place of a glyph, such as an avatar. */
+  icon?: IconShape;
+  /** In place of a icon, such as an avatar. */
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -26,7 +26,7 @@ export interface ListRowProps {
 export function ListRow({
   label,
   detail,
-  glyph,
+  icon,
   leading,
   trailing,
   count = 0,
@@ -36,18 +36,18 @@ export function ListRow({
   const styles = useStyles(sheets);
   const content = (
     <>
-      {glyph ? <Glyph shape={glyph} ink={destructive ? 'danger' : 'second'} /> : leading}
+      {icon ? <AppIcon shape={icon} color={destructive ? 'danger' : 'second'} /> : leading}
       <Column grow>
-        <Words ink={destructive ? 'danger' : 'main'}>{label}</Words>
+        <AppText color={destructive ? 'danger' : 'main'}>{label}</AppText>
         {detail ? (
-          <Words kind="fact" ink="faint">
+          <AppText kind="fact" color="faint">
             {detail}
-          </Words>
+          </AppText>
         ) : null}
       </Column>
       <CountPill count={count} />
       {trailing === undefined
-        ? onPress && !destructive && <Glyph shape={ChevronRight} size={18} ink="faint" />
+        ? onPress && !destructive && <AppIcon shape={ChevronRight} size={18} color="faint" />
         : trailing}
     </>
   );
@@ -67,9 +67,9 @@ export function ListGroup({ label, children }: { label?: string; children: React
   return (
     <Column gap="sm">
       {label ? (
-        <Words kind="overline" ink="faint">
+        <AppText kind="overline" color="faint">
           {label}
-        </Words>
+        </AppText>
       ) : null}
       <Card flush style={styles.group}>
         {Children.map(rows, (row, at) => (
@@ -80,7 +80,7 @@ export function ListGroup({ label, children }: { label?: string; children: React
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,5 +89,5 @@ const sheets = themed((hues) => ({
     paddingVertical: 14,
   },
   group: { borderRadius: corners.lg },
-  divided: { borderTopWidth: 1, borderTopColor: hues.divider },
+  divided: { borderTopWidth: 1, borderTopColor: palette.divider },
 }));

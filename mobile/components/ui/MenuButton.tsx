@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GlyphButton } from './GlyphButton';
+import { IconButton } from './IconButton';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 
-export type MenuAction = Pick<ListRowProps, 'label' | 'glyph' | 'destructive'> & { onPress(): unknown };
+export type MenuAction = Pick<ListRowProps, 'label' | 'icon' | 'destructive'> & { onPress(): unknown };
 
 export interface MenuProps {
   title: string;
@@ -27,7 +27,7 @@ export function MenuButton({ title, actions, label }: MenuProps & { label?: stri
 
   return (
     <>
-      <GlyphButton glyph={Ellipsis} label={label ?? t('common.more')} onPress={() => setOpen(true)} />
+      <IconButton icon={Ellipsis} label={label ?? t('common.more')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           {offered.map((action) => (

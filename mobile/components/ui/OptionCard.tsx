@@ -3,7 +3,7 @@ import { corners, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 import { Column } from './Flex';
 import { Tappable, type TappableProps } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface OptionCardProps extends Pick<TappableProps, 'onPress' | 'role' | 'disabled'> {
   label: string;
@@ -19,18 +19,18 @@ export function OptionCard({ label, hint, leading, chosen, ...tappable }: Option
     <Tappable aria-checked={chosen} style={[styles.card, chosen && styles.chosen]} {...tappable}>
       {leading}
       <Column grow>
-        <Words kind="strong">{label}</Words>
+        <AppText kind="strong">{label}</AppText>
         {hint ? (
-          <Words kind="fact" ink="second">
+          <AppText kind="fact" color="second">
             {hint}
-          </Words>
+          </AppText>
         ) : null}
       </Column>
     </Tappable>
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -40,8 +40,8 @@ const sheets = themed((hues) => ({
     minHeight: 64,
     borderRadius: corners.xxl,
     borderWidth: 1.5,
-    borderColor: hues.divider,
-    backgroundColor: hues.card,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
   },
-  chosen: { borderColor: hues.brand, backgroundColor: hues.brandTint },
+  chosen: { borderColor: palette.brand, backgroundColor: palette.brandTint },
 }));

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { corners, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
 import { themed, usePalette, useStyles } from '@/lib/theme';
-import { Glyph } from './Glyph';
-import { GlyphButton } from './GlyphButton';
+import { AppIcon } from './AppIcon';
+import { IconButton } from './IconButton';
 
 interface SearchFieldProps extends TextInputProps {
   label: string;
@@ -33,11 +33,11 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
         {...input}
       />
       <View style={styles.lens}>
-        <Glyph shape={Search} size={18} ink="faint" />
+        <AppIcon shape={Search} size={18} color="faint" />
       </View>
       {input.value !== '' && (
-        <GlyphButton
-          glyph={X}
+        <IconButton
+          icon={X}
           size={16}
           label={t('common.clear')}
           style={styles.clear}
@@ -48,17 +48,17 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   box: { justifyContent: 'center' },
   input: {
     ...typeScale.input,
     minHeight: TOUCH_TARGET,
     paddingLeft: 40,
-    color: hues.main,
+    color: palette.main,
     borderRadius: corners.md,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.sunken,
+    borderColor: palette.divider,
+    backgroundColor: palette.sunken,
   },
   clearable: { paddingRight: TOUCH_TARGET },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },

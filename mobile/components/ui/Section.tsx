@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Column } from './Flex';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <Column gap="sm">
-      <Words kind="section">{title}</Words>
+      <AppText kind="section">{title}</AppText>
       {children}
     </Column>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corners, faintShadow, space } from '@/constants/theme';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { themed, useStyles } from '@/lib/theme';
 import { CountPill } from './Tag';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface Choice<Value> {
   value: Value;
@@ -29,13 +29,13 @@ export function Segments<Value>({ choices, value: chosen, onChange }: SegmentsPr
           aria-selected={value === chosen}
           style={[styles.segment, value === chosen && styles.chosen]}
           onPress={() => {
-            feel.choice();
+            haptics.choice();
             onChange(value);
           }}
         >
-          <Words kind="label" ink={value === chosen ? 'brand' : 'second'} centred>
+          <AppText kind="label" color={value === chosen ? 'brand' : 'second'} centred>
             {label}
-          </Words>
+          </AppText>
           <CountPill count={count} />
         </Tappable>
       ))}
@@ -43,14 +43,14 @@ export function Segments<Value>({ choices, value: chosen, onChange }: SegmentsPr
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   track: {
     flexDirection: 'row',
     padding: 2,
     borderRadius: corners.md,
     borderWidth: 1,
-    borderColor: hues.divider,
-    backgroundColor: hues.sunken,
+    borderColor: palette.divider,
+    backgroundColor: palette.sunken,
   },
   segment: {
     flex: 1,
@@ -60,5 +60,5 @@ const sheets = themed((hues) => ({
     paddingHorizontal: space.xs,
     borderRadius: corners.sm,
   },
-  chosen: { backgroundColor: hues.brandTint, ...faintShadow },
+  chosen: { backgroundColor: palette.brandTint, ...faintShadow },
 }));

@@ -18,7 +18,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   sheet: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,
@@ -26,6 +26,6 @@ const sheets = themed((hues) => ({
     paddingVertical: space.md,
     borderTopLeftRadius: corners.xxl,
     borderTopRightRadius: corners.xxl,
-    backgroundColor: hues.card,
+    backgroundColor: palette.card,
   },
 }));

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import { Row } from './Flex';
-import { GlyphButton } from './GlyphButton';
-import { Words } from './Words';
+import { IconButton } from './IconButton';
+import { AppText } from './AppText';
 
 /** A sheet is open for as long as it is rendered. Keep text inputs out of it, since it does not avoid the keyboard. */
 export interface SheetProps {
@@ -17,10 +17,10 @@ export function SheetTitle({ title, onClose }: Omit<SheetProps, 'children'>): Re
   const { t } = useTranslation();
   return (
     <Row style={{ paddingLeft: space.lg, paddingRight: space.xs }}>
-      <Words kind="section" grow>
+      <AppText kind="section" grow>
         {title}
-      </Words>
-      <GlyphButton glyph={X} label={t('common.close')} onPress={onClose} />
+      </AppText>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
     </Row>
   );
 }

@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { corners, space, type Accent } from '@/constants/theme';
 import { usePalette } from '@/lib/theme';
-import { Glyph, type GlyphShape } from './Glyph';
+import { AppIcon, type IconShape } from './AppIcon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface StripProps {
-  glyph: GlyphShape;
+  icon: IconShape;
   accent: Accent;
   text: string;
   /** In bold, before the text. */
@@ -16,7 +16,7 @@ interface StripProps {
 }
 
 /** A compact tinted row that leads somewhere. */
-export function Strip({ glyph, accent, text, lead, onPress }: StripProps): ReactNode {
+export function Strip({ icon, accent, text, lead, onPress }: StripProps): ReactNode {
   const backgroundColor = usePalette()[`${accent}Tint`];
   return (
     <Tappable
@@ -31,12 +31,12 @@ export function Strip({ glyph, accent, text, lead, onPress }: StripProps): React
         backgroundColor,
       }}
     >
-      <Glyph shape={glyph} size={18} ink={accent} />
-      <Words kind="small" numberOfLines={2} grow>
-        {lead ? <Words kind="label" ink={accent}>{`${lead} `}</Words> : null}
+      <AppIcon shape={icon} size={18} color={accent} />
+      <AppText kind="small" numberOfLines={2} grow>
+        {lead ? <AppText kind="label" color={accent}>{`${lead} `}</AppText> : null}
         {text}
-      </Words>
-      <Glyph shape={ChevronRight} size={16} ink={accent} />
+      </AppText>
+      <AppIcon shape={ChevronRight} size={16} color={accent} />
     </Tappable>
   );
 }

@@ -2,25 +2,25 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corners, space, type Accent } from '@/constants/theme';
 import { themed, usePalette, useStyles } from '@/lib/theme';
-import { Glyph, type GlyphShape } from './Glyph';
-import { Words } from './Words';
+import { AppIcon, type IconShape } from './AppIcon';
+import { AppText } from './AppText';
 
 interface TagProps {
   label: string;
   /** Grey without one. */
   accent?: Accent;
-  glyph?: GlyphShape;
+  icon?: IconShape;
 }
 
-export function Tag({ label, accent, glyph }: TagProps): ReactNode {
+export function Tag({ label, accent, icon }: TagProps): ReactNode {
   const styles = useStyles(sheets);
   const backgroundColor = usePalette()[accent ? (`${accent}Tint` as const) : 'sunken'];
   return (
     <View style={[styles.tag, { backgroundColor }]}>
-      {glyph && <Glyph shape={glyph} size={12} ink={accent} />}
-      <Words kind="tag" ink={accent ?? 'second'}>
+      {icon && <AppIcon shape={icon} size={12} color={accent} />}
+      <AppText kind="tag" color={accent ?? 'second'}>
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -33,14 +33,14 @@ export function CountPill({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Words kind="tag" ink="onBrand" centred maxFontSizeMultiplier={1.3}>
+      <AppText kind="tag" color="onBrand" centred maxFontSizeMultiplier={1.3}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-      </Words>
+      </AppText>
     </View>
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -54,6 +54,6 @@ const sheets = themed((hues) => ({
     paddingHorizontal: 5,
     paddingVertical: 1,
     borderRadius: corners.pill,
-    backgroundColor: hues.brandFill,
+    backgroundColor: palette.brandFill,
   },
 }));

@@ -14,7 +14,7 @@ const FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, 
 /** The browser's own input, whose value has no time zone. */
 export function TimeField({ mode = 'datetime', value, onChange, ...frame }: TimeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const hues = usePalette();
+  const palette = usePalette();
   const colorScheme = useIsDark() ? 'dark' : 'light';
   // A half-typed value is empty, or in the year 0002. It stays in the input and goes no further.
   const [unfinished, setUnfinished] = useState<string | null>(null);
@@ -44,9 +44,9 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
           minHeight: 48,
           padding: '0 12px',
           font: `${typeScale.input.fontSize}px ${FONT}`,
-          color: hues.main,
-          background: hues.sunken,
-          border: `1px solid ${frame.error ? hues.danger : hues.outline}`,
+          color: palette.main,
+          background: palette.sunken,
+          border: `1px solid ${frame.error ? palette.danger : palette.outline}`,
           borderRadius: corners.md,
           colorScheme,
         }}

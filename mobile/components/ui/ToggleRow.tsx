@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { corners, space } from '@/constants/theme';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { themed, useStyles } from '@/lib/theme';
 import { Column } from './Flex';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface ToggleRowProps {
   label: string;
@@ -26,16 +26,16 @@ export function ToggleRow({ label, hint, suggested, value, onChange, style }: To
       aria-checked={value}
       style={[styles.row, style]}
       onPress={() => {
-        feel.choice();
+        haptics.choice();
         onChange(!value);
       }}
     >
       <Column grow>
-        <Words>{label}</Words>
+        <AppText>{label}</AppText>
         {hint ? (
-          <Words kind="fact" ink={suggested ? 'brand' : 'faint'}>
+          <AppText kind="fact" color={suggested ? 'brand' : 'faint'}>
             {hint}
-          </Words>
+          </AppText>
         ) : null}
       </Column>
       <View style={[styles.track, value && styles.on]}>
@@ -45,9 +45,9 @@ export function ToggleRow({ label, hint, suggested, value, onChange, style }: To
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  track: { width: 48, padding: 3, borderRadius: corners.pill, backgroundColor: hues.outline },
-  on: { alignItems: 'flex-end', backgroundColor: hues.brandFill },
-  knob: { width: 22, height: 22, borderRadius: corners.pill, backgroundColor: hues.white },
+  track: { width: 48, padding: 3, borderRadius: corners.pill, backgroundColor: palette.outline },
+  on: { alignItems: 'flex-end', backgroundColor: palette.brandFill },
+  knob: { width: 22, height: 22, borderRadius: corners.pill, backgroundColor: palette.white },
 }));

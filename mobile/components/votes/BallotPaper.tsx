@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Section } from '@/components/ui/Section';
 import { useVoteWrite } from '@/hooks/useVotes';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { confirm } from '@/lib/utils/confirm';
 import { VoteSummary } from './VoteSummary';
 
@@ -32,7 +32,7 @@ export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
   const isFull = role === 'checkbox' && optionIds.length === maxChoices;
 
   function mark(optionId: string): void {
-    feel.choice();
+    haptics.choice();
     const others = role === 'radio' ? [] : optionIds.filter((each) => each !== optionId);
     setOptionIds(role === 'checkbox' && optionIds.includes(optionId) ? others : [...others, optionId]);
   }
@@ -64,14 +64,14 @@ export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
                 chosen={chosen}
                 disabled={isFull && !chosen}
                 leading={
-                  <Glyph shape={MARKS[role][chosen ? 'marked' : 'blank']} ink={chosen ? 'brand' : 'faint'} />
+                  <AppIcon shape={MARKS[role][chosen ? 'marked' : 'blank']} color={chosen ? 'brand' : 'faint'} />
                 }
                 onPress={() => mark(option.id)}
               />
             );
           })}
         </Section>
-        <Callout glyph={Lock} text={t(`votes.privacy.${kind}`)} />
+        <Callout icon={Lock} text={t(`votes.privacy.${kind}`)} />
       </ScrollBody>
       <StickyBar>
         <ActionButton

@@ -8,7 +8,7 @@ import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
 
@@ -23,21 +23,21 @@ export function ResultBars({ results: { standings, ...turnout }, myOptionIds }: 
   const styles = useStyles(sheets);
   return (
     <Section title={t('votes.results')}>
-      <Fact glyph={Users} text={t('votes.turnout', turnout)} />
+      <Fact icon={Users} text={t('votes.turnout', turnout)} />
       <Card style={styles.card}>
         {standings.map(({ id, label, count, rank, tied }) => {
           const isLeading = rank === 1 && count > 0;
           const share = count && count / turnout.ballots;
           return (
             <Column key={id} testID="standing" gap="sm" accessible>
-              <Words kind="strong">{label}</Words>
+              <AppText kind="strong">{label}</AppText>
               <View style={styles.track}>
                 <View style={[styles.bar, isLeading && styles.leading, { width: `${100 * share}%` }]} />
               </View>
               <Row wrap>
-                <Words kind="fact" ink="second">
+                <AppText kind="fact" color="second">
                   {t('votes.count', { count })}
-                </Words>
+                </AppText>
                 {isLeading && <Tag label={t('votes.leading')} accent="success" />}
                 {tied && <Tag label={t('votes.tied')} accent="warning" />}
                 {myOptionIds.includes(id) && <Tag label={t('votes.yourChoice')} accent="brand" />}
@@ -50,9 +50,9 @@ export function ResultBars({ results: { standings, ...turnout }, myOptionIds }: 
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   card: { gap: space.xl },
-  track: { height: 10, borderRadius: corners.pill, backgroundColor: hues.divider },
-  bar: { height: '100%', borderRadius: corners.pill, backgroundColor: hues.outline },
-  leading: { backgroundColor: hues.brandFill },
+  track: { height: 10, borderRadius: corners.pill, backgroundColor: palette.divider },
+  bar: { height: '100%', borderRadius: corners.pill, backgroundColor: palette.outline },
+  leading: { backgroundColor: palette.brandFill },
 }));

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Callout } from '@/components/ui/Callout';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { BallotPaper } from './BallotPaper';
 import { ResultBars } from './ResultBars';
@@ -31,7 +31,7 @@ export function VoteDetail({ vote }: { vote: Vote }): ReactNode {
                 key={id}
                 label={label}
                 detail={myOptionIds.includes(id) ? t('votes.yourChoice') : null}
-                trailing={myOptionIds.includes(id) && <Glyph shape={CircleCheck} ink="brand" />}
+                trailing={myOptionIds.includes(id) && <AppIcon shape={CircleCheck} color="brand" />}
               />
             ))}
           </ListGroup>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BallotBox from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { Card } from '@/components/ui/Card';
 import type { Paged } from '@/hooks/useApi';
@@ -14,7 +14,7 @@ export function VoteList({ paged, emptyBody }: { paged: Paged<Vote>; emptyBody: 
   return (
     <PagedList
       paged={paged}
-      empty={<BlankSlate glyph={BallotBox} title={t('votes.empty')} body={emptyBody} />}
+      empty={<EmptyView icon={BallotBox} title={t('votes.empty')} body={emptyBody} />}
       renderItem={(vote) => (
         <Card testID="vote" onPress={() => router.push(links.vote(vote.id))}>
           <VoteSummary vote={vote} size="strong" />

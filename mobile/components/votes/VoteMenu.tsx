@@ -30,10 +30,10 @@ export function VoteMenu({ vote: { id, title, status } }: { vote: Vote }): React
       actions={[
         status === 'draft' && {
           label: t('votes.edit'),
-          glyph: Pencil,
+          icon: Pencil,
           onPress: () => router.push(`/admin/vote?id=${id}`),
         },
-        { label: t('votes.delete'), glyph: Trash, destructive: true, onPress: askAndRemove },
+        { label: t('votes.delete'), icon: Trash, destructive: true, onPress: askAndRemove },
       ]}
     />
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import type { Accent } from '@/constants/theme';
 import { formatMoment } from '@/lib/time/format';
 
@@ -21,14 +21,14 @@ export function VoteSummary({ vote, size }: { vote: Vote; size: 'strong' | 'titl
       <Row gap="xs" wrap>
         <Tag label={t(`votes.statuses.${status}`)} accent={ACCENTS[status]} />
         <Tag label={t(`votes.kinds.${kind}`)} accent="info" />
-        {hasVoted && <Tag label={t('votes.voted')} accent="brand" glyph={Check} />}
+        {hasVoted && <Tag label={t('votes.voted')} accent="brand" icon={Check} />}
       </Row>
-      <Words kind={size}>{title}</Words>
+      <AppText kind={size}>{title}</AppText>
       {status === 'draft' && (
-        <Fact glyph={CalendarClock} text={t('votes.opens', { time: formatMoment(opensAt) })} />
+        <Fact icon={CalendarClock} text={t('votes.opens', { time: formatMoment(opensAt) })} />
       )}
       <Fact
-        glyph={Clock}
+        icon={Clock}
         text={t(status === 'closed' ? 'votes.closed' : 'votes.closes', { time: formatMoment(closesAt) })}
       />
     </Column>

@@ -73,7 +73,7 @@ const options: Parameters<typeof persistQueryClientSave>[0] = {
   // A refetch that fails offline leaves good data behind an error.
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined && !meta?.fleeting && !hasCode(state.error, 'not_found'),
+      state.data !== undefined && !meta?.transient && !hasCode(state.error, 'not_found'),
   },
 };
 

@@ -4,7 +4,7 @@ import {
   type Loan,
   type Offer,
   type ParkingRequest,
-  type Stretch,
+  type Interval,
   type TimeWindow,
   type WeeklyHours,
 } from '@estate/contract';
@@ -61,7 +61,7 @@ export function formatLoanForGuest(loan: Loan, estate: string): string {
     .join('\n');
 }
 
-export const wallStretch = ({ from, to }: TimeWindow): Stretch => ({
+export const wallStretch = ({ from, to }: TimeWindow): Interval => ({
   from: wall(from).valueOf(),
   to: wall(to).valueOf(),
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { daylight, night, type Hues } from '@/constants/theme';
+import { lightColors, darkColors, type ThemeColors } from '@/constants/theme';
 import { useAppearance } from '@/lib/stores/appearance.store';
 
 export function useIsDark(): boolean {
@@ -8,17 +8,17 @@ export function useIsDark(): boolean {
   );
 }
 
-export function usePalette(): Hues {
-  return useIsDark() ? night : daylight;
+export function usePalette(): ThemeColors {
+  return useIsDark() ? darkColors : lightColors;
 }
 
 type Themed<Styles> = Record<'light' | 'dark', Styles>;
 
 /** Builds a style sheet once for each palette. Read it with `useStyles`. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (hues: Hues) => Styles,
+  build: (palette: ThemeColors) => Styles,
 ): Themed<Styles> {
-  return { light: StyleSheet.create(build(daylight)), dark: StyleSheet.create(build(night)) };
+  return { light: StyleSheet.create(build(lightColors)), dark: StyleSheet.create(build(darkColors)) };
 }
 
 export function useStyles<Styles>(sheets: Themed<Styles>): Styles {

@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
-import { feel } from '@/lib/device/touch';
+import { haptics } from '@/lib/device/haptics';
 import { formatFailure } from '@/lib/i18n/failures';
 
 // The library moves a toast that is showing when an offset changes, and not when only its position does.
@@ -18,7 +18,7 @@ export function showToast(text: string, { detail }: { detail?: string } = {}): v
 }
 
 export function showProblem(text: string): void {
-  feel.failure();
+  haptics.failure();
   showOutcome({ type: 'problem', text1: text, visibilityTime: 3500 });
 }
 

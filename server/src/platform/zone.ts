@@ -1,4 +1,4 @@
-import { DAY, MINUTE, type Stretch, type TimeWindow } from '@estate/contract';
+import { DAY, MINUTE, type Interval, type TimeWindow } from '@estate/contract';
 import { LRUCache } from 'lru-cache';
 import { IANAZone } from 'luxon';
 
@@ -45,7 +45,7 @@ export class Zone {
     return `${this.dates.memo(day)}T${time}${offset < 0 ? '-' : '+'}${clock(Math.abs(offset))}`;
   }
 
-  formatWindow({ from, to }: Stretch): TimeWindow {
+  formatWindow({ from, to }: Interval): TimeWindow {
     return { from: this.format(from), to: this.format(to) };
   }
 

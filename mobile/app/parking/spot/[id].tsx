@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { SpotForm } from '@/components/parking/SpotForm';
-import { BlankSlate } from '@/components/shared/BlankSlate';
+import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOwnSpots } from '@/hooks/useParking';
 
@@ -18,7 +18,7 @@ export default function SpotRoute(): ReactNode {
     <StackScreen title={t('offer.title', { label: spot?.label ?? '' })} list={links.myParking}>
       <Loaded query={query}>
         {() =>
-          spot ? <SpotForm spot={spot} /> : <BlankSlate glyph={SearchX} title={t('refusals.not_found')} />
+          spot ? <SpotForm spot={spot} /> : <EmptyView icon={SearchX} title={t('refusals.not_found')} />
         }
       </Loaded>
     </StackScreen>

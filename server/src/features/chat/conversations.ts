@@ -7,7 +7,7 @@ import { cursorParts, toPage, type Paging } from '../../platform/paging';
 import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
 
 /** A conversation as one participant has it. */
-export type Seat = ConversationRow & Pick<ParticipantRow, 'firstSeq' | 'readSeq' | 'unreadCount'>;
+export type OwnConversation = ConversationRow & Pick<ParticipantRow, 'firstSeq' | 'readSeq' | 'unreadCount'>;
 
 export function describeMessage(row: MessageRow, estate: EstateView): Message {
   const author = estate.person(row.authorId);
@@ -19,7 +19,7 @@ export function partnerOf({ creatorId, inviteeId }: ConversationRow, userId: str
   return inviteeId === userId ? creatorId : inviteeId;
 }
 
-const findSeat = precompiled(
+const findOwnConversation = precompiled(
   (db, { id, userId, estateId }: { id: string; userId: string; estateId: string }) =>
     db
       .selectFrom('participants')
@@ -32,8 +32,8 @@ const findSeat = precompiled(
 );
 
 /** To anyone outside it, admins included, a conversation does not exist. */
-export async function seatIn(ctx: MemberContext, id: string): Promise<Seat> {
-  return found((await findSeat(ctx, { id, userId: ctx.userId, estateId: ctx.estate.id }))[0]);
+export async function ownConversation(ctx: MemberContext, id: string): Promise<OwnConversation> {
+  return found((await findOwnConversation(ctx, { id, userId: ctx.userId, estateId: ctx.estate.id }))[0]);
 }
 
 const lockConversation = precompiled((db, { id, estateId }: { id: string; estateId: string }) =>
@@ -49,9 +49,9 @@ export async function lockConversation(tx: EstateContext, id: string): Promise<v
   await lockConversation(tx, { id, estateId: tx.estate.id });
 }
 
-async function describeSeats(ctx: MemberContext, seats: Seat[]): Promise<Conversation[]> {
+async function describeConversations(ctx: MemberContext, rows: OwnConversation[]): Promise<Conversation[]> {
   const { estate } = ctx;
-  const withMessages = seats.filter(({ lastSeq, firstSeq }) => lastSeq >= firstSeq);
+  const withMessages = rows.filter(({ lastSeq, firstSeq }) => lastSeq >= firstSeq);
   const lastMessages = await ctx.db
     .selectFrom('messages')
     .selectAll()
@@ -60,9 +60,9 @@ async function describeSeats(ctx: MemberContext, seats: Seat[]): Promise<Convers
     )
     .execute();
 
-  return seats.map((seat) => {
-    const { id, kind, name, creatorId, subjectKind, subjectId, unreadCount } = seat;
-    const partnerId = partnerOf(seat, ctx.userId);
+  return rows.map((own) => {
+    const { id, kind, name, creatorId, subjectKind, subjectId, unreadCount } = own;
+    const partnerId = partnerOf(own, ctx.userId);
     const last = lastMessages.find(({ conversationId }) => conversationId === id);
     return {
       id,
@@ -73,13 +73,13 @@ async function describeSeats(ctx: MemberContext, seats: Seat[]): Promise<Convers
       partner: partnerId ? estate.person(partnerId) : null,
       listingId: subjectKind === 'listing' ? subjectId : null,
       parkingOfferId: subjectKind === 'parkingOffer' ? subjectId : null,
-      subject: seat.subjectTitle,
+      subject: own.subjectTitle,
       lastMessage: last ? describeMessage(last, estate) : null,
     };
   });
 }
 
-async function leaversSince({ db }: MemberContext, { id, firstSeq }: Seat): Promise<string[]> {
+async function leaversSince({ db }: MemberContext, { id, firstSeq }: OwnConversation): Promise<string[]> {
   const rows = await db
     .selectFrom('messages')
     .select('authorId')
@@ -94,8 +94,8 @@ async function leaversSince({ db }: MemberContext, { id, firstSeq }: Seat): Prom
 }
 
 export async function getConversation(ctx: MemberContext, id: string): Promise<ConversationDetail> {
-  const seat = await seatIn(ctx, id);
-  const [conversation] = await describeSeats(ctx, [seat]);
+  const own = await ownConversation(ctx, id);
+  const [conversation] = await describeConversations(ctx, [own]);
   const rows = await ctx.db
     .selectFrom('participants')
     .select('userId')
@@ -103,7 +103,7 @@ export async function getConversation(ctx: MemberContext, id: string): Promise<C
     .orderBy('userId')
     .execute();
   const memberIds = rows.map(({ userId }) => userId);
-  const formerIds = (await leaversSince(ctx, seat)).filter((userId) => !memberIds.includes(userId));
+  const formerIds = (await leaversSince(ctx, own)).filter((userId) => !memberIds.includes(userId));
   return {
     ...found(conversation),
     memberIds,
@@ -128,13 +128,13 @@ export async function listConversations(
     .where((eb) => eb('lastSeq', '>', 0).or('kind', '=', 'group').or('creatorId', '=', ctx.userId));
   if (id) query = query.where((eb) => eb(eb.refTuple('activeAt', 'id'), '<', eb.tuple(Number(activeAt), id)));
 
-  const seats = await query
+  const rows = await query
     .orderBy('activeAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  const { items, nextCursor } = toPage(seats, limit, (seat) => `${seat.activeAt}.${seat.id}`);
-  return { items: await describeSeats(ctx, items), nextCursor };
+  const { items, nextCursor } = toPage(rows, limit, (own) => `${own.activeAt}.${own.id}`);
+  return { items: await describeConversations(ctx, items), nextCursor };
 }
 
 export async function countUnread({ db, userId, estate }: MemberContext): Promise<{ count: number }> {

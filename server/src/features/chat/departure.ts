@@ -1,7 +1,7 @@
 import type { EstateContext } from '../../platform/context';
 import { tellUsers } from '../../platform/realtime/realtime';
 import { lockConversation, partnerOf } from './conversations';
-import { unseat } from './groups';
+import { removeParticipant } from './groups';
 
 /** They leave each group. A direct chat stays for the other person, who can read it but no longer write. */
 export async function leaveChats(tx: EstateContext, userId: string): Promise<void> {
@@ -16,7 +16,7 @@ export async function leaveChats(tx: EstateContext, userId: string): Promise<voi
 
   for (const { id } of theirs.filter(({ kind }) => kind === 'group')) {
     await lockConversation(tx, id);
-    await unseat(tx, id, userId);
+    await removeParticipant(tx, id, userId);
   }
   const partnerIds = theirs.flatMap((conversation) => partnerOf(conversation, userId) ?? []);
   tellUsers(tx, partnerIds, 'changed', { topic: 'conversations' });

@@ -9,10 +9,10 @@ import {
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
-import { estrangedFrom } from '../people/blocks';
-import { getConversation, lockConversation, seatIn, type Seat } from './conversations';
+import { blockedEitherWay } from '../people/blocks';
+import { getConversation, lockConversation, ownConversation, type OwnConversation } from './conversations';
 import { storeMessages, takeSeqs, tellReaders, type Reader } from './delivery';
-import { seatPeople } from './opening';
+import { addParticipants } from './opening';
 
 function readersOf({ db }: EstateContext, id: string): Promise<Reader[]> {
   return db
@@ -35,14 +35,14 @@ async function writeLines(
   );
 }
 
-async function lockGroup(tx: MemberContext, id: string): Promise<Seat> {
+async function lockGroup(tx: MemberContext, id: string): Promise<OwnConversation> {
   await lockConversation(tx, id);
-  const seat = await seatIn(tx, id);
-  if (seat.kind !== 'group') throw new Refusal('not_a_group');
-  return seat;
+  const own = await ownConversation(tx, id);
+  if (own.kind !== 'group') throw new Refusal('not_a_group');
+  return own;
 }
 
-/** Also locks their memberships, so that no one is seated behind the clean-up of their departure. */
+/** Also locks their memberships, so that no one is present behind the clean-up of their departure. */
 async function requireAddable(tx: MemberContext, userIds: string[]): Promise<void> {
   if (!userIds.every(tx.estate.hasLivedHere)) throw new Refusal('not_found');
   const { numUpdatedRows } = await tx.db
@@ -53,8 +53,8 @@ async function requireAddable(tx: MemberContext, userIds: string[]): Promise<voi
     .where('status', '=', 'active')
     .executeTakeFirst();
   if (numUpdatedRows < userIds.length) throw new Refusal('neighbour_gone');
-  const estranged = await estrangedFrom(tx, tx.userId);
-  if (userIds.some((userId) => estranged.has(userId))) throw new Refusal('blocked');
+  const blocked = await blockedEitherWay(tx, tx.userId);
+  if (userIds.some((userId) => blocked.has(userId))) throw new Refusal('blocked');
 }
 
 /** Its first members are there from the start, so no line says that they joined. */
@@ -82,7 +82,7 @@ export function createGroup(
         activeAt: tx.now,
       })
       .execute();
-    await seatPeople(tx, id, userIds, 0);
+    await addParticipants(tx, id, userIds, 0);
     tellReaders(tx, id, await readersOf(tx, id), []);
   });
 }
@@ -94,12 +94,12 @@ export function addMembers(
 ): Promise<ConversationDetail> {
   return transact(ctx, async (tx) => {
     const { lastSeq } = await lockGroup(tx, id);
-    const seated = new Set((await readersOf(tx, id)).map(({ userId }) => userId));
-    const joining = userIds.filter((userId) => !seated.has(userId));
+    const present = new Set((await readersOf(tx, id)).map(({ userId }) => userId));
+    const joining = userIds.filter((userId) => !present.has(userId));
     if (joining.length > 0) {
-      if (seated.size + joining.length > limits.groupMembers) throw new Refusal('group_full');
+      if (present.size + joining.length > limits.groupMembers) throw new Refusal('group_full');
       await requireAddable(tx, joining);
-      await seatPeople(tx, id, joining, lastSeq);
+      await addParticipants(tx, id, joining, lastSeq);
       tellReaders(tx, id, await readersOf(tx, id), await writeLines(tx, id, 'joined', joining));
     }
     return getConversation(tx, id);
@@ -107,7 +107,7 @@ export function addMembers(
 }
 
 /** Takes someone out of a held group, and returns whether they were in it. Their own line is the last that they get. */
-export async function unseat(tx: EstateContext, id: string, userId: string): Promise<boolean> {
+export async function removeParticipant(tx: EstateContext, id: string, userId: string): Promise<boolean> {
   const { numDeletedRows } = await tx.db
     .deleteFrom('participants')
     .where('conversationId', '=', id)
@@ -132,6 +132,6 @@ export function removeMember(
   return transact(ctx, async (tx) => {
     const { creatorId } = await lockGroup(tx, id);
     if (userId !== tx.userId && creatorId !== tx.userId) throw new Refusal('creator_only');
-    if (!tx.estate.hasLivedHere(userId) || !(await unseat(tx, id, userId))) throw new Refusal('not_found');
+    if (!tx.estate.hasLivedHere(userId) || !(await removeParticipant(tx, id, userId))) throw new Refusal('not_found');
   });
 }

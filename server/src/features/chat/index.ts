@@ -4,7 +4,7 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { rooms } from '../../platform/realtime/realtime';
 import { socketEvent } from '../../platform/realtime/socket-events';
-import { countUnread, getConversation, listConversations, seatIn } from './conversations';
+import { countUnread, getConversation, listConversations, ownConversation } from './conversations';
 import { leaveChats } from './departure';
 import { addMembers, createGroup, removeMember } from './groups';
 import { listMessages, markRead } from './messages';
@@ -39,7 +39,7 @@ export const chat: Feature = {
   // Messages go to each participant's own room, so this one carries nothing and only says who is looking.
   socketEvents: [
     socketEvent('join', 'write', async (ctx, { conversationId }, socket) => {
-      await seatIn(ctx, conversationId);
+      await ownConversation(ctx, conversationId);
       await socket.join(rooms.watching(conversationId));
       return { conversationId };
     }),

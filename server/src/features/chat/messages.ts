@@ -2,14 +2,14 @@ import type { chatApi, Message, Page, Received } from '@estate/contract';
 import { transact, type MemberContext } from '../../platform/context';
 import { cursorParts, mapPage, toPage } from '../../platform/paging';
 import { tellUsers } from '../../platform/realtime/realtime';
-import { describeMessage, lockConversation, seatIn } from './conversations';
+import { describeMessage, lockConversation, ownConversation } from './conversations';
 
 /** With `after`, the cursor leads on to newer messages; without, back to older ones. Either way a page is in order. */
 export async function listMessages(
   ctx: MemberContext,
   { id, after, cursor, limit }: Received<typeof chatApi.messages>,
 ): Promise<Page<Message>> {
-  const { firstSeq, lastSeq } = await seatIn(ctx, id);
+  const { firstSeq, lastSeq } = await ownConversation(ctx, id);
   const [reached] = cursorParts(cursor, 'number').map(Number);
   const forward = after !== undefined;
   const inRange = (seq: number): number => Math.min(seq, lastSeq + 1);
@@ -37,8 +37,8 @@ export function markRead(
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     await lockConversation(tx, id);
-    const seat = await seatIn(tx, id);
-    const readSeq = Math.max(seat.readSeq, Math.min(seq, seat.lastSeq));
+    const own = await ownConversation(tx, id);
+    const readSeq = Math.max(own.readSeq, Math.min(seq, own.lastSeq));
     const { unreadCount } = await tx.db
       .selectFrom('messages')
       .select((eb) => eb.fn.countAll<number>().as('unreadCount'))

@@ -3,7 +3,7 @@ import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import type { ChatSubject, ChatSubjectKind } from '../../platform/feature';
 import { newId } from '../../platform/ids';
-import { estrangedFrom } from '../people/blocks';
+import { blockedEitherWay } from '../people/blocks';
 import type { ConversationRow } from './tables';
 
 type Subject = Pick<ConversationRow, 'subjectKind' | 'subjectId'>;
@@ -21,7 +21,7 @@ export async function requireReachable(
   { subjectKind, subjectId }: Subject,
 ): Promise<void> {
   if (!ctx.estate.isActive(partnerId)) throw new Refusal('neighbour_gone');
-  if (!(await estrangedFrom(ctx, ctx.userId)).has(partnerId)) return;
+  if (!(await blockedEitherWay(ctx, ctx.userId)).has(partnerId)) return;
   const exempt =
     subjectKind && subjectId && (await rulesFor(ctx, subjectKind).outlastsBlock?.(ctx, subjectId, partnerId));
   if (!exempt) throw new Refusal('blocked');
@@ -39,17 +39,17 @@ async function titleOf(
   return title;
 }
 
-/** They may read what comes after `lastSeq`. Anyone already seated stays as they are. */
-export async function seatPeople(
+/** They may read what comes after `lastSeq`. Anyone already present stays as they are. */
+export async function addParticipants(
   { db }: MemberContext,
   conversationId: string,
   userIds: string[],
   lastSeq: number,
 ): Promise<void> {
-  const seat = { conversationId, firstSeq: lastSeq + 1, readSeq: lastSeq, unreadCount: 0 };
+  const start = { conversationId, firstSeq: lastSeq + 1, readSeq: lastSeq, unreadCount: 0 };
   await db
     .insertInto('participants')
-    .values(userIds.map((userId) => ({ ...seat, userId })))
+    .values(userIds.map((userId) => ({ ...start, userId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -82,7 +82,7 @@ export function openDirectChat(ctx: MemberContext, partnerId: string, subject = 
       .onConflict((conflict) => conflict.columns(['estateId', 'directKey']).doUpdateSet({ subjectTitle }))
       .returning('id')
       .executeTakeFirstOrThrow();
-    await seatPeople(tx, id, [userId, partnerId], 0);
+    await addParticipants(tx, id, [userId, partnerId], 0);
     return id;
   });
 }

@@ -6,7 +6,7 @@ import { toFlag } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { tellEstate } from '../../platform/realtime/realtime';
 import { notify, retractNotices, reviseNotices } from '../notifications/notify';
-import { thoseWhoSee } from '../people/blocks';
+import { withoutBlockersOf } from '../people/blocks';
 import { dropReports } from '../reports/queue';
 import { describeComment } from './comments';
 import { checkText } from './mentions';
@@ -33,7 +33,7 @@ async function notifyOf(
 ): Promise<void> {
   const { id, postId, body } = comment;
   // Someone who has blocked the post's author could not open it.
-  const readers = post.category === 'announcement' ? userIds : await thoseWhoSee(tx, post.authorId, userIds);
+  const readers = post.category === 'announcement' ? userIds : await withoutBlockersOf(tx, post.authorId, userIds);
   return notify(tx, readers, {
     kind,
     sourceId: id,

@@ -5,7 +5,7 @@ import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { cursorParts, mapPage, toPage } from '../../platform/paging';
-import { hiddenFrom } from '../people/blocks';
+import { selectBlocked } from '../people/blocks';
 import { readText } from '../people/stored-text';
 import { findPost } from './posts';
 import type { CommentRow } from './tables';
@@ -37,7 +37,7 @@ interface ThreadFilter {
 /** A deleted or blocked comment is listed only while a reply needs it as a placeholder. */
 const findThreads = precompiled((db, { postId, viewerId, afterThread, afterId, limit }: ThreadFilter) => {
   const readable = (table: string) =>
-    sql<boolean>`(${sql.ref(`${table}.deleted`)} = 0 and ${sql.ref(`${table}.authorId`)} not in ${hiddenFrom(db, viewerId)})`;
+    sql<boolean>`(${sql.ref(`${table}.deleted`)} = 0 and ${sql.ref(`${table}.authorId`)} not in ${selectBlocked(db, viewerId)})`;
   return db
     .selectFrom('comments')
     .selectAll()

@@ -19,7 +19,7 @@ import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { idCursor, toPage, type Paging } from '../../platform/paging';
-import { hiddenFrom } from '../people/blocks';
+import { selectBlocked } from '../people/blocks';
 import { readText } from '../people/stored-text';
 import { photosOf } from '../uploads/attachments';
 import { isRecent, recallPosts, rememberPosts } from './recent-posts';
@@ -75,7 +75,7 @@ export function shownTo(
   db: Db,
   viewerId: string,
 ): (eb: ExpressionBuilder<Tables, 'posts'>) => Expression<SqlBool> {
-  return (eb) => eb('posts.authorId', 'not in', hiddenFrom(db, viewerId)).or('category', '=', 'announcement');
+  return (eb) => eb('posts.authorId', 'not in', selectBlocked(db, viewerId)).or('category', '=', 'announcement');
 }
 
 interface PostFilter {

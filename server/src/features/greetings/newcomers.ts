@@ -1,13 +1,13 @@
 import { DAY, limits, type Greeting, type Member, type Newcomer, type Page } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import { mapPage, slicePage, type Paging } from '../../platform/paging';
-import { estrangedFrom } from '../people/blocks';
+import { blockedEitherWay } from '../people/blocks';
 import { describeGreeting } from './greeting';
 
 /** Being greeted does not change anyone's place, so no card moves under a thumb. */
 async function rankNewcomers(ctx: MemberContext): Promise<Member[]> {
   const { userId, estate, now } = ctx;
-  const estranged = await estrangedFrom(ctx, userId);
+  const blocked = await blockedEitherWay(ctx, userId);
   const myBuildingId = estate.members.find(({ id }) => id === userId)?.buildingId;
   return estate.members
     .map((member) => ({
@@ -18,7 +18,7 @@ async function rankNewcomers(ctx: MemberContext): Promise<Member[]> {
     .filter(({ age }) => age < limits.newNeighbourDays * DAY)
     .sort((a, b) => a.distance - b.distance || a.age - b.age)
     .map(({ member }) => member)
-    .filter(({ id }) => id !== userId && !estranged.has(id));
+    .filter(({ id }) => id !== userId && !blocked.has(id));
 }
 
 async function greetingsWith(

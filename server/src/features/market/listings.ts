@@ -4,7 +4,7 @@ import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { idCursor, toPage } from '../../platform/paging';
-import { hiddenFrom } from '../people/blocks';
+import { selectBlocked } from '../people/blocks';
 import { photosOf } from '../uploads/attachments';
 import type { ListingRow } from './tables';
 
@@ -24,7 +24,7 @@ const findListings = precompiled((db, { estateId, limit, viewerId, id, status, b
   listings = status
     ? listings.where('status', '=', status)
     : listings.where('status', '<>', sql.lit('removed'));
-  if (viewerId) listings = listings.where('sellerId', 'not in', hiddenFrom(db, viewerId));
+  if (viewerId) listings = listings.where('sellerId', 'not in', selectBlocked(db, viewerId));
   if (id) listings = listings.where('id', '=', id);
   if (before) listings = listings.where('id', '<', before);
   return listings.orderBy('id', 'desc').limit(limit).$narrowType<{ status: ListingStatus }>();

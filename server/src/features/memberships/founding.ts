@@ -5,7 +5,7 @@ import { found, invalidField } from '../../platform/errors';
 import { newCode, newId } from '../../platform/ids';
 import { nameKey } from '../structure/overview';
 import { announceChange, moveSockets } from './changes';
-import { guessing, startMembership } from './joining';
+import { limitGuesses, startMembership } from './joining';
 import { spendSetupCode } from './setup-codes';
 
 type CreateEstate = typeof membershipApi.createEstate;
@@ -68,7 +68,7 @@ export async function createEstate(
   ctx: UserContext,
   input: Received<CreateEstate>,
 ): Promise<Reply<CreateEstate>> {
-  const id = await guessing(ctx, () =>
+  const id = await limitGuesses(ctx, () =>
     createOnce(ctx, 'estate', input.clientId, (tx, estateId) => establish(tx, estateId, input)),
   );
   // Through the membership, so that a replay by a founder who has since left reveals no code.

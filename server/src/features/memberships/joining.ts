@@ -9,7 +9,7 @@ import { newId } from '../../platform/ids';
 import { announceChange, touchEveryDirectory } from './changes';
 
 /** Counts `attempt` against the caller's code guesses, unless it succeeds. */
-export async function guessing<Result>(
+export async function limitGuesses<Result>(
   { services, userId }: UserContext,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
@@ -26,7 +26,7 @@ function estateBehind(ctx: UserContext, code: string): Promise<{ id: string; nam
     .select('estateId')
     .where('userId', '=', ctx.userId)
     .where('status', '=', 'rejected');
-  return guessing(ctx, () =>
+  return limitGuesses(ctx, () =>
     ctx.db
       .selectFrom('estates')
       .select(['id', 'name'])

@@ -4,7 +4,7 @@ import type { MemberContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
-import { hiddenFrom } from '../people/blocks';
+import { selectBlocked } from '../people/blocks';
 import { describeAlert, tellInboxes } from './notify';
 
 function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables, 'notifications', object> {
@@ -12,7 +12,7 @@ function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables
     .selectFrom('notifications')
     .where('userId', '=', userId)
     .where('estateId', '=', estate.id)
-    .where((eb) => eb('blockable', '=', 0).or('actorId', 'not in', hiddenFrom(db, userId)));
+    .where((eb) => eb('blockable', '=', 0).or('actorId', 'not in', selectBlocked(db, userId)));
 }
 
 export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<InboxItem>> {

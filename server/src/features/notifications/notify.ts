@@ -1,4 +1,4 @@
-import { preferenceOf, type NotificationKind, type Push, type Stretch } from '@estate/contract';
+import { preferenceOf, type NotificationKind, type Push, type Interval } from '@estate/contract';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
 import { afterCommit, type Context, type EstateContext } from '../../platform/context';
@@ -16,7 +16,7 @@ export interface Alert {
   /** In the form that `storeText` gives. Its start is shown. */
   preview: string;
   /** The time that it is about, such as a loan's. */
-  window?: Stretch;
+  window?: Interval;
   link: string;
   /** Hidden from those who have blocked the actor. */
   blockable?: boolean;

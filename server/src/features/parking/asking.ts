@@ -7,7 +7,7 @@ import {
   type ParkingRequest,
   type parkingRequestApi,
   type Received,
-  type Stretch,
+  type Interval,
 } from '@estate/contract';
 import { lockMembership, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
 import type { MemberContext } from '../../platform/context';
@@ -41,7 +41,7 @@ type Asking = Received<typeof parkingRequestApi.create>;
 async function insertRequest(
   tx: MemberContext,
   id: string,
-  window: Stretch,
+  window: Interval,
   fields: Partial<RequestRow>,
 ): Promise<RequestRow> {
   const { db, userId: requesterId } = tx;
@@ -59,7 +59,7 @@ async function insertRequest(
   return request;
 }
 
-function windowOf(ctx: MemberContext, input: Asking, fallback?: Stretch): Stretch {
+function windowOf(ctx: MemberContext, input: Asking, fallback?: Interval): Interval {
   const edge = (name: 'from' | 'to'): number => {
     const time = input[name] === undefined ? fallback?.[name] : ctx.estate.zone.parse(input[name]);
     if (time === undefined) throw invalidField(name, { problem: 'required' });
@@ -87,7 +87,7 @@ async function passToOwner(
 }
 
 /** One person cannot use a spot twice at once, so a request that overlaps their earlier one corrects it. */
-function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Stretch): Promise<void> {
+function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Interval): Promise<void> {
   return withdrawRequests(tx, (eb) =>
     eb.and({ requesterId: tx.userId, offerId }).and('from', '<', to).and('to', '>', from),
   );

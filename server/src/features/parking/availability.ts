@@ -7,7 +7,7 @@ import {
   overlaps,
   type Offer,
   type RefusalCode,
-  type Stretch,
+  type Interval,
 } from '@estate/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { groupBy } from '../../platform/collections';
@@ -21,11 +21,11 @@ export const SHORTEST_STRETCH = limits.shortestStretchMinutes * MINUTE;
 /** An offer with its windows, and its spot's loans under any offer, as far as they were asked for. */
 export interface Calendar {
   offer: OfferRow;
-  offered: Stretch[];
-  lent: Stretch[];
+  offered: Interval[];
+  lent: Interval[];
 }
 
-export function allThatIsLeft(ctx: EstateContext): Stretch {
+export function allThatIsLeft(ctx: EstateContext): Interval {
   return { from: present(ctx), to: ctx.now + 2 * limits.parkingDaysAhead * DAY };
 }
 
@@ -36,7 +36,7 @@ async function withCalendars(
   { db }: EstateContext,
   offers: OfferRow[],
   query: OfferQuery,
-  within: Stretch,
+  within: Interval,
 ): Promise<Calendar[]> {
   const windows = offers.every(({ weeklyDays }) => weeklyDays === null)
     ? []
@@ -72,21 +72,21 @@ async function withCalendars(
 export async function calendarsOf(
   ctx: EstateContext,
   offers: OfferRow[],
-  within: Stretch,
+  within: Interval,
 ): Promise<Calendar[]> {
   if (offers.length === 0) return [];
   const ids = offers.map(({ id }) => id);
   return withCalendars(ctx, offers, ctx.db.selectFrom('offers').where('id', 'in', ids), within);
 }
 
-export async function calendarOf(ctx: EstateContext, offer: OfferRow, within: Stretch): Promise<Calendar> {
+export async function calendarOf(ctx: EstateContext, offer: OfferRow, within: Interval): Promise<Calendar> {
   return (await calendarsOf(ctx, [offer], within))[0] as Calendar;
 }
 
 /** The estate's offers that can still be asked for some of this time. */
 export async function calendarsDuring(
   ctx: EstateContext,
-  window: Stretch,
+  window: Interval,
   except: ReadonlySet<string>,
 ): Promise<Calendar[]> {
   const query = ctx.db
@@ -100,7 +100,7 @@ export async function calendarsDuring(
   return withCalendars(ctx, offers, query, window);
 }
 
-function hasRoom({ offered, lent }: Calendar, within: Stretch): boolean {
+function hasRoom({ offered, lent }: Calendar, within: Interval): boolean {
   return freeTime(offered, lent, within).some(({ from, to }) => to - from >= SHORTEST_STRETCH);
 }
 
@@ -108,7 +108,7 @@ function hasRoom({ offered, lent }: Calendar, within: Stretch): boolean {
 export async function statusesOf(
   ctx: EstateContext,
   calendars: Calendar[],
-  within: Stretch,
+  within: Interval,
 ): Promise<(offer: OfferRow) => Offer['status']> {
   const left = allThatIsLeft(ctx);
   const inDoubt = calendars.filter((calendar) => !hasRoom(calendar, within)).map(({ offer }) => offer);
@@ -123,12 +123,12 @@ export async function statusesOf(
   };
 }
 
-export function isLent({ lent }: Calendar, wanted: Stretch): boolean {
+export function isLent({ lent }: Calendar, wanted: Interval): boolean {
   return lent.some((loan) => loan.to > loan.from && overlaps(loan, wanted));
 }
 
 /** Why this offer cannot be lent for this time, if it cannot. */
-export function obstacleTo(calendar: Calendar, wanted: Stretch): RefusalCode | null {
+export function obstacleTo(calendar: Calendar, wanted: Interval): RefusalCode | null {
   const { offer, offered } = calendar;
   if (offer.withdrawn) return 'offer_closed';
   if (offer.takenById || isLent(calendar, wanted)) return 'already_taken';

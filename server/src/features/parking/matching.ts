@@ -1,6 +1,6 @@
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { retractNotices } from '../notifications/notify';
-import { estrangedFrom } from '../people/blocks';
+import { blockedEitherWay } from '../people/blocks';
 import { allThatIsLeft, calendarOf, calendarsDuring, calendarsOf, isGone, obstacleTo } from './availability';
 import { notifyParking, sourceOf } from './notices';
 import { fromNow } from './rows';
@@ -25,9 +25,9 @@ export async function notifyCoveredRequests(
   if (requests.length === 0) return;
 
   const calendar = await calendarOf(tx, offer, allThatIsLeft(tx));
-  const estranged = await estrangedFrom(tx, tx.userId);
+  const blocked = await blockedEitherWay(tx, tx.userId);
   const covered = requests.filter(
-    (request) => !estranged.has(request.requesterId) && !obstacleTo(calendar, fromNow(tx, request)),
+    (request) => !blocked.has(request.requesterId) && !obstacleTo(calendar, fromNow(tx, request)),
   );
   const notice = {
     kind: 'parking_offer_fits',

@@ -1,4 +1,4 @@
-import { HOUR, DAY, links, MINUTE, type NotificationKind, type Stretch } from '@estate/contract';
+import { HOUR, DAY, links, MINUTE, type NotificationKind, type Interval } from '@estate/contract';
 import type { EstateContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { notify } from '../notifications/notify';
@@ -22,7 +22,7 @@ interface ParkingNotice {
   actorId: string | null;
   /** The spot's label, or the note of a request that is open to all. */
   preview: string;
-  window?: Stretch;
+  window?: Interval;
   /** Tells apart notices of one kind about one item, where more than one may be due. */
   occasion?: string | number;
 }

@@ -3,7 +3,7 @@ import {
   type Offer,
   type offerApi,
   type Received,
-  type Stretch,
+  type Interval,
   type WeeklyHours,
 } from '@estate/contract';
 import { lockMembership } from '../../platform/access/sessions';
@@ -19,7 +19,7 @@ import { claimSpot } from './spots';
 import type { OfferRow, SpotRow } from './tables';
 import { expandWeekly, toWeeklyColumns } from './weekly';
 
-interface Terms extends Stretch {
+interface Terms extends Interval {
   pricePerDayMinor?: number | null;
   shared?: boolean;
   instant?: boolean;

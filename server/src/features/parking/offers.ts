@@ -5,12 +5,12 @@ import {
   type offerApi,
   type Page,
   type Received,
-  type Stretch,
+  type Interval,
 } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import { invalidField, Refusal } from '../../platform/errors';
 import { slicePage } from '../../platform/paging';
-import { estrangedFrom } from '../people/blocks';
+import { blockedEitherWay } from '../people/blocks';
 import { allThatIsLeft, calendarsOf, statusesOf } from './availability';
 import { checkWindow, fromNow, isLentBetween, offerRow, present } from './rows';
 import { matchOf, searchOffers } from './search';
@@ -19,7 +19,7 @@ import type { OfferRow } from './tables';
 import { fromWeeklyColumns } from './weekly';
 
 /** The window of a search. Null where neither end is given. */
-function soughtWindow(ctx: MemberContext, { from, to }: { from?: string; to?: string }): Stretch | null {
+function soughtWindow(ctx: MemberContext, { from, to }: { from?: string; to?: string }): Interval | null {
   if (from === undefined && to === undefined) return null;
   if (from === undefined || to === undefined)
     throw invalidField(from ? 'to' : 'from', { problem: 'required' });
@@ -30,15 +30,15 @@ function soughtWindow(ctx: MemberContext, { from, to }: { from?: string; to?: st
 async function describeOffers(
   ctx: MemberContext,
   offers: OfferRow[],
-  sought: Stretch | null,
-  shown: (offer: OfferRow) => Stretch,
+  sought: Interval | null,
+  shown: (offer: OfferRow) => Interval,
 ): Promise<Offer[]> {
   const { estate } = ctx;
   const spots = await spotsById(
     ctx,
     offers.map(({ spotId }) => spotId),
   );
-  const inWords = (stretches: Stretch[]): Offer['freeWindows'] =>
+  const inWords = (stretches: Interval[]): Offer['freeWindows'] =>
     stretches.map((stretch) => estate.zone.formatWindow(stretch));
 
   const span = sought ?? { from: present(ctx), to: Math.max(0, ...offers.map((offer) => shown(offer).to)) };
@@ -78,7 +78,7 @@ export async function getOffer(
   const row = await offerRow(ctx, id);
   // An offer says when its owner is away, which a block hides unless a loan is under way.
   const isHidden =
-    (await estrangedFrom(ctx, ctx.userId)).has(row.ownerId) && !(await isLentBetween(ctx, id, row.ownerId));
+    (await blockedEitherWay(ctx, ctx.userId)).has(row.ownerId) && !(await isLentBetween(ctx, id, row.ownerId));
   if (isHidden) throw new Refusal('not_found');
   const [offer] = await describeOffers(ctx, [row], soughtWindow(ctx, window), () => allThatIsLeft(ctx));
   return offer as Offer;
@@ -98,10 +98,10 @@ async function currentOffers(ctx: MemberContext, mine: boolean): Promise<OfferRo
   const offers = await (
     mine ? current.where('ownerId', '=', ctx.userId) : current.where('forOneLoan', '=', 0)
   ).execute();
-  const estranged = await estrangedFrom(ctx, ctx.userId);
+  const blocked = await blockedEitherWay(ctx, ctx.userId);
   const taken = (offer: OfferRow): number => Number(offer.takenById !== null);
   return offers
-    .filter(({ ownerId }) => !estranged.has(ownerId))
+    .filter(({ ownerId }) => !blocked.has(ownerId))
     .sort(
       (a, b) =>
         taken(a) - taken(b) ||
@@ -120,7 +120,7 @@ export async function listOffers(
     input,
   );
   // A card shows one week of a weekly offer.
-  const shown = (offer: OfferRow): Stretch => {
+  const shown = (offer: OfferRow): Interval => {
     const { from, to } = fromNow(ctx, offer);
     return { from, to: offer.weeklyDays === null ? to : from + 7 * DAY };
   };

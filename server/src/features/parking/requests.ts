@@ -2,7 +2,7 @@ import type { Page, ParkingRequest, parkingRequestApi, Received } from '@estate/
 import type { MemberContext } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import { cursorParts, toPage } from '../../platform/paging';
-import { estrangedFrom } from '../people/blocks';
+import { blockedEitherWay } from '../people/blocks';
 import { calendarsOf, isGone } from './availability';
 import { present } from './rows';
 import { spotsById } from './spots';
@@ -85,8 +85,8 @@ export async function listRequests(
     query = query.where('offerId', 'in', db.selectFrom('offers').select('id').where('ownerId', '=', userId));
   if (offerId) query = query.where('offerId', '=', offerId);
 
-  const estranged = [...(await estrangedFrom(ctx, userId))];
-  if (estranged.length > 0) query = query.where('requesterId', 'not in', estranged);
+  const blocked = [...(await blockedEitherWay(ctx, userId))];
+  if (blocked.length > 0) query = query.where('requesterId', 'not in', blocked);
   const [from, id] = cursorParts(cursor, 'number.id');
   if (id) query = query.where((eb) => eb(eb.refTuple('from', 'id'), '>', eb.tuple(Number(from), id)));
 

@@ -1,4 +1,4 @@
-import { MINUTE, windowProblem, type Stretch } from '@estate/contract';
+import { MINUTE, windowProblem, type Interval } from '@estate/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
@@ -13,11 +13,11 @@ export function present({ now }: EstateContext): number {
 }
 
 /** What is left of a stretch. */
-export function fromNow(ctx: EstateContext, { from, to }: Stretch): Stretch {
+export function fromNow(ctx: EstateContext, { from, to }: Interval): Interval {
   return { from: Math.max(from, present(ctx)), to };
 }
 
-export function checkWindow(ctx: EstateContext, window: Stretch): Stretch {
+export function checkWindow(ctx: EstateContext, window: Interval): Interval {
   const { zone } = ctx.estate;
   const clocksGoBackBy = Math.max(0, zone.offsetAt(window.from) - zone.offsetAt(window.to)) * MINUTE;
   const problem = windowProblem(window, ctx.now, clocksGoBackBy);

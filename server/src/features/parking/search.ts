@@ -1,23 +1,23 @@
-import { covers, freeTime, totalLength, type Offer, type Stretch } from '@estate/contract';
+import { covers, freeTime, totalLength, type Offer, type Interval } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import type { EstateContext, MemberContext } from '../../platform/context';
-import { estrangedFrom } from '../people/blocks';
+import { blockedEitherWay } from '../people/blocks';
 import { calendarsDuring, SHORTEST_STRETCH } from './availability';
 import type { OfferRow } from './tables';
 
-export function matchOf(free: Stretch[], sought: Stretch): NonNullable<Offer['match']> {
+export function matchOf(free: Interval[], sought: Interval): NonNullable<Offer['match']> {
   if (covers(free, sought)) return 'full';
   return free.some(({ from, to }) => to - from >= SHORTEST_STRETCH) ? 'partial' : 'none';
 }
 
 /** A borrower's own offers, and those of people with a block between them, are of no use to them. */
 export async function outOfReach(ctx: EstateContext, borrowerId: string): Promise<Set<string>> {
-  return (await estrangedFrom(ctx, borrowerId)).add(borrowerId);
+  return (await blockedEitherWay(ctx, borrowerId)).add(borrowerId);
 }
 
 interface Fit {
   offer: OfferRow;
-  free: Stretch[];
+  free: Interval[];
   partial: boolean;
   length: number;
 }
@@ -43,7 +43,7 @@ function addsNothing(fit: Fit, ofItsSpot: Fit[]): boolean {
     .some((better) => priceOf(better) <= priceOf(fit) && fit.free.every((each) => covers(better.free, each)));
 }
 
-export async function searchOffers(ctx: MemberContext, sought: Stretch): Promise<OfferRow[]> {
+export async function searchOffers(ctx: MemberContext, sought: Interval): Promise<OfferRow[]> {
   const calendars = await calendarsDuring(ctx, sought, await outOfReach(ctx, ctx.userId));
   const fits = calendars
     .flatMap(({ offer, offered, lent }): Fit | [] => {

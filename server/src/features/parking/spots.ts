@@ -78,9 +78,9 @@ function withDetails(spot: SpotRow, details: SpotDetails): SpotRow {
     location,
     directions,
     heightLimitCm,
-    covered: flag('covered'),
-    charger: flag('charger'),
-    accessible: flag('accessible'),
+    covered: asProblem('covered'),
+    charger: asProblem('charger'),
+    accessible: asProblem('accessible'),
   };
 }
 

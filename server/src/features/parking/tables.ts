@@ -1,4 +1,4 @@
-import type { Stretch } from '@estate/contract';
+import type { Interval } from '@estate/contract';
 import type { Flag } from '../../platform/database/tables';
 
 export interface SpotRow {
@@ -17,7 +17,7 @@ export interface SpotRow {
   directions: string;
 }
 
-export interface OfferRow extends Stretch {
+export interface OfferRow extends Interval {
   id: string;
   estateId: string;
   spotId: string;
@@ -36,7 +36,7 @@ export interface OfferRow extends Stretch {
   takenById: string | null;
 }
 
-export interface RequestRow extends Stretch {
+export interface RequestRow extends Interval {
   id: string;
   estateId: string;
   requesterId: string;
@@ -48,7 +48,7 @@ export interface RequestRow extends Stretch {
   loanId: string | null;
 }
 
-export interface LoanRow extends Stretch {
+export interface LoanRow extends Interval {
   id: string;
   estateId: string;
   /** The claim whose time it takes up. That is its offer's spot, unless the label has since changed hands. */
@@ -67,7 +67,7 @@ declare module '../../platform/database/tables' {
     spots: SpotRow;
     offers: OfferRow;
     /** A weekly offer's days, worked out once when it is made. */
-    weeklyWindows: Stretch & { offerId: string; date: string; skipped: Flag };
+    weeklyWindows: Interval & { offerId: string; date: string; skipped: Flag };
     parkingRequests: RequestRow;
     loans: LoanRow;
   }

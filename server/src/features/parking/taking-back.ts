@@ -4,7 +4,7 @@ import {
   type offerApi,
   type Received,
   type Reply,
-  type Stretch,
+  type Interval,
 } from '@estate/contract';
 import { requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
 import type { EstateContext, MemberContext } from '../../platform/context';
@@ -24,7 +24,7 @@ import type { OfferRow } from './tables';
 async function takeBack(
   tx: EstateContext,
   offer: OfferRow,
-  { from, to }: Stretch,
+  { from, to }: Interval,
   actorId: string,
 ): Promise<void> {
   const loans = await tx.db

@@ -1,4 +1,4 @@
-import { DAY, type Stretch, type WeeklyHours } from '@estate/contract';
+import { DAY, type Interval, type WeeklyHours } from '@estate/contract';
 import { addDays, minutesOf, weekdayOf, type Zone } from '../../platform/zone';
 import type { OfferRow } from './tables';
 
@@ -26,11 +26,11 @@ export function fromWeeklyColumns({
 }
 
 /** Each chosen day's hours on the wall clock, cut to the offer's dates. A night belongs to the day on which it starts. */
-export function expandWeekly(weekly: WeeklyHours, span: Stretch, zone: Zone): (Stretch & { date: string })[] {
+export function expandWeekly(weekly: WeeklyHours, span: Interval, zone: Zone): (Interval & { date: string })[] {
   const start = minutesOf(weekly.start);
   const end = minutesOf(weekly.end) + (weekly.end <= weekly.start ? MINUTES_A_DAY : 0);
   const lastDate = zone.dateAt(span.to);
-  const windows: (Stretch & { date: string })[] = [];
+  const windows: (Interval & { date: string })[] = [];
   for (let date = addDays(zone.dateAt(span.from), -1); date <= lastDate; date = addDays(date, 1)) {
     const window = {
       date,

@@ -12,7 +12,7 @@ declare module '../../platform/database/tables' {
 }
 
 /** A subquery of the people whose writing this user has chosen not to see. */
-export function hiddenFrom(
+export function selectBlocked(
   db: Db,
   userId: string,
 ): SelectQueryBuilder<Tables, 'blocks', { blockedId: string }> {
@@ -20,7 +20,7 @@ export function hiddenFrom(
 }
 
 export async function blockedBy({ db, userId }: UserContext): Promise<string[]> {
-  return (await hiddenFrom(db, userId).orderBy('blockedId').execute()).map(({ blockedId }) => blockedId);
+  return (await selectBlocked(db, userId).orderBy('blockedId').execute()).map(({ blockedId }) => blockedId);
 }
 
 const findBlocks = precompiled((db, { userId }: { userId: string }) =>
@@ -31,17 +31,17 @@ const findBlocks = precompiled((db, { userId }: { userId: string }) =>
 );
 
 /** Everyone with a block between them and this user, whichever of the two set it. */
-export async function estrangedFrom(ctx: Context, userId: string): Promise<Set<string>> {
+export async function blockedEitherWay(ctx: Context, userId: string): Promise<Set<string>> {
   const rows = await findBlocks(ctx, { userId });
   return new Set(rows.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId)));
 }
 
 export async function requireNoBlock(ctx: Context, userId: string, otherId: string): Promise<void> {
-  if ((await estrangedFrom(ctx, userId)).has(otherId)) throw new Refusal('blocked');
+  if ((await blockedEitherWay(ctx, userId)).has(otherId)) throw new Refusal('blocked');
 }
 
 /** Those of these people who have not blocked this author. */
-export async function thoseWhoSee({ db }: Context, authorId: string, userIds: string[]): Promise<string[]> {
+export async function withoutBlockersOf({ db }: Context, authorId: string, userIds: string[]): Promise<string[]> {
   if (userIds.length === 0) return [];
   const blocks = await db
     .selectFrom('blocks')

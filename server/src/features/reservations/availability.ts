@@ -11,7 +11,7 @@ import {
   type Slot,
   type Space,
   type spaceApi,
-  type Stretch,
+  type Interval,
 } from '@estate/contract';
 import type { EstateContext, MemberContext } from '../../platform/context';
 import { wholePage } from '../../platform/paging';
@@ -25,8 +25,8 @@ const LONGER_THAN_ANY_BOOKING = 2 * DAY;
 export function bookedDuring(
   { db }: EstateContext,
   spaceId: string,
-  { from, to }: Stretch,
-): Promise<(Stretch & { userId: string })[]> {
+  { from, to }: Interval,
+): Promise<(Interval & { userId: string })[]> {
   return db
     .selectFrom('bookings')
     .select(['start as from', 'end as to', 'userId'])
@@ -66,7 +66,7 @@ export async function listSlots(
   const space = await getSpace(ctx, id);
   const booked = await bookedDuring(ctx, id, { from: zone.at(date), to: zone.at(addDays(date, 1)) });
 
-  function statusOf(slot: Stretch): Slot['status'] {
+  function statusOf(slot: Interval): Slot['status'] {
     const holders = booked.filter((booking) => overlaps(booking, slot));
     if (holders.length > 0) return holders.every(({ userId }) => userId === ctx.userId) ? 'mine' : 'taken';
     return whyClosed(ctx, space, slot.from) ? 'closed' : 'free';

@@ -1,4 +1,4 @@
-import type { Booking, bookingApi, Received, Space, Stretch } from '@estate/contract';
+import type { Booking, bookingApi, Received, Space, Interval } from '@estate/contract';
 import { lockMembership, requireOwner } from '../../platform/access/sessions';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
@@ -16,7 +16,7 @@ function announceBooking(tx: MemberContext): void {
 }
 
 /** The whole slots from `from` until `to`, or the one slot at `from`. */
-function fitToSlots(zone: Zone, space: Space, from: number, to: number | undefined): Stretch {
+function fitToSlots(zone: Zone, space: Space, from: number, to: number | undefined): Interval {
   if (to !== undefined && to <= from) throw invalidField('end', { problem: 'window_order' });
   const date = zone.dateAt(from);
   const opening = openingOn(zone, space, date);

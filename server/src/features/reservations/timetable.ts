@@ -1,9 +1,9 @@
-import { MINUTE, type Space, type Stretch } from '@estate/contract';
+import { MINUTE, type Space, type Interval } from '@estate/contract';
 import { addDays, minutesOf, weekdayOf, type Zone } from '../../platform/zone';
 
 type Hours = Pick<Space, 'openFrom' | 'openTo' | 'slotMinutes'>;
 
-export function openingOn(zone: Zone, { openFrom, openTo }: Hours, date: string): Stretch {
+export function openingOn(zone: Zone, { openFrom, openTo }: Hours, date: string): Interval {
   return { from: zone.at(date, minutesOf(openFrom)), to: zone.at(date, minutesOf(openTo)) };
 }
 
@@ -11,7 +11,7 @@ export function openingOn(zone: Zone, { openFrom, openTo }: Hours, date: string)
  * Slots follow the wall clock from `openFrom`, so 18:00 is a start on the day of a clock change too. A
  * skipped hour has no slots, and a repeated hour has its slots twice.
  */
-export function slotsOn(zone: Zone, hours: Hours, date: string): Stretch[] {
+export function slotsOn(zone: Zone, hours: Hours, date: string): Interval[] {
   const opening = openingOn(zone, hours, date);
   const [first, last] = [minutesOf(hours.openFrom), minutesOf(hours.openTo)];
   const edges = new Set<number>();
@@ -27,7 +27,7 @@ export function slotsOn(zone: Zone, hours: Hours, date: string): Stretch[] {
 }
 
 /** Monday to Sunday at the estate. */
-export function weekAround(zone: Zone, date: string): Stretch {
+export function weekAround(zone: Zone, date: string): Interval {
   const monday = addDays(date, 1 - weekdayOf(date));
   return { from: zone.at(monday), to: zone.at(addDays(monday, 7)) };
 }

@@ -5,7 +5,7 @@ import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { wholePage } from '../../platform/paging';
 import { tellEstate } from '../../platform/realtime/realtime';
-import { buildingsOf, hasNamesake, nameKey, phasesOf, restructure } from './overview';
+import { buildingsOf, hasNamesake, nameKey, phasesOf, changeStructure } from './overview';
 
 async function requirePhase(tx: EstateContext, phaseId: string | null): Promise<void> {
   if (phaseId !== null && !(await phasesOf(tx)).some(({ id }) => id === phaseId))
@@ -45,7 +45,7 @@ export async function addBuildings(
   { names, phaseId, clientId }: Received<typeof structureApi.addBuildings>,
 ): Promise<Page<Building>> {
   await createOnce(ctx, 'buildings', clientId, (once) =>
-    restructure(once, (tx) => mergeBuildings(tx, names, phaseId)),
+    changeStructure(once, (tx) => mergeBuildings(tx, names, phaseId)),
   );
   return wholePage(thoseNamed(await buildingsOf(ctx), names));
 }
@@ -55,7 +55,7 @@ const NAMING_TOPICS = ['me', 'members', 'admin'];
 
 export function editBuilding(ctx: MemberContext, building: Building): Promise<Building> {
   const { id, name, phaseId } = building;
-  return restructure(ctx, async (tx) => {
+  return changeStructure(ctx, async (tx) => {
     const buildings = await buildingsOf(tx);
     const before = found(buildings.find((each) => each.id === id));
     if (hasNamesake(buildings, building)) throw new Refusal('building_name_taken');
@@ -67,7 +67,7 @@ export function editBuilding(ctx: MemberContext, building: Building): Promise<Bu
 }
 
 export function removeBuilding(ctx: MemberContext, id: string): Promise<void> {
-  return restructure(ctx, async (tx) => {
+  return changeStructure(ctx, async (tx) => {
     found((await buildingsOf(tx)).find((building) => building.id === id));
     const claims = await tx.db
       .selectFrom('memberships')

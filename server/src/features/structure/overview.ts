@@ -28,7 +28,7 @@ export async function describeStructure(ctx: EstateContext): Promise<EstateOverv
 }
 
 /** Changes to the structure take turns, so what `change` reads stays true until it commits. */
-export function restructure<Result>(
+export function changeStructure<Result>(
   ctx: EstateContext,
   change: (tx: EstateContext) => Promise<Result>,
 ): Promise<Result> {
@@ -47,7 +47,7 @@ export function hasNamesake(all: (Phase | Building)[], { id, name }: Phase | Bui
 }
 
 export function setContacts(ctx: EstateContext, contacts: string): Promise<void> {
-  return restructure(ctx, async ({ db, estate }) => {
+  return changeStructure(ctx, async ({ db, estate }) => {
     await db.updateTable('estates').set({ contacts }).where('id', '=', estate.id).execute();
   });
 }

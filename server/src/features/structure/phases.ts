@@ -2,14 +2,14 @@ import { limits, type Phase, type Received, type structureApi } from '@estate/co
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
-import { buildingsOf, hasNamesake, phasesOf, restructure } from './overview';
+import { buildingsOf, hasNamesake, phasesOf, changeStructure } from './overview';
 
 export async function addPhase(
   ctx: MemberContext,
   { clientId, ...fields }: Received<typeof structureApi.addPhase>,
 ): Promise<Phase> {
   const phaseId = await createOnce(ctx, 'phase', clientId, (once, id) =>
-    restructure(once, async (tx) => {
+    changeStructure(once, async (tx) => {
       const phase = { ...fields, id };
       const phases = await phasesOf(tx);
       if (phases.length >= limits.phases) throw new Refusal('too_many_phases');
@@ -25,7 +25,7 @@ export async function addPhase(
 
 export function editPhase(ctx: MemberContext, phase: Phase): Promise<Phase> {
   const { id, name, description } = phase;
-  return restructure(ctx, async (tx) => {
+  return changeStructure(ctx, async (tx) => {
     const phases = await phasesOf(tx);
     found(phases.find((each) => each.id === id));
     if (hasNamesake(phases, phase)) throw new Refusal('phase_name_taken');
@@ -35,7 +35,7 @@ export function editPhase(ctx: MemberContext, phase: Phase): Promise<Phase> {
 }
 
 export function removePhase(ctx: MemberContext, id: string): Promise<void> {
-  return restructure(ctx, async (tx) => {
+  return changeStructure(ctx, async (tx) => {
     found((await phasesOf(tx)).find((phase) => phase.id === id));
     if ((await buildingsOf(tx)).some(({ phaseId }) => phaseId === id))
       throw new Refusal('phase_has_buildings');

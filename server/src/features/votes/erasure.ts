@@ -5,11 +5,11 @@ import type { Context, UserContext } from '../../platform/context';
  * Whoever deletes their account and signs in again is a new user. An election's ballot cannot be taken
  * back out of the counts, so until the close it leaves this mark, which only that sign-in can match.
  */
-export function markOf(voteId: string, authSubject: string | null): string {
+export function voterHash(voteId: string, authSubject: string | null): string {
   return hashSecret(`${voteId} ${authSubject}`);
 }
 
-export async function marksIn({ db }: Context, voteIds: string[]): Promise<Set<string>> {
+export async function erasedVoterHashes({ db }: Context, voteIds: string[]): Promise<Set<string>> {
   const rows = await db.selectFrom('erasedVoters').select('mark').where('voteId', 'in', voteIds).execute();
   return new Set(rows.map(({ mark }) => mark));
 }
@@ -21,10 +21,10 @@ async function subjectOf({ db }: Context, userId: string): Promise<string | null
 
 /** Those of the votes in which the caller voted with an account that they have since deleted. */
 export async function votedBeforeErasure(ctx: UserContext, voteIds: string[]): Promise<string[]> {
-  const marks = await marksIn(ctx, voteIds);
+  const marks = await erasedVoterHashes(ctx, voteIds);
   if (marks.size === 0) return [];
   const subject = await subjectOf(ctx, ctx.userId);
-  return voteIds.filter((id) => marks.has(markOf(id, subject)));
+  return voteIds.filter((id) => marks.has(voterHash(id, subject)));
 }
 
 /** Their votes stay counted. What goes is the record that this user voted and, in a poll, how. */
@@ -39,7 +39,7 @@ export async function eraseVoter(tx: Context, userId: string): Promise<void> {
     .returning('id')
     .execute();
   const subject = await subjectOf(tx, userId);
-  const marks = stillOpen.map(({ id }) => ({ voteId: id, mark: markOf(id, subject) }));
+  const marks = stillOpen.map(({ id }) => ({ voteId: id, mark: voterHash(id, subject) }));
   if (marks.length > 0) await db.insertInto('erasedVoters').values(marks).execute();
   await db.deleteFrom('ballots').where('userId', '=', userId).execute();
 }

@@ -1,6 +1,6 @@
 import type { VoteStatus } from '@estate/contract';
 import type { Context, EstateContext } from '../../platform/context';
-import { markOf, marksIn } from './erasure';
+import { voterHash, erasedVoterHashes } from './erasure';
 import type { OptionRow, VoteRow } from './tables';
 
 /** A request can wait for the row while the vote moves on, so what has since happened outranks its clock. */
@@ -41,7 +41,7 @@ export async function countAbstainers(ctx: Context, vote: VoteRow): Promise<numb
     .where('status', '=', 'active')
     .where('ballots.userId', 'is', null)
     .execute();
-  const marks = await marksIn(ctx, [vote.id]);
+  const marks = await erasedVoterHashes(ctx, [vote.id]);
   if (marks.size === 0) return withNoBallot.length;
-  return withNoBallot.filter(({ authSubject }) => !marks.has(markOf(vote.id, authSubject))).length;
+  return withNoBallot.filter(({ authSubject }) => !marks.has(voterHash(vote.id, authSubject))).length;
 }

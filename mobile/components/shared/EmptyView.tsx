@@ -1,28 +1,28 @@
 import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
-import { Glyph, type GlyphShape } from '@/components/ui/Glyph';
-import { Words } from '@/components/ui/Words';
+import { AppIcon, type IconShape } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 
-export interface BlankSlateProps {
-  glyph: GlyphShape;
+export interface EmptyViewProps {
+  icon: IconShape;
   title: string;
   body?: string;
   action?: { label: string; onPress(): unknown };
 }
 
-export function BlankSlate({ glyph, title, body, action }: BlankSlateProps): ReactNode {
+export function EmptyView({ icon, title, body, action }: EmptyViewProps): ReactNode {
   return (
     <Column gap="md" padding="xxl" align="center" style={{ flexGrow: 1, justifyContent: 'center' }}>
-      <Glyph shape={glyph} size={48} ink="faint" />
-      <Words kind="header" centred>
+      <AppIcon shape={icon} size={48} color="faint" />
+      <AppText kind="header" centred>
         {title}
-      </Words>
+      </AppText>
       {body ? (
-        <Words ink="second" centred>
+        <AppText color="second" centred>
           {body}
-        </Words>
+        </AppText>
       ) : null}
       {action && <ActionButton compact style={{ paddingHorizontal: space.xl }} {...action} />}
     </Column>

@@ -1,21 +1,21 @@
 /** Half-open: 08–14 and 14–20 do not overlap. In milliseconds. */
-export interface Stretch {
+export interface Interval {
   from: number;
   to: number;
 }
 
-export function overlaps(a: Stretch, b: Stretch): boolean {
+export function overlaps(a: Interval, b: Interval): boolean {
   return a.from < b.to && b.from < a.to;
 }
 
-export function totalLength(stretches: readonly Stretch[]): number {
-  return stretches.reduce((sum, { from, to }) => sum + to - from, 0);
+export function totalLength(intervals: readonly Interval[]): number {
+  return intervals.reduce((sum, { from, to }) => sum + to - from, 0);
 }
 
-/** Sorted, with touching and overlapping stretches joined and empty ones dropped. */
-function merge(stretches: readonly Stretch[]): Stretch[] {
-  const merged: Stretch[] = [];
-  for (const { from, to } of stretches
+/** Sorted, with touching and overlapping intervals joined and empty ones dropped. */
+function merge(intervals: readonly Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const { from, to } of intervals
     .filter((each) => each.to > each.from)
     .sort((a, b) => a.from - b.from)) {
     const last = merged[merged.length - 1];
@@ -26,9 +26,9 @@ function merge(stretches: readonly Stretch[]): Stretch[] {
 }
 
 /** The offered windows less the loans, inside `within`. Sorted, and joined where they touch. */
-export function freeTime(offered: readonly Stretch[], lent: readonly Stretch[], within: Stretch): Stretch[] {
+export function freeTime(offered: readonly Interval[], lent: readonly Interval[], within: Interval): Interval[] {
   const loans = merge(lent);
-  const free: Stretch[] = [];
+  const free: Interval[] = [];
   let next = 0;
   for (const window of merge(offered)) {
     let from = Math.max(window.from, within.from);
@@ -47,7 +47,7 @@ export function freeTime(offered: readonly Stretch[], lent: readonly Stretch[], 
   return free;
 }
 
-/** Whether one of the stretches holds all of `wanted`. */
-export function covers(stretches: readonly Stretch[], wanted: Stretch): boolean {
-  return stretches.some(({ from, to }) => from <= wanted.from && to >= wanted.to);
+/** Whether one of the intervals holds all of `wanted`. */
+export function covers(intervals: readonly Interval[], wanted: Interval): boolean {
+  return intervals.some(({ from, to }) => from <= wanted.from && to >= wanted.to);
 }

@@ -6,7 +6,7 @@ function play(feedback: () => Promise<void>): void {
   if (Platform.OS !== 'web') feedback().catch(() => {});
 }
 
-export const feel = {
+export const haptics = {
   choice: (): void => play(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
   success: (): void => play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
   failure: (): void => play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),

@@ -7,7 +7,7 @@ import { Platform, Text } from 'react-native';
 import { openNeighbour } from '@/components/shared/PersonLine';
 import { Column } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { resetFeedFilter } from '@/lib/stores/feed-filter.store';
 import { themed, useStyles } from '@/lib/theme';
 import { showFailure } from '@/lib/utils/toast';
@@ -26,14 +26,14 @@ const FOLDED_LINES = 6;
 const isLong = (text: string): boolean => text.length > 450 || text.split('\n').length > FOLDED_LINES + 2;
 
 /** Text whose mentions, tags and links can be tapped. */
-export function RichWords({ rich, folds }: { rich: RichText; folds?: boolean }): ReactNode {
+export function LinkedText({ rich, folds }: { rich: RichText; folds?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
   const [unfolded, setUnfolded] = useState(false);
   const folded = folds && !unfolded && isLong(rich.text);
   return (
     <Column>
-      <Words numberOfLines={folded ? FOLDED_LINES : undefined}>
+      <AppText numberOfLines={folded ? FOLDED_LINES : undefined}>
         {segmentsOf(rich).map((segment, at) =>
           segment.kind === 'plain' || segment.text === `@${FORMER_RESIDENT}` ? (
             segment.text
@@ -48,20 +48,20 @@ export function RichWords({ rich, folds }: { rich: RichText; folds?: boolean }):
             </Text>
           ),
         )}
-      </Words>
+      </AppText>
       {folded && (
         <Tappable style={styles.more} onPress={() => setUnfolded(true)}>
-          <Words kind="label" ink="brand">
+          <AppText kind="label" color="brand">
             {t('common.showMore')}
-          </Words>
+          </AppText>
         </Tappable>
       )}
     </Column>
   );
 }
 
-const sheets = themed((hues) => ({
-  token: { color: hues.brand, fontWeight: '600' },
-  link: { color: hues.brand, textDecorationLine: 'underline' },
+const sheets = themed((palette) => ({
+  token: { color: palette.brand, fontWeight: '600' },
+  link: { color: palette.brand, textDecorationLine: 'underline' },
   more: { alignSelf: 'flex-start' },
 }));

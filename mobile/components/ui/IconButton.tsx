@@ -1,41 +1,41 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { corners, type Ink } from '@/constants/theme';
+import { corners, type TextColor } from '@/constants/theme';
 import { themed, useStyles } from '@/lib/theme';
-import { Glyph, type GlyphShape } from './Glyph';
+import { AppIcon, type IconShape } from './AppIcon';
 import { CountPill } from './Tag';
 import { Tappable, type TappableProps } from './Tappable';
 
-const INKS = {
+const COLORS = {
   bare: 'second',
   brand: 'brand',
   sunken: 'main',
   filled: 'onBrand',
   overPhoto: 'onBrand',
-} satisfies Record<string, Ink>;
+} satisfies Record<string, TextColor>;
 
-interface GlyphButtonProps extends Omit<TappableProps, 'children'> {
-  glyph: GlyphShape;
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
+  icon: IconShape;
   label: string;
-  look?: keyof typeof INKS;
+  look?: keyof typeof COLORS;
   size?: number;
   count?: number;
 }
 
-export function GlyphButton({
-  glyph,
+export function IconButton({
+  icon,
   label,
   look = 'bare',
   size = 20,
   count = 0,
   style,
   ...tappable
-}: GlyphButtonProps): ReactNode {
+}: IconButtonProps): ReactNode {
   const styles = useStyles(sheets);
   return (
     <Tappable aria-label={label} style={[styles.target, style]} {...tappable}>
       <View style={[styles.disc, styles[look]]}>
-        <Glyph shape={glyph} size={size} ink={INKS[look]} />
+        <AppIcon shape={icon} size={size} color={COLORS[look]} />
       </View>
       <View style={styles.count}>
         <CountPill count={count} />
@@ -44,13 +44,13 @@ export function GlyphButton({
   );
 }
 
-const sheets = themed((hues) => ({
+const sheets = themed((palette) => ({
   target: { alignItems: 'center' },
   disc: { padding: 9, borderRadius: corners.pill },
   bare: {},
   brand: {},
-  sunken: { backgroundColor: hues.sunken },
-  filled: { backgroundColor: hues.brandFill },
-  overPhoto: { backgroundColor: hues.scrim, padding: 6 },
+  sunken: { backgroundColor: palette.sunken },
+  filled: { backgroundColor: palette.brandFill },
+  overPhoto: { backgroundColor: palette.scrim, padding: 6 },
   count: { position: 'absolute', top: -1, right: -3 },
 }));

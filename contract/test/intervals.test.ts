@@ -4,7 +4,7 @@ import { freeTime } from '../src';
 
 const MINUTES = 120;
 const stretch = fc.tuple(fc.nat(MINUTES), fc.nat(40)).map(([from, length]) => ({ from, to: from + length }));
-const holds = (stretches, minute) => stretches.some(({ from, to }) => from <= minute && minute < to);
+const holds = (intervals, minute) => intervals.some(({ from, to }) => from <= minute && minute < to);
 
 test('free time agrees with a minute-by-minute model', () => {
   fc.assert(
