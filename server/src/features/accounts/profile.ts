@@ -1,7 +1,7 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
 import { lockSession, isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
-import { rooms, tellEstate, tellUsers } from '../../platform/realtime/realtime';
+import { rooms, emitToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
 import { ownMembership } from '../memberships/joining';
@@ -46,8 +46,8 @@ export async function editMe(
       const [photo] = await setPhotos(requireMember(tx), tx.userId, photoUrl === null ? [] : [photoUrl]);
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
     }
-    tellUsers(tx, [tx.userId], 'changed', { topic: 'me' });
-    if (isMember(tx)) tellEstate(tx, 'changed', { topic: 'members' });
+    emitToUsers(tx, [tx.userId], 'changed', { topic: 'me' });
+    if (isMember(tx)) emitToEstate(tx, 'changed', { topic: 'members' });
   });
   return describeMe(ctx);
 }

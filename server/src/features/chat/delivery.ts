@@ -4,7 +4,7 @@ import type { EstateContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { describeMessage } from './conversations';
 import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
 
@@ -43,7 +43,7 @@ export async function storeMessages(
 }
 
 /** Gives the messages, and each one's unread count, to the readers who still live here. Returns their ids. */
-export function tellReaders(
+export function emitToReaders(
   tx: EstateContext,
   conversationId: string,
   readers: Reader[],
@@ -51,8 +51,8 @@ export function tellReaders(
 ): string[] {
   const idsOf = (some: Reader[]): string[] => some.map(({ userId }) => userId).filter(tx.estate.isActive);
   const toldIds = idsOf(readers);
-  for (const message of messages) tellUsers(tx, toldIds, 'message:new', message);
+  for (const message of messages) emitToUsers(tx, toldIds, 'message:new', message);
   for (const [unreadCount, alike] of groupBy(readers, (reader) => reader.unreadCount))
-    tellUsers(tx, idsOf(alike), 'conversation:update', { conversationId, unreadCount });
+    emitToUsers(tx, idsOf(alike), 'conversation:update', { conversationId, unreadCount });
   return toldIds;
 }

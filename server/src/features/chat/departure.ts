@@ -1,5 +1,5 @@
 import type { EstateContext } from '../../platform/context';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { lockConversation, partnerOf } from './conversations';
 import { removeParticipant } from './groups';
 
@@ -19,5 +19,5 @@ export async function leaveChats(tx: EstateContext, userId: string): Promise<voi
     await removeParticipant(tx, id, userId);
   }
   const partnerIds = theirs.flatMap((conversation) => partnerOf(conversation, userId) ?? []);
-  tellUsers(tx, partnerIds, 'changed', { topic: 'conversations' });
+  emitToUsers(tx, partnerIds, 'changed', { topic: 'conversations' });
 }

@@ -11,7 +11,7 @@ import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
 import { blockedEitherWay } from '../people/blocks';
 import { getConversation, lockConversation, ownConversation, type OwnConversation } from './conversations';
-import { storeMessages, takeSeqs, tellReaders, type Reader } from './delivery';
+import { storeMessages, takeSeqs, emitToReaders, type Reader } from './delivery';
 import { addParticipants } from './opening';
 
 function readersOf({ db }: EstateContext, id: string): Promise<Reader[]> {
@@ -83,7 +83,7 @@ export function createGroup(
       })
       .execute();
     await addParticipants(tx, id, userIds, 0);
-    tellReaders(tx, id, await readersOf(tx, id), []);
+    emitToReaders(tx, id, await readersOf(tx, id), []);
   });
 }
 
@@ -100,7 +100,7 @@ export function addMembers(
       if (present.size + joining.length > limits.groupMembers) throw new Refusal('group_full');
       await requireAddable(tx, joining);
       await addParticipants(tx, id, joining, lastSeq);
-      tellReaders(tx, id, await readersOf(tx, id), await writeLines(tx, id, 'joined', joining));
+      emitToReaders(tx, id, await readersOf(tx, id), await writeLines(tx, id, 'joined', joining));
     }
     return getConversation(tx, id);
   });
@@ -116,7 +116,7 @@ export async function removeParticipant(tx: EstateContext, id: string, userId: s
   if (numDeletedRows === 0n) return false;
 
   const staying = await readersOf(tx, id);
-  tellReaders(tx, id, [...staying, { userId, unreadCount: 0 }], await writeLines(tx, id, 'left', [userId]));
+  emitToReaders(tx, id, [...staying, { userId, unreadCount: 0 }], await writeLines(tx, id, 'left', [userId]));
   // No one could ever read an empty group again.
   if (staying.length === 0) {
     await tx.db.deleteFrom('messages').where('conversationId', '=', id).execute();

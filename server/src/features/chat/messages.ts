@@ -1,7 +1,7 @@
 import type { chatApi, Message, Page, Received } from '@estate/contract';
 import { transact, type MemberContext } from '../../platform/context';
 import { cursorParts, mapPage, toPage } from '../../platform/paging';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { describeMessage, lockConversation, ownConversation } from './conversations';
 
 /** With `after`, the cursor leads on to newer messages; without, back to older ones. Either way a page is in order. */
@@ -53,6 +53,6 @@ export function markRead(
       .where('conversationId', '=', id)
       .where('userId', '=', tx.userId)
       .execute();
-    tellUsers(tx, [tx.userId], 'conversation:update', { conversationId: id, unreadCount });
+    emitToUsers(tx, [tx.userId], 'conversation:update', { conversationId: id, unreadCount });
   });
 }

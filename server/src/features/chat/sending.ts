@@ -7,7 +7,7 @@ import { rooms } from '../../platform/realtime/realtime';
 import { push } from '../notifications/notify';
 import { storeText } from '../people/stored-text';
 import { describeMessage, partnerOf } from './conversations';
-import { storeMessages, takeSeqs, tellReaders } from './delivery';
+import { storeMessages, takeSeqs, emitToReaders } from './delivery';
 import { requireReachable } from './opening';
 
 const findSent = precompiled((db, sent: { conversationId: string; authorId: string; clientId: string }) =>
@@ -67,7 +67,7 @@ async function addMessage(
 
   const content = { authorId, body, clientId: clientId ?? null, event: null };
   const [message] = (await storeMessages(tx, conversation, [content])) as [Message];
-  const toldIds = tellReaders(tx, conversationId, readers, [message]);
+  const toldIds = emitToReaders(tx, conversationId, readers, [message]);
   pushToThoseAway(tx, message, toldIds, conversation.kind === 'group');
   return message;
 }

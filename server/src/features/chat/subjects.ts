@@ -1,7 +1,7 @@
 import type { OperandValueExpressionOrList } from 'kysely';
 import type { EstateContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 
 /** The chats about an item follow its title. Once the item is gone they stay, with none. */
 export async function retitleChats(
@@ -16,5 +16,5 @@ export async function retitleChats(
     .returning(['creatorId', 'inviteeId'])
     .execute();
   const talkerIds = chats.flatMap(({ creatorId, inviteeId }) => [creatorId, inviteeId ?? creatorId]);
-  tellUsers(tx, talkerIds, 'changed', { topic: 'conversations' });
+  emitToUsers(tx, talkerIds, 'changed', { topic: 'conversations' });
 }

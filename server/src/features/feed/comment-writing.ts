@@ -4,7 +4,7 @@ import { transact, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import { notify, retractNotices, reviseNotices } from '../notifications/notify';
 import { withoutBlockersOf } from '../people/blocks';
 import { dropReports } from '../reports/queue';
@@ -48,7 +48,7 @@ async function notifyOf(
 async function recount(tx: MemberContext, post: PostRow, change: number): Promise<void> {
   const commentCount = post.commentCount + change;
   await tx.db.updateTable('posts').set({ commentCount }).where('id', '=', post.id).execute();
-  tellEstate(tx, 'post', { change: 'commented', id: post.id, counts: countsOf({ ...post, commentCount }) });
+  emitToEstate(tx, 'post', { change: 'commented', id: post.id, counts: countsOf({ ...post, commentCount }) });
 }
 
 export async function createComment(

@@ -6,7 +6,7 @@ import { insertion } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
 import { invalidField, Refusal } from '../../platform/errors';
 import { enqueue } from '../../platform/jobs';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import { retractNotices, reviseNotices } from '../notifications/notify';
 import { mentionedIn } from '../people/stored-text';
 import { dropReports } from '../reports/queue';
@@ -64,7 +64,7 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
     await indexText(tx, post);
     await notifyMentioned(tx, post, newlyMentioned);
     await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
-    tellEstate(tx, 'post', { change: 'created', id });
+    emitToEstate(tx, 'post', { change: 'created', id });
   });
   return getPost(ctx, postId);
 }
@@ -125,7 +125,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
     await reviseNotices(tx, id, body, newlyMentioned);
     await notifyMentioned(tx, post, newlyMentioned);
     if (important && !before.important) await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
-    tellEstate(tx, 'post', { change: 'edited', id });
+    emitToEstate(tx, 'post', { change: 'edited', id });
   });
   return getPost(ctx, id);
 }
@@ -143,7 +143,7 @@ export async function resolvePost(
       .set({ resolved: toFlag(resolved) })
       .where('id', '=', id)
       .execute();
-    tellEstate(tx, 'post', { change: 'edited', id });
+    emitToEstate(tx, 'post', { change: 'edited', id });
   });
   return getPost(ctx, id);
 }
@@ -156,6 +156,6 @@ export function removePost(ctx: MemberContext, id: string): Promise<void> {
     await discardPhotosOf(tx, id);
     await retractNotices(tx, 'itemId', id);
     await dropReports(tx, id);
-    tellEstate(tx, 'post', { change: 'deleted', id });
+    emitToEstate(tx, 'post', { change: 'deleted', id });
   });
 }

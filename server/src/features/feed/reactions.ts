@@ -2,7 +2,7 @@ import type { Post, postApi, ReactionKind, Received, Reply } from '@estate/contr
 import { transact, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage } from '../../platform/paging';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import { countsOf, findPost, getPost, lockPost } from './posts';
 
 export async function setReaction(
@@ -25,7 +25,7 @@ export async function setReaction(
       await db.insertInto('reactions').values({ postId, userId, kind }).execute();
     }
     await db.updateTable('posts').set(counts.reactions).where('id', '=', postId).execute();
-    tellEstate(tx, 'post', { change: 'reacted', id: postId, counts });
+    emitToEstate(tx, 'post', { change: 'reacted', id: postId, counts });
   });
   return getPost(ctx, postId);
 }

@@ -1,6 +1,6 @@
 import type { Greeting } from '@estate/contract';
 import { transact, type MemberContext } from '../../platform/context';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { openDirectChat } from '../chat/opening';
 import { sendMessage } from '../chat/sending';
 import type { GreetingRow } from './tables';
@@ -25,7 +25,7 @@ export function greet(ctx: MemberContext, toId: string): Promise<Greeting> {
     const row = { conversationId, estateId: tx.estate.id, fromId: tx.userId, toId, createdAt: tx.now };
     await tx.db.insertInto('greetings').values(row).execute();
     await sendMessage(tx, conversationId, { body: WAVE });
-    tellUsers(tx, [tx.userId, toId], 'changed', { topic: 'members' });
+    emitToUsers(tx, [tx.userId, toId], 'changed', { topic: 'members' });
     return describeGreeting(row, tx.userId);
   });
 }

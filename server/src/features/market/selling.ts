@@ -4,7 +4,7 @@ import { transact, type EstateContext, type MemberContext } from '../../platform
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import { retitleChats } from '../chat/subjects';
 import { dropReports } from '../reports/queue';
 import { discardWhere, setPhotos } from '../uploads/attachments';
@@ -12,7 +12,7 @@ import { getListing, lockListing } from './listings';
 import type { ListingRow } from './tables';
 
 function refreshMarket(tx: EstateContext): void {
-  tellEstate(tx, 'changed', { topic: 'listings' });
+  emitToEstate(tx, 'changed', { topic: 'listings' });
 }
 
 function requireOwnUnsold(ctx: MemberContext, { sellerId, status }: ListingRow): void {

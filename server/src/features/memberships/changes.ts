@@ -1,6 +1,6 @@
 import { touchDirectory } from '../../platform/access/directory';
 import { afterCommit, type Context, type UserContext } from '../../platform/context';
-import { rooms, tellUsers } from '../../platform/realtime/realtime';
+import { rooms, emitToUsers } from '../../platform/realtime/realtime';
 
 export async function adminIdsOf({ db }: Context, estateId: string): Promise<string[]> {
   const rows = await db
@@ -14,8 +14,8 @@ export async function adminIdsOf({ db }: Context, estateId: string): Promise<str
 }
 
 /** Refreshes the admin console wherever it is open. */
-export async function tellAdmins(tx: Context, estateId: string): Promise<void> {
-  tellUsers(tx, await adminIdsOf(tx, estateId), 'changed', { topic: 'admin' });
+export async function emitToAdmins(tx: Context, estateId: string): Promise<void> {
+  emitToUsers(tx, await adminIdsOf(tx, estateId), 'changed', { topic: 'admin' });
 }
 
 /**
@@ -31,14 +31,14 @@ export async function touchEveryDirectory(tx: UserContext): Promise<void> {
     .execute();
   for (const { estateId } of rows) {
     await touchDirectory(tx, estateId);
-    await tellAdmins(tx, estateId);
+    await emitToAdmins(tx, estateId);
   }
 }
 
 /** Tells these people, and the admins, that their memberships changed. */
-export async function announceChange(tx: Context, estateId: string, userIds: string[]): Promise<void> {
-  tellUsers(tx, userIds, 'changed', { topic: 'me' });
-  await tellAdmins(tx, estateId);
+export async function emitMembershipChange(tx: Context, estateId: string, userIds: string[]): Promise<void> {
+  emitToUsers(tx, userIds, 'changed', { topic: 'me' });
+  await emitToAdmins(tx, estateId);
 }
 
 /** Lets sockets that are already open start or stop hearing the estate. */

@@ -3,7 +3,7 @@ import { touchDirectory } from '../../platform/access/directory';
 import { transact, type MemberContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { found, Refusal } from '../../platform/errors';
-import { announceChange, moveSockets } from './changes';
+import { emitMembershipChange, moveSockets } from './changes';
 import { endMembership, requireAnotherAdmin } from './departure';
 import { currentEstateOf } from './joining';
 
@@ -39,13 +39,13 @@ export function approve(ctx: MemberContext, { ids }: { ids: string[] }): Promise
   return transact(ctx, async (tx) => {
     const userIds = await settle(tx, ids, { status: 'active', joinedAt: tx.now });
     moveSockets(tx, tx.estate.id, userIds, 'socketsJoin');
-    await announceChange(tx, tx.estate.id, userIds);
+    await emitMembershipChange(tx, tx.estate.id, userIds);
   });
 }
 
 export function reject(ctx: MemberContext, { ids }: { ids: string[] }): Promise<void> {
   return transact(ctx, async (tx) =>
-    announceChange(tx, tx.estate.id, await settle(tx, ids, { status: 'rejected' })),
+    emitMembershipChange(tx, tx.estate.id, await settle(tx, ids, { status: 'rejected' })),
   );
 }
 
@@ -67,7 +67,7 @@ export function undoRejection(ctx: MemberContext, { id }: { id: string }): Promi
     await request.set({ status: 'pending' }).execute();
     // If their building has been removed since, they are free to ask again with another.
     await request.set({ status: 'left', unit: '' }).where('buildingId', 'is', null).execute();
-    await announceChange(tx, tx.estate.id, [userId]);
+    await emitMembershipChange(tx, tx.estate.id, [userId]);
   });
 }
 
@@ -79,7 +79,7 @@ export function setRole(
     const userId = await userBehind(tx, id, 'active');
     if (role === 'resident') await requireAnotherAdmin(tx, tx.estate.id, userId);
     await tx.db.updateTable('memberships').set({ role }).where('id', '=', id).execute();
-    await announceChange(tx, tx.estate.id, [userId]);
+    await emitMembershipChange(tx, tx.estate.id, [userId]);
   });
 }
 

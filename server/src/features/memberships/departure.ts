@@ -1,7 +1,7 @@
 import { inEstate, touchDirectory } from '../../platform/access/directory';
 import { transact, type Context, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { adminIdsOf, announceChange, moveSockets } from './changes';
+import { adminIdsOf, emitMembershipChange, moveSockets } from './changes';
 import { replaceJoinCode } from './join-code';
 import { currentEstateOf } from './joining';
 
@@ -23,7 +23,7 @@ async function closeDoors(tx: Context, estateId: string): Promise<void> {
     .where('status', '=', 'pending')
     .returning('userId')
     .execute();
-  await announceChange(
+  await emitMembershipChange(
     tx,
     estateId,
     waiting.map(({ userId }) => userId),
@@ -57,7 +57,7 @@ export async function endMembership(tx: Context, estateId: string, userId: strin
     const inside = await inEstate(tx, estateId);
     for (const feature of tx.services.features) await feature.onDeparture?.(inside, userId);
   }
-  await announceChange(tx, estateId, [userId]);
+  await emitMembershipChange(tx, estateId, [userId]);
 }
 
 /** Leaves the estate, or cancels the request to join it. */

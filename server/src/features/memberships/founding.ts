@@ -4,7 +4,7 @@ import { createOnce } from '../../platform/create-once';
 import { found, invalidField } from '../../platform/errors';
 import { newCode, newId } from '../../platform/ids';
 import { nameKey } from '../structure/overview';
-import { announceChange, moveSockets } from './changes';
+import { emitMembershipChange, moveSockets } from './changes';
 import { limitGuesses, startMembership } from './joining';
 import { spendSetupCode } from './setup-codes';
 
@@ -61,7 +61,7 @@ async function establish(tx: UserContext, id: string, input: Received<CreateEsta
     joinedAt: now,
   });
   moveSockets(tx, id, [tx.userId], 'socketsJoin');
-  await announceChange(tx, id, [tx.userId]);
+  await emitMembershipChange(tx, id, [tx.userId]);
 }
 
 export async function createEstate(

@@ -3,7 +3,7 @@ import { touchDirectory } from '../../platform/access/directory';
 import { transact, type Context, type MemberContext } from '../../platform/context';
 import { newCode } from '../../platform/ids';
 import { publicUrlOf } from '../../platform/settings';
-import { tellAdmins } from './changes';
+import { emitToAdmins } from './changes';
 
 type JoinCode = Reply<typeof membershipApi.joinCode>;
 
@@ -21,7 +21,7 @@ export async function replaceJoinCode(tx: Context, estateId: string): Promise<st
 export function renewJoinCode(ctx: MemberContext): Promise<JoinCode> {
   return transact(ctx, async (tx) => {
     await touchDirectory(tx, tx.estate.id);
-    await tellAdmins(tx, tx.estate.id);
+    await emitToAdmins(tx, tx.estate.id);
     return describeJoinCode(tx, await replaceJoinCode(tx, tx.estate.id));
   });
 }

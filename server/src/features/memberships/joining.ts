@@ -6,7 +6,7 @@ import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { announceChange, touchEveryDirectory } from './changes';
+import { emitMembershipChange, touchEveryDirectory } from './changes';
 
 /** Counts `attempt` against the caller's code guesses, unless it succeeds. */
 export async function limitGuesses<Result>(
@@ -130,7 +130,7 @@ export async function join(
       status: 'pending',
       joinedAt: null,
     });
-    await announceChange(tx, estateId, [tx.userId]);
+    await emitMembershipChange(tx, estateId, [tx.userId]);
   });
   return found(await ownMembership(ctx));
 }

@@ -5,7 +5,7 @@ import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
 import { selectBlocked } from '../people/blocks';
-import { describeAlert, tellInboxes } from './notify';
+import { describeAlert, emitInboxChange } from './notify';
 
 function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables, 'notifications', object> {
   return db
@@ -50,12 +50,12 @@ const readingOwn = ({ db, userId }: MemberContext) =>
 
 export async function markRead(ctx: MemberContext, id: string): Promise<void> {
   found(await readingOwn(ctx).where('id', '=', id).returning('id').executeTakeFirst());
-  tellInboxes(ctx, [ctx]);
+  emitInboxChange(ctx, [ctx]);
 }
 
 /** With a link, only those that lead there. */
 export async function markAllRead(ctx: MemberContext, { link }: { link?: string }): Promise<void> {
   const unread = readingOwn(ctx).where('read', '=', sql.lit(0));
   await (link ? unread.where('link', '=', link) : unread).execute();
-  tellInboxes(ctx, [ctx]);
+  emitInboxChange(ctx, [ctx]);
 }

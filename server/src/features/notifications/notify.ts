@@ -5,7 +5,7 @@ import { afterCommit, type Context, type EstateContext } from '../../platform/co
 import { precompiled } from '../../platform/database/precompiled';
 import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { previewOf, readText } from '../people/stored-text';
 import './tables';
 import { findTargets, type Audience } from './targets';
@@ -60,8 +60,8 @@ export function push(tx: EstateContext, audience: Audience, alert: Alert): void 
   });
 }
 
-export function tellInboxes(tx: Context, rows: { userId: string }[]): void {
-  tellUsers(
+export function emitInboxChange(tx: Context, rows: { userId: string }[]): void {
+  emitToUsers(
     tx,
     rows.map(({ userId }) => userId),
     'changed',
@@ -111,7 +111,7 @@ export async function notify(tx: EstateContext, userIds: Iterable<string>, notic
     const told = await (batch.length === 1
       ? insertOne(tx, batch[0] as Row)
       : insertAll(tx.db, batch).execute());
-    tellInboxes(tx, told);
+    emitInboxChange(tx, told);
     push(tx, { only: told.map(({ userId }) => userId) }, notice);
   }
 }
@@ -126,7 +126,7 @@ export async function reviseNotices(
   const notices = tx.db.updateTable('notifications').where('sourceId', '=', sourceId);
   if (mentionedIds.length > 0)
     await notices.set({ kind: 'mention' }).where('userId', 'in', mentionedIds).execute();
-  tellInboxes(
+  emitInboxChange(
     tx,
     await notices
       .set({ preview: previewOf(stored) })
@@ -136,5 +136,5 @@ export async function reviseNotices(
 }
 
 export async function retractNotices(tx: Context, by: 'sourceId' | 'itemId', id: string): Promise<void> {
-  tellInboxes(tx, await tx.db.deleteFrom('notifications').where(by, '=', id).returning('userId').execute());
+  emitInboxChange(tx, await tx.db.deleteFrom('notifications').where(by, '=', id).returning('userId').execute());
 }

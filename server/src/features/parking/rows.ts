@@ -3,7 +3,7 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField } from '../../platform/errors';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import { retractNotices } from '../notifications/notify';
 import type { LoanRow, OfferRow, RequestRow, SpotRow } from './tables';
 
@@ -32,7 +32,7 @@ export function changeParking<Ctx extends EstateContext, Result>(
 ): Promise<Result> {
   return transact(ctx, async (tx) => {
     const result = await work(tx);
-    tellEstate(tx, 'changed', { topic: 'parking' });
+    emitToEstate(tx, 'changed', { topic: 'parking' });
     return result;
   });
 }

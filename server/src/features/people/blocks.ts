@@ -3,7 +3,7 @@ import { transact, type Context, type MemberContext, type UserContext } from '..
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -73,6 +73,6 @@ export function setBlock(ctx: MemberContext, blockedId: string, blocked: boolean
         .where('blockedId', '=', blockedId)
         .execute();
     }
-    for (const topic of TOPICS_THAT_HIDE) tellUsers(tx, [blockerId], 'changed', { topic });
+    for (const topic of TOPICS_THAT_HIDE) emitToUsers(tx, [blockerId], 'changed', { topic });
   });
 }

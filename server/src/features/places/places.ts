@@ -4,11 +4,11 @@ import { transact, type EstateContext, type MemberContext } from '../../platform
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import type { PlaceRow } from './tables';
 
-export function announcePlaces(tx: EstateContext): void {
-  tellEstate(tx, 'changed', { topic: 'places' });
+export function emitPlaceChange(tx: EstateContext): void {
+  emitToEstate(tx, 'changed', { topic: 'places' });
 }
 
 function selectPlaces({ db, estate, userId }: MemberContext) {
@@ -66,7 +66,7 @@ export async function createPlace(
       .insertInto('places')
       .values({ ...place, id, estateId: tx.estate.id, creatorId: tx.userId, ratingSum: 0, ratingCount: 0 })
       .execute();
-    announcePlaces(tx);
+    emitPlaceChange(tx);
   });
   return getPlace(ctx, placeId);
 }
@@ -75,6 +75,6 @@ export function removePlace(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
     requireOwnerOrAdmin(tx, (await getPlace(tx, id)).creatorId);
     await tx.db.deleteFrom('places').where('id', '=', id).execute();
-    announcePlaces(tx);
+    emitPlaceChange(tx);
   });
 }

@@ -2,7 +2,7 @@ import type { Place, placeApi, Received } from '@estate/contract';
 import { lockMembership } from '../../platform/access/sessions';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/errors';
-import { announcePlaces, getPlace } from './places';
+import { emitPlaceChange, getPlace } from './places';
 
 export function ratePlace(ctx: MemberContext, { id, stars }: Received<typeof placeApi.rate>): Promise<Place> {
   return transact(ctx, async (tx) => {
@@ -30,7 +30,7 @@ export function ratePlace(ctx: MemberContext, { id, stars }: Received<typeof pla
       .executeTakeFirst();
     if (before) await addToTotals(-before.stars, -1);
     await db.insertInto('ratings').values({ placeId: id, userId, stars }).execute();
-    announcePlaces(tx);
+    emitPlaceChange(tx);
     return getPlace(tx, id);
   });
 }
@@ -48,5 +48,5 @@ export async function withdrawRatings(tx: EstateContext, userId: string): Promis
     .where('userId', '=', userId)
     .executeTakeFirst();
   await tx.db.deleteFrom('ratings').where('userId', '=', userId).execute();
-  if (numUpdatedRows > 0n) announcePlaces(tx);
+  if (numUpdatedRows > 0n) emitPlaceChange(tx);
 }

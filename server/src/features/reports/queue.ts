@@ -4,7 +4,7 @@ import { transact, type EstateContext, type MemberContext } from '../../platform
 import { found } from '../../platform/errors';
 import type { Reportable } from '../../platform/feature';
 import { slicePage, type Paging } from '../../platform/paging';
-import { tellAdmins } from '../memberships/changes';
+import { emitToAdmins } from '../memberships/changes';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -43,7 +43,7 @@ export function report(
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    await tellAdmins(tx, tx.estate.id);
+    await emitToAdmins(tx, tx.estate.id);
   });
 }
 
@@ -54,7 +54,7 @@ export async function dropReports(tx: EstateContext, itemId: string): Promise<vo
     .where('estateId', '=', tx.estate.id)
     .where((eb) => eb('itemId', '=', itemId).or('containerId', '=', itemId))
     .executeTakeFirst();
-  if (dropped.numDeletedRows > 0) await tellAdmins(tx, tx.estate.id);
+  if (dropped.numDeletedRows > 0) await emitToAdmins(tx, tx.estate.id);
 }
 
 export async function listQueue(ctx: MemberContext, paging: Paging): Promise<Page<ReportedItem>> {
@@ -102,7 +102,7 @@ export function settle(
       .execute();
     const { kind } = found(settled);
     if (verdict === 'remove') await reportable(tx, kind).remove(tx, id);
-    await tellAdmins(tx, tx.estate.id);
+    await emitToAdmins(tx, tx.estate.id);
   });
 }
 

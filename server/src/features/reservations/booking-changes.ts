@@ -3,16 +3,16 @@ import { lockMembership, requireOwner } from '../../platform/access/sessions';
 import { transact, type EstateContext, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import type { Zone } from '../../platform/zone';
 import { allowanceLeft, bookedDuring, whyClosed } from './availability';
 import { describeBooking, findBooking } from './bookings';
-import { announceSpaces, lockSpace } from './spaces';
+import { emitSpaceChange, lockSpace } from './spaces';
 import { openingOn, slotsOn } from './timetable';
 
-function announceBooking(tx: MemberContext): void {
-  announceSpaces(tx);
-  tellUsers(tx, [tx.userId], 'changed', { topic: 'bookings' });
+function emitBookingChange(tx: MemberContext): void {
+  emitSpaceChange(tx);
+  emitToUsers(tx, [tx.userId], 'changed', { topic: 'bookings' });
 }
 
 /** The whole slots from `from` until `to`, or the one slot at `from`. */
@@ -49,7 +49,7 @@ export async function createBooking(
       .insertInto('bookings')
       .values({ id, spaceId, userId: tx.userId, start: from, end: wanted.to, status: 'confirmed' })
       .execute();
-    announceBooking(tx);
+    emitBookingChange(tx);
   });
   return describeBooking(ctx, await findBooking(ctx, bookingId));
 }
@@ -61,7 +61,7 @@ export function cancelBooking(ctx: MemberContext, id: string): Promise<Booking> 
     if (booking.status === 'confirmed') {
       if (booking.start <= tx.now) throw new Refusal('booking_started');
       await tx.db.updateTable('bookings').set({ status: 'cancelled' }).where('id', '=', id).execute();
-      announceBooking(tx);
+      emitBookingChange(tx);
     }
     return describeBooking(tx, { ...booking, status: 'cancelled' });
   });
@@ -76,5 +76,5 @@ export async function cancelComingBookings(tx: EstateContext, userId: string): P
     .where('status', '=', 'confirmed')
     .where('start', '>', tx.now)
     .executeTakeFirst();
-  if (numUpdatedRows > 0) announceSpaces(tx);
+  if (numUpdatedRows > 0) emitSpaceChange(tx);
 }

@@ -14,7 +14,7 @@ import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { found, Refusal, validate } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import type { SpaceRow } from './tables';
 
 function describeSpace(row: SpaceRow): Space {
@@ -22,8 +22,8 @@ function describeSpace(row: SpaceRow): Space {
   return { id, name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable: bookable === 1 };
 }
 
-export function announceSpaces(tx: EstateContext): void {
-  tellEstate(tx, 'changed', { topic: 'spaces' });
+export function emitSpaceChange(tx: EstateContext): void {
+  emitToEstate(tx, 'changed', { topic: 'spaces' });
 }
 
 export async function getSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
@@ -103,7 +103,7 @@ export async function createSpace(
       .insertInto('spaces')
       .values({ ...terms, id, estateId: tx.estate.id, bookable: toFlag(terms.bookable), removed: 0 })
       .execute();
-    announceSpaces(tx);
+    emitSpaceChange(tx);
   });
   return getSpace(ctx, spaceId);
 }
@@ -120,8 +120,8 @@ export function editSpace(
       .set({ ...terms, bookable: toFlag(terms.bookable) })
       .where('id', '=', id)
       .execute();
-    announceSpaces(tx);
-    tellEstate(tx, 'changed', { topic: 'bookings' });
+    emitSpaceChange(tx);
+    emitToEstate(tx, 'changed', { topic: 'bookings' });
     return { ...terms, id };
   });
 }
@@ -131,6 +131,6 @@ export function removeSpace(ctx: MemberContext, id: string): Promise<void> {
     await lockSpace(tx, id);
     if ((await countComing(tx, [id])).has(id)) throw new Refusal('space_in_use');
     await tx.db.updateTable('spaces').set({ removed: 1 }).where('id', '=', id).execute();
-    announceSpaces(tx);
+    emitSpaceChange(tx);
   });
 }

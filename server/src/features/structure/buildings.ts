@@ -4,7 +4,7 @@ import { createOnce } from '../../platform/create-once';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { wholePage } from '../../platform/paging';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 import { buildingsOf, hasNamesake, nameKey, phasesOf, changeStructure } from './overview';
 
 async function requirePhase(tx: EstateContext, phaseId: string | null): Promise<void> {
@@ -61,7 +61,7 @@ export function editBuilding(ctx: MemberContext, building: Building): Promise<Bu
     if (hasNamesake(buildings, building)) throw new Refusal('building_name_taken');
     await requirePhase(tx, phaseId);
     await tx.db.updateTable('buildings').set({ name, phaseId }).where('id', '=', id).execute();
-    if (name !== before.name) for (const topic of NAMING_TOPICS) tellEstate(tx, 'changed', { topic });
+    if (name !== before.name) for (const topic of NAMING_TOPICS) emitToEstate(tx, 'changed', { topic });
     return building;
   });
 }

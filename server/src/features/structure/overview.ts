@@ -1,7 +1,7 @@
 import type { Building, EstateOverview, Phase } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
 import { transact, type EstateContext } from '../../platform/context';
-import { tellEstate } from '../../platform/realtime/realtime';
+import { emitToEstate } from '../../platform/realtime/realtime';
 
 export function phasesOf({ db, estate }: EstateContext): Promise<Phase[]> {
   return db
@@ -34,7 +34,7 @@ export function changeStructure<Result>(
 ): Promise<Result> {
   return transact(ctx, async (tx) => {
     await touchDirectory(tx, tx.estate.id);
-    tellEstate(tx, 'changed', { topic: 'estate' });
+    emitToEstate(tx, 'changed', { topic: 'estate' });
     return change(tx);
   });
 }

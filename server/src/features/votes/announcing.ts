@@ -1,17 +1,17 @@
 import { links, type VoteStatus } from '@estate/contract';
 import type { EstateContext } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
-import { tellEstate } from '../../platform/realtime/realtime';
-import { tellAdmins } from '../memberships/changes';
+import { emitToEstate } from '../../platform/realtime/realtime';
+import { emitToAdmins } from '../memberships/changes';
 import { enqueueForEveryone } from '../notifications/fan-out';
 import { notify } from '../notifications/notify';
 import { storeText } from '../people/stored-text';
 import { countAbstainers, lockVote, statusOf } from './rows';
 import type { VoteRow } from './tables';
 
-export async function tellOfVotes(tx: EstateContext): Promise<void> {
-  tellEstate(tx, 'changed', { topic: 'votes' });
-  await tellAdmins(tx, tx.estate.id);
+export async function emitVoteChange(tx: EstateContext): Promise<void> {
+  emitToEstate(tx, 'changed', { topic: 'votes' });
+  await emitToAdmins(tx, tx.estate.id);
 }
 
 /** Tells some of the members, unless the vote has since gone or moved on. */
@@ -52,6 +52,6 @@ export const announceVote: Job<{ id: string; openerId?: string }> = {
     await tx.db.updateTable('votes').set({ announced: status }).where('id', '=', id).execute();
     if (status === 'closed') await settleTurnout(tx, vote);
     await enqueueForEveryone(tx, notifyOfVote, { id, status }, status === 'closed' ? undefined : openerId);
-    await tellOfVotes(tx);
+    await emitVoteChange(tx);
   },
 };

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { lockMembership } from '../../platform/access/sessions';
 import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
-import { tellUsers } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { votedBeforeErasure } from './erasure';
 import { getVote } from './reading';
 import { lockVote, optionsOf, statusOf } from './rows';
@@ -63,7 +63,7 @@ export async function castBallot(
     await recordVoter(tx, vote);
     await checkChoices(tx, vote, optionIds);
     await countChoices(tx, vote, optionIds);
-    tellUsers(tx, [tx.userId], 'changed', { topic: 'votes' });
+    emitToUsers(tx, [tx.userId], 'changed', { topic: 'votes' });
   });
   return getVote(ctx, id);
 }

@@ -5,7 +5,7 @@ import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { enqueue } from '../../platform/jobs';
 import { retractNotices } from '../notifications/notify';
-import { announceVote, tellOfVotes } from './announcing';
+import { announceVote, emitVoteChange } from './announcing';
 import { getVote } from './reading';
 import { lockVote, statusOf } from './rows';
 import type { VoteRow } from './tables';
@@ -36,7 +36,7 @@ async function addOptions({ db, now }: EstateContext, voteId: string, labels: st
 async function schedule(tx: MemberContext, id: string, { opensAt, closesAt }: Terms): Promise<void> {
   await enqueue(tx, announceVote, opensAt <= tx.now ? { id, openerId: tx.userId } : { id }, opensAt);
   await enqueue(tx, announceVote, { id }, closesAt);
-  await tellOfVotes(tx);
+  await emitVoteChange(tx);
 }
 
 export async function createVote(ctx: MemberContext, plan: Plan): Promise<Vote> {
@@ -72,6 +72,6 @@ export function removeVote(ctx: MemberContext, id: string): Promise<void> {
     found(await lockVote(tx, id));
     await tx.db.deleteFrom('votes').where('id', '=', id).execute();
     await retractNotices(tx, 'itemId', id);
-    await tellOfVotes(tx);
+    await emitVoteChange(tx);
   });
 }

@@ -53,7 +53,7 @@ export class Realtime {
   }
 }
 
-export function tellUsers<Name extends keyof ServerEvents>(
+export function emitToUsers<Name extends keyof ServerEvents>(
   ctx: Context,
   userIds: readonly string[],
   name: Name,
@@ -62,7 +62,7 @@ export function tellUsers<Name extends keyof ServerEvents>(
   afterCommit(ctx, () => ctx.services.realtime.emit(userIds.map(rooms.user), name, payload));
 }
 
-export function tellEstate<Name extends keyof ServerEvents>(
+export function emitToEstate<Name extends keyof ServerEvents>(
   ctx: EstateContext,
   name: Name,
   payload: ServerEvents[Name],
