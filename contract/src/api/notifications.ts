@@ -48,8 +48,8 @@ const pushSchema = z.object({
 });
 export type Push = z.output<typeof pushSchema>;
 
-const inboxItemSchema = pushSchema.extend({ id, itemId: id, read: z.boolean(), createdAt: time });
-export type InboxItem = z.output<typeof inboxItemSchema>;
+const noticeSchema = pushSchema.extend({ id, itemId: id, read: z.boolean(), createdAt: time });
+export type Notice = z.output<typeof noticeSchema>;
 
 const preferenceName = z.enum(preferenceNames);
 const deviceSchema = z.object({
@@ -63,7 +63,7 @@ export const notificationApi = {
   list: endpoint('GET /notifications', 'member', {
     summary: 'The inbox, newest first',
     input: z.object(paging),
-    output: pageOf(inboxItemSchema),
+    output: pageOf(noticeSchema),
   }),
   unread: endpoint('GET /notifications/unread', 'member', {
     summary: 'How many are unread',

@@ -1,4 +1,4 @@
-import { notificationApi, preferenceOf, type InboxItem } from '@estate/contract';
+import { notificationApi, preferenceOf, type Notice } from '@estate/contract';
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import Vote from 'lucide-react-native/icons/vote';
@@ -10,7 +10,7 @@ import { useWrite } from '@/hooks/useApi';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
 import { formatAge } from '@/lib/time/format';
 
-export function NotificationRow({ item }: { item: InboxItem }): ReactNode {
+export function NotificationRow({ item }: { item: Notice }): ReactNode {
   const { t } = useTranslation();
   const markRead = useWrite(notificationApi.markRead);
 

@@ -2,12 +2,12 @@ import { links } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
 import { enqueueForEveryone } from '../notifications/fan-out';
-import { notify, push, type Notice } from '../notifications/notify';
+import { notify, push, type NewNotice } from '../notifications/notify';
 import { mentionedIn } from '../people/stored-text';
 import { findPost } from './posts';
 import type { PostRow } from './tables';
 
-function noticeOf(post: PostRow): Omit<Notice, 'kind'> {
+function noticeOf(post: PostRow): Omit<NewNotice, 'kind'> {
   return {
     sourceId: post.id,
     itemId: post.id,

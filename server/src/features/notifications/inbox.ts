@@ -1,11 +1,11 @@
-import type { InboxItem, Page } from '@estate/contract';
+import type { Notice, Page } from '@estate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
 import { selectBlocked } from '../people/blocks';
-import { describeAlert, emitInboxChange } from './notify';
+import { describePush, emitInboxChange } from './notify';
 
 function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables, 'notifications', object> {
   return db
@@ -15,7 +15,7 @@ function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables
     .where((eb) => eb('blockable', '=', 0).or('actorId', 'not in', selectBlocked(db, userId)));
 }
 
-export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<InboxItem>> {
+export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<Notice>> {
   const before = idCursor(cursor);
   const query = inbox(ctx)
     .selectAll()
@@ -25,7 +25,7 @@ export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): 
   return mapPage(
     toPage(rows, limit, ({ id }) => id),
     ({ id, itemId, read, createdAt, kind, actorId, preview, link, from, to }) => ({
-      ...describeAlert(
+      ...describePush(
         { kind, actorId, preview, link, window: from && to ? { from, to } : undefined },
         ctx.estate,
       ),

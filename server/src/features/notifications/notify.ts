@@ -10,7 +10,7 @@ import { previewOf, readText } from '../people/stored-text';
 import './tables';
 import { findTargets, type Audience } from './targets';
 
-export interface Alert {
+export interface NewPush {
   kind: NotificationKind;
   actorId: string | null;
   /** In the form that `storeText` gives. Its start is shown. */
@@ -24,14 +24,14 @@ export interface Alert {
   urgent?: boolean;
 }
 
-export interface Notice extends Alert {
+export interface NewNotice extends NewPush {
   /** A person is notified at most once for each source. */
   sourceId: string;
   /** The item whose deletion removes the notification. */
   itemId: string;
 }
 
-export function describeAlert({ kind, actorId, preview, window, link }: Alert, estate: EstateView): Push {
+export function describePush({ kind, actorId, preview, window, link }: NewPush, estate: EstateView): Push {
   return {
     kind,
     actor: actorId ? estate.person(actorId) : null,
@@ -42,12 +42,12 @@ export function describeAlert({ kind, actorId, preview, window, link }: Alert, e
 }
 
 /** Pushes to active members' devices after the commit, leaving nothing in their inboxes. */
-export function push(tx: EstateContext, audience: Audience, alert: Alert): void {
-  const { actorId } = alert;
-  const preference = alert.urgent ? null : preferenceOf[alert.kind];
+export function push(tx: EstateContext, audience: Audience, news: NewPush): void {
+  const { actorId } = news;
+  const preference = news.urgent ? null : preferenceOf[news.kind];
   if ('only' in audience && audience.only.length === 0) return;
 
-  const filter = { estateId: tx.estate.id, preference, actorId, blockable: alert.blockable ?? false };
+  const filter = { estateId: tx.estate.id, preference, actorId, blockable: news.blockable ?? false };
 
   afterCommit(tx, async (ctx) => {
     const { services } = ctx;
@@ -55,7 +55,7 @@ export function push(tx: EstateContext, audience: Audience, alert: Alert): void 
     if (targets.length > 0)
       await services.pushSender.send(
         targets,
-        describeAlert({ ...alert, preview: previewOf(alert.preview) }, tx.estate),
+        describePush({ ...news, preview: previewOf(news.preview) }, tx.estate),
       );
   });
 }
@@ -81,7 +81,7 @@ const insertAll = (db: Db, rows: Row[]) =>
 const insertOne = precompiled((db, row: Row) => insertAll(db, [row]));
 
 /** Writes to each person's inbox in this transaction, then pushes. Never to the actor, and never twice. */
-export async function notify(tx: EstateContext, userIds: Iterable<string>, notice: Notice): Promise<void> {
+export async function notify(tx: EstateContext, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
   const { kind, actorId, link, sourceId, itemId } = notice;
   const recipients = [...new Set(userIds)].filter(
     (userId) => userId !== actorId && tx.estate.isActive(userId),
