@@ -34,7 +34,7 @@ export function ActionButton({
 }: ActionButtonProps): ReactNode {
   const styles = useStyles(sheets);
   const color = COLORS[look];
-  const color = usePalette()[color];
+  const palette = usePalette();
   return (
     <Tappable
       aria-busy={busy}
@@ -49,7 +49,7 @@ export function ActionButton({
       {...tappable}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={color} />
+        <ActivityIndicator aria-hidden color={palette[color]} />
       ) : (
         icon && <AppIcon shape={icon} size={18} color={color} />
       )}
