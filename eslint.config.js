@@ -19,6 +19,7 @@ const SLOW_IMPORT_RULES = [
   'no-named-as-default-member',
 ];
 
+// A later entry replaces an earlier one's patterns, so each names all that it forbids.
 const forbid = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -37,9 +38,19 @@ const ON_PHONES = [
   },
   upwards('^node:|/server/', 'mobile → contract ← server'),
 ];
-const appLayer = (files, above) =>
-  forbid(files, ...ON_PHONES, upwards(`^@/(${above})`, 'app → components → hooks → lib → constants'));
-const SERVER_ORDER = 'main → app → features → platform';
+const appLayer = (files, above, ...more) =>
+  forbid(
+    files,
+    ...ON_PHONES,
+    upwards(`^@/(${above})`, 'app → components → hooks → lib → constants'),
+    ...more,
+  );
+const NO_ROUTER = { regex: '^expo-router', message: 'Only screens and components navigate.' };
+const joinedByRoute = (folders) => ({
+  regex: `(components|\\.\\.)/(${folders})/`,
+  message: 'Let the route join the two features.',
+});
+const SERVER_ORDER = 'main → app → features → shared → platform';
 
 const notOnHermes = (use) => ({ ...use, message: 'Hermes lacks it.' });
 
@@ -80,23 +91,21 @@ export default defineConfig(
   forbid(['contract/src/**'], ...ON_PHONES, upwards('^react|/mobile/', 'mobile → contract ← server')),
   forbid(['server/src/features/**'], upwards('/(app|main)$|/(commands|samples|mobile)(/|$)', SERVER_ORDER)),
   forbid(
-    ['server/src/platform/**'],
+    ['server/src/shared/**'],
     upwards('/(app|main)$|/(features|commands|samples|mobile)(/|$)', SERVER_ORDER),
+  ),
+  forbid(
+    ['server/src/platform/**'],
+    upwards('/(app|main)$|/(shared|features|commands|samples|mobile)(/|$)', SERVER_ORDER),
   ),
   forbid(['mobile/app/**'], ...ON_PHONES),
   appLayer(['mobile/components/**'], 'app/'),
   appLayer(['mobile/components/ui/**'], 'app/|hooks/|components/(?!ui/)'),
-  forbid(
-    ['mobile/hooks/**', 'mobile/lib/**'],
-    ...ON_PHONES,
-    upwards('^@/(app|components)/', 'components → hooks → lib'),
-    {
-      regex: '^expo-router',
-      message: 'Only screens and components navigate.',
-    },
-  ),
-  appLayer(['mobile/lib/**'], 'app/|components/|hooks/'),
-  appLayer(['mobile/constants/**'], 'app/|components/|hooks/|lib/'),
+  appLayer(['mobile/components/chat/**'], 'app/', joinedByRoute('parking|market')),
+  appLayer(['mobile/components/{parking,market}/**'], 'app/', joinedByRoute('chat')),
+  appLayer(['mobile/hooks/**'], 'app/|components/', NO_ROUTER),
+  appLayer(['mobile/lib/**'], 'app/|components/|hooks/', NO_ROUTER),
+  appLayer(['mobile/constants/**'], 'app/|components/|hooks/|lib/', NO_ROUTER),
 
   {
     files: ['contract/src/**', 'mobile/{app,components,constants,hooks,lib}/**'],

@@ -74,11 +74,6 @@ export function paramNames({ path }: Endpoint): string[] {
   return Array.from(path.matchAll(/:(\w+)/g), (match) => match[1] as string);
 }
 
-/** The first segment of the path. Live hints and the app's cache keys group endpoints by it. */
-export function topicOf({ path }: Endpoint): string {
-  return path.split('/')[1] as string;
-}
-
 /** Puts the path's parameters into the path, and returns the input that is left. */
 export function fillPath(target: Endpoint, sent: object): { path: string; rest: Record<string, unknown> } {
   const rest: Record<string, unknown> = { ...sent };

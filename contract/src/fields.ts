@@ -69,6 +69,9 @@ export const clockInput = z
 /** ISO 8601 with the estate's offset. */
 export const time = z.string().meta({ format: 'date-time' });
 
+export const windowSchema = z.object({ from: time, to: time });
+export type TimeWindow = z.output<typeof windowSchema>;
+
 export const priceMinor = z.int().min(0).max(limits.priceMinor);
 
 /** A flag in a query string. */

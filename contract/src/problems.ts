@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** What can be wrong with one field. The server sends these words; the app translates by key. */
 export const problems = {
@@ -37,9 +37,16 @@ export const problems = {
 } as const;
 
 export type Problem = keyof typeof problems;
+
+/** What fills the `{{placeholders}}` of a problem or a refusal. */
+export const valuesSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export type Values = z.output<typeof valuesSchema>;
+
 export interface FieldProblem {
   problem: Problem;
   limit?: number | string;
+  /** Any other placeholders. */
+  values?: Values;
 }
 
 /** Options for `refine`, naming the problem that a failed check stands for. */
@@ -71,6 +78,10 @@ function boundProblem(origin: string, ofList: Problem, ofText: Problem, ofNumber
   return origin === 'string' ? ofText : ofNumber;
 }
 
-export function formatProblem({ problem, limit }: FieldProblem): string {
-  return problems[problem].replace('{{limit}}', String(limit));
+export function fillIn(sentence: string, values: Partial<Values> = {}): string {
+  return sentence.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name]));
+}
+
+export function formatProblem({ problem, limit, values }: FieldProblem): string {
+  return fillIn(problems[problem], { limit, ...values });
 }

@@ -11,7 +11,9 @@ import { reservationRefusals } from './api/reservations';
 import { structureRefusals } from './api/structure';
 import { uploadRefusals } from './api/uploads';
 import { voteRefusals } from './api/votes';
+import { writeRefusals, type Consequence } from './api/writes';
 import type { Refusals } from './endpoint';
+import type { FieldProblem, Values } from './problems';
 
 export const refusals = {
   invalid: [400, 'Some of this is not valid'],
@@ -25,6 +27,7 @@ export const refusals = {
   server_fault: [500, 'Something went wrong on the server. Try again'],
   storage_unavailable: [503, 'The server cannot reach its database. Try again in a moment'],
   storage_full: [507, "The server's disk is full, so nothing was saved. Tell an admin"],
+  ...writeRefusals,
   ...accountRefusals,
   ...membershipRefusals,
   ...peopleRefusals,
@@ -42,9 +45,19 @@ export const refusals = {
 
 export type RefusalCode = keyof typeof refusals;
 
-export interface ErrorBody {
+/** What a refusal may say beside its code, for a client that words it in its own language. */
+export interface RefusalDetails {
+  /** What is wrong with each field, by its dotted path. */
+  problems?: Record<string, FieldProblem>;
+  values?: Values;
+  /** With `not_agreed`: what the call would do, and what to send as `agreement` to go ahead. */
+  consequences?: Consequence[];
+  agreement?: string;
+}
+
+export interface ErrorBody extends RefusalDetails {
   code: RefusalCode;
   message: string;
-  /** On a 400: what is wrong with each field, by its dotted path. */
+  /** On a 400: the problems in English. */
   fields?: Record<string, string>;
 }

@@ -1,6 +1,6 @@
 import '@/lib/validation';
 import '@/lib/i18n';
-import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
+import { SplashScreen, Stack, useSitemap, type ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,23 +16,17 @@ import { useSession } from '@/lib/stores/session.store';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** A route that is in none of the lists below is open to anyone. */
-const MEMBER_ROUTES = [
-  '(tabs)',
-  'post',
-  'neighbour',
-  'notifications',
-  'photos',
-  'report',
-  'chat',
-  'parking',
-  'listing',
-  'reservations',
-  'places',
-  'estate',
-  'votes',
-  'account',
-];
+/** Every route that is not named here is for members only. */
+const OTHER_ROUTES = ['admin', 'waiting', 'join', '(auth)', 'invite', 'signed-in', '+not-found'];
+
+function useMemberRoutes(): string[] {
+  const routes = useSitemap()?.children.filter(({ isInternal }) => !isInternal) ?? [];
+  const names = routes.map(({ contextKey }) => contextKey.replace(/^\.\/|(\/_layout)?\.tsx$/g, ''));
+  // The tabs come first, since they are where a member starts.
+  return [...new Set(['(tabs)', ...names])].filter(
+    (name) => !OTHER_ROUTES.includes(name.split('/')[0] ?? ''),
+  );
+}
 
 /** The one place that decides which screens someone may see. When that changes, the first that is allowed opens. */
 function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
@@ -41,6 +35,7 @@ function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
   const resident = useLastResident(me);
   const isMember = Boolean(me?.estate);
   const isWaiting = me?.membership?.status === 'pending';
+  const memberRoutes = useMemberRoutes();
   useLiveUpdates();
 
   if (signedIn && !me) {
@@ -56,7 +51,7 @@ function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
       {isMember && <MemberServices />}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isMember}>
-          {MEMBER_ROUTES.map((name) => (
+          {memberRoutes.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}
         </Stack.Protected>

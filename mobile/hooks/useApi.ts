@@ -1,4 +1,4 @@
-import { topicOf, type Endpoint, type Page, type Reply, type Sent } from '@estate/contract';
+import { topicOf, type Endpoint, type Page, type Reply, type Sent, type Topic } from '@estate/contract';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -85,7 +85,7 @@ export interface Write<E extends Endpoint> {
 
 interface WriteOptions<E extends Endpoint> {
   /** What is fetched again afterwards. By default, the endpoint's own topic. */
-  refreshes?: (string | Endpoint)[];
+  refreshes?: readonly (Topic | Endpoint)[];
   onDone?(reply: Reply<E>, input: Sent<E>): void;
 }
 

@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
-import { formatFailure, formatIssue } from '@/lib/i18n/failures';
+import { formatFailure, formatFieldProblem, formatIssue } from '@/lib/i18n/failures';
 import { photosHaveArrived } from '@/lib/photos/arrivals';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { dropDraft, saveDraft, useDrafts } from '@/lib/stores/drafts.store';
@@ -107,8 +107,9 @@ export function useDraftedForm<Values extends FieldValues, Output>({
     } catch (error) {
       // What an earlier try stored has been deleted since, so the next try starts afresh.
       if (hasCode(error, 'not_found')) clientId.current = randomId();
-      const fields = error instanceof ApiFailure ? error.fields : {};
-      for (const [name, message] of Object.entries(fields)) form.setError(name as Path<Values>, { message });
+      const { problems = {} } = error instanceof ApiFailure ? error.details : {};
+      for (const [name, problem] of Object.entries(problems))
+        form.setError(name as Path<Values>, { message: formatFieldProblem(problem) });
       fail(formatFailure(error), hasCode(error, 'offline'));
     }
   }

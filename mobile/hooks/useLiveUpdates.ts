@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { keyOf, queryClient, refresh } from '@/lib/api/query-client';
+import { followChange } from '@/lib/api/refresh-soon';
 import { keepSocketOpen, onServerEvent, reconnectNow } from '@/lib/api/socket';
 import { receiveMessage } from '@/lib/chat/transcript';
 import { watchNetwork } from '@/lib/device/network';
@@ -37,7 +38,7 @@ function watchServer(): (() => void)[] {
   return [
     // Events are hints, and those sent before the socket opened are lost.
     onServerEvent('connect', refreshEverything),
-    onServerEvent('changed', ({ topic }) => void refresh(topic)),
+    onServerEvent('changed', followChange),
     onServerEvent('post', (event) => followPostEvent(event, isReacting)),
     onServerEvent('message:new', (message) => {
       receiveMessage(message);

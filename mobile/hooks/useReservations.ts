@@ -2,8 +2,8 @@ import { bookingApi, MINUTE, spaceApi, type Booking, type ManagedSpace, type Spa
 import { findListed } from '@/lib/api/query-client';
 import { usePages, useResource, type Paged, type Resource } from './useApi';
 
-export const AFTER_BOOKING = { refreshes: ['spaces', 'bookings'] };
-export const AFTER_MANAGING = { refreshes: ['spaces', spaceApi.manage] };
+export const AFTER_BOOKING = { refreshes: ['spaces', 'bookings'] } as const;
+export const AFTER_MANAGING = { refreshes: ['spaces', spaceApi.manage] } as const;
 
 export function useSpaces(): Paged<Space> {
   return usePages(spaceApi.list, {});

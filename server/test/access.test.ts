@@ -47,6 +47,7 @@ test('only these routes are open to people outside an estate', () => {
     'user GET /join/:code',
     'user POST /join',
     'user DELETE /me/membership',
+    'user POST /writes/settle',
   ]);
 });
 

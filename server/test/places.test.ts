@@ -29,6 +29,7 @@ describe('places', () => {
       ratingCount: 0,
       averageRating: null,
       myStars: null,
+      version: 1,
     });
   });
 

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@estate/contract';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { INBOXES_PER_JOB } from '../src/features/notifications/fan-out';
+import { INBOXES_PER_JOB } from '../src/shared/notifications/fan-out';
 import { everything } from './support/residents';
 import { inboxKinds, onPostgres, refusal, startServer, statusCounts } from './support/server';
 
@@ -35,7 +35,8 @@ async function rejoin(person) {
 }
 
 const comeBack = async ({ name, idToken }) => rejoin(await server.signIn(name, idToken));
-const erasedVoterHashes = async (vote) => (await server.dump()).erasedVoters.filter(({ voteId }) => voteId === vote.id);
+const erasedVoterHashes = async (vote) =>
+  (await server.dump()).erasedVoters.filter(({ voteId }) => voteId === vote.id);
 
 async function close(vote) {
   await server.moveClock(vote.closesAt);

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { id, line, pageOf, paging, time } from '../fields';
-import { windowSchema } from './parking-shapes';
+import { id, line, pageOf, paging, time, windowSchema } from '../fields';
 import { personSchema } from './people';
 
 export const preferenceNames = ['posts', 'comments', 'mentions', 'messages', 'parking', 'events'] as const;

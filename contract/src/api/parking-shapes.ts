@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clockInput, distinct, id, line, paragraph, time } from '../fields';
+import { clockInput, distinct, id, line, paragraph, windowSchema } from '../fields';
 import { DAY, limits } from '../limits';
 import { asProblem, type FieldProblem } from '../problems';
 import type { Interval } from '../rules/intervals';
@@ -21,9 +21,6 @@ export function windowProblem(
   }
   return null;
 }
-
-export const windowSchema = z.object({ from: time, to: time });
-export type TimeWindow = z.output<typeof windowSchema>;
 
 export const spotLabel = line(1, limits.spotLabel).refine(
   (label) => label === '' || labelKey(label) !== '',

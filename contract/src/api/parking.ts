@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
-import { clientId, id, line, pageOf, paging, paragraph, priceMinor, queryFlag, timeInput } from '../fields';
+import {
+  clientId,
+  id,
+  line,
+  pageOf,
+  paging,
+  paragraph,
+  priceMinor,
+  queryFlag,
+  timeInput,
+  windowSchema,
+} from '../fields';
 import { limits } from '../limits';
 import { asProblem } from '../problems';
 import {
@@ -12,7 +23,6 @@ import {
   spotLabel,
   spotSchema,
   weeklyInput,
-  windowSchema,
 } from './parking-shapes';
 import { personSchema } from './people';
 

@@ -17,6 +17,8 @@ export const personSchema = z.object({
   buildingName: z.string().nullable(),
   /** False once they have left the estate or deleted their account. */
   active: z.boolean(),
+  /** Their account is deleted, so `displayName` is a stand-in that an app may translate. */
+  deleted: z.boolean(),
 });
 export type Person = z.output<typeof personSchema>;
 

@@ -3,6 +3,7 @@ import { endpoint, type Refusals } from '../endpoint';
 import { clientId, id, line, pageOf } from '../fields';
 import { limits } from '../limits';
 import { positionFields } from './memberships';
+import { version } from './writes';
 
 export const placeRefusals = {
   too_many_places: [409, `The map holds at most ${limits.places} places. Remove one first`],
@@ -26,6 +27,7 @@ const placeSchema = z.object({
   /** To one decimal. Null until someone rates it. */
   averageRating: z.number().nullable(),
   myStars: stars.nullable(),
+  version,
 });
 export type Place = z.output<typeof placeSchema>;
 

@@ -26,7 +26,11 @@ function merge(intervals: readonly Interval[]): Interval[] {
 }
 
 /** The offered windows less the loans, inside `within`. Sorted, and joined where they touch. */
-export function freeTime(offered: readonly Interval[], lent: readonly Interval[], within: Interval): Interval[] {
+export function freeTime(
+  offered: readonly Interval[],
+  lent: readonly Interval[],
+  within: Interval,
+): Interval[] {
   const loans = merge(lent);
   const free: Interval[] = [];
   let next = 0;

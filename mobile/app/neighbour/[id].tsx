@@ -28,7 +28,9 @@ export default function NeighbourRoute(): ReactNode {
               </>
             }
             empty={
-              <AppText color="faint">{t(person.blocked ? 'neighbour.postsHidden' : 'neighbour.noPosts')}</AppText>
+              <AppText color="faint">
+                {t(person.blocked ? 'neighbour.postsHidden' : 'neighbour.noPosts')}
+              </AppText>
             }
             renderItem={(post) => <PostCard post={post} />}
           />

@@ -23,7 +23,7 @@ export function ApplicantCard({ request, trailing, children }: ApplicantCardProp
     <Card testID="applicant">
       <Row>
         <PersonLine
-          person={{ ...request, active: false }}
+          person={{ ...request, active: false, deleted: false }}
           details={[t('admin.unit', { unit }), formatAge(requestedAt)]}
         />
         {trailing}

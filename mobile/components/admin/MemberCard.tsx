@@ -46,7 +46,7 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
     <Card testID="member" style={{ paddingVertical: space.sm, paddingRight: space.xs }}>
       <Row gap="xs">
         <PersonLine
-          person={{ ...member, id: userId, active: true }}
+          person={{ ...member, id: userId, active: true, deleted: false }}
           details={[t('admin.unit', { unit }), isAdmin && t('admin.adminRole'), isMe && t('common.you')]}
         />
         <MenuButton

@@ -2,11 +2,7 @@ import type { ConversationDetail } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
-import { ListingChatCard } from '@/components/market/ListingChatCard';
-import { OfferChatCard } from '@/components/parking/OfferChatCard';
 import { Callout } from '@/components/ui/Callout';
-import { Column } from '@/components/ui/Flex';
-import { themed, useStyles } from '@/lib/theme';
 import { MessageComposer } from './MessageComposer';
 import { ChatHistory } from './ChatHistory';
 
@@ -28,23 +24,17 @@ function ChatFooter({ conversation: { id, partner }, hasLeft }: ChatBodyProps): 
   );
 }
 
-export function ChatBody({ conversation, hasLeft }: ChatBodyProps): ReactNode {
-  const styles = useStyles(sheets);
-  const { listingId, parkingOfferId, subject, partner } = conversation;
+/** The children stand above the messages, and show what the chat is about. */
+export function ChatBody({
+  conversation,
+  hasLeft,
+  children,
+}: ChatBodyProps & { children: ReactNode }): ReactNode {
   return (
     <>
-      {parkingOfferId && <OfferChatCard offerId={parkingOfferId} partnerId={partner?.id} />}
-      {listingId && subject && (
-        <Column padding="md" style={styles.subject}>
-          <ListingChatCard listingId={listingId} title={subject} />
-        </Column>
-      )}
+      {children}
       <ChatHistory conversation={conversation} />
       <ChatFooter conversation={conversation} hasLeft={hasLeft} />
     </>
   );
 }
-
-const sheets = themed((palette) => ({
-  subject: { borderBottomWidth: 1, borderBottomColor: palette.divider, backgroundColor: palette.card },
-}));

@@ -45,9 +45,7 @@ export function ChatHistory({
   if (newestFirst.length === 0) {
     return (
       <Column grow>
-        <Loaded query={transcript}>
-          {() => <EmptyView icon={MessageCircle} title={t('chat.start')} />}
-        </Loaded>
+        <Loaded query={transcript}>{() => <EmptyView icon={MessageCircle} title={t('chat.start')} />}</Loaded>
       </Column>
     );
   }

@@ -2,7 +2,7 @@ import { peopleApi, type Reply } from '@estate/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/chat/ContactButton';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';

@@ -74,7 +74,12 @@ export function StackHeader({ title, list, onBack, children }: StackHeaderProps)
 }
 
 const sheets = themed((palette) => ({
-  bar: { minHeight: 56, paddingHorizontal: space.xs, borderBottomWidth: 1, borderBottomColor: palette.divider },
+  bar: {
+    minHeight: 56,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
   tab: { paddingLeft: space.lg, paddingRight: space.md },
   stack: { gap: 0 },
   title: { paddingHorizontal: space.xs },

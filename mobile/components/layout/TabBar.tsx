@@ -60,7 +60,12 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
 }
 
 const sheets = themed((palette) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.divider, backgroundColor: palette.card },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.card,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
   count: { position: 'absolute', top: 2, left: '55%' },
 }));

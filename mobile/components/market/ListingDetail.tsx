@@ -4,7 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { ContactButton } from '@/components/chat/ContactButton';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { LinkedText } from '@/components/mentions/LinkedText';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';

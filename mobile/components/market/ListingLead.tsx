@@ -17,7 +17,12 @@ export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: bo
   const { priceMinor, negotiable, status } = listing;
   return (
     <Row wrap>
-      <AppText kind="title" {...(inTile && TILE_PRICE)} role="none" color={priceMinor === 0 ? 'success' : 'main'}>
+      <AppText
+        kind="title"
+        {...(inTile && TILE_PRICE)}
+        role="none"
+        color={priceMinor === 0 ? 'success' : 'main'}
+      >
         {formatListingPrice(priceMinor, estate)}
       </AppText>
       {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}

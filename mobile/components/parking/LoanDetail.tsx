@@ -3,7 +3,7 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/chat/ContactButton';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { FormText } from '@/components/forms/Fields';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { PersonLine } from '@/components/shared/PersonLine';

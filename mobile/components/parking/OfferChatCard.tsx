@@ -29,7 +29,9 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
   if (!offer) return null;
 
   const state =
-    offer.status === 'open' ? formatEstatePrice(offer.pricePerDayMinor, estate) : t(`offer.statuses.${offer.status}`);
+    offer.status === 'open'
+      ? formatEstatePrice(offer.pricePerDayMinor, estate)
+      : t(`offer.statuses.${offer.status}`);
   return (
     <Column
       gap="sm"

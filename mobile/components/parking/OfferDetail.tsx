@@ -4,7 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/chat/ContactButton';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';

@@ -2,7 +2,7 @@ import { offerApi, parkingRequestApi, type ParkingRequest } from '@estate/contra
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/chat/ContactButton';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';

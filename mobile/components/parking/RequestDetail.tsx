@@ -2,7 +2,7 @@ import { links, parkingRequestApi, type ParkingRequest } from '@estate/contract'
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/chat/ContactButton';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';

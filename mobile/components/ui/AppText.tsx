@@ -15,7 +15,14 @@ interface AppTextProps extends TextProps {
 
 const HEADINGS: TextKind[] = ['hero', 'title', 'section', 'header', 'overline'];
 
-export function AppText({ kind = 'body', color = 'main', centred, grow, style, ...text }: AppTextProps): ReactNode {
+export function AppText({
+  kind = 'body',
+  color = 'main',
+  centred,
+  grow,
+  style,
+  ...text
+}: AppTextProps): ReactNode {
   const value = usePalette()[color];
   return (
     <Text

@@ -64,7 +64,10 @@ export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
                 chosen={chosen}
                 disabled={isFull && !chosen}
                 leading={
-                  <AppIcon shape={MARKS[role][chosen ? 'marked' : 'blank']} color={chosen ? 'brand' : 'faint'} />
+                  <AppIcon
+                    shape={MARKS[role][chosen ? 'marked' : 'blank']}
+                    color={chosen ? 'brand' : 'faint'}
+                  />
                 }
                 onPress={() => mark(option.id)}
               />

@@ -6,6 +6,7 @@ import {
   type Endpoint,
   type ErrorBody,
   type RefusalCode,
+  type RefusalDetails,
   type Reply,
   type Sent,
 } from '@estate/contract';
@@ -18,7 +19,7 @@ export class ApiFailure extends Error {
   constructor(
     readonly code: RefusalCode | 'offline',
     message: string = code,
-    readonly fields: Record<string, string> = {},
+    readonly details: RefusalDetails = {},
   ) {
     super(message);
   }
@@ -42,9 +43,9 @@ export function onSessionExpired(handler: () => void): void {
 }
 
 /** Turns a refusal, over HTTP or the socket, into an error. An expired token ends its session. */
-export function failureOf({ code, message, fields }: ErrorBody, token: string | undefined): ApiFailure {
+export function failureOf({ code, message, ...details }: ErrorBody, token: string | undefined): ApiFailure {
   if (code === 'unauthorized' && token && token === useSession.getState().session?.token) expire();
-  return new ApiFailure(code, message, fields);
+  return new ApiFailure(code, message, details);
 }
 
 interface Extras extends Pick<

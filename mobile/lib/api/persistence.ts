@@ -1,4 +1,4 @@
-import { accountApi, loanApi, postApi } from '@estate/contract';
+import { accountApi, endpoints, fingerprintOfReplies, loanApi, postApi } from '@estate/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
@@ -10,8 +10,6 @@ import { personalStorage } from '@/lib/session/personal-storage';
 import { hasCode } from './http';
 import { queryClient, type Pages } from './query-client';
 
-/** Raise it when a reply changes shape, so that an update drops the old cache. Drafts are kept apart. */
-const CACHE_FORMAT = '1';
 const PAGES_KEPT = 3;
 // Android cannot read back a stored value above 2 MB, and a character may take three bytes.
 const MOST_CHARACTERS = 600_000;
@@ -69,7 +67,8 @@ const storage = { storage: personalStorage, key: 'cache', serialize };
 const options: Parameters<typeof persistQueryClientSave>[0] = {
   queryClient,
   persister: createAsyncStoragePersister(storage),
-  buster: CACHE_FORMAT,
+  // An update in which a reply has changed shape drops the old cache. Drafts are kept apart.
+  buster: fingerprintOfReplies(endpoints),
   // A refetch that fails offline leaves good data behind an error.
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) =>

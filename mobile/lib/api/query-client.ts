@@ -1,4 +1,4 @@
-import { topicOf, type Endpoint, type Page } from '@estate/contract';
+import { topicOf, type Endpoint, type Page, type Topic } from '@estate/contract';
 import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
 import { ApiFailure, hasCode } from './http';
 
@@ -32,7 +32,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Refetches a topic, or one endpoint, where it is on screen, and marks the rest stale. */
-export function refresh(what: string | Endpoint): Promise<void> {
+export function refresh(what: Topic | Endpoint): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: typeof what === 'string' ? [what] : keyOf(what) });
 }
 

@@ -21,5 +21,7 @@ export const pushGateway: PushGateway = {
   },
 
   onOpen: (handler) =>
-    onServerEvent('push', (push) => showBanner(formatHeadline(push), formatPreview(push), () => handler(push.link))),
+    onServerEvent('push', (push) =>
+      showBanner(formatHeadline(push), formatPreview(push), () => handler(push.link)),
+    ),
 };

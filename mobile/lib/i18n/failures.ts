@@ -5,12 +5,16 @@ import { ApiFailure } from '@/lib/api/http';
 
 export function formatFailure(error: unknown): string {
   if (!(error instanceof ApiFailure)) return t('common.unexpected');
+  const { problems = {}, values } = error.details;
+  const [problem] = Object.values(problems);
   // A newer server may send a code that this app has no words for.
-  return Object.values(error.fields)[0] ?? t(`refusals.${error.code}`, { defaultValue: error.message });
+  return problem
+    ? formatFieldProblem(problem)
+    : t(`refusals.${error.code}`, { ...values, defaultValue: error.message });
 }
 
-export function formatFieldProblem({ problem, limit = '' }: FieldProblem): string {
-  return t(`problems.${problem}`, { limit });
+export function formatFieldProblem({ problem, limit = '', values }: FieldProblem): string {
+  return t(`problems.${problem}`, { limit, ...values, defaultValue: t('problems.invalid') });
 }
 
 export function formatIssue(issue: z.core.$ZodRawIssue): string {

@@ -13,7 +13,7 @@ async function promote(db: Db, id: string, now: number): Promise<void> {
     .select('estateId')
     .where('id', '=', id)
     .executeTakeFirstOrThrow(unknownMember);
-  await touchDirectory({ db, now }, estateId);
+  await touchDirectory({ db, now, effects: [] }, estateId);
 
   const membership = db.updateTable('memberships').where('id', '=', id);
   await membership.where('status', '=', 'pending').set({ status: 'active', joinedAt: now }).execute();

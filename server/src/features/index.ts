@@ -5,15 +5,16 @@ import { feed } from './feed';
 import { greetings } from './greetings';
 import { market } from './market';
 import { memberships } from './memberships';
-import { notifications } from './notifications';
+import { notifications } from '../shared/notifications';
 import { parking } from './parking';
-import { people } from './people';
+import { people } from '../shared/people';
 import { places } from './places';
 import { reports } from './reports';
 import { reservations } from './reservations';
 import { structure } from './structure';
-import { uploads } from './uploads';
+import { uploads } from '../shared/uploads';
 import { votes } from './votes';
+import { writes } from './writes';
 
 export const features: readonly Feature[] = [
   accounts,
@@ -31,4 +32,5 @@ export const features: readonly Feature[] = [
   places,
   structure,
   votes,
+  writes,
 ];

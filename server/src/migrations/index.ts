@@ -10,6 +10,7 @@ import { places } from './008-places';
 import { votes } from './009-votes';
 import { erasedVoters } from './010-erased-voters';
 import { noticeWindows } from './011-notice-windows';
+import { versions } from './012-versions';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -24,4 +25,5 @@ export const migrations: readonly Migration[] = [
   votes,
   erasedVoters,
   noticeWindows,
+  versions,
 ];

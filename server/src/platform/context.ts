@@ -6,6 +6,7 @@ import type { Background } from './background';
 import type { Clock } from './clock';
 import type { Engine } from './database/engine';
 import type { Db } from './database/tables';
+import { TransactionGuard } from './database/transaction-guard';
 import type { Feature } from './feature';
 import type { JobRunner } from './jobs';
 import type { PhotoStore } from './photo-store';
@@ -36,8 +37,7 @@ export interface Context {
   services: Services;
   db: Db;
   now: number;
-  /** Set inside a transaction: what is to happen once it commits. */
-  effects?: Effect[];
+  guard: TransactionGuard;
 }
 
 export interface UserContext extends Context {
@@ -53,33 +53,48 @@ export interface MemberContext extends UserContext, EstateContext {
   role: Role;
 }
 
+/** A context inside a transaction. Locking, notifying and queueing accept nothing else. */
+export interface Tx extends Context {
+  /** What is to happen once it commits. */
+  effects: Effect[];
+}
+
+export type UserTx = UserContext & Tx;
+export type EstateTx = EstateContext & Tx;
+export type MemberTx = MemberContext & Tx;
+
 type Effect = (committed: Context) => unknown;
 
 export function newContext(services: Services): Context {
-  return { services, db: services.engine.db, now: services.clock.now() };
+  const guard = new TransactionGuard();
+  return { services, db: services.engine.db.withPlugin(guard), now: services.clock.now(), guard };
+}
+
+export function isTx(ctx: Context): ctx is Tx {
+  return 'effects' in ctx;
 }
 
 /** Runs `effect` in the background once the transaction has committed, and never if it rolls back. */
 export function afterCommit(ctx: Context, effect: Effect): void {
-  if (ctx.effects) ctx.effects.push(effect);
+  if (isTx(ctx)) ctx.effects.push(effect);
   else ctx.services.background.run(() => effect(newContext(ctx.services)));
 }
 
 const DEADLOCK_TRIES = 4;
 
-/**
- * Inside, use only `tx` and await only the database: SQLite has one connection, so a query on the outer
- * context would wait for ever. A transaction inside another joins it.
- */
+/** Inside, use only `tx` and await only the database. A transaction that is started on `tx` joins it. */
 export async function transact<Ctx extends Context, Result>(
   ctx: Ctx,
-  work: (tx: Ctx) => Promise<Result>,
+  work: (tx: Ctx & Tx) => Promise<Result>,
 ): Promise<Result> {
-  if (ctx.effects) return work(ctx);
+  if (isTx(ctx)) return work(ctx);
+  ctx.guard.check();
   for (let tries = 1; ; tries++) {
     const effects: Effect[] = [];
     try {
-      const result = await ctx.services.engine.transaction(async (db) => work({ ...ctx, db, effects }));
+      const result = await ctx.services.engine.transaction((db) =>
+        ctx.guard.during(() => work({ ...ctx, db, effects })),
+      );
       for (const effect of effects) afterCommit(ctx, effect);
       return result;
     } catch (error) {

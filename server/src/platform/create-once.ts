@@ -1,6 +1,8 @@
-import { transact, type UserContext } from './context';
+import type { CreateKind } from '@estate/contract';
+import { transact, type Tx, type UserContext } from './context';
 import { precompiled } from './database/precompiled';
 import type { Tables } from './database/tables';
+import { Refusal } from './errors';
 import { newId } from './ids';
 
 // The update changes nothing. It is there so that a repeat returns the stored row.
@@ -11,7 +13,7 @@ const claim = precompiled((db, write: Tables['clientWrites']) =>
     .onConflict((conflict) =>
       conflict.columns(['userId', 'kind', 'clientId']).doUpdateSet({ kind: write.kind }),
     )
-    .returning('resultId'),
+    .returning(['resultId', 'cancelled']),
 );
 
 /**
@@ -20,17 +22,32 @@ const claim = precompiled((db, write: Tables['clientWrites']) =>
  */
 export function createOnce<Ctx extends UserContext>(
   ctx: Ctx,
-  kind: string,
+  kind: CreateKind,
   clientId: string | undefined,
-  create: (tx: Ctx, id: string) => Promise<unknown>,
+  create: (tx: Ctx & Tx, id: string) => Promise<unknown>,
 ): Promise<string> {
   return transact(ctx, async (tx) => {
     const resultId = newId(tx.now);
     if (clientId !== undefined) {
-      const [first] = await claim(tx, { userId: tx.userId, kind, clientId, resultId });
+      const [first] = await claim(tx, { userId: tx.userId, kind, clientId, resultId, cancelled: 0 });
+      if (first?.cancelled) throw new Refusal('write_cancelled');
       if (first && first.resultId !== resultId) return first.resultId;
     }
     await create(tx, resultId);
     return resultId;
+  });
+}
+
+/** The id of what this `clientId` created. If there is none, a create that is still on its way will be refused. */
+export function settleCreate(ctx: UserContext, kind: CreateKind, clientId: string): Promise<string | null> {
+  return transact(ctx, async (tx) => {
+    const [first] = await claim(tx, {
+      userId: tx.userId,
+      kind,
+      clientId,
+      resultId: newId(tx.now),
+      cancelled: 1,
+    });
+    return first && !first.cancelled ? first.resultId : null;
   });
 }

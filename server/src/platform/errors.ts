@@ -1,10 +1,12 @@
 import {
+  fillIn,
   problemOf,
   refusals,
   formatProblem,
   type ErrorBody,
   type FieldProblem,
   type RefusalCode,
+  type RefusalDetails,
 } from '@estate/contract';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
@@ -13,14 +15,20 @@ import { storageFaultOf } from './storage-faults';
 /** Something for whoever runs the server to fix. The command prints its one sentence and stops. */
 export class OperatorError extends Error {}
 
+function inEnglish(problems: RefusalDetails['problems'] = {}): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(problems).map(([field, problem]) => [field, formatProblem(problem)]),
+  );
+}
+
 /** A request that the rules do not allow. */
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
-    readonly fields?: Record<string, string>,
+    readonly details: RefusalDetails = {},
   ) {
-    const [field] = Object.entries(fields ?? {});
-    super(field ? `${field[0]}: ${field[1]}` : refusals[code][1]);
+    const [field] = Object.entries(inEnglish(details.problems));
+    super(field ? `${field[0]}: ${field[1]}` : fillIn(refusals[code][1], details.values));
   }
 
   get status(): number {
@@ -28,16 +36,13 @@ export class Refusal extends Error {
   }
 
   get body(): ErrorBody {
-    return {
-      code: this.code,
-      message: this.message,
-      fields: this.fields ?? (this.status === 400 ? {} : undefined),
-    };
+    const fields = this.status === 400 ? inEnglish(this.details.problems) : undefined;
+    return { code: this.code, message: this.message, fields, ...this.details };
   }
 }
 
 export function invalidField(field: string, problem: FieldProblem): Refusal {
-  return new Refusal('invalid', { [field]: formatProblem(problem) });
+  return new Refusal('invalid', { problems: { [field]: problem } });
 }
 
 /** One answer for what is missing and for what is in another estate. */
@@ -46,17 +51,21 @@ export function found<Row>(row: Row | undefined | null): Row {
   return row;
 }
 
-const inWords: z.core.ParseContext<z.core.$ZodIssue> = { error: (issue) => formatProblem(problemOf(issue)) };
 const MOST_FIELDS_REPORTED = 20;
 
+// zod keeps only a message for each issue, so the problem travels in it.
+const keepingProblems: z.core.ParseContext<z.core.$ZodIssue> = {
+  error: (issue) => JSON.stringify(problemOf(issue)),
+};
+
 export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input, inWords);
+  const result = schema.safeParse(input, keepingProblems);
   if (result.success) return result.data;
-  const fields: Record<string, string> = {};
+  const problems: Record<string, FieldProblem> = {};
   for (const { path, message } of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
-    fields[path.join('.') || 'body'] ??= message;
+    problems[path.join('.') || 'body'] ??= JSON.parse(message) as FieldProblem;
   }
-  throw new Refusal('invalid', fields);
+  throw new Refusal('invalid', { problems });
 }
 
 function refusalFor(error: unknown): Refusal {

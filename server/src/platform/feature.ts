@@ -1,5 +1,5 @@
 import type { ReportableKind } from '@estate/contract';
-import type { Context, EstateContext, MemberContext } from './context';
+import type { Context, EstateTx, MemberContext, MemberTx, Tx } from './context';
 import type { Route } from './http/route';
 import type { Job } from './jobs';
 import type { SocketEvent } from './realtime/socket-events';
@@ -8,7 +8,7 @@ import type { SocketEvent } from './realtime/socket-events';
 export interface Reportable {
   /** Undefined where the item is gone or in another estate. */
   describe(ctx: MemberContext, id: string): Promise<ReportedContent | undefined>;
-  remove(tx: MemberContext, id: string): Promise<void>;
+  remove(tx: MemberTx, id: string): Promise<void>;
 }
 
 export interface ReportedContent {
@@ -37,11 +37,11 @@ export interface Feature {
   reportables?: Partial<Record<ReportableKind, Reportable>>;
   chatSubjects?: Partial<Record<ChatSubjectKind, ChatSubject>>;
   /** In the transaction in which the caller blocks someone. */
-  onBlock?(tx: MemberContext, blockedId: string): Promise<void>;
+  onBlock?(tx: MemberTx, blockedId: string): Promise<void>;
   /** In the transaction in which a member leaves, is removed or deletes their account. */
-  onDeparture?(tx: EstateContext, userId: string): Promise<void>;
+  onDeparture?(tx: EstateTx, userId: string): Promise<void>;
   /** In the transaction that deletes an account, after any departure. */
-  onErasure?(tx: Context, userId: string): Promise<void>;
+  onErasure?(tx: Tx, userId: string): Promise<void>;
   /** Hourly clean-up, outside any transaction. It must be safe to repeat. */
   sweep?(ctx: Context): Promise<void>;
 }

@@ -1,14 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR } from '@estate/contract';
 import { inEstate } from './access/directory';
-import {
-  afterCommit,
-  newContext,
-  transact,
-  type Context,
-  type EstateContext,
-  type Services,
-} from './context';
+import { afterCommit, newContext, transact, type EstateTx, type Services, type Tx } from './context';
 import { insertion } from './database/precompiled';
 import type { Tables } from './database/tables';
 import { newId } from './ids';
@@ -16,13 +9,13 @@ import { newId } from './ids';
 /** Work that survives a restart. `run` shares a transaction with the job's removal, so it takes effect once. */
 export interface Job<Payload> {
   kind: string;
-  run(tx: EstateContext, payload: Payload): Promise<void>;
+  run(tx: EstateTx, payload: Payload): Promise<void>;
 }
 
 const insertJob = insertion('jobs');
 
 export async function enqueue<Payload>(
-  tx: EstateContext,
+  tx: EstateTx,
   job: Job<Payload>,
   payload: Payload,
   runAt = tx.now,
@@ -125,7 +118,7 @@ export class JobRunner {
   }
 }
 
-async function perform(tx: EstateContext, { kind, payload }: Tables['jobs']): Promise<void> {
+async function perform(tx: EstateTx, { kind, payload }: Tables['jobs']): Promise<void> {
   const job = tx.services.features
     .flatMap((feature) => feature.jobs ?? [])
     .find((each) => each.kind === kind);
@@ -133,7 +126,7 @@ async function perform(tx: EstateContext, { kind, payload }: Tables['jobs']): Pr
   await job.run(tx, JSON.parse(payload) as never);
 }
 
-async function sweep(tx: Context): Promise<void> {
+async function sweep(tx: Tx): Promise<void> {
   await tx.db
     .insertInto('jobs')
     .values({ ...SWEEP, runAt: tx.now + HOUR })

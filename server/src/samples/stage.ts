@@ -10,7 +10,7 @@ import {
   type RichText,
   type Sent,
 } from '@estate/contract';
-import type { Context } from '../platform/context';
+import type { Tx } from '../platform/context';
 import { runRoute } from '../platform/http/route';
 import { addDays, Zone } from '../platform/zone';
 
@@ -30,7 +30,7 @@ export class Stage {
   private moment: number;
   private readonly zone = Zone.named(SAMPLE_ZONE);
 
-  constructor(private readonly tx: Context) {
+  constructor(private readonly tx: Tx) {
     this.moment = tx.now;
   }
 

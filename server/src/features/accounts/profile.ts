@@ -1,11 +1,11 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
 import { lockSession, isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
-import { rooms, emitToEstate, emitToUsers } from '../../platform/realtime/realtime';
+import { rooms, emitChangeToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
 import { ownMembership } from '../memberships/joining';
-import { setPhotos } from '../uploads/attachments';
+import { setPhotos } from '../../shared/uploads/attachments';
 
 function describeEstate({ estate, now }: MemberContext): Estate {
   const { id, name, timeZone, currency, currencyDigits, lat, lng } = estate;
@@ -47,7 +47,7 @@ export async function editMe(
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
     }
     emitToUsers(tx, [tx.userId], 'changed', { topic: 'me' });
-    if (isMember(tx)) emitToEstate(tx, 'changed', { topic: 'members' });
+    if (isMember(tx)) emitChangeToEstate(tx, { topic: 'members' });
   });
   return describeMe(ctx);
 }

@@ -1,6 +1,6 @@
 import type { Conversation, ConversationDetail, Message, Page } from '@estate/contract';
 import type { EstateView } from '../../platform/access/directory';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { EstateTx, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { cursorParts, toPage, type Paging } from '../../platform/paging';
@@ -36,7 +36,7 @@ export async function ownConversation(ctx: MemberContext, id: string): Promise<O
   return found((await findOwnConversation(ctx, { id, userId: ctx.userId, estateId: ctx.estate.id }))[0]);
 }
 
-const lockConversation = precompiled((db, { id, estateId }: { id: string; estateId: string }) =>
+const touchConversation = precompiled((db, { id, estateId }: { id: string; estateId: string }) =>
   db
     .updateTable('conversations')
     .set((eb) => ({ lastSeq: eb.ref('lastSeq') }))
@@ -45,8 +45,8 @@ const lockConversation = precompiled((db, { id, estateId }: { id: string; estate
 );
 
 /** Every write to a conversation starts here or with `takeSeqs`, so that its writers take turns. */
-export async function lockConversation(tx: EstateContext, id: string): Promise<void> {
-  await lockConversation(tx, { id, estateId: tx.estate.id });
+export async function lockConversation(tx: EstateTx, id: string): Promise<void> {
+  await touchConversation(tx, { id, estateId: tx.estate.id });
 }
 
 async function describeConversations(ctx: MemberContext, rows: OwnConversation[]): Promise<Conversation[]> {

@@ -1,6 +1,6 @@
 import type { Message } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
-import type { EstateContext } from '../../platform/context';
+import type { EstateTx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { newId } from '../../platform/ids';
@@ -21,13 +21,13 @@ const advance = precompiled(
 );
 
 /** Locks the conversation, and takes its next numbers. A rollback gives them back, so none is skipped. */
-export async function takeSeqs(tx: EstateContext, id: string, count: number): Promise<ConversationRow> {
+export async function takeSeqs(tx: EstateTx, id: string, count: number): Promise<ConversationRow> {
   return found((await advance(tx, { id, estateId: tx.estate.id, count, now: tx.now }))[0]);
 }
 
 /** Stores messages or system lines under the numbers that `takeSeqs` has just taken for them. */
 export async function storeMessages(
-  tx: EstateContext,
+  tx: EstateTx,
   { id: conversationId, lastSeq }: ConversationRow,
   contents: Pick<MessageRow, 'authorId' | 'body' | 'clientId' | 'event'>[],
 ): Promise<Message[]> {
@@ -44,7 +44,7 @@ export async function storeMessages(
 
 /** Gives the messages, and each one's unread count, to the readers who still live here. Returns their ids. */
 export function emitToReaders(
-  tx: EstateContext,
+  tx: EstateTx,
   conversationId: string,
   readers: Reader[],
   messages: Message[],

@@ -1,10 +1,10 @@
-import type { EstateContext } from '../../platform/context';
+import type { EstateTx } from '../../platform/context';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { lockConversation, partnerOf } from './conversations';
 import { removeParticipant } from './groups';
 
 /** They leave each group. A direct chat stays for the other person, who can read it but no longer write. */
-export async function leaveChats(tx: EstateContext, userId: string): Promise<void> {
+export async function leaveChats(tx: EstateTx, userId: string): Promise<void> {
   const theirs = await tx.db
     .selectFrom('participants')
     .innerJoin('conversations', 'conversations.id', 'participants.conversationId')

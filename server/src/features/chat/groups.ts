@@ -6,10 +6,16 @@ import {
   type Message,
   type Received,
 } from '@estate/contract';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import {
+  transact,
+  type EstateContext,
+  type EstateTx,
+  type MemberContext,
+  type MemberTx,
+} from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
-import { blockedEitherWay } from '../people/blocks';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import { getConversation, lockConversation, ownConversation, type OwnConversation } from './conversations';
 import { storeMessages, takeSeqs, emitToReaders, type Reader } from './delivery';
 import { addParticipants } from './opening';
@@ -23,7 +29,7 @@ function readersOf({ db }: EstateContext, id: string): Promise<Reader[]> {
 }
 
 async function writeLines(
-  tx: EstateContext,
+  tx: EstateTx,
   id: string,
   event: NonNullable<Message['event']>,
   userIds: string[],
@@ -35,7 +41,7 @@ async function writeLines(
   );
 }
 
-async function lockGroup(tx: MemberContext, id: string): Promise<OwnConversation> {
+async function lockGroup(tx: MemberTx, id: string): Promise<OwnConversation> {
   await lockConversation(tx, id);
   const own = await ownConversation(tx, id);
   if (own.kind !== 'group') throw new Refusal('not_a_group');
@@ -43,7 +49,7 @@ async function lockGroup(tx: MemberContext, id: string): Promise<OwnConversation
 }
 
 /** Also locks their memberships, so that no one is present behind the clean-up of their departure. */
-async function requireAddable(tx: MemberContext, userIds: string[]): Promise<void> {
+async function requireAddable(tx: MemberTx, userIds: string[]): Promise<void> {
   if (!userIds.every(tx.estate.hasLivedHere)) throw new Refusal('not_found');
   const { numUpdatedRows } = await tx.db
     .updateTable('memberships')
@@ -107,7 +113,7 @@ export function addMembers(
 }
 
 /** Takes someone out of a held group, and returns whether they were in it. Their own line is the last that they get. */
-export async function removeParticipant(tx: EstateContext, id: string, userId: string): Promise<boolean> {
+export async function removeParticipant(tx: EstateTx, id: string, userId: string): Promise<boolean> {
   const { numDeletedRows } = await tx.db
     .deleteFrom('participants')
     .where('conversationId', '=', id)
@@ -132,6 +138,7 @@ export function removeMember(
   return transact(ctx, async (tx) => {
     const { creatorId } = await lockGroup(tx, id);
     if (userId !== tx.userId && creatorId !== tx.userId) throw new Refusal('creator_only');
-    if (!tx.estate.hasLivedHere(userId) || !(await removeParticipant(tx, id, userId))) throw new Refusal('not_found');
+    if (!tx.estate.hasLivedHere(userId) || !(await removeParticipant(tx, id, userId)))
+      throw new Refusal('not_found');
   });
 }

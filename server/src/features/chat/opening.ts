@@ -3,7 +3,7 @@ import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import type { ChatSubject, ChatSubjectKind } from '../../platform/feature';
 import { newId } from '../../platform/ids';
-import { blockedEitherWay } from '../people/blocks';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import type { ConversationRow } from './tables';
 
 type Subject = Pick<ConversationRow, 'subjectKind' | 'subjectId'>;

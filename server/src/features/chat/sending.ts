@@ -1,11 +1,17 @@
 import { links, type Message, type messageInput } from '@estate/contract';
 import type { z } from 'zod';
-import { afterCommit, transact, type EstateContext, type MemberContext } from '../../platform/context';
+import {
+  afterCommit,
+  transact,
+  type EstateTx,
+  type MemberContext,
+  type MemberTx,
+} from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { Refusal } from '../../platform/errors';
 import { rooms } from '../../platform/realtime/realtime';
-import { push } from '../notifications/notify';
-import { storeText } from '../people/stored-text';
+import { push } from '../../shared/notifications/notify';
+import { storeText } from '../../shared/people/stored-text';
 import { describeMessage, partnerOf } from './conversations';
 import { storeMessages, takeSeqs, emitToReaders } from './delivery';
 import { requireReachable } from './opening';
@@ -33,7 +39,7 @@ const addUnread = precompiled((db, { id, authorId }: { id: string; authorId: str
 );
 
 function pushToThoseAway(
-  tx: EstateContext,
+  tx: EstateTx,
   { conversationId, authorId, body }: Message,
   userIds: string[],
   inGroup: boolean,
@@ -54,7 +60,7 @@ type MessageInput = z.output<typeof messageInput>;
 
 /** The writes also bring back what the checks need, which saves PostgreSQL a round trip for each. */
 async function addMessage(
-  tx: MemberContext,
+  tx: MemberTx,
   conversationId: string,
   { body, clientId }: MessageInput,
 ): Promise<Message> {

@@ -1,11 +1,11 @@
 import type { OperandValueExpressionOrList } from 'kysely';
-import type { EstateContext } from '../../platform/context';
+import type { EstateTx } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { emitToUsers } from '../../platform/realtime/realtime';
 
 /** The chats about an item follow its title. Once the item is gone they stay, with none. */
 export async function retitleChats(
-  tx: EstateContext,
+  tx: EstateTx,
   subjectIds: OperandValueExpressionOrList<Tables, 'conversations', 'subjectId'>,
   subjectTitle: string | null,
 ): Promise<void> {

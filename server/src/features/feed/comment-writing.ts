@@ -1,12 +1,12 @@
 import { links, type commentApi, type PostComment, type Received } from '@estate/contract';
 import { requireOwnerOrAdmin } from '../../platform/access/sessions';
-import { transact, type MemberContext } from '../../platform/context';
+import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { emitToEstate } from '../../platform/realtime/realtime';
-import { notify, retractNotices, reviseNotices } from '../notifications/notify';
-import { withoutBlockersOf } from '../people/blocks';
+import { notify, retractNotices, reviseNotices } from '../../shared/notifications/notify';
+import { withoutBlockersOf } from '../../shared/people/blocks';
 import { dropReports } from '../reports/queue';
 import { describeComment } from './comments';
 import { checkText } from './mentions';
@@ -25,7 +25,7 @@ export function findComment({ db, estate }: MemberContext, id: string): Promise<
 }
 
 async function notifyOf(
-  tx: MemberContext,
+  tx: MemberTx,
   post: PostRow,
   comment: CommentRow,
   kind: 'mention' | 'reply' | 'comment',
@@ -33,7 +33,8 @@ async function notifyOf(
 ): Promise<void> {
   const { id, postId, body } = comment;
   // Someone who has blocked the post's author could not open it.
-  const readers = post.category === 'announcement' ? userIds : await withoutBlockersOf(tx, post.authorId, userIds);
+  const readers =
+    post.category === 'announcement' ? userIds : await withoutBlockersOf(tx, post.authorId, userIds);
   return notify(tx, readers, {
     kind,
     sourceId: id,
@@ -45,7 +46,7 @@ async function notifyOf(
   });
 }
 
-async function recount(tx: MemberContext, post: PostRow, change: number): Promise<void> {
+async function recount(tx: MemberTx, post: PostRow, change: number): Promise<void> {
   const commentCount = post.commentCount + change;
   await tx.db.updateTable('posts').set({ commentCount }).where('id', '=', post.id).execute();
   emitToEstate(tx, 'post', { change: 'commented', id: post.id, counts: countsOf({ ...post, commentCount }) });
@@ -84,7 +85,7 @@ export async function createComment(
   return describeComment(found(await findComment(ctx, commentId)), ctx.estate);
 }
 
-async function lockComment(tx: MemberContext, id: string): Promise<{ post: PostRow; comment: CommentRow }> {
+async function lockComment(tx: MemberTx, id: string): Promise<{ post: PostRow; comment: CommentRow }> {
   const post = await lockPost(tx, found(await findComment(tx, id)).postId);
   const comment = found(await findComment(tx, id));
   requireOwnerOrAdmin(tx, comment.authorId);

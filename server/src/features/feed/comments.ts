@@ -5,8 +5,8 @@ import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { cursorParts, mapPage, toPage } from '../../platform/paging';
-import { selectBlocked } from '../people/blocks';
-import { readText } from '../people/stored-text';
+import { selectBlocked } from '../../shared/people/blocks';
+import { readText } from '../../shared/people/stored-text';
 import { findPost } from './posts';
 import type { CommentRow } from './tables';
 

@@ -1,7 +1,7 @@
 import { commentApi, links, postApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { readText } from '../people/stored-text';
+import { readText } from '../../shared/people/stored-text';
 import { createComment, editComment, findComment, removeComment } from './comment-writing';
 import { listComments } from './comments';
 import { announcePost, spreadPost } from './post-notices';

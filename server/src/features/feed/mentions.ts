@@ -1,7 +1,7 @@
 import type { RichText } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { mentionedIn, storeText } from '../people/stored-text';
+import { mentionedIn, storeText } from '../../shared/people/stored-text';
 
 export interface CheckedText {
   body: string;

@@ -1,9 +1,9 @@
 import { links } from '@estate/contract';
-import type { MemberContext } from '../../platform/context';
+import type { MemberTx } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
-import { enqueueForEveryone } from '../notifications/fan-out';
-import { notify, push, type NewNotice } from '../notifications/notify';
-import { mentionedIn } from '../people/stored-text';
+import { enqueueForEveryone } from '../../shared/notifications/fan-out';
+import { notify, push, type NewNotice } from '../../shared/notifications/notify';
+import { mentionedIn } from '../../shared/people/stored-text';
 import { findPost } from './posts';
 import type { PostRow } from './tables';
 
@@ -19,7 +19,7 @@ function noticeOf(post: PostRow): Omit<NewNotice, 'kind'> {
   };
 }
 
-export function notifyMentioned(tx: MemberContext, post: PostRow, userIds: string[]): Promise<void> {
+export function notifyMentioned(tx: MemberTx, post: PostRow, userIds: string[]): Promise<void> {
   return notify(tx, userIds, { ...noticeOf(post), kind: 'mention', actorId: tx.userId });
 }
 

@@ -1,16 +1,16 @@
 import { isResolvable, type Post, type postApi, type PostCategory, type Received } from '@estate/contract';
 import { requireAdmin, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
-import { transact, type MemberContext } from '../../platform/context';
+import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { insertion } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
 import { invalidField, Refusal } from '../../platform/errors';
 import { enqueue } from '../../platform/jobs';
 import { emitToEstate } from '../../platform/realtime/realtime';
-import { retractNotices, reviseNotices } from '../notifications/notify';
-import { mentionedIn } from '../people/stored-text';
+import { retractNotices, reviseNotices } from '../../shared/notifications/notify';
+import { mentionedIn } from '../../shared/people/stored-text';
 import { dropReports } from '../reports/queue';
-import { discardPhotosOf, photosOf, setPhotos } from '../uploads/attachments';
+import { discardPhotosOf, photosOf, setPhotos } from '../../shared/uploads/attachments';
 import { checkText } from './mentions';
 import { notifyMentioned, spreadPost } from './post-notices';
 import { getPost, lockPost } from './posts';
@@ -26,10 +26,7 @@ function checkStanding(ctx: MemberContext, category: PostCategory, important: bo
 const insertPost = insertion('posts');
 const insertMention = insertion('postMentions');
 
-async function indexText(
-  tx: MemberContext,
-  { id: postId, estateId, body, hashtags }: PostRow,
-): Promise<void> {
+async function indexText(tx: MemberTx, { id: postId, estateId, body, hashtags }: PostRow): Promise<void> {
   await indexTags(tx, postId, hashtags);
   for (const userId of mentionedIn(body)) await insertMention(tx, { estateId, userId, postId });
 }
@@ -71,7 +68,7 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
 
 /** Returns how many photos the post now has, or null if they are the same as before. */
 async function changePhotos(
-  tx: MemberContext,
+  tx: MemberTx,
   { id, authorId }: PostRow,
   urls: string[] | undefined,
 ): Promise<number | null> {

@@ -14,14 +14,14 @@ import {
 } from '@estate/contract';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { EstateContext, MemberContext, MemberTx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { idCursor, toPage, type Paging } from '../../platform/paging';
-import { selectBlocked } from '../people/blocks';
-import { readText } from '../people/stored-text';
-import { photosOf } from '../uploads/attachments';
+import { selectBlocked } from '../../shared/people/blocks';
+import { readText } from '../../shared/people/stored-text';
+import { photosOf } from '../../shared/uploads/attachments';
 import { isRecent, recallPosts, rememberPosts } from './recent-posts';
 import type { PostRow } from './tables';
 
@@ -75,7 +75,8 @@ export function shownTo(
   db: Db,
   viewerId: string,
 ): (eb: ExpressionBuilder<Tables, 'posts'>) => Expression<SqlBool> {
-  return (eb) => eb('posts.authorId', 'not in', selectBlocked(db, viewerId)).or('category', '=', 'announcement');
+  return (eb) =>
+    eb('posts.authorId', 'not in', selectBlocked(db, viewerId)).or('category', '=', 'announcement');
 }
 
 interface PostFilter {
@@ -107,16 +108,18 @@ function postsMatching(db: Db, filter: PostFilter) {
         .as('myReaction'),
     );
   // A tag or a mention names the estate itself. Naming it here too would tempt SQLite to scan every post.
-  if (!tag && !mentionedId) posts = posts.where('posts.estateId', '=', estateId);
-  if (filter.hideBlocked) posts = posts.where(shownTo(db, viewerId));
-  if (id) posts = posts.where('posts.id', '=', id);
-  if (category) posts = posts.where('category', '=', category);
-  if (authorId) posts = posts.where('authorId', '=', authorId);
-  if (importantSince)
+  if (tag === undefined && mentionedId === undefined) posts = posts.where('posts.estateId', '=', estateId);
+  if (filter.hideBlocked !== undefined) posts = posts.where(shownTo(db, viewerId));
+  if (id !== undefined) posts = posts.where('posts.id', '=', id);
+  if (category !== undefined) posts = posts.where('category', '=', category);
+  if (authorId !== undefined) posts = posts.where('authorId', '=', authorId);
+  if (importantSince !== undefined)
     posts = posts.where('important', '=', sql.lit(1)).where('createdAt', '>', importantSince);
 
   // The narrowest index gives the order, so a rare tag costs no more than a common one.
-  const order = sql.ref<string>(mentionedId ? 'postMentions.postId' : tag ? 'postTags.postId' : 'posts.id');
+  const order = sql.ref<string>(
+    mentionedId !== undefined ? 'postMentions.postId' : tag !== undefined ? 'postTags.postId' : 'posts.id',
+  );
   return posts
     .$if(tag !== undefined, (query) =>
       query.innerJoin('postTags', (join) =>
@@ -203,7 +206,7 @@ export async function findPost(ctx: EstateContext, id: string): Promise<PostRow 
 }
 
 /** Every change to a post, its reactions or its comments starts here, so they take turns. */
-export async function lockPost(tx: MemberContext, id: string): Promise<PostRow> {
+export async function lockPost(tx: MemberTx, id: string): Promise<PostRow> {
   const locked = tx.db
     .updateTable('posts')
     .set((eb) => ({ revision: eb('revision', '+', 1) }))

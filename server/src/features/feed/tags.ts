@@ -1,7 +1,7 @@
 import { hashtagsOf, tagKey, type postApi, type Received, type Reply } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import { wholePage } from '../../platform/paging';
-import { readText } from '../people/stored-text';
+import { readText } from '../../shared/people/stored-text';
 
 /** In the form in which a post stores them. */
 export function hashtagsIn({ estate }: MemberContext, body: string): string {

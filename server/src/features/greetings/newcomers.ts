@@ -1,7 +1,7 @@
 import { DAY, limits, type Greeting, type Member, type Newcomer, type Page } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import { mapPage, slicePage, type Paging } from '../../platform/paging';
-import { blockedEitherWay } from '../people/blocks';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import { describeGreeting } from './greeting';
 
 /** Being greeted does not change anyone's place, so no card moves under a thumb. */

@@ -1,11 +1,11 @@
 import type { Listing, listingApi, ListingStatus, Page, Received } from '@estate/contract';
 import { sql } from 'kysely';
-import type { MemberContext } from '../../platform/context';
+import type { MemberContext, MemberTx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { found } from '../../platform/errors';
 import { idCursor, toPage } from '../../platform/paging';
-import { selectBlocked } from '../people/blocks';
-import { photosOf } from '../uploads/attachments';
+import { selectBlocked } from '../../shared/people/blocks';
+import { photosOf } from '../../shared/uploads/attachments';
 import type { ListingRow } from './tables';
 
 interface ListingFilter {
@@ -21,12 +21,13 @@ interface ListingFilter {
 const findListings = precompiled((db, { estateId, limit, viewerId, id, status, before }: ListingFilter) => {
   let listings = db.selectFrom('listings').selectAll().where('estateId', '=', estateId);
   // The literal lets the partial index serve the query.
-  listings = status
-    ? listings.where('status', '=', status)
-    : listings.where('status', '<>', sql.lit('removed'));
-  if (viewerId) listings = listings.where('sellerId', 'not in', selectBlocked(db, viewerId));
-  if (id) listings = listings.where('id', '=', id);
-  if (before) listings = listings.where('id', '<', before);
+  listings =
+    status !== undefined
+      ? listings.where('status', '=', status)
+      : listings.where('status', '<>', sql.lit('removed'));
+  if (viewerId !== undefined) listings = listings.where('sellerId', 'not in', selectBlocked(db, viewerId));
+  if (id !== undefined) listings = listings.where('id', '=', id);
+  if (before !== undefined) listings = listings.where('id', '<', before);
   return listings.orderBy('id', 'desc').limit(limit).$narrowType<{ status: ListingStatus }>();
 });
 
@@ -83,7 +84,7 @@ export async function getListing(ctx: MemberContext, id: string): Promise<Listin
 }
 
 /** Every change to a listing starts here, so that changes take turns. */
-export async function lockListing(tx: MemberContext, id: string): Promise<ListingRow> {
+export async function lockListing(tx: MemberTx, id: string): Promise<ListingRow> {
   await tx.db
     .updateTable('listings')
     .set((eb) => ({ createdAt: eb.ref('createdAt') }))

@@ -1,18 +1,18 @@
 import type { Listing, listingApi, Received } from '@estate/contract';
 import { requireOwner } from '../../platform/access/sessions';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateTx, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
-import { emitToEstate } from '../../platform/realtime/realtime';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { retitleChats } from '../chat/subjects';
 import { dropReports } from '../reports/queue';
-import { discardWhere, setPhotos } from '../uploads/attachments';
+import { discardWhere, setPhotos } from '../../shared/uploads/attachments';
 import { getListing, lockListing } from './listings';
 import type { ListingRow } from './tables';
 
-function refreshMarket(tx: EstateContext): void {
-  emitToEstate(tx, 'changed', { topic: 'listings' });
+function refreshMarket(tx: EstateTx): void {
+  emitChangeToEstate(tx, { topic: 'listings' });
 }
 
 function requireOwnUnsold(ctx: MemberContext, { sellerId, status }: ListingRow): void {
@@ -81,7 +81,7 @@ export function markListing(
 }
 
 /** Takes one listing, or all of a seller's, off the market with their words, photos and reports. */
-export async function withdrawListings(tx: EstateContext, by: 'id' | 'sellerId', id: string): Promise<void> {
+export async function withdrawListings(tx: EstateTx, by: 'id' | 'sellerId', id: string): Promise<void> {
   const { db, estate } = tx;
   const { numUpdatedRows } = await db
     .updateTable('listings')

@@ -1,5 +1,5 @@
 import { touchDirectory } from '../../platform/access/directory';
-import { afterCommit, type Context, type UserContext } from '../../platform/context';
+import { afterCommit, type Context, type Tx, type UserTx } from '../../platform/context';
 import { rooms, emitToUsers } from '../../platform/realtime/realtime';
 
 export async function adminIdsOf({ db }: Context, estateId: string): Promise<string[]> {
@@ -14,7 +14,7 @@ export async function adminIdsOf({ db }: Context, estateId: string): Promise<str
 }
 
 /** Refreshes the admin console wherever it is open. */
-export async function emitToAdmins(tx: Context, estateId: string): Promise<void> {
+export async function emitToAdmins(tx: Tx, estateId: string): Promise<void> {
   emitToUsers(tx, await adminIdsOf(tx, estateId), 'changed', { topic: 'admin' });
 }
 
@@ -22,7 +22,7 @@ export async function emitToAdmins(tx: Context, estateId: string): Promise<void>
  * Call first in a transaction that changes the caller's name or standing. Estates that they have left must
  * forget them if the account goes, and those that rejected them show their name to admins.
  */
-export async function touchEveryDirectory(tx: UserContext): Promise<void> {
+export async function touchEveryDirectory(tx: UserTx): Promise<void> {
   const rows = await tx.db
     .selectFrom('memberships')
     .select('estateId')
@@ -36,14 +36,14 @@ export async function touchEveryDirectory(tx: UserContext): Promise<void> {
 }
 
 /** Tells these people, and the admins, that their memberships changed. */
-export async function emitMembershipChange(tx: Context, estateId: string, userIds: string[]): Promise<void> {
+export async function emitMembershipChange(tx: Tx, estateId: string, userIds: string[]): Promise<void> {
   emitToUsers(tx, userIds, 'changed', { topic: 'me' });
   await emitToAdmins(tx, estateId);
 }
 
 /** Lets sockets that are already open start or stop hearing the estate. */
 export function moveSockets(
-  tx: Context,
+  tx: Tx,
   estateId: string,
   userIds: string[],
   move: 'socketsJoin' | 'socketsLeave',

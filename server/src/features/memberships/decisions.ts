@@ -1,6 +1,6 @@
 import type { membershipApi, Received } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import { transact, type MemberContext } from '../../platform/context';
+import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { found, Refusal } from '../../platform/errors';
 import { emitMembershipChange, moveSockets } from './changes';
@@ -9,7 +9,7 @@ import { currentEstateOf } from './joining';
 
 /** Requests that another admin has settled meanwhile, or that were cancelled, stay as they are. */
 async function settle(
-  tx: MemberContext,
+  tx: MemberTx,
   ids: string[],
   change: Partial<Tables['memberships']>,
 ): Promise<string[]> {
@@ -49,7 +49,7 @@ export function reject(ctx: MemberContext, { ids }: { ids: string[] }): Promise<
   );
 }
 
-async function userBehind(tx: MemberContext, id: string, status: 'active' | 'rejected'): Promise<string> {
+async function userBehind(tx: MemberTx, id: string, status: 'active' | 'rejected'): Promise<string> {
   await touchDirectory(tx, tx.estate.id);
   const query = tx.db
     .selectFrom('memberships')

@@ -1,12 +1,12 @@
 import { inEstate, touchDirectory } from '../../platform/access/directory';
-import { transact, type Context, type UserContext } from '../../platform/context';
+import { transact, type Tx, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { adminIdsOf, emitMembershipChange, moveSockets } from './changes';
 import { replaceJoinCode } from './join-code';
 import { currentEstateOf } from './joining';
 
 /** Call after `touchDirectory`, so that two admins cannot each leave the estate to the other. */
-export async function requireAnotherAdmin(tx: Context, estateId: string, userId: string): Promise<void> {
+export async function requireAnotherAdmin(tx: Tx, estateId: string, userId: string): Promise<void> {
   const admins = await adminIdsOf(tx, estateId);
   if (admins.length === 1 && admins[0] === userId) throw new Refusal('last_admin');
 }
@@ -14,7 +14,7 @@ export async function requireAnotherAdmin(tx: Context, estateId: string, userId:
 const ENDED = { status: 'left', role: 'resident', unit: '' } as const;
 
 /** With no one left to approve them, requests would wait for ever. So they end, and so does the code. */
-async function closeDoors(tx: Context, estateId: string): Promise<void> {
+async function closeDoors(tx: Tx, estateId: string): Promise<void> {
   await replaceJoinCode(tx, estateId);
   const waiting = await tx.db
     .updateTable('memberships')
@@ -30,7 +30,7 @@ async function closeDoors(tx: Context, estateId: string): Promise<void> {
   );
 }
 
-export async function endMembership(tx: Context, estateId: string, userId: string): Promise<void> {
+export async function endMembership(tx: Tx, estateId: string, userId: string): Promise<void> {
   await touchDirectory(tx, estateId);
   const mine = tx.db.updateTable('memberships').where('userId', '=', userId).where('estateId', '=', estateId);
   const others = await tx.db

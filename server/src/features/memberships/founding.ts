@@ -1,5 +1,5 @@
 import { JOIN_CODE_LENGTH, type membershipApi, type Received, type Reply } from '@estate/contract';
-import type { UserContext } from '../../platform/context';
+import type { UserContext, UserTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, invalidField } from '../../platform/errors';
 import { newCode, newId } from '../../platform/ids';
@@ -19,7 +19,7 @@ function digitsOf(currency: string): number {
   );
 }
 
-async function establish(tx: UserContext, id: string, input: Received<CreateEstate>): Promise<void> {
+async function establish(tx: UserTx, id: string, input: Received<CreateEstate>): Promise<void> {
   const { db, now } = tx;
   const { name, currency, lat, lng, displayName, ownBuilding, unit } = input;
   if (tx.services.settings.mode === 'real') await spendSetupCode(tx, input.setupCode);

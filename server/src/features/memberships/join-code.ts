@@ -1,6 +1,6 @@
 import { JOIN_CODE_LENGTH, links, type membershipApi, type Reply } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import { transact, type Context, type MemberContext } from '../../platform/context';
+import { transact, type Context, type MemberContext, type Tx } from '../../platform/context';
 import { newCode } from '../../platform/ids';
 import { publicUrlOf } from '../../platform/settings';
 import { emitToAdmins } from './changes';
@@ -12,7 +12,7 @@ export function describeJoinCode({ services }: Context, joinCode: string): JoinC
 }
 
 /** Call after `touchDirectory`. */
-export async function replaceJoinCode(tx: Context, estateId: string): Promise<string> {
+export async function replaceJoinCode(tx: Tx, estateId: string): Promise<string> {
   const joinCode = newCode(JOIN_CODE_LENGTH);
   await tx.db.updateTable('estates').set({ joinCode }).where('id', '=', estateId).execute();
   return joinCode;

@@ -1,7 +1,7 @@
 import { cleanCode, type Membership, type membershipApi, type Received, type Reply } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
 import { lockSession } from '../../platform/access/sessions';
-import type { Context, UserContext } from '../../platform/context';
+import type { Context, UserContext, UserTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
@@ -85,7 +85,7 @@ export async function currentEstateOf({ db }: Context, userId: string): Promise<
 type NewMembership = Omit<Tables['memberships'], 'id' | 'userId' | 'requestedAt'>;
 
 export async function startMembership(
-  tx: UserContext,
+  tx: UserTx,
   displayName: string,
   membership: NewMembership,
 ): Promise<void> {

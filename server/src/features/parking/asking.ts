@@ -10,12 +10,12 @@ import {
   type Interval,
 } from '@estate/contract';
 import { lockMembership, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
-import type { MemberContext } from '../../platform/context';
+import type { MemberContext, MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
-import { markAllRead } from '../notifications/inbox';
-import { retractNotices } from '../notifications/notify';
-import { requireNoBlock } from '../people/blocks';
+import { markAllRead } from '../../shared/notifications/inbox';
+import { retractNotices } from '../../shared/notifications/notify';
+import { requireNoBlock } from '../../shared/people/blocks';
 import { allThatIsLeft, calendarOf, isLent, obstacleTo } from './availability';
 import { fulfil } from './lending';
 import { requireRunning, withdrawExtensions } from './loan-changes';
@@ -39,7 +39,7 @@ import type { OfferRow, RequestRow } from './tables';
 type Asking = Received<typeof parkingRequestApi.create>;
 
 async function insertRequest(
-  tx: MemberContext,
+  tx: MemberTx,
   id: string,
   window: Interval,
   fields: Partial<RequestRow>,
@@ -69,7 +69,7 @@ function windowOf(ctx: MemberContext, input: Asking, fallback?: Interval): Inter
 }
 
 async function passToOwner(
-  tx: MemberContext,
+  tx: MemberTx,
   offer: OfferRow,
   request: RequestRow,
   instant: boolean,
@@ -87,14 +87,14 @@ async function passToOwner(
 }
 
 /** One person cannot use a spot twice at once, so a request that overlaps their earlier one corrects it. */
-function withdrawCorrected(tx: MemberContext, offerId: string, { from, to }: Interval): Promise<void> {
+function withdrawCorrected(tx: MemberTx, offerId: string, { from, to }: Interval): Promise<void> {
   return withdrawRequests(tx, (eb) =>
     eb.and({ requesterId: tx.userId, offerId }).and('from', '<', to).and('to', '>', from),
   );
 }
 
 /** With no window, it asks for the offer's first free stretch. */
-async function askForSpot(tx: MemberContext, id: string, offerId: string, input: Asking): Promise<void> {
+async function askForSpot(tx: MemberTx, id: string, offerId: string, input: Asking): Promise<void> {
   const offer = await lockOffer(tx, offerId);
   if (offer.ownerId === tx.userId) throw new Refusal('own_spot');
   await requireNoBlock(tx, tx.userId, offer.ownerId);
@@ -120,7 +120,7 @@ async function askForSpot(tx: MemberContext, id: string, offerId: string, input:
 async function askOnce(
   ctx: MemberContext,
   clientId: string | undefined,
-  ask: (tx: MemberContext, id: string) => Promise<void>,
+  ask: (tx: MemberTx, id: string) => Promise<void>,
 ): Promise<ParkingRequest> {
   const requestId = await changeParking(ctx, (outer) =>
     createOnce(outer, 'parking-request', clientId, async (tx, id) => {
@@ -162,7 +162,7 @@ export function askForMore(
   });
 }
 
-async function lockOpenRequest(tx: MemberContext, id: string): Promise<RequestRow> {
+async function lockOpenRequest(tx: MemberTx, id: string): Promise<RequestRow> {
   const request = await lockRequest(tx, id);
   if (request.status !== 'open') throw new Refusal('request_closed');
   return request;

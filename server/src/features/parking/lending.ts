@@ -1,12 +1,12 @@
 import { links, type Loan, type offerApi, type parkingRequestApi, type Received } from '@estate/contract';
 import { lockMembership, requireOwner } from '../../platform/access/sessions';
-import type { MemberContext } from '../../platform/context';
+import type { MemberContext, MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { markAllRead } from '../notifications/inbox';
-import { retractNotices } from '../notifications/notify';
-import { requireNoBlock } from '../people/blocks';
+import { markAllRead } from '../../shared/notifications/inbox';
+import { retractNotices } from '../../shared/notifications/notify';
+import { requireNoBlock } from '../../shared/people/blocks';
 import { calendarOf, calendarsOf, isLent, obstacleTo } from './availability';
 import { getLoan } from './loans';
 import { notifyOutbid } from './matching';
@@ -16,7 +16,7 @@ import { changeParking, fromNow, lockOffer, lockRequest, setRequestStatus } from
 import { claimSpot } from './spots';
 import type { LoanRow, OfferRow, RequestRow } from './tables';
 
-async function requireFulfillable(tx: MemberContext, ownerId: string, request: RequestRow): Promise<void> {
+async function requireFulfillable(tx: MemberTx, ownerId: string, request: RequestRow): Promise<void> {
   if (request.requesterId === ownerId) throw new Refusal('own_spot');
   if (request.status === 'fulfilled') throw new Refusal('already_taken');
   const isOpen = request.status === 'open' && request.to > tx.now;
@@ -24,12 +24,7 @@ async function requireFulfillable(tx: MemberContext, ownerId: string, request: R
   await requireNoBlock(tx, ownerId, request.requesterId);
 }
 
-async function startLoan(
-  tx: MemberContext,
-  id: string,
-  offer: OfferRow,
-  request: RequestRow,
-): Promise<LoanRow> {
+async function startLoan(tx: MemberTx, id: string, offer: OfferRow, request: RequestRow): Promise<LoanRow> {
   const wanted = fromNow(tx, request);
   const obstacle = obstacleTo(await calendarOf(tx, offer, wanted), wanted);
   if (obstacle) throw new Refusal(obstacle);
@@ -58,7 +53,7 @@ async function startLoan(
 
 /** The owner may grant more time than she offered, but not time that is lent. */
 async function extendLoan(
-  tx: MemberContext,
+  tx: MemberTx,
   loanId: string,
   offer: OfferRow,
   request: RequestRow,
@@ -96,7 +91,7 @@ async function meetOpenRequest({ db, now }: MemberContext, loan: LoanRow): Promi
 
 /** Lends the time and fulfils the request, with the spot and the request both locked. Returns the loan's id. */
 export async function fulfil(
-  tx: MemberContext,
+  tx: MemberTx,
   offer: OfferRow,
   request: RequestRow,
   id = newId(tx.now),

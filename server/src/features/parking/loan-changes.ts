@@ -1,6 +1,6 @@
 import type { Loan, loanApi, Received } from '@estate/contract';
 import { requireOwner } from '../../platform/access/sessions';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { EstateContext, EstateTx, MemberContext, MemberTx } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { getLoan, statusOfLoan } from './loans';
 import { notifyFittingOwners, retractOutbid } from './matching';
@@ -12,12 +12,12 @@ export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
   if (statusOfLoan(ctx, loan) !== 'confirmed' || loan.from > ctx.now) throw new Refusal('loan_not_running');
 }
 
-export function withdrawExtensions(tx: EstateContext, loan: LoanRow): Promise<void> {
+export function withdrawExtensions(tx: EstateTx, loan: LoanRow): Promise<void> {
   return withdrawRequests(tx, (eb) => eb.and({ offerId: loan.offerId, extendsLoanId: loan.id }));
 }
 
 /** Frees the time of a loan that has not started, with its spot locked. Unless the borrower cancelled, their request reopens. */
-export async function callOff(tx: EstateContext, loan: LoanRow, actorId: string): Promise<void> {
+export async function callOff(tx: EstateTx, loan: LoanRow, actorId: string): Promise<void> {
   await tx.db.updateTable('loans').set({ cancelled: 1 }).where('id', '=', loan.id).execute();
   const offer = tx.db.updateTable('offers').where('id', '=', loan.offerId);
   await offer.set({ takenById: null }).execute();
@@ -38,7 +38,7 @@ export async function callOff(tx: EstateContext, loan: LoanRow, actorId: string)
 }
 
 /** Ends a running loan now, with its spot locked. */
-export async function cutShort(tx: EstateContext, loan: LoanRow): Promise<void> {
+export async function cutShort(tx: EstateTx, loan: LoanRow): Promise<void> {
   await tx.db
     .updateTable('loans')
     .set({ to: present(tx) })
@@ -51,7 +51,7 @@ export async function cutShort(tx: EstateContext, loan: LoanRow): Promise<void> 
 async function changeLoan(
   ctx: MemberContext,
   id: string,
-  change: (tx: MemberContext, loan: LoanRow) => Promise<unknown>,
+  change: (tx: MemberTx, loan: LoanRow) => Promise<unknown>,
 ): Promise<Loan> {
   await changeParking(ctx, async (tx) => change(tx, await lockLoan(tx, id)));
   return getLoan(ctx, id);

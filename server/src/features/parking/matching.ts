@@ -1,6 +1,6 @@
-import type { EstateContext, MemberContext } from '../../platform/context';
-import { retractNotices } from '../notifications/notify';
-import { blockedEitherWay } from '../people/blocks';
+import type { EstateTx, MemberTx } from '../../platform/context';
+import { retractNotices } from '../../shared/notifications/notify';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import { allThatIsLeft, calendarOf, calendarsDuring, calendarsOf, isGone, obstacleTo } from './availability';
 import { notifyParking, sourceOf } from './notices';
 import { fromNow } from './rows';
@@ -8,11 +8,7 @@ import { outOfReach } from './search';
 import type { LoanRow, OfferRow, RequestRow } from './tables';
 
 /** Tells those with a request open to all that the caller's new offer covers it. */
-export async function notifyCoveredRequests(
-  tx: MemberContext,
-  offer: OfferRow,
-  label: string,
-): Promise<void> {
+export async function notifyCoveredRequests(tx: MemberTx, offer: OfferRow, label: string): Promise<void> {
   const requests = await tx.db
     .selectFrom('parkingRequests')
     .select(['requesterId', 'from', 'to'])
@@ -45,7 +41,7 @@ export async function notifyCoveredRequests(
 
 /** Tells the owners whose free time fits a request that is open to all, except one who has just backed out of it. */
 export async function notifyFittingOwners(
-  tx: EstateContext,
+  tx: EstateTx,
   request: RequestRow,
   backedOutId = '',
 ): Promise<void> {
@@ -67,7 +63,7 @@ export async function notifyFittingOwners(
 
 /** The open requests for a loan's spot, under any of its offers. */
 async function requestsBeside(
-  tx: EstateContext,
+  tx: EstateTx,
   { spotId }: LoanRow,
 ): Promise<{ request: RequestRow; gone: boolean }[]> {
   const offers = tx.db.selectFrom('offers').where('spotId', '=', spotId).where('to', '>', tx.now);
@@ -89,7 +85,7 @@ async function requestsBeside(
 }
 
 /** Tells those who asked for time that this loan has taken. Their requests stay open, since it may be cancelled. */
-export async function notifyOutbid(tx: EstateContext, loan: LoanRow, label: string): Promise<void> {
+export async function notifyOutbid(tx: EstateTx, loan: LoanRow, label: string): Promise<void> {
   for (const { request, gone } of await requestsBeside(tx, loan)) {
     if (gone)
       await notifyParking(tx, [request.requesterId], {
@@ -104,7 +100,7 @@ export async function notifyOutbid(tx: EstateContext, loan: LoanRow, label: stri
 }
 
 /** Takes that news back where a cancellation has made it untrue, so it can be given again. */
-export async function retractOutbid(tx: EstateContext, loan: LoanRow): Promise<void> {
+export async function retractOutbid(tx: EstateTx, loan: LoanRow): Promise<void> {
   for (const { request, gone } of await requestsBeside(tx, loan)) {
     if (!gone) await retractNotices(tx, 'sourceId', sourceOf(request.id, 'parking_gone'));
   }

@@ -1,8 +1,8 @@
 import { HOUR, DAY, links, MINUTE, type NotificationKind, type Interval } from '@estate/contract';
-import type { EstateContext } from '../../platform/context';
+import type { EstateContext, EstateTx } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
-import { notify } from '../notifications/notify';
-import { storeText } from '../people/stored-text';
+import { notify } from '../../shared/notifications/notify';
+import { storeText } from '../../shared/people/stored-text';
 import { findOffer, offerRow, spotRow } from './rows';
 import type { LoanRow, OfferRow } from './tables';
 
@@ -32,7 +32,7 @@ export function sourceOf(id: string, kind: ParkingKind, occasion: string | numbe
 }
 
 export function notifyParking(
-  tx: EstateContext,
+  tx: EstateTx,
   userIds: string[],
   { kind, about, id, actorId, preview, window, occasion }: ParkingNotice,
 ): Promise<void> {
@@ -53,7 +53,7 @@ export async function labelOf(ctx: EstateContext, { spotId }: { spotId: string }
 
 /** Tells whichever of the loan's two people did not act. Blocks do not silence a loan that exists. */
 export async function notifyOfLoan(
-  tx: EstateContext,
+  tx: EstateTx,
   loan: LoanRow,
   kind: ParkingKind,
   actorId: string | null,
@@ -93,7 +93,7 @@ export const remindOfLoan: Job<{ loanId: string; edge: 'from' | 'to'; at: number
   },
 };
 
-export async function scheduleReminder(tx: EstateContext, loan: LoanRow, edge: 'from' | 'to'): Promise<void> {
+export async function scheduleReminder(tx: EstateTx, loan: LoanRow, edge: 'from' | 'to'): Promise<void> {
   const runAt = loan[edge] - LOAN_REMINDERS[edge].ahead;
   if (runAt > tx.now) await enqueue(tx, remindOfLoan, { loanId: loan.id, edge, at: loan[edge] }, runAt);
 }
@@ -110,7 +110,7 @@ export const remindOfWeeklyEnd: Job<{ offerId: string; at: number }> = {
   },
 };
 
-export async function scheduleWeeklyReminder(tx: EstateContext, offer: OfferRow): Promise<void> {
+export async function scheduleWeeklyReminder(tx: EstateTx, offer: OfferRow): Promise<void> {
   const runAt = offer.to - WEEKLY_REMINDER_AHEAD;
   if (runAt > tx.now) await enqueue(tx, remindOfWeeklyEnd, { offerId: offer.id, at: offer.to }, runAt);
 }

@@ -7,7 +7,7 @@ import {
   type WeeklyHours,
 } from '@estate/contract';
 import { lockMembership } from '../../platform/access/sessions';
-import type { MemberContext } from '../../platform/context';
+import type { MemberContext, MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { invalidField, Refusal } from '../../platform/errors';
@@ -28,12 +28,7 @@ interface Terms extends Interval {
 }
 
 /** Call with the spot locked. */
-export async function insertOffer(
-  tx: MemberContext,
-  id: string,
-  spot: SpotRow,
-  terms: Terms,
-): Promise<OfferRow> {
+export async function insertOffer(tx: MemberTx, id: string, spot: SpotRow, terms: Terms): Promise<OfferRow> {
   const { db, estate, userId } = tx;
   const { from, to, weekly, shared = false, instant = false } = terms;
   const current = await db

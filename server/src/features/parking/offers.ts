@@ -10,7 +10,7 @@ import {
 import type { MemberContext } from '../../platform/context';
 import { invalidField, Refusal } from '../../platform/errors';
 import { slicePage } from '../../platform/paging';
-import { blockedEitherWay } from '../people/blocks';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import { allThatIsLeft, calendarsOf, statusesOf } from './availability';
 import { checkWindow, fromNow, isLentBetween, offerRow, present } from './rows';
 import { matchOf, searchOffers } from './search';
@@ -78,7 +78,8 @@ export async function getOffer(
   const row = await offerRow(ctx, id);
   // An offer says when its owner is away, which a block hides unless a loan is under way.
   const isHidden =
-    (await blockedEitherWay(ctx, ctx.userId)).has(row.ownerId) && !(await isLentBetween(ctx, id, row.ownerId));
+    (await blockedEitherWay(ctx, ctx.userId)).has(row.ownerId) &&
+    !(await isLentBetween(ctx, id, row.ownerId));
   if (isHidden) throw new Refusal('not_found');
   const [offer] = await describeOffers(ctx, [row], soughtWindow(ctx, window), () => allThatIsLeft(ctx));
   return offer as Offer;

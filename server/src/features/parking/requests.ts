@@ -2,7 +2,7 @@ import type { Page, ParkingRequest, parkingRequestApi, Received } from '@estate/
 import type { MemberContext } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import { cursorParts, toPage } from '../../platform/paging';
-import { blockedEitherWay } from '../people/blocks';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import { calendarsOf, isGone } from './availability';
 import { present } from './rows';
 import { spotsById } from './spots';

@@ -1,10 +1,17 @@
 import { MINUTE, windowProblem, type Interval } from '@estate/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import {
+  transact,
+  type EstateContext,
+  type EstateTx,
+  type MemberContext,
+  type MemberTx,
+  type Tx,
+} from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField } from '../../platform/errors';
-import { emitToEstate } from '../../platform/realtime/realtime';
-import { retractNotices } from '../notifications/notify';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
+import { retractNotices } from '../../shared/notifications/notify';
 import type { LoanRow, OfferRow, RequestRow, SpotRow } from './tables';
 
 /** Parking counts in whole seconds, as its times are sent, so a time that was read can be sent back. */
@@ -28,11 +35,11 @@ export function checkWindow(ctx: EstateContext, window: Interval): Interval {
 /** A transaction after which every open parking screen of the estate refreshes. */
 export function changeParking<Ctx extends EstateContext, Result>(
   ctx: Ctx,
-  work: (tx: Ctx) => Promise<Result>,
+  work: (tx: Ctx & Tx) => Promise<Result>,
 ): Promise<Result> {
   return transact(ctx, async (tx) => {
     const result = await work(tx);
-    emitToEstate(tx, 'changed', { topic: 'parking' });
+    emitChangeToEstate(tx, { topic: 'parking' });
     return result;
   });
 }
@@ -70,25 +77,25 @@ export async function ownLoan({ db, estate, userId }: MemberContext, id: string)
 }
 
 /** Whatever changes a spot's offers or loans holds the spot first, and reads after. That is the overlap guard. */
-export async function lockSpot({ db, estate }: EstateContext, id: string): Promise<SpotRow> {
+export async function lockSpot({ db, estate }: EstateTx, id: string): Promise<SpotRow> {
   const lock = db.updateTable('spots').set((eb) => ({ released: eb.ref('released') }));
   return found(
     await lock.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
   );
 }
 
-export async function lockOffer(tx: EstateContext, id: string): Promise<OfferRow> {
+export async function lockOffer(tx: EstateTx, id: string): Promise<OfferRow> {
   await lockSpot(tx, (await offerRow(tx, id)).spotId);
   return offerRow(tx, id);
 }
 
-export async function lockLoan(tx: MemberContext, id: string): Promise<LoanRow> {
+export async function lockLoan(tx: MemberTx, id: string): Promise<LoanRow> {
   await lockSpot(tx, (await ownLoan(tx, id)).spotId);
   return ownLoan(tx, id);
 }
 
 /** Held after the spot, so that two owners cannot both fulfil it. */
-export async function lockRequest({ db, estate }: EstateContext, id: string): Promise<RequestRow> {
+export async function lockRequest({ db, estate }: EstateTx, id: string): Promise<RequestRow> {
   const lock = db.updateTable('parkingRequests').set((eb) => ({ status: eb.ref('status') }));
   return found(
     await lock.where('id', '=', id).where('estateId', '=', estate.id).returningAll().executeTakeFirst(),
@@ -106,7 +113,7 @@ export async function setRequestStatus(
 
 /** Withdraws those open requests that fit, and takes back what was said of them. */
 export async function withdrawRequests(
-  tx: EstateContext,
+  tx: EstateTx,
   fits: (eb: ExpressionBuilder<Tables, 'parkingRequests'>) => Expression<SqlBool>,
 ): Promise<void> {
   const withdrawn = await tx.db

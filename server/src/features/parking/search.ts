@@ -1,7 +1,7 @@
 import { covers, freeTime, totalLength, type Offer, type Interval } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import type { EstateContext, MemberContext } from '../../platform/context';
-import { blockedEitherWay } from '../people/blocks';
+import { blockedEitherWay } from '../../shared/people/blocks';
 import { calendarsDuring, SHORTEST_STRETCH } from './availability';
 import type { OfferRow } from './tables';
 

@@ -11,7 +11,7 @@ import {
   type SpotDetails,
 } from '@estate/contract';
 import { lockMembership, requireOwner } from '../../platform/access/sessions';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { EstateContext, MemberContext, MemberTx } from '../../platform/context';
 import { toFlag, type Flag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
@@ -78,9 +78,9 @@ function withDetails(spot: SpotRow, details: SpotDetails): SpotRow {
     location,
     directions,
     heightLimitCm,
-    covered: asProblem('covered'),
-    charger: asProblem('charger'),
-    accessible: asProblem('accessible'),
+    covered: flag('covered'),
+    charger: flag('charger'),
+    accessible: flag('accessible'),
   };
 }
 
@@ -108,7 +108,7 @@ async function saveSpot({ db }: EstateContext, spot: SpotRow): Promise<SpotRow> 
 }
 
 /** Locks the caller's spot of this label, registering it if the label is new. Call after `lockMembership`. */
-export async function claimSpot(tx: MemberContext, label: string, details: SpotDetails): Promise<SpotRow> {
+export async function claimSpot(tx: MemberTx, label: string, details: SpotDetails): Promise<SpotRow> {
   const own = await spotsOwnedBy(tx, tx.userId);
   const known = own.find((spot) => spot.labelKey === labelKey(label));
   const locked = known && (await lockSpot(tx, known.id));

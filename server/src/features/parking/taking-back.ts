@@ -7,11 +7,11 @@ import {
   type Interval,
 } from '@estate/contract';
 import { requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { EstateContext, EstateTx, MemberContext, MemberTx } from '../../platform/context';
 import { toFlag } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
-import { retractNotices } from '../notifications/notify';
+import { retractNotices } from '../../shared/notifications/notify';
 import { allThatIsLeft } from './availability';
 import { callOff, cutShort } from './loan-changes';
 import { labelOf, notifyParking, scheduleWeeklyReminder } from './notices';
@@ -22,7 +22,7 @@ import type { OfferRow } from './tables';
 
 /** Cancels an offer's coming loans in this time, and declines the requests for it. A running loan stays. */
 async function takeBack(
-  tx: EstateContext,
+  tx: EstateTx,
   offer: OfferRow,
   { from, to }: Interval,
   actorId: string,
@@ -62,7 +62,7 @@ async function takeBack(
   }
 }
 
-async function withdraw(tx: EstateContext, offer: OfferRow, actorId: string): Promise<void> {
+async function withdraw(tx: EstateTx, offer: OfferRow, actorId: string): Promise<void> {
   await tx.db.updateTable('offers').set({ withdrawn: 1 }).where('id', '=', offer.id).execute();
   await takeBack(tx, offer, allThatIsLeft(tx), actorId);
   await retractNotices(tx, 'itemId', offer.id);
@@ -79,7 +79,7 @@ export function withdrawOffer(ctx: MemberContext, id: string): Promise<void> {
 async function changeOwnOffer(
   ctx: MemberContext,
   id: string,
-  change: (tx: MemberContext, offer: OfferRow) => Promise<void>,
+  change: (tx: MemberTx, offer: OfferRow) => Promise<void>,
 ): Promise<Offer> {
   await changeParking(ctx, async (tx) => {
     const offer = await lockOffer(tx, id);
@@ -141,7 +141,7 @@ export function skipDay(
 }
 
 /** Call with the spot locked. */
-async function release(tx: EstateContext, spotId: string, actorId: string): Promise<void> {
+async function release(tx: EstateTx, spotId: string, actorId: string): Promise<void> {
   await tx.db.updateTable('spots').set({ released: 1 }).where('id', '=', spotId).execute();
   const offers = await tx.db
     .selectFrom('offers')

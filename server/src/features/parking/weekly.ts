@@ -26,7 +26,11 @@ export function fromWeeklyColumns({
 }
 
 /** Each chosen day's hours on the wall clock, cut to the offer's dates. A night belongs to the day on which it starts. */
-export function expandWeekly(weekly: WeeklyHours, span: Interval, zone: Zone): (Interval & { date: string })[] {
+export function expandWeekly(
+  weekly: WeeklyHours,
+  span: Interval,
+  zone: Zone,
+): (Interval & { date: string })[] {
   const start = minutesOf(weekly.start);
   const end = minutesOf(weekly.end) + (weekly.end <= weekly.start ? MINUTES_A_DAY : 0);
   const lastDate = zone.dateAt(span.to);

@@ -1,14 +1,14 @@
 import { limits, metresBetween, type Page, type Place, type placeApi, type Received } from '@estate/contract';
 import { requireOwnerOrAdmin } from '../../platform/access/sessions';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateContext, type EstateTx, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
-import { emitToEstate } from '../../platform/realtime/realtime';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import type { PlaceRow } from './tables';
 
-export function emitPlaceChange(tx: EstateContext): void {
-  emitToEstate(tx, 'changed', { topic: 'places' });
+export function emitPlaceChange(tx: EstateTx): void {
+  emitChangeToEstate(tx, { topic: 'places' });
 }
 
 function selectPlaces({ db, estate, userId }: MemberContext) {
@@ -64,7 +64,15 @@ export async function createPlace(
     await requireRoom(tx);
     await tx.db
       .insertInto('places')
-      .values({ ...place, id, estateId: tx.estate.id, creatorId: tx.userId, ratingSum: 0, ratingCount: 0 })
+      .values({
+        ...place,
+        id,
+        estateId: tx.estate.id,
+        creatorId: tx.userId,
+        ratingSum: 0,
+        ratingCount: 0,
+        version: 1,
+      })
       .execute();
     emitPlaceChange(tx);
   });

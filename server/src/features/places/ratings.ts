@@ -1,6 +1,6 @@
 import type { Place, placeApi, Received } from '@estate/contract';
 import { lockMembership } from '../../platform/access/sessions';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateTx, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/errors';
 import { emitPlaceChange, getPlace } from './places';
 
@@ -36,7 +36,7 @@ export function ratePlace(ctx: MemberContext, { id, stars }: Received<typeof pla
 }
 
 /** A person is a member of one estate at a time, so all their ratings are in the one that they leave. */
-export async function withdrawRatings(tx: EstateContext, userId: string): Promise<void> {
+export async function withdrawRatings(tx: EstateTx, userId: string): Promise<void> {
   const { numUpdatedRows } = await tx.db
     .updateTable('places')
     .from('ratings')

@@ -1,7 +1,8 @@
 import type { PlaceCategory } from '@estate/contract';
+import type { Versioned } from '../../platform/database/tables';
 
 /** It carries the totals of its ratings, so the map is one query. */
-export interface PlaceRow {
+export interface PlaceRow extends Versioned {
   id: string;
   estateId: string;
   creatorId: string;

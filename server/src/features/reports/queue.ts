@@ -1,6 +1,6 @@
 import type { Page, Received, Reply, ReportableKind, reportApi, ReportedItem } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateTx, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/errors';
 import type { Reportable } from '../../platform/feature';
 import { slicePage, type Paging } from '../../platform/paging';
@@ -48,7 +48,7 @@ export function report(
 }
 
 /** Call when an item is deleted. It also drops the reports of what the item contained. */
-export async function dropReports(tx: EstateContext, itemId: string): Promise<void> {
+export async function dropReports(tx: EstateTx, itemId: string): Promise<void> {
   const dropped = await tx.db
     .deleteFrom('reports')
     .where('estateId', '=', tx.estate.id)

@@ -1,6 +1,6 @@
 import type { Booking, bookingApi, Received, Space, Interval } from '@estate/contract';
 import { lockMembership, requireOwner } from '../../platform/access/sessions';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateTx, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
 import { emitToUsers } from '../../platform/realtime/realtime';
@@ -10,7 +10,7 @@ import { describeBooking, findBooking } from './bookings';
 import { emitSpaceChange, lockSpace } from './spaces';
 import { openingOn, slotsOn } from './timetable';
 
-function emitBookingChange(tx: MemberContext): void {
+function emitBookingChange(tx: MemberTx): void {
   emitSpaceChange(tx);
   emitToUsers(tx, [tx.userId], 'changed', { topic: 'bookings' });
 }
@@ -68,7 +68,7 @@ export function cancelBooking(ctx: MemberContext, id: string): Promise<Booking> 
 }
 
 /** A person belongs to one estate at a time, so all their coming bookings are in the one they leave. */
-export async function cancelComingBookings(tx: EstateContext, userId: string): Promise<void> {
+export async function cancelComingBookings(tx: EstateTx, userId: string): Promise<void> {
   const { numUpdatedRows } = await tx.db
     .updateTable('bookings')
     .set({ status: 'cancelled' })

@@ -9,12 +9,12 @@ import {
   type spaceApi,
 } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateContext, type EstateTx, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { found, Refusal, validate } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
-import { emitToEstate } from '../../platform/realtime/realtime';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import type { SpaceRow } from './tables';
 
 function describeSpace(row: SpaceRow): Space {
@@ -22,8 +22,8 @@ function describeSpace(row: SpaceRow): Space {
   return { id, name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable: bookable === 1 };
 }
 
-export function emitSpaceChange(tx: EstateContext): void {
-  emitToEstate(tx, 'changed', { topic: 'spaces' });
+export function emitSpaceChange(tx: EstateTx): void {
+  emitChangeToEstate(tx, { topic: 'spaces' });
 }
 
 export async function getSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
@@ -38,7 +38,7 @@ export async function getSpace({ db, estate }: EstateContext, id: string): Promi
 }
 
 /** Locks the space until the transaction ends, so that its bookings, edits and removal take turns. */
-export async function lockSpace({ db, estate }: EstateContext, id: string): Promise<Space> {
+export async function lockSpace({ db, estate }: EstateTx, id: string): Promise<Space> {
   const row = await db
     .updateTable('spaces')
     .set({ removed: 0 })
@@ -121,7 +121,7 @@ export function editSpace(
       .where('id', '=', id)
       .execute();
     emitSpaceChange(tx);
-    emitToEstate(tx, 'changed', { topic: 'bookings' });
+    emitChangeToEstate(tx, { topic: 'bookings' });
     return { ...terms, id };
   });
 }

@@ -1,13 +1,13 @@
 import { limits, type Building, type Page, type Received, type structureApi } from '@estate/contract';
-import type { EstateContext, MemberContext } from '../../platform/context';
+import type { EstateTx, MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { wholePage } from '../../platform/paging';
-import { emitToEstate } from '../../platform/realtime/realtime';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { buildingsOf, hasNamesake, nameKey, phasesOf, changeStructure } from './overview';
 
-async function requirePhase(tx: EstateContext, phaseId: string | null): Promise<void> {
+async function requirePhase(tx: EstateTx, phaseId: string | null): Promise<void> {
   if (phaseId !== null && !(await phasesOf(tx)).some(({ id }) => id === phaseId))
     throw invalidField('phaseId', { problem: 'invalid' });
 }
@@ -18,14 +18,14 @@ function thoseNamed(buildings: Building[], names: string[]): Building[] {
 }
 
 /** An estate is founded with no phases, so pasting names again is how its buildings get theirs. */
-async function putInPhase(tx: EstateContext, buildings: Building[], phaseId: string): Promise<void> {
+async function putInPhase(tx: EstateTx, buildings: Building[], phaseId: string): Promise<void> {
   if (buildings.some((each) => each.phaseId !== null && each.phaseId !== phaseId))
     throw new Refusal('building_in_other_phase');
   const ids = buildings.map(({ id }) => id);
   if (ids.length > 0) await tx.db.updateTable('buildings').set({ phaseId }).where('id', 'in', ids).execute();
 }
 
-async function mergeBuildings(tx: EstateContext, names: string[], phaseId: string | null): Promise<void> {
+async function mergeBuildings(tx: EstateTx, names: string[], phaseId: string | null): Promise<void> {
   await requirePhase(tx, phaseId);
   const buildings = await buildingsOf(tx);
   if (phaseId) await putInPhase(tx, thoseNamed(buildings, names), phaseId);
@@ -51,7 +51,7 @@ export async function addBuildings(
 }
 
 /** The other topics whose replies hold a building's name. */
-const NAMING_TOPICS = ['me', 'members', 'admin'];
+const NAMING_TOPICS = ['me', 'members', 'admin'] as const;
 
 export function editBuilding(ctx: MemberContext, building: Building): Promise<Building> {
   const { id, name, phaseId } = building;
@@ -61,7 +61,7 @@ export function editBuilding(ctx: MemberContext, building: Building): Promise<Bu
     if (hasNamesake(buildings, building)) throw new Refusal('building_name_taken');
     await requirePhase(tx, phaseId);
     await tx.db.updateTable('buildings').set({ name, phaseId }).where('id', '=', id).execute();
-    if (name !== before.name) for (const topic of NAMING_TOPICS) emitToEstate(tx, 'changed', { topic });
+    if (name !== before.name) for (const topic of NAMING_TOPICS) emitChangeToEstate(tx, { topic });
     return building;
   });
 }

@@ -1,7 +1,7 @@
 import type { Building, EstateOverview, Phase } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import { transact, type EstateContext } from '../../platform/context';
-import { emitToEstate } from '../../platform/realtime/realtime';
+import { transact, type EstateContext, type EstateTx } from '../../platform/context';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 
 export function phasesOf({ db, estate }: EstateContext): Promise<Phase[]> {
   return db
@@ -30,11 +30,11 @@ export async function describeStructure(ctx: EstateContext): Promise<EstateOverv
 /** Changes to the structure take turns, so what `change` reads stays true until it commits. */
 export function changeStructure<Result>(
   ctx: EstateContext,
-  change: (tx: EstateContext) => Promise<Result>,
+  change: (tx: EstateTx) => Promise<Result>,
 ): Promise<Result> {
   return transact(ctx, async (tx) => {
     await touchDirectory(tx, tx.estate.id);
-    emitToEstate(tx, 'changed', { topic: 'estate' });
+    emitChangeToEstate(tx, { topic: 'estate' });
     return change(tx);
   });
 }

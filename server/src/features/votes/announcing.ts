@@ -1,16 +1,16 @@
 import { links, type VoteStatus } from '@estate/contract';
-import type { EstateContext } from '../../platform/context';
+import type { EstateTx } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
-import { emitToEstate } from '../../platform/realtime/realtime';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { emitToAdmins } from '../memberships/changes';
-import { enqueueForEveryone } from '../notifications/fan-out';
-import { notify } from '../notifications/notify';
-import { storeText } from '../people/stored-text';
+import { enqueueForEveryone } from '../../shared/notifications/fan-out';
+import { notify } from '../../shared/notifications/notify';
+import { storeText } from '../../shared/people/stored-text';
 import { countAbstainers, lockVote, statusOf } from './rows';
 import type { VoteRow } from './tables';
 
-export async function emitVoteChange(tx: EstateContext): Promise<void> {
-  emitToEstate(tx, 'changed', { topic: 'votes' });
+export async function emitVoteChange(tx: EstateTx): Promise<void> {
+  emitChangeToEstate(tx, { topic: 'votes' });
   await emitToAdmins(tx, tx.estate.id);
 }
 
@@ -31,7 +31,7 @@ export const notifyOfVote: Job<{ id: string; status: VoteStatus; userIds: string
   },
 };
 
-async function settleTurnout(tx: EstateContext, vote: VoteRow): Promise<void> {
+async function settleTurnout(tx: EstateTx, vote: VoteRow): Promise<void> {
   const abstained = await countAbstainers(tx, vote);
   await tx.db.updateTable('votes').set({ abstained }).where('id', '=', vote.id).execute();
   await tx.db.deleteFrom('erasedVoters').where('voteId', '=', vote.id).execute();

@@ -1,7 +1,7 @@
 import type { Received, Vote, voteApi } from '@estate/contract';
 import { sql } from 'kysely';
 import { lockMembership } from '../../platform/access/sessions';
-import { transact, type MemberContext } from '../../platform/context';
+import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { votedBeforeErasure } from './erasure';
@@ -9,7 +9,7 @@ import { getVote } from './reading';
 import { lockVote, optionsOf, statusOf } from './rows';
 import type { VoteRow } from './tables';
 
-async function recordVoter(tx: MemberContext, vote: VoteRow): Promise<void> {
+async function recordVoter(tx: MemberTx, vote: VoteRow): Promise<void> {
   const status = statusOf(vote, tx.now);
   if (status !== 'open') throw new Refusal(status === 'draft' ? 'vote_not_open' : 'vote_over');
   if ((await votedBeforeErasure(tx, [vote.id])).length > 0) throw new Refusal('already_voted');
@@ -21,7 +21,7 @@ async function recordVoter(tx: MemberContext, vote: VoteRow): Promise<void> {
     .executeTakeFirstOrThrow(() => new Refusal('already_voted'));
 }
 
-async function checkChoices(tx: MemberContext, vote: VoteRow, optionIds: string[]): Promise<void> {
+async function checkChoices(tx: MemberTx, vote: VoteRow, optionIds: string[]): Promise<void> {
   if (optionIds.length > vote.maxChoices)
     throw invalidField('optionIds', { problem: 'too_many', limit: vote.maxChoices });
   const offered = new Set((await optionsOf(tx, [vote.id])).map(({ id }) => id));

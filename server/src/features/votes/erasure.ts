@@ -1,5 +1,5 @@
 import { hashSecret } from '../../platform/access/sessions';
-import type { Context, UserContext } from '../../platform/context';
+import type { Context, Tx, UserContext } from '../../platform/context';
 
 /**
  * Whoever deletes their account and signs in again is a new user. An election's ballot cannot be taken
@@ -28,7 +28,7 @@ export async function votedBeforeErasure(ctx: UserContext, voteIds: string[]): P
 }
 
 /** Their votes stay counted. What goes is the record that this user voted and, in a poll, how. */
-export async function eraseVoter(tx: Context, userId: string): Promise<void> {
+export async function eraseVoter(tx: Tx, userId: string): Promise<void> {
   const { db } = tx;
   // The update changes nothing. It keeps a vote from closing, and dropping its marks, before this one is in.
   const stillOpen = await db

@@ -1,10 +1,10 @@
 import { DAY, VOTE_SPAN_DAYS, type Received, type Vote, type voteApi } from '@estate/contract';
-import { transact, type EstateContext, type MemberContext } from '../../platform/context';
+import { transact, type EstateContext, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { enqueue } from '../../platform/jobs';
-import { retractNotices } from '../notifications/notify';
+import { retractNotices } from '../../shared/notifications/notify';
 import { announceVote, emitVoteChange } from './announcing';
 import { getVote } from './reading';
 import { lockVote, statusOf } from './rows';
@@ -33,7 +33,7 @@ async function addOptions({ db, now }: EstateContext, voteId: string, labels: st
     .execute();
 }
 
-async function schedule(tx: MemberContext, id: string, { opensAt, closesAt }: Terms): Promise<void> {
+async function schedule(tx: MemberTx, id: string, { opensAt, closesAt }: Terms): Promise<void> {
   await enqueue(tx, announceVote, opensAt <= tx.now ? { id, openerId: tx.userId } : { id }, opensAt);
   await enqueue(tx, announceVote, { id }, closesAt);
   await emitVoteChange(tx);

@@ -1,5 +1,5 @@
 import type { VoteStatus } from '@estate/contract';
-import type { Context, EstateContext } from '../../platform/context';
+import type { Context, EstateTx } from '../../platform/context';
 import { voterHash, erasedVoterHashes } from './erasure';
 import type { OptionRow, VoteRow } from './tables';
 
@@ -10,7 +10,7 @@ export function statusOf(vote: VoteRow, now: number): VoteStatus {
 }
 
 /** Ballots, edits and announcements of one vote take turns behind this update. */
-export function lockVote({ db, estate }: EstateContext, id: string): Promise<VoteRow | undefined> {
+export function lockVote({ db, estate }: EstateTx, id: string): Promise<VoteRow | undefined> {
   return db
     .updateTable('votes')
     .set({ estateId: estate.id })

@@ -1,6 +1,6 @@
 import { fold, FORMER_RESIDENT, type Member, type Person } from '@estate/contract';
 import { LRUCache } from 'lru-cache';
-import type { Context, EstateContext } from '../context';
+import type { Context, EstateContext, Tx } from '../context';
 import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import { Zone } from '../zone';
@@ -56,7 +56,7 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
   } of rows) {
     const person =
       status === 'active'
-        ? { id, displayName, photoUrl, buildingName, active: true }
+        ? { id, displayName, photoUrl, buildingName, active: true, deleted: false }
         : departed(id, nameOnLeaving ?? displayName);
     people.set(id, person);
     if (person.active) {
@@ -71,14 +71,14 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
     ...estate,
     zone,
     members: sortable.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ member }) => member),
-    person: (userId) => people.get(userId) ?? departed(userId, FORMER_RESIDENT),
+    person: (userId) => people.get(userId) ?? { ...departed(userId, FORMER_RESIDENT), deleted: true },
     isActive: (userId) => people.get(userId)?.active ?? false,
     hasLivedHere: (userId) => people.has(userId),
   };
 }
 
 function departed(id: string, displayName: string): Person {
-  return { id, displayName, photoUrl: null, buildingName: null, active: false };
+  return { id, displayName, photoUrl: null, buildingName: null, active: false, deleted: false };
 }
 
 const MOST_CACHED_PEOPLE = 100_000;
@@ -126,7 +126,10 @@ export async function inEstate<Ctx extends Context>(
  * Call first in any transaction that changes the estate's row, its buildings, or a member's name, photo or
  * status. It also makes such transactions wait for each other.
  */
-export async function touchDirectory(tx: Pick<Context, 'db' | 'now'>, estateId: string): Promise<void> {
+export async function touchDirectory(
+  tx: Pick<Tx, 'db' | 'now' | 'effects'>,
+  estateId: string,
+): Promise<void> {
   await tx.db
     .updateTable('estates')
     .set({ directoryStamp: newId(tx.now) })

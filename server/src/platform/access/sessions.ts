@@ -1,6 +1,13 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, limits, type Access } from '@estate/contract';
-import type { Context, MemberContext, UserContext } from '../context';
+import {
+  isTx,
+  type Context,
+  type MemberContext,
+  type MemberTx,
+  type UserContext,
+  type UserTx,
+} from '../context';
 import { precompiled } from '../database/precompiled';
 import { Refusal } from '../errors';
 import { newId } from '../ids';
@@ -38,12 +45,12 @@ export async function identify(
   ctx: Context,
   token: string | undefined,
 ): Promise<UserContext | MemberContext> {
-  const [caller] = token ? await findCaller(ctx, { tokenHash: hashSecret(token) }) : [];
-  if (!caller || caller.expiresAt <= ctx.now) throw new Refusal('unauthorized');
+  const [session] = token ? await findCaller(ctx, { tokenHash: hashSecret(token) }) : [];
+  if (!session || session.expiresAt <= ctx.now) throw new Refusal('unauthorized');
 
-  const { id: sessionId, userId, role, estateId, directoryStamp } = caller;
+  const { id: sessionId, userId, role, estateId, directoryStamp } = session;
   // Use renews a session, with at most one write a day. A failure to renew must not fail a read.
-  if (caller.expiresAt < ctx.now + LIFETIME - DAY) {
+  if (session.expiresAt < ctx.now + LIFETIME - DAY) {
     await ctx.db
       .updateTable('sessions')
       .set({ expiresAt: ctx.now + LIFETIME })
@@ -52,17 +59,20 @@ export async function identify(
       .catch((err: unknown) => ctx.services.log.warn({ err }, 'session not renewed'));
   }
   // Spelt out, since a spread costs every request several times as much.
-  const { services, db, now, effects } = ctx;
-  if (!role || !estateId || !directoryStamp) return { services, db, now, effects, userId, sessionId };
-  const estate = await services.directories.get(db, estateId, directoryStamp);
-  return { services, db, now, effects, userId, sessionId, role, estate };
+  const { services, db, now, guard } = ctx;
+  const estate = estateId && directoryStamp && (await services.directories.get(db, estateId, directoryStamp));
+  const caller =
+    role && estate
+      ? { services, db, now, guard, userId, sessionId, role, estate }
+      : { services, db, now, guard, userId, sessionId };
+  return isTx(ctx) ? { ...ctx, ...caller } : caller;
 }
 
-export function isMember(ctx: UserContext): ctx is MemberContext {
+export function isMember<Ctx extends UserContext>(ctx: Ctx): ctx is Ctx & MemberContext {
   return 'estate' in ctx;
 }
 
-export function requireMember(ctx: UserContext): MemberContext {
+export function requireMember<Ctx extends UserContext>(ctx: Ctx): Ctx & MemberContext {
   if (!isMember(ctx)) throw new Refusal('not_member');
   return ctx;
 }
@@ -92,7 +102,7 @@ export async function authorise(
 }
 
 /** Locks the caller's session until the transaction ends, so that nothing is written behind a sign-out or an erasure. */
-export async function lockSession(tx: UserContext): Promise<void> {
+export async function lockSession(tx: UserTx): Promise<void> {
   await tx.db
     .updateTable('sessions')
     .set({ userId: tx.userId })
@@ -105,7 +115,7 @@ export async function lockSession(tx: UserContext): Promise<void> {
  * Locks the caller's membership until the transaction ends. Their own writes then take turns, so a limit
  * per member cannot be raced, and nothing is created behind the clean-up of their departure.
  */
-export async function lockMembership(tx: MemberContext): Promise<void> {
+export async function lockMembership(tx: MemberTx): Promise<void> {
   const locked = await tx.db
     .updateTable('memberships')
     .set({ status: 'active' })

@@ -4,8 +4,8 @@ import type { Mode } from '../settings';
 import type { Engine } from './engine';
 import type { Db } from './tables';
 
-/** SQL that both engines accept. Each statement ends its line with a semicolon. */
-export type Migration = string;
+/** SQL that both engines accept, each statement ending its line with a semicolon, or a function for a backfill. */
+export type Migration = string | ((tx: Db) => Promise<void>);
 
 export async function readMeta(db: Db, name: string): Promise<string | undefined> {
   return (await db.selectFrom('meta').select('value').where('name', '=', name).executeTakeFirst())?.value;
@@ -34,9 +34,13 @@ export async function createMeta(tx: Db): Promise<void> {
   await sql`create table if not exists meta (name bytetext primary key, value bytetext not null)`.execute(tx);
 }
 
+export async function runStatements(tx: Db, script: string): Promise<void> {
+  for (const statement of script.split(/;\s*$/m)) if (statement.trim()) await sql.raw(statement).execute(tx);
+}
+
 export async function applyMigrations(tx: Db, migrations: readonly Migration[]): Promise<void> {
-  const statements = migrations.flatMap((migration) => migration.split(/;\s*$/m));
-  for (const statement of statements) if (statement.trim()) await sql.raw(statement).execute(tx);
+  for (const migration of migrations)
+    await (typeof migration === 'string' ? runStatements(tx, migration) : migration(tx));
 }
 
 /** Brings the schema up to date in one transaction. A refusal leaves the database untouched. */

@@ -11,25 +11,31 @@ export const statementNames = new Map<string, string>();
 
 /**
  * For the hottest queries, where building the SQL costs as much as running it. `build` runs once for each
- * combination of arguments that are defined. It may test an argument for undefined, and otherwise only pass
- * it on as a value.
+ * combination of arguments that are defined, and gets a placeholder for each. It may test an argument for
+ * undefined, and otherwise only pass it on. A query that would differ for a real value, such as 0, is refused.
  */
 export function precompiled<Args extends object, Row>(
   build: (db: Db, args: Args) => Compilable<Row>,
 ): (ctx: Context, args: Args) => Promise<Row[]> {
   const variants = new Map<string, CompiledQuery<Row>>();
 
-  return async ({ db, services }, args) => {
+  function compile(db: Db, names: string[]): CompiledQuery<Row> {
+    const withEach = (valueOf: (name: string) => unknown): CompiledQuery<Row> =>
+      build(db, Object.fromEntries(names.map((name) => [name, valueOf(name)])) as Args).compile();
+    const query = withEach((name) => new Slot(name));
+    if (withEach(() => 0).sql !== query.sql)
+      throw new Error(`A precompiled query may compare its arguments with undefined only: ${query.sql}`);
+    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
+    return query;
+  }
+
+  return async ({ db, guard, services }, args) => {
+    if (!db.isTransaction) guard.check();
     const values = args as Record<string, unknown>;
     let key: string = services.engine.name;
     for (const name in values) if (values[name] !== undefined) key += ` ${name}`;
     let query = variants.get(key);
-    if (!query) {
-      const names = Object.keys(values).filter((name) => values[name] !== undefined);
-      query = build(db, Object.fromEntries(names.map((name) => [name, new Slot(name)])) as Args).compile();
-      variants.set(key, query);
-      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
-    }
+    if (!query) variants.set(key, (query = compile(db, key.split(' ').slice(1))));
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };

@@ -3,6 +3,11 @@ import type { Kysely } from 'kysely';
 
 export type Flag = 0 | 1;
 
+/** For the rows that a form edits. See `nextVersion`. */
+export interface Versioned {
+  version: number;
+}
+
 export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 
 /** The tables that access rests on. Each feature adds its own to this interface, in its `tables.ts`. */
@@ -16,7 +21,7 @@ export interface Tables {
     runAt: number;
     failures: number;
   };
-  clientWrites: { userId: string; kind: string; clientId: string; resultId: string };
+  clientWrites: { userId: string; kind: string; clientId: string; resultId: string; cancelled: Flag };
   users: {
     id: string;
     /** Null once the account is deleted. The row stays so that what they wrote keeps an author. */

@@ -1,4 +1,13 @@
-import { API_ROOT, hasBody, paramNames, refusals, type Endpoint } from '@estate/contract';
+import {
+  API_ROOT,
+  hasBody,
+  consequenceSchema,
+  paramNames,
+  problems,
+  refusals,
+  valuesSchema,
+  type Endpoint,
+} from '@estate/contract';
 import { z } from 'zod';
 
 const SCOPES = { public: 'Anyone', user: 'Anyone signed in', member: 'Active members', admin: 'Admins' };
@@ -8,6 +17,19 @@ const errorSchema = z.object({
   code: z.enum(Object.keys(refusals)),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  problems: z
+    .record(
+      z.string(),
+      z.object({
+        problem: z.enum(Object.keys(problems)),
+        limit: valuesSchema.valueType.optional(),
+        values: valuesSchema.optional(),
+      }),
+    )
+    .optional(),
+  values: valuesSchema.optional(),
+  consequences: z.array(consequenceSchema).optional(),
+  agreement: z.string().optional(),
 });
 
 function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { limits, type ServerEvents } from '@estate/contract';
+import { limits, type ChangeEvent, type ServerEvents } from '@estate/contract';
 import { Server } from 'socket.io';
 import { afterCommit, type Context, type EstateContext } from '../context';
 
@@ -72,4 +72,15 @@ export function emitToEstate<Name extends keyof ServerEvents>(
     await setImmediate();
     ctx.services.realtime.emit([rooms.estate(ctx.estate.id)], name, payload);
   });
+}
+
+const SPREAD_PER_MEMBER = 10;
+const LONGEST_SPREAD = 10_000;
+const MOST_AT_ONCE = 20;
+
+/** Tells the whole estate what to fetch again. The more members it has, the longer their apps take turns. */
+export function emitChangeToEstate(ctx: EstateContext, change: Omit<ChangeEvent, 'spread'>): void {
+  const { length } = ctx.estate.members;
+  const spread = length > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, length * SPREAD_PER_MEMBER) : undefined;
+  emitToEstate(ctx, 'changed', { ...change, spread });
 }

@@ -1,5 +1,5 @@
 import { batches } from '../../platform/collections';
-import type { EstateContext } from '../../platform/context';
+import type { EstateTx } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 
 /** Other requests wait while a job writes, and are served between jobs. */
@@ -7,7 +7,7 @@ export const INBOXES_PER_JOB = 100;
 
 /** Queues a job for each batch of the estate's members, less one to whom it is no news. */
 export async function enqueueForEveryone<Payload extends object>(
-  tx: EstateContext,
+  tx: EstateTx,
   job: Job<Payload & { userIds: string[] }>,
   payload: Payload,
   exceptId?: string,

@@ -1,7 +1,7 @@
 import { API_ROOT, type Photo } from '@estate/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { groupBy } from '../../platform/collections';
-import { afterCommit, type Context, type MemberContext } from '../../platform/context';
+import { afterCommit, type Context, type MemberTx, type Tx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Flag, Tables } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
@@ -64,7 +64,7 @@ export async function purgeDiscarded({ db, services }: Context): Promise<void> {
 }
 
 export async function discardWhere(
-  tx: Context,
+  tx: Tx,
   filter: (eb: ExpressionBuilder<Tables, 'uploads'>) => Expression<SqlBool>,
 ): Promise<void> {
   const result = await tx.db
@@ -75,12 +75,12 @@ export async function discardWhere(
   if (result.numUpdatedRows > 0) afterCommit(tx, purgeDiscarded);
 }
 
-export function discardPhotosOf(tx: Context, itemId: string): Promise<void> {
+export function discardPhotosOf(tx: Tx, itemId: string): Promise<void> {
   return discardWhere(tx, (eb) => eb('itemId', '=', itemId));
 }
 
 /** Makes these the item's photos, and discards its others. Each is on the item already, or is the caller's own and unused. */
-export async function setPhotos(tx: MemberContext, itemId: string, urls: string[]): Promise<Photo[]> {
+export async function setPhotos(tx: MemberTx, itemId: string, urls: string[]): Promise<Photo[]> {
   const ids = [...new Set(urls.map((url) => /\/uploads\/([\w-]+)(\?|$)/.exec(url)?.[1] ?? ''))];
   const photos: Photo[] = [];
   for (const [position, id] of ids.entries()) {

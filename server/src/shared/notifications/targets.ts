@@ -26,9 +26,10 @@ function devices(db: Db, { estateId, actorId, blockedId, ...wanted }: DeviceFilt
     .selectFrom('devices')
     .select(['pushToken', 'platform', 'sessionId'])
     .where('estateId', '=', estateId);
-  for (const name of preferenceNames) if (wanted[name]) query = query.where(name, '=', sql.lit(1));
-  if (actorId) query = query.where('userId', '<>', actorId);
-  if (blockedId)
+  for (const name of preferenceNames)
+    if (wanted[name] !== undefined) query = query.where(name, '=', sql.lit(1));
+  if (actorId !== undefined) query = query.where('userId', '<>', actorId);
+  if (blockedId !== undefined)
     query = query.where(
       'userId',
       'not in',

@@ -1,3 +1,4 @@
+import type { Topic } from '@estate/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { transact, type Context, type MemberContext, type UserContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
@@ -41,7 +42,11 @@ export async function requireNoBlock(ctx: Context, userId: string, otherId: stri
 }
 
 /** Those of these people who have not blocked this author. */
-export async function withoutBlockersOf({ db }: Context, authorId: string, userIds: string[]): Promise<string[]> {
+export async function withoutBlockersOf(
+  { db }: Context,
+  authorId: string,
+  userIds: string[],
+): Promise<string[]> {
   if (userIds.length === 0) return [];
   const blocks = await db
     .selectFrom('blocks')
@@ -52,7 +57,7 @@ export async function withoutBlockersOf({ db }: Context, authorId: string, userI
   return userIds.filter((userId) => !blocks.some(({ blockerId }) => blockerId === userId));
 }
 
-const TOPICS_THAT_HIDE = ['blocks', 'members', 'notifications', 'posts', 'parking', 'listings'];
+const TOPICS_THAT_HIDE: Topic[] = ['blocks', 'members', 'notifications', 'posts', 'parking', 'listings'];
 
 export function setBlock(ctx: MemberContext, blockedId: string, blocked: boolean): Promise<void> {
   const { userId: blockerId } = ctx;

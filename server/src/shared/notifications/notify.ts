@@ -1,7 +1,13 @@
 import { preferenceOf, type NotificationKind, type Push, type Interval } from '@estate/contract';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
-import { afterCommit, type Context, type EstateContext } from '../../platform/context';
+import {
+  afterCommit,
+  type Context,
+  type EstateContext,
+  type EstateTx,
+  type Tx,
+} from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -42,27 +48,27 @@ export function describePush({ kind, actorId, preview, window, link }: NewPush, 
 }
 
 /** Pushes to active members' devices after the commit, leaving nothing in their inboxes. */
-export function push(tx: EstateContext, audience: Audience, news: NewPush): void {
+export function push(ctx: EstateContext, audience: Audience, news: NewPush): void {
   const { actorId } = news;
   const preference = news.urgent ? null : preferenceOf[news.kind];
   if ('only' in audience && audience.only.length === 0) return;
 
-  const filter = { estateId: tx.estate.id, preference, actorId, blockable: news.blockable ?? false };
+  const filter = { estateId: ctx.estate.id, preference, actorId, blockable: news.blockable ?? false };
 
-  afterCommit(tx, async (ctx) => {
-    const { services } = ctx;
-    const targets = await findTargets(ctx, audience, filter);
+  afterCommit(ctx, async (committed) => {
+    const { services } = committed;
+    const targets = await findTargets(committed, audience, filter);
     if (targets.length > 0)
       await services.pushSender.send(
         targets,
-        describePush({ ...news, preview: previewOf(news.preview) }, tx.estate),
+        describePush({ ...news, preview: previewOf(news.preview) }, ctx.estate),
       );
   });
 }
 
-export function emitInboxChange(tx: Context, rows: { userId: string }[]): void {
+export function emitInboxChange(ctx: Context, rows: { userId: string }[]): void {
   emitToUsers(
-    tx,
+    ctx,
     rows.map(({ userId }) => userId),
     'changed',
     { topic: 'notifications' },
@@ -81,7 +87,7 @@ const insertAll = (db: Db, rows: Row[]) =>
 const insertOne = precompiled((db, row: Row) => insertAll(db, [row]));
 
 /** Writes to each person's inbox in this transaction, then pushes. Never to the actor, and never twice. */
-export async function notify(tx: EstateContext, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
+export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
   const { kind, actorId, link, sourceId, itemId } = notice;
   const recipients = [...new Set(userIds)].filter(
     (userId) => userId !== actorId && tx.estate.isActive(userId),
@@ -118,7 +124,7 @@ export async function notify(tx: EstateContext, userIds: Iterable<string>, notic
 
 /** After an edit, no inbox keeps the old words, and someone newly mentioned sees it as a mention. */
 export async function reviseNotices(
-  tx: Context,
+  tx: Tx,
   sourceId: string,
   stored: string,
   mentionedIds: string[],
@@ -135,6 +141,9 @@ export async function reviseNotices(
   );
 }
 
-export async function retractNotices(tx: Context, by: 'sourceId' | 'itemId', id: string): Promise<void> {
-  emitInboxChange(tx, await tx.db.deleteFrom('notifications').where(by, '=', id).returning('userId').execute());
+export async function retractNotices(tx: Tx, by: 'sourceId' | 'itemId', id: string): Promise<void> {
+  emitInboxChange(
+    tx,
+    await tx.db.deleteFrom('notifications').where(by, '=', id).returning('userId').execute(),
+  );
 }

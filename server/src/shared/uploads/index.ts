@@ -1,4 +1,5 @@
 import { DAY, limits, uploadApi } from '@estate/contract';
+import { transact } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { discardPhotosOf, discardWhere, purgeDiscarded } from './attachments';
@@ -17,8 +18,9 @@ export const uploads: Feature = {
   },
 
   async sweep(ctx) {
-    await discardWhere(ctx, (eb) =>
-      eb('itemId', 'is', null).and('createdAt', '<', ctx.now - limits.unusedUploadDays * DAY),
+    const unusedSince = ctx.now - limits.unusedUploadDays * DAY;
+    await transact(ctx, (tx) =>
+      discardWhere(tx, (eb) => eb('itemId', 'is', null).and('createdAt', '<', unusedSince)),
     );
     await purgeDiscarded(ctx);
   },
