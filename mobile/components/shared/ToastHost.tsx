@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Column } from '@/components/ui/Flex';
@@ -11,6 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { corners, floatingShadow, space, type Accent } from '@/constants/theme';
 import { useSpoken } from '@/lib/device/screen-reader';
 import { themed, useStyles } from '@/lib/theme';
+import { hideOutdatedToasts } from '@/lib/utils/toast';
 
 type ToastCardProps = ToastConfigParams<unknown> & { icon: IconShape; accent: Accent };
 
@@ -46,6 +47,7 @@ const BAR_CLEARANCE = 88;
 
 export function ToastHost(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => hideOutdatedToasts(), []);
   return (
     <Toast
       config={config}

@@ -1,16 +1,40 @@
 import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { queryClient } from '@/lib/api/query-client';
 import { haptics } from '@/lib/device/haptics';
 import { formatFailure } from '@/lib/i18n/failures';
+import { useSession } from '@/lib/stores/session.store';
 
 // The library moves a toast that is showing when an offset changes, and not when only its position does.
 const AT_TOP = { position: 'top', bottomOffset: 0 } as const;
 const AT_BOTTOM = { position: 'bottom', topOffset: 0 } as const;
 
+let latestType: string | undefined;
+
+function show(toast: ToastShowParams): void {
+  latestType = toast.type;
+  Toast.show(toast);
+}
+
+/** Takes down a toast that no longer holds, until the function returned is called. */
+export function hideOutdatedToasts(): () => void {
+  const stops = [
+    // News of one write's success would cover the next one's refusal, or pass for its outcome.
+    queryClient.getMutationCache().subscribe((event) => {
+      if (latestType === 'done' && event.type === 'updated' && event.action.type === 'error') Toast.hide();
+    }),
+    // What one person was told is not for whoever holds the phone next.
+    useSession.subscribe(({ session }, before) => {
+      if (before.session && !session) Toast.hide();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
 /** What came of a tap shows near the thumb, unless Android's keyboard might hide it there. */
 function showOutcome(toast: ToastShowParams): void {
   const place = Keyboard.isVisible() ? AT_TOP : AT_BOTTOM;
-  Toast.show({ ...toast, ...place, onPress: () => Toast.hide() });
+  show({ ...toast, ...place, onPress: () => Toast.hide() });
 }
 
 export function showToast(text: string, { detail }: { detail?: string } = {}): void {
@@ -28,7 +52,7 @@ export function showFailure(error: unknown): void {
 
 /** News from someone else comes from the top, as the phone's own notifications do. */
 export function showBanner(headline: string, detail: string, onOpen: () => void): void {
-  Toast.show({
+  show({
     type: 'alert',
     text1: headline,
     text2: detail,
