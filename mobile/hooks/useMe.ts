@@ -7,6 +7,7 @@ import { keyOf } from '@/lib/api/query-client';
 import { followEstate } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/stores/session.store';
 import { wallNow } from '@/lib/time/wall-clock';
+import { useClock } from './useClock';
 
 /** The socket announces an approval. This is for when it cannot connect. */
 const WAITING_POLL = 15_000;
@@ -52,7 +53,9 @@ export function useResident(): Resident {
   return resident;
 }
 
+/** The estate's wall clock. The component renders again each minute. */
 export function useEstateNow(): Dayjs {
+  useClock();
   return wallNow(useResident().estate.utcOffsetMinutes);
 }
 

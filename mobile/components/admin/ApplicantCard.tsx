@@ -5,6 +5,7 @@ import { PersonLine } from '@/components/shared/PersonLine';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
+import { useClock } from '@/hooks/useClock';
 import { formatAge } from '@/lib/time/format';
 
 interface ApplicantCardProps {
@@ -18,6 +19,7 @@ interface ApplicantCardProps {
 /** Who asked to join, for which unit, and who else claims it. */
 export function ApplicantCard({ request, trailing, children }: ApplicantCardProps): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { unit, sameUnit, requestedAt } = request;
   return (
     <Card testID="applicant">

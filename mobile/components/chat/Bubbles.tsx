@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { deliver } from '@/lib/chat/sending';
 import { formatMessage } from '@/lib/chat/format';
 import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
@@ -55,6 +56,7 @@ interface SentMessageProps {
 }
 
 export function SentMessage({ message, previous, mine, inGroup }: SentMessageProps): ReactNode {
+  useClock();
   const { sentAt, author } = message;
   const opensDay = previous?.sentAt.slice(0, 10) !== sentAt.slice(0, 10);
   const showsSender = inGroup && !mine && (opensDay || previous.system || previous.authorId !== author.id);

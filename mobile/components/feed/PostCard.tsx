@@ -15,6 +15,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { space, type Accent } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { formatWrittenAt } from '@/lib/feed/format';
 import { PostMenu } from './PostMenu';
 import { ReactionButtons, ReactorsSheet } from './Reactions';
@@ -47,6 +48,7 @@ function PostTags({ post: { category, important, resolved } }: { post: Post }): 
 /** Renders again only when its own post changes. */
 export const PostCard = memo(function PostCard({ post, detail }: PostCardProps): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const [showReactors, setShowReactors] = useState(false);
   const hasReactions = Object.values(post.reactions).some(Boolean);
   const open = (): void => router.push(links.post(post.id));

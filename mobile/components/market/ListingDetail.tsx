@@ -13,6 +13,7 @@ import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
 import { AppText } from '@/components/ui/AppText';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { formatCategory } from '@/lib/market/format';
 import { formatAge } from '@/lib/time/format';
@@ -21,6 +22,7 @@ import { SellerActions } from './SellerActions';
 
 export function ListingDetail({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { id, sellerId, description } = listing;
   const isMine = useResident().user.id === sellerId;
   return (

@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Flex';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { themed, useStyles } from '@/lib/theme';
 import { formatAge } from '@/lib/time/format';
 import { ListingLead } from './ListingLead';
@@ -15,6 +16,7 @@ import { ListingLead } from './ListingLead';
 export const TILE_MARGIN = space.md / 2;
 
 export const ListingTile = memo(function ListingTile({ listing }: { listing: Listing }): ReactNode {
+  useClock();
   const styles = useStyles(sheets);
   const [cover] = listing.photos;
   return (

@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useWrite } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
 import { formatAge } from '@/lib/time/format';
 
 export function NotificationRow({ item }: { item: Notice }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const markRead = useWrite(notificationApi.markRead);
 
   function open(): void {

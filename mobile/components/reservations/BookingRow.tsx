@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
 import { AFTER_BOOKING } from '@/hooks/useReservations';
 import { formatClocks, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
@@ -46,6 +47,7 @@ function Standing({ booking }: { booking: Booking }): ReactNode {
 }
 
 export function BookingRow({ booking }: { booking: Booking }): ReactNode {
+  useClock();
   return (
     <Card>
       <Row wrap style={styles.row}>

@@ -9,12 +9,14 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { AppText } from '@/components/ui/AppText';
 import type { Accent } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { formatMoment } from '@/lib/time/format';
 
 const ACCENTS: Partial<Record<VoteStatus, Accent>> = { draft: 'warning', open: 'success' };
 
 export function VoteSummary({ vote, size }: { vote: Vote; size: 'strong' | 'title' }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { title, kind, status, opensAt, closesAt, hasVoted } = vote;
   return (
     <Column gap="sm">
