@@ -7,6 +7,7 @@ export const limits = {
   displayName: 60,
   unit: 20,
   estateName: 80,
+  estateAddress: 200,
   buildingName: 60,
   buildings: 200,
   bulkIds: 500,

@@ -29,6 +29,17 @@ test('a resident reads the phases, buildings and contacts that an admin wrote, a
   expect(await socket.heard('changed')).toContainEqual({ topic: 'estate' });
 });
 
+test("an admin corrects the estate's name, address and position, and every member has them at once", async () => {
+  const socket = await server.connect(ola);
+  const { estate: before } = await ola.get('/me');
+  expect(before.address).toBe('');
+  await admin.patch('/admin/estate', { address: ' Linden Street 12,\nWarsaw ' });
+  const corrected = { name: 'Best Court', address: 'Linden Street 12, Warsaw', lat: 50.06, lng: before.lng };
+  expect(await admin.patch('/admin/estate', { name: 'Best Court', lat: 50.06 })).toMatchObject(corrected);
+  expect(await ola.get('/me')).toMatchObject({ estate: corrected, membership: { estateName: 'Best Court' } });
+  expect(await socket.heard('changed')).toContainEqual({ topic: 'me' });
+});
+
 test('a pasted list is cleaned, and adds only what is missing', async () => {
   const names = ['  Elm   House\r', '', 'alder house', 'ELM HOUSE', 'Fir House'];
   const { items } = await admin.post('/admin/buildings', { names });
@@ -114,6 +125,8 @@ test.each([
   ['post', '/admin/phases', { name: 'A', description: 'nul\0' }, 'description'],
   ['post', '/admin/buildings', { names: ['', ' '] }, 'names'],
   ['post', '/admin/buildings', { names: ['x'.repeat(limits.buildingName + 1)] }, 'names.0'],
+  ['patch', '/admin/estate', { name: ' ' }, 'name'],
+  ['patch', '/admin/estate', { lat: 91 }, 'lat'],
   ['put', '/admin/contacts', { contacts: 'x'.repeat(limits.contacts + 1) }, 'contacts'],
 ])('bad input %#: %s %s names its field', async (method, path, input, field) => {
   expect(await admin.try[method](path, input)).toEqual(

@@ -33,6 +33,8 @@ export type Membership = z.output<typeof membershipSchema>;
 export const estateSchema = z.object({
   id,
   name: z.string(),
+  /** The street address, on one line. Empty until an admin gives it. */
+  address: z.string(),
   timeZone: z.string(),
   utcOffsetMinutes: z.int(),
   currency: z.string(),

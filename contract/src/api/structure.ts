@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { clientId, id, line, pageOf, paragraph } from '../fields';
 import { limits } from '../limits';
-import { buildingNames } from './memberships';
+import { buildingNames, positionFields } from './memberships';
+import { version } from './writes';
 
 export const structureRefusals = {
   phase_name_taken: [409, 'Another phase has this name'],
@@ -18,29 +19,48 @@ export const structureRefusals = {
   too_many_buildings: [409, `An estate can have at most ${limits.buildings} buildings`],
 } as const satisfies Refusals;
 
-const phaseSchema = z.object({ id, name: z.string(), description: z.string() });
+const phaseSchema = z.object({ id, name: z.string(), description: z.string(), version });
 export type Phase = z.output<typeof phaseSchema>;
 
-const buildingSchema = z.object({ id, name: z.string(), phaseId: id.nullable() });
+const buildingSchema = z.object({ id, name: z.string(), phaseId: id.nullable(), version });
 export type Building = z.output<typeof buildingSchema>;
 
 const overviewSchema = z.object({
   id,
   name: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
   phases: z.array(phaseSchema),
   buildings: z.array(buildingSchema),
   contacts: z.string(),
+  /** Of the name, address, position and contacts together. */
+  version,
 });
 export type EstateOverview = z.output<typeof overviewSchema>;
 
-const phaseInput = z.object({
-  name: line(1, limits.phaseName),
-  description: paragraph(0, limits.phaseDescription).default(''),
+export const estateDetails = z.object({
+  name: line(1, limits.estateName),
+  address: line(0, limits.estateAddress),
+  ...positionFields,
 });
+
+export const phaseFields = z.object({
+  name: line(1, limits.phaseName),
+  description: paragraph(0, limits.phaseDescription),
+});
+const phaseInput = phaseFields.extend({ description: phaseFields.shape.description.default('') });
+
+export const buildingFields = z.object({ name: line(1, limits.buildingName), phaseId: id.nullable() });
 
 export const structureApi = {
   overview: endpoint('GET /estate', 'member', {
     summary: "The estate's phases and buildings in the order of adding, and the administration's contacts",
+    output: overviewSchema,
+  }),
+  editEstate: endpoint('PATCH /admin/estate', 'admin', {
+    summary: "Correct the estate's name, address or position",
+    input: estateDetails.extend({ version }).partial(),
     output: overviewSchema,
   }),
   addPhase: endpoint('POST /admin/phases', 'admin', {
@@ -50,9 +70,14 @@ export const structureApi = {
   }),
   editPhase: endpoint('PUT /admin/phases/:id', 'admin', {
     summary: "Replace a phase's name and description",
-    input: phaseInput,
+    input: phaseInput.extend({ version: version.optional() }),
     output: phaseSchema,
     example: { name: 'Phase I' },
+  }),
+  patchPhase: endpoint('PATCH /admin/phases/:id', 'admin', {
+    summary: "Change a phase's name or description",
+    input: phaseFields.extend({ version }).partial(),
+    output: phaseSchema,
   }),
   removePhase: endpoint('DELETE /admin/phases/:id', 'admin', {
     summary: 'Remove a phase that has no buildings',
@@ -69,15 +94,20 @@ export const structureApi = {
   }),
   editBuilding: endpoint('PUT /admin/buildings/:id', 'admin', {
     summary: "Replace a building's name and phase",
-    input: z.object({ name: line(1, limits.buildingName), phaseId: id.nullable() }),
+    input: buildingFields.extend({ version: version.optional() }),
     output: buildingSchema,
     example: { name: 'Alder House', phaseId: null },
+  }),
+  patchBuilding: endpoint('PATCH /admin/buildings/:id', 'admin', {
+    summary: "Change a building's name or phase",
+    input: buildingFields.extend({ version }).partial(),
+    output: buildingSchema,
   }),
   removeBuilding: endpoint('DELETE /admin/buildings/:id', 'admin', {
     summary: 'Remove a building in which no one lives or asks to join',
   }),
   setContacts: endpoint('PUT /admin/contacts', 'admin', {
     summary: "Replace the administration's contacts",
-    input: z.object({ contacts: paragraph(0, limits.contacts) }),
+    input: z.object({ contacts: paragraph(0, limits.contacts), version: version.optional() }),
   }),
 };

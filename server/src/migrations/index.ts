@@ -11,6 +11,7 @@ import { votes } from './009-votes';
 import { erasedVoters } from './010-erased-voters';
 import { noticeWindows } from './011-notice-windows';
 import { versions } from './012-versions';
+import { estateAddress } from './013-estate-address';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -26,4 +27,5 @@ export const migrations: readonly Migration[] = [
   erasedVoters,
   noticeWindows,
   versions,
+  estateAddress,
 ];

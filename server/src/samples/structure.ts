@@ -22,5 +22,6 @@ export async function sampleStructure(stage: Stage, { marta }: Cast): Promise<vo
   const { buildings } = await marta.call(structureApi.overview, {});
   for (const [at, building] of buildings.entries())
     await marta.call(structureApi.editBuilding, { ...building, phaseId: (at < 2 ? first : second).id });
+  await marta.call(structureApi.editEstate, { address: 'Linden Street 12, Warsaw' });
   await marta.call(structureApi.setContacts, { contacts: CONTACTS });
 }

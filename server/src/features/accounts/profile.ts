@@ -8,10 +8,11 @@ import { ownMembership } from '../memberships/joining';
 import { setPhotos } from '../../shared/uploads/attachments';
 
 function describeEstate({ estate, now }: MemberContext): Estate {
-  const { id, name, timeZone, currency, currencyDigits, lat, lng } = estate;
+  const { id, name, address, timeZone, currency, currencyDigits, lat, lng } = estate;
   return {
     id,
     name,
+    address,
     timeZone,
     utcOffsetMinutes: estate.zone.offsetAt(now),
     currency,

@@ -35,7 +35,9 @@ async function establish(tx: UserTx, id: string, input: Received<CreateEstate>):
       currencyDigits: digitsOf(currency),
       timeZone: new Intl.DateTimeFormat('en', { timeZone: input.timeZone }).resolvedOptions().timeZone,
       joinCode: newCode(JOIN_CODE_LENGTH),
+      address: '',
       contacts: '',
+      version: 1,
       directoryStamp: newId(now),
       createdAt: now,
     })
@@ -45,6 +47,7 @@ async function establish(tx: UserTx, id: string, input: Received<CreateEstate>):
     estateId: id,
     phaseId: null,
     name: building,
+    version: 1,
   }));
   await db.insertInto('buildings').values(buildings).execute();
 

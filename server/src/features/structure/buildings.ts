@@ -4,6 +4,7 @@ import { createOnce } from '../../platform/create-once';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { wholePage } from '../../platform/paging';
+import { nextVersion } from '../../platform/preconditions';
 import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { buildingsOf, hasNamesake, nameKey, phasesOf, changeStructure } from './overview';
 
@@ -21,8 +22,13 @@ function thoseNamed(buildings: Building[], names: string[]): Building[] {
 async function putInPhase(tx: EstateTx, buildings: Building[], phaseId: string): Promise<void> {
   if (buildings.some((each) => each.phaseId !== null && each.phaseId !== phaseId))
     throw new Refusal('building_in_other_phase');
-  const ids = buildings.map(({ id }) => id);
-  if (ids.length > 0) await tx.db.updateTable('buildings').set({ phaseId }).where('id', 'in', ids).execute();
+  const ids = buildings.filter((each) => each.phaseId === null).map(({ id }) => id);
+  if (ids.length === 0) return;
+  await tx.db
+    .updateTable('buildings')
+    .set((row) => ({ phaseId, version: row('version', '+', 1) }))
+    .where('id', 'in', ids)
+    .execute();
 }
 
 async function mergeBuildings(tx: EstateTx, names: string[], phaseId: string | null): Promise<void> {
@@ -36,7 +42,7 @@ async function mergeBuildings(tx: EstateTx, names: string[], phaseId: string | n
   if (buildings.length + missing.length > limits.buildings) throw new Refusal('too_many_buildings');
   await tx.db
     .insertInto('buildings')
-    .values(missing.map((name) => ({ id: newId(tx.now), estateId: tx.estate.id, phaseId, name })))
+    .values(missing.map((name) => ({ id: newId(tx.now), estateId: tx.estate.id, phaseId, name, version: 1 })))
     .execute();
 }
 
@@ -53,15 +59,18 @@ export async function addBuildings(
 /** The other topics whose replies hold a building's name. */
 const NAMING_TOPICS = ['me', 'members', 'admin'] as const;
 
-export function editBuilding(ctx: MemberContext, building: Building): Promise<Building> {
-  const { id, name, phaseId } = building;
+export function editBuilding(
+  ctx: MemberContext,
+  { id, version, ...changes }: Received<typeof structureApi.patchBuilding>,
+): Promise<Building> {
   return changeStructure(ctx, async (tx) => {
     const buildings = await buildingsOf(tx);
     const before = found(buildings.find((each) => each.id === id));
+    const building = { ...before, ...changes, version: nextVersion(before, version) };
     if (hasNamesake(buildings, building)) throw new Refusal('building_name_taken');
-    await requirePhase(tx, phaseId);
-    await tx.db.updateTable('buildings').set({ name, phaseId }).where('id', '=', id).execute();
-    if (name !== before.name) for (const topic of NAMING_TOPICS) emitChangeToEstate(tx, { topic });
+    await requirePhase(tx, building.phaseId);
+    await tx.db.updateTable('buildings').set(building).where('id', '=', id).execute();
+    if (building.name !== before.name) for (const topic of NAMING_TOPICS) emitChangeToEstate(tx, { topic });
     return building;
   });
 }

@@ -6,7 +6,7 @@ import { emitChangeToEstate } from '../../platform/realtime/realtime';
 export function phasesOf({ db, estate }: EstateContext): Promise<Phase[]> {
   return db
     .selectFrom('phases')
-    .select(['id', 'name', 'description'])
+    .select(['id', 'name', 'description', 'version'])
     .where('estateId', '=', estate.id)
     .orderBy('id')
     .execute();
@@ -15,16 +15,16 @@ export function phasesOf({ db, estate }: EstateContext): Promise<Phase[]> {
 export function buildingsOf({ db, estate }: EstateContext): Promise<Building[]> {
   return db
     .selectFrom('buildings')
-    .select(['id', 'name', 'phaseId'])
+    .select(['id', 'name', 'phaseId', 'version'])
     .where('estateId', '=', estate.id)
     .orderBy('id')
     .execute();
 }
 
 export async function describeStructure(ctx: EstateContext): Promise<EstateOverview> {
-  const { id, name, contacts } = ctx.estate;
+  const { id, name, address, lat, lng, contacts, version } = ctx.estate;
   const [phases, buildings] = await Promise.all([phasesOf(ctx), buildingsOf(ctx)]);
-  return { id, name, phases, buildings, contacts };
+  return { id, name, address, lat, lng, phases, buildings, contacts, version };
 }
 
 /** Changes to the structure take turns, so what `change` reads stays true until it commits. */
@@ -44,10 +44,4 @@ export const nameKey = (name: string): string => name.toLowerCase();
 
 export function hasNamesake(all: (Phase | Building)[], { id, name }: Phase | Building): boolean {
   return all.some((other) => other.id !== id && nameKey(other.name) === nameKey(name));
-}
-
-export function setContacts(ctx: EstateContext, contacts: string): Promise<void> {
-  return changeStructure(ctx, async ({ db, estate }) => {
-    await db.updateTable('estates').set({ contacts }).where('id', '=', estate.id).execute();
-  });
 }

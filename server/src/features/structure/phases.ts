@@ -2,6 +2,7 @@ import { limits, type Phase, type Received, type structureApi } from '@estate/co
 import type { MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
+import { nextVersion } from '../../platform/preconditions';
 import { buildingsOf, hasNamesake, phasesOf, changeStructure } from './overview';
 
 export async function addPhase(
@@ -10,7 +11,7 @@ export async function addPhase(
 ): Promise<Phase> {
   const phaseId = await createOnce(ctx, 'phase', clientId, (once, id) =>
     changeStructure(once, async (tx) => {
-      const phase = { ...fields, id };
+      const phase = { ...fields, id, version: 1 };
       const phases = await phasesOf(tx);
       if (phases.length >= limits.phases) throw new Refusal('too_many_phases');
       if (hasNamesake(phases, phase)) throw new Refusal('phase_name_taken');
@@ -23,13 +24,16 @@ export async function addPhase(
   return found((await phasesOf(ctx)).find(({ id }) => id === phaseId));
 }
 
-export function editPhase(ctx: MemberContext, phase: Phase): Promise<Phase> {
-  const { id, name, description } = phase;
+export function editPhase(
+  ctx: MemberContext,
+  { id, version, ...changes }: Received<typeof structureApi.patchPhase>,
+): Promise<Phase> {
   return changeStructure(ctx, async (tx) => {
     const phases = await phasesOf(tx);
-    found(phases.find((each) => each.id === id));
+    const before = found(phases.find((each) => each.id === id));
+    const phase = { ...before, ...changes, version: nextVersion(before, version) };
     if (hasNamesake(phases, phase)) throw new Refusal('phase_name_taken');
-    await tx.db.updateTable('phases').set({ name, description }).where('id', '=', id).execute();
+    await tx.db.updateTable('phases').set(phase).where('id', '=', id).execute();
     return phase;
   });
 }

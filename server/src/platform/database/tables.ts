@@ -32,9 +32,10 @@ export interface Tables {
   };
   sessions: { id: string; tokenHash: string; userId: string; expiresAt: number };
   setupCodes: { codeHash: string; createdAt: number };
-  estates: {
+  estates: Versioned & {
     id: string;
     name: string;
+    address: string;
     joinCode: string;
     timeZone: string;
     currency: string;
@@ -47,8 +48,8 @@ export interface Tables {
     directoryStamp: string;
     createdAt: number;
   };
-  phases: { id: string; estateId: string; name: string; description: string };
-  buildings: { id: string; estateId: string; phaseId: string | null; name: string };
+  phases: Versioned & { id: string; estateId: string; name: string; description: string };
+  buildings: Versioned & { id: string; estateId: string; phaseId: string | null; name: string };
   memberships: {
     id: string;
     userId: string;

@@ -1,0 +1,3 @@
+export const estateAddress = `
+alter table estates add column address bytetext not null default '';
+`;
