@@ -2,6 +2,7 @@ import { bookingApi, type Booking } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AddToCalendar } from '@/components/shared/AddToCalendar';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -9,6 +10,7 @@ import { Tag } from '@/components/ui/Tag';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
+import { useResident } from '@/hooks/useMe';
 import { AFTER_BOOKING } from '@/hooks/useReservations';
 import { formatClocks, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
@@ -48,6 +50,7 @@ function Standing({ booking }: { booking: Booking }): ReactNode {
 
 export function BookingRow({ booking }: { booking: Booking }): ReactNode {
   useClock();
+  const { estate } = useResident();
   return (
     <Card>
       <Row wrap style={styles.row}>
@@ -62,6 +65,16 @@ export function BookingRow({ booking }: { booking: Booking }): ReactNode {
         </Row>
         <Standing booking={booking} />
       </Row>
+      {booking.status === 'confirmed' && isAhead(booking.start) && (
+        <AddToCalendar
+          compact
+          id={booking.id}
+          title={booking.spaceName}
+          window={{ from: booking.start, to: booking.end }}
+          place={estate.name}
+          link="/reservations/mine"
+        />
+      )}
     </Card>
   );
 }

@@ -31,6 +31,8 @@ export const common = {
   charactersLeft_other: '{{count}} characters left',
   charactersOver_one: '{{count}} character too many',
   charactersOver_other: '{{count}} characters too many',
+  addToCalendar: 'Add to calendar',
+  noCalendar: 'This could not be opened in a calendar',
   showMore: 'Show more',
   signOut: 'Sign out',
 } as const;

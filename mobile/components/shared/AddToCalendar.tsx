@@ -1,0 +1,33 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { SERVER_URL } from '@/lib/api/server-address';
+import type { CalendarEvent } from '@/lib/calendar/ics';
+import { addToCalendar } from '@/lib/device/calendar';
+import { showProblem } from '@/lib/utils/toast';
+
+interface AddToCalendarProps extends Omit<CalendarEvent, 'url'> {
+  /** The path in the app that opens the item. */
+  link: string;
+  /** A small button with no outline, for a row in a list. */
+  compact?: boolean;
+}
+
+/** Calendars are often shared and synced, so give it no directions or number plate. */
+export function AddToCalendar({ link, compact, ...event }: AddToCalendarProps): ReactNode {
+  const { t } = useTranslation();
+  const add = (): Promise<void> =>
+    addToCalendar({ ...event, url: (SERVER_URL || location.origin) + link }).catch(() =>
+      showProblem(t('common.noCalendar')),
+    );
+  return (
+    <ActionButton
+      compact={compact}
+      look={compact ? 'quiet' : 'outlined'}
+      icon={CalendarPlus}
+      label={t('common.addToCalendar')}
+      onPress={add}
+    />
+  );
+}
