@@ -9,5 +9,6 @@ export const links = {
   loan: (loanId: string): string => `/parking/loan/${loanId}`,
   listing: (listingId: string): string => `/listing/${listingId}`,
   vote: (voteId: string): string => `/votes/${voteId}`,
+  pastBookings: '/reservations/mine?when=past',
   myParking: '/parking/mine',
 };

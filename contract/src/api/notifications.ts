@@ -29,6 +29,8 @@ export const preferenceOf = {
   parking_weekly_ending: 'parking',
   parking_spot_released: 'parking',
   parking_thanks: 'parking',
+  booking_cancelled: 'events',
+  bookings_cancelled: 'events',
   vote_opened: 'events',
   vote_closed: 'events',
 } as const satisfies Record<string, PreferenceName | null>;

@@ -24,8 +24,10 @@ export const consequenceSchema = z.object({
     'request_declined',
     'offer_stays',
     'booking_cancelled',
+    'booking_stays',
+    'ballots_deleted',
   ]),
-  /** The loan, request, offer or booking. */
+  /** The loan, request, offer, booking or vote. */
   id,
   /** Null where the caller may not know whose it is. */
   person: personSchema.nullable(),

@@ -22,6 +22,8 @@ export const alerts = {
   parking_weekly_ending: 'Your weekly offer runs out in 3 days',
   parking_spot_released: 'An admin released your claim to a spot',
   parking_thanks: '{{name}} says thank you',
+  booking_cancelled: 'An admin cancelled your booking',
+  bookings_cancelled: 'An admin cancelled your bookings',
   vote_opened: 'A vote is open',
   vote_closed: 'The results of a vote are in',
 } as const satisfies Record<NotificationKind, string>;
