@@ -12,6 +12,8 @@ import { request } from '@/lib/api/http';
 import { keyOf, refresh, type Pages } from '@/lib/api/query-client';
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
+import { withAgreement, type AgreementQuestion } from '@/lib/forms/agreement';
+import { Declined } from '@/lib/i18n/failures';
 import { showFailure } from '@/lib/utils/toast';
 
 interface ReadOptions {
@@ -77,9 +79,11 @@ export function usePages<E extends Endpoint>(
 
 export interface Write<E extends Endpoint> {
   /** For a form, which shows the failure itself. */
-  send(input: Sent<E>): Promise<Reply<E>>;
+  send(input: Sent<E>, options?: { signal?: AbortSignal }): Promise<Reply<E>>;
   /** For a button: shows a failure as a toast, and calls `then` on success. */
   run(input: Sent<E>, then?: (reply: Reply<E>) => void): Promise<void>;
+  /** The same for an act with consequences, which asks first. */
+  ask(question: AgreementQuestion, input: Sent<E>, then?: (reply: Reply<E>) => void): Promise<void>;
   pending: boolean;
 }
 
@@ -96,17 +100,14 @@ export function useWrite<E extends Endpoint>(
   // The same input keeps its client id until it succeeds, so a retry or a double tap creates nothing twice.
   const attempt = useRef<{ input: string; clientId: string }>(null);
 
-  const { mutateAsync: send, isPending } = useMutation({
-    mutationFn(input: Sent<E>) {
-      if (endpoint.method !== 'POST') return request(endpoint, input);
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn({ input, signal }: { input: Sent<E>; signal?: AbortSignal }) {
+      if (endpoint.method !== 'POST') return request(endpoint, input, { signal });
       if (attempt.current?.input !== JSON.stringify(input))
         attempt.current = { input: JSON.stringify(input), clientId: randomId() };
-      return request(endpoint, {
-        ...input,
-        clientId: (input as { clientId?: string }).clientId ?? attempt.current.clientId,
-      });
+      return request(endpoint, { clientId: attempt.current.clientId, ...input }, { signal });
     },
-    onSuccess(reply, input) {
+    onSuccess(reply, { input }) {
       attempt.current = null;
       haptics.success();
       onDone?.(reply, input);
@@ -115,5 +116,14 @@ export function useWrite<E extends Endpoint>(
     onSettled: () => refreshes.forEach((what) => void refresh(what)),
   });
 
-  return { send, run: (input, then) => send(input).then(then, showFailure), pending: isPending };
+  const send: Write<E>['send'] = (input, { signal } = {}) => mutateAsync({ input, signal });
+  return {
+    send,
+    run: (input, then) => send(input).then(then, showFailure),
+    ask: (question, input, then) =>
+      withAgreement(question, (agreement) => send({ ...input, agreement })).then(then, (error: unknown) => {
+        if (!(error instanceof Declined)) showFailure(error);
+      }),
+    pending: isPending,
+  };
 }

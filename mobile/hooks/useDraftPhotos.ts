@@ -1,80 +1,62 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { choosePhotos, shrinkPhoto } from '@/lib/device/photo-library';
+import { choosePhotos } from '@/lib/device/photo-library';
 import { randomId } from '@/lib/device/random-id';
-import { expectPhotos } from '@/lib/photos/arrivals';
-import { hasStartedUploading, uploadPhoto, type DraftPhoto } from '@/lib/photos/upload';
+import { addPhoto, forgetPhoto, uploadPhoto } from '@/lib/photos/draft-photos';
+import type { DraftPhoto } from '@/lib/photos/form-photos';
 import { showFailure, showProblem } from '@/lib/utils/toast';
 
 interface DraftPhotoActions {
-  /** How many have been chosen and are still being shrunk. */
-  preparing: number;
+  /** Adds to the photos or, where only one fits, replaces it. */
   add(): Promise<void>;
   upload(photo: DraftPhoto): Promise<void>;
   remove(photo: DraftPhoto): void;
 }
 
+/** A photo joins its form as soon as it is picked, so a send waits for it and a draft keeps it. */
 export function useDraftPhotos(
   photos: DraftPhoto[],
   onChange: (photos: DraftPhoto[]) => void,
   most: number,
 ): DraftPhotoActions {
   const { t } = useTranslation();
-  const [preparing, setPreparing] = useState(0);
-  // Several uploads may finish between two renders.
+  // The picker answers long after the render that opened it.
   const latest = useRef(photos);
   useEffect(() => void (latest.current = photos), [photos]);
+
+  const isKept = ({ key }: DraftPhoto): boolean => latest.current.some((each) => each.key === key);
+  const staying = (): DraftPhoto[] => (most === 1 ? [] : latest.current);
+  const unreadable = (): undefined => void showProblem(t('photos.unreadable'));
 
   function change(next: DraftPhoto[]): void {
     latest.current = next;
     onChange(next);
   }
 
-  /** A photo that was taken out meanwhile neither changes the form nor reports a failure. */
-  function upload(photo: DraftPhoto): Promise<void> {
-    const { key } = photo;
-    const isKept = (): boolean => latest.current.some((each) => each.key === key);
-    return uploadPhoto(photo).then(
-      (uploaded) => {
-        if (isKept()) change(latest.current.map((each) => (each.key === key ? { key, uploaded } : each)));
-      },
-      (error: unknown) => {
-        if (isKept()) showFailure(error);
-      },
-    );
+  function remove({ key }: DraftPhoto): void {
+    change(latest.current.filter((each) => each.key !== key));
   }
 
-  // An upload goes on when its form is closed, and the draft learns of its end when the form opens again.
-  const followUploads = useEffectEvent(() =>
-    photos
-      .filter(hasStartedUploading)
-      .filter(({ uploaded }) => !uploaded)
-      .forEach(upload),
-  );
-  useEffect(() => followUploads(), []);
+  async function upload(photo: DraftPhoto): Promise<void> {
+    await uploadPhoto(photo).catch((error: unknown) => isKept(photo) && showFailure(error));
+  }
 
-  async function chooseAndShrink(): Promise<void> {
+  async function take(uri: string): Promise<void> {
+    const photo = { key: randomId() };
+    const shrinking = addPhoto(photo.key, uri);
+    change([...staying(), photo]);
+    if (!(await shrinking.catch(unreadable))) remove(photo);
+    else if (isKept(photo)) await upload(photo);
+    else forgetPhoto(photo.key);
+  }
+
+  async function add(): Promise<void> {
     // A browser's picker throws on a file that is no image.
-    const unreadable = (): undefined => void showProblem(t('photos.unreadable'));
-    const room = most - photos.length - preparing;
-    const uris = (await choosePhotos(room).catch(unreadable)) ?? [];
+    const uris = (await choosePhotos(most - staying().length).catch(unreadable)) ?? [];
+    const room = most - staying().length;
     if (uris.length > room) showProblem(t('photos.tooMany', { count: most }));
-    const fitting = uris.slice(0, room);
-    setPreparing((count) => count + fitting.length);
-    for (const uri of fitting) {
-      const localUri = await shrinkPhoto(uri).catch(unreadable);
-      setPreparing((count) => count - 1);
-      if (!localUri) continue;
-      const photo = { key: randomId(), localUri };
-      change([...latest.current, photo]);
-      void upload(photo);
-    }
+    await Promise.all(uris.slice(0, room).map(take));
   }
 
-  return {
-    preparing,
-    add: () => expectPhotos(chooseAndShrink()),
-    upload,
-    remove: ({ key }) => change(latest.current.filter((each) => each.key !== key)),
-  };
+  return { add, upload, remove };
 }

@@ -53,7 +53,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
 }: FormOptions<Values, Output>): DraftedForm<Values, Output> {
   const { t } = useTranslation();
   const [stored] = useState(() => (draftKey ? useDrafts.getState()[draftKey] : undefined));
-  const clientId = useRef(stored?.clientId ?? randomId());
+  const clientId = useRef(randomId());
   const submitting = useRef(false);
   const [busy, setBusy] = useState(false);
   const touched = useRef(stored !== undefined);
@@ -84,7 +84,7 @@ export function useDraftedForm<Values extends FieldValues, Output>({
         before = { ...values };
         touched.current = true;
         setFailure(null);
-        if (draftKey) saveDraft(draftKey, { values, clientId: clientId.current });
+        if (draftKey) saveDraft(draftKey, { values, attempt: null });
       },
     });
   }, [subscribe, getValues, draftKey, isSameItem]);

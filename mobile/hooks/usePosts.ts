@@ -2,7 +2,6 @@ import { commentApi, limits, postApi, type Post, type PostComment, type Sent } f
 import { useEffect, useMemo, useState } from 'react';
 import { keyOf, queryClient, type Pages } from '@/lib/api/query-client';
 import { cachedPost, dropPost, replacePost } from '@/lib/feed/post-cache';
-import { showOwnPost } from '@/lib/stores/feed-filter.store';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
 import { useResident } from './useMe';
 
@@ -80,7 +79,7 @@ export function usePost(id: string): Resource<typeof postApi.get> {
 }
 
 export function useCreatePost(): Write<typeof postApi.create> {
-  return useWrite(postApi.create, { refreshes: ['posts', 'tags'], onDone: showOwnPost });
+  return useWrite(postApi.create, { refreshes: ['posts', 'tags'] });
 }
 
 export function useEditPost(): Write<typeof postApi.edit> {

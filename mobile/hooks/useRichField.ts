@@ -1,15 +1,16 @@
 import type { RichText } from '@estate/contract';
 import { useMemo } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { useField, type FormControl } from './useField';
 import { useMentionEditor, type MentionEditor } from './useMentionEditor';
 
 /** A mention editor over a form's `text` and `mentions`. */
-export function useRichField<Values extends RichText, Output>(
-  form: Control<Values, unknown, Output>,
+export function useRichField<Values extends RichText>(
+  form: FormControl<Values>,
   threadIds?: readonly string[],
 ): { editor: MentionEditor; error: string | undefined } {
   const control = form as unknown as Control<RichText>;
-  const text = useController({ control, name: 'text' });
+  const text = useField(control, 'text');
   const mentions = useController({ control, name: 'mentions' });
   const value = useMemo(
     () => ({ text: text.field.value, mentions: mentions.field.value }),
@@ -21,5 +22,5 @@ export function useRichField<Values extends RichText, Output>(
     text.field.onChange(next.text);
   }
 
-  return { editor: useMentionEditor(value, change, threadIds), error: text.fieldState.error?.message };
+  return { editor: useMentionEditor(value, change, threadIds), error: text.error };
 }

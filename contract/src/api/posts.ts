@@ -7,6 +7,7 @@ import { hasSoundRanges, splitAtMentions, type RichText } from '../rules/rich-te
 import { countCharacters } from '../rules/text';
 import { personSchema } from './people';
 import { photoSchema, photoUrl } from './uploads';
+import { version } from './writes';
 
 export const postRefusals = {
   mention_not_member: [400, 'Someone you mention is not a member of the estate. Remove the mention'],
@@ -39,6 +40,7 @@ const writingFields = {
   createdAt: time,
   editedAt: time.nullable(),
   editedByAdmin: z.boolean(),
+  version,
 };
 
 const postCountsSchema = z.object({
@@ -141,7 +143,7 @@ export const postApi = {
   get: endpoint('GET /posts/:id', 'member', { summary: 'One post', output: postSchema }),
   edit: endpoint('PATCH /posts/:id', 'member', {
     summary: 'Edit a post, as its author or an admin. New text replaces the mentions too',
-    input: revisedPostFields.partial().superRefine(checkRevision(limits.postText)),
+    input: revisedPostFields.extend({ version }).partial().superRefine(checkRevision(limits.postText)),
     output: postSchema,
   }),
   remove: endpoint('DELETE /posts/:id', 'member', { summary: 'Delete a post, as its author or an admin' }),
@@ -181,10 +183,11 @@ export const commentApi = {
     example: { text: 'I have a ladder you can borrow' },
     output: commentSchema,
   }),
+  get: endpoint('GET /comments/:id', 'member', { summary: 'One comment', output: commentSchema }),
   edit: endpoint('PATCH /comments/:id', 'member', {
     summary: 'Edit a comment, as its author or an admin',
     input: z
-      .object({ ...commentFields, text: revisedText(limits.commentText) })
+      .object({ ...commentFields, text: revisedText(limits.commentText), version: version.optional() })
       .superRefine(checkRevision(limits.commentText)),
     example: { text: 'I have two ladders' },
     output: commentSchema,

@@ -1,5 +1,6 @@
 import { act, cleanupAsync, configure, getMockContext, renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/query-client';
+import { closeForms } from '@/lib/forms/open-forms';
 import { endSession, startSession } from '@/lib/session/lifecycle';
 import { closePersonalStorage } from '@/lib/session/personal-storage';
 import { useConnection } from '@/lib/stores/connection.store';
@@ -35,6 +36,7 @@ afterEach(async () => {
 /** Starts the app from cold, with whatever it has stored. */
 export async function launch(initialUrl = '/') {
   await cleanupAsync();
+  closeForms();
   closePersonalStorage();
   queryClient.clear();
   useDrafts.setState({}, true);

@@ -12,7 +12,7 @@ import { PortraitField, type Portrait } from '@/components/profile/PortraitField
 import { useWrite } from '@/hooks/useApi';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
-import { uploadPhoto } from '@/lib/photos/upload';
+import { uploadPhoto } from '@/lib/photos/draft-photos';
 import { showToast } from '@/lib/utils/toast';
 
 const schema = z.object({

@@ -55,7 +55,7 @@ export default function CreateEstateRoute(): ReactNode {
   }
 
   async function finish(): Promise<void> {
-    await form.submit(create.send)();
+    await form.submit((input) => create.send(input))();
     if (FIRST_STEP.some((name) => form.getFieldState(name).invalid)) setIsLastStep(false);
   }
 

@@ -1,33 +1,47 @@
-import { links } from '@estate/contract';
+import { links, postApi, type Post } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostEditor } from '@/components/feed/PostEditor';
+import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Loaded } from '@/components/shared/Loaded';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useResident } from '@/hooks/useMe';
 import { useEditPost, usePost } from '@/hooks/usePosts';
-import { valuesOf } from '@/lib/feed/post-form';
+import { request } from '@/lib/api/http';
+import { describePost, postFormSchema, valuesOf } from '@/lib/feed/post-form';
+
+function EditPost({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useResident();
+  const edit = useEditPost();
+  const { id } = post;
+  const form = useEditForm({
+    schema: postFormSchema,
+    item: post,
+    toValues: valuesOf,
+    together: ['text', 'mentions'],
+    describe: describePost,
+    reload: () => request(postApi.get, { id }),
+    save: (changes, { photoUrls, signal }) => edit.send({ ...changes, photoUrls, id }, { signal }),
+  });
+  return (
+    <PostEditor
+      form={form}
+      addsPhotos={post.author.id === user.id}
+      action={t('common.save')}
+      onSaved={() => goBack('/')}
+    />
+  );
+}
 
 export default function EditPostRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { user } = useResident();
-  const edit = useEditPost();
   return (
     <StackScreen title={t('editor.editTitle')} list={links.post(id)}>
-      <Loaded query={usePost(id)}>
-        {(post) => (
-          <PostEditor
-            draftKey={`post:${id}`}
-            defaults={valuesOf(post)}
-            addsPhotos={post.author.id === user.id}
-            action={t('common.save')}
-            onSave={(draft) => edit.send({ ...draft, id }).then(() => goBack('/'))}
-          />
-        )}
-      </Loaded>
+      <LoadedForEditing query={usePost(id)}>{(post) => <EditPost post={post} />}</LoadedForEditing>
     </StackScreen>
   );
 }

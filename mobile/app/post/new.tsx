@@ -1,34 +1,33 @@
-import type { postApi, Received } from '@estate/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostEditor } from '@/components/feed/PostEditor';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { useCreatePost, useEditPost } from '@/hooks/usePosts';
-import { BLANK_POST, differsFrom } from '@/lib/feed/post-form';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { useCreatePost } from '@/hooks/usePosts';
+import { BLANK_POST, postFormSchema } from '@/lib/feed/post-form';
+import { showOwnPost } from '@/lib/stores/feed-filter.store';
+
+function openFeed(): void {
+  showOwnPost();
+  router.dismissTo('/');
+}
 
 /** With `announce`, it starts as an important announcement. */
 export default function NewPostRoute(): ReactNode {
   const { t } = useTranslation();
   const { announce } = useLocalSearchParams<{ announce?: string }>();
   const create = useCreatePost();
-  const edit = useEditPost();
-
-  async function publish(draft: Received<typeof postApi.create>): Promise<void> {
-    const post = await create.send(draft);
-    // An earlier try that seemed to fail may have been stored, before the draft was changed.
-    if (differsFrom(post, draft)) await edit.send({ ...draft, id: post.id });
-    router.dismissTo('/');
-  }
-
+  const form = useCreateForm({
+    kind: 'post',
+    schema: postFormSchema,
+    draftKey: announce ? 'announcement' : 'post',
+    blank: announce ? { ...BLANK_POST, category: 'announcement', important: true } : BLANK_POST,
+    send: (post, { photoUrls, signal }) => create.send({ ...post, photoUrls }, { signal }),
+  });
   return (
     <StackScreen title={t('feed.newPost')} list="/">
-      <PostEditor
-        draftKey={announce ? 'announcement' : 'post'}
-        defaults={announce ? { ...BLANK_POST, category: 'announcement', important: true } : BLANK_POST}
-        action={t('editor.post')}
-        onSave={publish}
-      />
+      <PostEditor form={form} action={t('editor.post')} onSaved={openFeed} />
     </StackScreen>
   );
 }

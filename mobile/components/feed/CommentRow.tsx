@@ -21,8 +21,9 @@ import { confirm } from '@/lib/utils/confirm';
 interface CommentRowProps {
   comment: PostComment;
   highlighted: boolean;
-  onReply(): void;
-  onEdit(): void;
+  /** Left out while an edit has the field. */
+  onReply?(): void;
+  onEdit?(): void;
 }
 
 export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRowProps): ReactNode {
@@ -57,13 +58,14 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
           icon={Reply}
           size={18}
           label={t('comments.replyTo', { name: author.displayName })}
-          onPress={onReply}
+          disabled={!onReply}
+          onPress={() => onReply?.()}
         />
         <MenuButton
           title={t('comments.one')}
           label={t('comments.actions')}
           actions={[
-            mayChange && { label: t('common.edit'), icon: Pencil, onPress: onEdit },
+            mayChange && onEdit !== undefined && { label: t('common.edit'), icon: Pencil, onPress: onEdit },
             author.id !== user.id && reportAction('comment', id),
             mayChange && {
               label: t('common.delete'),

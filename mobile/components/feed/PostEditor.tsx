@@ -1,21 +1,20 @@
-import { limits, postCategories, type postApi, type Received } from '@estate/contract';
+import { limits, postCategories } from '@estate/contract';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardDraft } from '@/components/forms/DiscardDraft';
-import { FormChips, FormToggle, type FormControl } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { FormChips, FormToggle } from '@/components/forms/Fields';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { MentionInput } from '@/components/mentions/MentionInput';
 import { MentionPicker } from '@/components/mentions/MentionPicker';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { CharacterCount } from '@/components/shared/CharacterCount';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import type { FormControl } from '@/hooks/useField';
 import { useResident } from '@/hooks/useMe';
 import { useRichField } from '@/hooks/useRichField';
-import { isSameWriting, postFormSchema, type PostValues } from '@/lib/feed/post-form';
-import { uploadedUrls } from '@/lib/photos/upload';
+import type { FormStatus } from '@/hooks/useRunningForm';
+import type { PostValues } from '@/lib/feed/post-form';
 
 interface PostOptionsProps {
   control: FormControl<PostValues>;
@@ -27,7 +26,10 @@ const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptio
   const { t } = useTranslation();
   const { isAdmin } = useResident();
   const isAnnouncement = useWatch({ control, name: 'category' }) === 'announcement';
-  const categories = postCategories.filter((category) => isAdmin || category !== 'announcement');
+  // A former admin's draft may still be an announcement, and they must see that to change it.
+  const categories = postCategories.filter(
+    (category) => isAdmin || isAnnouncement || category !== 'announcement',
+  );
   return (
     <>
       <FormChips
@@ -50,33 +52,19 @@ const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptio
 });
 
 interface PostEditorProps {
-  draftKey: string;
-  defaults: PostValues;
+  form: FormStatus & { control: FormControl<PostValues> };
   action: string;
   /** False for an admin who edits a resident's post. */
   addsPhotos?: boolean;
-  onSave(post: Received<typeof postApi.create>): Promise<void>;
+  onSaved(): void;
 }
 
-export function PostEditor({
-  draftKey,
-  defaults,
-  action,
-  addsPhotos = true,
-  onSave,
-}: PostEditorProps): ReactNode {
+export function PostEditor({ form, action, addsPhotos = true, onSaved }: PostEditorProps): ReactNode {
   const { t } = useTranslation();
-  const form = useDraftedForm({ schema: postFormSchema, defaults, draftKey, isSameItem: isSameWriting });
-  const { control } = form;
-  const { editor, error } = useRichField(control);
-
-  const save = form.submit(async ({ photos, ...post }, clientId) =>
-    onSave({ ...post, clientId, photoUrls: await uploadedUrls(photos) }),
-  );
-
+  const { editor, error } = useRichField(form.control);
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <FieldFrame error={error}>
           <MentionInput
             editor={editor}
@@ -88,11 +76,10 @@ export function PostEditor({
           />
           <CharacterCount text={editor.value.text} limit={limits.postText} />
         </FieldFrame>
-        <PostOptions control={control} addsPhotos={addsPhotos} />
-        <DiscardDraft draftKey={draftKey} onDiscard={form.startOver} />
-      </ScrollBody>
-      <MentionPicker editor={editor} />
-      <SubmitBar form={form} label={action} onPress={save} />
+        <PostOptions control={form.control} addsPhotos={addsPhotos} />
+      </FormBody>
+      {!form.busy && <MentionPicker editor={editor} />}
+      <FormBar form={form} label={action} onSaved={onSaved} />
     </>
   );
 }

@@ -1,12 +1,13 @@
 import type { Post, PostComment } from '@estate/contract';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { goBack } from '@/components/layout/Headers';
 import { PagedList } from '@/components/shared/PagedList';
 import { AppText } from '@/components/ui/AppText';
 import { useComments } from '@/hooks/usePosts';
-import { CommentComposer, type CommentTarget } from './CommentComposer';
+import { CommentComposer, type Composer } from './CommentComposer';
+import { CommentEditor } from './CommentEditor';
 import { CommentRow } from './CommentRow';
 import { PostCard } from './PostCard';
 
@@ -17,7 +18,8 @@ const LAYOUT_PAUSE = 80;
 export function PostThread({ post, commentId }: { post: Post; commentId?: string }): ReactNode {
   const { t } = useTranslation();
   const [soughtId, setSoughtId] = useState(commentId);
-  const [target, setTarget] = useState<CommentTarget | null>(null);
+  const [edited, setEdited] = useState<PostComment | null>(null);
+  const composer = useRef<Composer>(null);
   const comments = useComments(post.id, soughtId);
   const threadIds = useMemo(
     () =>
@@ -31,14 +33,16 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
   const list = useRef<FlatList<PostComment>>(null);
   const soughtIndex = comments.items.findIndex(({ id }) => id === soughtId);
   const [misses, setMisses] = useState(0);
+  const scrollToSought = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: soughtIndex, viewPosition: 0.5, animated: false }),
+  );
+  // It scrolls when the comment arrives, and not again when later ones move it.
+  const arrivedId = soughtIndex < 0 ? undefined : soughtId;
   useEffect(() => {
-    if (soughtIndex < 0) return;
-    const timer = setTimeout(
-      () => list.current?.scrollToIndex({ index: soughtIndex, viewPosition: 0.5, animated: false }),
-      LAYOUT_PAUSE,
-    );
+    if (!arrivedId) return;
+    const timer = setTimeout(() => scrollToSought(), LAYOUT_PAUSE);
     return () => clearTimeout(timer);
-  }, [soughtIndex, misses]);
+  }, [arrivedId, misses]);
 
   return (
     <>
@@ -65,21 +69,16 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
           <CommentRow
             comment={comment}
             highlighted={comment.id === soughtId}
-            onReply={() => setTarget({ act: 'reply', comment })}
-            onEdit={() => setTarget({ act: 'edit', comment })}
+            onReply={edited ? undefined : () => composer.current?.replyTo(comment)}
+            onEdit={edited ? undefined : () => setEdited(comment)}
           />
         )}
       />
-      <CommentComposer
-        key={target?.act === 'edit' ? target.comment.id : 'new'}
-        postId={post.id}
-        threadIds={threadIds}
-        target={target}
-        onDone={(sent) => {
-          setTarget(null);
-          if (sent) setSoughtId(sent.id);
-        }}
-      />
+      {edited ? (
+        <CommentEditor comment={edited} threadIds={threadIds} onClose={() => setEdited(null)} />
+      ) : (
+        <CommentComposer ref={composer} postId={post.id} threadIds={threadIds} onSent={setSoughtId} />
+      )}
     </>
   );
 }

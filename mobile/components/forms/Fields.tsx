@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
 import type { Choice } from '@/components/ui/Segments';
@@ -7,10 +7,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { TimeFieldProps } from '@/components/ui/time-field';
 import { TimeField } from '@/components/ui/TimeField';
 import { ToggleRow, type ToggleRowProps } from '@/components/ui/ToggleRow';
-
-/** Any form with these values, whatever it turns them into. */
-// eslint-disable-next-line @typescript-eslint/no-explicit-any
-export type FormControl<Values extends FieldValues> = Control<Values, unknown, any>;
+import { useField, type FormControl } from '@/hooks/useField';
 
 export interface Bound<Values extends FieldValues> {
   control: FormControl<Values>;
@@ -22,17 +19,10 @@ export function FormText<Values extends FieldValues>({
   name,
   ...props
 }: Bound<Values> & TextFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, error } = useField(control, name);
   const { ref, value, onChange, onBlur } = field;
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
+    <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error} {...props} />
   );
 }
 
@@ -50,10 +40,8 @@ export function FormTime<Values extends FieldValues>({
   name,
   ...props
 }: Bound<Values> & Omit<TimeFieldProps, 'value' | 'onChange'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TimeField value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />
-  );
+  const { field, error } = useField(control, name);
+  return <TimeField value={field.value} onChange={field.onChange} error={error} {...props} />;
 }
 
 interface FormChipsProps<Values extends FieldValues> extends Bound<Values>, FieldFrameProps {
@@ -68,13 +56,13 @@ export function FormChips<Values extends FieldValues>({
   choices,
   ...frame
 }: FormChipsProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, error } = useField(control, name);
   const several = Array.isArray(field.value);
   const chosen: unknown[] = several ? field.value : [field.value];
   const toggled = (value: unknown): unknown[] =>
     choices.map((choice) => choice.value).filter((each) => (each === value) !== chosen.includes(each));
   return (
-    <FieldFrame error={fieldState.error?.message} {...frame}>
+    <FieldFrame error={error} {...frame}>
       <ChipGroup label={frame.label}>
         {choices.map(({ value, label }) => (
           <ChoiceChip

@@ -43,7 +43,7 @@ export function JoinForm({ estate: { code, estateName, buildings } }: { estate: 
         />
         <UnitField control={control} name="unit" />
       </ScrollBody>
-      <SubmitBar form={form} label={t('join.ask')} onPress={form.submit(join.send)} />
+      <SubmitBar form={form} label={t('join.ask')} onPress={form.submit((input) => join.send(input))} />
     </>
   );
 }

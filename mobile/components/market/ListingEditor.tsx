@@ -15,7 +15,7 @@ import {
   type ListingValues,
 } from '@/lib/market/listing-form';
 import { listingCategories, formatCategory } from '@/lib/market/format';
-import { uploadedUrls } from '@/lib/photos/upload';
+import { uploadPhoto } from '@/lib/photos/draft-photos';
 
 interface ListingEditorProps {
   draftKey: string;
@@ -33,7 +33,11 @@ export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEdi
   const categories = [...new Set([...listingCategories, defaults.category])];
 
   const save = form.submit(async ({ photos, ...listing }, clientId) =>
-    onSave({ ...listing, clientId, photoUrls: await uploadedUrls(photos) }),
+    onSave({
+      ...listing,
+      clientId,
+      photoUrls: (await Promise.all(photos.map(uploadPhoto))).map(({ url }) => url),
+    }),
   );
 
   return (

@@ -3,11 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText, type FormControl } from '@/components/forms/Fields';
+import { FormText } from '@/components/forms/Fields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Flex';
+import type { FormControl } from '@/hooks/useField';
 import type { SpotChoice, SpotValues } from '@/lib/parking/forms';
 import { SPOT_FEATURES } from './SpotFacts';
 

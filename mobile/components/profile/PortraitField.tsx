@@ -6,9 +6,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
-import { choosePhotos, shrinkPhoto } from '@/lib/device/photo-library';
+import { choosePhotos } from '@/lib/device/photo-library';
 import { randomId } from '@/lib/device/random-id';
 import { expectPhotos } from '@/lib/photos/arrivals';
+import { addPhoto } from '@/lib/photos/draft-photos';
 import { showProblem } from '@/lib/utils/toast';
 
 /** What becomes of the profile photo on saving. */
@@ -29,7 +30,8 @@ export function PortraitField({ value, onChange }: PortraitFieldProps): ReactNod
 
   async function choose(): Promise<void> {
     const [uri] = await choosePhotos(1);
-    if (uri) onChange({ key: randomId(), localUri: await shrinkPhoto(uri) });
+    const key = randomId();
+    if (uri) onChange({ key, localUri: await addPhoto(key, uri) });
   }
 
   return (

@@ -16,7 +16,7 @@ export function ConfirmHost(): ReactNode {
   const screen = usePathname();
   useEffect(() => () => useOpenQuestion.getState().open?.answer(false), [screen]);
   if (!question) return null;
-  const { title, body, action, destructive, answer } = question;
+  const { title, body, action, decline = t('common.notNow'), destructive, answer } = question;
   return (
     <Overlay label={title} place="center" onClose={() => answer(false)}>
       <Card style={{ width: '88%', maxWidth: 400, maxHeight: '80%' }}>
@@ -27,7 +27,7 @@ export function ConfirmHost(): ReactNode {
           </ScrollView>
         ) : null}
         <Row wrap>
-          <ActionButton grow compact look="quiet" label={t('common.notNow')} onPress={() => answer(false)} />
+          <ActionButton grow compact look="quiet" label={decline} onPress={() => answer(false)} />
           <ActionButton
             grow
             compact

@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useStyles } from '@/lib/theme';
 import { fieldSheets } from './FieldFrame';
+import { Locked } from './Locked';
 
 interface GrowingInputProps extends TextInputProps {
   label: string;
@@ -39,6 +40,7 @@ export function GrowingInput({
       <TextInput
         multiline
         aria-label={label}
+        readOnly={use(Locked)}
         scrollEnabled={false}
         placeholderTextColor={faint}
         maxFontSizeMultiplier={2}

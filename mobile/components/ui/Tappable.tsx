@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
+import { Locked } from './Locked';
 import { useSingleTap } from './useSingleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -21,10 +22,11 @@ export function Tappable({
   ...pressable
 }: TappableProps): ReactNode {
   const tap = useSingleTap(onPress, repeats);
+  const isLocked = use(Locked);
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      disabled={disabled || isLocked}
       onPress={tap}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressable}

@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette, useStyles } from '@/lib/theme';
 import { FieldFrame, fieldSheets, type FieldFrameProps } from './FieldFrame';
+import { Locked } from './Locked';
 
 export interface TextFieldProps extends TextInputProps, FieldFrameProps {
   label: string;
@@ -15,6 +16,7 @@ export function TextField({ label, hint, error, grow, ...input }: TextFieldProps
     <FieldFrame label={label} hint={hint} error={error} grow={grow}>
       <TextInput
         aria-label={label}
+        readOnly={use(Locked)}
         placeholderTextColor={faint}
         maxFontSizeMultiplier={2}
         style={[styles.box, styles.text, input.multiline && styles.tall, Boolean(error) && styles.wrong]}

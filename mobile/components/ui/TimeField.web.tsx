@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { corners, typeScale } from '@/constants/theme';
 import { useIsDark, usePalette } from '@/lib/theme';
 import { wall } from '@/lib/time/wall-clock';
 import { formatClock } from '@/lib/time/format';
 import { FieldFrame } from './FieldFrame';
+import { Locked } from './Locked';
 import type { TimeFieldProps } from './time-field';
 
 const INPUT_TYPES = { datetime: 'datetime-local', date: 'date', time: 'time' };
@@ -34,6 +35,7 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
       <input
         type={INPUT_TYPES[mode]}
         aria-label={frame.label}
+        readOnly={use(Locked)}
         value={unfinished ?? value}
         onChange={({ target }) => type(target.value)}
         onBlur={() => setUnfinished(null)}

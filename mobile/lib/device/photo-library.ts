@@ -1,7 +1,6 @@
 import { limits } from '@estate/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 /** The system's picker needs no permission. It may return more than `most`, since a browser ignores the limit. */
 export async function choosePhotos(most: number): Promise<string[]> {
@@ -14,7 +13,7 @@ export async function choosePhotos(most: number): Promise<string[]> {
   return assets?.map(({ uri }) => uri) ?? [];
 }
 
-/** An upright JPEG within the size limit, whatever the original was, at a URI that outlasts a restart. */
+/** An upright JPEG within the size limit, whatever the original was. */
 export async function shrinkPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
@@ -24,10 +23,8 @@ export async function shrinkPhoto(uri: string): Promise<string> {
     image.release();
     image = await context.renderAsync();
   }
-  // A browser's own URI ends with the page.
-  const inline = Platform.OS === 'web';
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: inline });
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
   image.release();
   context.release();
-  return inline ? `data:image/jpeg;base64,${saved.base64}` : saved.uri;
+  return saved.uri;
 }

@@ -1,13 +1,7 @@
-import {
-  revisedPostInput,
-  type postApi,
-  type Post,
-  type PostCategory,
-  type Received,
-  type RichText,
-} from '@estate/contract';
+import { revisedPostInput, type Post, type PostCategory, type RichText } from '@estate/contract';
+import { t } from 'i18next';
 import { z } from 'zod';
-import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/upload';
+import { asDraftPhoto, type DraftPhoto } from '@/lib/photos/form-photos';
 
 export interface PostValues extends RichText {
   category: PostCategory;
@@ -27,27 +21,20 @@ export function valuesOf({ text, mentions, category, important, photos }: Post):
   return { text, mentions, category, important, photos: photos.map(asDraftPhoto) };
 }
 
-const withPhotos = revisedPostInput.safeExtend({ photos: draftPhotosSchema });
+export function describePost({ text, category, important, photos }: PostValues): [string, string][] {
+  return [
+    [t('editor.text'), text],
+    [t('editor.category'), t(`feed.categories.${category}`)],
+    [t('editor.important'), t(important ? 'forms.on' : 'forms.off')],
+    [t('photos.label'), t('photos.count', { count: photos.length })],
+  ];
+}
 
 export const postFormSchema = z
   .custom<PostValues>()
-  .transform((values): z.input<typeof withPhotos> => ({
+  .transform((values): z.input<typeof revisedPostInput> => ({
     ...values,
     photoUrls: [],
     important: values.important && values.category === 'announcement',
   }))
-  .pipe(withPhotos);
-
-export function differsFrom(post: Post, draft: Received<typeof postApi.create>): boolean {
-  const gist = ({ text, category, important, photoUrls }: typeof draft): string =>
-    JSON.stringify([text.trim(), category, important, photoUrls]);
-  return gist(post) !== gist(draft);
-}
-
-const TELLING_LENGTH = 3;
-
-/** Whether a change corrects a text, in place of starting another. */
-export function isSameWriting({ text: before }: RichText, { text: after }: RichText): boolean {
-  if (after.length < TELLING_LENGTH) return before === after;
-  return before.startsWith(after.slice(0, TELLING_LENGTH)) || before.endsWith(after.slice(-TELLING_LENGTH));
-}
+  .pipe(revisedPostInput);

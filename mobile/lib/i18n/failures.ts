@@ -3,7 +3,14 @@ import { t } from 'i18next';
 import type { z } from 'zod';
 import { ApiFailure } from '@/lib/api/http';
 
+/** A failure on the device whose message is already meant for the person. */
+export class ExplainedFailure extends Error {}
+
+/** The person answered a question with no. There is nothing to report. */
+export class Declined extends Error {}
+
 export function formatFailure(error: unknown): string {
+  if (error instanceof ExplainedFailure) return error.message;
   if (!(error instanceof ApiFailure)) return t('common.unexpected');
   const { problems = {}, values } = error.details;
   const [problem] = Object.values(problems);

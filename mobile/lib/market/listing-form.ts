@@ -7,7 +7,7 @@ import {
   type Received,
 } from '@estate/contract';
 import { z } from 'zod';
-import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/upload';
+import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/form-photos';
 import { failField } from '@/lib/utils/form-schemas';
 
 export type ListingDraft = Received<typeof listingApi.create>;

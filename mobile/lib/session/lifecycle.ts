@@ -4,6 +4,9 @@ import { forgetStoredCache, restoreCache, storeCacheNow } from '@/lib/api/persis
 import { keyOf, queryClient } from '@/lib/api/query-client';
 import { forgetSeenPhotos } from '@/lib/device/image-cache';
 import { vault } from '@/lib/device/vault';
+import { closeForms } from '@/lib/forms/open-forms';
+import { forgetPhotosExcept } from '@/lib/photos/draft-photos';
+import { photosIn } from '@/lib/photos/form-photos';
 import { useDrafts } from '@/lib/stores/drafts.store';
 import { resetFeedFilter } from '@/lib/stores/feed-filter.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
@@ -21,6 +24,7 @@ const UNREVOKED = 'unrevoked';
 let current: StoredSession | null = null;
 
 function clearStores(): void {
+  closeForms();
   closePersonalStorage();
   useDrafts.setState({}, true);
   useOutbox.setState({ unsent: [], sending: [] });
@@ -32,6 +36,7 @@ async function open(session: StoredSession): Promise<void> {
   await vault.write(SESSION, JSON.stringify(session));
   await openPersonalStorage(session.userId, session.estateId);
   await Promise.all([restoreCache(), useDrafts.persist.rehydrate(), useOutbox.persist.rehydrate()]);
+  void forgetPhotosExcept(Object.values(useDrafts.getState()).flatMap(({ values }) => photosIn(values)));
 }
 
 async function revokeLeftover(): Promise<void> {
@@ -89,6 +94,6 @@ onSessionExpired(() => void closeSession());
 export async function endSession(): Promise<void> {
   if (current) await vault.write(UNREVOKED, current.token);
   await closeSession();
-  await eraseOtherPersonalData();
+  await Promise.all([eraseOtherPersonalData(), forgetPhotosExcept([])]);
   await revokeLeftover();
 }

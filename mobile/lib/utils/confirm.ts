@@ -5,6 +5,8 @@ export interface Question {
   body?: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** The label of the button that does not. */
+  decline?: string;
   destructive?: boolean;
 }
 

@@ -4,6 +4,7 @@ import { transact, type MemberContext, type MemberTx } from '../../platform/cont
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
+import { nextVersion } from '../../platform/preconditions';
 import { emitToEstate } from '../../platform/realtime/realtime';
 import { notify, retractNotices, reviseNotices } from '../../shared/notifications/notify';
 import { withoutBlockersOf } from '../../shared/people/blocks';
@@ -73,6 +74,7 @@ export async function createComment(
       createdAt: tx.now,
       editedAt: null,
       editedByAdmin: 0,
+      version: 1,
     };
     await tx.db.insertInto('comments').values(comment).execute();
     await recount(tx, post, 1);
@@ -98,10 +100,11 @@ export function editComment(
 ): Promise<PostComment> {
   return transact(ctx, async (tx) => {
     const { post, comment: before } = await lockComment(tx, input.id);
+    const version = nextVersion(before, input.version);
     const { body, newlyMentioned } = checkText(tx, input, before.body);
     if (body === before.body) return describeComment(before, tx.estate);
 
-    const edit = { body, editedAt: tx.now, editedByAdmin: toFlag(tx.userId !== before.authorId) };
+    const edit = { body, version, editedAt: tx.now, editedByAdmin: toFlag(tx.userId !== before.authorId) };
     const comment = { ...before, ...edit };
     await tx.db.updateTable('comments').set(edit).where('id', '=', comment.id).execute();
     await reviseNotices(tx, comment.id, body, newlyMentioned);

@@ -23,6 +23,7 @@ export function describeComment(row: CommentRow, estate: EstateView, shown = row
     createdAt: estate.zone.format(row.createdAt),
     editedAt: shown && row.editedAt !== null ? estate.zone.format(row.editedAt) : null,
     editedByAdmin: shown && row.editedByAdmin === 1,
+    version: row.version,
   };
 }
 

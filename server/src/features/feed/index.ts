@@ -1,9 +1,10 @@
 import { commentApi, links, postApi } from '@estate/contract';
+import { found } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { readText } from '../../shared/people/stored-text';
 import { createComment, editComment, findComment, removeComment } from './comment-writing';
-import { listComments } from './comments';
+import { describeComment, listComments } from './comments';
 import { announcePost, spreadPost } from './post-notices';
 import { createPost, editPost, removePost, resolvePost } from './post-writing';
 import { findPost, getPost, listImportant, listPosts } from './posts';
@@ -25,6 +26,9 @@ export const feed: Feature = {
     route(postApi.reactions, listReactions),
     route(commentApi.list, listComments),
     route(commentApi.create, createComment),
+    route(commentApi.get, async (ctx, { id }) =>
+      describeComment(found(await findComment(ctx, id)), ctx.estate),
+    ),
     route(commentApi.edit, editComment),
     route(commentApi.remove, (ctx, { id }) => removeComment(ctx, id)),
   ],

@@ -6,6 +6,7 @@ import { insertion } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
 import { invalidField, Refusal } from '../../platform/errors';
 import { enqueue } from '../../platform/jobs';
+import { nextVersion } from '../../platform/preconditions';
 import { emitToEstate } from '../../platform/realtime/realtime';
 import { retractNotices, reviseNotices } from '../../shared/notifications/notify';
 import { mentionedIn } from '../../shared/people/stored-text';
@@ -56,6 +57,7 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
       createdAt: tx.now,
       editedAt: null,
       editedByAdmin: 0,
+      version: 1,
     };
     await insertPost(tx, post);
     await indexText(tx, post);
@@ -85,6 +87,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
   await transact(ctx, async (tx) => {
     const before = await lockPost(tx, id);
     requireOwnerOrAdmin(tx, before.authorId);
+    const version = nextVersion(before, input.version);
     const category = input.category ?? before.category;
     const important = input.important ?? (before.important === 1 && category === 'announcement');
     checkStanding(tx, category, important);
@@ -111,6 +114,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
         resolved: isResolvable(category) ? before.resolved : 0,
         photoCount: photoCount ?? before.photoCount,
         editedAt: tx.now,
+        version,
         editedByAdmin: toFlag(tx.userId !== before.authorId),
       })
       .where('id', '=', id)

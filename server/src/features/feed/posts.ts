@@ -59,6 +59,7 @@ function describePost(row: ViewedRow, photos: Photo[], estate: EstateView): Post
     createdAt: estate.zone.format(row.createdAt),
     editedAt: row.editedAt === null ? null : estate.zone.format(row.editedAt),
     editedByAdmin: row.editedByAdmin === 1,
+    version: row.version,
   };
 }
 
@@ -148,7 +149,7 @@ const findRevisions = precompiled(postsMatching);
 const findPosts = precompiled((db, filter: PostFilter) =>
   postsMatching(db, filter)
     .select(['authorId', 'category', 'important', 'resolved', 'photoCount', 'commentCount', ...reactionKinds])
-    .select(['createdAt', 'editedAt', 'editedByAdmin', 'hashtags', 'body']),
+    .select(['createdAt', 'editedAt', 'editedByAdmin', 'version', 'hashtags', 'body']),
 );
 
 async function pageOfPosts(

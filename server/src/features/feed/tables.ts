@@ -1,7 +1,7 @@
 import type { PostCategory, ReactionKind } from '@estate/contract';
-import type { Flag } from '../../platform/database/tables';
+import type { Flag, Versioned } from '../../platform/database/tables';
 
-export interface WritingRow {
+export interface WritingRow extends Versioned {
   id: string;
   authorId: string;
   /** In the form that `storeText` gives. */

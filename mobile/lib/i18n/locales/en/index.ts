@@ -5,6 +5,7 @@ import { chat } from './chat';
 import { common, tabs, time } from './common';
 import { estate } from './estate';
 import { comments, editor, feed, mentions, neighbour, photos, report } from './feed';
+import { consequences, forms } from './forms';
 import { greetings } from './greetings';
 import { founding, join, signIn } from './joining';
 import { market } from './market';
@@ -22,6 +23,8 @@ export const en = {
   problems,
   refusals: { ...(refusalWords as Record<RefusalCode, string>), offline: "You're offline" },
   common,
+  forms,
+  consequences,
   tabs,
   time,
   signIn,

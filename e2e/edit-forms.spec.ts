@@ -1,0 +1,93 @@
+// Every edit form, against the first two rules of docs/forms.md.
+import { agree, button, cards, expect, field, tap, test, text } from './support/app';
+
+/**
+ * `make` stores an item whose `label` field holds "Stored", and gives who edits it, a screen to start from, how
+ * to get from there to the form, how to read the field's stored value, and how someone else changes it.
+ * `sends` lists all that a change of that field may send, beside the version. `values` replaces the three texts.
+ */
+const FORMS = [
+  {
+    name: 'a post',
+    label: 'Post text',
+    sends: ['text', 'mentions'],
+    async make({ admin, add }) {
+      const person = await add('Ola');
+      const { id } = await person.post('/posts', { text: 'Stored', category: 'help' });
+      return {
+        person,
+        start: `/post/${id}`,
+        async enter(page) {
+          await tap(page, 'More actions');
+          await tap(page, 'Edit');
+        },
+        read: async () => (await person.get(`/posts/${id}`)).text,
+        change: (text) => admin.patch(`/posts/${id}`, { text }),
+      };
+    },
+  },
+  {
+    name: 'a comment',
+    label: 'Write a comment',
+    save: 'Send comment',
+    sends: ['text', 'mentions'],
+    async make({ admin, add }) {
+      const person = await add('Ola');
+      const post = await admin.post('/posts', { text: 'Ladder?' });
+      const { id } = await person.post(`/posts/${post.id}/comments`, { text: 'Stored' });
+      return {
+        person,
+        start: '/',
+        async enter(page) {
+          await tap(page, '1 comment');
+          await tap(page, 'Comment actions');
+          await tap(page, 'Edit');
+        },
+        read: async () => (await person.get(`/comments/${id}`)).text,
+        change: (text) => admin.patch(`/comments/${id}`, { text }),
+      };
+    },
+  },
+];
+
+for (const { name, label, save = 'Save', sends, values = ['Stored', 'Mine', 'Theirs'], make } of FORMS) {
+  const [stored, mine, theirs] = values;
+
+  test(`editing ${name} asks before leaving, sends only its changes, and never overwrites another's`, async ({
+    estate,
+    open,
+  }) => {
+    const { person, start, enter, read, change } = await make(estate);
+    const page = await open(person, start);
+    const input = field(page, label);
+
+    for (const goBack of [() => tap(page, 'Back'), () => page.evaluate(() => history.back())]) {
+      await enter(page);
+      await expect(input).toHaveValue(stored);
+      await input.fill(mine);
+      await goBack();
+      await agree(page, 'Keep editing');
+      await expect(input).toHaveValue(mine);
+      await goBack();
+      await agree(page, 'Discard');
+      await expect(input).toBeHidden();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    }
+
+    await enter(page);
+    await expect(input).toHaveValue(stored);
+    await input.fill(mine);
+    await change(theirs);
+    await tap(page, save);
+    await expect(cards(page, 'their-changes')).toContainText(theirs);
+    await expect(input).toHaveValue(mine);
+    expect(await read()).toBe(theirs);
+
+    await tap(page, 'Keep my changes');
+    const sent = page.waitForRequest((request) => ['PUT', 'PATCH'].includes(request.method()));
+    await tap(page, save);
+    expect(Object.keys((await sent).postDataJSON()).sort()).toEqual([...sends, 'version'].sort());
+    await expect.poll(read).toBe(mine);
+    await expect(text(page, 'Discard your changes?').or(button(page, 'Keep my changes'))).toBeHidden();
+  });
+}

@@ -1,0 +1,36 @@
+import { commentApi, type PostComment } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditForm } from '@/hooks/useEditForm';
+import { useCommentWrite } from '@/hooks/usePosts';
+import { request } from '@/lib/api/http';
+import { commentEditSchema } from '@/lib/feed/comment-form';
+import { confirmDiscarding } from '@/lib/forms/leaving';
+import { CommentBar } from './CommentBar';
+
+interface CommentEditorProps {
+  comment: PostComment;
+  threadIds: string[];
+  onClose(): void;
+}
+
+export function CommentEditor({ comment, threadIds, onClose }: CommentEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const edit = useCommentWrite(commentApi.edit);
+  const { id } = comment;
+  const form = useEditForm({
+    schema: commentEditSchema,
+    item: comment,
+    toValues: ({ text, mentions }) => ({ text, mentions }),
+    together: ['text', 'mentions'],
+    describe: ({ text }) => [[t('comments.one'), text]],
+    reload: () => request(commentApi.get, { id }),
+    save: ({ text = '', ...changes }, sending) => edit.send({ ...changes, text, id }, sending),
+  });
+  const purpose = {
+    id,
+    text: t('comments.editing'),
+    onCancel: async () => (await confirmDiscarding(form)) && onClose(),
+  };
+  return <CommentBar form={form} threadIds={threadIds} purpose={purpose} onSaved={onClose} />;
+}

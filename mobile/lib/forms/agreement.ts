@@ -1,0 +1,38 @@
+import type { Consequence } from '@estate/contract';
+import { t } from 'i18next';
+import { ApiFailure } from '@/lib/api/http';
+import { Declined } from '@/lib/i18n/failures';
+import { formatWindow } from '@/lib/time/format';
+import { confirm, type Question } from '@/lib/utils/confirm';
+
+function formatConsequence({ effect, person, window }: Consequence): string {
+  return t(`consequences.${effect}`, { name: person?.displayName ?? '', time: formatWindow(window) });
+}
+
+export interface AgreementQuestion extends Question {
+  /** Said where it touches no one. Without it, such an act goes ahead unasked. */
+  ifNone?: string;
+}
+
+/**
+ * Has the server say what an act would do, asks, and does just that. So a refusal comes before the question, and
+ * if the consequences change meanwhile the person is asked again.
+ */
+export async function withAgreement<Result>(
+  { ifNone, ...question }: AgreementQuestion,
+  act: (agreement: string) => Promise<Result>,
+): Promise<Result> {
+  for (let agreed = 'ask', asked = false; ;) {
+    try {
+      return await act(agreed);
+    } catch (error) {
+      const { consequences, agreement } = error instanceof ApiFailure ? error.details : {};
+      if (!consequences || !agreement) throw error;
+      const lines = consequences.length > 0 ? consequences.map(formatConsequence) : ifNone ? [ifNone] : [];
+      const body = [asked && t('consequences.changed'), question.body, ...lines].filter(Boolean).join('\n\n');
+      if (lines.length > 0 && !(await confirm({ ...question, body }))) throw new Declined();
+      asked ||= lines.length > 0;
+      agreed = agreement;
+    }
+  }
+}

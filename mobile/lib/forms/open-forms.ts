@@ -1,0 +1,94 @@
+// The forms that are on screen or still sending. It ties each to its draft, its photos and the connection.
+import { t } from 'i18next';
+import { hasCode } from '@/lib/api/http';
+import { forgetPhoto, forgetUpload } from '@/lib/photos/draft-photos';
+import { photosIn } from '@/lib/photos/form-photos';
+import { isOffline, useConnection } from '@/lib/stores/connection.store';
+import { dropDraft, saveDraft } from '@/lib/stores/drafts.store';
+import { showProblem, showToast } from '@/lib/utils/toast';
+import type { FormRunner } from './form-runner';
+import { hasChanges, isBusy, type FormState } from './form-state';
+
+interface OpenForm {
+  draftKey: string | undefined;
+  screens: number;
+  stopFollowing(): void;
+}
+
+type AnyRunner = FormRunner<object>;
+type AnyState = FormState<object>;
+
+const forms = new Map<AnyRunner, OpenForm>();
+
+/** The form that is already writing this draft, as when its screen was left during a send. */
+export function findOpenForm<Values extends object>(draftKey: string): FormRunner<Values> | undefined {
+  const [runner] =
+    [...forms].find(([{ state }, form]) => form.draftKey === draftKey && state.phase !== 'saved') ?? [];
+  return runner as FormRunner<Values> | undefined;
+}
+
+function keepDraft(draftKey: string, state: AnyState): void {
+  const { values, attempt } = state;
+  if (hasChanges(state) || attempt) saveDraft(draftKey, { values, attempt });
+  else dropDraft(draftKey);
+}
+
+function tidyPhotos(state: AnyState, before: AnyState): void {
+  const kept = new Set(photosIn(state.values).map(({ key }) => key));
+  for (const { key } of photosIn(before.values)) if (!kept.has(key)) forgetPhoto(key);
+  // An upload belongs to one item, and the server removes one that lies unused.
+  const wentWithEarlier = state.notice === 'earlierSent' && before.attempt && !state.attempt;
+  if (wentWithEarlier || hasCode(state.failure, 'photo_not_yours')) kept.forEach(forgetUpload);
+}
+
+function reportUnseen(state: AnyState, before: AnyState): void {
+  if (state.savedId && !before.savedId) showToast(t('forms.sent'));
+  else if (state.notice === 'earlierSent' && before.attempt) showToast(t('forms.earlierSent'));
+  else if (state.failure && !state.attempt) showProblem(t('forms.notSentDraftKept'));
+}
+
+function closeIfIdle(runner: AnyRunner, form: OpenForm): void {
+  const { phase, attempt, values } = runner.state;
+  if (form.screens > 0 || isBusy(phase) || (attempt && form.draftKey)) return;
+  form.stopFollowing();
+  forms.delete(runner);
+  if (!form.draftKey || phase === 'saved') for (const { key } of photosIn(values)) forgetPhoto(key);
+}
+
+function follow(runner: AnyRunner, draftKey: string | undefined): OpenForm {
+  const stopFollowing = runner.store.subscribe((state, before) => {
+    if (draftKey) keepDraft(draftKey, state);
+    tidyPhotos(state, before);
+    if (form.screens === 0 && draftKey) reportUnseen(state, before);
+    closeIfIdle(runner, form);
+  });
+  const form = { draftKey, screens: 0, stopFollowing };
+  forms.set(runner, form);
+  return form;
+}
+
+/** Call when a screen shows this form, and call what it returns when the screen goes. A send goes on without it. */
+export function showForm<Values extends object>(shown: FormRunner<Values>, draftKey?: string): () => void {
+  const runner = shown as unknown as AnyRunner;
+  const form = forms.get(runner) ?? follow(runner, draftKey);
+  form.screens++;
+  runner.dispatch({ type: 'reopened' });
+  void runner.check();
+  return () => {
+    form.screens--;
+    if (forms.has(runner)) closeIfIdle(runner, form);
+  };
+}
+
+/** When the person signs out or leaves the estate. Their drafts stay as they were last stored. */
+export function closeForms(): void {
+  for (const [runner, form] of forms) {
+    form.stopFollowing();
+    if (runner.state.phase === 'preparing') void runner.cancel();
+  }
+  forms.clear();
+}
+
+useConnection.subscribe((now, before) => {
+  if (isOffline(before) && !isOffline(now)) for (const runner of forms.keys()) void runner.check();
+});

@@ -1,0 +1,22 @@
+import { photoFiles } from '@/lib/device/photo-files';
+import { photosIn, type DraftPhoto } from '@/lib/photos/form-photos';
+import type { Draft } from './form-state';
+
+const EDIT_KEY = /^(profile|contacts|(post|listing|plate|spot|building|phase|space|vote):(?!new$).*)$/;
+
+async function moveToFile({ localUri, ...photo }: DraftPhoto & { localUri?: string }): Promise<DraftPhoto> {
+  // One that the system has purged shows as missing in its own tile.
+  if (localUri) await photoFiles.keep(photo.key, localUri).catch(() => {});
+  return photo;
+}
+
+/** The first format also kept abandoned edits, and held each photo in the draft or in the cache folder. */
+export async function upgradeDrafts(stored: unknown): Promise<Record<string, Draft>> {
+  const drafts: Record<string, Draft> = {};
+  for (const [key, { values }] of Object.entries(stored as Record<string, { values: object }>)) {
+    if (EDIT_KEY.test(key)) continue;
+    const photos = await Promise.all(photosIn(values).map(moveToFile));
+    drafts[key] = { values: 'photos' in values ? { ...values, photos } : values, attempt: null };
+  }
+  return drafts;
+}

@@ -1,0 +1,31 @@
+export const forms = {
+  restored: 'This is your unsent draft.',
+  discardDraft: 'Discard draft',
+  discardDraftTitle: 'Discard this draft?',
+  discard: 'Discard',
+  discardChangesTitle: 'Discard your changes?',
+  keepEditing: 'Keep editing',
+  preparing: 'Getting it ready…',
+  sending: 'Sending…',
+  checking: 'Checking whether it arrived…',
+  unsure: 'It may have arrived. This is checked when the connection is back, so nothing is sent twice.',
+  sent: 'Sent',
+  earlierSent: 'What you sent earlier did arrive.',
+  notSentDraftKept: 'That was not sent. It is kept as a draft',
+  conflict: 'Someone changed this while you were editing. It now says:',
+  nothing: '(nothing)',
+  on: 'On',
+  off: 'Off',
+  keepMine: 'Keep my changes',
+  takeTheirs: 'Use theirs',
+} as const;
+
+export const consequences = {
+  changed: 'Something has changed since you were asked.',
+  loan_cancelled: 'The loan to {{name}} is cancelled: {{time}}.',
+  loan_shortened: 'The loan to {{name}} is shortened to {{time}}.',
+  loan_stays: 'The loan to {{name}} stays as it is: {{time}}.',
+  request_declined: 'The request from {{name}} is declined: {{time}}.',
+  offer_stays: 'Your other offer of this spot stays: {{time}}.',
+  booking_cancelled: 'A booking is cancelled: {{time}}.',
+} as const;
