@@ -54,10 +54,10 @@ export function asProblem(problem: Problem, limit?: number): { params: FieldProb
   return { params: { problem, limit } };
 }
 
-export function problemOf(issue: z.core.$ZodRawIssue): FieldProblem {
+export function problemOf(issue: z.core.$ZodRawIssue | z.core.$ZodIssue): FieldProblem {
   switch (issue.code) {
     case 'custom':
-      return (issue.params as FieldProblem | undefined) ?? { problem: 'invalid' };
+      return { problem: 'invalid', ...issue.params };
     case 'too_big':
       return {
         problem: boundProblem(issue.origin, 'too_many', 'too_long', 'too_large'),

@@ -1,7 +1,7 @@
 // Walks every route and socket event. On PostgreSQL, a twin on SQLite gets the same input and must answer alike.
 import path from 'node:path';
-import { API_ROOT, clientEventInputs, hasBody, paramNames } from '@estate/contract';
-import { expect, test } from 'vitest';
+import { API_ROOT, clientEventInputs, hasBody, paramNames, problems } from '@estate/contract';
+import { expect, test, vi } from 'vitest';
 import { features } from '../src/features';
 import { migrations } from '../src/migrations';
 import { loadArchive } from '../src/platform/archive/reading';
@@ -12,7 +12,16 @@ import { runRoute } from '../src/platform/http/route';
 import { PhotoStore } from '../src/platform/photo-store';
 import { readSettings } from '../src/platform/settings';
 import { addSampleEstate } from '../src/samples';
-import { BAD_TEXTS, BROKEN_BODIES, inUrl, plausible, shapeOf, spoilt } from './support/bad-values';
+import {
+  BAD_TEXTS,
+  BROKEN_BODIES,
+  inUrl,
+  overgrown,
+  plausible,
+  shapeOf,
+  spoilt,
+  stackedAccents,
+} from './support/bad-values';
 import { scratchFolder } from './support/processes';
 import { onPostgres, scratchStorage, startServer, uploadPhoto } from './support/server';
 
@@ -104,17 +113,19 @@ function* possibleCalls(route) {
     for (const { token } of people) for (const input of inputs) yield { token, params, input };
 }
 
+const callDirectly = (route, call) =>
+  runRoute(newContext(home.services), route, {
+    ...call,
+    address: '',
+    readPhoto: async () => Buffer.alloc(0),
+  });
+
 /** A call that succeeds or, failing that, one that gets as far into the handler as any. */
 async function bestCall(route) {
   const depthOf = ({ status }) => [401, 403, 404, 400, 409].indexOf(status);
   let best;
   for (const call of possibleCalls(route)) {
-    const attempt = runRoute(newContext(home.services), route, {
-      ...call,
-      address: '',
-      readPhoto: async () => Buffer.alloc(0),
-    });
-    const depth = await attempt.then(() => Infinity, depthOf);
+    const depth = await callDirectly(route, call).then(() => Infinity, depthOf);
     if (!best || depth > best.depth) best = { ...call, depth };
     if (depth === Infinity) break;
   }
@@ -147,12 +158,20 @@ const worthSending = (schema, inputs) =>
 const brief = (value) =>
   JSON.stringify(value, (_, part) => (typeof part === 'string' ? part.slice(0, 80) : part))?.slice(0, 600);
 
+/** A refusal has a code and a whole sentence, and so has each field that it names. */
+function isClear({ status, text }) {
+  if (status < 400) return true;
+  if (status >= 500 || !/^\{"code":"\w+","message":"/.test(text)) return false;
+  const { fields = {}, problems: byField = {} } = JSON.parse(text);
+  return Object.entries(fields).every(
+    ([field, english]) => byField[field]?.problem in problems && !english.includes('undefined'),
+  );
+}
+
 async function faultsAmong(calls, ask) {
   const faults = [];
   for (const call of calls) {
     const answers = await Promise.all(servers.map((server, at) => ask(server, call, at)));
-    const isClear = ({ status, text }) =>
-      status < 400 || (status < 500 && /^\{"code":"\w+","message":"/.test(text));
     const agree = answers.every(
       ({ status, text }) => status === answers[0].status && text === answers[0].text,
     );
@@ -160,6 +179,25 @@ async function faultsAmong(calls, ask) {
       faults.push(`${brief({ ...call, token: undefined })} gave ${brief(answers)}`);
   }
   return faults.slice(0, 5);
+}
+
+/** Each field in turn is made far too long. It must be named in the refusal, and the schema must never run. */
+async function expectRefusedUnread(schema, good, text, refusalOf) {
+  const parse = vi.spyOn(schema, 'safeParse');
+  // A text with no stated length has room for 1,000 units, so it must be a format that is never that long.
+  for (const { path, shape, input } of overgrown(shapeOf(schema), good, 'a'.repeat(1001))) {
+    const isBounded =
+      shape.maxItems ?? shape.maxLength ?? (shape.type !== 'array' && !schema.safeParse(input).success);
+    expect(isBounded, `${path.join('.')} needs a max`).toBeTruthy();
+  }
+  for (const { path, input } of overgrown(shapeOf(schema), good, text)) {
+    const field = path.join('.');
+    parse.mockClear();
+    const refusal = await refusalOf(input);
+    expect(Object.keys(refusal?.problems ?? {})).toEqual([field]);
+    expect(parse, field).not.toHaveBeenCalled();
+  }
+  parse.mockRestore();
 }
 
 const succeeded = [];
@@ -184,6 +222,19 @@ test.each(routes.map((route) => [`${route.endpoint.method} ${route.endpoint.path
       ...(hasBody(endpoint) ? BROKEN_BODIES.map((raw) => ({ ...good, raw })) : []),
     ];
     expect(await faultsAmong(calls, (server, call) => send(server, endpoint, call))).toEqual([]);
+
+    await expectRefusedUnread(endpoint.input, good.input, stackedAccents(120_000), (input) =>
+      callDirectly(route, { ...good, input }).catch((refusal) => refusal.body),
+    );
+    for (const name of paramNames(endpoint)) {
+      const handle = vi.spyOn(route, 'handle');
+      const answer = await send(home, endpoint, {
+        ...good,
+        params: { ...good.params, [name]: stackedAccents(200) },
+      });
+      expect([answer.status >= 400 && isClear(answer), handle.mock.calls.length], name).toEqual([true, 0]);
+      handle.mockRestore();
+    }
   },
 );
 
@@ -204,6 +255,12 @@ test.each(events.map(({ name }) => name))('socket event %s', async (name) => {
     return { status: ok ? 200 : error.code === 'server_fault' ? 500 : 400, text: JSON.stringify(error) };
   });
   expect(faults).toEqual([]);
+  await expectRefusedUnread(
+    clientEventInputs[name],
+    good,
+    stackedAccents(30_000),
+    async (input) => (await sockets[0].emitWithAck(name, input)).error,
+  );
 
   for (const socket of sockets) {
     socket.emit(name).emit('error', 'made up').emit('no such event', good);

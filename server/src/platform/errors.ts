@@ -10,6 +10,7 @@ import {
 } from '@estate/contract';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { findOversized } from './raw-length';
 import { storageFaultOf } from './storage-faults';
 
 /** Something for whoever runs the server to fix. The command prints its one sentence and stops. */
@@ -53,18 +54,18 @@ export function found<Row>(row: Row | undefined | null): Row {
 
 const MOST_FIELDS_REPORTED = 20;
 
-// zod keeps only a message for each issue, so the problem travels in it.
-const keepingProblems: z.core.ParseContext<z.core.$ZodIssue> = {
-  error: (issue) => JSON.stringify(problemOf(issue)),
-};
+const fieldAt = (path: PropertyKey[]): string => path.join('.') || 'body';
 
+/** Problems are read from each issue's code, so a message that a schema sets never reaches a client. */
 export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input, keepingProblems);
+  const oversized = findOversized(schema, input);
+  if (oversized) throw invalidField(fieldAt(oversized.path), oversized.problem);
+
+  const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
   const problems: Record<string, FieldProblem> = {};
-  for (const { path, message } of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
-    problems[path.join('.') || 'body'] ??= JSON.parse(message) as FieldProblem;
-  }
+  for (const issue of result.error.issues.slice(0, MOST_FIELDS_REPORTED))
+    problems[fieldAt(issue.path)] ??= problemOf(issue);
   throw new Refusal('invalid', { problems });
 }
 

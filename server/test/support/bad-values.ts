@@ -94,6 +94,25 @@ export function* spoilt(anyShape, good, ids, key = '') {
   }
 }
 
+/** For each text and list in the shape: its path, its own shape, and `good` with that part far too long. */
+export function* overgrown(anyShape, good, text, path = []) {
+  for (const shape of formsOf(anyShape)) {
+    if (shape.type === 'array') {
+      const item = good?.[0] ?? plausible(shape.items, NO_ID);
+      yield { path, shape, input: Array((shape.maxItems ?? 0) + 1).fill(item) };
+      for (const each of overgrown(shape.items, item, text, [...path, 0]))
+        yield { ...each, input: [each.input] };
+    } else if (shape.type === 'object') {
+      const others = shape.additionalProperties?.type && { any: shape.additionalProperties };
+      for (const [name, field] of Object.entries({ ...shape.properties, ...others }))
+        for (const each of overgrown(field, good?.[name], text, [...path, name]))
+          yield { ...each, input: { ...(typeof good === 'object' && good), [name]: each.input } };
+    } else yield { path, shape, input: text };
+  }
+}
+
+export const stackedAccents = (length) => 'a'.padEnd(length, '\u0301\u0323');
+
 /** Bodies that `JSON.stringify` cannot give, each with its content type. */
 export const BROKEN_BODIES = [
   ['application/json', '{"text":'],
