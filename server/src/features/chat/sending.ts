@@ -20,7 +20,9 @@ const findSent = precompiled((db, sent: { conversationId: string; authorId: stri
   db
     .selectFrom('messages')
     .selectAll()
-    .where((eb) => eb.and(sent)),
+    .where('conversationId', '=', sent.conversationId)
+    .where('authorId', '=', sent.authorId)
+    .where('clientId', '=', sent.clientId),
 );
 
 const addUnread = precompiled((db, { id, authorId }: { id: string; authorId: string }) =>

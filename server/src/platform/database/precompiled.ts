@@ -6,7 +6,7 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
-/** The values on which a build is likely to branch. */
+/** The values on which a build is likely to branch. Kysely's own `eb.and({ … })` branches on a boolean. */
 const PROBES = [0, 1, false, true, ''];
 
 /** A name for the SQL of each precompiled query. */
