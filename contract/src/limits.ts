@@ -18,7 +18,15 @@ export const limits = {
   reportReason: 300,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
+  /** A progressive JPEG, an interlaced PNG or a WebP is decoded whole, at up to 8 bytes a pixel. */
+  wholePhotoPixels: 13_000_000,
+  sentPhotoEdge: 16_384,
   photoEdge: 1600,
+  uploadsPerDay: 300,
+  uploadsAtOnce: 6,
+  uploadsAtOncePerMember: 2,
+  uploadsInLine: 400,
+  uploadsInLinePerMember: 100,
   unusedUploads: 100,
   unusedUploadDays: 30,
   importantDays: 7,
@@ -55,6 +63,8 @@ export const limits = {
   voteOption: 120,
   voteOptions: 50,
   sessionDays: 90,
+  inboxDays: 180,
+  clientIdDays: 180,
 } as const;
 
 /** Counted per member once signed in, since a whole building may share one address. */

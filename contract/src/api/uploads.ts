@@ -10,6 +10,16 @@ export const uploadRefusals = {
     413,
     `A photo may have at most ${limits.photoBytes / 2 ** 20} MB and ${limits.photoPixels / 1e6} megapixels`,
   ],
+  photo_too_complex: [
+    413,
+    `Send this picture as an ordinary JPEG, or with at most ${limits.wholePhotoPixels / 1e6} megapixels and ${limits.sentPhotoEdge} pixels a side`,
+  ],
+  too_many_photos_today: [429, `You can add ${limits.uploadsPerDay} photos a day. Try again tomorrow`],
+  uploads_busy: [503, 'The server is busy with other photos. Try again in a moment'],
+  no_room_for_photos: [
+    507,
+    "The server's disk is nearly full, so it takes text but no photos. Tell an admin",
+  ],
   too_many_uploads: [429, `You have ${limits.unusedUploads} photos that are not in use. Try again tomorrow`],
 } as const satisfies Refusals;
 

@@ -12,6 +12,7 @@ import { erasedVoters } from './010-erased-voters';
 import { noticeWindows } from './011-notice-windows';
 import { versions } from './012-versions';
 import { estateAddress } from './013-estate-address';
+import { cleanUpIndexes } from './014-clean-up-indexes';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -28,4 +29,5 @@ export const migrations: readonly Migration[] = [
   noticeWindows,
   versions,
   estateAddress,
+  cleanUpIndexes,
 ];

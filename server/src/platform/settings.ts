@@ -18,6 +18,11 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** Photos and backups leave this much of a disk free, so that text can still be saved. */
+  diskReserveBytes: number;
+  backupDir: string;
+  /** With 0, the server makes no nightly backup. */
+  backupsKept: number;
   databaseUrl?: string;
   publicUrl?: string;
   webDir?: string;
@@ -49,10 +54,16 @@ const proxyAddress = z
   .union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXY_RULE)
   .refine((address) => !address.endsWith('/0'), PROXY_RULE);
 
+const COUNT_RULE = 'must be a whole number, 0 or more';
+const count = z.coerce.number(COUNT_RULE).int(COUNT_RULE).min(0, COUNT_RULE);
+
 const environment = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(4000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
+  DISK_RESERVE_MB: count.default(500),
+  BACKUP_DIR: z.string().optional(),
+  BACKUPS_KEPT: count.optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -96,13 +107,17 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
   if (error) throw new OperatorError(`${String(error.issues[0]?.path[0])} ${error.issues[0]?.message}.`);
 
   const { OIDC_ISSUER: issuer, OIDC_CLIENT_ID: clientIds } = data;
+  const dataDir = path.resolve(
+    data.DATA_DIR ?? path.join(envPaths('housing-estate-community', { suffix: '' }).data, mode),
+  );
   return {
     mode,
     port: data.PORT,
     host: data.HOST,
-    dataDir: path.resolve(
-      data.DATA_DIR ?? path.join(envPaths('housing-estate-community', { suffix: '' }).data, mode),
-    ),
+    dataDir,
+    diskReserveBytes: data.DISK_RESERVE_MB * 2 ** 20,
+    backupDir: path.resolve(data.BACKUP_DIR ?? path.join(dataDir, 'backups')),
+    backupsKept: data.BACKUPS_KEPT ?? (mode === 'demo' ? 0 : 3),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL,
     webDir: data.WEB_DIR && path.resolve(data.WEB_DIR),

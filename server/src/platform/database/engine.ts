@@ -24,6 +24,7 @@ export interface Engine {
   /** Keeps a copy of the database as it is at this version, where the engine can. */
   keepCopy?(version: number): void;
   describeTables(tx: Db): Promise<TableShape[]>;
+  sizeInBytes(): Promise<number>;
   /** Reads a result that may not fit in memory. */
   stream<Row>(tx: Db, query: SelectQueryBuilder<AnyTables, string, Row>): AsyncIterable<Row>;
   isDeadlock(error: unknown): boolean;

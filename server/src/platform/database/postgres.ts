@@ -92,6 +92,12 @@ export function openPostgres(connectionString: string, onFault: (error: Error) =
     transaction: (work) => db.transaction().execute(work),
     prepareMigration,
     describeTables,
+    sizeInBytes: async () =>
+      (
+        await db
+          .selectNoFrom(sql<number>`pg_database_size(current_database())`.as('bytes'))
+          .executeTakeFirstOrThrow()
+      ).bytes,
     stream,
     isDeadlock: (error) => error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED,
     shareEvents: (io) => void (stopSharing = shareEventsThrough(pool, io, onFault)),

@@ -124,6 +124,9 @@ export function openSqlite(file: string): Engine {
     prepareMigration: async () => {},
     keepCopy: database.memory ? undefined : (version) => keepCopy(file, version),
     describeTables,
+    sizeInBytes: async () =>
+      Number(database.pragma('page_count', { simple: true })) *
+      Number(database.pragma('page_size', { simple: true })),
     stream: (_tx, query) => query.stream(),
     isDeadlock: () => false,
     close: async () => void database.close(),
