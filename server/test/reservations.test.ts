@@ -190,7 +190,8 @@ describe('a space', () => {
   test('needs terms that leave a slot to book, when added and when changed', async () => {
     for (const [wrong, fields] of [
       [{ name: ' ' }, { name: 'Fill this in' }],
-      [{ openTo: '07:00' }, { openTo: 'The end must be after the start' }],
+      [{ openTo: '08:00' }, { openTo: 'The end must be after the start' }],
+      [{ openFrom: '24:00' }, { openTo: 'The end must be after the start' }],
       [{ openTo: '25:00' }, { openTo: 'Give a time of day, such as 08:00' }],
       [{ openTo: '08:45' }, { slotMinutes: 'Use 45 or less' }],
       [{ slotMinutes: 0 }, { slotMinutes: 'Use 15 or more' }],
@@ -217,7 +218,7 @@ describe('a space', () => {
     expect(await admin.try.delete(`/admin/spaces/${gym.id}`)).toEqual(refusal(409, 'space_in_use'));
     await change({ bookable: false });
     expect((await admin.get('/admin/spaces')).items).toEqual([
-      { ...gym, bookable: false, comingBookings: 1, bookedUntil: '2027-06-08T19:00:00+02:00' },
+      { ...gym, bookable: false, version: 2, comingBookings: 1, bookedUntil: '2027-06-08T19:00:00+02:00' },
     ]);
     expect(await tryBook(jan, '10:00')).toEqual(refusal(409, 'space_paused'));
 

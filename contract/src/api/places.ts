@@ -31,6 +31,12 @@ const placeSchema = z.object({
 });
 export type Place = z.output<typeof placeSchema>;
 
+const placeFields = z.object({
+  name: line(1, limits.placeName),
+  category: z.enum(placeCategories),
+  ...positionFields,
+});
+
 export const placeApi = {
   list: endpoint('GET /places', 'member', {
     summary: 'Every place at once, as the map needs them, nearest to the estate first',
@@ -38,15 +44,15 @@ export const placeApi = {
   }),
   create: endpoint('POST /places', 'member', {
     summary: 'Add a place to the map',
-    input: z.object({
-      name: line(1, limits.placeName),
-      category: z.enum(placeCategories),
-      ...positionFields,
-      clientId: clientId.optional(),
-    }),
+    input: placeFields.extend({ clientId: clientId.optional() }),
     output: placeSchema,
   }),
   get: endpoint('GET /places/:id', 'member', { summary: 'One place', output: placeSchema }),
+  edit: endpoint('PATCH /places/:id', 'member', {
+    summary: 'Correct a place, as its creator or an admin. Its ratings stay',
+    input: placeFields.extend({ version }).partial(),
+    output: placeSchema,
+  }),
   remove: endpoint('DELETE /places/:id', 'member', {
     summary: 'Remove a place and its ratings, as its creator or an admin',
   }),

@@ -3,6 +3,7 @@ import { endpoint, type Refusals } from '../endpoint';
 import { clientId, clockInput, dateInput, id, line, pageOf, paging, time, timeInput } from '../fields';
 import { limits, MINUTE } from '../limits';
 import type { FieldProblem } from '../problems';
+import { agreement, version } from './writes';
 
 export const reservationRefusals = {
   booking_past: [400, 'A booking must start in the future'],
@@ -13,10 +14,7 @@ export const reservationRefusals = {
   weekly_hours_used: [409, 'This would take you over your hours in this space for that week'],
   space_paused: [409, 'This space is not taking new bookings'],
   booking_started: [409, 'This booking has started, so it cannot be cancelled'],
-  space_in_use: [
-    409,
-    'This space has coming bookings. Turn off new bookings, and remove it once they have passed',
-  ],
+  space_in_use: [409, 'This space has coming bookings. Cancel them, or remove it once they have passed'],
   too_many_spaces: [409, `An estate can have at most ${limits.spaces} spaces`],
 } as const satisfies Refusals;
 
@@ -33,7 +31,9 @@ const spaceFields = z.object({
   slotMinutes: z.int().min(SHORTEST_SLOT_MINUTES).max(MINUTES_IN_DAY),
   openFrom: clockInput,
   // A time picker has no 24:00, and closing at 00:00 can mean nothing else.
-  openTo: clockInput.overwrite((clock) => (clock === '00:00' ? '24:00' : clock)),
+  openTo: clockInput
+    .overwrite((clock) => (clock === '00:00' ? '24:00' : clock))
+    .describe('A time before `openFrom` is on the next day'),
   maxHoursPerWeek: z.int().min(1).max(HOURS_IN_WEEK),
   /** Off, the space takes no new bookings and keeps those it has. */
   bookable: z.boolean(),
@@ -41,20 +41,31 @@ const spaceFields = z.object({
 
 const sinceMidnight = (clock: string): number => Date.parse(`1970-01-01T${clock}Z`) / MINUTE;
 
+export type OpeningHours = Pick<z.output<typeof spaceFields>, 'openFrom' | 'openTo'>;
+
+/** Minutes from the midnight before a space opens until it closes, so 18:00 to 02:00 closes at 26 hours. */
+export function closingMinutes({ openFrom, openTo }: OpeningHours): number {
+  return sinceMidnight(openTo) + (openTo < openFrom ? MINUTES_IN_DAY : 0);
+}
+
+/** How many minutes after midnight still belong to the day before. */
+export const minutesPastMidnight = (hours: OpeningHours): number =>
+  Math.max(0, closingMinutes(hours) - MINUTES_IN_DAY);
+
 /** A space whose terms leave at least one slot that somebody may book. */
 export const spaceInput = spaceFields
   .extend({ kind: spaceFields.shape.kind.default('other'), bookable: z.boolean().default(true) })
   .superRefine(({ openFrom, openTo, slotMinutes, maxHoursPerWeek }, ctx) => {
     const fail = (field: string, params: FieldProblem): void =>
       ctx.addIssue({ code: 'custom', path: [field], params });
-    const openMinutes = sinceMidnight(openTo) - sinceMidnight(openFrom);
-    if (openMinutes <= 0) fail('openTo', { problem: 'window_order' });
+    const openMinutes = closingMinutes({ openFrom, openTo }) - sinceMidnight(openFrom);
+    if (openMinutes <= 0 || openFrom === '24:00') fail('openTo', { problem: 'window_order' });
     else if (slotMinutes > openMinutes) fail('slotMinutes', { problem: 'too_large', limit: openMinutes });
     else if (slotMinutes > maxHoursPerWeek * 60)
       fail('maxHoursPerWeek', { problem: 'too_small', limit: Math.ceil(slotMinutes / 60) });
   });
 
-const spaceSchema = spaceFields.extend({ id });
+const spaceSchema = spaceFields.extend({ id, version });
 export type Space = z.output<typeof spaceSchema>;
 
 const managedSpaceSchema = spaceSchema.extend({
@@ -91,7 +102,8 @@ export const spaceApi = {
   }),
   get: endpoint('GET /spaces/:id', 'member', { summary: 'One space', output: spaceSchema }),
   slots: endpoint('GET /spaces/:id/slots', 'member', {
-    summary: "One day's slots, today's by default, and the minutes that the caller has left in that week",
+    summary:
+      "The slots of one day's opening, today's by default, and the minutes that the caller has left in that week",
     input: z.object({ date: dateInput.optional() }),
     output: z.object({
       date: z.string(),
@@ -111,11 +123,18 @@ export const spaceApi = {
   }),
   edit: endpoint('PATCH /admin/spaces/:id', 'admin', {
     summary: 'Change a space. Its bookings stay as they were made',
-    input: spaceFields.partial(),
+    input: spaceFields.extend({ version, agreement }).partial(),
     output: spaceSchema,
   }),
+  cancelBookings: endpoint('POST /admin/spaces/:id/cancel-bookings', 'admin', {
+    summary: 'Cancel the bookings that overlap this time and have not ended, and tell their holders',
+    input: z.object({ from: timeInput, to: timeInput, agreement }),
+    output: z.object({ cancelled: z.int() }),
+    example: { from: '2027-07-01T08:00', to: '2027-07-03T20:00' },
+  }),
   remove: endpoint('DELETE /admin/spaces/:id', 'admin', {
-    summary: 'Remove a space that has no coming bookings',
+    summary: 'Remove a space. Coming bookings prevent it, unless `agreement` agrees to cancel them',
+    input: z.object({ agreement }),
   }),
 };
 

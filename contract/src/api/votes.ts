@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { clientId, distinct, id, line, pageOf, paging, time, timeInput } from '../fields';
-import { limits } from '../limits';
-import { asProblem } from '../problems';
+import { DAY, limits } from '../limits';
+import { asProblem, type FieldProblem } from '../problems';
+import { agreement, version } from './writes';
 
 export const voteRefusals = {
   already_voted: [409, 'You have already voted'],
@@ -12,7 +13,22 @@ export const voteRefusals = {
 } as const satisfies Refusals;
 
 /** How far ahead a vote may open, and for how long it may stay open. */
-export const VOTE_SPAN_DAYS = 365;
+const VOTE_SPAN_DAYS = 365;
+
+/** Which of a vote's two times is wrong, and why. All three are milliseconds. */
+export function voteTimeProblem(
+  opensAt: number,
+  closesAt: number,
+  now: number,
+): [field: 'opensAt' | 'closesAt', problem: FieldProblem] | undefined {
+  const longest = VOTE_SPAN_DAYS * DAY;
+  if (closesAt <= now) return ['closesAt', { problem: 'window_past' }];
+  if (closesAt <= opensAt) return ['closesAt', { problem: 'window_order' }];
+  if (opensAt > now + longest) return ['opensAt', { problem: 'window_too_far' }];
+  if (closesAt > opensAt + longest)
+    return ['closesAt', { problem: 'window_too_long', limit: VOTE_SPAN_DAYS }];
+  return undefined;
+}
 
 export const voteKinds = ['poll', 'election'] as const;
 export type VoteKind = (typeof voteKinds)[number];
@@ -47,6 +63,7 @@ const voteSchema = z.object({
   myOptionIds: z.array(id),
   /** Null until the vote closes. */
   results: resultsSchema.nullable(),
+  version,
 });
 export type Vote = z.output<typeof voteSchema>;
 
@@ -65,15 +82,20 @@ export const voteOptionsInput = z
   .max(limits.voteOptions)
   .pipe(z.array(z.string()).refine(areDistinct, asProblem('repeated')));
 
-export const voteInput = z
-  .object({
-    title: line(1, limits.voteTitle),
-    kind: z.enum(voteKinds).default('poll'),
-    options: voteOptionsInput,
-    maxChoices: z.int().min(1).default(1),
-    /** Left out, the vote opens at once. */
-    opensAt: timeInput.optional(),
-    closesAt: timeInput,
+const voteFields = z.object({
+  title: line(1, limits.voteTitle),
+  kind: z.enum(voteKinds),
+  options: voteOptionsInput,
+  maxChoices: z.int().min(1),
+  opensAt: timeInput.nullable().describe('Null opens the vote at once'),
+  closesAt: timeInput,
+});
+
+export const voteInput = voteFields
+  .extend({
+    kind: voteFields.shape.kind.default('poll'),
+    maxChoices: voteFields.shape.maxChoices.default(1),
+    opensAt: voteFields.shape.opensAt.default(null),
   })
   .superRefine(({ options, maxChoices }, ctx) => {
     if (options.length > 1 && maxChoices > options.length)
@@ -105,9 +127,17 @@ export const voteApi = {
   }),
   edit: endpoint('PUT /admin/votes/:id', 'admin', {
     summary: 'Replace a vote that has not opened',
-    input: voteInput,
+    input: voteInput.safeExtend({ version: version.optional() }),
     output: voteSchema,
     example: { title: 'Plant a hedge?', options: ['Yes', 'No'], closesAt: '2027-07-01T20:00' },
   }),
-  remove: endpoint('DELETE /admin/votes/:id', 'admin', { summary: 'Delete a vote, with its ballots' }),
+  patch: endpoint('PATCH /admin/votes/:id', 'admin', {
+    summary: 'Change part of a vote that has not opened',
+    input: voteFields.extend({ version }).partial(),
+    output: voteSchema,
+  }),
+  remove: endpoint('DELETE /admin/votes/:id', 'admin', {
+    summary: 'Delete a vote, with its ballots',
+    input: z.object({ agreement }),
+  }),
 };

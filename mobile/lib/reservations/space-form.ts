@@ -2,7 +2,7 @@ import { spaceInput, type Space } from '@estate/contract';
 import { z } from 'zod';
 import { typedWholeNumber } from '@/lib/utils/form-schemas';
 
-const NEW_SPACE: Omit<Space, 'id'> = {
+const NEW_SPACE: Omit<Space, 'id' | 'version'> = {
   name: '',
   kind: 'meeting_room',
   slotMinutes: 60,

@@ -4,6 +4,7 @@ import { transact, type EstateContext, type EstateTx, type MemberContext } from 
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
+import { nextVersion } from '../../platform/preconditions';
 import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import type { PlaceRow } from './tables';
 
@@ -77,6 +78,34 @@ export async function createPlace(
     emitPlaceChange(tx);
   });
   return getPlace(ctx, placeId);
+}
+
+async function lockPlace({ db, estate }: EstateTx, id: string): Promise<PlaceRow> {
+  const row = await db
+    .updateTable('places')
+    .set({ estateId: estate.id })
+    .where('id', '=', id)
+    .where('estateId', '=', estate.id)
+    .returningAll()
+    .executeTakeFirst();
+  return found(row);
+}
+
+export function editPlace(
+  ctx: MemberContext,
+  { id, version, ...changes }: Received<typeof placeApi.edit>,
+): Promise<Place> {
+  return transact(ctx, async (tx) => {
+    const place = await lockPlace(tx, id);
+    requireOwnerOrAdmin(tx, place.creatorId);
+    await tx.db
+      .updateTable('places')
+      .set({ ...changes, version: nextVersion(place, version) })
+      .where('id', '=', id)
+      .execute();
+    emitPlaceChange(tx);
+    return getPlace(tx, id);
+  });
 }
 
 export function removePlace(ctx: MemberContext, id: string): Promise<void> {

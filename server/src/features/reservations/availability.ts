@@ -17,19 +17,24 @@ import type { EstateContext, MemberContext } from '../../platform/context';
 import { wholePage } from '../../platform/paging';
 import { addDays } from '../../platform/zone';
 import { getSpace } from './spaces';
-import { slotsOn, weekAround } from './timetable';
+import { openingDateAt, slotsOn, weekAround } from './timetable';
 
-/** A booking stays inside one date, which a clock change can make longer than a day. */
+/** A booking stays inside one day's opening, which a clock change can make longer than a day. */
 const LONGER_THAN_ANY_BOOKING = 2 * DAY;
+
+export interface Booked extends Interval {
+  id: string;
+  userId: string;
+}
 
 export function bookedDuring(
   { db }: EstateContext,
   spaceId: string,
   { from, to }: Interval,
-): Promise<(Interval & { userId: string })[]> {
+): Promise<Booked[]> {
   return db
     .selectFrom('bookings')
-    .select(['start as from', 'end as to', 'userId'])
+    .select(['id', 'start as from', 'end as to', 'userId'])
     .where('spaceId', '=', spaceId)
     .where('status', '=', 'confirmed')
     .where('end', '>', from)
@@ -40,8 +45,10 @@ export function bookedDuring(
 
 /** The milliseconds that the caller may still book in this space, in the week of this date. */
 export async function allowanceLeft(ctx: MemberContext, space: Space, date: string): Promise<number> {
-  const booked = await bookedDuring(ctx, space.id, weekAround(ctx.estate.zone, date));
-  const used = totalLength(booked.filter(({ userId }) => userId === ctx.userId));
+  const week = weekAround(ctx.estate.zone, space, date);
+  const booked = await bookedDuring(ctx, space.id, week);
+  // A booking made under other hours can lie across two weeks, and counts in the first.
+  const used = totalLength(booked.filter(({ userId, from }) => userId === ctx.userId && from >= week.from));
   return Math.max(0, space.maxHoursPerWeek * HOUR - used);
 }
 
@@ -53,7 +60,8 @@ export function whyClosed(
 ): RefusalCode | undefined {
   if (!space.bookable) return 'space_paused';
   if (start <= now) return 'booking_past';
-  if (zone.dateAt(start) > addDays(zone.dateAt(now), limits.bookingDaysAhead)) return 'booking_too_far';
+  if (openingDateAt(zone, space, start) > addDays(zone.dateAt(now), limits.bookingDaysAhead))
+    return 'booking_too_far';
   return undefined;
 }
 
@@ -62,9 +70,9 @@ export async function listSlots(
   input: Received<typeof spaceApi.slots>,
 ): Promise<Reply<typeof spaceApi.slots>> {
   const { zone } = ctx.estate;
-  const { id, date = zone.dateAt(ctx.now) } = input;
-  const space = await getSpace(ctx, id);
-  const booked = await bookedDuring(ctx, id, { from: zone.at(date), to: zone.at(addDays(date, 1)) });
+  const space = await getSpace(ctx, input.id);
+  const date = input.date ?? openingDateAt(zone, space, ctx.now);
+  const booked = await bookedDuring(ctx, space.id, { from: zone.at(date), to: zone.at(addDays(date, 2)) });
 
   function statusOf(slot: Interval): Slot['status'] {
     const holders = booked.filter((booking) => overlaps(booking, slot));

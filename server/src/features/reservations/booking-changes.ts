@@ -8,7 +8,7 @@ import type { Zone } from '../../platform/zone';
 import { allowanceLeft, bookedDuring, whyClosed } from './availability';
 import { describeBooking, findBooking } from './bookings';
 import { emitSpaceChange, lockSpace } from './spaces';
-import { openingOn, slotsOn } from './timetable';
+import { isOpenThrough, openingDateAt, slotsOn } from './timetable';
 
 function emitBookingChange(tx: MemberTx): void {
   emitSpaceChange(tx);
@@ -18,13 +18,11 @@ function emitBookingChange(tx: MemberTx): void {
 /** The whole slots from `from` until `to`, or the one slot at `from`. */
 function fitToSlots(zone: Zone, space: Space, from: number, to: number | undefined): Interval {
   if (to !== undefined && to <= from) throw invalidField('end', { problem: 'window_order' });
-  const date = zone.dateAt(from);
-  const opening = openingOn(zone, space, date);
-  const slots = slotsOn(zone, space, date);
+  const slots = slotsOn(zone, space, openingDateAt(zone, space, from));
   const first = slots.find((slot) => slot.from === from);
   const last = to === undefined ? first : slots.find((slot) => slot.to === to);
   if (first && last) return { from, to: last.to };
-  const isOpen = from >= opening.from && from < opening.to && (to ?? from) <= opening.to;
+  const isOpen = isOpenThrough(zone, space, { from, to: to ?? from });
   throw new Refusal(isOpen ? 'booking_misaligned' : 'outside_opening_hours');
 }
 
@@ -42,7 +40,7 @@ export async function createBooking(
 
     const wanted = fitToSlots(zone, space, from, end === undefined ? undefined : zone.parse(end));
     if ((await bookedDuring(tx, spaceId, wanted)).length > 0) throw new Refusal('slot_taken');
-    if (wanted.to - from > (await allowanceLeft(tx, space, zone.dateAt(from))))
+    if (wanted.to - from > (await allowanceLeft(tx, space, openingDateAt(zone, space, from))))
       throw new Refusal('weekly_hours_used');
 
     await tx.db

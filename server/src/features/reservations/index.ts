@@ -4,7 +4,8 @@ import { route } from '../../platform/http/route';
 import { listSlots } from './availability';
 import { cancelBooking, cancelComingBookings, createBooking } from './booking-changes';
 import { listBookings } from './bookings';
-import { createSpace, editSpace, getSpace, listManagedSpaces, listSpaces, removeSpace } from './spaces';
+import { cancelBookings, editSpace, removeSpace } from './space-changes';
+import { createSpace, getSpace, listManagedSpaces, listSpaces } from './spaces';
 
 export const reservations: Feature = {
   routes: [
@@ -14,7 +15,8 @@ export const reservations: Feature = {
     route(spaceApi.manage, listManagedSpaces),
     route(spaceApi.create, createSpace),
     route(spaceApi.edit, editSpace),
-    route(spaceApi.remove, (ctx, { id }) => removeSpace(ctx, id)),
+    route(spaceApi.cancelBookings, cancelBookings),
+    route(spaceApi.remove, removeSpace),
 
     route(bookingApi.list, listBookings),
     route(bookingApi.create, createBooking),

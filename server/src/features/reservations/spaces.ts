@@ -1,7 +1,6 @@
 import {
   fold,
   limits,
-  spaceInput,
   type ManagedSpace,
   type Page,
   type Received,
@@ -9,17 +8,27 @@ import {
   type spaceApi,
 } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
-import { transact, type EstateContext, type EstateTx, type MemberContext } from '../../platform/context';
+import { type EstateContext, type EstateTx, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
-import { found, Refusal, validate } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
 import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import type { SpaceRow } from './tables';
 
-function describeSpace(row: SpaceRow): Space {
-  const { id, name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable } = row;
-  return { id, name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable: bookable === 1 };
+type Terms = Omit<Space, 'id' | 'version'>;
+
+const addHours = (clock: string, hours: number): string =>
+  String(Number(clock.slice(0, 2)) + hours).padStart(2, '0') + clock.slice(2);
+
+export function toColumns(terms: Terms): Pick<SpaceRow, keyof Terms> {
+  const { openFrom, openTo, bookable } = terms;
+  return { ...terms, openTo: openTo < openFrom ? addHours(openTo, 24) : openTo, bookable: toFlag(bookable) };
+}
+
+function describeSpace({ estateId: _estateId, removed: _removed, ...row }: SpaceRow): Space {
+  const { openTo, bookable } = row;
+  return { ...row, openTo: openTo > '24:00' ? addHours(openTo, -24) : openTo, bookable: bookable === 1 };
 }
 
 export function emitSpaceChange(tx: EstateTx): void {
@@ -101,36 +110,9 @@ export async function createSpace(
     if ((await listSpaces(tx)).items.length >= limits.spaces) throw new Refusal('too_many_spaces');
     await tx.db
       .insertInto('spaces')
-      .values({ ...terms, id, estateId: tx.estate.id, bookable: toFlag(terms.bookable), removed: 0 })
+      .values({ ...toColumns(terms), id, estateId: tx.estate.id, removed: 0, version: 1 })
       .execute();
     emitSpaceChange(tx);
   });
   return getSpace(ctx, spaceId);
-}
-
-/** Bookings stay as they were made, and take up every new slot that they overlap. */
-export function editSpace(
-  ctx: MemberContext,
-  { id, ...changes }: Received<typeof spaceApi.edit>,
-): Promise<Space> {
-  return transact(ctx, async (tx) => {
-    const terms = validate(spaceInput, { ...(await lockSpace(tx, id)), ...changes });
-    await tx.db
-      .updateTable('spaces')
-      .set({ ...terms, bookable: toFlag(terms.bookable) })
-      .where('id', '=', id)
-      .execute();
-    emitSpaceChange(tx);
-    emitChangeToEstate(tx, { topic: 'bookings' });
-    return { ...terms, id };
-  });
-}
-
-export function removeSpace(ctx: MemberContext, id: string): Promise<void> {
-  return transact(ctx, async (tx) => {
-    await lockSpace(tx, id);
-    if ((await countComing(tx, [id])).has(id)) throw new Refusal('space_in_use');
-    await tx.db.updateTable('spaces').set({ removed: 1 }).where('id', '=', id).execute();
-    emitSpaceChange(tx);
-  });
 }

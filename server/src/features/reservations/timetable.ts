@@ -1,10 +1,29 @@
-import { MINUTE, type Space, type Interval } from '@estate/contract';
+import {
+  closingMinutes,
+  MINUTE,
+  minutesPastMidnight,
+  type OpeningHours,
+  type Space,
+  type Interval,
+} from '@estate/contract';
 import { addDays, minutesOf, weekdayOf, type Zone } from '../../platform/zone';
 
 type Hours = Pick<Space, 'openFrom' | 'openTo' | 'slotMinutes'>;
 
-export function openingOn(zone: Zone, { openFrom, openTo }: Hours, date: string): Interval {
-  return { from: zone.at(date, minutesOf(openFrom)), to: zone.at(date, minutesOf(openTo)) };
+export function openingOn(zone: Zone, hours: OpeningHours, date: string): Interval {
+  return { from: zone.at(date, minutesOf(hours.openFrom)), to: zone.at(date, closingMinutes(hours)) };
+}
+
+/** The date that an instant counts to: the day before, while that day's opening runs past midnight. */
+export function openingDateAt(zone: Zone, hours: OpeningHours, instant: number): string {
+  const date = zone.dateAt(instant);
+  const dayBefore = addDays(date, -1);
+  return instant < openingOn(zone, hours, dayBefore).to ? dayBefore : date;
+}
+
+export function isOpenThrough(zone: Zone, hours: OpeningHours, { from, to }: Interval): boolean {
+  const opening = openingOn(zone, hours, openingDateAt(zone, hours, from));
+  return from >= opening.from && from < opening.to && to <= opening.to;
 }
 
 /**
@@ -13,7 +32,7 @@ export function openingOn(zone: Zone, { openFrom, openTo }: Hours, date: string)
  */
 export function slotsOn(zone: Zone, hours: Hours, date: string): Interval[] {
   const opening = openingOn(zone, hours, date);
-  const [first, last] = [minutesOf(hours.openFrom), minutesOf(hours.openTo)];
+  const [first, last] = [minutesOf(hours.openFrom), closingMinutes(hours)];
   const edges = new Set<number>();
   for (const offset of new Set([zone.offsetAt(opening.from - 1), zone.offsetAt(opening.to)])) {
     for (let minutes = first; minutes <= last; minutes += hours.slotMinutes) {
@@ -26,8 +45,9 @@ export function slotsOn(zone: Zone, hours: Hours, date: string): Interval[] {
   return inOrder.slice(1).map((to, at) => ({ from: inOrder[at] as number, to }));
 }
 
-/** Monday to Sunday at the estate. */
-export function weekAround(zone: Zone, date: string): Interval {
+/** Monday to Sunday at the estate, until Sunday's opening ends. */
+export function weekAround(zone: Zone, hours: OpeningHours, date: string): Interval {
+  const overrun = minutesPastMidnight(hours);
   const monday = addDays(date, 1 - weekdayOf(date));
-  return { from: zone.at(monday), to: zone.at(addDays(monday, 7)) };
+  return { from: zone.at(monday, overrun), to: zone.at(addDays(monday, 7), overrun) };
 }

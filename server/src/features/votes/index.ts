@@ -15,7 +15,8 @@ export const votes: Feature = {
     route(voteApi.listAll, (ctx, paging) => listVotes(ctx, paging, { withDrafts: true })),
     route(voteApi.create, createVote),
     route(voteApi.edit, editVote),
-    route(voteApi.remove, (ctx, { id }) => removeVote(ctx, id)),
+    route(voteApi.patch, editVote),
+    route(voteApi.remove, removeVote),
   ],
 
   jobs: [announceVote, notifyOfVote],

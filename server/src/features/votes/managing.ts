@@ -1,9 +1,17 @@
-import { DAY, VOTE_SPAN_DAYS, type Received, type Vote, type voteApi } from '@estate/contract';
+import {
+  voteInput,
+  voteTimeProblem,
+  type Consequence,
+  type Received,
+  type Vote,
+  type voteApi,
+} from '@estate/contract';
 import { transact, type EstateContext, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
-import { found, invalidField, Refusal } from '../../platform/errors';
+import { found, invalidField, Refusal, validate } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { enqueue } from '../../platform/jobs';
+import { nextVersion, requireAgreement } from '../../platform/preconditions';
 import { retractNotices } from '../../shared/notifications/notify';
 import { announceVote, emitVoteChange } from './announcing';
 import { getVote } from './reading';
@@ -13,16 +21,11 @@ import type { VoteRow } from './tables';
 type Plan = Received<typeof voteApi.create>;
 type Terms = Pick<VoteRow, 'title' | 'kind' | 'maxChoices' | 'opensAt' | 'closesAt'>;
 
-const LONGEST_SPAN = VOTE_SPAN_DAYS * DAY;
-
 function termsOf({ estate: { zone }, now }: EstateContext, plan: Plan): Terms {
   const opensAt = plan.opensAt ? zone.parse(plan.opensAt) : now;
   const closesAt = zone.parse(plan.closesAt);
-  if (closesAt <= now) throw invalidField('closesAt', { problem: 'window_past' });
-  if (closesAt <= opensAt) throw invalidField('closesAt', { problem: 'window_order' });
-  if (opensAt > now + LONGEST_SPAN) throw invalidField('opensAt', { problem: 'window_too_far' });
-  if (closesAt > opensAt + LONGEST_SPAN)
-    throw invalidField('closesAt', { problem: 'window_too_long', limit: VOTE_SPAN_DAYS });
+  const wrong = voteTimeProblem(opensAt, closesAt, now);
+  if (wrong) throw invalidField(...wrong);
   return { title: plan.title, kind: plan.kind, maxChoices: plan.maxChoices, opensAt, closesAt };
 }
 
@@ -44,7 +47,15 @@ export async function createVote(ctx: MemberContext, plan: Plan): Promise<Vote> 
     const terms = termsOf(tx, plan);
     await tx.db
       .insertInto('votes')
-      .values({ ...terms, id, estateId: tx.estate.id, announced: 'draft', ballotCount: 0, abstained: null })
+      .values({
+        ...terms,
+        id,
+        estateId: tx.estate.id,
+        announced: 'draft',
+        ballotCount: 0,
+        abstained: null,
+        version: 1,
+      })
       .execute();
     await addOptions(tx, id, plan.options);
     await schedule(tx, id, terms);
@@ -54,24 +65,44 @@ export async function createVote(ctx: MemberContext, plan: Plan): Promise<Vote> 
 
 export async function editVote(
   ctx: MemberContext,
-  { id, ...plan }: Received<typeof voteApi.edit>,
+  { id, version, ...changes }: Received<typeof voteApi.patch>,
 ): Promise<Vote> {
   await transact(ctx, async (tx) => {
-    if (statusOf(found(await lockVote(tx, id)), tx.now) !== 'draft') throw new Refusal('vote_frozen');
+    const row = found(await lockVote(tx, id));
+    if (statusOf(row, tx.now) !== 'draft') throw new Refusal('vote_frozen');
+    const next = nextVersion(row, version);
+    const plan = validate(voteInput, { ...(await getVote(tx, id)), ...changes });
     const terms = termsOf(tx, plan);
-    await tx.db.updateTable('votes').set(terms).where('id', '=', id).execute();
-    await tx.db.deleteFrom('voteOptions').where('voteId', '=', id).execute();
-    await addOptions(tx, id, plan.options);
+    await tx.db
+      .updateTable('votes')
+      .set({ ...terms, version: next })
+      .where('id', '=', id)
+      .execute();
+    if (changes.options) {
+      await tx.db.deleteFrom('voteOptions').where('voteId', '=', id).execute();
+      await addOptions(tx, id, plan.options);
+    }
     await schedule(tx, id, terms);
   });
   return getVote(ctx, id);
 }
 
-export function removeVote(ctx: MemberContext, id: string): Promise<void> {
+/** It depends on whether the vote has opened, not on its ballots, whose number is hidden until the close. */
+function consequencesOfRemoving({ estate, now }: EstateContext, vote: VoteRow): Consequence[] {
+  if (statusOf(vote, now) === 'draft') return [];
+  const window = estate.zone.formatWindow({ from: vote.opensAt, to: vote.closesAt });
+  return [{ effect: 'ballots_deleted', id: vote.id, person: null, window }];
+}
+
+export function removeVote(
+  ctx: MemberContext,
+  { id, agreement }: Received<typeof voteApi.remove>,
+): Promise<void> {
   return transact(ctx, async (tx) => {
-    found(await lockVote(tx, id));
+    const vote = found(await lockVote(tx, id));
     await tx.db.deleteFrom('votes').where('id', '=', id).execute();
     await retractNotices(tx, 'itemId', id);
     await emitVoteChange(tx);
+    requireAgreement(tx, agreement, consequencesOfRemoving(tx, vote));
   });
 }

@@ -29,7 +29,7 @@ async function describeVotes(ctx: MemberContext, votes: VoteRow[]): Promise<Vote
   const optionsByVote = groupBy(await optionsOf(ctx, ids), ({ voteId }) => voteId);
 
   async function describe(vote: VoteRow): Promise<Vote> {
-    const { id, title, kind, maxChoices, ballotCount, abstained } = vote;
+    const { id, title, kind, maxChoices, ballotCount, abstained, version } = vote;
     const options = optionsByVote.get(id) ?? [];
     const status = statusOf(vote, now);
     return {
@@ -38,6 +38,7 @@ async function describeVotes(ctx: MemberContext, votes: VoteRow[]): Promise<Vote
       kind,
       maxChoices,
       status,
+      version,
       opensAt: estate.zone.format(vote.opensAt),
       closesAt: estate.zone.format(vote.closesAt),
       options: options.map((option) => ({ id: option.id, label: option.label })),

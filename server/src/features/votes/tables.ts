@@ -1,6 +1,7 @@
 import type { VoteKind, VoteStatus } from '@estate/contract';
+import type { Versioned } from '../../platform/database/tables';
 
-export interface VoteRow {
+export interface VoteRow extends Versioned {
   id: string;
   estateId: string;
   title: string;
