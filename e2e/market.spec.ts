@@ -60,6 +60,8 @@ test('4. Negotiable listing and seller chat', async ({ estate, open }) => {
 
   await anna.delete(`/listings/${listing.id}`);
   await expect(button(seller, /Would you take 1,400/)).toContainText('Removed listing');
+  await tap(seller, /Would you take 1,400/);
+  await expect(text(seller, 'This listing was removed.')).toBeVisible();
 });
 
 test('the form names every problem, and keeps its draft offline and over a restart', async ({
@@ -165,6 +167,13 @@ test('a neighbour reports a listing, and an admin removes it', async ({ estate, 
   await agree(admin, 'Remove');
   await expect(text(neighbour, 'This is no longer here')).toBeVisible();
   await expect(button(neighbour, /More actions|Message seller/)).toHaveCount(0);
+});
+
+test('a free listing is not also called negotiable', async ({ estate, open }) => {
+  await sell(estate.admin, { priceMinor: 0, negotiable: true });
+  const tile = cards(await open(estate.admin, '/market'), 'listing');
+  await expect(text(tile, 'Free')).toBeVisible();
+  await expect(text(tile, 'Negotiable')).toHaveCount(0);
 });
 
 test('the grid loads more on scroll', async ({ estate, open }) => {

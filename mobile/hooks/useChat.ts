@@ -1,5 +1,5 @@
 import { chatApi, type Conversation, type ConversationDetail } from '@estate/contract';
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { request } from '@/lib/api/http';
@@ -7,16 +7,38 @@ import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
 import { askServer, onServerEvent } from '@/lib/api/socket';
 import { catchUp, loadOlder, transcriptKey, type Transcript } from '@/lib/chat/transcript';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
-import { useResource, useWrite, type Resource, type Write } from './useApi';
+import { useOutbox } from '@/lib/stores/outbox.store';
+import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
 
 export function useUnreadMessages(): number {
   return useResource(chatApi.unread, {}).data?.count ?? 0;
 }
 
+/** Chats with an unsent message come first, also those that the loaded pages lack, such as one just started. */
+export function useConversations(): Paged<Conversation> {
+  const { items, query } = usePages(chatApi.list, {});
+  const waitingIds = new Set(useOutbox(({ unsent }) => unsent).map(({ conversationId }) => conversationId));
+  const unlisted = useQueries({
+    queries: [...waitingIds]
+      .filter((id) => !items.some((listed) => listed.id === id))
+      .map((id) => ({ queryKey: keyOf(chatApi.get, { id }), queryFn: () => request(chatApi.get, { id }) })),
+  });
+  return {
+    query,
+    items: [
+      ...unlisted.flatMap(({ data }) => data ?? []),
+      ...items.filter(({ id }) => waitingIds.has(id)),
+      ...items.filter(({ id }) => !waitingIds.has(id)),
+    ],
+  };
+}
+
 export function useConversation(id: string): Resource<typeof chatApi.get> {
   function seed(): ConversationDetail | undefined {
     const listed = findListed<Conversation>(chatApi.list, id);
-    return listed && { ...listed, memberIds: [], members: [], formerMembers: [] };
+    return (
+      listed && { ...listed, memberIds: [], members: [], formerMembers: [], managerId: null, blocked: false }
+    );
   }
   return useResource(chatApi.get, { id }, { seed });
 }
@@ -53,8 +75,8 @@ function watchAppState(onChange: () => void): () => void {
 // Neither of these is worth an error on screen: both are sent again when the connection returns.
 const ignore = (): void => {};
 
-/** While the chat is in front of its reader, its messages count as read and are not pushed. */
-export function useReading(conversationId: string, isFocused: boolean, lastSeq: number): void {
+/** While the chat is in front of its reader, its messages are not pushed, and count as read up to `seenSeq`. */
+export function useReading(conversationId: string, isFocused: boolean, seenSeq: number): void {
   const inForeground = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
   const offline = useConnection(isOffline);
   const isReading = isFocused && inForeground && !offline;
@@ -71,7 +93,7 @@ export function useReading(conversationId: string, isFocused: boolean, lastSeq: 
   }, [conversationId, isReading]);
 
   useEffect(() => {
-    if (isReading && lastSeq > 0)
-      request(chatApi.markRead, { id: conversationId, seq: lastSeq }).catch(ignore);
-  }, [conversationId, isReading, lastSeq]);
+    if (isReading && seenSeq > 0)
+      request(chatApi.markRead, { id: conversationId, seq: seenSeq }).catch(ignore);
+  }, [conversationId, isReading, seenSeq]);
 }

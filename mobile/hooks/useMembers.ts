@@ -31,5 +31,5 @@ export function useNeighbour(id: string): Resource<typeof peopleApi.card> {
 }
 
 export function useBlockWrite<E extends (typeof peopleApi)['block' | 'unblock']>(endpoint: E): Write<E> {
-  return useWrite(endpoint, { refreshes: ['blocks', 'posts', 'members'] });
+  return useWrite(endpoint, { refreshes: ['blocks', 'posts', 'members', 'conversations'] });
 }

@@ -38,7 +38,11 @@ test('a group needs a name, no subject, and neighbours who live here', async () 
   expect(await start({ listingId: 'any' })).toEqual(refusal(400, 'invalid'));
   expect(await start({ memberIds: [anna.id] })).toEqual(refusal(400, 'not_yourself'));
   expect(await start({ memberIds: [ola.id, stranger.id] })).toEqual(refusal(404, 'not_found'));
-  expect(await start({ memberIds: [ola.id, jana.id] })).toEqual(refusal(409, 'neighbour_gone'));
+  expect(await start({ memberIds: [ola.id, jana.id] })).toEqual(
+    refusal(409, 'neighbour_gone', {
+      message: 'memberIds: You cannot add someone who has left the estate: Jana',
+    }),
+  );
   expect((await ola.get('/conversations')).items).toHaveLength(1);
 });
 
@@ -96,9 +100,32 @@ test('only the creator removes others, and only from a group', async () => {
   expect([await add(anna, jan), await remove(anna, ola)]).toEqual(Array(2).fill(refusal(409, 'not_a_group')));
 });
 
+test('once the creator has left, the longest-standing member removes others', async () => {
+  // Marta's account is the oldest, and she is added before anything is written.
+  await add(anna, estate.admin);
+  await add(anna, jana);
+  await remove(ola, ola);
+  await add(anna, ola);
+  expect((await jan.get(path)).managerId).toBe(anna.id);
+  await anna.delete('/me/membership');
+  expect((await ola.get(path)).managerId).toBe(jan.id);
+  expect(await remove(ola, jana)).toEqual(refusal(403, 'creator_only'));
+  expect((await remove(jan, jana)).status).toBe(204);
+  await remove(jan, jan);
+  expect((await ola.get(path)).managerId).toBe(estate.admin.id);
+});
+
+test('a direct chat says that it is blocked only to the one who blocked', async () => {
+  path = `/conversations/${(await anna.post('/conversations', { memberIds: [ola.id] })).id}`;
+  await anna.put(`/blocks/${ola.id}`);
+  expect([await anna.get(path), await ola.get(path)]).toMatchObject([{ blocked: true }, { blocked: false }]);
+});
+
 test('a block stops adding, but not writing in a shared group', async () => {
   await jana.put(`/blocks/${ola.id}`);
-  expect(await add(ola, estate.admin, jana)).toEqual(refusal(403, 'blocked'));
+  expect(await add(ola, estate.admin, jana)).toEqual(
+    refusal(403, 'blocked', { message: 'userIds: You cannot add Jana' }),
+  );
   expect(await ola.try.post('/conversations', { name: 'A', memberIds: [jana.id] })).toEqual(
     refusal(403, 'blocked'),
   );

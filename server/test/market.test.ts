@@ -120,6 +120,15 @@ describe('the grid', () => {
 });
 
 describe('changing a listing', () => {
+  test('of two edits from one version only one is stored, and a change of status makes none stale', async () => {
+    const { id, version } = await listingIn('reserved');
+    const edit = (fields) => anna.try.patch(`/listings/${id}`, fields);
+    const replies = await Promise.all([100, 200].map((priceMinor) => edit({ priceMinor, version })));
+    expect(replies).toContainEqual(refusal(409, 'edit_conflict'));
+    expect(replies).toContainEqual({ status: 200, body: await anna.get(`/listings/${id}`) });
+    expect([version, (await edit({ title: 'No version given' })).body.version]).toEqual([1, 3]);
+  });
+
   test.each([
     ['active', 'active', null],
     ['active', 'reserved', null],

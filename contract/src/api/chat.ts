@@ -46,6 +46,10 @@ export const conversationDetailSchema = conversationSchema.extend({
   members: z.array(personSchema),
   /** Those who have left the group, so that what they wrote can follow a rename. */
   formerMembers: z.array(personSchema),
+  /** Who may remove others from a group: its creator or, while they are not in it, its longest-standing member. */
+  managerId: id.nullable(),
+  /** The caller has blocked the partner, so neither can write here. */
+  blocked: z.boolean(),
 });
 export type ConversationDetail = z.output<typeof conversationDetailSchema>;
 

@@ -6,7 +6,7 @@ import { conversationDetailSchema, otherMemberIds } from './chat';
 export const groupRefusals = {
   not_a_group: [409, 'A direct chat stays between two people. Start a group instead'],
   group_full: [409, `A group holds at most ${limits.groupMembers} people`],
-  creator_only: [403, 'Only the person who started this group can remove others'],
+  creator_only: [403, 'Only the person who manages this group can remove others'],
 } as const satisfies Refusals;
 
 export const groupApi = {
@@ -17,6 +17,6 @@ export const groupApi = {
     output: conversationDetailSchema,
   }),
   remove: endpoint('DELETE /conversations/:id/members/:userId', 'member', {
-    summary: 'Leave a group or, as its creator, remove someone',
+    summary: 'Leave a group or, as its manager, remove someone',
   }),
 };

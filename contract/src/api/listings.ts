@@ -4,6 +4,7 @@ import { clientId, distinct, id, line, pageOf, paging, paragraph, priceMinor, ti
 import { limits } from '../limits';
 import { personSchema } from './people';
 import { photoSchema, photoUrl } from './uploads';
+import { version } from './writes';
 
 export const listingRefusals = {
   listing_sold: [409, 'This listing is sold and can no longer be changed'],
@@ -31,6 +32,8 @@ const listingSchema = z.object({
   negotiable: z.boolean(),
   status: z.enum(listingStatuses),
   createdAt: time,
+  /** A change of status does not raise it. */
+  version,
 });
 export type Listing = z.output<typeof listingSchema>;
 
@@ -63,7 +66,7 @@ export const listingApi = {
   get: endpoint('GET /listings/:id', 'member', { summary: 'One listing', output: listingSchema }),
   edit: endpoint('PATCH /listings/:id', 'member', {
     summary: 'Edit a listing that is not sold, as its seller',
-    input: z.object(listingFields).partial(),
+    input: z.object({ ...listingFields, version }).partial(),
     output: listingSchema,
   }),
   mark: endpoint('PUT /listings/:id/status', 'member', {

@@ -1,4 +1,3 @@
-import { chatApi } from '@estate/contract';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -10,7 +9,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { usePages } from '@/hooks/useApi';
+import { useConversations } from '@/hooks/useChat';
 
 const startChat = (): void => router.push('/chat/new');
 
@@ -25,7 +24,7 @@ export default function MessagesRoute(): ReactNode {
     <ScreenFrame header={header}>
       <PagedList
         flush
-        paged={usePages(chatApi.list, {})}
+        paged={useConversations()}
         empty={
           <EmptyView
             icon={MessageCircle}

@@ -1,8 +1,10 @@
-import type { ConversationDetail } from '@estate/contract';
+import { peopleApi, type ConversationDetail, type Person } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { useBlockWrite } from '@/hooks/useMembers';
 import { MessageComposer } from './MessageComposer';
 import { ChatHistory } from './ChatHistory';
 
@@ -12,16 +14,35 @@ interface ChatBodyProps {
   hasLeft: boolean;
 }
 
-function ChatFooter({ conversation: { id, partner }, hasLeft }: ChatBodyProps): ReactNode {
+function BlockedNotice({ partner }: { partner: Person }): ReactNode {
   const { t } = useTranslation();
-  if (!hasLeft && partner?.active !== false) return <MessageComposer conversationId={id} />;
+  const unblock = useBlockWrite(peopleApi.unblock);
   return (
     <StickyBar>
-      <Callout
-        text={partner ? t('chat.partnerLeft', { name: partner.displayName }) : t('chat.group.notMember')}
+      <Callout text={t('chat.partnerBlocked', { name: partner.displayName })} />
+      <ActionButton
+        compact
+        look="outlined"
+        label={t('neighbour.unblock')}
+        busy={unblock.pending}
+        onPress={() => unblock.run({ id: partner.id })}
       />
     </StickyBar>
   );
+}
+
+function ChatFooter({ conversation: { id, partner, blocked }, hasLeft }: ChatBodyProps): ReactNode {
+  const { t } = useTranslation();
+  if (hasLeft || partner?.active === false) {
+    return (
+      <StickyBar>
+        <Callout
+          text={partner ? t('chat.partnerLeft', { name: partner.displayName }) : t('chat.group.notMember')}
+        />
+      </StickyBar>
+    );
+  }
+  return partner && blocked ? <BlockedNotice partner={partner} /> : <MessageComposer conversationId={id} />;
 }
 
 /** The children stand above the messages, and show what the chat is about. */
@@ -33,7 +54,7 @@ export function ChatBody({
   return (
     <>
       {children}
-      <ChatHistory conversation={conversation} />
+      <ChatHistory conversation={conversation} hasLeft={hasLeft} />
       <ChatFooter conversation={conversation} hasLeft={hasLeft} />
     </>
   );

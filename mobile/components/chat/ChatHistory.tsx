@@ -1,9 +1,10 @@
 import type { ConversationDetail, Message } from '@estate/contract';
 import { useIsFocused } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -15,20 +16,31 @@ import { lastSeqOf } from '@/lib/chat/transcript';
 import { useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { PendingMessage, SentMessage } from './Bubbles';
 
+/** How far from the newest message a reader still counts as being at the end. */
+const NEAR_END = 80;
 // A new message moves the list only for a reader who is at its end.
-const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 export function ChatHistory({
   conversation: { id, kind, members, formerMembers },
+  hasLeft,
 }: {
   conversation: ConversationDetail;
+  hasLeft: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
   const transcript = useTranscript(id);
   const unsent = useOutbox((outbox) => outbox.unsent).filter(({ conversationId }) => conversationId === id);
   const messages = transcript.data?.messages ?? [];
-  useReading(id, useIsFocused(), lastSeqOf(transcript.data));
+  const lastSeq = lastSeqOf(transcript.data);
+  // What arrives after the reader has scrolled away from the end stays unread until they return.
+  const [leftEndAt, setLeftEndAt] = useState<number | null>(null);
+  const seenSeq = leftEndAt ?? lastSeq;
+  const unseen = messages.filter(
+    ({ seq, system, authorId }) => seq > seenSeq && !system && authorId !== user.id,
+  );
+  useReading(id, useIsFocused(), seenSeq);
   const older = useOlderMessages(id);
   const people = useMemo(
     () => new Map([...members, ...formerMembers].map((person) => [person.id, person])),
@@ -45,9 +57,18 @@ export function ChatHistory({
   if (newestFirst.length === 0) {
     return (
       <Column grow>
-        <Loaded query={transcript}>{() => <EmptyView icon={MessageCircle} title={t('chat.start')} />}</Loaded>
+        {!hasLeft && (
+          <Loaded query={transcript}>
+            {() => <EmptyView icon={MessageCircle} title={t('chat.start')} />}
+          </Loaded>
+        )}
       </Column>
     );
+  }
+
+  function showNewest(): void {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setLeftEndAt(null);
   }
 
   // A loaded message holds the name that its author had then.
@@ -57,40 +78,57 @@ export function ChatHistory({
   });
 
   return (
-    <FlatList
-      ref={list}
-      inverted
-      testID="messages"
-      data={newestFirst}
-      keyExtractor={(message) => ('seq' in message ? message.id : message.clientId)}
-      renderItem={({ item, index }) =>
-        'seq' in item ? (
-          <SentMessage
-            message={current(item)}
-            previous={newestFirst[index + 1] as Message | undefined}
-            mine={item.authorId === user.id}
-            inGroup={kind === 'group'}
-          />
-        ) : (
-          <PendingMessage message={item} />
-        )
-      }
-      ListFooterComponent={
-        transcript.data?.olderCursor ? (
-          <ActionButton
-            compact
-            look="quiet"
-            label={t('chat.earlier')}
-            busy={older.pending}
-            onPress={older.load}
-          />
-        ) : null
-      }
-      onEndReached={older.load}
-      maintainVisibleContentPosition={KEEP_PLACE}
-      initialNumToRender={20}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ padding: space.lg }}
-    />
+    <Column grow>
+      <FlatList
+        ref={list}
+        inverted
+        testID="messages"
+        data={newestFirst}
+        keyExtractor={(message) => ('seq' in message ? message.id : message.clientId)}
+        renderItem={({ item, index }) =>
+          'seq' in item ? (
+            <SentMessage
+              message={current(item)}
+              previous={newestFirst[index + 1] as Message | undefined}
+              mine={item.authorId === user.id}
+              inGroup={kind === 'group'}
+            />
+          ) : (
+            <PendingMessage message={item} />
+          )
+        }
+        ListFooterComponent={
+          transcript.data?.olderCursor ? (
+            <ActionButton
+              compact
+              look="quiet"
+              label={t('chat.earlier')}
+              busy={older.pending}
+              onPress={older.load}
+            />
+          ) : null
+        }
+        onScroll={({ nativeEvent }) => setLeftEndAt(nativeEvent.contentOffset.y > NEAR_END ? seenSeq : null)}
+        scrollEventThrottle={50}
+        onEndReached={older.load}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ padding: space.lg }}
+      />
+      {unseen.length > 0 && (
+        <ActionButton
+          compact
+          icon={ArrowDown}
+          label={t('chat.newBelow', { count: unseen.length })}
+          style={styles.toEnd}
+          onPress={showNewest}
+        />
+      )}
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  toEnd: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+});

@@ -7,12 +7,16 @@ import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useResident } from '@/hooks/useMe';
 import { titleOf, formatPreview, formatSubject } from '@/lib/chat/format';
+import { useOutbox } from '@/lib/stores/outbox.store';
 import { formatAge } from '@/lib/time/format';
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
   const { id, partner, lastMessage, unreadCount: count } = conversation;
+  const failed = useOutbox(({ unsent, sending }) =>
+    unsent.find(({ conversationId, clientId }) => conversationId === id && !sending.includes(clientId)),
+  );
   return (
     <InboxRow
       avatar={
@@ -20,7 +24,8 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       }
       title={titleOf(conversation)}
       context={formatSubject(conversation)}
-      preview={formatPreview(conversation, user.id)}
+      preview={failed ? t('chat.unsentPreview', { body: failed.body }) : formatPreview(conversation, user.id)}
+      failed={Boolean(failed)}
       time={lastMessage ? formatAge(lastMessage.sentAt) : undefined}
       unread={count > 0 ? { count, label: t('chat.unreadCount', { count }) } : undefined}
       onPress={() => router.push(links.chat(id))}

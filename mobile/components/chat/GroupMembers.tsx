@@ -20,7 +20,10 @@ interface GroupProps {
   group: ConversationDetail;
 }
 
-function MemberRow({ group: { id, creatorId }, member }: GroupProps & { member: Person }): ReactNode {
+function MemberRow({
+  group: { id, creatorId, managerId },
+  member,
+}: GroupProps & { member: Person }): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
   const remove = useWrite(groupApi.remove);
@@ -41,9 +44,12 @@ function MemberRow({ group: { id, creatorId }, member }: GroupProps & { member: 
     <Row style={styles.row}>
       <PersonLine
         person={member}
-        details={[isMe && t('common.you'), userId === creatorId && t('chat.group.creator')]}
+        details={[
+          isMe && t('common.you'),
+          userId === managerId && t(userId === creatorId ? 'chat.group.creator' : 'chat.group.manager'),
+        ]}
       />
-      {creatorId === user.id && !isMe && (
+      {managerId === user.id && !isMe && (
         <IconButton
           icon={UserMinus}
           label={t('chat.group.remove', { name })}

@@ -25,7 +25,7 @@ export function ListingLead({ listing, inTile }: { listing: Listing; inTile?: bo
       >
         {formatListingPrice(priceMinor, estate)}
       </AppText>
-      {negotiable && <Tag accent="brand" label={t('market.negotiable')} />}
+      {negotiable && priceMinor > 0 && <Tag accent="brand" label={t('market.negotiable')} />}
       {status !== 'active' && (
         <Tag accent={status === 'reserved' ? 'warning' : undefined} label={t(`market.statuses.${status}`)} />
       )}

@@ -12,6 +12,8 @@ interface InboxRowProps {
   title: string;
   context?: string | null;
   preview: string;
+  /** The preview says that something failed. */
+  failed?: boolean;
   time?: string;
   /** Set while unread: what a screen reader says, and a count to show in place of the dot. */
   unread?: { label: string; count?: number };
@@ -23,6 +25,7 @@ export function InboxRow({
   title,
   context,
   preview,
+  failed,
   time,
   unread,
   onPress,
@@ -46,7 +49,7 @@ export function InboxRow({
           </AppText>
         ) : null}
         {preview ? (
-          <AppText kind="small" color="second" numberOfLines={2}>
+          <AppText kind="small" color={failed ? 'danger' : 'second'} numberOfLines={2}>
             {preview}
           </AppText>
         ) : null}

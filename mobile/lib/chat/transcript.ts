@@ -2,6 +2,7 @@ import { chatApi, limits, type Message } from '@estate/contract';
 import { request } from '@/lib/api/http';
 import { editCached, keyOf, queryClient } from '@/lib/api/query-client';
 import { dropUnsent, useOutbox } from '@/lib/stores/outbox.store';
+import { useSession } from '@/lib/stores/session.store';
 
 /** The part of a conversation that has been loaded: in order, with no gaps. */
 export interface Transcript {
@@ -78,7 +79,10 @@ export async function loadOlder(id: string): Promise<void> {
 export function receiveMessage(message: Message): void {
   const queryKey = transcriptKey(message.conversationId);
   const transcript = cached(message.conversationId);
-  if (transcript && message.seq === lastSeqOf(transcript) + 1) {
+  if (message.event === 'joined' && message.authorId === useSession.getState().session?.userId) {
+    // Someone who is added again may not read what they had from before.
+    void queryClient.resetQueries({ queryKey });
+  } else if (transcript && message.seq === lastSeqOf(transcript) + 1) {
     editCached<Transcript>(queryKey, () => ({ ...transcript, messages: [...transcript.messages, message] }));
   } else if (!transcript?.messages.some(({ id }) => id === message.id)) {
     // A first load that is under way may have been answered before this message was stored.

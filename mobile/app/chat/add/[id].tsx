@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { PeoplePicker } from '@/components/chat/PeoplePicker';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { goBack } from '@/components/layout/Headers';
+import { LoadedChat } from '@/components/chat/LoadedChat';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Loaded } from '@/components/shared/Loaded';
 import { useWrite } from '@/hooks/useApi';
 import { useGroup } from '@/hooks/useChat';
 import { useDraftedForm } from '@/hooks/useDraftedForm';
@@ -28,7 +28,7 @@ export default function AddToGroupRoute(): ReactNode {
 
   return (
     <StackScreen title={t('chat.group.add')} list={links.chat(id)}>
-      <Loaded query={useGroup(id)}>
+      <LoadedChat query={useGroup(id)}>
         {({ memberIds }) => (
           <>
             <PeoplePicker
@@ -40,7 +40,7 @@ export default function AddToGroupRoute(): ReactNode {
             <SubmitBar form={form} label={t('chat.group.addChosen')} onPress={save} />
           </>
         )}
-      </Loaded>
+      </LoadedChat>
     </StackScreen>
   );
 }

@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupMembers } from '@/components/chat/GroupMembers';
+import { LoadedChat } from '@/components/chat/LoadedChat';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Loaded } from '@/components/shared/Loaded';
 import { useGroup } from '@/hooks/useChat';
 
 export default function GroupMembersRoute(): ReactNode {
@@ -12,7 +12,7 @@ export default function GroupMembersRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <StackScreen title={t('chat.group.members')} list={links.chat(id)}>
-      <Loaded query={useGroup(id)}>{(group) => <GroupMembers group={group} />}</Loaded>
+      <LoadedChat query={useGroup(id)}>{(group) => <GroupMembers group={group} />}</LoadedChat>
     </StackScreen>
   );
 }

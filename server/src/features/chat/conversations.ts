@@ -2,8 +2,9 @@ import type { Conversation, ConversationDetail, Message, Page } from '@estate/co
 import type { EstateView } from '../../platform/access/directory';
 import type { EstateTx, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
-import { found } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { cursorParts, toPage, type Paging } from '../../platform/paging';
+import { isClosedByOwnBlock } from './opening';
 import type { ConversationRow, MessageRow, ParticipantRow } from './tables';
 
 /** A conversation as one participant has it. */
@@ -93,6 +94,26 @@ async function leaversSince({ db }: MemberContext, { id, firstSeq }: OwnConversa
   return rows.map(({ authorId }) => authorId);
 }
 
+/** Who may remove others from a group: its creator or, while they are not in it, its longest-standing member. */
+export async function managerOf({ db }: MemberContext, { id, creatorId }: ConversationRow): Promise<string> {
+  const members = db.selectFrom('participants').select('userId').where('conversationId', '=', id);
+  if (await members.where('userId', '=', creatorId).executeTakeFirst()) return creatorId;
+  const { userId } = await members
+    // The first members have no line that says they joined, so they come before all who were added.
+    .orderBy((eb) =>
+      eb
+        .selectFrom('messages')
+        .select(({ fn, lit }) => fn.coalesce(fn.max('seq'), lit(0)).as('joinedSeq'))
+        .where('messages.conversationId', '=', id)
+        .whereRef('authorId', '=', 'participants.userId')
+        .where('event', '=', 'joined'),
+    )
+    .orderBy('userId')
+    .limit(1)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  return userId;
+}
+
 export async function getConversation(ctx: MemberContext, id: string): Promise<ConversationDetail> {
   const own = await ownConversation(ctx, id);
   const [conversation] = await describeConversations(ctx, [own]);
@@ -104,11 +125,14 @@ export async function getConversation(ctx: MemberContext, id: string): Promise<C
     .execute();
   const memberIds = rows.map(({ userId }) => userId);
   const formerIds = (await leaversSince(ctx, own)).filter((userId) => !memberIds.includes(userId));
+  const partnerId = partnerOf(own, ctx.userId);
   return {
     ...found(conversation),
     memberIds,
     members: memberIds.map(ctx.estate.person),
     formerMembers: formerIds.map(ctx.estate.person),
+    managerId: partnerId ? null : await managerOf(ctx, own),
+    blocked: partnerId !== null && (await isClosedByOwnBlock(ctx, partnerId, own)),
   };
 }
 

@@ -4,7 +4,9 @@ import {
   type ConversationDetail,
   type groupApi,
   type Message,
+  type Problem,
   type Received,
+  type RefusalCode,
 } from '@estate/contract';
 import {
   transact,
@@ -16,7 +18,13 @@ import {
 import { createOnce } from '../../platform/create-once';
 import { invalidField, Refusal } from '../../platform/errors';
 import { blockedEitherWay } from '../../shared/people/blocks';
-import { getConversation, lockConversation, ownConversation, type OwnConversation } from './conversations';
+import {
+  getConversation,
+  lockConversation,
+  managerOf,
+  ownConversation,
+  type OwnConversation,
+} from './conversations';
 import { storeMessages, takeSeqs, emitToReaders, type Reader } from './delivery';
 import { addParticipants } from './opening';
 
@@ -48,19 +56,36 @@ async function lockGroup(tx: MemberTx, id: string): Promise<OwnConversation> {
   return own;
 }
 
-/** Also locks their memberships, so that no one is present behind the clean-up of their departure. */
-async function requireAddable(tx: MemberTx, userIds: string[]): Promise<void> {
+/** Names in `field` whoever cannot be added. It also locks their memberships, so that none leaves meanwhile. */
+async function requireAddable(tx: MemberTx, userIds: string[], field: string): Promise<void> {
   if (!userIds.every(tx.estate.hasLivedHere)) throw new Refusal('not_found');
-  const { numUpdatedRows } = await tx.db
+
+  function refuseAny(ids: string[], code: RefusalCode, problem: Problem): void {
+    if (ids.length === 0) return;
+    const names = ids.map((userId) => tx.estate.person(userId).displayName).join(', ');
+    throw new Refusal(code, { problems: { [field]: { problem, values: { names } } } });
+  }
+
+  const locked = await tx.db
     .updateTable('memberships')
     .set({ status: 'active' })
     .where('userId', 'in', userIds)
     .where('estateId', '=', tx.estate.id)
     .where('status', '=', 'active')
-    .executeTakeFirst();
-  if (numUpdatedRows < userIds.length) throw new Refusal('neighbour_gone');
+    .returning('userId')
+    .execute();
+  const present = new Set(locked.map(({ userId }) => userId));
+  refuseAny(
+    userIds.filter((userId) => !present.has(userId)),
+    'neighbour_gone',
+    'no_longer_resident',
+  );
   const blocked = await blockedEitherWay(tx, tx.userId);
-  if (userIds.some((userId) => blocked.has(userId))) throw new Refusal('blocked');
+  refuseAny(
+    userIds.filter((userId) => blocked.has(userId)),
+    'blocked',
+    'cannot_add',
+  );
 }
 
 /** Its first members are there from the start, so no line says that they joined. */
@@ -75,7 +100,7 @@ export function createGroup(
   if (userIds.length === 1) throw new Refusal('not_yourself');
 
   return createOnce(ctx, 'group', clientId, async (tx, id) => {
-    await requireAddable(tx, userIds);
+    await requireAddable(tx, userIds, 'memberIds');
     await tx.db
       .insertInto('conversations')
       .values({
@@ -104,7 +129,7 @@ export function addMembers(
     const joining = userIds.filter((userId) => !present.has(userId));
     if (joining.length > 0) {
       if (present.size + joining.length > limits.groupMembers) throw new Refusal('group_full');
-      await requireAddable(tx, joining);
+      await requireAddable(tx, joining, 'userIds');
       await addParticipants(tx, id, joining, lastSeq);
       emitToReaders(tx, id, await readersOf(tx, id), await writeLines(tx, id, 'joined', joining));
     }
@@ -112,7 +137,7 @@ export function addMembers(
   });
 }
 
-/** Takes someone out of a held group, and returns whether they were in it. Their own line is the last that they get. */
+/** Takes someone out of a locked group, and returns whether they were in it. Their own line is the last that they get. */
 export async function removeParticipant(tx: EstateTx, id: string, userId: string): Promise<boolean> {
   const { numDeletedRows } = await tx.db
     .deleteFrom('participants')
@@ -136,8 +161,8 @@ export function removeMember(
   { id, userId }: Received<typeof groupApi.remove>,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { creatorId } = await lockGroup(tx, id);
-    if (userId !== tx.userId && creatorId !== tx.userId) throw new Refusal('creator_only');
+    const group = await lockGroup(tx, id);
+    if (userId !== tx.userId && (await managerOf(tx, group)) !== tx.userId) throw new Refusal('creator_only');
     if (!tx.estate.hasLivedHere(userId) || !(await removeParticipant(tx, id, userId)))
       throw new Refusal('not_found');
   });

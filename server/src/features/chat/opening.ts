@@ -3,7 +3,7 @@ import { transact, type MemberContext } from '../../platform/context';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import type { ChatSubject, ChatSubjectKind } from '../../platform/feature';
 import { newId } from '../../platform/ids';
-import { blockedEitherWay } from '../../shared/people/blocks';
+import { blockedBy, blockedEitherWay } from '../../shared/people/blocks';
 import type { ConversationRow } from './tables';
 
 type Subject = Pick<ConversationRow, 'subjectKind' | 'subjectId'>;
@@ -14,17 +14,33 @@ function rulesFor({ services }: MemberContext, kind: ChatSubjectKind): ChatSubje
   return found(services.features.find(({ chatSubjects }) => chatSubjects?.[kind])?.chatSubjects?.[kind]);
 }
 
-/** Whether the caller may write to this person directly, about this subject. */
-export async function requireReachable(
+async function outlastsBlock(
   ctx: MemberContext,
   partnerId: string,
   { subjectKind, subjectId }: Subject,
+): Promise<boolean> {
+  if (!subjectKind || !subjectId) return false;
+  return (await rulesFor(ctx, subjectKind).outlastsBlock?.(ctx, subjectId, partnerId)) ?? false;
+}
+
+/** A block that the partner has set is theirs to know, so it does not count here. */
+export async function isClosedByOwnBlock(
+  ctx: MemberContext,
+  partnerId: string,
+  subject: Subject,
+): Promise<boolean> {
+  return (await blockedBy(ctx)).includes(partnerId) && !(await outlastsBlock(ctx, partnerId, subject));
+}
+
+/** Refuses unless the caller may write to this person directly, about this subject. */
+export async function requireReachable(
+  ctx: MemberContext,
+  partnerId: string,
+  subject: Subject,
 ): Promise<void> {
   if (!ctx.estate.isActive(partnerId)) throw new Refusal('neighbour_gone');
   if (!(await blockedEitherWay(ctx, ctx.userId)).has(partnerId)) return;
-  const exempt =
-    subjectKind && subjectId && (await rulesFor(ctx, subjectKind).outlastsBlock?.(ctx, subjectId, partnerId));
-  if (!exempt) throw new Refusal('blocked');
+  if (!(await outlastsBlock(ctx, partnerId, subject))) throw new Refusal('blocked');
 }
 
 async function titleOf(

@@ -53,6 +53,7 @@ async function describeListings(ctx: MemberContext, rows: ListingRow[]): Promise
       negotiable: row.negotiable === 1,
       status,
       createdAt: estate.zone.format(row.createdAt),
+      version: row.version,
     };
   });
 }

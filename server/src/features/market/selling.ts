@@ -4,6 +4,7 @@ import { transact, type EstateTx, type MemberContext } from '../../platform/cont
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
+import { nextVersion } from '../../platform/preconditions';
 import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { retitleChats } from '../chat/subjects';
 import { dropReports } from '../reports/queue';
@@ -36,6 +37,7 @@ export async function createListing(
         status: 'active',
         negotiable: toFlag(negotiable),
         createdAt: tx.now,
+        version: 1,
       })
       .execute();
     refreshMarket(tx);
@@ -45,15 +47,20 @@ export async function createListing(
 
 export function editListing(
   ctx: MemberContext,
-  { id, photoUrls, negotiable, ...fields }: Received<typeof listingApi.edit>,
+  { id, photoUrls, negotiable, version: seen, ...fields }: Received<typeof listingApi.edit>,
 ): Promise<Listing> {
   return transact(ctx, async (tx) => {
     const before = await lockListing(tx, id);
     requireOwnUnsold(tx, before);
+    const version = nextVersion(before, seen);
     if (photoUrls) await setPhotos(tx, id, photoUrls);
     await tx.db
       .updateTable('listings')
-      .set({ ...fields, negotiable: negotiable === undefined ? before.negotiable : toFlag(negotiable) })
+      .set({
+        ...fields,
+        version,
+        negotiable: negotiable === undefined ? before.negotiable : toFlag(negotiable),
+      })
       .where('id', '=', id)
       .execute();
     if (fields.title && fields.title !== before.title) await retitleChats(tx, [id], fields.title);

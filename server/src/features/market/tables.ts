@@ -1,7 +1,7 @@
 import type { ListingStatus } from '@estate/contract';
-import type { Flag } from '../../platform/database/tables';
+import type { Flag, Versioned } from '../../platform/database/tables';
 
-export interface ListingRow<Status = ListingStatus> {
+export interface ListingRow<Status = ListingStatus> extends Versioned {
   id: string;
   estateId: string;
   sellerId: string;

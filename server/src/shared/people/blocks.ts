@@ -57,7 +57,15 @@ export async function withoutBlockersOf(
   return userIds.filter((userId) => !blocks.some(({ blockerId }) => blockerId === userId));
 }
 
-const TOPICS_THAT_HIDE: Topic[] = ['blocks', 'members', 'notifications', 'posts', 'parking', 'listings'];
+const TOPICS_THAT_HIDE: Topic[] = [
+  'blocks',
+  'members',
+  'notifications',
+  'posts',
+  'parking',
+  'listings',
+  'conversations',
+];
 
 export function setBlock(ctx: MemberContext, blockedId: string, blocked: boolean): Promise<void> {
   const { userId: blockerId } = ctx;
