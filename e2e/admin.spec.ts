@@ -92,7 +92,54 @@ test('a member is found, made an admin, unmade and removed', async ({ estate, op
 
   await manage(page, 'Ola Berg', 'Remove from the estate', 'Remove');
   await expect(text(page, 'No one matches')).toBeVisible();
-  await expect(text(ola, 'Join estate')).toBeVisible();
+  await expect(text(ola, /^An admin removed you from Test Court/)).toBeVisible();
+});
+
+const askAgain = (estate, person, unit) =>
+  person.post('/join', {
+    code: estate.joinCode,
+    displayName: person.name,
+    buildingId: estate.buildings[0].id,
+    unit,
+  });
+
+test('a request from someone who was removed says so', async ({ estate, open }) => {
+  const ola = await estate.add('Ola Berg');
+  await estate.admin.delete(`/admin/memberships/${ola.membershipId}`);
+  await askAgain(estate, ola, '4');
+  const page = await open(estate.admin, '/admin/joins');
+  await expect(cards(page, 'applicant')).toContainText('Removed from the estate by an admin: Today');
+});
+
+test('a changed request loses its tick, and the toast counts only who was let in', async ({
+  estate,
+  open,
+}) => {
+  const [, ben, cy] = [await estate.apply('Ada'), await estate.apply('Ben'), await estate.apply('Cy')];
+  const page = await open(estate.admin, '/admin/joins');
+  await tap(page, 'Select all');
+  await expect(button(page, 'Approve 3')).toBeVisible();
+  await cy.delete('/me/membership');
+  await askAgain(estate, cy, 'Penthouse');
+  await expect(text(page, /Penthouse/)).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Select Cy' })).not.toBeChecked();
+
+  await tap(page, 'Approve 2');
+  await ben.delete('/me/membership');
+  await agree(page, 'Approve');
+  await expect(text(page, /^1 of 2 requests approved/)).toBeVisible();
+  expect(await namesOf(estate.admin, 'pending')).toEqual(['Cy']);
+});
+
+test('when the last member leaves while someone waits, both are told', async ({ estate, open }) => {
+  const ola = await open(await estate.apply('Ola Berg'));
+  const page = await open(estate.admin, '/profile');
+  await tap(page, 'Leave the estate');
+  await agree(page, 'Leave the estate');
+  await expect(page.getByRole('dialog')).toContainText('1 person is waiting to join');
+  await agree(page, 'Close the estate');
+  await expect(text(page, 'Find your estate')).toBeVisible();
+  await expect(text(ola, /^Test Court closed when its last member left/)).toBeVisible();
 });
 
 test('the only admin cannot step down', async ({ estate, open }) => {

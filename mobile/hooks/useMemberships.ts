@@ -16,42 +16,58 @@ export function useMembershipSearch(status: Exclude<MembershipStatus, 'left'>): 
   return { ...paged, search, setSearch };
 }
 
-interface BulkApproval {
-  /** The ticked requests that are still in the list, so none that a search hides is approved unseen. */
-  ids: Set<string>;
-  toggle(id: string): void;
-  /** Loads the rest of the list first. A request that arrives later stays unticked. */
-  selectAll(): Promise<void>;
-  clear(): void;
-  approve(): Promise<void>;
+interface Deciding {
+  /** Resolves to how many were decided. The rest had been cancelled, changed or answered meanwhile. */
+  send(requests: AdminMembership[]): Promise<number>;
   pending: boolean;
 }
 
-export function useBulkApproval({ items, query }: Paged<AdminMembership>): BulkApproval {
-  const [ticked, setTicked] = useState(new Set<string>());
-  const approval = useWrite(membershipApi.approve);
-  const ids = new Set(items.map(({ id }) => id).filter((id) => ticked.has(id)));
+export function useDecision(verdict: 'approve' | 'reject'): Deciding {
+  const decide = useWrite(membershipApi.decide);
+  return {
+    pending: decide.pending,
+    async send(requests) {
+      const left = requests.map(({ id, version }) => ({ id, version }));
+      let count = 0;
+      while (left.length > 0)
+        count += (await decide.send({ verdict, requests: left.splice(0, limits.bulkIds) })).decidedIds.length;
+      return count;
+    },
+  };
+}
+
+interface Selection {
+  /** The ticked requests that are still in the list, so none that a search hides is approved unseen. */
+  requests: AdminMembership[];
+  has(request: AdminMembership): boolean;
+  toggle(request: AdminMembership): void;
+  /** Loads the rest of the list first. A request that arrives later stays unticked. */
+  selectAll(): Promise<void>;
+  clear(): void;
+}
+
+/** A tick belongs to one version of a request, so someone who asks again loses it. */
+const tickOf = ({ id, version }: AdminMembership): string => `${id} ${version}`;
+
+export function useRequestSelection({ items, query }: Paged<AdminMembership>): Selection {
+  const [ticks, setTicks] = useState(new Set<string>());
+  const has = (request: AdminMembership): boolean => ticks.has(tickOf(request));
 
   async function selectAll(): Promise<void> {
     let loaded = query;
     while (loaded.hasNextPage) loaded = await loaded.fetchNextPage({ throwOnError: true });
-    setTicked(new Set(loaded.data?.pages.flatMap((page) => page.items.map(({ id }) => id))));
+    setTicks(new Set(loaded.data?.pages.flatMap((page) => page.items.map(tickOf))));
   }
 
   return {
-    ids,
-    pending: approval.pending,
+    requests: items.filter(has),
+    has,
     selectAll: () => selectAll().catch(showFailure),
-    clear: () => setTicked(new Set()),
-    toggle(id) {
-      const next = new Set(ticked);
-      if (!next.delete(id)) next.add(id);
-      setTicked(next);
-    },
-    async approve() {
-      const left = [...ids];
-      while (left.length > 0) await approval.send({ ids: left.splice(0, limits.bulkIds) });
-      setTicked(new Set());
+    clear: () => setTicks(new Set()),
+    toggle(request) {
+      const next = new Set(ticks);
+      if (!next.delete(tickOf(request))) next.add(tickOf(request));
+      setTicks(next);
     },
   };
 }

@@ -148,8 +148,8 @@ describe('changing a listing', () => {
   test('an edit changes only what it names, and discards a replaced photo', async () => {
     const before = await listingIn('reserved', { negotiable: true, description: 'Seven gears' });
     const path = `/listings/${before.id}`;
-    expect(await anna.patch(path, {})).toEqual(before);
-    expect(await anna.patch(path, { priceMinor: 0 })).toEqual({ ...before, priceMinor: 0 });
+    expect(await anna.patch(path, {})).toEqual({ ...before, version: 2 });
+    expect(await anna.patch(path, { priceMinor: 0 })).toEqual({ ...before, priceMinor: 0, version: 3 });
     const change = { negotiable: false, description: '', photoUrls: [await uploadPhoto(anna)] };
     expect(await anna.patch(path, change)).toMatchObject(change);
     expect((await fetchPhoto(anna, before.photoUrls[0])).status).toBe(404);

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
 import { id, line, verbatim } from '../fields';
 import { limits } from '../limits';
-import { estateSchema, membershipSchema } from './memberships';
+import { departureInput, estateSchema, membershipEndingSchema, membershipSchema } from './memberships';
 import { photoUrl } from './uploads';
+import { version } from './writes';
 
 export const accountRefusals = {
   sign_in_failed: [401, 'Sign-in failed, try again'],
@@ -15,8 +16,9 @@ export type AppPlatform = z.output<typeof platformSchema>;
 const userSchema = z.object({ id, displayName: z.string(), photoUrl: z.string().nullable() });
 
 const meSchema = z.object({
-  user: userSchema,
+  user: userSchema.extend({ version }),
   membership: membershipSchema.nullable(),
+  ending: membershipEndingSchema.nullable(),
   estate: estateSchema.nullable(),
 });
 export type Me = z.output<typeof meSchema>;
@@ -79,8 +81,9 @@ export const accountApi = {
     input: z.object({
       displayName: line(1, limits.displayName).optional(),
       photoUrl: photoUrl.nullable().optional(),
+      version: version.optional(),
     }),
     output: meSchema,
   }),
-  deleteMe: endpoint('DELETE /me', 'user', { summary: 'Delete the account' }),
+  deleteMe: endpoint('DELETE /me', 'user', { summary: 'Delete the account', input: departureInput }),
 };

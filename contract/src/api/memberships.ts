@@ -5,6 +5,7 @@ import { limits } from '../limits';
 import { asProblem } from '../problems';
 import { cleanCode } from '../rules/join-code';
 import { cleanNames } from '../rules/text';
+import { agreement, version } from './writes';
 
 export const membershipRefusals = {
   code_not_recognised: [404, 'Code not recognised'],
@@ -30,6 +31,13 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.output<typeof membershipSchema>;
 
+/** Why someone who did not choose to leave has no estate: an admin removed them, or it closed while they waited. */
+export const membershipEndingSchema = z.object({
+  cause: z.enum(['removal', 'closure']),
+  estateName: z.string(),
+});
+export type MembershipEnding = z.output<typeof membershipEndingSchema>;
+
 export const estateSchema = z.object({
   id,
   name: z.string(),
@@ -49,6 +57,9 @@ const adminMembershipSchema = membershipSchema.omit({ estateName: true }).extend
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   requestedAt: time,
+  /** When an admin removed this person, who now asks again. */
+  removedAt: time.nullable(),
+  version,
   /** The names of the others who live in, or ask to join with, the same unit. */
   sameUnit: z.array(z.string()),
 });
@@ -81,6 +92,9 @@ const residentFields = { displayName: line(1, limits.displayName), unit: line(1,
 const typedCode = line(1, 200).overwrite(cleanCode);
 const joinCodeSchema = z.object({ joinCode: z.string(), link: z.string() });
 const membershipIds = z.object({ ids: z.array(id).min(1).max(limits.bulkIds) });
+
+/** If the last member leaves while others wait, each of their requests is a consequence. */
+export const departureInput = z.object({ agreement });
 
 export const membershipApi = {
   createEstate: endpoint('POST /estates', 'user', {
@@ -117,6 +131,7 @@ export const membershipApi = {
   }),
   leave: endpoint('DELETE /me/membership', 'user', {
     summary: 'Leave the estate, or cancel a request to join',
+    input: departureInput,
   }),
   list: endpoint('GET /admin/memberships', 'admin', {
     summary:
@@ -135,6 +150,23 @@ export const membershipApi = {
   reject: endpoint('POST /admin/memberships/reject', 'admin', {
     summary: 'Reject join requests',
     input: membershipIds,
+  }),
+  decide: endpoint('POST /admin/memberships/decide', 'admin', {
+    summary: 'Approve or reject join requests, passing over those that are not as the admin saw them',
+    input: z.object({
+      verdict: z.enum(['approve', 'reject']),
+      requests: z.array(z.object({ id, version })).min(1).max(limits.bulkIds),
+    }),
+    output: z.object({ decidedIds: z.array(id) }),
+  }),
+  get: endpoint('GET /admin/memberships/:id', 'admin', {
+    summary: 'One member',
+    output: adminMembershipSchema,
+  }),
+  edit: endpoint('PATCH /admin/memberships/:id', 'admin', {
+    summary: "Correct a member's building or unit",
+    input: z.object({ buildingId: id, unit: residentFields.unit, version }).partial(),
+    output: adminMembershipSchema,
   }),
   undoRejection: endpoint('POST /admin/memberships/:id/reopen', 'admin', {
     summary: 'Make a rejected request pending again',

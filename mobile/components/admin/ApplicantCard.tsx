@@ -6,7 +6,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { useClock } from '@/hooks/useClock';
-import { formatAge } from '@/lib/time/format';
+import { formatAge, formatDay } from '@/lib/time/format';
 
 interface ApplicantCardProps {
   request: AdminMembership;
@@ -20,7 +20,7 @@ interface ApplicantCardProps {
 export function ApplicantCard({ request, trailing, children }: ApplicantCardProps): ReactNode {
   const { t } = useTranslation();
   useClock();
-  const { unit, sameUnit, requestedAt } = request;
+  const { unit, sameUnit, requestedAt, removedAt } = request;
   return (
     <Card testID="applicant">
       <Row>
@@ -30,6 +30,7 @@ export function ApplicantCard({ request, trailing, children }: ApplicantCardProp
         />
         {trailing}
       </Row>
+      {removedAt && <Callout accent="warning" text={t('admin.wasRemoved', { day: formatDay(removedAt) })} />}
       {sameUnit.length > 0 && <Callout text={t('admin.sameUnit', { names: sameUnit.join(', ') })} />}
       <Row wrap>{children}</Row>
     </Card>

@@ -1,11 +1,12 @@
-import { membershipApi, type AdminMembership } from '@estate/contract';
+import type { AdminMembership } from '@estate/contract';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { useWrite } from '@/hooks/useApi';
+import { useDecision } from '@/hooks/useMemberships';
+import { showFailure, showProblem } from '@/lib/utils/toast';
 import { ApplicantCard } from './ApplicantCard';
 
 interface JoinRequestCardProps {
@@ -16,9 +17,14 @@ interface JoinRequestCardProps {
 
 export function JoinRequestCard({ request, selected, onToggle }: JoinRequestCardProps): ReactNode {
   const { t } = useTranslation();
-  const approve = useWrite(membershipApi.approve);
-  const reject = useWrite(membershipApi.reject);
-  const { id, displayName: name } = request;
+  const approve = useDecision('approve');
+  const reject = useDecision('reject');
+  const { displayName: name } = request;
+
+  function showIfPassedOver(decided: number): void {
+    if (decided === 0) showProblem(t('admin.passedOver', { name }));
+  }
+
   return (
     <ApplicantCard
       request={request}
@@ -41,7 +47,7 @@ export function JoinRequestCard({ request, selected, onToggle }: JoinRequestCard
         label={t('admin.reject')}
         aria-label={t('admin.rejectName', { name })}
         busy={reject.pending}
-        onPress={() => reject.run({ ids: [id] })}
+        onPress={() => reject.send([request]).then(showIfPassedOver, showFailure)}
       />
       <ActionButton
         grow
@@ -49,7 +55,7 @@ export function JoinRequestCard({ request, selected, onToggle }: JoinRequestCard
         label={t('admin.approve')}
         aria-label={t('admin.approveName', { name })}
         busy={approve.pending}
-        onPress={() => approve.run({ ids: [id] })}
+        onPress={() => approve.send([request]).then(showIfPassedOver, showFailure)}
       />
     </ApplicantCard>
   );

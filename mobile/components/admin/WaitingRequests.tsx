@@ -5,17 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
-import { useBulkApproval, useMembershipSearch } from '@/hooks/useMemberships';
+import { useDecision, useMembershipSearch, useRequestSelection } from '@/hooks/useMemberships';
 import { confirm } from '@/lib/utils/confirm';
-import { showFailure, showToast } from '@/lib/utils/toast';
+import { showFailure, showProblem, showToast } from '@/lib/utils/toast';
 import { JoinRequestCard } from './JoinRequestCard';
 import { MembershipList } from './MembershipList';
 
 export function WaitingRequests(): ReactNode {
   const { t } = useTranslation();
   const requests = useMembershipSearch('pending');
-  const bulk = useBulkApproval(requests);
-  const count = bulk.ids.size;
+  const selection = useRequestSelection(requests);
+  const approval = useDecision('approve');
+  const count = selection.requests.length;
+
+  function showResult(approved: number): void {
+    selection.clear();
+    if (approved === count) showToast(t('admin.approved', { count }));
+    else showProblem(t('admin.partlyApproved', { approved, count }));
+  }
 
   async function askAndApprove(): Promise<void> {
     const question = {
@@ -23,8 +30,7 @@ export function WaitingRequests(): ReactNode {
       body: t('admin.approveBody'),
       action: t('admin.approve'),
     };
-    if (await confirm(question))
-      await bulk.approve().then(() => showToast(t('admin.approved', { count })), showFailure);
+    if (await confirm(question)) await approval.send(selection.requests).then(showResult, showFailure);
   }
 
   return (
@@ -40,8 +46,8 @@ export function WaitingRequests(): ReactNode {
         renderItem={(request) => (
           <JoinRequestCard
             request={request}
-            selected={bulk.ids.has(request.id)}
-            onToggle={() => bulk.toggle(request.id)}
+            selected={selection.has(request)}
+            onToggle={() => selection.toggle(request)}
           />
         )}
       />
@@ -52,15 +58,15 @@ export function WaitingRequests(): ReactNode {
               look="outlined"
               label={t('admin.selectAll')}
               disabled={requests.query.isPlaceholderData}
-              onPress={bulk.selectAll}
+              onPress={selection.selectAll}
             />
           ) : (
             <Row wrap>
-              <ActionButton grow look="outlined" label={t('common.clear')} onPress={bulk.clear} />
+              <ActionButton grow look="outlined" label={t('common.clear')} onPress={selection.clear} />
               <ActionButton
                 grow
                 label={t('admin.approveCount', { count })}
-                busy={bulk.pending}
+                busy={approval.pending}
                 onPress={askAndApprove}
               />
             </Row>

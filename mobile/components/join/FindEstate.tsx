@@ -23,7 +23,7 @@ export type FoundEstate = Reply<typeof membershipApi.lookUpCode> & { code: strin
 
 export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }): ReactNode {
   const { t } = useTranslation();
-  const membership = useMe().data?.membership;
+  const { membership, ending } = useMe().data ?? {};
   const options = useSignInOptions().data;
   const invitation = useSession((state) => state.invitation);
   const lookUp = useWrite(membershipApi.lookUpCode, { refreshes: [] });
@@ -73,6 +73,9 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
       <StepHeading step={1} steps={2} title={t('join.heading')} body={t('join.body')} />
       {membership?.status === 'rejected' && (
         <Callout accent="warning" text={t('join.declined', { estate: membership.estateName })} />
+      )}
+      {ending && (
+        <Callout accent="warning" text={t(`join.endings.${ending.cause}`, { estate: ending.estateName })} />
       )}
       {camera === 'unavailable' ? (
         <Callout text={t('join.cameraDenied')} />

@@ -12,6 +12,8 @@ function formatConsequence({ effect, person, window }: Consequence): string {
 export interface AgreementQuestion extends Question {
   /** Said where it touches no one. Without it, such an act goes ahead unasked. */
   ifNone?: string;
+  /** One sentence for them all, in place of a line for each. */
+  summarise?(consequences: Consequence[]): string;
 }
 
 /**
@@ -19,7 +21,7 @@ export interface AgreementQuestion extends Question {
  * if the consequences change meanwhile the person is asked again.
  */
 export async function withAgreement<Result>(
-  { ifNone, ...question }: AgreementQuestion,
+  { ifNone, summarise, ...question }: AgreementQuestion,
   act: (agreement: string) => Promise<Result>,
 ): Promise<Result> {
   for (let agreed = 'ask', asked = false; ;) {
@@ -28,7 +30,8 @@ export async function withAgreement<Result>(
     } catch (error) {
       const { consequences, agreement } = error instanceof ApiFailure ? error.details : {};
       if (!consequences || !agreement) throw error;
-      const lines = consequences.length > 0 ? consequences.map(formatConsequence) : ifNone ? [ifNone] : [];
+      const described = summarise ? [summarise(consequences)] : consequences.map(formatConsequence);
+      const lines = consequences.length > 0 ? described : ifNone ? [ifNone] : [];
       const body = [asked && t('consequences.changed'), question.body, ...lines].filter(Boolean).join('\n\n');
       if (lines.length > 0 && !(await confirm({ ...question, body }))) throw new Declined();
       asked ||= lines.length > 0;

@@ -13,6 +13,7 @@ import { noticeWindows } from './011-notice-windows';
 import { versions } from './012-versions';
 import { estateAddress } from './013-estate-address';
 import { cleanUpIndexes } from './014-clean-up-indexes';
+import { membershipEndings } from './015-membership-endings';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -30,4 +31,5 @@ export const migrations: readonly Migration[] = [
   versions,
   estateAddress,
   cleanUpIndexes,
+  membershipEndings,
 ];

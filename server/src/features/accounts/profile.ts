@@ -1,10 +1,11 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
 import { lockSession, isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
+import { nextVersion } from '../../platform/preconditions';
 import { rooms, emitChangeToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
-import { ownMembership } from '../memberships/joining';
+import { ownStanding } from '../memberships/joining';
 import { setPhotos } from '../../shared/uploads/attachments';
 
 function describeEstate({ estate, now }: MemberContext): Estate {
@@ -26,23 +27,28 @@ export async function describeMe(ctx: UserContext): Promise<Me> {
   return {
     user: await ctx.db
       .selectFrom('users')
-      .select(['id', 'displayName', 'photoUrl'])
+      .select(['id', 'displayName', 'photoUrl', 'version'])
       .where('id', '=', ctx.userId)
       .executeTakeFirstOrThrow(),
-    membership: await ownMembership(ctx),
+    ...(await ownStanding(ctx)),
     estate: isMember(ctx) ? describeEstate(ctx) : null,
   };
 }
 
 export async function editMe(
   ctx: UserContext,
-  { displayName, photoUrl }: Received<typeof accountApi.editMe>,
+  { displayName, photoUrl, version: seen }: Received<typeof accountApi.editMe>,
 ): Promise<Me> {
   await transact(ctx, async (tx) => {
     await lockSession(tx);
     await touchEveryDirectory(tx);
     const user = tx.db.updateTable('users').where('id', '=', tx.userId);
-    if (displayName !== undefined) await user.set({ displayName }).execute();
+    // Someone with no estate has no directory to lock, so their row is locked by writing to it.
+    const before = await user
+      .set((eb) => ({ version: eb.ref('version') }))
+      .returning('version')
+      .executeTakeFirstOrThrow();
+    await user.set({ displayName, version: nextVersion(before, seen) }).execute();
     if (photoUrl !== undefined) {
       const [photo] = await setPhotos(requireMember(tx), tx.userId, photoUrl === null ? [] : [photoUrl]);
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
@@ -53,13 +59,13 @@ export async function editMe(
   return describeMe(ctx);
 }
 
-export function deleteAccount(ctx: UserContext): Promise<void> {
+export function deleteAccount(ctx: UserContext, input: Received<typeof accountApi.deleteMe>): Promise<void> {
   return transact(ctx, async (tx) => {
     const { db, userId } = tx;
     // First, so that a change from any of their devices comes wholly before this, or is refused.
     await db.deleteFrom('sessions').where('userId', '=', userId).execute();
     await touchEveryDirectory(tx);
-    await leave(tx);
+    await leave(tx, input);
     for (const feature of tx.services.features) await feature.onErasure?.(tx, userId);
 
     await db.deleteFrom('memberships').where('userId', '=', userId).execute();

@@ -1,52 +1,69 @@
-import type { membershipApi, Received } from '@estate/contract';
+import type { AdminMembership, membershipApi, Received, Reply } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
 import { transact, type MemberContext, type MemberTx } from '../../platform/context';
-import type { Tables } from '../../platform/database/tables';
 import { found, Refusal } from '../../platform/errors';
+import { nextVersion } from '../../platform/preconditions';
+import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { emitMembershipChange, moveSockets } from './changes';
 import { endMembership, requireAnotherAdmin } from './departure';
-import { currentEstateOf } from './joining';
+import { currentEstateOf, requireBuilding } from './joining';
+import { getMember } from './roster';
 
-/** Requests that another admin has settled meanwhile, or that were cancelled, stay as they are. */
-async function settle(
-  tx: MemberTx,
-  ids: string[],
-  change: Partial<Tables['memberships']>,
-): Promise<string[]> {
+type Decide = typeof membershipApi.decide;
+type Verdict = Received<Decide>['verdict'];
+
+/** Locks the estate's memberships, and reads those of these that it has. */
+async function lockRequests(tx: MemberTx, ids: string[]): Promise<{ id: string; version: number }[]> {
   await touchDirectory(tx, tx.estate.id);
-  const known = await tx.db
+  return tx.db
     .selectFrom('memberships')
-    .select('id')
+    .select(['id', 'version'])
     .where('estateId', '=', tx.estate.id)
     .where('id', 'in', ids)
     .execute();
-  if (known.length === 0) throw new Refusal('not_found');
+}
+
+/** Requests that another admin has settled meanwhile, or that were cancelled, stay as they are. */
+async function settle(tx: MemberTx, verdict: Verdict, requests: { id: string }[]): Promise<string[]> {
+  if (requests.length === 0) return [];
   const settled = await tx.db
     .updateTable('memberships')
-    .set(change)
+    .set(
+      verdict === 'approve'
+        ? { status: 'active', joinedAt: tx.now, removedAt: null }
+        : { status: 'rejected' },
+    )
     .where(
       'id',
       'in',
-      known.map(({ id }) => id),
+      requests.map(({ id }) => id),
     )
     .where('status', '=', 'pending')
-    .returning('userId')
+    .returning(['id', 'userId'])
     .execute();
-  return settled.map(({ userId }) => userId);
+  const userIds = settled.map(({ userId }) => userId);
+  if (verdict === 'approve') moveSockets(tx, tx.estate.id, userIds, 'socketsJoin');
+  await emitMembershipChange(tx, tx.estate.id, userIds);
+  return settled.map(({ id }) => id);
 }
 
-export function approve(ctx: MemberContext, { ids }: { ids: string[] }): Promise<void> {
+/** Settles whatever these people ask for now, whether or not the caller has seen it. */
+export function decideByIds(ctx: MemberContext, verdict: Verdict, ids: string[]): Promise<void> {
   return transact(ctx, async (tx) => {
-    const userIds = await settle(tx, ids, { status: 'active', joinedAt: tx.now });
-    moveSockets(tx, tx.estate.id, userIds, 'socketsJoin');
-    await emitMembershipChange(tx, tx.estate.id, userIds);
+    const known = await lockRequests(tx, ids);
+    if (known.length === 0) throw new Refusal('not_found');
+    await settle(tx, verdict, known);
   });
 }
 
-export function reject(ctx: MemberContext, { ids }: { ids: string[] }): Promise<void> {
-  return transact(ctx, async (tx) =>
-    emitMembershipChange(tx, tx.estate.id, await settle(tx, ids, { status: 'rejected' })),
-  );
+export function decide(ctx: MemberContext, { verdict, requests }: Received<Decide>): Promise<Reply<Decide>> {
+  const seen = new Map(requests.map(({ id, version }) => [id, version]));
+  return transact(ctx, async (tx) => {
+    const unchanged = (await lockRequests(tx, [...seen.keys()])).filter(
+      ({ id, version }) => seen.get(id) === version,
+    );
+    return { decidedIds: await settle(tx, verdict, unchanged) };
+  });
 }
 
 async function userBehind(tx: MemberTx, id: string, status: 'active' | 'rejected'): Promise<string> {
@@ -83,6 +100,31 @@ export function setRole(
   });
 }
 
+export function editMember(
+  ctx: MemberContext,
+  { id, buildingId, unit, version: seen }: Received<typeof membershipApi.edit>,
+): Promise<AdminMembership> {
+  return transact(ctx, async (tx) => {
+    await touchDirectory(tx, tx.estate.id);
+    const before = await getMember(tx, id);
+    const version = nextVersion(before, seen);
+    if (buildingId) await requireBuilding(tx, tx.estate.id, buildingId);
+    await tx.db.updateTable('memberships').set({ buildingId, unit, version }).where('id', '=', id).execute();
+    await emitMembershipChange(tx, tx.estate.id, [before.userId]);
+    if (buildingId && buildingId !== before.buildingId) emitChangeToEstate(tx, { topic: 'members' });
+    return getMember(tx, id);
+  });
+}
+
 export function removeMember(ctx: MemberContext, { id }: { id: string }): Promise<void> {
-  return transact(ctx, async (tx) => endMembership(tx, tx.estate.id, await userBehind(tx, id, 'active')));
+  return transact(ctx, async (tx) => {
+    const userId = await userBehind(tx, id, 'active');
+    await endMembership(tx, tx.estate.id, userId);
+    if (userId !== tx.userId)
+      await tx.db
+        .updateTable('memberships')
+        .set({ endedBy: 'removal', removedAt: tx.now })
+        .where('id', '=', id)
+        .execute();
+  });
 }

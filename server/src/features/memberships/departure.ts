@@ -1,6 +1,8 @@
+import type { membershipApi, Received } from '@estate/contract';
 import { inEstate, touchDirectory } from '../../platform/access/directory';
 import { transact, type Tx, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
+import { requireAgreement } from '../../platform/preconditions';
 import { adminIdsOf, emitMembershipChange, moveSockets } from './changes';
 import { replaceJoinCode } from './join-code';
 import { currentEstateOf } from './joining';
@@ -14,15 +16,28 @@ export async function requireAnotherAdmin(tx: Tx, estateId: string, userId: stri
 const ENDED = { status: 'left', role: 'resident', unit: '' } as const;
 
 /** With no one left to approve them, requests would wait for ever. So they end, and so does the code. */
-async function closeDoors(tx: Tx, estateId: string): Promise<void> {
+async function closeEstate(tx: Tx, estateId: string, agreement: string | undefined): Promise<void> {
   await replaceJoinCode(tx, estateId);
   const waiting = await tx.db
     .updateTable('memberships')
-    .set(ENDED)
+    .set({ ...ENDED, endedBy: 'closure' })
     .where('estateId', '=', estateId)
     .where('status', '=', 'pending')
-    .returning('userId')
+    .returning(['id', 'userId', 'requestedAt'])
     .execute();
+  if (waiting.length === 0) return;
+
+  const { zone } = (await inEstate(tx, estateId)).estate;
+  requireAgreement(
+    tx,
+    agreement,
+    waiting.map(({ id, requestedAt }) => ({
+      effect: 'request_declined',
+      id,
+      person: null,
+      window: zone.formatWindow({ from: requestedAt, to: tx.now }),
+    })),
+  );
   await emitMembershipChange(
     tx,
     estateId,
@@ -30,9 +45,15 @@ async function closeDoors(tx: Tx, estateId: string): Promise<void> {
   );
 }
 
-export async function endMembership(tx: Tx, estateId: string, userId: string): Promise<void> {
+export async function endMembership(
+  tx: Tx,
+  estateId: string,
+  userId: string,
+  agreement?: string,
+): Promise<void> {
   await touchDirectory(tx, estateId);
   const mine = tx.db.updateTable('memberships').where('userId', '=', userId).where('estateId', '=', estateId);
+  await mine.where('status', '=', 'pending').set(ENDED).execute();
   const others = await tx.db
     .selectFrom('memberships')
     .select('id')
@@ -43,9 +64,8 @@ export async function endMembership(tx: Tx, estateId: string, userId: string): P
     .execute();
   // The last person of all has no one to hand over to, and must still be able to go.
   if (others.length > 0) await requireAnotherAdmin(tx, estateId, userId);
-  else await closeDoors(tx, estateId);
+  else await closeEstate(tx, estateId, agreement);
 
-  await mine.where('status', '=', 'pending').set(ENDED).execute();
   const wasActive =
     (await mine.where('status', '=', 'active').set(ENDED).executeTakeFirst()).numUpdatedRows > 0;
   if (wasActive) {
@@ -61,9 +81,9 @@ export async function endMembership(tx: Tx, estateId: string, userId: string): P
 }
 
 /** Leaves the estate, or cancels the request to join it. */
-export function leave(ctx: UserContext): Promise<void> {
+export function leave(ctx: UserContext, { agreement }: Received<typeof membershipApi.leave>): Promise<void> {
   return transact(ctx, async (tx) => {
     const estateId = await currentEstateOf(tx, tx.userId);
-    if (estateId) await endMembership(tx, estateId, tx.userId);
+    if (estateId) await endMembership(tx, estateId, tx.userId, agreement);
   });
 }

@@ -1,12 +1,12 @@
 import { membershipApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { approve, reject, removeMember, setRole, undoRejection } from './decisions';
+import { decide, decideByIds, editMember, removeMember, setRole, undoRejection } from './decisions';
 import { leave } from './departure';
 import { createEstate } from './founding';
 import { describeJoinCode, renewJoinCode } from './join-code';
 import { join, lookUpCode } from './joining';
-import { listMemberships } from './roster';
+import { getMember, listMemberships } from './roster';
 
 export const memberships: Feature = {
   routes: [
@@ -15,8 +15,11 @@ export const memberships: Feature = {
     route(membershipApi.join, join),
     route(membershipApi.leave, leave),
     route(membershipApi.list, listMemberships),
-    route(membershipApi.approve, approve),
-    route(membershipApi.reject, reject),
+    route(membershipApi.approve, (ctx, { ids }) => decideByIds(ctx, 'approve', ids)),
+    route(membershipApi.reject, (ctx, { ids }) => decideByIds(ctx, 'reject', ids)),
+    route(membershipApi.decide, decide),
+    route(membershipApi.get, (ctx, { id }) => getMember(ctx, id)),
+    route(membershipApi.edit, editMember),
     route(membershipApi.undoRejection, undoRejection),
     route(membershipApi.setRole, setRole),
     route(membershipApi.remove, removeMember),

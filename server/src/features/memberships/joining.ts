@@ -1,7 +1,14 @@
-import { cleanCode, type Membership, type membershipApi, type Received, type Reply } from '@estate/contract';
+import {
+  cleanCode,
+  type Me,
+  type Membership,
+  type membershipApi,
+  type Received,
+  type Reply,
+} from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
 import { lockSession } from '../../platform/access/sessions';
-import type { Context, UserContext, UserTx } from '../../platform/context';
+import type { Context, Tx, UserContext, UserTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
@@ -49,8 +56,8 @@ export async function lookUpCode(ctx: UserContext, { code }: Received<LookUp>): 
   return { estateName: estate.name, buildings };
 }
 
-/** The caller's current membership or, failing that, their latest rejection. */
-export async function ownMembership({ db, userId }: UserContext): Promise<Membership | null> {
+/** The caller's current membership or, failing that, what became of their latest. */
+export async function ownStanding({ db, userId }: UserContext): Promise<Pick<Me, 'membership' | 'ending'>> {
   const rows = await db
     .selectFrom('memberships')
     .innerJoin('estates', 'estates.id', 'memberships.estateId')
@@ -63,12 +70,28 @@ export async function ownMembership({ db, userId }: UserContext): Promise<Member
       'buildingId',
       'buildings.name as buildingName',
       'unit',
+      'endedBy',
     ])
     .where('userId', '=', userId)
     .orderBy('requestedAt', 'desc')
     .execute();
-  const current = rows.find(({ status }) => status === 'active' || status === 'pending');
-  return current ?? (rows[0]?.status === 'rejected' ? rows[0] : null);
+  const row = rows.find(({ status }) => status === 'active' || status === 'pending') ?? rows[0];
+  if (!row) return { membership: null, ending: null };
+  const { endedBy: cause, ...membership } = row;
+  return {
+    membership: membership.status === 'left' ? null : membership,
+    ending: cause && { cause, estateName: membership.estateName },
+  };
+}
+
+/** Call after `touchDirectory`, so that the building cannot be removed meanwhile. */
+export async function requireBuilding({ db }: Tx, estateId: string, buildingId: string): Promise<void> {
+  await db
+    .selectFrom('buildings')
+    .select('id')
+    .where('id', '=', buildingId)
+    .where('estateId', '=', estateId)
+    .executeTakeFirstOrThrow(() => invalidField('buildingId', { problem: 'building_gone' }));
 }
 
 /** The estate that this person belongs to, or waits to join. */
@@ -82,7 +105,10 @@ export async function currentEstateOf({ db }: Context, userId: string): Promise<
   return current?.estateId;
 }
 
-type NewMembership = Omit<Tables['memberships'], 'id' | 'userId' | 'requestedAt'>;
+type NewMembership = Pick<
+  Tables['memberships'],
+  'estateId' | 'buildingId' | 'unit' | 'role' | 'status' | 'joinedAt'
+>;
 
 export async function startMembership(
   tx: UserTx,
@@ -101,7 +127,12 @@ export async function startMembership(
     .insertInto('memberships')
     .values({ ...membership, id: newId(now), userId, requestedAt: now })
     .onConflict((conflict) =>
-      conflict.columns(['userId', 'estateId']).doUpdateSet({ ...again, requestedAt: now }),
+      conflict.columns(['userId', 'estateId']).doUpdateSet((eb) => ({
+        ...again,
+        requestedAt: now,
+        endedBy: null,
+        version: eb('memberships.version', '+', 1),
+      })),
     )
     .execute();
 }
@@ -113,15 +144,8 @@ export async function join(
   const { code, displayName, buildingId, unit } = input;
   await createOnce(ctx, 'membership', input.clientId, async (tx) => {
     const { id: estateId } = await estateBehind(tx, code);
-    // So that the building cannot be removed meanwhile.
     await touchDirectory(tx, estateId);
-    const building = await tx.db
-      .selectFrom('buildings')
-      .select('id')
-      .where('id', '=', buildingId)
-      .where('estateId', '=', estateId)
-      .executeTakeFirst();
-    if (!building) throw invalidField('buildingId', { problem: 'invalid' });
+    await requireBuilding(tx, estateId, buildingId);
     await startMembership(tx, displayName, {
       estateId,
       buildingId,
@@ -132,5 +156,5 @@ export async function join(
     });
     await emitMembershipChange(tx, estateId, [tx.userId]);
   });
-  return found(await ownMembership(ctx));
+  return found((await ownStanding(ctx)).membership);
 }

@@ -3,17 +3,22 @@ import {
   labelKey,
   type AdminMembership,
   type membershipApi,
+  type MembershipStatus,
   type Page,
   type Received,
 } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
-import { mapPage, slicePage } from '../../platform/paging';
+import { found } from '../../platform/errors';
+import { slicePage } from '../../platform/paging';
 
-type Listed = Pick<AdminMembership, 'displayName' | 'buildingName' | 'unit' | 'role'>;
+interface RosterRow extends Omit<AdminMembership, 'requestedAt' | 'removedAt' | 'sameUnit'> {
+  requestedAt: number;
+  removedAt: number | null;
+}
 
 /** Every word typed must be in the name, the building or the unit. `21a` finds unit `21 A`. */
-function search<Row extends Listed>(rows: Row[], typed: string): Row[] {
+function search(rows: RosterRow[], typed: string): RosterRow[] {
   const words = typed.split(/[ ,]/).map(labelKey).filter(Boolean);
   if (words.length === 0) return rows;
   return rows.filter(({ displayName, buildingName, unit }) => {
@@ -22,24 +27,22 @@ function search<Row extends Listed>(rows: Row[], typed: string): Row[] {
   });
 }
 
-function adminsThenNames<Row extends Listed>(rows: Row[]): Row[] {
+function adminsThenNames(rows: RosterRow[]): RosterRow[] {
   return rows
     .map((row) => ({ row, key: `${row.role === 'admin' ? 0 : 1}${fold(row.displayName)}` }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ row }) => row);
 }
 
-function unitKey({ buildingId, unit }: Pick<AdminMembership, 'buildingId' | 'unit'>): string {
+function unitKey({ buildingId, unit }: RosterRow): string {
   return `${buildingId} ${labelKey(unit)}`;
 }
 
-export async function listMemberships(
-  ctx: MemberContext,
-  input: Received<typeof membershipApi.list>,
-): Promise<Page<AdminMembership>> {
+/** Those in this status, with all who live here or ask to, since they may claim the same unit. */
+function readRoster({ db, estate }: MemberContext, status: MembershipStatus): Promise<RosterRow[]> {
   // A new request goes last, so that it never slides under the finger of an admin who is approving another.
-  const direction = input.status === 'pending' ? 'asc' : 'desc';
-  const rows = await ctx.db
+  const direction = status === 'pending' ? 'asc' : 'desc';
+  return db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .leftJoin('buildings', 'buildings.id', 'memberships.buildingId')
@@ -54,35 +57,55 @@ export async function listMemberships(
       'buildings.name as buildingName',
       'unit',
       'requestedAt',
+      'removedAt',
+      'memberships.version',
     ])
-    .where('memberships.estateId', '=', ctx.estate.id)
-    .where('status', 'in', ['pending', 'active', input.status])
+    .where('memberships.estateId', '=', estate.id)
+    .where('status', 'in', ['pending', 'active', status])
     .orderBy('requestedAt', direction)
     .orderBy('memberships.id', direction)
     .execute();
+}
 
-  const listed = search(
-    rows.filter(({ status }) => status === input.status),
-    input.search,
-  );
-  const byBuilding = groupBy(
-    rows.filter(({ status }) => status !== 'rejected'),
-    ({ buildingId }) => buildingId,
-  );
-
-  const page = slicePage(input.status === 'active' ? adminsThenNames(listed) : listed, input);
+function describeMemberships(
+  { estate: { zone } }: MemberContext,
+  shown: RosterRow[],
+  roster: RosterRow[],
+): AdminMembership[] {
+  const buildingIds = new Set(shown.map(({ buildingId }) => buildingId));
   const byUnit = groupBy(
-    [...new Set(page.items.map(({ buildingId }) => buildingId))].flatMap(
-      (buildingId) => byBuilding.get(buildingId) ?? [],
-    ),
+    roster.filter(({ status, buildingId }) => status !== 'rejected' && buildingIds.has(buildingId)),
     unitKey,
   );
-  return mapPage(page, (row) => ({
+  return shown.map((row) => ({
     ...row,
     photoUrl: row.status === 'active' ? row.photoUrl : null,
-    requestedAt: ctx.estate.zone.format(row.requestedAt),
+    requestedAt: zone.format(row.requestedAt),
+    removedAt: row.removedAt === null ? null : zone.format(row.removedAt),
     sameUnit: (byUnit.get(unitKey(row)) ?? [])
       .filter(({ id }) => id !== row.id)
       .map(({ displayName }) => displayName),
   }));
+}
+
+export async function listMemberships(
+  ctx: MemberContext,
+  input: Received<typeof membershipApi.list>,
+): Promise<Page<AdminMembership>> {
+  const roster = await readRoster(ctx, input.status);
+  const listed = search(
+    roster.filter(({ status }) => status === input.status),
+    input.search,
+  );
+  const { items, nextCursor } = slicePage(
+    input.status === 'active' ? adminsThenNames(listed) : listed,
+    input,
+  );
+  return { items: describeMemberships(ctx, items, roster), nextCursor };
+}
+
+export async function getMember(ctx: MemberContext, id: string): Promise<AdminMembership> {
+  const roster = await readRoster(ctx, 'active');
+  const shown = roster.filter((row) => row.id === id && row.status === 'active');
+  return found(describeMemberships(ctx, shown, roster)[0]);
 }

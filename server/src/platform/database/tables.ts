@@ -1,5 +1,5 @@
-import type { MembershipStatus, Role } from '@estate/contract';
-import type { Kysely } from 'kysely';
+import type { MembershipEnding, MembershipStatus, Role } from '@estate/contract';
+import type { Generated, Kysely } from 'kysely';
 
 export type Flag = 0 | 1;
 
@@ -28,6 +28,7 @@ export interface Tables {
     authSubject: string | null;
     displayName: string;
     photoUrl: string | null;
+    version: Generated<number>;
     createdAt: number;
   };
   sessions: { id: string; tokenHash: string; userId: string; expiresAt: number };
@@ -62,6 +63,12 @@ export interface Tables {
     joinedAt: number | null;
     /** What the estate goes on calling someone who left, so that they cannot write to it by renaming themselves. */
     nameOnLeaving?: string | null;
+    /** Set where it ended against the person's will, until they ask again. */
+    endedBy: MembershipEnding['cause'] | null;
+    /** When an admin last removed them. Admins see it on a new request, until that is approved. */
+    removedAt: number | null;
+    /** Rises when the building or unit is corrected, and with each new request. */
+    version: Generated<number>;
   };
 }
 

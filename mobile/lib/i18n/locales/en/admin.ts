@@ -25,6 +25,11 @@ export const admin = {
   approveBody: 'They will see the feed, the members and all else that neighbours share.',
   approved_one: '{{count}} request approved',
   approved_other: '{{count}} requests approved',
+  partlyApproved_one: 'No one was approved. The request was cancelled, changed or answered meanwhile',
+  partlyApproved_other:
+    '{{approved}} of {{count}} requests approved. The rest were cancelled, changed or answered meanwhile',
+  passedOver: 'Nothing was done. The request from {{name}} was cancelled, changed or answered meanwhile',
+  wasRemoved: 'Removed from the estate by an admin: {{day}}',
   waiting: 'Waiting',
   rejected: 'Rejected',
   noRejections: 'No one is rejected',
@@ -56,7 +61,7 @@ export const admin = {
   removeMember: 'Remove from the estate',
   removeMemberTitle: 'Remove {{name}} from the estate?',
   removeMemberBody:
-    'They lose access at once. Their listings and offers are withdrawn, and their coming loans and bookings cancelled. Their posts stay, and they can ask to join again.',
+    'They are told, and lose access at once. Their listings and offers are withdrawn, and their coming loans and bookings cancelled. Their posts stay, and they can ask to join again.',
   unit: 'Unit\u00a0{{unit}}',
   sameUnit: 'Also in this unit: {{names}}',
   joinCode: 'Join QR code',

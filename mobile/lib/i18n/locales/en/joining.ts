@@ -24,6 +24,11 @@ export const join = {
   codePlaceholder: 'Such as AB3D-K7MQ',
   sampleCode: 'The sample estate’s code is {{code}}.',
   declined: 'The admins of {{estate}} declined your request. If that is a mistake, ask them to undo it.',
+  endings: {
+    removal:
+      'An admin removed you from {{estate}}. If that is a mistake, ask them for the code and join again.',
+    closure: '{{estate}} closed when its last member left, so your request to join has ended.',
+  },
   create: 'Create an estate',
   createHint: 'For a board member or manager who is setting one up',
   detailsBody: 'Neighbours see your name and building. Only the admins see your unit.',

@@ -42,6 +42,14 @@ export const profile = {
     title: 'Delete your account?',
     body: 'This cannot be undone. Your name, profile photo, unit and number plates are erased. Your listings and offers are withdrawn, and your coming loans and bookings cancelled. Any posts, comments and messages stay, under “Former resident”. Your ballots stay counted, and until those votes close a coded mark stops you voting twice.',
   },
+  closing: {
+    action: 'Close the estate',
+    title: 'You are the last member',
+    body_one:
+      'If you go, the estate closes and its join code stops working. {{count}} person is waiting to join, and will be told that their request has ended.',
+    body_other:
+      'If you go, the estate closes and its join code stops working. {{count}} people are waiting to join, and will be told that their requests have ended.',
+  },
   handOver: {
     action: 'Choose an admin',
     title: 'You are the only admin',
