@@ -103,7 +103,9 @@ test('whatever the order, a create stores only what was submitted, once, and los
           void runner.submit();
         }
         if (act === 'back') runner.dispatch({ type: 'reopened' });
-        if (act === 'discard' && runner.state.attempt?.values.text !== typed) submitted.delete(typed);
+        // Only a request that has left can outrun Discard.
+        const hasLeft = runner.state.attempt?.values.text === typed || [...stored.values()].includes(typed);
+        if (act === 'discard' && !hasLeft) submitted.delete(typed);
         if (act === 'discard') typed = '';
         if (['cancel', 'check', 'discard'].includes(act)) void runner[act]();
         if (FATES.includes(act)) net.step(act, pick);
@@ -115,7 +117,6 @@ test('whatever the order, a create stores only what was submitted, once, and los
         if (runner.state.values.text !== typed)
           expect([runner.state.values.text, texts.includes(typed)]).toEqual(['', true]);
         if (runner.state.phase === 'saved') expect(stored.get(runner.state.savedId)).toBe(typed);
-        if (texts.includes(typed)) submitted.add(typed);
       }
 
       // Once the server has been asked, no request that is still on its way can store anything.
