@@ -13,6 +13,8 @@ import { OperatorError } from './platform/errors';
 import { buildHttpServer } from './platform/http/server';
 import { JobRunner } from './platform/jobs';
 import { openLog } from './platform/log';
+import { Outbox } from './platform/mail/outbox';
+import { openMailTransport } from './platform/mail/transport';
 import { PhotoStore } from './platform/photo-store';
 import { localPushSender, type PushSender } from './platform/push';
 import { RateLimiter } from './platform/rate-limiter';
@@ -82,13 +84,16 @@ export async function buildApp(settings: Settings, parts: Parts = {}): Promise<A
     directories: new Directories(),
     jobs: new JobRunner(() => services),
     limiter: new RateLimiter(settings.rateLimits),
+    outbox: new Outbox(() => services, await openMailTransport(settings)),
     photos: new PhotoStore(settings.dataDir),
     pushSender: parts.pushSender ?? localPushSender(realtime),
   };
   const http = await buildHttpServer(services);
+  http.addHook('onListen', async () => services.outbox.start());
 
   async function close(): Promise<void> {
     services.jobs.stop();
+    services.outbox.stop();
     await http.close();
     await services.background.idle();
     await realtime.io.close();

@@ -1,7 +1,7 @@
 let guard: ((event: PopStateEvent) => void) | undefined;
 
-// A capturing listener runs before the router's, and can keep the event from it.
-addEventListener('popstate', (event) => guard?.(event), { capture: true });
+// The root layout imports this, so it listens before the router does and can keep the event from it.
+addEventListener('popstate', (event) => guard?.(event));
 
 const askFirst = (event: BeforeUnloadEvent): void => event.preventDefault();
 

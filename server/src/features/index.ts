@@ -5,6 +5,7 @@ import { feed } from './feed';
 import { greetings } from './greetings';
 import { market } from './market';
 import { memberships } from './memberships';
+import { mail } from '../shared/mail';
 import { notifications } from '../shared/notifications';
 import { parking } from './parking';
 import { people } from '../shared/people';
@@ -22,6 +23,7 @@ export const features: readonly Feature[] = [
   people,
   uploads,
   notifications,
+  mail,
   reports,
   feed,
   chat,

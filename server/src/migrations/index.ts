@@ -14,6 +14,7 @@ import { versions } from './012-versions';
 import { estateAddress } from './013-estate-address';
 import { cleanUpIndexes } from './014-clean-up-indexes';
 import { membershipEndings } from './015-membership-endings';
+import { outbox } from './016-outbox';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -32,4 +33,5 @@ export const migrations: readonly Migration[] = [
   estateAddress,
   cleanUpIndexes,
   membershipEndings,
+  outbox,
 ];

@@ -9,6 +9,7 @@ import type { Db } from './database/tables';
 import { TransactionGuard } from './database/transaction-guard';
 import type { Feature } from './feature';
 import type { JobRunner } from './jobs';
+import type { Outbox } from './mail/outbox';
 import type { PhotoStore } from './photo-store';
 import type { PushSender } from './push';
 import type { RateLimiter } from './rate-limiter';
@@ -27,6 +28,7 @@ export interface Services {
   identity: IdentityProvider;
   jobs: JobRunner;
   limiter: RateLimiter;
+  outbox: Outbox;
   photos: PhotoStore;
   pushSender: PushSender;
   realtime: Realtime;

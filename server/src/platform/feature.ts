@@ -2,6 +2,7 @@ import type { ReportableKind } from '@estate/contract';
 import type { Context, EstateTx, MemberContext, MemberTx, Tx } from './context';
 import type { Route } from './http/route';
 import type { Job } from './jobs';
+import type { MailKind } from './mail/deliveries';
 import type { SocketEvent } from './realtime/socket-events';
 
 /** How the report queue shows and removes one kind of content. */
@@ -34,6 +35,7 @@ export interface Feature {
   routes: Route[];
   socketEvents?: SocketEvent[];
   jobs?: Job<never>[];
+  mails?: MailKind<never>[];
   reportables?: Partial<Record<ReportableKind, Reportable>>;
   chatSubjects?: Partial<Record<ChatSubjectKind, ChatSubject>>;
   /** In the transaction in which the caller blocks someone. */

@@ -13,6 +13,12 @@ export interface ProviderSettings {
   webClientSecret?: string;
 }
 
+export interface MailSettings {
+  url: string;
+  from: string;
+  perMinute: number;
+}
+
 export interface Settings {
   mode: Mode;
   port: number;
@@ -27,16 +33,19 @@ export interface Settings {
   publicUrl?: string;
   webDir?: string;
   provider?: ProviderSettings;
+  mail?: MailSettings;
   /** Only these may say, in X-Forwarded-For, who the client is. */
   trustedProxies?: string[];
   rateLimits: boolean;
   logLevel: string;
 }
 
+export const isLoopback = (hostname: string): boolean =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(hostname);
+
 function isSafeIssuer(issuer: string): boolean {
   const url = URL.parse(issuer);
-  const onLoopback = ['localhost', '127.0.0.1', '[::1]'].includes(url?.hostname ?? '');
-  return url?.protocol === 'https:' || (url?.protocol === 'http:' && onLoopback);
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname));
 }
 
 /** `abc` serves every platform; `web=abc,ios=def,android=ghi` names one for each. */
@@ -45,6 +54,11 @@ function readClientIds(setting: string): Record<string, string | undefined> {
   return Object.fromEntries(setting.split(',').map((pair) => pair.split('=').map((part) => part.trim())));
 }
 
+const hasSoundEscapes = (url: string): boolean => !/%(?![0-9a-f]{2})/i.test(url);
+
+const SMTP_RULE =
+  'must be an address such as smtps://user:password@mail.example, with any / ? # or % in the password percent-encoded';
+const PACE_RULE = 'must be a whole number from 1 up';
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 const CLIENT_ID_RULE = 'must be one id, or a list such as web=abc,ios=def,android=ghi';
 const PROXY_RULE = 'must list the addresses of your proxies, such as loopback or 10.0.0.5,10.1.0.0/16';
@@ -84,6 +98,18 @@ const environment = z.object({
     .pipe(z.partialRecord(platformSchema, z.string(CLIENT_ID_RULE).min(1, CLIENT_ID_RULE), CLIENT_ID_RULE))
     .optional(),
   OIDC_WEB_CLIENT_SECRET: z.string().optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: SMTP_RULE, abort: true })
+    .refine(hasSoundEscapes, SMTP_RULE)
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^([^<>@\r\n]*<[^<>@\s]+@[^<>@\s]+>|[^<>@\s]+@[^<>@\s]+)$/,
+      'must be an address, such as Linden Court <app@estate.example>',
+    )
+    .optional(),
+  MAIL_PER_MINUTE: z.coerce.number(PACE_RULE).int(PACE_RULE).min(1, PACE_RULE).default(30),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
@@ -110,8 +136,11 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
   const dataDir = path.resolve(
     data.DATA_DIR ?? path.join(envPaths('housing-estate-community', { suffix: '' }).data, mode),
   );
+  const { SMTP_URL: url, MAIL_FROM: from } = data;
+  if (!url !== !from) throw new OperatorError('Set both SMTP_URL and MAIL_FROM, or neither.');
   return {
     mode,
+    mail: url && from ? { url, from, perMinute: data.MAIL_PER_MINUTE } : undefined,
     port: data.PORT,
     host: data.HOST,
     dataDir,

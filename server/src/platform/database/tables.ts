@@ -26,6 +26,8 @@ export interface Tables {
     id: string;
     /** Null once the account is deleted. The row stays so that what they wrote keeps an author. */
     authSubject: string | null;
+    /** Confirmed by a code, and in lowercase. No other person ever sees it. */
+    email?: string | null;
     displayName: string;
     photoUrl: string | null;
     version: Generated<number>;
