@@ -15,6 +15,7 @@ import { estateAddress } from './013-estate-address';
 import { cleanUpIndexes } from './014-clean-up-indexes';
 import { membershipEndings } from './015-membership-endings';
 import { outbox } from './016-outbox';
+import { signIn } from './017-sign-in';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -34,4 +35,5 @@ export const migrations: readonly Migration[] = [
   cleanUpIndexes,
   membershipEndings,
   outbox,
+  signIn,
 ];
