@@ -10,5 +10,11 @@ export const links = {
   listing: (listingId: string): string => `/listing/${listingId}`,
   vote: (voteId: string): string => `/votes/${voteId}`,
   pastBookings: '/reservations/mine?when=past',
+  feed: '/',
+  messages: '/messages',
+  notifications: '/notifications',
+  notificationSettings: '/account/notifications',
+  joinRequests: '/admin/joins',
+  reports: '/admin/reports',
   myParking: '/parking/mine',
 };

@@ -1,10 +1,27 @@
 import { z } from 'zod';
-import { endpoint } from '../endpoint';
+import { API_ROOT, endpoint } from '../endpoint';
 import { id, line, pageOf, paging, time, windowSchema } from '../fields';
 import { personSchema } from './people';
 
 export const preferenceNames = ['posts', 'comments', 'mentions', 'messages', 'parking', 'events'] as const;
 export type PreferenceName = (typeof preferenceNames)[number];
+
+/** `all` stops every mail but a code, and leaves the other switches as they are. */
+export const mailTopics = [
+  'all',
+  'parking',
+  'announcements',
+  'mentions',
+  'comments',
+  'messages',
+  'events',
+  'admin',
+  'weekly',
+] as const;
+export type MailTopic = (typeof mailTopics)[number];
+
+/** Where the demo shows the mails that it would send. It is a page, and no endpoint. */
+export const DEMO_MAILS_PATH = `${API_ROOT}/demo/mails`;
 
 /** The preference that silences each kind's push. Null reaches everyone. */
 export const preferenceOf = {
@@ -40,6 +57,8 @@ export const preferenceOf = {
   bookings_cancelled: 'events',
   vote_opened: 'events',
   vote_closed: 'events',
+  join_requested: 'events',
+  reported: 'events',
 } as const satisfies Record<string, PreferenceName | null>;
 
 export type NotificationKind = keyof typeof preferenceOf;
@@ -67,6 +86,16 @@ const deviceSchema = z.object({
 });
 export type Device = z.output<typeof deviceSchema>;
 
+const mailTopic = z.enum(mailTopics);
+const preferencesSchema = z.object({
+  app: z.record(preferenceName, z.boolean()),
+  mail: z.record(mailTopic, z.boolean()),
+  /** How this server's mail leaves it. The demo only shows it on a page. */
+  mailService: z.enum(['none', 'demo', 'smtp']),
+  hasAddress: z.boolean(),
+});
+export type Preferences = z.output<typeof preferencesSchema>;
+
 export const notificationApi = {
   list: endpoint('GET /notifications', 'member', {
     summary: 'The inbox, newest first',
@@ -83,7 +112,8 @@ export const notificationApi = {
     input: z.object({ link: line(1, 200).optional() }),
   }),
   putDevice: endpoint('PUT /devices', 'member', {
-    summary: "Register this session's device. Preferences start on, and those left out stay as they are",
+    summary:
+      "Register this session's device. `prefs` are the person's switches in the app, and those left out stay as they are. One that changes takes its mail switch along",
     input: z.object({
       pushToken: line(1, 500),
       platform: line(1, 20),
@@ -91,4 +121,22 @@ export const notificationApi = {
     }),
     output: deviceSchema,
   }),
+  preferences: endpoint('GET /preferences', 'member', {
+    summary: "The caller's switches in the app and by mail, and whether mail can reach them",
+    output: preferencesSchema,
+  }),
+  setPreferences: endpoint('PATCH /preferences', 'member', {
+    summary: 'Set switches. They start on, and those left out stay as they are',
+    input: z.object({
+      app: z.partialRecord(preferenceName, z.boolean()).default({}),
+      mail: z.partialRecord(mailTopic, z.boolean()).default({}),
+    }),
+    output: preferencesSchema,
+  }),
+  visit: endpoint('PUT /visit', 'member', {
+    summary: 'Say that the caller has the app in front of them, which puts off the weekly mail',
+  }),
 };
+
+export * from '../wording/headlines';
+export * from '../wording/mail';

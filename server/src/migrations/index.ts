@@ -16,6 +16,7 @@ import { cleanUpIndexes } from './014-clean-up-indexes';
 import { membershipEndings } from './015-membership-endings';
 import { outbox } from './016-outbox';
 import { signIn } from './017-sign-in';
+import { preferences } from './018-preferences';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -36,4 +37,5 @@ export const migrations: readonly Migration[] = [
   membershipEndings,
   outbox,
   signIn,
+  preferences,
 ];

@@ -3,6 +3,7 @@ import type { Context, EstateTx, MemberContext, MemberTx, Tx } from './context';
 import type { Route } from './http/route';
 import type { Job } from './jobs';
 import type { MailKind } from './mail/deliveries';
+import type { News, ReaderContext } from './mail/news';
 import type { SocketEvent } from './realtime/socket-events';
 
 /** How the report queue shows and removes one kind of content. */
@@ -38,6 +39,10 @@ export interface Feature {
   mails?: MailKind<never>[];
   reportables?: Partial<Record<ReportableKind, Reportable>>;
   chatSubjects?: Partial<Record<ChatSubjectKind, ChatSubject>>;
+  /** News with no row in the inbox, to be gathered into one mail with mentions and replies. */
+  unmailedNews?(reader: ReaderContext): Promise<News[]>;
+  /** Paragraphs for the weekly mail of someone who has been away. None, where nothing has happened since. */
+  missedSince?(reader: ReaderContext, since: number): Promise<string[]>;
   /** In the transaction in which the caller blocks someone. */
   onBlock?(tx: MemberTx, blockedId: string): Promise<void>;
   /** In the transaction in which a member leaves, is removed or deletes their account. */

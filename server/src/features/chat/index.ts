@@ -10,6 +10,7 @@ import { addMembers, createGroup, removeMember } from './groups';
 import { listMessages, markRead } from './messages';
 import { openDirectChat, subjectOf } from './opening';
 import { sendMessage } from './sending';
+import { missedMessages, unmailedMessages } from './unread-mail';
 
 async function openConversation(
   ctx: MemberContext,
@@ -35,6 +36,8 @@ export const chat: Feature = {
   ],
 
   onDeparture: leaveChats,
+  unmailedNews: unmailedMessages,
+  missedSince: missedMessages,
 
   // Messages go to each participant's own room, so this one carries nothing and only says who is looking.
   socketEvents: [

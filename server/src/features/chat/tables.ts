@@ -25,6 +25,8 @@ export interface ParticipantRow {
   firstSeq: number;
   readSeq: number;
   unreadCount: number;
+  /** The last message that a mail has told them of. */
+  mailedSeq?: number;
 }
 
 export interface MessageRow {

@@ -5,6 +5,7 @@ import { route } from '../../platform/http/route';
 import { readText } from '../../shared/people/stored-text';
 import { createComment, editComment, findComment, removeComment } from './comment-writing';
 import { describeComment, listComments } from './comments';
+import { missedPosts } from './missed-posts';
 import { announcePost, spreadPost } from './post-notices';
 import { createPost, editPost, removePost, resolvePost } from './post-writing';
 import { findPost, getPost, listImportant, listPosts } from './posts';
@@ -34,6 +35,7 @@ export const feed: Feature = {
   ],
 
   jobs: [spreadPost, announcePost],
+  missedSince: missedPosts,
 
   reportables: {
     post: {

@@ -1,7 +1,7 @@
 import { reportApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { countWaiting, listQueue, report, settle } from './queue';
+import { countWaiting, listQueue, report, retractReportNotices, settle } from './queue';
 
 export const reports: Feature = {
   routes: [
@@ -11,7 +11,8 @@ export const reports: Feature = {
     route(reportApi.waiting, countWaiting),
   ],
 
-  async onErasure({ db }, userId) {
-    await db.deleteFrom('reports').where('reporterId', '=', userId).execute();
+  async onErasure(tx, userId) {
+    const erased = tx.db.deleteFrom('reports').where('reporterId', '=', userId).returning('itemId');
+    await retractReportNotices(tx, await erased.execute());
   },
 };

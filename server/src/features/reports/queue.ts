@@ -1,10 +1,20 @@
-import type { Page, Received, Reply, ReportableKind, reportApi, ReportedItem } from '@estate/contract';
+import {
+  links,
+  type Page,
+  type Received,
+  type Reply,
+  type ReportableKind,
+  type reportApi,
+  type ReportedItem,
+} from '@estate/contract';
 import { groupBy } from '../../platform/collections';
-import { transact, type EstateTx, type MemberContext } from '../../platform/context';
+import { transact, type EstateTx, type MemberContext, type Tx } from '../../platform/context';
 import { found } from '../../platform/errors';
 import type { Reportable } from '../../platform/feature';
 import { slicePage, type Paging } from '../../platform/paging';
-import { emitToAdmins } from '../memberships/changes';
+import { notify, retractNotices } from '../../shared/notifications/notify';
+import { storeText } from '../../shared/people/stored-text';
+import { adminIdsOf, emitToAdmins } from '../memberships/changes';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -23,6 +33,8 @@ declare module '../../platform/database/tables' {
 function reportable({ services }: MemberContext, kind: ReportableKind): Reportable {
   return found(services.features.find(({ reportables }) => reportables?.[kind])?.reportables?.[kind]);
 }
+
+const sourceOf = (itemId: string): string => `${itemId} reported`;
 
 export function report(
   ctx: MemberContext,
@@ -44,6 +56,14 @@ export function report(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await emitToAdmins(tx, tx.estate.id);
+    await notify(tx, await adminIdsOf(tx, tx.estate.id), {
+      kind: 'reported',
+      actorId: tx.userId,
+      preview: storeText({ text: reason, mentions: [] }),
+      link: links.reports,
+      sourceId: sourceOf(itemId),
+      itemId,
+    });
   });
 }
 
@@ -53,8 +73,15 @@ export async function dropReports(tx: EstateTx, itemId: string): Promise<void> {
     .deleteFrom('reports')
     .where('estateId', '=', tx.estate.id)
     .where((eb) => eb('itemId', '=', itemId).or('containerId', '=', itemId))
-    .executeTakeFirst();
-  if (dropped.numDeletedRows > 0) await emitToAdmins(tx, tx.estate.id);
+    .returning('itemId')
+    .execute();
+  await retractReportNotices(tx, dropped);
+  if (dropped.length > 0) await emitToAdmins(tx, tx.estate.id);
+}
+
+export async function retractReportNotices(tx: Tx, reports: { itemId: string }[]): Promise<void> {
+  for (const id of new Set(reports.map(({ itemId }) => itemId)))
+    await retractNotices(tx, 'sourceId', sourceOf(id));
 }
 
 export async function listQueue(ctx: MemberContext, paging: Paging): Promise<Page<ReportedItem>> {
@@ -101,6 +128,7 @@ export function settle(
       .returning('kind')
       .execute();
     const { kind } = found(settled);
+    await retractNotices(tx, 'sourceId', sourceOf(id));
     if (verdict === 'remove') await reportable(tx, kind).remove(tx, id);
     await emitToAdmins(tx, tx.estate.id);
   });

@@ -7,6 +7,8 @@ export interface Mail {
   paragraphs: string[];
   /** Opening it must change nothing, since mail scanners open links. */
   link?: MailLink;
+  /** Small print that says why it came. */
+  reason?: string;
   /** A POST to its address unsubscribes, as RFC 8058 has it. */
   unsubscribe?: MailLink;
 }
@@ -16,9 +18,9 @@ export interface MailLink {
   url: string;
 }
 
-export function asText({ paragraphs, link, unsubscribe }: Mail): string {
-  const links = [link, unsubscribe].flatMap((each) => (each ? `${each.label}:\n${each.url}` : []));
-  return `${[...paragraphs, ...links].join('\n\n')}\n`;
+export function asText({ paragraphs, link, reason, unsubscribe }: Mail): string {
+  const spell = (each?: MailLink): string | undefined => each && `${each.label}:\n${each.url}`;
+  return `${[...paragraphs, spell(link), reason, spell(unsubscribe)].filter(Boolean).join('\n\n')}\n`;
 }
 
 const BUTTON =
@@ -32,9 +34,10 @@ function anchor(link: MailLink | undefined, style: string): string {
 }
 
 /** It loads nothing, so no one learns whether it was read. */
-export function asHtml({ paragraphs, link, unsubscribe }: Mail): string {
+export function asHtml({ paragraphs, link, reason, unsubscribe }: Mail): string {
   const body = paragraphs
     .map((text) => `<p dir="auto">${escapeHtml(text).replaceAll('\n', '<br>')}</p>`)
     .join('');
-  return `<div style="max-width:560px;font:16px/1.45 system-ui,sans-serif">${body}${anchor(link, BUTTON)}${anchor(unsubscribe, FOOTNOTE)}</div>`;
+  const smallPrint = reason ? `<p style="${FOOTNOTE}">${escapeHtml(reason)}</p>` : '';
+  return `<div style="max-width:560px;font:16px/1.45 system-ui,sans-serif">${body}${anchor(link, BUTTON)}${smallPrint}${anchor(unsubscribe, FOOTNOTE)}</div>`;
 }

@@ -1,23 +1,14 @@
 import type { Notice, Page } from '@estate/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/context';
-import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
-import { selectBlocked } from '../people/blocks';
 import { describePush, emitInboxChange } from './notify';
-
-function inbox({ db, userId, estate }: MemberContext): SelectQueryBuilder<Tables, 'notifications', object> {
-  return db
-    .selectFrom('notifications')
-    .where('userId', '=', userId)
-    .where('estateId', '=', estate.id)
-    .where((eb) => eb('blockable', '=', 0).or('actorId', 'not in', selectBlocked(db, userId)));
-}
+import { selectInbox } from './rows';
 
 export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<Notice>> {
   const before = idCursor(cursor);
-  const query = inbox(ctx)
+  const query = selectInbox(ctx)
     .selectAll()
     .orderBy('id', 'desc')
     .limit(limit + 1);
@@ -39,7 +30,7 @@ export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): 
 
 export function countUnread(ctx: MemberContext): Promise<{ count: number }> {
   // A literal, so that the planner can use the partial index.
-  return inbox(ctx)
+  return selectInbox(ctx)
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('read', '=', sql.lit(0))
     .executeTakeFirstOrThrow();

@@ -3,6 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { putDevice } from './devices';
 import { countUnread, listInbox, markAllRead, markRead } from './inbox';
+import { getPreferences, setPreferences } from './preferences';
 
 export const notifications: Feature = {
   routes: [
@@ -11,7 +12,13 @@ export const notifications: Feature = {
     route(notificationApi.markRead, (ctx, { id }) => markRead(ctx, id)),
     route(notificationApi.markAllRead, markAllRead),
     route(notificationApi.putDevice, putDevice),
+    route(notificationApi.preferences, getPreferences),
+    route(notificationApi.setPreferences, setPreferences),
   ],
+
+  async onErasure({ db }, userId) {
+    await db.deleteFrom('mutes').where('userId', '=', userId).execute();
+  },
 
   async onDeparture({ db, estate }, userId) {
     await db.deleteFrom('notifications').where('userId', '=', userId).execute();

@@ -12,6 +12,7 @@ import { precompiled } from '../../platform/database/precompiled';
 import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { emitToUsers } from '../../platform/realtime/realtime';
+import { scheduleMail } from '../mail/news-mail';
 import { previewOf, readText } from '../people/stored-text';
 import './tables';
 import { findTargets, type Audience } from './targets';
@@ -86,7 +87,7 @@ const insertAll = (db: Db, rows: Row[]) =>
 
 const insertOne = precompiled((db, row: Row) => insertAll(db, [row]));
 
-/** Writes to each person's inbox in this transaction, then pushes. Never to the actor, and never twice. */
+/** Writes to each person's inbox in this transaction, then pushes and mails. Never to the actor, and never twice. */
 export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
   const { kind, actorId, link, sourceId, itemId } = notice;
   const recipients = [...new Set(userIds)].filter(
@@ -118,7 +119,9 @@ export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: Ne
       ? insertOne(tx, batch[0] as Row)
       : insertAll(tx.db, batch).execute());
     emitInboxChange(tx, told);
-    push(tx, { only: told.map(({ userId }) => userId) }, notice);
+    const toldIds = told.map(({ userId }) => userId);
+    push(tx, { only: toldIds }, notice);
+    await scheduleMail(tx, toldIds, notice);
   }
 }
 

@@ -1,5 +1,6 @@
-import type { NotificationKind, PreferenceName } from '@estate/contract';
+import type { MailTopic, NotificationKind, PreferenceName } from '@estate/contract';
 import type { Flag } from '../../platform/database/tables';
+import type { Lane } from '../mail/rules';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -18,8 +19,12 @@ declare module '../../platform/database/tables' {
       preview: string;
       from: number | null;
       to: number | null;
+      /** The mail that is owed for it. `scheduleMail` sets it, and sending clears it. */
+      mailLane?: Lane | null;
     };
-    devices: Record<PreferenceName, Flag> & {
+    /** A row for each switch that a person has turned off. */
+    mutes: { userId: string; channel: 'app' | 'mail'; name: PreferenceName | MailTopic };
+    devices: {
       sessionId: string;
       userId: string;
       estateId: string;

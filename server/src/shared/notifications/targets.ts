@@ -1,4 +1,4 @@
-import { preferenceNames, type PreferenceName } from '@estate/contract';
+import type { PreferenceName } from '@estate/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
@@ -15,19 +15,30 @@ interface PushRules {
   blockable: boolean;
 }
 
-interface DeviceFilter extends Partial<Record<PreferenceName, true>> {
+interface DeviceFilter {
   estateId: string;
+  preference?: PreferenceName;
   actorId?: string;
   blockedId?: string;
 }
 
-function devices(db: Db, { estateId, actorId, blockedId, ...wanted }: DeviceFilter) {
+function devices(db: Db, { estateId, actorId, preference, blockedId }: DeviceFilter) {
   let query = db
     .selectFrom('devices')
     .select(['pushToken', 'platform', 'sessionId'])
     .where('estateId', '=', estateId);
-  for (const name of preferenceNames)
-    if (wanted[name] !== undefined) query = query.where(name, '=', sql.lit(1));
+  if (preference !== undefined)
+    query = query.where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('mutes')
+            .select('name')
+            .whereRef('mutes.userId', '=', 'devices.userId')
+            .where('channel', '=', sql.lit('app'))
+            .where('name', '=', preference),
+        ),
+      ),
+    );
   if (actorId !== undefined) query = query.where('userId', '<>', actorId);
   if (blockedId !== undefined)
     query = query.where(
@@ -50,7 +61,7 @@ export function findTargets(
 ): Promise<PushTarget[]> {
   const filter = {
     estateId,
-    ...(preference && { [preference]: true }),
+    ...(preference && { preference }),
     ...(actorId && { actorId, blockedId: blockable ? actorId : undefined }),
   };
   if ('except' in audience) {

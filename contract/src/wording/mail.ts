@@ -1,0 +1,94 @@
+import type { MailTopic, NotificationKind } from '../api/notifications';
+
+/** `quote` is a spot's label, a space's or an applicant's name, or the start of a post or comment. */
+const subjects = {
+  announcement: 'Important: {{quote}}',
+  mention: '{{name}} mentioned you: {{quote}}',
+  reply: '{{name}} replied to you: {{quote}}',
+  comment: '{{name}} commented on your post: {{quote}}',
+  parking_asked: '{{name}} asks for {{quote}}, {{when}}',
+  parking_more_time: '{{name}} asks for more time in {{quote}}, {{when}}',
+  parking_more_time_granted: '{{name}} gives you more time in {{quote}}, {{when}}',
+  parking_more_time_booked: '{{name}} booked more time in {{quote}}, {{when}}',
+  parking_more_time_declined: '{{name}} cannot give you more time, {{when}}',
+  parking_proposed: '{{name}} can lend you {{quote}} for a price, {{when}}',
+  parking_shortened: '{{name}} shortened the loan of {{quote}} to {{when}}',
+  parking_occupied: '{{name}} found {{quote}} occupied, {{when}}',
+  parking_accepted: '{{name}} is lending you {{quote}}, {{when}}',
+  parking_booked: '{{name}} booked {{quote}}, {{when}}',
+  parking_declined: '{{name}} cannot lend you the spot, {{when}}',
+  parking_gone: '{{quote}} is no longer available, {{when}}',
+  parking_offer_fits: '{{name}} offers {{quote}} when you need a spot',
+  parking_request_fits: '{{name}} needs a spot, {{when}}',
+  parking_cancelled: '{{name}} cancelled the loan of {{quote}}, {{when}}',
+  booking_cancelled: 'Your booking is cancelled: {{quote}}, {{when}}',
+  bookings_cancelled: 'Your bookings are cancelled: {{quote}}, {{when}}',
+  join_requested: '{{quote}} asks to join {{estate}}',
+  reported: '{{name}} made a report to the admins of {{estate}}',
+} as const satisfies Partial<Record<NotificationKind, string>>;
+
+const topics = {
+  all: { label: 'Send me mail', hint: 'When this is off, you get only the codes that you ask for' },
+  parking: { label: 'Parking', hint: 'Requests, answers and cancellations, within a minute' },
+  announcements: { label: 'Important announcements', hint: 'They always come in the app' },
+  mentions: { label: 'Mentions', hint: 'If still unread after 5 minutes' },
+  comments: { label: 'Comments', hint: 'Replies, and comments on your posts, if still unread' },
+  messages: { label: 'Messages', hint: 'Who wrote to you directly, but never what they wrote' },
+  events: { label: 'Bookings', hint: 'When an admin cancels one of yours' },
+  admin: { label: 'Join requests and reports', hint: 'At most one mail an hour' },
+  weekly: { label: 'What you missed', hint: 'If you have not opened the app for a week' },
+} as const satisfies Record<MailTopic, { label: string; hint: string }>;
+
+/** Mail and its pages in English. No sentence needs a plural form. */
+export const mailWording = {
+  subjects,
+  topics,
+  message: '{{name}} sent you a message',
+  several: '{{first}} (and {{count}} more)',
+  andMore: 'And {{count}} more.',
+  quoted: '“{{quote}}”',
+  open: 'Open in the app',
+  reason: 'You get this mail as a resident of {{estate}}. Replies to it reach no neighbour.',
+  unsubscribe: 'Unsubscribe',
+  // The formats are Luxon's.
+  time: {
+    soon: 'ccc HH:mm',
+    later: 'ccc d LLL HH:mm',
+    clock: 'HH:mm',
+    sameDay: '{{from}}–{{to}}',
+    days: '{{from}} – {{to}}',
+  },
+  approved: {
+    subject: 'You are in: welcome to {{estate}}',
+    body: 'An admin has approved your request to join {{estate}}. You can now read the feed, write to neighbours and borrow a parking spot.',
+  },
+  weekly: {
+    subject: 'What you missed at {{estate}}',
+    posts: 'New posts in the feed: {{count}}',
+    post: '{{name}}: “{{quote}}”',
+    notices: 'Unread notifications: {{count}}',
+    messages: 'Unread messages: {{count}}',
+  },
+  unsubscribing: {
+    title: 'Unsubscribe',
+    which: 'The mail that brought you here is of this kind:',
+    stopThese: 'Stop mail of this kind',
+    stopAll: 'Stop all mail',
+    stoppedThese: 'Mail of this kind is stopped',
+    stoppedAll: 'All mail is stopped',
+    stillComes:
+      'Codes that you ask for still come by mail, and important announcements still come in the app.',
+    settings: 'Open notification settings',
+    stale: 'This link no longer works',
+    staleBody:
+      'It is incomplete, or its address has been changed or removed. You can switch mail off in the app.',
+  },
+  demo: {
+    title: 'Mails of the demo',
+    about:
+      'The demo sends no mail. Here are the latest that it would have sent, newest first. Ask for a parking spot, leave the owner’s bell unread, and look again after 20 seconds. From 22:00 to 07:00 in the estate, most mail waits for the morning.',
+    to: 'To {{address}}',
+    none: 'No mail yet',
+    refresh: 'Look again',
+  },
+} as const;

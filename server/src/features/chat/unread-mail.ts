@@ -1,0 +1,50 @@
+import { fillIn, links, mailWording } from '@estate/contract';
+import type { News, ReaderContext } from '../../platform/mail/news';
+import { selectBlocked } from '../../shared/people/blocks';
+
+const unreadChats = ({ db, userId, estate }: ReaderContext) =>
+  db
+    .selectFrom('participants')
+    .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
+    .where('userId', '=', userId)
+    .where('estateId', '=', estate.id)
+    .where('unreadCount', '>', 0);
+
+/** One for each direct chat with messages that are neither read nor mailed. Their text is never read here. */
+export async function unmailedMessages(reader: ReaderContext): Promise<News[]> {
+  const { db, userId, estate } = reader;
+  const rows = await unreadChats(reader)
+    .innerJoin('messages', 'messages.conversationId', 'conversations.id')
+    .select(['conversations.id', 'authorId'])
+    .select(({ fn }) => [fn.min('sentAt').as('at'), fn.max('seq').as('lastSeq')])
+    .where('kind', '=', 'direct')
+    .whereRef('seq', '>', 'readSeq')
+    .whereRef('seq', '>', 'mailedSeq')
+    .where('authorId', '<>', userId)
+    .where('authorId', 'not in', selectBlocked(db, userId))
+    .groupBy(['conversations.id', 'authorId'])
+    .execute();
+  return rows.map(({ id, authorId, at, lastSeq }) => {
+    const subject = fillIn(mailWording.message, { name: estate.person(authorId).displayName });
+    return {
+      topic: 'messages',
+      at,
+      subject,
+      paragraph: subject,
+      link: links.chat(id),
+      markMailed: (tx) =>
+        tx.db
+          .updateTable('participants')
+          .set({ mailedSeq: lastSeq })
+          .where('conversationId', '=', id)
+          .where('userId', '=', userId)
+          .execute(),
+    };
+  });
+}
+
+export async function missedMessages(reader: ReaderContext, since: number): Promise<string[]> {
+  const rows = await unreadChats(reader).select('unreadCount').where('activeAt', '>', since).execute();
+  const count = rows.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
+  return count > 0 ? [fillIn(mailWording.weekly.messages, { count })] : [];
+}

@@ -1,0 +1,29 @@
+import { fillIn, mailWording } from '@estate/contract';
+import type { ReaderContext } from '../../platform/mail/news';
+import { previewOf, readText } from '../../shared/people/stored-text';
+import { shownTo } from './posts';
+
+const MOST_QUOTED = 3;
+
+/** How many posts someone has missed, and the start of those with the most comments. */
+export async function missedPosts({ db, userId, estate }: ReaderContext, since: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('posts')
+    .select(['authorId', 'body'])
+    .select(({ fn }) => fn.countAll<number>().over().as('count'))
+    .where('estateId', '=', estate.id)
+    .where('createdAt', '>', since)
+    .where('authorId', '<>', userId)
+    .where(shownTo(db, userId))
+    .orderBy('commentCount', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MOST_QUOTED)
+    .execute();
+  const quoted = rows.map(({ authorId, body }) =>
+    fillIn(mailWording.weekly.post, {
+      name: estate.person(authorId).displayName,
+      quote: readText(previewOf(body), estate).text,
+    }),
+  );
+  return rows[0] ? [fillIn(mailWording.weekly.posts, { count: rows[0].count }), ...quoted] : [];
+}

@@ -1,0 +1,23 @@
+import type { MailTopic, Role } from '@estate/contract';
+import type { EstateContext, Tx } from '../context';
+
+/** The member for whom a mail is being written. */
+export interface ReaderContext extends EstateContext {
+  userId: string;
+  role: Role;
+}
+
+/** Something that a member has not read, and has had no mail about. */
+export interface News {
+  topic: MailTopic;
+  at: number;
+  /** Says it all, in one sentence. */
+  subject: string;
+  /** The same for the body, where a resident's words can stand on a line of their own. */
+  paragraph: string;
+  /** The path in the app that opens it. */
+  link: string;
+  /** When the loan or request that it is about starts. */
+  startsAt?: number;
+  markMailed(tx: Tx): Promise<unknown>;
+}

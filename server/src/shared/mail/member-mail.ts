@@ -1,0 +1,136 @@
+/**
+ * What every mail to a member has in common. It is written just before it is sent, and goes only if they are still
+ * a member, still have an address and still want it. One that is too early is queued again.
+ */
+import { API_ROOT, fillIn, mailWording, type MailTopic } from '@estate/contract';
+import { inEstate } from '../../platform/access/directory';
+import { transact, type Context, type Tx } from '../../platform/context';
+import { precompiled } from '../../platform/database/precompiled';
+import { queueMail, type ComposedMail, type MailKind } from '../../platform/mail/deliveries';
+import type { ReaderContext } from '../../platform/mail/news';
+import { publicUrlOf } from '../../platform/settings';
+import { readSwitches } from '../notifications/preferences';
+import { makeSecret, unsubscribeKey } from './mail-state';
+
+export const UNSUBSCRIBE_PATH = `${API_ROOT}/mail/unsubscribe`;
+
+export interface Reader extends ReaderContext {
+  address: string;
+  secret: string | null;
+  joinedAt: number;
+  visitedAt: number;
+  adminMailAt: number;
+  wants: Record<MailTopic, boolean>;
+}
+
+export interface Draft extends Pick<ComposedMail, 'subject' | 'paragraphs' | 'onSent'> {
+  /** The path in the app that its one link opens. */
+  path: string;
+  /** What its unsubscribe link switches off. */
+  topics: MailTopic[];
+  notBefore: number;
+}
+
+interface ToMember {
+  userId: string;
+}
+
+async function findReader(ctx: Context, userId: string): Promise<Reader | undefined> {
+  const row = await ctx.db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .leftJoin('mailStates', 'mailStates.userId', 'users.id')
+    .select(['estateId', 'role', 'joinedAt', 'email', 'secret', 'visitedAt', 'adminMailAt'])
+    .where('memberships.userId', '=', userId)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  if (!row?.email) return undefined;
+  return {
+    ...(await inEstate(ctx, row.estateId)),
+    userId,
+    role: row.role,
+    address: row.email,
+    secret: row.secret,
+    joinedAt: row.joinedAt ?? 0,
+    visitedAt: row.visitedAt ?? 0,
+    adminMailAt: row.adminMailAt ?? 0,
+    wants: (await readSwitches(ctx, userId)).mail,
+  };
+}
+
+const findAddress = precompiled((db, { userId }: { userId: string }) =>
+  db.selectFrom('users').select('id').where('id', '=', userId).where('email', 'is not', null),
+);
+
+/** Those of these people whom mail can reach. */
+export async function withAddress(tx: Tx, userIds: string[]): Promise<string[]> {
+  const [userId, ...others] = userIds;
+  if (!userId || !tx.services.outbox.transport) return [];
+  const rows = await (others.length === 0
+    ? findAddress(tx, { userId })
+    : tx.db
+        .selectFrom('users')
+        .select('id')
+        .where('id', 'in', userIds)
+        .where('email', 'is not', null)
+        .execute());
+  return rows.map(({ id }) => id);
+}
+
+/** Mails of one kind and payload that are waiting become one. */
+export function queueForMembers<Payload extends ToMember>(
+  tx: Tx,
+  kind: MailKind<Payload>,
+  payloads: Payload[],
+  dueAt: number,
+): Promise<void> {
+  return queueMail(
+    tx,
+    kind,
+    payloads.map((payload) => ({
+      payload,
+      dueAt,
+      userId: payload.userId,
+      mergeKey: JSON.stringify(payload),
+    })),
+  );
+}
+
+async function finish(
+  reader: Reader,
+  { subject, paragraphs, path, topics, onSent }: Draft,
+): Promise<ComposedMail> {
+  const { userId, address, estate, services } = reader;
+  const origin = publicUrlOf(services.settings);
+  const key = unsubscribeKey(reader.secret ?? (await makeSecret(reader, userId)), address);
+  const query = new URLSearchParams({ user: userId, key, topics: topics.join('.') });
+  return {
+    to: address,
+    subject,
+    paragraphs,
+    onSent,
+    link: { label: mailWording.open, url: origin + path },
+    reason: fillIn(mailWording.reason, { estate: estate.name }),
+    unsubscribe: { label: mailWording.unsubscribe, url: `${origin}${UNSUBSCRIBE_PATH}?${query}` },
+  };
+}
+
+export function memberMail<Payload extends ToMember>(
+  kind: string,
+  priority: MailKind<Payload>['priority'],
+  write: (reader: Reader, payload: Payload) => Promise<Draft | null>,
+): MailKind<Payload> {
+  const mailKind: MailKind<Payload> = {
+    kind,
+    priority,
+    async compose(ctx, payload) {
+      const reader = await findReader(ctx, payload.userId);
+      const draft = reader?.wants.all && (await write(reader, payload));
+      if (!draft) return null;
+      if (draft.notBefore <= ctx.now) return finish(reader, draft);
+      await transact(ctx, (tx) => queueForMembers(tx, mailKind, [payload], draft.notBefore));
+      return null;
+    },
+  };
+  return mailKind;
+}

@@ -1,0 +1,71 @@
+import { DAY, fillIn, headlines, mailWording, shorten, type Interval } from '@estate/contract';
+import { sql } from 'kysely';
+import { DateTime } from 'luxon';
+import type { Tables } from '../../platform/database/tables';
+import type { News, ReaderContext } from '../../platform/mail/news';
+import { selectInbox } from '../notifications/rows';
+import { readText } from '../people/stored-text';
+import { mailRules, type Lane, type MailedKind } from './rules';
+
+type Row = Tables['notifications'];
+
+/** Further off, a weekday alone could mean either of two days. */
+const WEEKDAY_IS_CLEAR = 5 * DAY;
+const QUOTE_IN_SUBJECT = 70;
+
+/** `Sat 10:00–14:00`, on the estate's clock. */
+function formatWhen({ estate, now }: ReaderContext, { from, to }: Interval): string {
+  const { time } = mailWording;
+  const format = (instant: number, pattern?: string): string =>
+    DateTime.fromMillis(instant, { zone: estate.timeZone, locale: 'en' }).toFormat(
+      pattern ?? (instant > now - DAY && instant < now + WEEKDAY_IS_CLEAR ? time.soon : time.later),
+    );
+  return estate.zone.dateAt(from) === estate.zone.dateAt(to - 1)
+    ? fillIn(time.sameDay, { from: format(from), to: format(to, time.clock) })
+    : fillIn(time.days, { from: format(from), to: format(to) });
+}
+
+const nameOf = ({ estate }: ReaderContext, { actorId }: Row): string =>
+  actorId ? estate.person(actorId).displayName : '';
+
+export const formatHeadline = (reader: ReaderContext, row: Row): string =>
+  fillIn(headlines[row.kind], { name: nameOf(reader, row) });
+
+function newsOf(reader: ReaderContext, row: Row): News[] {
+  const { id, link, from, to, createdAt, mailLane } = row;
+  // Someone whom an important announcement mentions has one row for both.
+  const kind = mailLane === 'announcement' ? 'announcement' : row.kind;
+  const rule = mailRules[kind];
+  if (!rule || (to !== null && to <= reader.now && !rule.outlastsWindow)) return [];
+
+  const quote = rule.quotes ? readText(row.preview, reader.estate).text : '';
+  const subject = fillIn(mailWording.subjects[kind as MailedKind], {
+    name: nameOf(reader, row),
+    estate: reader.estate.name,
+    quote: shorten(quote, QUOTE_IN_SUBJECT),
+    when: from !== null && to !== null ? formatWhen(reader, { from, to }) : '',
+  });
+  return [
+    {
+      topic: rule.topic,
+      at: createdAt,
+      link,
+      subject,
+      paragraph:
+        rule.quotes === 'text'
+          ? `${formatHeadline(reader, { ...row, kind })}\n${fillIn(mailWording.quoted, { quote })}`
+          : subject,
+      startsAt: rule.lane === 'prompt' ? (from ?? undefined) : undefined,
+      // By id, so that a row which has been renewed since is still owed its mail.
+      markMailed: ({ db }) =>
+        db.updateTable('notifications').set({ mailLane: null }).where('id', '=', id).execute(),
+    },
+  ];
+}
+
+/** Unread notifications that are owed a mail. One that has stopped being true has been deleted, or its time is over. */
+export async function unmailedNotices(reader: ReaderContext, lane: Lane, sourceId?: string): Promise<News[]> {
+  const owed = selectInbox(reader).selectAll().where('read', '=', sql.lit(0)).where('mailLane', '=', lane);
+  const rows = await (sourceId ? owed.where('sourceId', '=', sourceId) : owed).orderBy('id').execute();
+  return rows.flatMap((row) => newsOf(reader, row));
+}
