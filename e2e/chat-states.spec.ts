@@ -97,3 +97,24 @@ test('someone removed from a group while offline is told so', async ({ estate, o
   await expect(text(page, 'You are no longer in this group.')).toBeVisible();
   gate.close();
 });
+
+test('a tick that was left behind in New chat is no part of the next chat', async ({ estate, open }) => {
+  const [anna, ola] = await neighbours(estate);
+  const page = await open(anna, '/messages');
+  await tap(page, 'New chat');
+  await choose(page, /Marta/, 'checkbox');
+  await tap(page, 'Back');
+  await tap(page, 'New chat');
+  await choose(page, /Ola/, 'checkbox');
+  await tap(page, 'Start chat');
+  await field(page, 'Write a message').fill('Half a thought');
+  expect((await anna.get('/conversations')).items).toMatchObject([
+    { kind: 'direct', partner: { id: ola.id } },
+  ]);
+
+  await page.reload();
+  await expect(text(page, 'This is your unsent draft.')).toBeVisible();
+  await tap(page, 'Send message');
+  await expect(cards(page, 'bubble')).toContainText('Half a thought');
+  await expect(field(page, 'Write a message')).toHaveValue('');
+});

@@ -1,5 +1,6 @@
 // Every edit form, against the first two rules of docs/forms.md.
 import { agree, button, cards, expect, field, tap, test, text } from './support/app';
+import { sell } from './support/market';
 
 /**
  * `make` stores an item whose `label` field holds "Stored", and gives who edits it, a screen to start from, how
@@ -45,6 +46,57 @@ const FORMS = [
         },
         read: async () => (await person.get(`/comments/${id}`)).text,
         change: (text) => admin.patch(`/comments/${id}`, { text }),
+      };
+    },
+  },
+  {
+    name: 'a listing',
+    label: 'Title',
+    sends: ['title'],
+    async make({ admin: person }) {
+      const { id } = await sell(person, { title: 'Stored' });
+      return {
+        person,
+        start: `/listing/${id}`,
+        async enter(page) {
+          await tap(page, 'More actions');
+          await tap(page, 'Edit');
+        },
+        read: async () => (await person.get(`/listings/${id}`)).title,
+        change: (title) => person.patch(`/listings/${id}`, { title }),
+      };
+    },
+  },
+  {
+    name: 'the profile',
+    label: 'Display name',
+    sends: ['displayName'],
+    async make({ add }) {
+      const person = await add('Stored');
+      return {
+        person,
+        start: '/profile',
+        enter: (page) => tap(page, 'Name and photo'),
+        read: async () => (await person.get('/me')).user.displayName,
+        change: (displayName) => person.patch('/me', { displayName }),
+      };
+    },
+  },
+  {
+    name: "a member's unit",
+    label: 'Unit',
+    sends: ['unit'],
+    async make({ admin, add }) {
+      const path = `/admin/memberships/${(await add('Ola', { unit: 'Stored' })).membershipId}`;
+      return {
+        person: admin,
+        start: '/admin/members',
+        async enter(page) {
+          await tap(page, 'Manage Ola');
+          await tap(page, 'Edit building or unit');
+        },
+        read: async () => (await admin.get(path)).unit,
+        change: (unit) => admin.patch(path, { unit }),
       };
     },
   },

@@ -33,9 +33,9 @@ test('a new name and photo survive a failed save, and reach the neighbours', asy
   await expect(button(page, 'Remove photo')).toBeVisible();
   await page.context().setOffline(true);
   await tap(page, 'Save');
-  await expect(text(page, "You're offline")).toBeVisible();
+  await expect(text(page, "You're offline").first()).toBeVisible();
   await page.context().setOffline(false);
-  await page.reload();
+  await expect(text(page, 'The connection is back. Try again')).toBeVisible();
   await tap(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Ola Lind' })).toBeVisible();
   expect(await card()).toMatchObject({
@@ -45,8 +45,19 @@ test('a new name and photo survive a failed save, and reach the neighbours', asy
 
   await tap(page, 'Name and photo');
   await tap(page, 'Remove photo');
+  await tap(page, 'Back');
+  await agree(page, 'Discard');
+  await tap(page, 'Name and photo');
+  await field(page, 'Display name').fill('Ola Holm');
   await tap(page, 'Save');
-  await expect.poll(card).toMatchObject({ displayName: 'Ola Lind', photoUrl: null });
+  await expect
+    .poll(card)
+    .toMatchObject({ displayName: 'Ola Holm', photoUrl: expect.stringContaining('/uploads/') });
+
+  await tap(page, 'Name and photo');
+  await tap(page, 'Remove photo');
+  await tap(page, 'Save');
+  await expect.poll(card).toMatchObject({ displayName: 'Ola Holm', photoUrl: null });
 });
 
 test('a toggle silences its alerts, but never an important announcement', async ({ estate, open }) => {

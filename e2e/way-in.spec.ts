@@ -73,3 +73,21 @@ test('a newcomer is asked for their building, and can sign out while waiting', a
   await tap(page, 'Sign out');
   await expect(page).toHaveURL(/sign-in/);
 });
+
+test('a building that is removed while the join form is open leaves the list, which says why', async ({
+  estate,
+  open,
+  server,
+}) => {
+  const page = await open(await signIn(server.url, 'Ola'), `/invite/${estate.joinCode}`);
+  await field(page, 'Your name').fill('Ola Berg');
+  await field(page, 'Unit').fill('4');
+  await choose(page, 'Birch House');
+  await estate.admin.delete(`/admin/buildings/${estate.buildings[1].id}`);
+  await tap(page, 'Ask to join');
+  await expect(text(page, 'This building has just been removed. Choose another').first()).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveText(['Alder House']);
+  await choose(page, 'Alder House');
+  await tap(page, 'Ask to join');
+  await expect(text(page, 'Waiting for approval')).toBeVisible();
+});

@@ -37,6 +37,7 @@ const VISITS = {
   },
   '/report': { id: idIn('/posts'), url: (id) => `/report?kind=post&itemId=${id}` },
   '/neighbour/[id]': { who: 'admin', id: idIn('/members') },
+  '/admin/member': { id: idIn('/admin/memberships?status=active') },
   '/chat/[id]': { id: idIn('/conversations', ({ parkingOfferId }) => parkingOfferId) },
   '/chat/add/[id]': { id: group },
   '/chat/members/[id]': { id: group },

@@ -13,7 +13,6 @@ import { keyOf, refresh, type Pages } from '@/lib/api/query-client';
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
 import { withAgreement, type AgreementQuestion } from '@/lib/forms/agreement';
-import { Declined } from '@/lib/i18n/failures';
 import { showFailure } from '@/lib/utils/toast';
 
 interface ReadOptions {
@@ -121,9 +120,7 @@ export function useWrite<E extends Endpoint>(
     send,
     run: (input, then) => send(input).then(then, showFailure),
     ask: (question, input, then) =>
-      withAgreement(question, (agreement) => send({ ...input, agreement })).then(then, (error: unknown) => {
-        if (!(error instanceof Declined)) showFailure(error);
-      }),
+      withAgreement(question, (agreement) => send({ ...input, agreement })).then(then, showFailure),
     pending: isPending,
   };
 }

@@ -67,14 +67,11 @@ export function useRunningForm<Values extends FieldValues, Output>({
     () => (draftKey && findOpenForm<Values>(draftKey)) || new FormRunner(open(), ports),
   );
   const [defaultValues] = useState(() => copyOf(runner.state.values) as DefaultValues<Values>);
-  const { control, getValues, setValue, setError, trigger, reset, subscribe, handleSubmit } = useForm<
-    Values,
-    unknown,
-    Output
-  >({
-    resolver: zodResolver(schema, { error: formatIssue }),
-    defaultValues,
-  });
+  const { control, getValues, getFieldState, setValue, setError, trigger, reset, subscribe, handleSubmit } =
+    useForm<Values, unknown, Output>({
+      resolver: zodResolver(schema, { error: formatIssue }),
+      defaultValues,
+    });
   const [invalid, setInvalid] = useState<string | null>(null);
   // Not the values, so that a keystroke renders only its own field.
   const { failure, ...state } = useStore(
@@ -98,6 +95,8 @@ export function useRunningForm<Values extends FieldValues, Output>({
         callback({ values, name }) {
           if (!name) return;
           setInvalid(null);
+          // The library checks a field again only after a submit, which a form's first step never has.
+          if (getFieldState(name as Path<Values>).invalid) void trigger(name as Path<Values>);
           runner.dispatch({ type: 'typed', values: copyOf(values) });
           showValues();
         },
@@ -107,7 +106,7 @@ export function useRunningForm<Values extends FieldValues, Output>({
     ];
     showValues();
     return () => stops.forEach((stop) => stop());
-  }, [runner, draftKey, subscribe, getValues, reset]);
+  }, [runner, draftKey, subscribe, getValues, getFieldState, trigger, reset]);
 
   useEffect(() => {
     if (failure && !(failure instanceof Declined)) haptics.failure();

@@ -1,54 +1,58 @@
-import { accountApi } from '@estate/contract';
+import { accountApi, type Me } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
+import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { PortraitField, type Portrait } from '@/components/profile/PortraitField';
+import { PortraitField } from '@/components/profile/PortraitField';
 import { useWrite } from '@/hooks/useApi';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
-import { useResident } from '@/hooks/useMe';
-import { uploadPhoto } from '@/lib/photos/draft-photos';
+import { useEditForm } from '@/hooks/useEditForm';
+import { useMe } from '@/hooks/useMe';
+import { request } from '@/lib/api/http';
+import { asDraftPhoto, draftPhotosSchema } from '@/lib/photos/form-photos';
 import { showToast } from '@/lib/utils/toast';
 
-const schema = z.object({
-  displayName: accountApi.editMe.input.shape.displayName.unwrap(),
-  portrait: z.custom<Portrait>(),
-});
+const schema = z
+  .object({ displayName: accountApi.editMe.input.shape.displayName.unwrap(), photos: draftPhotosSchema })
+  .transform(({ displayName }) => ({ displayName }));
 
-async function photoChange(portrait: Portrait): Promise<{ photoUrl?: string | null }> {
-  if (portrait === 'kept') return {};
-  return { photoUrl: portrait === 'removed' ? null : (await uploadPhoto(portrait)).url };
+/** A profile gives only its photo's address, which is all that the form reads. */
+function valuesOf({ displayName, photoUrl: url }: Me['user']): z.input<typeof schema> {
+  return {
+    displayName,
+    photos: url ? [asDraftPhoto({ url, listUrl: url, width: 0, height: 0, placeholder: '' })] : [],
+  };
 }
 
-export default function NameAndPhotoRoute(): ReactNode {
+function NameAndPhotoForm({ user }: Pick<Me, 'user'>): ReactNode {
   const { t } = useTranslation();
-  const { user } = useResident();
   const edit = useWrite(accountApi.editMe, { refreshes: ['me', 'posts'] });
-  const form = useDraftedForm<z.input<typeof schema>, z.output<typeof schema>>({
+  const form = useEditForm({
     schema,
-    defaults: { displayName: user.displayName, portrait: 'kept' },
-    draftKey: 'profile',
+    item: user,
+    toValues: valuesOf,
+    describe: ({ displayName, photos }) => [
+      [t('profile.name'), displayName],
+      [t('photos.label'), t('photos.count', { count: photos.length })],
+    ],
+    reload: async () => (await request(accountApi.me, {})).user,
+    save: (changes, { photoUrls, signal }) =>
+      edit.send({ ...changes, photoUrl: photoUrls && (photoUrls[0] ?? null) }, { signal }),
   });
 
-  const save = form.submit(async ({ displayName, portrait }) => {
-    await edit.send({ displayName, ...(await photoChange(portrait)) });
+  function close(): void {
     showToast(t('common.saved'));
     goBack('/profile');
-  });
+  }
 
   return (
-    <StackScreen title={t('profile.edit')} list="/profile">
-      <ScrollBody>
-        <Controller
-          control={form.control}
-          name="portrait"
-          render={({ field }) => <PortraitField value={field.value} onChange={field.onChange} />}
-        />
+    <>
+      <FormBody form={form}>
+        <PortraitField control={form.control} name="photos" />
         <FormText
           control={form.control}
           name="displayName"
@@ -57,8 +61,17 @@ export default function NameAndPhotoRoute(): ReactNode {
           autoComplete="name"
           autoCapitalize="words"
         />
-      </ScrollBody>
-      <SubmitBar form={form} label={t('common.save')} onPress={save} />
+      </FormBody>
+      <FormBar form={form} label={t('common.save')} onSaved={close} />
+    </>
+  );
+}
+
+export default function NameAndPhotoRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('profile.edit')} list="/profile">
+      <LoadedForEditing query={useMe()}>{({ user }) => <NameAndPhotoForm user={user} />}</LoadedForEditing>
     </StackScreen>
   );
 }

@@ -5,63 +5,63 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PeoplePicker } from '@/components/chat/PeoplePicker';
 import { FormText } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { StackHeader } from '@/components/layout/Headers';
-import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useOpenChat } from '@/hooks/useChat';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
-import { newChatForm } from '@/lib/chat/forms';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { BLANK_CHAT, newChatForm, restoreNewChat } from '@/lib/chat/forms';
 
 /** A group's name has a step of its own, so that the list of people keeps its room above the keyboard. */
 export default function NewChatRoute(): ReactNode {
   const { t } = useTranslation();
   const open = useOpenChat();
-  const form = useDraftedForm({
+  const form = useCreateForm({
+    kind: 'group',
     schema: newChatForm,
-    defaults: { memberIds: [], name: '' },
+    blank: BLANK_CHAT,
     draftKey: 'chat:new',
+    restore: restoreNewChat,
+    send: open.send,
   });
   const chosen = useWatch({ control: form.control, name: 'memberIds' }).length;
+  const isGroup = chosen > 1;
   const [isNaming, setNaming] = useState(false);
+  // Discarding the draft takes the people away too.
+  if (isNaming && !isGroup) setNaming(false);
+  const groupAction = isNaming ? 'chat.new.startGroup' : 'common.continue';
 
-  const start = form.submit(async (input, clientId) => {
-    const { id } = await open.send({ ...input, clientId });
-    router.replace(links.chat(id));
-  });
-
-  if (isNaming) {
-    return (
-      <ScreenFrame
-        header={<StackHeader title={t('chat.new.group')} list="/messages" onBack={() => setNaming(false)} />}
-      >
-        <ScrollBody>
+  return (
+    <ScreenFrame
+      header={
+        <StackHeader
+          title={t(isNaming ? 'chat.new.group' : 'chat.new.title')}
+          list="/messages"
+          onBack={isNaming ? () => setNaming(false) : undefined}
+        />
+      }
+    >
+      {isNaming ? (
+        <FormBody form={form}>
           <FormText
             control={form.control}
             name="name"
             label={t('chat.new.groupName')}
             hint={t('chat.group.count', { count: chosen + 1 })}
             autoFocus
-            onSubmitEditing={start}
+            onSubmitEditing={form.submit}
           />
-        </ScrollBody>
-        <SubmitBar form={form} label={t('chat.new.startGroup')} onPress={start} />
-      </ScreenFrame>
-    );
-  }
-
-  return (
-    <StackScreen title={t('chat.new.title')} list="/messages">
-      <PeoplePicker control={form.control} name="memberIds" hint={t('chat.new.hint')} />
-      {chosen > 1 ? (
-        <SubmitBar
-          form={form}
-          label={t('common.continue')}
-          onPress={() => form.trigger('memberIds').then(setNaming)}
-        />
+        </FormBody>
       ) : (
-        <SubmitBar form={form} label={t('chat.new.startDirect')} onPress={start} />
+        <PeoplePicker form={form} control={form.control} name="memberIds" hint={t('chat.new.hint')} />
       )}
-    </StackScreen>
+      <FormBar
+        form={form}
+        label={t(isGroup ? groupAction : 'chat.new.startDirect')}
+        onNext={isGroup && !isNaming ? () => form.trigger('memberIds').then(setNaming) : undefined}
+        onSaved={(id) => router.replace(links.chat(id))}
+      />
+    </ScreenFrame>
   );
 }

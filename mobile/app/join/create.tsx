@@ -1,16 +1,19 @@
 import { membershipApi } from '@estate/contract';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitBar } from '@/components/forms/SubmitBar';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { AboutEstateStep, FounderStep } from '@/components/join/EstateSteps';
 import { StackHeader } from '@/components/layout/Headers';
-import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useWrite } from '@/hooks/useApi';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useCreateForm } from '@/hooks/useCreateForm';
 import { useMe } from '@/hooks/useMe';
+import { refresh } from '@/lib/api/query-client';
 import { deviceRegion } from '@/lib/device/region';
-import { newEstateSchema, type EstateValues } from '@/lib/estate/forms';
+import { newEstateSchema } from '@/lib/estate/forms';
 import { showBanner } from '@/lib/utils/toast';
 
 const FIRST_STEP = ['name', 'position', 'timeZone', 'currency'] as const;
@@ -24,9 +27,10 @@ export default function CreateEstateRoute(): ReactNode {
       showBanner(t('founding.done'), t('founding.doneDetail'), () => router.push('/admin/join-code')),
   });
   const [isLastStep, setIsLastStep] = useState(false);
-  const form = useDraftedForm({
+  const form = useCreateForm({
+    kind: 'estate',
     schema: newEstateSchema,
-    defaults: {
+    blank: {
       ...deviceRegion(),
       displayName,
       name: '',
@@ -37,26 +41,14 @@ export default function CreateEstateRoute(): ReactNode {
       unit: '',
     },
     draftKey: 'estate',
+    send: create.send,
   });
-
-  // The form checks a field again as it is typed only after a submit, and the first step has none.
-  const { subscribe, clearErrors } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ name }) => name && clearErrors(name as keyof EstateValues),
-      }),
-    [subscribe, clearErrors],
-  );
+  const { errors } = useFormState({ control: form.control });
+  // The server may refuse a field of the first step.
+  if (isLastStep && FIRST_STEP.some((name) => errors[name])) setIsLastStep(false);
 
   async function goOn(): Promise<void> {
     setIsLastStep(await form.trigger(FIRST_STEP, { shouldFocus: true }));
-  }
-
-  async function finish(): Promise<void> {
-    await form.submit((input) => create.send(input))();
-    if (FIRST_STEP.some((name) => form.getFieldState(name).invalid)) setIsLastStep(false);
   }
 
   return (
@@ -69,17 +61,18 @@ export default function CreateEstateRoute(): ReactNode {
         />
       }
     >
-      <ScrollBody key={String(isLastStep)}>
+      <FormBody form={form} key={String(isLastStep)}>
         {isLastStep ? (
           <FounderStep control={form.control} />
         ) : (
           <AboutEstateStep control={form.control} setValue={form.setValue} />
         )}
-      </ScrollBody>
-      <SubmitBar
+      </FormBody>
+      <FormBar
         form={form}
         label={t(isLastStep ? 'founding.action' : 'common.continue')}
-        onPress={isLastStep ? finish : goOn}
+        onNext={isLastStep ? undefined : goOn}
+        onSaved={() => refresh('me')}
       />
     </ScreenFrame>
   );

@@ -1,32 +1,41 @@
-import { links, listingApi } from '@estate/contract';
+import { links, listingApi, type Listing } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListingEditor } from '@/components/market/ListingEditor';
-import { Loaded } from '@/components/shared/Loaded';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useListing, useListingWrite } from '@/hooks/useListings';
 import { useResident } from '@/hooks/useMe';
-import { listingValues } from '@/lib/market/listing-form';
+import { request } from '@/lib/api/http';
+import { describeListing, listingFormSchema, listingValues } from '@/lib/market/listing-form';
+
+function EditListing({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { estate } = useResident();
+  const edit = useListingWrite(listingApi.edit);
+  const { id } = listing;
+  const form = useEditForm({
+    schema: listingFormSchema(estate),
+    item: listing,
+    toValues: (stored) => listingValues(stored, estate),
+    describe: (values) => describeListing(values, estate),
+    reload: () => request(listingApi.get, { id }),
+    save: (changes, { photoUrls, signal }) => edit.send({ ...changes, photoUrls, id }, { signal }),
+  });
+  return <ListingEditor form={form} action={t('common.save')} onSaved={() => goBack(links.listing(id))} />;
+}
 
 export default function EditListingRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { estate } = useResident();
-  const edit = useListingWrite(listingApi.edit);
   return (
     <StackScreen title={t('market.editListing')} list={links.listing(id)}>
-      <Loaded query={useListing(id)}>
-        {(listing) => (
-          <ListingEditor
-            draftKey={`listing:${id}`}
-            defaults={listingValues(listing, estate)}
-            action={t('common.save')}
-            onSave={(draft) => edit.send({ ...draft, id }).then(() => goBack(links.listing(id)))}
-          />
-        )}
-      </Loaded>
+      <LoadedForEditing query={useListing(id)}>
+        {(listing) => <EditListing listing={listing} />}
+      </LoadedForEditing>
     </StackScreen>
   );
 }

@@ -4,28 +4,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListingEditor } from '@/components/market/ListingEditor';
+import { useCreateForm } from '@/hooks/useCreateForm';
 import { useListingWrite } from '@/hooks/useListings';
-import { BLANK_LISTING, matchesDraft, type ListingDraft } from '@/lib/market/listing-form';
+import { useResident } from '@/hooks/useMe';
+import { BLANK_LISTING, listingFormSchema } from '@/lib/market/listing-form';
 
 export default function NewListingRoute(): ReactNode {
   const { t } = useTranslation();
+  const { estate } = useResident();
   const create = useListingWrite(listingApi.create);
-  const edit = useListingWrite(listingApi.edit);
-
-  async function publish(draft: ListingDraft): Promise<void> {
-    const listing = await create.send(draft);
-    // An earlier try that seemed to fail may have been stored, before the draft was changed.
-    if (!matchesDraft(listing, draft)) await edit.send({ ...draft, id: listing.id });
-    router.replace(links.listing(listing.id));
-  }
-
+  const form = useCreateForm({
+    kind: 'listing',
+    schema: listingFormSchema(estate),
+    draftKey: 'listing',
+    blank: BLANK_LISTING,
+    send: (listing, { photoUrls, signal }) => create.send({ ...listing, photoUrls }, { signal }),
+  });
   return (
     <StackScreen title={t('market.newListing')} list="/market">
       <ListingEditor
-        draftKey="listing"
-        defaults={BLANK_LISTING}
+        form={form}
         action={t('market.publish')}
-        onSave={publish}
+        onSaved={(id) => router.replace(links.listing(id))}
       />
     </StackScreen>
   );

@@ -1,4 +1,6 @@
 import { membershipApi, type AdminMembership } from '@estate/contract';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -53,6 +55,11 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
           title={name}
           label={t('admin.manageName', { name })}
           actions={[
+            {
+              icon: Pencil,
+              label: t('admin.editHome'),
+              onPress: () => router.push(`/admin/member?id=${id}`),
+            },
             {
               icon: isAdmin ? ShieldOff : ShieldCheck,
               label: roleChange.action,

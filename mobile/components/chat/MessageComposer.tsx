@@ -1,44 +1,44 @@
 import { limits, messageInput } from '@estate/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent } from 'react-native';
+import { RestoredDraft } from '@/components/forms/DraftNotice';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { CharacterCount } from '@/components/shared/CharacterCount';
 import { Callout } from '@/components/ui/Callout';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { GrowingInput } from '@/components/ui/GrowingInput';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { useField } from '@/hooks/useField';
+import { withoutSentMessage } from '@/lib/chat/forms';
 import { sendMessage } from '@/lib/chat/sending';
 
 export function MessageComposer({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useTranslation();
-  const form = useDraftedForm({
+  const form = useCreateForm({
     schema: messageInput,
-    defaults: { body: '' },
+    blank: { body: '' },
     draftKey: `message:${conversationId}`,
+    withoutSent: withoutSentMessage,
+    // From here on the outbox keeps the words, so the field is free at once.
+    send: async ({ body }) => void sendMessage(conversationId, body),
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'body' });
+  const { field, error } = useField(form.control, 'body');
   const isBlank = !field.value.trim();
-
-  // From here on the outbox keeps the words, so the field is free at once.
-  const send = form.submit(async ({ body }) => {
-    void sendMessage(conversationId, body);
-    form.startOver();
-  });
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
-    if (!isBlank) void send();
+    if (!isBlank) void form.submit();
   }
 
   return (
     <StickyBar>
-      {fieldState.error?.message && <Callout accent="danger" text={fieldState.error.message} />}
+      {form.notice === 'restored' && <RestoredDraft form={form} />}
+      {error && <Callout accent="danger" text={error} />}
       <Row align="flex-end">
         <Column grow>
           <GrowingInput
@@ -56,7 +56,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }):
           size={22}
           label={t('chat.send')}
           disabled={isBlank}
-          onPress={send}
+          onPress={form.submit}
         />
       </Row>
       <CharacterCount text={field.value} limit={limits.messageText} />

@@ -5,20 +5,26 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView } from 'react-native';
+import { RestoredDraft } from '@/components/forms/DraftNotice';
 import type { Bound } from '@/components/forms/Fields';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { PersonLine } from '@/components/shared/PersonLine';
+import { Callout } from '@/components/ui/Callout';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Flex';
 import { AppIcon } from '@/components/ui/AppIcon';
+import { Locked } from '@/components/ui/Locked';
 import { SearchField } from '@/components/ui/SearchField';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/constants/theme';
+import { useField } from '@/hooks/useField';
+import type { FormStatus } from '@/hooks/useRunningForm';
+import { isOpen } from '@/lib/forms/form-state';
 import { useMemberSearch } from '@/hooks/useMembers';
 import { themed, useStyles } from '@/lib/theme';
 import { formatMonth } from '@/lib/time/format';
@@ -80,6 +86,7 @@ function ChosenPeople({ ids, members, onDrop }: ChosenPeopleProps): ReactNode {
 }
 
 interface PeoplePickerProps<Values extends FieldValues> extends Bound<Values> {
+  form: FormStatus;
   /** Shown until someone is chosen. */
   hint: string;
   /** Those who are in the group already. */
@@ -88,6 +95,7 @@ interface PeoplePickerProps<Values extends FieldValues> extends Bound<Values> {
 
 /** Fills a form's list of member ids. It takes the screen's free height, and mounts only the rows near it. */
 export function PeoplePicker<Values extends FieldValues>({
+  form,
   control,
   name,
   hint,
@@ -95,7 +103,7 @@ export function PeoplePicker<Values extends FieldValues>({
 }: PeoplePickerProps<Values>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  const { field, fieldState } = useController({ control, name });
+  const { field, error } = useField(control, name);
   const { query, find, namesakes } = useMemberSearch();
   const [typed, setTyped] = useState('');
   const chosenIds: string[] = field.value;
@@ -117,9 +125,11 @@ export function PeoplePicker<Values extends FieldValues>({
   );
 
   return (
-    <Column grow>
+    <Locked value={!isOpen(form.phase)}>
       <Column style={styles.top}>
-        <FieldFrame hint={chosenIds.length === 0 ? hint : undefined} error={fieldState.error?.message}>
+        {form.notice === 'restored' && <RestoredDraft form={form} />}
+        {form.notice === 'earlierSent' && <Callout text={t('forms.earlierSent')} />}
+        <FieldFrame hint={chosenIds.length === 0 ? hint : undefined} error={error}>
           <SearchField label={t('chat.picker.search')} value={typed} onChangeText={setTyped} />
         </FieldFrame>
         {query.data && chosenIds.length > 0 && (
@@ -140,14 +150,16 @@ export function PeoplePicker<Values extends FieldValues>({
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        style={styles.people}
         contentContainerStyle={styles.list}
       />
-    </Column>
+    </Locked>
   );
 }
 
 const sheets = themed((palette) => ({
   top: {
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
@@ -155,6 +167,7 @@ const sheets = themed((palette) => ({
     backgroundColor: palette.card,
   },
   chips: { gap: space.sm },
+  people: { flex: 1 },
   list: { flexGrow: 1 },
   row: {
     flexDirection: 'row',

@@ -1,49 +1,45 @@
 import { membershipApi } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormChips } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { StepHeading } from '@/components/layout/StepHeading';
-import { useWrite } from '@/hooks/useApi';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useResource, useWrite } from '@/hooks/useApi';
+import { useCreateForm } from '@/hooks/useCreateForm';
 import { useMe } from '@/hooks/useMe';
+import { refresh } from '@/lib/api/query-client';
 import { joinSchema } from '@/lib/estate/forms';
 import type { FoundEstate } from './FindEstate';
-import { NameField, UnitField } from './ResidentFields';
+import { BuildingField, NameField, UnitField } from './ResidentFields';
 
-export function JoinForm({ estate: { code, estateName, buildings } }: { estate: FoundEstate }): ReactNode {
+export function JoinForm({ estate: { code, ...found } }: { estate: FoundEstate }): ReactNode {
   const { t } = useTranslation();
   const displayName = useMe().data?.user.displayName ?? '';
-  const join = useWrite(membershipApi.join, { refreshes: ['me'] });
-  const form = useDraftedForm({
+  // No event reaches someone outside the estate, so the buildings are fetched again after each try.
+  const { estateName, buildings } =
+    useResource(membershipApi.lookUpCode, { code }, { transient: true, staleTime: 0 }).data ?? found;
+  const join = useWrite(membershipApi.join, { refreshes: ['me', membershipApi.lookUpCode] });
+  const onlyId = found.buildings.length === 1 ? (found.buildings[0]?.id ?? '') : '';
+  const form = useCreateForm({
+    kind: 'membership',
     schema: joinSchema,
-    defaults: {
-      code,
-      displayName,
-      unit: '',
-      buildingId: buildings.length === 1 ? (buildings[0]?.id ?? '') : '',
-    },
+    blank: { code, displayName, unit: '', buildingId: onlyId },
     draftKey: `join:${code}`,
+    restore: (draft) =>
+      found.buildings.some(({ id }) => id === draft.buildingId) ? draft : { ...draft, buildingId: onlyId },
+    send: join.send,
   });
   const { control } = form;
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <StepHeading step={2} steps={2} title={estateName} body={t('join.detailsBody')} />
         <NameField control={control} name="displayName" />
-        <FormChips
-          control={control}
-          name="buildingId"
-          label={t('join.building')}
-          choices={buildings
-            .map(({ id, name }) => ({ value: id, label: name }))
-            .sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true }))}
-        />
+        <BuildingField control={control} name="buildingId" buildings={buildings} />
         <UnitField control={control} name="unit" />
-      </ScrollBody>
-      <SubmitBar form={form} label={t('join.ask')} onPress={form.submit((input) => join.send(input))} />
+      </FormBody>
+      <FormBar form={form} label={t('join.ask')} onSaved={() => refresh('me')} />
     </>
   );
 }

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText, type Bound } from '@/components/forms/Fields';
+import { FormChips, FormText, type Bound } from '@/components/forms/Fields';
 
 export function NameField<Values extends FieldValues>(bound: Bound<Values>): ReactNode {
   const { t } = useTranslation();
   return <FormText {...bound} label={t('join.name')} autoComplete="name" autoCapitalize="words" />;
+}
+
+export function BuildingField<Values extends FieldValues>({
+  buildings,
+  ...bound
+}: Bound<Values> & { buildings: { id: string; name: string }[] }): ReactNode {
+  const { t } = useTranslation();
+  const choices = buildings
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true }));
+  return <FormChips {...bound} label={t('join.building')} choices={choices} />;
 }
 
 export function UnitField<Values extends FieldValues>(bound: Bound<Values>): ReactNode {

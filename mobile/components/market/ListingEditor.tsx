@@ -1,48 +1,30 @@
 import { limits } from '@estate/contract';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardDraft } from '@/components/forms/DiscardDraft';
 import { FormChips, FormText, FormToggle } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { PhotoField } from '@/components/photos/PhotoField';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
 import { useResident } from '@/hooks/useMe';
-import {
-  isSameListing,
-  listingFormSchema,
-  type ListingDraft,
-  type ListingValues,
-} from '@/lib/market/listing-form';
+import type { RunningForm } from '@/hooks/useRunningForm';
 import { listingCategories, formatCategory } from '@/lib/market/format';
-import { uploadPhoto } from '@/lib/photos/draft-photos';
+import type { ListingFields, ListingValues } from '@/lib/market/listing-form';
 
 interface ListingEditorProps {
-  draftKey: string;
-  defaults: ListingValues;
+  form: RunningForm<ListingValues, ListingFields>;
   action: string;
-  onSave(draft: ListingDraft): Promise<void>;
+  onSaved(id: string): void;
 }
 
-export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEditorProps): ReactNode {
+export function ListingEditor({ form, action, onSaved }: ListingEditorProps): ReactNode {
   const { t } = useTranslation();
   const { estate } = useResident();
-  const schema = useMemo(() => listingFormSchema(estate), [estate]);
-  const form = useDraftedForm({ schema, defaults, draftKey, isSameItem: isSameListing });
   const { control } = form;
-  const categories = [...new Set([...listingCategories, defaults.category])];
-
-  const save = form.submit(async ({ photos, ...listing }, clientId) =>
-    onSave({
-      ...listing,
-      clientId,
-      photoUrls: (await Promise.all(photos.map(uploadPhoto))).map(({ url }) => url),
-    }),
-  );
+  const categories = [...new Set([...listingCategories, form.base.values.category])];
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <PhotoField control={control} name="photos" most={limits.listingPhotos} />
         <FormText control={control} name="title" label={t('market.title')} />
         <FormText
@@ -66,9 +48,8 @@ export function ListingEditor({ draftKey, defaults, action, onSave }: ListingEdi
           hint={t('market.descriptionHint')}
           multiline
         />
-        <DiscardDraft draftKey={draftKey} onDiscard={form.startOver} />
-      </ScrollBody>
-      <SubmitBar form={form} label={action} onPress={save} />
+      </FormBody>
+      <FormBar form={form} label={action} onSaved={onSaved} />
     </>
   );
 }

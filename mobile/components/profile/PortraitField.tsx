@@ -1,64 +1,44 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Bound } from '@/components/forms/Fields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners } from '@/constants/theme';
+import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useResident } from '@/hooks/useMe';
-import { choosePhotos } from '@/lib/device/photo-library';
-import { randomId } from '@/lib/device/random-id';
-import { expectPhotos } from '@/lib/photos/arrivals';
-import { addPhoto } from '@/lib/photos/draft-photos';
-import { showProblem } from '@/lib/utils/toast';
-
-/** What becomes of the profile photo on saving. */
-export type Portrait = 'kept' | 'removed' | { key: string; localUri: string };
-
-interface PortraitFieldProps {
-  value: Portrait;
-  onChange(portrait: Portrait): void;
-}
+import { usePhotoStatuses } from '@/lib/photos/draft-photos';
+import type { DraftPhoto } from '@/lib/photos/form-photos';
 
 const SIZE = 96;
 
-export function PortraitField({ value, onChange }: PortraitFieldProps): ReactNode {
+/** Holds one `DraftPhoto`, or none. */
+export function PortraitField<Values extends FieldValues>(bound: Bound<Values>): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
-  const photoUrl = value === 'kept' ? user.photoUrl : null;
-  const isNew = typeof value === 'object';
-
-  async function choose(): Promise<void> {
-    const [uri] = await choosePhotos(1);
-    const key = randomId();
-    if (uri) onChange({ key, localUri: await addPhoto(key, uri) });
-  }
+  const { field } = useController(bound);
+  const photos: DraftPhoto[] = field.value;
+  const [photo] = photos;
+  const { add, remove } = useDraftPhotos(photos, field.onChange, 1);
+  const localUri = usePhotoStatuses((all) => photo && all[photo.key]?.uri);
 
   return (
     <Column gap="md" align="center">
-      {isNew ? (
+      {localUri ? (
         <Image
-          source={value.localUri}
+          source={localUri}
           accessibilityLabel=""
           style={{ width: SIZE, height: SIZE, borderRadius: corners.pill }}
         />
       ) : (
-        <Avatar person={{ ...user, photoUrl }} size={SIZE} />
+        <Avatar person={{ ...user, photoUrl: photo?.uploaded?.listUrl }} size={SIZE} />
       )}
       <Row wrap style={{ justifyContent: 'center' }}>
-        <ActionButton
-          compact
-          look="outlined"
-          label={t('profile.choosePhoto')}
-          onPress={() => expectPhotos(choose()).catch(() => showProblem(t('photos.unreadable')))}
-        />
-        {(isNew || photoUrl !== null) && (
-          <ActionButton
-            compact
-            look="quiet"
-            label={t('profile.removePhoto')}
-            onPress={() => onChange('removed')}
-          />
+        <ActionButton compact look="outlined" label={t('profile.choosePhoto')} onPress={() => void add()} />
+        {photo && (
+          <ActionButton compact look="quiet" label={t('profile.removePhoto')} onPress={() => remove(photo)} />
         )}
       </Row>
     </Column>

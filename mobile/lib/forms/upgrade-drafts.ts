@@ -2,7 +2,8 @@ import { photoFiles } from '@/lib/device/photo-files';
 import { photosIn, type DraftPhoto } from '@/lib/photos/form-photos';
 import type { Draft } from './form-state';
 
-const EDIT_KEY = /^(profile|contacts|(post|listing|plate|spot|building|phase|space|vote):(?!new$).*)$/;
+const EDIT_KEY =
+  /^(profile|contacts|(chat:add|post|listing|plate|spot|building|phase|space|vote):(?!new$).*)$/;
 
 async function moveToFile({ localUri, ...photo }: DraftPhoto & { localUri?: string }): Promise<DraftPhoto> {
   // One that the system has purged shows as missing in its own tile.

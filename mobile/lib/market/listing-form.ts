@@ -6,11 +6,11 @@ import {
   type Listing,
   type Received,
 } from '@estate/contract';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/form-photos';
 import { failField } from '@/lib/utils/form-schemas';
-
-export type ListingDraft = Received<typeof listingApi.create>;
+import { formatCategory } from './format';
 
 export interface ListingValues extends Pick<Listing, 'title' | 'description' | 'category' | 'negotiable'> {
   /** As typed, in major units. It has the API's name so that the server's error lands on it. */
@@ -39,9 +39,20 @@ export function listingValues(listing: Listing, money: Currency): ListingValues 
   };
 }
 
-type CheckedValues = Omit<ListingDraft, 'photoUrls'> & Pick<ListingValues, 'photos'>;
+export function describeListing(values: ListingValues, { currency }: Currency): [string, string][] {
+  return [
+    [t('photos.label'), t('photos.count', { count: values.photos.length })],
+    [t('market.title'), values.title],
+    [t('market.price', { currency }), values.priceMinor],
+    [t('market.negotiable'), t(values.negotiable ? 'forms.on' : 'forms.off')],
+    [t('market.category'), formatCategory(values.category)],
+    [t('market.description'), values.description],
+  ];
+}
 
-export function listingFormSchema(money: Currency): z.ZodType<CheckedValues, ListingValues> {
+export type ListingFields = Omit<Received<typeof listingApi.create>, 'photoUrls'>;
+
+export function listingFormSchema(money: Currency): z.ZodType<ListingFields, ListingValues> {
   const fields = listingApi.create.input.omit({ photoUrls: true }).extend({
     photos: draftPhotosSchema.min(1),
     priceMinor: z.string().transform((typed, ctx) => {
@@ -52,16 +63,6 @@ export function listingFormSchema(money: Currency): z.ZodType<CheckedValues, Lis
   return z
     .custom<ListingValues>()
     .transform((values): z.input<typeof fields> => values)
-    .pipe(fields);
-}
-
-/** A photo can be on one listing only, so a draft that keeps any of its photos is still the same listing. */
-export function isSameListing(before: ListingValues, after: ListingValues): boolean {
-  return before.photos.some(({ key }) => after.photos.some((photo) => photo.key === key));
-}
-
-export function matchesDraft(listing: Listing, draft: ListingDraft): boolean {
-  const gist = ({ title, description, category, negotiable, priceMinor, photoUrls }: ListingDraft): string =>
-    JSON.stringify([title, description, category, negotiable, priceMinor, photoUrls]);
-  return gist(listing) === gist(draft);
+    .pipe(fields)
+    .transform(({ photos: _photos, ...listing }) => listing);
 }

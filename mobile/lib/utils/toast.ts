@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { queryClient } from '@/lib/api/query-client';
 import { haptics } from '@/lib/device/haptics';
-import { formatFailure } from '@/lib/i18n/failures';
+import { Declined, formatFailure } from '@/lib/i18n/failures';
 import { useSession } from '@/lib/stores/session.store';
 
 // The library moves a toast that is showing when an offset changes, and not when only its position does.
@@ -46,8 +46,9 @@ export function showProblem(text: string): void {
   showOutcome({ type: 'problem', text1: text, visibilityTime: 3500 });
 }
 
+/** Saying no to a question is no failure, and shows nothing. */
 export function showFailure(error: unknown): void {
-  showProblem(formatFailure(error));
+  if (!(error instanceof Declined)) showProblem(formatFailure(error));
 }
 
 /** News from someone else comes from the top, as the phone's own notifications do. */

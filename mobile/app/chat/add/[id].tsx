@@ -3,27 +3,22 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeoplePicker } from '@/components/chat/PeoplePicker';
-import { SubmitBar } from '@/components/forms/SubmitBar';
+import { FormBar } from '@/components/forms/FormBar';
 import { goBack } from '@/components/layout/Headers';
 import { LoadedChat } from '@/components/chat/LoadedChat';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { useWrite } from '@/hooks/useApi';
 import { useGroup } from '@/hooks/useChat';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useCreateForm } from '@/hooks/useCreateForm';
 
 export default function AddToGroupRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const add = useWrite(groupApi.add);
-  const form = useDraftedForm({
+  const form = useCreateForm({
     schema: groupApi.add.input,
-    defaults: { userIds: [] },
-    draftKey: `chat:add:${id}`,
-  });
-
-  const save = form.submit(async ({ userIds }) => {
-    await add.send({ id, userIds });
-    goBack(links.chat(id));
+    blank: { userIds: [] },
+    send: ({ userIds }, sending) => add.send({ id, userIds }, sending),
   });
 
   return (
@@ -32,12 +27,13 @@ export default function AddToGroupRoute(): ReactNode {
         {({ memberIds }) => (
           <>
             <PeoplePicker
+              form={form}
               control={form.control}
               name="userIds"
               hint={t('chat.group.addHint')}
               excludedIds={memberIds}
             />
-            <SubmitBar form={form} label={t('chat.group.addChosen')} onPress={save} />
+            <FormBar form={form} label={t('chat.group.addChosen')} onSaved={() => goBack(links.chat(id))} />
           </>
         )}
       </LoadedChat>

@@ -41,6 +41,7 @@ export const admin = {
   members: 'Members',
   adminRole: 'Admin',
   manageName: 'Manage {{name}}',
+  editHome: 'Edit building or unit',
   roleChanges: {
     promoting: {
       action: 'Make admin',
