@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { create, extract } from 'tar';
@@ -99,6 +99,14 @@ describe('an archive of the sample estate', async () => {
   test('is not restored over data', async () => {
     expect(await estate(['restore', archive], storage)).toEqual(failure('is not empty'));
     expect(await contents(server)).toEqual(original);
+  });
+
+  test('is restored after a restore that was killed, whose leftovers go', async () => {
+    const target = await scratchStorage();
+    const leftovers = path.join(target.DATA_DIR, 'photos', 'restoring-AbC123');
+    await mkdir(path.join(leftovers, 'tables'), { recursive: true });
+    await restore(archive, target);
+    expect(existsSync(leftovers)).toBe(false);
   });
 
   test('keeps its mode', async () => {

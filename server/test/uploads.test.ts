@@ -36,6 +36,22 @@ test('a photo is turned upright, shrunk, stripped and given a small copy', async
   ]);
 });
 
+test('a transparent PNG is stored on white', async () => {
+  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background: '#00000000' } });
+  const { body } = await tryUpload(anna, await clear.png().toBuffer());
+  const { channels } = await sharp(await (await fetchPhoto(anna, body.url)).arrayBuffer()).stats();
+  expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
+test.each([
+  ['an interlaced PNG', () => picture(4000, 3300).png({ progressive: true, compressionLevel: 1 })],
+  ['a progressive JPEG', () => picture(4000, 3300).jpeg({ progressive: true })],
+  ['a WebP', () => picture(4000, 3300).webp({ effort: 0 })],
+  ['a very wide PNG', () => picture(limits.sentPhotoEdge + 1, 2).png()],
+])('%s that would not fit in memory is refused', async (_, make) => {
+  expect(await tryUpload(anna, await make().toBuffer())).toEqual(refusal(413, 'photo_too_complex'));
+});
+
 test.each([
   ['HEIC', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1')],
   ['SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],

@@ -1,8 +1,11 @@
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { namesIn } from './disk';
 
 export type PhotoSize = 'full' | 'list';
 const SIZES: PhotoSize[] = ['full', 'list'];
+
+const RESTORING = 'restoring-';
 
 const fileOf = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
 
@@ -45,7 +48,21 @@ export class PhotoStore {
     await flushToDisk(this.folder, 'folder');
   }
 
-  async makeFolder(): Promise<void> {
+  /** An empty folder beside the photos, so that an archive's photos can be moved in and need not be copied. */
+  async makeRestoreFolder(): Promise<string> {
+    await this.makeFolder();
+    await this.removeUnfinishedRestores();
+    return mkdtemp(path.join(this.folder, RESTORING));
+  }
+
+  /** A restore that was killed leaves its folder, which holds a copy of every table. */
+  async removeUnfinishedRestores(): Promise<void> {
+    for (const name of await namesIn(this.folder))
+      if (name.startsWith(RESTORING))
+        await rm(path.join(this.folder, name), { recursive: true, force: true });
+  }
+
+  private async makeFolder(): Promise<void> {
     await mkdir(this.folder, { recursive: true, mode: 0o700 });
   }
 

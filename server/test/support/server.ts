@@ -69,6 +69,7 @@ export async function startServer({ mode = 'demo', env = {}, storage = undefined
 
   const server = {
     url,
+    http: app.http.server,
     services: app.services,
     signIn: (name, idToken = undefined) => signIn(url, name, idToken),
     foundEstate: (overrides = {}) => foundEstate(url, overrides),

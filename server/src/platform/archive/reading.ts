@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
@@ -67,14 +67,12 @@ async function loadTable(tx: Db, name: string, file: string): Promise<number> {
   return count;
 }
 
-/** Unpacks beside the photos, so that they can be moved and need not be copied. */
 async function withUnpacked(
   archive: string,
   photos: PhotoStore,
   work: (folder: string) => Promise<void>,
 ): Promise<void> {
-  await photos.makeFolder();
-  const folder = await mkdtemp(path.join(photos.folder, 'restoring-'));
+  const folder = await photos.makeRestoreFolder();
   try {
     await mkdir(path.join(folder, PHOTOS));
     await extract({

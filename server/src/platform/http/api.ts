@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { API_ROOT, hasBody, limits } from '@estate/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -9,7 +10,12 @@ import { API_HEADERS, PHOTO_HEADERS } from './headers';
 import { encodeReply } from './json';
 import { runRoute, type Route } from './route';
 
+/** A sender who has gone silent must soon give up their turn. */
+const LONGEST_UPLOAD_PAUSE = 20_000;
+
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
+  const { socket } = request;
+  socket.setTimeout(LONGEST_UPLOAD_PAUSE);
   try {
     // The parser would wait for ever on a client that has already hung up.
     const part = request.isMultipart() && !request.raw.destroyed ? await request.file() : undefined;
@@ -17,6 +23,8 @@ async function readPhoto(request: FastifyRequest): Promise<Buffer> {
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
       throw new Refusal('photo_too_large');
+  } finally {
+    socket.setTimeout(0);
   }
   throw invalidField('file', { problem: 'required' });
 }
@@ -35,6 +43,11 @@ function mount(app: FastifyInstance, services: Services, route: Route): void {
     method: endpoint.method,
     url,
     handler: async (request, reply) => {
+      // An upload is silent while it waits in line, through no fault of its sender.
+      if (endpoint.photo === 'upload') request.socket.setTimeout(0);
+      // A client may ask for hundreds of photos on one connection and read none, so each waits for the last.
+      if (endpoint.photo === 'download' && !reply.raw.socket) await once(reply.raw, 'socket');
+
       const startedAt = performance.now();
       const running = runRoute(newContext(services), route, {
         token: bearerToken(request.headers.authorization),

@@ -9,6 +9,8 @@ import { API_HEADERS } from './headers';
 import { serveWebApp } from './web-app';
 
 const SLOWEST_UPLOAD = 5 * MINUTE;
+/** Ends a connection whose client neither sends its request nor reads the reply. */
+const LONGEST_SILENCE = MINUTE;
 const SHUTDOWN_GRACE_MILLISECONDS = 20_000;
 
 function noSchemas(): never {
@@ -36,6 +38,7 @@ export async function buildHttpServer(services: Services): Promise<FastifyInstan
   const app = fastify({
     bodyLimit: limits.bodyBytes,
     requestTimeout: SLOWEST_UPLOAD,
+    connectionTimeout: LONGEST_SILENCE,
     trustProxy: services.settings.trustedProxies,
     // The database stays open until the last connection has gone, so a late request gets its real answer.
     return503OnClosing: false,

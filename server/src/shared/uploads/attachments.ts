@@ -6,6 +6,9 @@ import { precompiled } from '../../platform/database/precompiled';
 import type { Flag, Tables } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 
+/** An upload's row is stored before its files, so that the sweep finds what a crash leaves half written. */
+export const BEING_WRITTEN = 2;
+
 declare module '../../platform/database/tables' {
   interface Tables {
     uploads: {
@@ -18,8 +21,8 @@ declare module '../../platform/database/tables' {
       width: number;
       height: number;
       placeholder: string;
-      /** No longer served. The row goes once the files have, so that a crash leaves none behind. */
-      discarded: Flag;
+      /** It is served only while this is 0. At 1 its files are deleted, and then its row. */
+      discarded: Flag | typeof BEING_WRITTEN;
       createdAt: number;
     };
   }

@@ -1,9 +1,11 @@
-import { DAY, limits, uploadApi } from '@estate/contract';
+import { DAY, limits, MINUTE, uploadApi } from '@estate/contract';
 import { transact } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { discardPhotosOf, discardWhere, purgeDiscarded } from './attachments';
+import { BEING_WRITTEN, discardPhotosOf, discardWhere, purgeDiscarded } from './attachments';
 import { download, upload } from './transfer';
+
+const LONGEST_UPLOAD = 10 * MINUTE;
 
 export const uploads: Feature = {
   routes: [
@@ -20,8 +22,16 @@ export const uploads: Feature = {
   async sweep(ctx) {
     const unusedSince = ctx.now - limits.unusedUploadDays * DAY;
     await transact(ctx, (tx) =>
-      discardWhere(tx, (eb) => eb('itemId', 'is', null).and('createdAt', '<', unusedSince)),
+      discardWhere(tx, (eb) =>
+        eb('itemId', 'is', null).and(
+          eb.or([
+            eb('createdAt', '<', unusedSince),
+            eb('discarded', '=', BEING_WRITTEN).and('createdAt', '<', ctx.now - LONGEST_UPLOAD),
+          ]),
+        ),
+      ),
     );
     await purgeDiscarded(ctx);
+    await ctx.services.photos.removeUnfinishedRestores();
   },
 };

@@ -1,4 +1,5 @@
 import { limits } from '@estate/contract';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../../platform/errors';
@@ -28,9 +29,20 @@ export interface Picture {
 const within = (image: Sharp, edge: number): Sharp =>
   image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 
-async function convert(bytes: Buffer): Promise<Picture> {
-  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+/** Most pictures are decoded a band of rows at a time, but an interlaced one or a WebP is held whole. */
+async function requireFitInMemory(bytes: Buffer): Promise<void> {
+  const { width, height, isProgressive, format } = await sharp(bytes, { limitInputPixels: false }).metadata();
   if (width * height > limits.photoPixels) throw new Refusal('photo_too_large');
+  const isHeldWhole = isProgressive || format === 'webp';
+  if (
+    Math.max(width, height) > limits.sentPhotoEdge ||
+    (isHeldWhole && width * height > limits.wholePhotoPixels)
+  )
+    throw new Refusal('photo_too_complex');
+}
+
+async function convert(bytes: Buffer): Promise<Picture> {
+  await requireFitInMemory(bytes);
 
   // sharp writes no metadata unless asked, so the place and the camera are gone.
   const upright = sharp(bytes, { failOn: 'error' }).autoOrient().flatten({ background: 'white' });
@@ -55,13 +67,11 @@ async function convert(bytes: Buffer): Promise<Picture> {
 }
 
 // One at a time bounds the memory, and leaves Node's other threads free to read photos from the disk.
-let lastInLine: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** Judges a file by its bytes, whatever its name or stated type. */
 export function preparePicture(bytes: Buffer): Promise<Picture> {
-  const converted = lastInLine.then(() => convert(bytes));
-  lastInLine = Promise.allSettled([converted]);
-  return converted.catch((error: unknown) => {
+  return oneAtATime(convert, bytes).catch((error: unknown) => {
     throw error instanceof Refusal ? error : new Refusal('photo_unreadable');
   });
 }
