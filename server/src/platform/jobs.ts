@@ -1,10 +1,19 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { HOUR } from '@estate/contract';
+import { HOUR, MINUTE } from '@estate/contract';
 import { inEstate } from './access/directory';
-import { afterCommit, newContext, transact, type EstateTx, type Services, type Tx } from './context';
+import {
+  afterCommit,
+  newContext,
+  transact,
+  type Context,
+  type EstateTx,
+  type Services,
+  type Tx,
+} from './context';
 import { insertion } from './database/precompiled';
 import type { Tables } from './database/tables';
-import { newId } from './ids';
+import { keepIdsAscending, newId } from './ids';
+import { storageFaultOf } from './storage-faults';
 
 /** Work that survives a restart. `run` shares a transaction with the job's removal, so it takes effect once. */
 export interface Job<Payload> {
@@ -33,6 +42,8 @@ export async function enqueue<Payload>(
 
 const POLL_MILLISECONDS = 5000;
 const BATCH = 50;
+/** With pauses that double up to an hour, these span most of a day. */
+export const MOST_JOB_TRIES = 30;
 
 /** The one recurring job, which belongs to no estate. */
 const SWEEP = { id: 'sweep', estateId: null, kind: 'sweep', payload: 'null', failures: 0 };
@@ -40,18 +51,15 @@ const SWEEP = { id: 'sweep', estateId: null, kind: 'sweep', payload: 'null', fai
 export class JobRunner {
   private timer?: NodeJS.Timeout;
   private stopped = false;
+  private lastPassAt = 0;
   private running: Promise<void> = Promise.resolve();
   private queued?: Promise<void>;
 
   constructor(private readonly services: () => Services) {}
 
   async start(): Promise<void> {
-    const { engine, clock, background } = this.services();
-    await engine.db
-      .insertInto('jobs')
-      .values({ ...SWEEP, runAt: clock.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await this.resetToClock();
+    const { background } = this.services();
     const poll = (): void => background.run(() => this.runDue());
     this.timer = setInterval(poll, POLL_MILLISECONDS).unref();
     poll();
@@ -72,7 +80,22 @@ export class JobRunner {
     return this.queued;
   }
 
+  /** The clock may have been ahead until now, and neither the sweep nor new ids may wait for that time. */
+  private async resetToClock(): Promise<void> {
+    const ctx = newContext(this.services());
+    await keepIdsAscending(ctx);
+    await ctx.db
+      .insertInto('jobs')
+      .values({ ...SWEEP, runAt: ctx.now })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ runAt: ctx.now }))
+      .execute();
+  }
+
   private async drain(): Promise<void> {
+    const passAt = this.services().clock.now();
+    if (passAt < this.lastPassAt - MINUTE) await this.resetToClock();
+    this.lastPassAt = passAt;
+
     for (let more = true; more && !this.stopped;) {
       await yieldToRequests();
       const { db, now } = newContext(this.services());
@@ -107,15 +130,26 @@ export class JobRunner {
           await (job.estateId === null ? sweep(tx) : perform(await inEstate(tx, job.estateId), job));
       });
     } catch (err) {
-      ctx.services.log.error({ err, kind: job.kind }, 'job failed');
-      const runAt = ctx.now + Math.min(HOUR, 2 ** job.failures * POLL_MILLISECONDS);
-      await ctx.db
-        .updateTable('jobs')
-        .set({ runAt, failures: job.failures + 1 })
-        .where('id', '=', job.id)
-        .execute();
+      await recordFailure(ctx, job, err);
     }
   }
+}
+
+/** A job is never given up for a fault of the disk or the database, which is not its own. */
+async function recordFailure(
+  { db, now, services }: Context,
+  job: Tables['jobs'],
+  err: unknown,
+): Promise<void> {
+  const failures = job.failures + 1;
+  const isGivenUp = failures >= MOST_JOB_TRIES && job.id !== SWEEP.id && !storageFaultOf(err);
+  services.log.error({ err, kind: job.kind, failures }, isGivenUp ? 'job given up' : 'job failed');
+
+  const runAt = now + Math.min(HOUR, 2 ** job.failures * POLL_MILLISECONDS);
+  const change = isGivenUp
+    ? db.deleteFrom('jobs').where('id', '=', job.id)
+    : db.updateTable('jobs').set({ runAt, failures }).where('id', '=', job.id);
+  await change.execute();
 }
 
 async function perform(tx: EstateTx, { kind, payload }: Tables['jobs']): Promise<void> {

@@ -1,5 +1,6 @@
-import { writeApi } from '@estate/contract';
+import { DAY, limits, writeApi } from '@estate/contract';
 import { settleCreate } from '../../platform/create-once';
+import { deleteOlderThan } from '../../platform/database/ageing';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 
@@ -9,4 +10,6 @@ export const writes: Feature = {
       id: await settleCreate(ctx, kind, clientId),
     })),
   ],
+
+  sweep: (ctx) => deleteOlderThan(ctx, 'clientWrites', 'resultId', ctx.now - limits.clientIdDays * DAY),
 };

@@ -1,4 +1,5 @@
-import { notificationApi } from '@estate/contract';
+import { DAY, limits, notificationApi } from '@estate/contract';
+import { deleteOlderThan } from '../../platform/database/ageing';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { putDevice } from './devices';
@@ -24,4 +25,6 @@ export const notifications: Feature = {
     await db.deleteFrom('notifications').where('userId', '=', userId).execute();
     await db.deleteFrom('devices').where('estateId', '=', estate.id).where('userId', '=', userId).execute();
   },
+
+  sweep: (ctx) => deleteOlderThan(ctx, 'notifications', 'id', ctx.now - limits.inboxDays * DAY),
 };
