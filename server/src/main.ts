@@ -5,6 +5,9 @@ import { storageFaultOf } from './platform/storage-faults';
 
 const OF_THE_DEMO = "without DATA_DIR, use the demo's data folder";
 
+// Everything that a command writes holds residents' data, so no other user of the machine may read it.
+process.umask(0o077);
+
 const program = new Command('estate')
   .description(manifest.description)
   .version(manifest.version)
@@ -26,7 +29,7 @@ program
 program
   .command('backup')
   .description('write the data and photos to one archive, while the server runs')
-  .argument('<archive>', 'a new file, such as estate.tar.gz')
+  .argument('[archive]', 'a new file; without one, it goes in BACKUP_DIR and older ones there are pruned')
   .option('--demo', OF_THE_DEMO)
   .action(async (archive, options) => (await import('./commands/backup')).backUp(archive, options));
 

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
+import { chmod, readdir, stat } from 'node:fs/promises';
+import path from 'node:path';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
-import { run, serveDemo } from './support/processes';
+import { run, scratchFolder, serveDemo } from './support/processes';
 import { client, foundEstate, signIn } from './support/residents';
 import { scratchStorage, startServer } from './support/server';
 
@@ -31,10 +33,41 @@ test('real mode prints a setup code while it has no estate, and setup-code makes
     output: expect.stringMatching(/^(\w{4}-){2}\w{4}\n$/),
   });
 
-  expect(await run(['serve'], { ...storage, ...REAL, PORT: port }).exited).toEqual({
+  expect(await run(['serve'], { ...(await scratchStorage()), ...REAL, PORT: port }).exited).toEqual({
     code: 1,
     output: `Port ${port} is in use; stop the other program or set PORT to a free one.\n`,
   });
+});
+
+test('a second server on one SQLite folder refuses, other commands run, and a kill frees the folder', async () => {
+  const storage = { DATA_DIR: await scratchFolder() };
+  const first = await serveDemo(storage);
+  expect(await run(['serve', '--demo'], storage).exited).toEqual({
+    code: 1,
+    output: `Another server is using ${storage.DATA_DIR}; stop it first, or use PostgreSQL to run several.\n`,
+  });
+  for (const command of ['backup', 'list']) expect((await run([command], storage).exited).code).toBe(0);
+
+  await first.stop('SIGKILL');
+  expect(await client((await serveDemo(storage)).url).get('/health')).toEqual({ status: 'ok' });
+});
+
+test('in a folder that anyone may read, our files are private, also those that were left open', async () => {
+  const DATA_DIR = await scratchFolder();
+  async function openToOthers(options) {
+    const names = await readdir(DATA_DIR, options);
+    const modes = await Promise.all(names.map(async (name) => (await stat(path.join(DATA_DIR, name))).mode));
+    return names.filter((_, at) => modes[at] & 0o077);
+  }
+  await chmod(DATA_DIR, 0o755);
+  await (await serveDemo({ DATA_DIR })).stop('SIGKILL');
+  expect(await openToOthers({ recursive: true })).toEqual([]);
+
+  const leftOpen = ['estate.sqlite', 'estate.sqlite-shm', 'estate.sqlite-wal', 'photos'];
+  for (const name of leftOpen) await chmod(path.join(DATA_DIR, name), 0o755);
+  expect(await openToOthers()).toEqual(leftOpen);
+  await serveDemo({ DATA_DIR });
+  expect(await openToOthers()).toEqual([]);
 });
 
 test('--help names every command, --version gives the version, and a typo gets a hint', async () => {

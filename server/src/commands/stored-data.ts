@@ -9,6 +9,8 @@ export interface DataOptions {
   demo?: boolean;
 }
 
+export class NoData extends OperatorError {}
+
 /** Opens the database as it is, for the length of `work`. */
 export async function withEngine<Result>(
   settings: Settings,
@@ -26,12 +28,11 @@ export async function withEngine<Result>(
 }
 
 /** Neither creates nor migrates, so it is safe beside a running server of an older version. */
-export async function withStoredData<Result>(
-  { demo }: DataOptions,
-  work: (engine: Engine, settings: Settings) => Promise<Result>,
+export async function withDataOf<Result>(
+  settings: Settings,
+  work: (engine: Engine) => Promise<Result>,
 ): Promise<Result> {
-  const settings = readSettings(demo ? 'demo' : 'real', process.env);
-  const nothingThere = new OperatorError(
+  const nothingThere = new NoData(
     `There is no data at ${placeOf(settings)}; give this command the server's DATA_DIR and DATABASE_URL.`,
   );
   if (!settings.databaseUrl) {
@@ -42,6 +43,15 @@ export async function withStoredData<Result>(
   return withEngine(settings, async (engine) => {
     if (!(await engine.describeTables(engine.db)).some(({ name }) => name === 'meta')) throw nothingThere;
     requireKnownVersion('database', Number(await readMeta(engine.db, 'version')), migrations);
-    return work(engine, settings);
+    return work(engine);
   });
+}
+
+/** The same, for the data that the environment names. */
+export async function withStoredData<Result>(
+  { demo }: DataOptions,
+  work: (engine: Engine, settings: Settings) => Promise<Result>,
+): Promise<Result> {
+  const settings = readSettings(demo ? 'demo' : 'real', process.env);
+  return withDataOf(settings, (engine) => work(engine, settings));
 }

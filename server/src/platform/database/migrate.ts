@@ -30,6 +30,15 @@ export function requireKnownVersion(
     );
 }
 
+export async function requireMode(db: Db, mode: Mode): Promise<void> {
+  const madeIn = (await readMeta(db, 'mode')) ?? mode;
+  if (madeIn !== mode) {
+    throw new OperatorError(
+      `This database was made in ${madeIn} mode and will not open in ${mode} mode; choose another DATA_DIR or DATABASE_URL.`,
+    );
+  }
+}
+
 export async function createMeta(tx: Db): Promise<void> {
   await sql`create table if not exists meta (name bytetext primary key, value bytetext not null)`.execute(tx);
 }
@@ -49,12 +58,7 @@ export async function migrate(engine: Engine, migrations: readonly Migration[], 
     await engine.prepareMigration(tx);
     await createMeta(tx);
 
-    const madeIn = (await readMeta(tx, 'mode')) ?? mode;
-    if (madeIn !== mode) {
-      throw new OperatorError(
-        `This database was made in ${madeIn} mode and will not open in ${mode} mode; choose another DATA_DIR or DATABASE_URL.`,
-      );
-    }
+    await requireMode(tx, mode);
     const version = Number((await readMeta(tx, 'version')) ?? 0);
     requireKnownVersion('database', version, migrations);
     if (version === migrations.length) return;

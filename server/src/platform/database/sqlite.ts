@@ -13,6 +13,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { OperatorError } from '../errors';
 import type { Engine, TableShape } from './engine';
 import { groupCommits } from './group-commit';
 import type { Db, Tables } from './tables';
@@ -138,4 +139,23 @@ export const sqliteFileIn = (dataDir: string): string => path.join(dataDir, 'est
 export function openSqliteIn(dataDir: string): Engine {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return openSqlite(sqliteFileIn(dataDir));
+}
+
+/**
+ * Live events do not pass between two servers on one SQLite file, so a server holds this lock until it calls
+ * the function returned. It is the system's lock on a file, which ends with the process however that ends.
+ */
+export function lockDataFolder(dataDir: string): () => void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const lock = new Database(path.join(dataDir, 'server.lock'), { timeout: 1000 });
+  try {
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    lock.close();
+    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;
+    throw new OperatorError(
+      `Another server is using ${dataDir}; stop it first, or use PostgreSQL to run several.`,
+    );
+  }
+  return () => void lock.close();
 }
