@@ -1,14 +1,14 @@
 // Installs the package outside the checkout, from its tarball and from its git URL, and uses each as an
-// estate would. The git URL gives the last commit. Name `tarball` or `git` to check only that one.
+// estate would. The git URL gives the last commit. Name `tarball` or `git` to check only that one, or give
+// the path of a tarball to try it under another Node.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
-import { doMainJob } from './lib/main-job.js';
+import { addressIn, doMainJob } from './lib/main-job.js';
 import { announce, inRoot, ROOT, run, stop } from './lib/shell.js';
 
 const { name, version } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
@@ -31,7 +31,6 @@ const sources = {
  * @param {string} folder
  */
 function install(source, folder) {
-  mkdirSync(folder);
   writeFileSync(
     path.join(folder, 'package.json'),
     JSON.stringify({ allowScripts: { 'better-sqlite3': true } }),
@@ -45,15 +44,6 @@ function install(source, folder) {
   );
 }
 
-/** @param {import('node:stream').Readable} output */
-async function addressIn(output) {
-  for await (const line of createInterface(output)) {
-    const url = /ready at (\S+)/.exec(line)?.[1];
-    if (url) return url;
-  }
-  return stop('The installed server stopped before it was ready.');
-}
-
 /** @param {string} folder */
 async function use(folder) {
   const estate = path.join(folder, 'node_modules', '.bin', 'estate');
@@ -63,8 +53,7 @@ async function use(folder) {
   const server = spawn(estate, ['serve', '--demo'], { ...options, stdio: ['ignore', 'pipe', 'inherit'] });
   process.once('exit', () => server.kill());
   await doMainJob(await addressIn(server.stdout));
-  execFileSync(estate, ['backup', 'estate.tar.gz'], options);
-  assert.ok(existsSync(path.join(folder, 'estate.tar.gz')));
+  assert.match(String(execFileSync(estate, ['backup'], options)), /^Wrote \d+ rows/);
   server.kill();
   assert.deepEqual(await once(server, 'exit'), [0, null]);
 }
@@ -72,9 +61,12 @@ async function use(folder) {
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(sources);
 for (const kind of chosen) {
   announce(`Installing from: ${kind}`);
-  const source = sources[kind] ?? stop(`There is no source "${kind}". Choose tarball or git.`);
-  const folder = path.join(scratch, kind);
-  install(source(), folder);
+  const source = kind.endsWith('.tgz') ? path.resolve(kind) : sources[kind]?.();
+  const folder = mkdtempSync(path.join(scratch, 'installed-'));
+  install(
+    source ?? stop(`There is no source "${kind}". Choose tarball or git, or name a .tgz file.`),
+    folder,
+  );
   await use(folder);
 }
 announce(`Installed and working: ${chosen.join(', ')}`);

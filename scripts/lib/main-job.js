@@ -1,14 +1,25 @@
 import assert from 'node:assert/strict';
+import { createInterface } from 'node:readline';
+import { stop } from './shell.js';
+
+/** @param {import('node:stream').Readable} output */
+export async function addressIn(output) {
+  for await (const line of createInterface(output)) {
+    const url = /ready at (\S+)/.exec(line)?.[1];
+    if (url) return url;
+  }
+  return stop('The server stopped before it was ready.');
+}
 
 /**
  * @param {string} url
  * @param {string} [token]
- * @returns {(path: string, body?: object) => Promise<any>} A GET, or a POST where there is a body.
+ * @returns {(path: string, body?: object, method?: string) => Promise<any>} By default a GET, or a POST of the body.
  */
 function caller(url, token) {
-  return async (path, body) => {
+  return async (path, body, method = body ? 'POST' : 'GET') => {
     const response = await fetch(`${url}/api/v1${path}`, {
-      method: body ? 'POST' : 'GET',
+      method,
       headers: { 'content-type': 'application/json', authorization: `Bearer ${token}` },
       body: JSON.stringify(body),
     });
@@ -22,9 +33,9 @@ function caller(url, token) {
  * @param {string} url
  * @param {string} idToken
  */
-async function signIn(url, idToken) {
+export async function signIn(url, idToken) {
   const { token, user } = await caller(url)('/auth/session', { idToken });
-  return { ...user, call: caller(url, token) };
+  return { ...user, token, call: caller(url, token) };
 }
 
 /**
