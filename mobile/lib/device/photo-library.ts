@@ -1,6 +1,7 @@
 import { limits } from '@estate/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 /** The system's picker needs no permission. It may return more than `most`, since a browser ignores the limit. */
 export async function choosePhotos(most: number): Promise<string[]> {
@@ -13,7 +14,13 @@ export async function choosePhotos(most: number): Promise<string[]> {
   return assets?.map(({ uri }) => uri) ?? [];
 }
 
-/** An upright JPEG within the size limit, whatever the original was. */
+/** By the name that a phone's picker gives its copy. A browser's address has no such ending. */
+const MAY_BE_TRANSPARENT = /\.(png|webp|gif)$/i;
+
+/**
+ * An upright picture within the size limit, whatever the original was. JPEG turns what is transparent black.
+ * So a browser first paints it white, and a phone, which cannot, sends a PNG for the server to do the same.
+ */
 export async function shrinkPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
@@ -23,7 +30,13 @@ export async function shrinkPhoto(uri: string): Promise<string> {
     image.release();
     image = await context.renderAsync();
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  if (Platform.OS === 'web') {
+    context.extent({ backgroundColor: 'white', width: image.width, height: image.height });
+    image.release();
+    image = await context.renderAsync();
+  }
+  const format = MAY_BE_TRANSPARENT.test(uri) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: 0.8 });
   image.release();
   context.release();
   return saved.uri;
