@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { limits } from './limits';
 import { asProblem } from './problems';
+import { dropInvisible, isBlank } from './rules/invisible';
 import { countCharacters } from './rules/text';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);
@@ -15,17 +16,17 @@ function bounded(schema: z.ZodString, min: number, max: number, leeway = 0): z.Z
   return schema
     .refine((value) => !UNSTORABLE.test(value), asProblem('unreadable_text'))
     .refine(
-      (value) => countCharacters(value.trim()) >= min,
+      (value) => (isBlank(value) ? 0 : countCharacters(value.trim())) >= min,
       min > 1 ? asProblem('too_short', min) : asProblem('required'),
     )
     .refine((value) => countCharacters(value) <= max + leeway, asProblem('too_long', max))
     .meta({ minLength: min, maxLength: max });
 }
 
-/** One line, such as a name: trimmed, with each run of white space made one space. */
+/** One line, such as a name: trimmed, with nothing invisible, and each run of white space made one space. */
 export function line(min: number, max: number): z.ZodString {
   return bounded(
-    z.string().overwrite((value) => value.normalize('NFC').replace(/\s+/g, ' ').trim()),
+    z.string().overwrite((value) => dropInvisible(value).normalize('NFC').replace(/\s+/g, ' ').trim()),
     min,
     max,
   );
@@ -34,7 +35,7 @@ export function line(min: number, max: number): z.ZodString {
 /** Free text that keeps its line breaks. */
 export function paragraph(min: number, max: number): z.ZodString {
   return bounded(
-    z.string().overwrite((value) => value.replace(/\r\n?/g, '\n').trim()),
+    z.string().overwrite((value) => (isBlank(value) ? '' : value.replace(/\r\n?/g, '\n').trim())),
     min,
     max,
   );
