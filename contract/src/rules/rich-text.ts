@@ -1,3 +1,4 @@
+import { findLinks } from './find-links';
 import { countCharacters, fold } from './text';
 
 /** `start` and `end` count UTF-16 units, and the range includes the `@`. */
@@ -45,52 +46,64 @@ export function splitAtMentions({ text, mentions }: RichText): Segment[] {
   return segments;
 }
 
-// A tag cannot open with a mark, or the keycap emoji #️⃣ would be one.
-const LINK_OR_TAG = /\b(?:https?:\/\/|www\.)[^\s<>"]+|#[\p{L}\p{N}_][\p{L}\p{M}\p{N}_]*/giu;
+// A tag cannot open with a mark, or the keycap emoji #️⃣ would be one. Persian and Sinhala have joiners in words.
+const TAG = /#[\p{L}\p{N}_](?:[\u200c\u200d]?[\p{L}\p{M}\p{N}_])*/gu;
 
-/** Drops the punctuation of the sentence around a link, but not a bracket that the link opened. */
-function trimLink(candidate: string): string {
-  const trailing = candidate.includes('(') ? ".,;:!?'’”]" : ".,;:!?'’”])";
-  let end = candidate.length;
-  while (trailing.includes(candidate.charAt(end - 1))) end--;
-  return candidate.slice(0, end);
+/** A segment, and where it starts in its text. */
+export interface Token {
+  start: number;
+  segment: Segment;
 }
 
-function readToken(candidate: string): Segment | null {
-  if (!candidate.startsWith('#')) {
-    const text = trimLink(candidate);
-    return { kind: 'link', text, url: /^www/i.test(text) ? `https://${text}` : text };
-  }
-  const word = candidate.slice(1).normalize('NFC');
-  const length = countCharacters(word);
-  return length >= 2 && length <= 30 ? { kind: 'tag', text: candidate, tag: word.toLowerCase() } : null;
+function tagsIn(text: string): Token[] {
+  return Array.from(text.matchAll(TAG)).flatMap(({ 0: written, index: start }): Token | [] => {
+    const word = written.slice(1).normalize('NFC');
+    const length = countCharacters(word);
+    if (length < 2 || length > 30) return [];
+    return { start, segment: { kind: 'tag', text: written, tag: word.toLowerCase() } };
+  });
 }
 
-function splitAtTokens(text: string): Segment[] {
+function linksIn(text: string): Token[] {
+  return findLinks(text).map(({ start, end, url }) => ({
+    start,
+    segment: { kind: 'link', text: text.slice(start, end), url },
+  }));
+}
+
+/** Of two tokens that overlap, the first wins, so a link's `#top` is no tag. */
+export function splitAtTokens(text: string, tokens: Token[]): Segment[] {
   const segments: Segment[] = [];
   let reached = 0;
-  for (const match of text.matchAll(LINK_OR_TAG)) {
-    const token = readToken(match[0]);
-    if (!token) continue;
-    if (match.index > reached) segments.push({ kind: 'plain', text: text.slice(reached, match.index) });
-    segments.push(token);
-    reached = match.index + token.text.length;
+  for (const { start, segment } of tokens.slice().sort((a, b) => a.start - b.start)) {
+    if (start < reached) continue;
+    if (start > reached) segments.push({ kind: 'plain', text: text.slice(reached, start) });
+    segments.push(segment);
+    reached = start + segment.text.length;
   }
   if (reached < text.length) segments.push({ kind: 'plain', text: text.slice(reached) });
   return segments;
 }
 
+/** For text outside the feed, where a tag would lead nowhere. */
+export function splitAtLinks(text: string): Segment[] {
+  return splitAtTokens(text, linksIn(text));
+}
+
 /** Mentions, links, hashtags and the plain text between them. Joined, they give the text back. */
 export function segmentsOf(rich: RichText): Segment[] {
-  return splitAtMentions(rich).flatMap((part) => (part.kind === 'plain' ? splitAtTokens(part.text) : part));
+  return splitAtMentions(rich).flatMap((part) =>
+    part.kind === 'plain' ? splitAtTokens(part.text, [...linksIn(part.text), ...tagsIn(part.text)]) : part,
+  );
 }
 
 export function hashtagsOf(rich: RichText): string[] {
+  if (!rich.text.includes('#')) return [];
   const tags = segmentsOf(rich).flatMap((segment) => (segment.kind === 'tag' ? segment.tag : []));
   return Array.from(new Set(tags));
 }
 
 /** The form in which a tag is searched for. */
 export function tagKey(typed: string): string {
-  return fold(typed).replace(/[#\s]/g, '');
+  return fold(typed).replace(/[#\s]|\u200c|\u200d/g, '');
 }

@@ -2,6 +2,7 @@ import type { Message } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LinkedText } from '@/components/mentions/LinkedText';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
@@ -30,9 +31,7 @@ function Bubble({ body, note, mine, sender }: BubbleProps): ReactNode {
           {sender}
         </AppText>
       ) : null}
-      <AppText color={mine ? 'onBrand' : 'main'} selectable>
-        {body}
-      </AppText>
+      <LinkedText rich={body} onBrand={mine} selectable />
       <AppText kind="meta" color={mine ? 'onBrand' : 'faint'} style={styles.note}>
         {note}
       </AppText>

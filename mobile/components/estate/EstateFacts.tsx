@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Column } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
+import { LinkedText } from '@/components/mentions/LinkedText';
 import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { phaseNameOf } from '@/lib/estate/format';
@@ -46,9 +47,11 @@ export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNo
       </ListGroup>
       <ListGroup label={t('estate.administration')}>
         <Column padding="lg">
-          <AppText selectable color={contacts ? 'main' : 'faint'}>
-            {contacts || t('estate.noContacts')}
-          </AppText>
+          {contacts ? (
+            <LinkedText rich={contacts} selectable />
+          ) : (
+            <AppText color="faint">{t('estate.noContacts')}</AppText>
+          )}
         </Column>
       </ListGroup>
     </ScrollBody>

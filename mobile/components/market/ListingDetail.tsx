@@ -40,7 +40,7 @@ export function ListingDetail({ listing }: { listing: Listing }): ReactNode {
           </Column>
           {description !== '' && (
             <Section title={t('market.description')}>
-              <LinkedText folds rich={{ text: description, mentions: [] }} />
+              <LinkedText folds rich={description} />
             </Section>
           )}
           <Section title={t('market.seller')}>

@@ -2,6 +2,7 @@ import { use, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useStyles } from '@/lib/theme';
 import { fieldSheets } from './FieldFrame';
+import { directionByLine } from './line-direction';
 import { Locked } from './Locked';
 
 interface GrowingInputProps extends TextInputProps {
@@ -32,7 +33,7 @@ export function GrowingInput({
         aria-hidden
         maxFontSizeMultiplier={2}
         textBreakStrategy="simple"
-        style={[field.text, styles.unseen]}
+        style={[field.text, directionByLine, styles.unseen]}
       >
         {input.value ? (backdrop ?? input.value) : input.placeholder}
         {'\u200b'}
