@@ -15,6 +15,8 @@ describe('the picker opens', () => {
     ['(@kow an', 'kow an'],
     ['line\n@j', 'j'],
     ['🎉@O', 'O'],
+    ['Thanks.@ola', 'ola'],
+    ['谢谢＠小明', '小明'],
   ])('for %j', (text, typed) => expect(mentionQueryAt(plain(text), text.length).typed).toBe(typed));
 
   test.each(['write to ola@example.org', 'meet @ 5', '@Anna\nhello', 'https://social.example/@ola', 'no at'])(

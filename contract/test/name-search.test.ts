@@ -10,6 +10,12 @@ const index = named([
   'Łucja Bąk',
   'Søren Holm',
   "Ann-Marie O'Neil",
+  'Sean O’Brien',
+  'Eva Müller',
+  'Tim Schroeder',
+  'Piet van der Berg',
+  '王小明',
+  '김민수',
 ]);
 
 test.each([
@@ -19,6 +25,16 @@ test.each([
   ['lucja', ['Łucja Bąk']],
   ['SOREN ', ['Søren Holm']],
   ['marie oneil', ["Ann-Marie O'Neil"]],
+  ['brien', ['Sean O’Brien']],
+  ["o'bri", ['Sean O’Brien']],
+  ['mueller', ['Eva Müller']],
+  ['muller', ['Eva Müller']],
+  ['schröder', ['Tim Schroeder']],
+  ['soeren', ['Søren Holm']],
+  ['vanderberg', ['Piet van der Berg']],
+  ['berg piet', ['Piet van der Berg']],
+  ['小明', ['王小明']],
+  ['민수', ['김민수']],
   ['anna anna', []],
   ['owal', []],
 ])('%j finds %j', (typed, names) => {

@@ -1,6 +1,7 @@
 import { indexNames, peopleApi, searchNames, type Member } from '@estate/contract';
 import { useMemo } from 'react';
-import { findNamesakes, rankMembers } from '@/lib/feed/member-ranking';
+import { rankMembers } from '@/lib/feed/member-ranking';
+import { describeNamesakes } from '@/lib/feed/namesakes';
 import { useResource, useWrite, type Resource, type Write } from './useApi';
 import { useResident } from './useMe';
 
@@ -8,16 +9,16 @@ export interface MemberSearch {
   query: Resource<typeof peopleApi.everyone>;
   /** Everyone but oneself whose name fits, best first. */
   find(typed: string, most?: number): Member[];
-  /** Those whom name and building do not tell apart. */
-  namesakes: Set<string>;
+  /** By id, a note for each of those whom name and building do not tell apart. */
+  namesakes: Map<string, string>;
 }
 
-/** Searches on the device, so that a keystroke waits for no request. */
+/** Searches on the device, so that a keystroke waits for no request, and the last known list serves offline. */
 export function useMemberSearch(threadIds: readonly string[] = []): MemberSearch {
   const { user, membership } = useResident();
-  const query = useResource(peopleApi.everyone, {}, { transient: true });
+  const query = useResource(peopleApi.everyone, {});
   const index = useMemo(() => indexNames(query.data?.items ?? []), [query.data]);
-  const namesakes = useMemo(() => findNamesakes(index), [index]);
+  const namesakes = useMemo(() => describeNamesakes(index), [index]);
   const thread = threadIds.join();
   const ranked = useMemo(
     () => rankMembers(index, { id: user.id, buildingId: membership.buildingId }, thread.split(',')),

@@ -21,7 +21,9 @@ export interface MentionEditor {
   input: RefObject<TextInput | null>;
   inputProps: TextInputProps;
   suggestions: Member[];
-  namesakes: Set<string>;
+  namesakes: Map<string, string>;
+  /** An `@` has been typed, but the members could not be fetched and none are stored. */
+  lacksMembers: boolean;
   /** The suggestion that Enter picks. */
   activeIndex: number;
   pick(member: Member): void;
@@ -34,7 +36,7 @@ export function useMentionEditor(
   threadIds?: readonly string[],
 ): MentionEditor {
   const { t } = useTranslation();
-  const { find, namesakes } = useMemberSearch(threadIds);
+  const { query: members, find, namesakes } = useMemberSearch(threadIds);
   const input = useRef<TextInput>(null);
   // Keystrokes can outrun rendering, and the text event comes before the selection event.
   const latest = useRef({ value, selection: { start: value.text.length, end: value.text.length } });
@@ -46,6 +48,7 @@ export function useMentionEditor(
 
   const query = caret === null ? null : mentionQueryAt(value, caret);
   const suggestions = query ? find(query.typed, MOST_SUGGESTIONS) : [];
+  const lacksMembers = query !== null && !members.data && members.isError;
   const activeIndex = Math.min(highlighted, suggestions.length - 1);
 
   function commit({ caret: at, ...next }: ReturnType<typeof applyTyping>): void {
@@ -101,5 +104,5 @@ export function useMentionEditor(
     onKeyPress: Platform.OS === 'web' ? onKeyPress : undefined,
   };
 
-  return { value, input, inputProps, suggestions, namesakes, activeIndex, pick };
+  return { value, input, inputProps, suggestions, namesakes, lacksMembers, activeIndex, pick };
 }

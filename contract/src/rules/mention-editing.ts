@@ -59,8 +59,10 @@ export interface MentionQuery extends Selection {
   typed: string;
 }
 
-// The @ must not follow a word or a path, as it does in an e-mail address or a link.
-const OPEN_MENTION = /(?:^|[^\p{L}\p{N}_./+@-])@((?:[^\s@][^\n@]{0,39})?)$/u;
+// The @ must not follow a word or a path, as it does in an e-mail address or a link. Chinese and Japanese put no
+// space before it, and their keyboards may type it at full width.
+const OPEN_MENTION =
+  /(?:^|[^\p{L}\p{N}_/+@-]|[\u3040-\u30ff\u4e00-\u9fff])[@＠]((?:[^\s@＠][^\n@＠]{0,39})?)$/u;
 
 /** The `@name` being typed just before the caret, if any. It may hold spaces. */
 export function mentionQueryAt({ text, mentions }: RichText, caret: number): MentionQuery | null {

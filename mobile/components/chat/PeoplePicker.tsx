@@ -27,21 +27,19 @@ import type { FormStatus } from '@/hooks/useRunningForm';
 import { isOpen } from '@/lib/forms/form-state';
 import { useMemberSearch } from '@/hooks/useMembers';
 import { themed, useStyles } from '@/lib/theme';
-import { formatMonth } from '@/lib/time/format';
 
 interface PersonChoiceProps {
   member: Member;
   chosen: boolean;
-  hasNamesake: boolean;
+  /** What tells them from a namesake. */
+  note?: string;
   onPress(): void;
 }
 
-function PersonChoice({ member, chosen, hasNamesake, onPress }: PersonChoiceProps): ReactNode {
-  const { t } = useTranslation();
-  const details = [hasNamesake && t('mentions.joined', { month: formatMonth(member.joinedAt) })];
+function PersonChoice({ member, chosen, note, onPress }: PersonChoiceProps): ReactNode {
   return (
     <Tappable role="checkbox" aria-checked={chosen} style={useStyles(sheets).row} onPress={onPress}>
-      <PersonLine person={member} opensCard={false} details={details} />
+      <PersonLine person={member} opensCard={false} details={[note ?? null]} />
       <AppIcon shape={chosen ? CircleCheck : Circle} size={22} color={chosen ? 'brand' : 'faint'} />
     </Tappable>
   );
@@ -142,7 +140,7 @@ export function PeoplePicker<Values extends FieldValues>({
           <PersonChoice
             member={item}
             chosen={chosenIds.includes(item.id)}
-            hasNamesake={namesakes.has(item.id)}
+            note={namesakes.get(item.id)}
             onPress={() => toggle(item.id)}
           />
         )}

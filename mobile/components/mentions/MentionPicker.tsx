@@ -3,39 +3,38 @@ import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
+import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { floatingShadow, space } from '@/constants/theme';
 import type { MentionEditor } from '@/hooks/useMentionEditor';
 import { themed, useStyles } from '@/lib/theme';
-import { formatMonth } from '@/lib/time/format';
 
 const ROW_HEIGHT = 52;
 const ROWS_SHOWN = 3.5;
 
 /** Most keystrokes leave most rows as they are. */
-const Suggestion = memo(function Suggestion({
-  member,
-  hasNamesake,
-}: {
-  member: Member;
-  hasNamesake: boolean;
-}): ReactNode {
-  const { t } = useTranslation();
-  const joined = hasNamesake && t('mentions.joined', { month: formatMonth(member.joinedAt) });
-  return <PersonLine person={member} size={32} opensCard={false} oneLine details={[joined]} />;
+const Suggestion = memo(function Suggestion({ member, note }: { member: Member; note?: string }): ReactNode {
+  return <PersonLine person={member} size={32} opensCard={false} oneLine details={[note ?? null]} />;
 });
 
 /** Goes just above the sticky bar, and so above the keyboard. */
 export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  const { suggestions, namesakes, activeIndex, pick } = editor;
+  const { suggestions, namesakes, lacksMembers, activeIndex, pick } = editor;
   const list = useRef<ScrollView>(null);
   useEffect(
     () => list.current?.scrollTo({ y: Math.max(0, activeIndex - 2) * ROW_HEIGHT, animated: false }),
     [activeIndex],
   );
 
+  if (lacksMembers) {
+    return (
+      <AppText role="status" kind="meta" color="faint" style={[styles.list, styles.notice]}>
+        {t('mentions.notStored')}
+      </AppText>
+    );
+  }
   if (suggestions.length === 0) return null;
   return (
     <ScrollView
@@ -53,7 +52,7 @@ export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode 
           style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
           onPress={() => pick(member)}
         >
-          <Suggestion member={member} hasNamesake={namesakes.has(member.id)} />
+          <Suggestion member={member} note={namesakes.get(member.id)} />
         </Tappable>
       ))}
     </ScrollView>
@@ -71,5 +70,6 @@ const sheets = themed((palette) => ({
     ...floatingShadow,
   },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: ROW_HEIGHT, paddingHorizontal: space.lg },
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.md },
   active: { backgroundColor: palette.sunken },
 }));

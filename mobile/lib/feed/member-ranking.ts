@@ -14,16 +14,3 @@ export function rankMembers(
   }
   return groups.flat();
 }
-
-/** The ids of those whom name and building do not tell apart. */
-export function findNamesakes(index: NameEntry<Member>[]): Set<string> {
-  const firstWith = new Map<string, string>();
-  const namesakes = new Set<string>();
-  for (const { item, words } of index) {
-    const key = `${item.buildingId} ${words.join(' ')}`;
-    const first = firstWith.get(key);
-    if (first) namesakes.add(first).add(item.id);
-    else firstWith.set(key, item.id);
-  }
-  return namesakes;
-}

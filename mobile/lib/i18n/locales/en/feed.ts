@@ -66,6 +66,10 @@ export const comments = {
 export const mentions = {
   suggestions: 'Neighbours to mention',
   joined: 'joined {{month}}',
+  dateFormat: 'D MMM YYYY',
+  joinedOn: 'joined {{day}}',
+  joinedInTurn: 'joined {{day}}, no. {{turn}}',
+  notStored: 'Your neighbours’ names are not on this device yet. Connect to mention someone.',
   tooMany: 'You can mention at most {{count}} people',
 } as const;
 
@@ -101,6 +105,9 @@ export const neighbour = {
   blockBody:
     'You will not see their posts, comments or mentions, and neither of you can message the other or ask for a spot. Announcements still show. They are not notified.',
   blocked: 'You have blocked this neighbour.',
+  nameInUse:
+    'A neighbour already has this name. Add an initial or a nickname, so that people can tell you apart.',
+  changeName: 'Change name',
 } as const;
 
 export const report = {
