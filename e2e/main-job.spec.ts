@@ -35,12 +35,12 @@ async function filmOf(picture, file) {
 async function signInAs(page, name, consent = true) {
   // The provider's sample pages name a font host.
   await page.context().route(/fonts\.googleapis/, (route) => route.abort());
-  const [popup] = await Promise.all([page.waitForEvent('popup'), tap(page, 'Sign in')]);
-  if (!consent) return popup.getByText('Cancel').click();
-  await popup.locator('[name=login]').fill(name);
-  await popup.locator('[name=password]').fill('any');
-  await tap(popup, 'Sign-in');
-  await tap(popup, 'Continue');
+  await tap(page, 'Sign in');
+  if (!consent) return page.getByText('Cancel').click();
+  await page.locator('[name=login]').fill(name);
+  await page.locator('[name=password]').fill('any');
+  await tap(page, 'Sign-in');
+  await tap(page, 'Continue');
 }
 
 async function askToJoin(page, building, unit) {

@@ -63,6 +63,7 @@ export const limits = {
   voteOption: 120,
   voteOptions: 50,
   sessionDays: 90,
+  deviceName: 60,
   inboxDays: 180,
   clientIdDays: 180,
 } as const;

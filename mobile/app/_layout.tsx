@@ -5,6 +5,7 @@ import { SplashScreen, Stack, useSitemap, type ErrorBoundaryProps } from 'expo-r
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkKeeper } from '@/components/auth/LinkKeeper';
 import { AppShell } from '@/components/layout/AppShell';
 import { MemberServices } from '@/components/layout/MemberServices';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -12,6 +13,7 @@ import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ResidentContext, useLastResident, useMe } from '@/hooks/useMe';
+import { useRevocation } from '@/hooks/useSignIn';
 import { restoreSession } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/stores/session.store';
 
@@ -19,6 +21,9 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Every route that is not named here is for members only. */
 const OTHER_ROUTES = ['admin', 'waiting', 'join', '(auth)', 'invite', 'signed-in', '+not-found'];
+
+/** Links to these are not carried through signing in. */
+const WAYS_IN = ['sign-in', ...OTHER_ROUTES.filter((name) => name !== 'admin')];
 
 function useMemberRoutes(): string[] {
   const routes = useSitemap()?.children.filter(({ isInternal }) => !isInternal) ?? [];
@@ -38,6 +43,7 @@ function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
   const isWaiting = me?.membership?.status === 'pending';
   const memberRoutes = useMemberRoutes();
   useLiveUpdates();
+  useRevocation();
 
   if (signedIn && !me) {
     return (
@@ -76,7 +82,12 @@ function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
 export default function RootNavigator(): ReactNode {
   const session = useSession((state) => state.session);
   useEffect(() => void restoreSession().finally(SplashScreen.hide), []);
-  return <AppShell>{session !== undefined && <GuardedStack signedIn={session !== null} />}</AppShell>;
+  return (
+    <AppShell>
+      {session !== undefined && <GuardedStack signedIn={session !== null} />}
+      <LinkKeeper waysIn={WAYS_IN} />
+    </AppShell>
+  );
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {

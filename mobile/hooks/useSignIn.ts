@@ -1,10 +1,13 @@
-import { accountApi, type SignInOptions } from '@estate/contract';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { accountApi } from '@estate/contract';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { appPlatform, signInWithProvider } from '@/lib/device/provider-sign-in';
-import { endSession, startSession } from '@/lib/session/lifecycle';
+import { appPlatform } from '@/lib/device/provider-sign-in';
+import { endSession } from '@/lib/session/lifecycle';
+import { revokeLeftover } from '@/lib/session/revocation';
+import { useConnection } from '@/lib/stores/connection.store';
 import { useDrafts } from '@/lib/stores/drafts.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
+import { useSession } from '@/lib/stores/session.store';
 import { confirm } from '@/lib/utils/confirm';
 import { useResource, type Resource } from './useApi';
 
@@ -12,17 +15,25 @@ export function useSignInOptions(): Resource<typeof accountApi.signInOptions> {
   return useResource(accountApi.signInOptions, { platform: appPlatform }, { transient: true });
 }
 
-type SignInWay = { idToken: string } | Extract<SignInOptions, { mode: 'real' }>;
+/** The name of the estate whose link brought this person here. */
+export function useInvitingEstate(): string | undefined {
+  const code = useSession(({ invitation }) => invitation) ?? '';
+  const { data } = useResource(accountApi.invitation, { code }, { enabled: code !== '', transient: true });
+  return data?.estateName;
+}
 
-/** Takes a sample resident, or the provider to ask. */
-export function useSignIn(): UseMutationResult<void, Error, SignInWay> {
-  return useMutation({
-    async mutationFn(way) {
-      if ('idToken' in way) return startSession(way.idToken);
-      const proof = await signInWithProvider(way);
-      if (proof) await startSession(proof.idToken, proof.nonce);
-    },
-  });
+const REVOCATION_RETRY = 10_000;
+
+/** Revokes a token that was signed out of while offline, as soon as the server answers. */
+export function useRevocation(): void {
+  const { hasNetwork, serverAnswers } = useConnection();
+  useEffect(() => {
+    if (!hasNetwork) return;
+    void revokeLeftover();
+    if (serverAnswers) return;
+    const timer = setInterval(() => void revokeLeftover(), REVOCATION_RETRY);
+    return () => clearInterval(timer);
+  }, [hasNetwork, serverAnswers]);
 }
 
 /** Asks first where signing out would lose something that was typed. */

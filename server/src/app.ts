@@ -19,7 +19,7 @@ import { PhotoStore } from './platform/photo-store';
 import { localPushSender, type PushSender } from './platform/push';
 import { RateLimiter } from './platform/rate-limiter';
 import { Realtime } from './platform/realtime/realtime';
-import type { Settings } from './platform/settings';
+import { publicUrlOf, type Settings } from './platform/settings';
 
 /** Parts that a test, or a deployment with a push vendor, supplies in place of the usual ones. */
 export interface Parts {
@@ -35,14 +35,19 @@ export interface App {
   close(): Promise<void>;
 }
 
-async function identityFor({ mode, provider }: Settings, log: Logger): Promise<IdentityProvider> {
+async function identityFor(settings: Settings, log: Logger): Promise<IdentityProvider> {
+  const { mode, provider } = settings;
   if (mode === 'demo') return demoIdentity;
   if (!provider) {
     throw new OperatorError(
       'Set OIDC_ISSUER and OIDC_CLIENT_ID to your sign-in provider, or run the demo with --demo.',
     );
   }
-  return (await import('./platform/access/openid')).openIdProvider(provider, log);
+  return (await import('./platform/access/openid')).openIdProvider(
+    provider,
+    () => publicUrlOf(settings),
+    log,
+  );
 }
 
 /** The migrated database, for the server and for commands that need no server. */

@@ -40,6 +40,7 @@ test('only these routes are open to people outside an estate', () => {
     'public POST /auth/exchange',
     'public POST /auth/session',
     'user DELETE /auth/session',
+    'public GET /invitations/:code',
     'user GET /me',
     'user PATCH /me',
     'user DELETE /me',

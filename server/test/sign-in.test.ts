@@ -1,4 +1,4 @@
-import { DAY } from '@estate/contract';
+import { DAY, HOUR, rates } from '@estate/contract';
 import { generateKeyPair, SignJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { issueSetupCode } from '../src/features/memberships/setup-codes';
@@ -54,6 +54,7 @@ describe('real mode', async () => {
       mode: 'real',
       authorizationEndpoint: `${provider.env.OIDC_ISSUER}/auth`,
       clientId: 'for-ios',
+      scopes: ['openid', 'profile'],
     });
   });
 
@@ -103,6 +104,30 @@ describe('sessions', async () => {
     expect([(await regular.try.get('/me')).status, (await absent.try.get('/me')).status]).toEqual([200, 401]);
   });
 
+  test("a member sees their devices and ends one, but never someone else's", async () => {
+    const estate = await server.foundEstate();
+    const ola = await estate.add('Ola');
+    const device = { system: 'Windows', browser: 'Firefox' };
+    const { token } = await client(server.url).post('/auth/session', { idToken: ola.idToken, device });
+    const laptop = client(server.url, token);
+    const socket = await server.connect(laptop);
+    const usedAt = server.now();
+    await server.moveClock(2 * HOUR);
+
+    const [other, own] = (await ola.get('/sessions')).items;
+    expect([other, own]).toMatchObject([
+      { ...device, current: false },
+      { system: null, current: true },
+    ]);
+    expect([other, own].map(({ lastUsedAt }) => Date.parse(lastUsedAt))).toEqual([usedAt, server.now()]);
+
+    expect((await estate.admin.try.delete(`/sessions/${other.id}`)).status).toBe(404);
+    await ola.delete(`/sessions/${other.id}`);
+    expect((await laptop.try.get('/me')).status).toBe(401);
+    await expect.poll(() => socket.connected).toBe(false);
+    expect((await ola.get('/sessions')).items).toEqual([own]);
+  });
+
   test('signing out revokes the token, closes its socket and forgets its push token', async () => {
     const { admin } = await server.foundEstate();
     await admin.put('/devices', { pushToken: 'phone-1', platform: 'ios' });
@@ -112,4 +137,15 @@ describe('sessions', async () => {
     await expect.poll(() => socket.connected).toBe(false);
     expect((await server.dump()).devices).toEqual([]);
   });
+});
+
+test('an invitation names its estate to someone signed out, and only wrong codes count as guesses', async () => {
+  const server = await startServer({ env: { RATE_LIMITS: 'on' } });
+  const { joinCode } = await server.foundEstate();
+  const open = (code) => client(server.url).try.get(`/invitations/${code}`);
+  for (let guess = 0; guess < rates.codeGuess.count; guess++) {
+    expect((await open(joinCode.toLowerCase())).body).toEqual({ estateName: ESTATE.name });
+    expect(await open('AAAAAAAA')).toEqual(refusal(404, 'code_not_recognised'));
+  }
+  expect(await open(joinCode)).toEqual(refusal(429, 'too_fast'));
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { endpoint, type Refusals } from '../endpoint';
-import { id, line, verbatim } from '../fields';
+import { API_ROOT, endpoint, type Refusals } from '../endpoint';
+import { id, line, pageOf, paging, time, verbatim } from '../fields';
 import { limits } from '../limits';
 import { departureInput, estateSchema, membershipEndingSchema, membershipSchema } from './memberships';
 import { photoUrl } from './uploads';
@@ -12,6 +12,27 @@ export const accountRefusals = {
 
 export const platformSchema = z.enum(['web', 'ios', 'android']);
 export type AppPlatform = z.output<typeof platformSchema>;
+
+/** A provider that redirects only to HTTPS sends a phone to this path, which sends it on to this link. */
+export const PHONE_RETURN_PATH = `${API_ROOT}/auth/return`;
+export const PHONE_RETURN_LINK = 'estate://signed-in';
+
+/** What a device calls itself in its owner's list. The phone app names no browser. */
+const deviceSchema = z.object({
+  system: line(1, limits.deviceName).optional(),
+  browser: line(1, limits.deviceName).optional(),
+});
+export type DeviceDescription = z.output<typeof deviceSchema>;
+
+const sessionSchema = z.object({
+  id,
+  system: z.string().nullable(),
+  browser: z.string().nullable(),
+  /** To within an hour. */
+  lastUsedAt: time,
+  current: z.boolean(),
+});
+export type SignedInDevice = z.output<typeof sessionSchema>;
 
 const userSchema = z.object({ id, displayName: z.string(), photoUrl: z.string().nullable() });
 
@@ -30,13 +51,22 @@ const sampleResidentSchema = z.object({
 });
 export type SampleResident = z.output<typeof sampleResidentSchema>;
 
+const providerOptionsSchema = z.object({
+  authorizationEndpoint: z.string(),
+  clientId: z.string(),
+  scopes: z.array(z.string()),
+  /** Given where a phone must come back by way of the server. */
+  redirectUri: z.string().optional(),
+});
+export type ProviderOptions = z.output<typeof providerOptionsSchema>;
+
 const signInOptionsSchema = z.discriminatedUnion('mode', [
   z.object({
     mode: z.literal('demo'),
     residents: z.array(sampleResidentSchema),
     joinCode: z.string().nullable(),
   }),
-  z.object({ mode: z.literal('real'), authorizationEndpoint: z.string(), clientId: z.string() }),
+  z.object({ mode: z.literal('real'), ...providerOptionsSchema.shape }),
 ]);
 export type SignInOptions = z.output<typeof signInOptionsSchema>;
 
@@ -66,12 +96,26 @@ export const accountApi = {
     output: z.object({ idToken: z.string() }),
   }),
   signIn: endpoint('POST /auth/session', 'public', {
-    summary: 'Trade an ID token for a session token',
+    summary: 'Trade an ID token for a session token, once',
     rate: 'signIn',
-    input: z.object({ idToken: verbatim(1, 16_000), nonce: verbatim(1, 200).optional() }),
+    input: z.object({
+      idToken: verbatim(1, 16_000),
+      nonce: verbatim(1, 200).optional(),
+      device: deviceSchema.optional(),
+    }),
     output: z.object({ token: z.string(), user: userSchema }),
   }),
   signOut: endpoint('DELETE /auth/session', 'user', { summary: 'Revoke this session and its push token' }),
+  sessions: endpoint('GET /sessions', 'member', {
+    summary: "The caller's devices that are signed in",
+    input: z.object(paging),
+    output: pageOf(sessionSchema),
+  }),
+  endSession: endpoint('DELETE /sessions/:id', 'member', { summary: "Sign one of the caller's devices out" }),
+  invitation: endpoint('GET /invitations/:code', 'public', {
+    summary: 'The name of the estate behind a join code, before signing in',
+    output: z.object({ estateName: z.string() }),
+  }),
   me: endpoint('GET /me', 'user', {
     summary: 'The caller, their membership and their estate',
     output: meSchema,

@@ -28,7 +28,21 @@ jest.mock('expo-image', () => ({
   }),
 }));
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-crypto', () => {
+  const { hash, randomBytes, randomFillSync } = require('node:crypto');
+  return {
+    getRandomBytes: randomBytes,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm, text, { encoding }) => hash(algorithm, text, encoding),
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    CryptoEncoding: { BASE64: 'base64' },
+  };
+});
+
+jest.mock('expo-linking/build/ExpoLinking', () => ({
+  getLinkingURL: jest.fn(() => null),
+  addListener: () => ({ remove() {} }),
+}));
 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();

@@ -1,47 +1,47 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SignInChoices } from '@/components/auth/SignInChoices';
+import { ServerChooser } from '@/components/auth/ServerChooser';
 import { SignInHero } from '@/components/auth/SignInHero';
+import { SignInPanel } from '@/components/auth/SignInPanel';
+import { AboveKeyboard, FieldScroller } from '@/components/layout/PlatformRoot';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Callout } from '@/components/ui/Callout';
-import { Column } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
-import { useSignInOptions } from '@/hooks/useSignIn';
-import { formatFailure } from '@/lib/i18n/failures';
+import { ASKS_FOR_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
 import { themed, useStyles } from '@/lib/theme';
 
 export default function SignInRoute(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
   const { bottom } = useSafeAreaInsets();
-  const { data: options, error, isFetching, refetch } = useSignInOptions();
+  const server = useServer(({ url }) => url);
+  const [isChoosing, setChoosing] = useState(lacksServer);
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.page}>
-      <StatusBar style="light" />
-      <SignInHero />
-      <Column gap="lg" padding="xl" style={[styles.panel, { paddingBottom: bottom + space.xl }]}>
-        <Column gap="sm">
-          <AppText kind="hero">{t('signIn.heading')}</AppText>
-          <AppText color="second">{t('signIn.body')}</AppText>
+    <AboveKeyboard spare={0}>
+      <FieldScroller bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <StatusBar style="light" />
+        <SignInHero />
+        <Column gap="lg" padding="xl" style={[styles.panel, { paddingBottom: bottom + space.xl }]}>
+          {isChoosing ? <ServerChooser onChosen={() => setChoosing(false)} /> : <SignInPanel />}
+          {ASKS_FOR_SERVER && server !== '' && (
+            <Row>
+              <AppText kind="small" color="second" grow>
+                {t('signIn.server.current', { host: new URL(server).host })}
+              </AppText>
+              <ActionButton
+                compact
+                look="quiet"
+                label={t(isChoosing ? 'signIn.server.keep' : 'signIn.server.change')}
+                onPress={() => setChoosing(!isChoosing)}
+              />
+            </Row>
+          )}
         </Column>
-        {options ? (
-          <SignInChoices options={options} />
-        ) : (
-          <>
-            {error && <Callout accent="danger" text={formatFailure(error)} />}
-            <ActionButton
-              label={t(error ? 'common.retry' : 'common.loading')}
-              busy={isFetching}
-              onPress={refetch}
-            />
-          </>
-        )}
-      </Column>
-    </ScrollView>
+      </FieldScroller>
+    </AboveKeyboard>
   );
 }
 

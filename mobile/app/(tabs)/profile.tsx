@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -59,6 +60,11 @@ export default function ProfileRoute(): ReactNode {
             label={t('profile.theme')}
             detail={t(`profile.themes.${theme}`)}
             onPress={() => router.push('/account/theme')}
+          />
+          <ListRow
+            icon={MonitorSmartphone}
+            label={t('devices.title')}
+            onPress={() => router.push('/account/devices')}
           />
           <ListRow icon={Ban} label={t('profile.blocked')} onPress={() => router.push('/account/blocked')} />
         </ListGroup>

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useState, type ReactNode } from 'react';
-import { SERVER_URL } from '@/lib/api/server-address';
+import { serverUrl } from '@/lib/api/server-address';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 
@@ -21,7 +21,7 @@ export function ServerImage({ url, thumbhash, alt = '', fallback, ...image }: Se
   const [failed, setFailed] = useState(false);
   // Each new source is fetched anew, so it must stay the same from one render to the next.
   const source = useMemo(
-    () => ({ uri: SERVER_URL + url, headers: { Authorization: `Bearer ${token}` } }),
+    () => ({ uri: serverUrl() + url, headers: { Authorization: `Bearer ${token}` } }),
     [url, token],
   );
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);

@@ -13,7 +13,7 @@ import {
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { noteServerAnswer, useConnection } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
-import { SERVER_URL } from './server-address';
+import { serverUrl } from './server-address';
 
 export class ApiFailure extends Error {
   constructor(
@@ -34,17 +34,20 @@ export function hasCode(error: unknown, code: ApiFailure['code']): boolean {
   return error instanceof ApiFailure && error.code === code;
 }
 
-const http = create({ baseURL: SERVER_URL + API_ROOT, timeout: 15_000 });
+const http = create({ timeout: 15_000 });
 
-let expire = (): void => {};
+const expiryHandlers = new Set<() => void>();
 
-export function onSessionExpired(handler: () => void): void {
-  expire = handler;
+/** Returns the function that stops listening. */
+export function onSessionExpired(handler: () => void): () => void {
+  expiryHandlers.add(handler);
+  return () => void expiryHandlers.delete(handler);
 }
 
 /** Turns a refusal, over HTTP or the socket, into an error. An expired token ends its session. */
 export function failureOf({ code, message, ...details }: ErrorBody, token: string | undefined): ApiFailure {
-  if (code === 'unauthorized' && token && token === useSession.getState().session?.token) expire();
+  if (code === 'unauthorized' && token && token === useSession.getState().session?.token)
+    expiryHandlers.forEach((handler) => handler());
   return new ApiFailure(code, message, details);
 }
 
@@ -66,7 +69,7 @@ export async function request<E extends Endpoint>(
   try {
     const { data } = await http.request<Reply<E>>({
       method: endpoint.method,
-      url: path,
+      url: serverUrl() + API_ROOT + path,
       [hasBody(endpoint) ? 'data' : 'params']: rest,
       headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
       ...config,

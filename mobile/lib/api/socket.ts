@@ -6,27 +6,26 @@ import type {
   ErrorBody,
   ServerEvents,
 } from '@estate/contract';
-import { io } from 'socket.io-client';
+import { Manager } from 'socket.io-client';
 import type { z } from 'zod';
 import { noteServerAnswer } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 import { ApiFailure, failureOf } from './http';
-import { SERVER_URL } from './server-address';
+import { serverUrl } from './server-address';
 
 const ACK_TIMEOUT = 10_000;
 const RETRY_AFTER_REFUSAL = 3000;
 
 const currentToken = (): string | undefined => useSession.getState().session?.token;
 
-const options = {
+const manager = new Manager({
   autoConnect: false,
   // With no polling, several server processes need no sticky sessions.
   transports: ['websocket'],
   reconnectionDelay: 500,
   reconnectionDelayMax: 10_000,
-  auth: (send: (auth: object) => void) => send({ token: currentToken() }),
-};
-const socket = SERVER_URL ? io(SERVER_URL, options) : io(options);
+});
+const socket = manager.socket('/', { auth: (send) => send({ token: currentToken() }) });
 
 let wanted = false;
 
@@ -47,6 +46,11 @@ socket.on('disconnect', (reason) => reason === 'io server disconnect' && reconne
 /** Keeps the socket open until the function returned is called. */
 export function keepSocketOpen(): () => void {
   wanted = true;
+  // With no address, the socket goes to the page's own.
+  if (serverUrl()) {
+    const { hostname, port, protocol } = new URL(serverUrl());
+    Object.assign(manager.opts, { hostname, port, secure: protocol === 'https:' });
+  }
   socket.connect();
   return () => {
     wanted = false;

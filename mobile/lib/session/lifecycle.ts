@@ -1,7 +1,9 @@
-import { accountApi, type Me } from '@estate/contract';
-import { ApiFailure, onSessionExpired, request } from '@/lib/api/http';
+import { accountApi, type Me, type Reply } from '@estate/contract';
+import { onSessionExpired, request } from '@/lib/api/http';
 import { forgetStoredCache, restoreCache, storeCacheNow } from '@/lib/api/persistence';
 import { keyOf, queryClient } from '@/lib/api/query-client';
+import { ASKS_FOR_SERVER, BUILT_IN_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
+import { describeDevice } from '@/lib/device/description';
 import { forgetSeenPhotos } from '@/lib/device/image-cache';
 import { vault } from '@/lib/device/vault';
 import { closeForms } from '@/lib/forms/open-forms';
@@ -11,15 +13,17 @@ import { useDrafts } from '@/lib/stores/drafts.store';
 import { resetFeedFilter } from '@/lib/stores/feed-filter.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
 import { useSession, type Session } from '@/lib/stores/session.store';
+import { forgetKeptValues } from './kept-value';
+import { restoreInvitation } from './opened-links';
 import { closePersonalStorage, eraseOtherPersonalData, openPersonalStorage } from './personal-storage';
+import { forgetLeftover, queueRevocation, revokeLeftover } from './revocation';
 
 interface StoredSession extends Session {
   estateId: string | null;
 }
 
 const SESSION = 'session';
-/** A token that was signed out of while offline, and that the server has yet to revoke. */
-const UNREVOKED = 'unrevoked';
+const SERVER = 'server';
 
 let current: StoredSession | null = null;
 
@@ -39,35 +43,36 @@ async function open(session: StoredSession): Promise<void> {
   void forgetPhotosExcept(Object.values(useDrafts.getState()).flatMap(({ values }) => photosIn(values)));
 }
 
-async function revokeLeftover(): Promise<void> {
-  const token = await vault.read(UNREVOKED).catch(() => null);
-  if (!token) return;
-  try {
-    await request(accountApi.signOut, {}, { token });
-  } catch (error) {
-    if (!(error instanceof ApiFailure && error.code === 'unauthorized')) return;
-  }
-  await vault.erase(UNREVOKED);
+async function restoreServer(): Promise<void> {
+  const stored = await vault.read(SERVER).catch(() => null);
+  if (ASKS_FOR_SERVER) useServer.setState({ url: stored ?? '' });
+  else if (stored === null) await vault.write(SERVER, BUILT_IN_SERVER).catch(() => {});
+  // An update of the app has brought another address.
+  else if (stored !== BUILT_IN_SERVER) await switchServer(BUILT_IN_SERVER);
 }
 
 /** Opens the stored session with its cache, and waits for no request. */
 export async function restoreSession(): Promise<void> {
+  await restoreServer();
+  if (lacksServer()) return useSession.setState({ session: null });
   // A keystore that cannot be read, as after a restore to another phone, means signing in again.
   const stored = JSON.parse((await vault.read(SESSION).catch(() => null)) ?? 'null') as StoredSession | null;
   if (stored) await open(stored);
+  await restoreInvitation();
   useSession.setState({ session: stored });
-  void revokeLeftover();
 }
 
 export async function startSession(idToken: string, nonce?: string): Promise<void> {
-  const { token, user } = await request(accountApi.signIn, { idToken, nonce });
+  await adoptSession(await request(accountApi.signIn, { idToken, nonce, device: describeDevice() }));
+}
+
+export async function adoptSession({ token, user }: Reply<typeof accountApi.signIn>): Promise<void> {
   const me = await request(accountApi.me, {}, { token });
   await forgetSeenPhotos();
   await open({ token, userId: user.id, estateId: me.estate?.id ?? null });
   queryClient.setQueryData(keyOf(accountApi.me, {}), me);
   await storeCacheNow();
   useSession.setState({ session: current });
-  void revokeLeftover();
 }
 
 /** What was kept for one estate goes when its member leaves it or joins another. */
@@ -91,9 +96,23 @@ async function closeSession(): Promise<void> {
 
 onSessionExpired(() => void closeSession());
 
-export async function endSession(): Promise<void> {
-  if (current) await vault.write(UNREVOKED, current.token);
+async function eraseEverything(): Promise<void> {
   await closeSession();
   await Promise.all([eraseOtherPersonalData(), forgetPhotosExcept([])]);
+  useSession.setState({ invitation: null });
+  await forgetKeptValues();
+}
+
+export async function endSession(): Promise<void> {
+  if (current) await queueRevocation(current.token);
+  await eraseEverything();
   await revokeLeftover();
+}
+
+/** All that the device holds belongs to one server, and the next must see none of it. */
+export async function switchServer(url: string): Promise<void> {
+  await forgetLeftover();
+  await eraseEverything();
+  await vault.write(SERVER, url);
+  useServer.setState({ url });
 }

@@ -1,10 +1,13 @@
 import { accountApi } from '@estate/contract';
 import { readMeta } from '../../platform/database/migrate';
+import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { openApiDocument } from '../../platform/http/openapi';
 import { route } from '../../platform/http/route';
+import { endSession, listSessions } from './devices';
+import { describeInvitation } from './invitations';
 import { deleteAccount, describeMe, editMe } from './profile';
-import { signIn, signInOptions, signOut } from './sign-in';
+import { signIn, signInOptions } from './sign-in';
 
 let document: ReturnType<typeof openApiDocument> | undefined;
 
@@ -24,7 +27,12 @@ export const accounts: Feature = {
       idToken: await services.identity.exchange(grant),
     })),
     route(accountApi.signIn, signIn),
-    route(accountApi.signOut, signOut),
+    route(accountApi.signOut, async (ctx) => void (await endSession(ctx, ctx.sessionId))),
+    route(accountApi.sessions, listSessions),
+    route(accountApi.endSession, async (ctx, { id }) => {
+      if (!(await endSession(ctx, id))) throw new Refusal('not_found');
+    }),
+    route(accountApi.invitation, describeInvitation),
     route(accountApi.me, describeMe),
     route(accountApi.editMe, editMe),
     route(accountApi.deleteMe, deleteAccount),
@@ -32,5 +40,6 @@ export const accounts: Feature = {
 
   async sweep({ db, now }) {
     await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('spentIdTokens').where('expiresAt', '<=', now).execute();
   },
 };

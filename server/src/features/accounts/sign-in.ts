@@ -6,11 +6,13 @@ import {
   type Reply,
   type SignInOptions,
 } from '@estate/contract';
+import type { Identity } from '../../platform/access/identity';
 import { openSession } from '../../platform/access/sessions';
-import { afterCommit, transact, type Context, type UserContext } from '../../platform/context';
+import { transact, type Context, type Tx } from '../../platform/context';
 import { readMeta } from '../../platform/database/migrate';
+import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { rooms } from '../../platform/realtime/realtime';
+import { emitToUsers } from '../../platform/realtime/realtime';
 import { SAMPLE_ESTATE, sampleResidents } from './sample-residents';
 
 export async function signInOptions(
@@ -31,30 +33,36 @@ export async function signInOptions(
 /** The provider's name for someone only fills in the join form, so one that does not fit is dropped. */
 const suggestedName = line(1, limits.displayName).catch('');
 
+async function spendIdToken({ db, services }: Tx, token: NonNullable<Identity['token']>): Promise<void> {
+  const spent = await db
+    .insertInto('spentIdTokens')
+    .values(token)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('hash')
+    .executeTakeFirst();
+  if (spent) return;
+  services.log.warn({ reason: 'The ID token has been used before' }, 'sign-in failed');
+  throw new Refusal('sign_in_failed');
+}
+
 export async function signIn(
   ctx: Context,
-  { idToken, nonce }: Received<typeof accountApi.signIn>,
+  { idToken, nonce, device }: Received<typeof accountApi.signIn>,
 ): Promise<Reply<typeof accountApi.signIn>> {
-  const { subject: authSubject, name } = await ctx.services.identity.verify(idToken, nonce, ctx.now);
+  const { subject: authSubject, name, token } = await ctx.services.identity.verify(idToken, nonce, ctx.now);
   const displayName = suggestedName.parse(
     name ?? Object.values(sampleResidents).find((each) => each.idToken === idToken)?.displayName,
   );
 
   return transact(ctx, async (tx) => {
+    if (token) await spendIdToken(tx, token);
     const user = await tx.db
       .insertInto('users')
       .values({ id: newId(tx.now), authSubject, displayName, photoUrl: null, createdAt: tx.now })
       .onConflict((conflict) => conflict.column('authSubject').doUpdateSet({ authSubject }))
       .returning(['id', 'displayName', 'photoUrl'])
       .executeTakeFirstOrThrow();
-    return { token: await openSession(tx, user.id), user };
+    emitToUsers(tx, [user.id], 'changed', { topic: 'sessions' });
+    return { token: await openSession(tx, user.id, device), user };
   });
-}
-
-/** The session's device, with its push token, goes with it. */
-export async function signOut(ctx: UserContext): Promise<void> {
-  await ctx.db.deleteFrom('sessions').where('id', '=', ctx.sessionId).execute();
-  afterCommit(ctx, ({ services }) =>
-    services.realtime.io.in(rooms.session(ctx.sessionId)).disconnectSockets(true),
-  );
 }

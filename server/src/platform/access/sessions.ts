@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { DAY, limits, type Access } from '@estate/contract';
+import { DAY, HOUR, limits, type Access, type DeviceDescription } from '@estate/contract';
 import {
   isTx,
   type Context,
@@ -20,11 +20,17 @@ export function bearerToken(authorization: string | undefined): string | undefin
   return /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
 }
 
-export async function openSession({ db, now }: Context, userId: string): Promise<string> {
+export const lastUseOf = (expiresAt: number): number => expiresAt - LIFETIME;
+
+export async function openSession(
+  { db, now }: Context,
+  userId: string,
+  device?: DeviceDescription,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ id: newId(now), tokenHash: hashSecret(token), userId, expiresAt: now + LIFETIME })
+    .values({ id: newId(now), tokenHash: hashSecret(token), userId, expiresAt: now + LIFETIME, ...device })
     .execute();
   return token;
 }
@@ -49,8 +55,8 @@ export async function identify(
   if (!session || session.expiresAt <= ctx.now) throw new Refusal('unauthorized');
 
   const { id: sessionId, userId, role, estateId, directoryStamp } = session;
-  // Use renews a session, with at most one write a day. A failure to renew must not fail a read.
-  if (session.expiresAt < ctx.now + LIFETIME - DAY) {
+  // Use renews a session, with at most one write an hour. A failure to renew must not fail a read.
+  if (lastUseOf(session.expiresAt) < ctx.now - HOUR) {
     await ctx.db
       .updateTable('sessions')
       .set({ expiresAt: ctx.now + LIFETIME })

@@ -33,7 +33,14 @@ export interface Tables {
     version: Generated<number>;
     createdAt: number;
   };
-  sessions: { id: string; tokenHash: string; userId: string; expiresAt: number };
+  sessions: {
+    id: string;
+    tokenHash: string;
+    userId: string;
+    expiresAt: number;
+    system?: string | null;
+    browser?: string | null;
+  };
   setupCodes: { codeHash: string; createdAt: number };
   estates: Versioned & {
     id: string;

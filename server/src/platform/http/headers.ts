@@ -37,8 +37,6 @@ export function webAppHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
     },
     strictTransportSecurity: publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
     xFrameOptions: { action: 'deny' },
-    // It would cut the sign-in window off from the app that opened it.
-    crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   };
 }

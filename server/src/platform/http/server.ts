@@ -6,6 +6,7 @@ import { asRefusal } from '../errors';
 import { serveSockets } from '../realtime/socket-events';
 import { serveApi } from './api';
 import { API_HEADERS } from './headers';
+import { servePhoneReturn } from './phone-return';
 import { serveWebApp } from './web-app';
 
 const SLOWEST_UPLOAD = 5 * MINUTE;
@@ -53,6 +54,7 @@ export async function buildHttpServer(services: Services): Promise<FastifyInstan
   // Any origin may call, since access rests on a bearer token and never on a cookie.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register((api) => serveApi(api, services));
+  servePhoneReturn(app);
   await app.register((web) => serveWebApp(web, services.settings));
 
   const { io } = services.realtime;

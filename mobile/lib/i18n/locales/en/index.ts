@@ -7,7 +7,7 @@ import { estate } from './estate';
 import { comments, editor, feed, mentions, neighbour, photos, report } from './feed';
 import { consequences, forms } from './forms';
 import { greetings } from './greetings';
-import { founding, join, signIn } from './joining';
+import { devices, founding, join, signIn } from './joining';
 import { market } from './market';
 import { loan, offer, offerForm, parking, parkingRequest, spot } from './parking';
 import { places } from './places';
@@ -28,6 +28,7 @@ export const en = {
   tabs,
   time,
   signIn,
+  devices,
   join,
   founding,
   feed,

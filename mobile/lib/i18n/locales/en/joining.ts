@@ -1,7 +1,20 @@
 export const signIn = {
   heading: 'Your neighbours, in one place',
   body: 'Ask for help, lend a parking spot and keep up with your estate.',
+  invited: 'Join {{estate}}',
+  invitedBody: 'Sign in, say where you live, and an admin will let you in.',
   action: 'Sign in',
+  providerSaid: 'The sign-in service said: {{reason}}',
+  server: {
+    body: 'Scan your estate’s QR code, or type the web address on its poster.',
+    address: 'Web address',
+    placeholder: 'Such as lindencourt.example',
+    typeInstead: 'Type the address instead',
+    noCamera: 'The camera is not available. Type the address instead.',
+    current: 'Server: {{host}}',
+    change: 'Change',
+    keep: 'Keep it',
+  },
   demo: 'This is a demo. The residents are samples, and anyone can sign in as any of them.',
   parts: {
     admin: 'Admin of the estate',
@@ -9,6 +22,18 @@ export const signIn = {
     borrower: 'Needs a spot for his parents',
     newcomer: 'Newcomer with no estate yet',
   },
+} as const;
+
+export const devices = {
+  title: 'Signed-in devices',
+  app: 'The app on {{system}}',
+  browser: '{{browser}} on {{system}}',
+  unnamed: 'Unnamed device',
+  current: 'This device',
+  lastUsed: 'Last used: {{day}}',
+  end: 'Sign out: {{name}}',
+  endTitle: 'Sign out this device: {{name}}?',
+  endBody: 'It will have to sign in again.',
 } as const;
 
 export const join = {

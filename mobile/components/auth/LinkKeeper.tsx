@@ -1,0 +1,52 @@
+import { useLinkingURL } from 'expo-linking';
+import { router, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useMe } from '@/hooks/useMe';
+import { onSessionExpired } from '@/lib/api/http';
+import { PROVIDER_RETURN } from '@/lib/device/provider-sign-in';
+import { forgetInvitation, pathOfLink, wantedScreen } from '@/lib/session/opened-links';
+import { finishProviderSignIn } from '@/lib/session/signing-in';
+import { useSession } from '@/lib/stores/session.store';
+
+const firstSegment = (path: string): string => path.split(/[/?#]/)[1] ?? '';
+
+/**
+ * Carries a link through signing in. The root's guards drop a screen that someone may not see, so it is
+ * stored when they arrive signed out or their session turns out to have ended, and opened once they are in.
+ * `waysIn` names the screens that are not worth coming back to.
+ */
+export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
+  const link = useLinkingURL();
+  const onScreen = useUnstableGlobalHref();
+  const session = useSession((state) => state.session);
+  const isRestored = session !== undefined;
+  const me = useMe().data;
+  const status = session ? me?.membership?.status : undefined;
+
+  function keep(path: string): void {
+    if (!['', ...waysIn].includes(firstSegment(path))) void wantedScreen.write(path);
+  }
+
+  const receive = useEffectEvent((opened: string) => {
+    if (session) return;
+    const path = pathOfLink(opened);
+    if (firstSegment(path) === PROVIDER_RETURN) void finishProviderSignIn(opened);
+    else keep(path);
+  });
+  useEffect(() => void (isRestored && link && receive(link)), [isRestored, link]);
+
+  const keepScreen = useEffectEvent(() => keep(onScreen));
+  useEffect(() => onSessionExpired(() => keepScreen()), []);
+
+  useEffect(() => {
+    if (status === 'pending' || status === 'active') void forgetInvitation();
+    if (status !== 'active') return;
+    void wantedScreen.read().then(async (path) => {
+      if (!path) return;
+      router.replace(path);
+      await wantedScreen.erase();
+    });
+  }, [status]);
+
+  return null;
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { useInvitingEstate, useSignInOptions } from '@/hooks/useSignIn';
+import { formatFailure } from '@/lib/i18n/failures';
+import { SignInChoices } from './SignInChoices';
+import { SignInHeading } from './SignInHeading';
+
+export function SignInPanel(): ReactNode {
+  const { t } = useTranslation();
+  const { data: options, error, isFetching, refetch } = useSignInOptions();
+  const estate = useInvitingEstate();
+  return (
+    <>
+      <SignInHeading
+        title={estate ? t('signIn.invited', { estate }) : t('signIn.heading')}
+        body={t(estate ? 'signIn.invitedBody' : 'signIn.body')}
+      />
+      {options ? (
+        <SignInChoices options={options} />
+      ) : (
+        <>
+          {error && <Callout accent="danger" text={formatFailure(error)} />}
+          <ActionButton
+            label={t(error ? 'common.retry' : 'common.loading')}
+            busy={isFetching}
+            onPress={refetch}
+          />
+        </>
+      )}
+    </>
+  );
+}

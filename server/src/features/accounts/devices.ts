@@ -1,0 +1,44 @@
+import type { accountApi, Received, Reply } from '@estate/contract';
+import { lastUseOf } from '../../platform/access/sessions';
+import { afterCommit, type MemberContext, type UserContext } from '../../platform/context';
+import { idCursor, mapPage, toPage } from '../../platform/paging';
+import { emitToUsers, rooms } from '../../platform/realtime/realtime';
+
+type ListSessions = typeof accountApi.sessions;
+
+/** Newest first. */
+export async function listSessions(
+  { db, now, userId, sessionId, estate }: MemberContext,
+  { cursor, limit }: Received<ListSessions>,
+): Promise<Reply<ListSessions>> {
+  const before = idCursor(cursor);
+  let query = db.selectFrom('sessions').selectAll().where('userId', '=', userId).where('expiresAt', '>', now);
+  if (before) query = query.where('id', '<', before);
+  const rows = await query
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return mapPage(
+    toPage(rows, limit, ({ id }) => id),
+    ({ id, system, browser, expiresAt }) => ({
+      id,
+      system: system ?? null,
+      browser: browser ?? null,
+      lastUsedAt: estate.zone.format(lastUseOf(expiresAt)),
+      current: id === sessionId,
+    }),
+  );
+}
+
+/** The session's push token and socket go with it. */
+export async function endSession(ctx: UserContext, id: string): Promise<boolean> {
+  const ended = await ctx.db
+    .deleteFrom('sessions')
+    .where('id', '=', id)
+    .where('userId', '=', ctx.userId)
+    .executeTakeFirst();
+  if (ended.numDeletedRows === 0n) return false;
+  afterCommit(ctx, ({ services }) => services.realtime.io.in(rooms.session(id)).disconnectSockets(true));
+  emitToUsers(ctx, [ctx.userId], 'changed', { topic: 'sessions' });
+  return true;
+}
