@@ -1,5 +1,6 @@
 import { accountApi } from './api/accounts';
 import { chatApi } from './api/chat';
+import { emailApi } from './api/email';
 import { greetingApi } from './api/greetings';
 import { groupApi } from './api/groups';
 import { listingApi } from './api/listings';
@@ -20,6 +21,7 @@ import type { Endpoint } from './endpoint';
 const groups = [
   accountApi,
   chatApi,
+  emailApi,
   greetingApi,
   groupApi,
   listingApi,

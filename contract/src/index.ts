@@ -1,5 +1,6 @@
 export * from './api/accounts';
 export * from './api/chat';
+export * from './api/email';
 export * from './api/greetings';
 export * from './api/groups';
 export * from './api/listings';

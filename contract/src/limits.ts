@@ -64,6 +64,16 @@ export const limits = {
   voteOptions: 50,
   sessionDays: 90,
   deviceName: 60,
+  newEstateDays: 30,
+  email: 254,
+  mailedCodeDigits: 6,
+  longCodeDigits: 12,
+  mailedCodeMinutes: 10,
+  mailedCodeTries: 5,
+  codesPerAskerHourly: 5,
+  codesPerAddressDaily: 20,
+  strangerCodesPerAskerHourly: 30,
+  strangerCodesHourly: 100,
   inboxDays: 180,
   clientIdDays: 180,
 } as const;
@@ -71,6 +81,8 @@ export const limits = {
 /** Counted per member once signed in, since a whole building may share one address. */
 export const rates = {
   signIn: { count: 1200, seconds: 600 },
+  codeMail: { count: 120, seconds: 600 },
+  mailedCodeGuess: { count: 60, seconds: 600 },
   codeGuess: { count: 10, seconds: 600 },
   write: { count: 300, seconds: 60 },
   message: { count: 120, seconds: 60 },

@@ -1,5 +1,6 @@
 import { accountRefusals } from './api/accounts';
 import { chatRefusals } from './api/chat';
+import { emailRefusals } from './api/email';
 import { groupRefusals } from './api/groups';
 import { listingRefusals } from './api/listings';
 import { membershipRefusals } from './api/memberships';
@@ -29,6 +30,7 @@ export const refusals = {
   storage_full: [507, "The server's disk is full, so nothing was saved. Tell an admin"],
   ...writeRefusals,
   ...accountRefusals,
+  ...emailRefusals,
   ...membershipRefusals,
   ...peopleRefusals,
   ...uploadRefusals,

@@ -2,6 +2,7 @@ import { membershipApi } from '@estate/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailPrompt } from '@/components/auth/EmailPrompt';
 import { OutsiderHeader } from '@/components/join/OutsiderHeader';
 import { ScreenFrame, ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { EmptyView } from '@/components/shared/EmptyView';
@@ -28,6 +29,7 @@ export default function WaitingRoute(): ReactNode {
           title={t('join.waiting')}
           body={t('join.waitingBody', { estate, building: buildingName ?? '', unit })}
         />
+        <EmailPrompt reason="approval" />
       </ScrollBody>
       <StickyBar>
         <ActionButton look="outlined" label={t('join.cancelRequest')} busy={leave.pending} onPress={cancel} />

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { features } from './features';
 import { migrations } from './migrations';
 import { Directories } from './platform/access/directory';
-import { demoIdentity, type IdentityProvider } from './platform/access/identity';
+import { demoIdentity, noProvider, type IdentityProvider } from './platform/access/identity';
 import { Background } from './platform/background';
 import { systemClock, type Clock } from './platform/clock';
 import type { Services } from './platform/context';
@@ -36,11 +36,12 @@ export interface App {
 }
 
 async function identityFor(settings: Settings, log: Logger): Promise<IdentityProvider> {
-  const { mode, provider } = settings;
+  const { mode, provider, emailSignIn } = settings;
   if (mode === 'demo') return demoIdentity;
+  if (!provider && emailSignIn) return noProvider;
   if (!provider) {
     throw new OperatorError(
-      'Set OIDC_ISSUER and OIDC_CLIENT_ID to your sign-in provider, or run the demo with --demo.',
+      'Set SMTP_URL and MAIL_FROM to sign people in by e-mail, or OIDC_ISSUER and OIDC_CLIENT_ID for a provider, or run the demo with --demo.',
     );
   }
   return (await import('./platform/access/openid')).openIdProvider(

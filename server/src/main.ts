@@ -53,6 +53,16 @@ program
   .option('--demo', OF_THE_DEMO)
   .action(async (id, options) => (await import('./commands/make-admin')).makeAdmin(id, options));
 
+program
+  .command('move-account')
+  .description("give a member's account another e-mail address, where their mailbox is lost")
+  .argument('<membership>', 'an id that list shows')
+  .argument('<address>', 'their new address')
+  .option('--demo', OF_THE_DEMO)
+  .action(async (id, address, options) =>
+    (await import('./commands/move-account')).moveAccount(id, address, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

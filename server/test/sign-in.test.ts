@@ -52,6 +52,7 @@ describe('real mode', async () => {
   test('the app learns where to sign in through discovery', async () => {
     expect(await client(server.url).get('/auth/options', { platform: 'ios' })).toEqual({
       mode: 'real',
+      emailSignIn: false,
       authorizationEndpoint: `${provider.env.OIDC_ISSUER}/auth`,
       clientId: 'for-ios',
       scopes: ['openid', 'profile'],
@@ -148,4 +149,17 @@ test('an invitation names its estate to someone signed out, and only wrong codes
     expect(await open('AAAAAAAA')).toEqual(refusal(404, 'code_not_recognised'));
   }
   expect(await open(joinCode)).toEqual(refusal(429, 'too_fast'));
+});
+
+test("a new estate's first steps are ticked off as they are done, and end after a month", async () => {
+  const server = await startServer();
+  const { admin, apply } = await server.foundEstate();
+  const left = async () =>
+    (await admin.get('/admin/first-steps')).steps.flatMap(({ step, done }) => (done ? [] : step));
+  expect(await left()).toEqual(['invite', 'welcome', 'offer']);
+  await apply('Ola');
+  await admin.post('/posts', { text: 'Welcome' });
+  expect(await left()).toEqual(['offer']);
+  await server.moveClock(30 * DAY);
+  expect(await left()).toEqual([]);
 });

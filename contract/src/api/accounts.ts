@@ -18,7 +18,7 @@ export const PHONE_RETURN_PATH = `${API_ROOT}/auth/return`;
 export const PHONE_RETURN_LINK = 'estate://signed-in';
 
 /** What a device calls itself in its owner's list. The phone app names no browser. */
-const deviceSchema = z.object({
+export const deviceSchema = z.object({
   system: line(1, limits.deviceName).optional(),
   browser: line(1, limits.deviceName).optional(),
 });
@@ -51,7 +51,7 @@ const sampleResidentSchema = z.object({
 });
 export type SampleResident = z.output<typeof sampleResidentSchema>;
 
-const providerOptionsSchema = z.object({
+export const providerOptionsSchema = z.object({
   authorizationEndpoint: z.string(),
   clientId: z.string(),
   scopes: z.array(z.string()),
@@ -65,8 +65,15 @@ const signInOptionsSchema = z.discriminatedUnion('mode', [
     mode: z.literal('demo'),
     residents: z.array(sampleResidentSchema),
     joinCode: z.string().nullable(),
+    emailSignIn: z.boolean(),
   }),
-  z.object({ mode: z.literal('real'), ...providerOptionsSchema.shape }),
+  z.object({
+    mode: z.literal('real'),
+    emailSignIn: z.boolean(),
+    /** The provider's fields are left out where there is none, and while it is down. */
+    ...providerOptionsSchema.partial().shape,
+    providerIsDown: z.boolean().optional(),
+  }),
 ]);
 export type SignInOptions = z.output<typeof signInOptionsSchema>;
 
@@ -115,6 +122,12 @@ export const accountApi = {
   invitation: endpoint('GET /invitations/:code', 'public', {
     summary: 'The name of the estate behind a join code, before signing in',
     output: z.object({ estateName: z.string() }),
+  }),
+  firstSteps: endpoint('GET /admin/first-steps', 'admin', {
+    summary: 'What a new estate has yet to do',
+    output: z.object({
+      steps: z.array(z.object({ step: z.enum(['invite', 'welcome', 'offer']), done: z.boolean() })),
+    }),
   }),
   me: endpoint('GET /me', 'user', {
     summary: 'The caller, their membership and their estate',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstSteps } from '@/components/admin/FirstSteps';
 import { FeedFilters } from '@/components/feed/FeedFilters';
 import { FeedList } from '@/components/feed/FeedList';
 import { ImportantStrip } from '@/components/feed/ImportantStrip';
@@ -28,6 +29,7 @@ export default function FeedRoute(): ReactNode {
   );
   const highlights = (
     <>
+      <FirstSteps />
       <ImportantStrip />
       <ParkingStrip />
       <NewNeighbours />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Mail from 'lucide-react-native/icons/mail';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -50,6 +51,7 @@ export default function ProfileRoute(): ReactNode {
         </ListGroup>
         <ListGroup label={t('profile.settings')}>
           <ListRow icon={Pencil} label={t('profile.edit')} onPress={() => router.push('/account/edit')} />
+          <ListRow icon={Mail} label={t('email.address')} onPress={() => router.push('/account/email')} />
           <ListRow
             icon={Bell}
             label={t('profile.notifications')}

@@ -1,4 +1,5 @@
 import { groupCode, membershipApi } from '@estate/contract';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,9 +13,12 @@ import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
+import { printPage } from '@/lib/device/print';
 import { shareText } from '@/lib/device/share';
+import { drawPoster } from '@/lib/estate/poster';
 import { usePalette } from '@/lib/theme';
 import { confirm } from '@/lib/utils/confirm';
+import { showFailure } from '@/lib/utils/toast';
 
 export default function JoinCodeRoute(): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +61,14 @@ export default function JoinCodeRoute(): ReactNode {
                 <AppText color="second" centred>
                   {t('admin.joinCodeBody')}
                 </AppText>
+                <ActionButton
+                  look="outlined"
+                  icon={Printer}
+                  label={t('poster.print')}
+                  onPress={() =>
+                    drawPoster({ estate: estate.name, joinCode, link }).then(printPage).catch(showFailure)
+                  }
+                />
               </Column>
             </ScrollBody>
             <StickyBar>

@@ -1,4 +1,4 @@
-import type { SignInOptions } from '@estate/contract';
+import { emailApi, providerOptionsSchema, type SignInOptions } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -7,15 +7,19 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { hasCode } from '@/lib/api/http';
+import { hasCode, request } from '@/lib/api/http';
+import { describeDevice } from '@/lib/device/description';
 import { ProviderRefusal } from '@/lib/device/provider-sign-in';
+import { adoptSession } from '@/lib/session/lifecycle';
 import { signInAsSample, signInWithProvider, useSigningIn } from '@/lib/session/signing-in';
+import { MailedCodeSteps } from './MailedCodeSteps';
 
 export function SignInChoices({ options }: { options: SignInOptions }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isBusy, failure } = useSigningIn();
+  const provider = providerOptionsSchema.safeParse(options).data;
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {failure !== null && (
         <Callout
           accent="danger"
@@ -28,9 +32,13 @@ export function SignInChoices({ options }: { options: SignInOptions }): ReactNod
           )}
         </Callout>
       )}
-      {options.mode === 'real' ? (
-        <ActionButton label={t('signIn.action')} busy={isBusy} onPress={() => signInWithProvider(options)} />
-      ) : (
+      {options.mode === 'real' && options.providerIsDown && (
+        <Callout accent="warning" text={t('signIn.providerIsDown')} />
+      )}
+      {provider && (
+        <ActionButton label={t('signIn.action')} busy={isBusy} onPress={() => signInWithProvider(provider)} />
+      )}
+      {options.mode === 'demo' && (
         <>
           <Callout text={t('signIn.demo')} />
           {options.residents.map((resident) => (
@@ -44,6 +52,17 @@ export function SignInChoices({ options }: { options: SignInOptions }): ReactNod
             />
           ))}
         </>
+      )}
+      {options.emailSignIn && (
+        <MailedCodeSteps
+          purpose="signIn"
+          label={t(provider || options.mode === 'demo' ? 'email.orByMail' : 'email.address')}
+          hint={t('email.signInHint')}
+          mailCode={(asked) => request(emailApi.mailSignInCode, { ...asked, language: i18n.language })}
+          redeem={(answer) =>
+            request(emailApi.signIn, { ...answer, device: describeDevice() }).then(adoptSession)
+          }
+        />
       )}
     </Column>
   );

@@ -34,6 +34,7 @@ export interface Settings {
   webDir?: string;
   provider?: ProviderSettings;
   mail?: MailSettings;
+  emailSignIn: boolean;
   /** Only these may say, in X-Forwarded-For, who the client is. */
   trustedProxies?: string[];
   rateLimits: boolean;
@@ -70,6 +71,11 @@ const proxyAddress = z
 
 const COUNT_RULE = 'must be a whole number, 0 or more';
 const count = z.coerce.number(COUNT_RULE).int(COUNT_RULE).min(0, COUNT_RULE);
+
+const onOrOff = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(['on', 'off'], 'must be on or off'));
 
 const environment = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(4000),
@@ -109,17 +115,14 @@ const environment = z.object({
       'must be an address, such as Linden Court <app@estate.example>',
     )
     .optional(),
+  EMAIL_SIGN_IN: onOrOff.optional(),
   MAIL_PER_MINUTE: z.coerce.number(PACE_RULE).int(PACE_RULE).min(1, PACE_RULE).default(30),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(proxyAddress))
     .optional(),
-  RATE_LIMITS: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(['on', 'off'], 'must be on or off'))
-    .default('on'),
+  RATE_LIMITS: onOrOff.default('on'),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -138,9 +141,13 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
   );
   const { SMTP_URL: url, MAIL_FROM: from } = data;
   if (!url !== !from) throw new OperatorError('Set both SMTP_URL and MAIL_FROM, or neither.');
+  if (data.EMAIL_SIGN_IN === 'on' && !url)
+    throw new OperatorError('EMAIL_SIGN_IN=on needs SMTP_URL and MAIL_FROM.');
   return {
     mode,
     mail: url && from ? { url, from, perMinute: data.MAIL_PER_MINUTE } : undefined,
+    // Adding mail must not open a way round a provider, even one that is only half set.
+    emailSignIn: data.EMAIL_SIGN_IN ? data.EMAIL_SIGN_IN === 'on' : Boolean(url && !issuer && !clientIds),
     port: data.PORT,
     host: data.HOST,
     dataDir,

@@ -1,6 +1,6 @@
-import type { accountApi, Received, Reply } from '@estate/contract';
-import { lastUseOf } from '../../platform/access/sessions';
-import { afterCommit, type MemberContext, type UserContext } from '../../platform/context';
+import type { accountApi, DeviceDescription, Received, Reply } from '@estate/contract';
+import { lastUseOf, openSession } from '../../platform/access/sessions';
+import { afterCommit, type MemberContext, type Tx, type UserContext } from '../../platform/context';
 import { idCursor, mapPage, toPage } from '../../platform/paging';
 import { emitToUsers, rooms } from '../../platform/realtime/realtime';
 
@@ -28,6 +28,12 @@ export async function listSessions(
       current: id === sessionId,
     }),
   );
+}
+
+/** Returns the new session's token. */
+export function startSession(tx: Tx, userId: string, device?: DeviceDescription): Promise<string> {
+  emitToUsers(tx, [userId], 'changed', { topic: 'sessions' });
+  return openSession(tx, userId, device);
 }
 
 /** The session's push token and socket go with it. */

@@ -1,11 +1,22 @@
-import { accountApi } from '@estate/contract';
+import { accountApi, emailApi } from '@estate/contract';
 import { readMeta } from '../../platform/database/migrate';
 import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { openApiDocument } from '../../platform/http/openapi';
 import { route } from '../../platform/http/route';
 import { endSession, listSessions } from './devices';
+import {
+  addressChangedMail,
+  confirmEmail,
+  describeEmail,
+  eraseMailedCodes,
+  mailConfirmationCode,
+  removeEmail,
+} from './email-address';
+import { mailSignInCode, signInByCode } from './email-sign-in';
+import { listFirstSteps } from './first-steps';
 import { describeInvitation } from './invitations';
+import { codeMail, sweepMailedCodes } from './mailed-codes';
 import { deleteAccount, describeMe, editMe } from './profile';
 import { signIn, signInOptions } from './sign-in';
 
@@ -33,12 +44,24 @@ export const accounts: Feature = {
       if (!(await endSession(ctx, id))) throw new Refusal('not_found');
     }),
     route(accountApi.invitation, describeInvitation),
+    route(accountApi.firstSteps, listFirstSteps),
+    route(emailApi.mailSignInCode, mailSignInCode),
+    route(emailApi.signIn, signInByCode),
+    route(emailApi.own, describeEmail),
+    route(emailApi.mailConfirmationCode, mailConfirmationCode),
+    route(emailApi.confirm, confirmEmail),
+    route(emailApi.remove, removeEmail),
     route(accountApi.me, describeMe),
     route(accountApi.editMe, editMe),
     route(accountApi.deleteMe, deleteAccount),
   ],
 
-  async sweep({ db, now }) {
+  mails: [codeMail, addressChangedMail],
+  onErasure: eraseMailedCodes,
+
+  async sweep(ctx) {
+    const { db, now } = ctx;
+    await sweepMailedCodes(ctx);
     await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('spentIdTokens').where('expiresAt', '<=', now).execute();
   },

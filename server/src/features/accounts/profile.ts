@@ -72,7 +72,7 @@ export function deleteAccount(ctx: UserContext, input: Received<typeof accountAp
     await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
     await db
       .updateTable('users')
-      .set({ authSubject: null, displayName: '', photoUrl: null })
+      .set({ authSubject: null, email: null, displayName: '', photoUrl: null })
       .where('id', '=', userId)
       .execute();
     afterCommit(tx, ({ services }) => services.realtime.io.in(rooms.user(userId)).disconnectSockets(true));

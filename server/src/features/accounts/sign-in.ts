@@ -7,27 +7,33 @@ import {
   type SignInOptions,
 } from '@estate/contract';
 import type { Identity } from '../../platform/access/identity';
-import { openSession } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { readMeta } from '../../platform/database/migrate';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { emitToUsers } from '../../platform/realtime/realtime';
+import { startSession } from './devices';
 import { SAMPLE_ESTATE, sampleResidents } from './sample-residents';
 
 export async function signInOptions(
   { db, services }: Context,
   { platform }: Received<typeof accountApi.signInOptions>,
 ): Promise<SignInOptions> {
-  if (services.settings.mode === 'real')
-    return { mode: 'real', ...(await services.identity.describe(platform)) };
+  const { mode, provider, emailSignIn } = services.settings;
+  if (mode === 'real') {
+    if (!provider) return { mode, emailSignIn };
+    // A provider that is down must not close the other way in.
+    const described = await services.identity
+      .describe(platform)
+      .catch((error: unknown) => (emailSignIn ? { providerIsDown: true } : Promise.reject(error)));
+    return { mode, emailSignIn, ...described };
+  }
   const estateId = (await readMeta(db, SAMPLE_ESTATE)) ?? '';
   const estate = await db
     .selectFrom('estates')
     .select('joinCode')
     .where('id', '=', estateId)
     .executeTakeFirst();
-  return { mode: 'demo', residents: Object.values(sampleResidents), joinCode: estate?.joinCode ?? null };
+  return { mode, emailSignIn, residents: Object.values(sampleResidents), joinCode: estate?.joinCode ?? null };
 }
 
 /** The provider's name for someone only fills in the join form, so one that does not fit is dropped. */
@@ -62,7 +68,6 @@ export async function signIn(
       .onConflict((conflict) => conflict.column('authSubject').doUpdateSet({ authSubject }))
       .returning(['id', 'displayName', 'photoUrl'])
       .executeTakeFirstOrThrow();
-    emitToUsers(tx, [user.id], 'changed', { topic: 'sessions' });
-    return { token: await openSession(tx, user.id, device), user };
+    return { token: await startSession(tx, user.id, device), user };
   });
 }

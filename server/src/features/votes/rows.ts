@@ -1,6 +1,6 @@
 import type { VoteStatus } from '@estate/contract';
 import type { Context, EstateTx } from '../../platform/context';
-import { voterHash, erasedVoterHashes } from './erasure';
+import { voterHashes, erasedVoterHashes } from './erasure';
 import type { OptionRow, VoteRow } from './tables';
 
 /** A request can wait for the row while the vote moves on, so what has since happened outranks its clock. */
@@ -36,12 +36,12 @@ export async function countAbstainers(ctx: Context, vote: VoteRow): Promise<numb
     .leftJoin('ballots', (join) =>
       join.onRef('ballots.userId', '=', 'memberships.userId').on('ballots.voteId', '=', vote.id),
     )
-    .select('authSubject')
+    .select(['authSubject', 'email'])
     .where('estateId', '=', vote.estateId)
     .where('status', '=', 'active')
     .where('ballots.userId', 'is', null)
     .execute();
   const marks = await erasedVoterHashes(ctx, [vote.id]);
   if (marks.size === 0) return withNoBallot.length;
-  return withNoBallot.filter(({ authSubject }) => !marks.has(voterHash(vote.id, authSubject))).length;
+  return withNoBallot.filter((user) => !voterHashes(vote.id, user).some((mark) => marks.has(mark))).length;
 }

@@ -18,9 +18,11 @@ export interface IdentityProvider {
 
 const refuse = (): Promise<never> => Promise.reject(new Refusal('sign_in_failed'));
 
+/** For a server that signs people in by mailed codes alone. */
+export const noProvider: IdentityProvider = { describe: refuse, exchange: refuse, verify: refuse };
+
 /** The demo's stand-in: any string is a token, and each string has its own user. */
 export const demoIdentity: IdentityProvider = {
-  describe: refuse,
-  exchange: refuse,
+  ...noProvider,
   verify: async (idToken) => ({ subject: hashSecret(idToken) }),
 };

@@ -3,6 +3,7 @@ import { admin } from './admin';
 import { alerts, inbox } from './alerts';
 import { chat } from './chat';
 import { common, tabs, time } from './common';
+import { email } from './email';
 import { estate } from './estate';
 import { comments, editor, feed, mentions, neighbour, photos, report } from './feed';
 import { consequences, forms } from './forms';
@@ -14,6 +15,7 @@ import { places } from './places';
 import { profile } from './profile';
 import { reservations } from './reservations';
 import { services } from './services';
+import { firstSteps, poster } from './starting';
 import { votes } from './votes';
 
 // The English wording of problems and refusals is the contract's, since the API sends it too.
@@ -29,6 +31,9 @@ export const en = {
   time,
   signIn,
   devices,
+  email,
+  firstSteps,
+  poster,
   join,
   founding,
   feed,

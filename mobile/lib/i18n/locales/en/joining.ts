@@ -4,6 +4,7 @@ export const signIn = {
   invited: 'Join {{estate}}',
   invitedBody: 'Sign in, say where you live, and an admin will let you in.',
   action: 'Sign in',
+  providerIsDown: 'The sign-in service is not answering. If your account has an e-mail address, use that.',
   providerSaid: 'The sign-in service said: {{reason}}',
   server: {
     body: 'Scan your estate’s QR code, or type the web address on its poster.',

@@ -1,0 +1,26 @@
+import { emailApi, type OwnEmail } from '@estate/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/ui/Callout';
+import { useWrite } from '@/hooks/useApi';
+import { request } from '@/lib/api/http';
+import { showToast } from '@/lib/utils/toast';
+import { MailedCodeSteps } from './MailedCodeSteps';
+
+/** Adds the person's address, or replaces it. */
+export function ConfirmAddress({ own }: { own: OwnEmail }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useWrite(emailApi.confirm, { onDone: () => showToast(t('email.confirmed')) });
+  return (
+    <>
+      {own.mail === 'demo' && <Callout text={t('email.demo')} />}
+      <MailedCodeSteps
+        purpose="confirm"
+        label={t(own.email ? 'email.newAddress' : 'email.address')}
+        hint={t('email.private')}
+        mailCode={({ email }) => request(emailApi.mailConfirmationCode, { email })}
+        redeem={({ email, code }) => confirm.send({ email, code })}
+      />
+    </>
+  );
+}

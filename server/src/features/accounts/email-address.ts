@@ -1,0 +1,91 @@
+// The caller's own address. No route shows it to anyone else.
+import type { emailApi, OwnEmail, Received } from '@estate/contract';
+import { hashSecret, isMember, lockSession } from '../../platform/access/sessions';
+import { transact, type Tx, type UserContext } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { queueMail, type MailKind } from '../../platform/mail/deliveries';
+import { emitToUsers } from '../../platform/realtime/realtime';
+import { publicUrlOf } from '../../platform/settings';
+import { EMAIL_SUBJECT } from './email-sign-in';
+import { mailCode, withMailedCode } from './mailed-codes';
+
+export async function describeEmail({ db, userId, services }: UserContext): Promise<OwnEmail> {
+  const { mail, mode, provider, emailSignIn } = services.settings;
+  const { email = null, authSubject } = await db
+    .selectFrom('users')
+    .select(['email', 'authSubject'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const hasOtherWayIn = !authSubject?.startsWith(EMAIL_SUBJECT) && (mode === 'demo' || Boolean(provider));
+  return {
+    email,
+    mail: mail ? 'on' : mode === 'demo' ? 'demo' : 'off',
+    signsIn: emailSignIn,
+    canRemove: email !== null && hasOtherWayIn,
+  };
+}
+
+/** Whether another account has the address is told only to someone who proves the mailbox. */
+export async function mailConfirmationCode(
+  ctx: UserContext,
+  { email }: Received<typeof emailApi.mailConfirmationCode>,
+): Promise<void> {
+  const { userId } = ctx;
+  if (!ctx.services.outbox.transport) throw new Refusal('mail_off');
+  const request = { email, holder: userId, asker: userId, isMember: isMember(ctx), userId };
+  await transact(ctx, async (tx) => {
+    await lockSession(tx);
+    if (!(await mailCode(tx, { ...request, purpose: 'confirm' }))) throw new Refusal('too_many_codes');
+  });
+}
+
+/** The old mailbox is told, since whoever changed the address may have been using someone else's phone. */
+export const addressChangedMail: MailKind<{ email: string }> = {
+  kind: 'address_changed',
+  priority: 'usual',
+  compose: async ({ services }, { email }) => ({
+    to: email,
+    subject: 'Your account has a new e-mail address',
+    paragraphs: [
+      `Your account at ${new URL(publicUrlOf(services.settings)).host} now uses another address, and this one gets no more mail.`,
+      "If that was not you, ask whoever runs your estate's server to move the account back.",
+    ],
+  }),
+};
+
+export function confirmEmail(ctx: UserContext, input: Received<typeof emailApi.confirm>): Promise<OwnEmail> {
+  const { userId } = ctx;
+  const { email } = input;
+  return withMailedCode(ctx, { ...input, purpose: 'confirm', holder: userId, caller: userId }, async (tx) => {
+    await lockSession(tx);
+    const { email: old } = await describeEmail(tx);
+    const owner = await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+    if (owner && owner.id !== userId) throw new Refusal('email_taken');
+    await tx.db.updateTable('users').set({ email }).where('id', '=', userId).execute();
+    if (old && old !== email) await queueMail(tx, addressChangedMail, [{ payload: { email: old }, userId }]);
+    emitToUsers(tx, [userId], 'changed', { topic: 'me' });
+    return describeEmail(tx);
+  });
+}
+
+export function removeEmail(ctx: UserContext): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const { email, canRemove } = await describeEmail(tx);
+    if (email && !canRemove) throw new Refusal('email_needed');
+    await tx.db.updateTable('users').set({ email: null }).where('id', '=', tx.userId).execute();
+    emitToUsers(tx, [tx.userId], 'changed', { topic: 'me' });
+  });
+}
+
+/** The address itself goes last, with the rest of the user's row, since other features need it meanwhile. */
+export async function eraseMailedCodes({ db }: Tx, userId: string): Promise<void> {
+  const { email } = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  await db
+    .deleteFrom('mailedCodes')
+    .where((eb) => eb('askerHash', '=', hashSecret(userId)).or('addressHash', '=', hashSecret(email ?? '')))
+    .execute();
+}

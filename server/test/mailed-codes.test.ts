@@ -1,0 +1,316 @@
+import { DAY, HOUR, limits, MINUTE, rates } from '@estate/contract';
+import { describe, expect, test } from 'vitest';
+import { issueSetupCode } from '../src/features/memberships/setup-codes';
+import { runEstate } from './support/command';
+import { startMailServer } from './support/mail-server';
+import { startQuirkyProvider } from './support/quirky-provider';
+import { client, ESTATE } from './support/residents';
+import { afterThisFile, refusal, scratchStorage, startServer, statusCounts } from './support/server';
+
+const WRONG = refusal(401, 'mailed_code_wrong');
+const box = await startMailServer();
+afterThisFile(box.close);
+
+let made = 0;
+const newAddress = () => `person${++made}@example.org`;
+const other = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+const times = (count, work) => Promise.all(Array.from({ length: count }, (_, at) => work(at)));
+
+async function serveWithMail({ env, ...options } = {}) {
+  const server = await startServer({
+    mode: 'real',
+    env: { ...box.env, TRUST_PROXY: 'loopback', ...env },
+    ...options,
+  });
+
+  /** Someone who is signed out, on the network with this number. */
+  function caller(network = 1) {
+    const anyone = client(server.url);
+    anyone.headers['x-forwarded-for'] = `10.0.0.${network}`;
+    return anyone;
+  }
+
+  async function codeAt(email) {
+    await server.services.outbox.sendDue();
+    return /^\d+/.exec(box.to(email).findLast(({ subject }) => /^\d/.test(subject))?.subject)?.[0];
+  }
+
+  async function ask(email, { network, attempt } = {}) {
+    expect((await caller(network).try.post('/auth/email', { email, attempt })).status).toBe(204);
+    return codeAt(email);
+  }
+
+  const redeem = (email, code, { network, attempt } = {}) =>
+    caller(network).try.post('/auth/email/session', { email, code, attempt });
+
+  async function signIn(email = newAddress(), from = {}) {
+    const { token, user } = (await redeem(email, await ask(email, from), from)).body;
+    return { ...client(server.url, token), id: user.id, email };
+  }
+
+  async function confirm(person, email) {
+    await person.post('/me/email/code', { email });
+    return person.try.put('/me/email', { email, code: await codeAt(email) });
+  }
+
+  async function foundEstate() {
+    const admin = await signIn();
+    const setupCode = await issueSetupCode(server.services.engine.db, server.now());
+    const { joinCode: code } = await admin.post('/estates', { ...ESTATE, setupCode });
+    const [{ id: buildingId }] = (await admin.get(`/join/${code}`)).buildings;
+    async function add(email) {
+      const person = await signIn(email);
+      const { id } = await person.post('/join', { code, buildingId, displayName: `Ola ${made}`, unit: '2' });
+      await admin.post('/admin/memberships/approve', { ids: [id] });
+      return { ...person, membershipId: id };
+    }
+    return { admin, add };
+  }
+
+  return { server, caller, codeAt, ask, redeem, signIn, confirm, foundEstate };
+}
+
+describe('with mail and no provider', async () => {
+  const { server, caller, codeAt, ask, redeem, signIn, confirm, foundEstate } = await serveWithMail();
+
+  test('a code signs in, whatever the case and spaces, and no ID token does', async () => {
+    expect(await caller().get('/auth/options')).toEqual({ mode: 'real', emailSignIn: true });
+    const ola = await signIn('ola@example.org');
+    await caller().post('/auth/email', { email: ' Ola@Example. ORG\u200b', language: 'pl' });
+    const code = await codeAt('ola@example.org');
+    expect(code).toMatch(/^\d{6}$/);
+    const { body } = await redeem('OLA@example.org ', ` ${code.slice(0, 3)} ${code.slice(3)}\n`);
+    expect(body.user).toEqual({ id: ola.id, displayName: '', photoUrl: null });
+    expect(await caller().try.post('/auth/session', { idToken: 'sample-admin' })).toEqual(
+      refusal(401, 'sign_in_failed'),
+    );
+  });
+
+  test.each(['ola', 'ola@example', 'a@example.org,b@example.org', 'Ola <a@example.org>'])(
+    '%s is no address',
+    async (email) => {
+      expect((await caller().try.post('/auth/email', { email })).body.fields).toHaveProperty('email');
+    },
+  );
+
+  test('neither a code nor the address of someone who never signs in is kept', async () => {
+    const email = newAddress();
+    const code = await ask(email);
+    const stored = JSON.stringify(await server.dump());
+    expect(stored).not.toMatch(new RegExp(`\\b${code}\\b`));
+    expect(stored).not.toContain(email);
+  });
+
+  test('a code lasts ten minutes', async () => {
+    const [early, late] = [newAddress(), newAddress()];
+    const codes = [await ask(early), await ask(late)];
+    await server.moveClock(10 * MINUTE - 1);
+    expect((await redeem(early, codes[0])).status).toBe(200);
+    await server.moveClock(1);
+    expect(await redeem(late, codes[1])).toEqual(WRONG);
+  });
+
+  test('a code works once, and only for its address', async () => {
+    const email = newAddress();
+    const code = await ask(email);
+    expect(await redeem(newAddress(), code)).toEqual(WRONG);
+    expect(statusCounts(await times(4, () => redeem(email, code)))).toEqual({ 200: 1, 401: 3 });
+  });
+
+  test.each([
+    [4, 200],
+    [5, 401],
+    [30, 401],
+  ])('after %i wrong tries at once, the right code gets %i', async (tries, status) => {
+    const email = newAddress();
+    const code = await ask(email);
+    await times(tries, () => redeem(email, other(code)));
+    expect(Math.max(...(await server.dump()).mailedCodes.map((row) => row.tries))).toBeLessThanOrEqual(5);
+    expect((await redeem(email, code)).status).toBe(status);
+  });
+
+  test("a stranger can neither use nor kill the app's code, and a slow first mail still works", async () => {
+    const [email, app] = [newAddress(), { attempt: 'a secret of this phone' }];
+    const [first, second] = [await ask(email, app), await ask(email, app)];
+    await ask(email);
+    await times(10, () => redeem(email, other(first)));
+    expect(await redeem(email, first)).toEqual(WRONG);
+    expect((await redeem(email, first, app)).status).toBe(200);
+    expect(await redeem(email, second, app)).toEqual(WRONG);
+  });
+
+  test('an address is changed by confirming the new one, and the old one is told', async () => {
+    const [ola, email] = [await signIn(), newAddress()];
+    await ola.post('/me/email/code', { email });
+    expect(await redeem(email, await codeAt(email))).toEqual(WRONG);
+    expect((await confirm(ola, email)).body).toEqual({ email, mail: 'on', signsIn: true, canRemove: false });
+    expect((await signIn(email)).id).toBe(ola.id);
+    expect(box.to(ola.email).at(-1).subject).toBe('Your account has a new e-mail address');
+    expect((await signIn(ola.email)).id).not.toBe(ola.id);
+    expect(await ola.try.delete('/me/email')).toEqual(refusal(409, 'email_needed'));
+  });
+
+  test('an address belongs to one account, also when two confirm it at once', async () => {
+    const [people, email] = [[await signIn(), await signIn()], newAddress()];
+    const codes = [];
+    for (const person of people)
+      codes.push(await person.post('/me/email/code', { email }).then(() => codeAt(email)));
+    const replies = await times(2, (at) => people[at].try.put('/me/email', { email, code: codes[at] }));
+    expect(replies.map(({ body }) => body.code ?? body.email).sort()).toEqual(['email_taken', email]);
+  });
+
+  test('no admin sees an address, and deleting the account erases it but gives no second vote', async () => {
+    const { admin, add } = await foundEstate();
+    const ola = await add();
+    const lists = ['/members', `/members/${ola.id}`, '/admin/memberships?status=active'];
+    expect(JSON.stringify(await times(3, (at) => admin.get(lists[at])))).not.toContain(ola.email);
+
+    const vote = await admin.post('/admin/votes', {
+      title: 'The board',
+      kind: 'election',
+      options: ['Jan', 'Eva'],
+      maxChoices: 1,
+      closesAt: new Date(server.now() + DAY).toISOString(),
+    });
+    const ballot = { optionIds: [vote.options[0].id] };
+    await ola.post(`/votes/${vote.id}/ballot`, ballot);
+    await ola.delete('/me');
+    expect(JSON.stringify(await server.dump())).not.toContain(ola.email);
+    expect((await (await add(ola.email)).try.post(`/votes/${vote.id}/ballot`, ballot)).status).toBe(409);
+  });
+});
+
+describe('allowances', async () => {
+  const { server, caller, ask, redeem, signIn, foundEstate } = await serveWithMail({
+    env: { RATE_LIMITS: 'on' },
+  });
+  const estate = await foundEstate();
+  const unused = async () => (await server.dump()).mailedCodes.length;
+  const flood = (count, emailOf, networkOf) =>
+    times(count, (at) => caller(networkOf(at)).try.post('/auth/email', { email: emailOf(at) }));
+
+  test("one caller's flood gets five codes, and leaves the owner theirs", async () => {
+    const email = newAddress();
+    expect(
+      statusCounts(
+        await flood(
+          12,
+          () => email,
+          () => 2,
+        ),
+      ),
+    ).toEqual({ 204: 12 });
+    await server.services.outbox.sendDue();
+    expect(box.to(email)).toHaveLength(limits.codesPerAskerHourly);
+    expect((await signIn(email, { network: 3 })).id).toBeDefined();
+  });
+
+  test('a flood from many networks ends in a long code, which no guess kills', async () => {
+    const ola = await estate.add();
+    expect(
+      statusCounts(
+        await flood(
+          30,
+          () => ola.email,
+          (at) => 10 + at,
+        ),
+      ),
+    ).toEqual({ 204: 30 });
+    const app = { network: 4, attempt: 'a secret of this phone' };
+    const code = await ask(ola.email, app);
+    expect(code).toMatch(/^\d{12}$/);
+    expect(box.to(ola.email).filter(({ subject }) => /^\d/.test(subject))).toHaveLength(
+      1 + limits.codesPerAddressDaily + 1,
+    );
+    await times(10, () => redeem(ola.email, '000000000000', { network: 10 }));
+    expect((await redeem(ola.email, code, app)).body.user.id).toBe(ola.id);
+  });
+
+  test('mail to strangers is bounded for each caller and in all, and members still get theirs', async () => {
+    const ola = await estate.add();
+    await server.moveClock(HOUR);
+    const before = await unused();
+    await flood(35, newAddress, () => 5);
+    expect((await unused()) - before).toBe(limits.strangerCodesPerAskerHourly);
+    expect(statusCounts(await flood(80, newAddress, (at) => 50 + at))).toEqual({ 204: 80 });
+    expect((await unused()) - before).toBe(limits.strangerCodesHourly);
+    expect((await signIn(ola.email, { network: 5 })).id).toBe(ola.id);
+  }, 60_000);
+
+  test("a caller's wrong guesses are bounded across addresses", async () => {
+    const { count } = rates.mailedCodeGuess;
+    const replies = await times(count + 2, () => redeem(newAddress(), '123456', { network: 6 }));
+    expect(statusCounts(replies)).toEqual({ 401: count, 429: 2 });
+  });
+
+  test('an account that leaves its codes unused is told to wait', async () => {
+    const replies = await times(6, () => estate.admin.try.post('/me/email/code', { email: newAddress() }));
+    expect(statusCounts(replies)).toEqual({ 204: 5, 429: 1 });
+  });
+});
+
+describe('beside a provider', async () => {
+  const provider = await startQuirkyProvider();
+  afterThisFile(provider.close);
+  const now = new Date().toISOString();
+
+  async function signInAtProvider({ server, caller }) {
+    const grant = { platform: 'web', code: 'any', codeVerifier: 'v'.repeat(43), redirectUri: server.url };
+    return server.signIn('Ola', (await caller().post('/auth/exchange', grant)).idToken);
+  }
+
+  test('an address gets mail and opens no way in', async () => {
+    const site = await serveWithMail({ env: provider.env, now });
+    const [ola, email] = [await signInAtProvider(site), newAddress()];
+    expect((await site.confirm(ola, email)).body).toMatchObject({ signsIn: false, canRemove: true });
+    const off = refusal(403, 'email_sign_in_off');
+    expect([
+      await site.caller().try.post('/auth/email', { email }),
+      await site.redeem(email, '123456'),
+    ]).toEqual([off, off]);
+    await ola.delete('/me/email');
+    expect((await ola.get('/me/email')).email).toBeNull();
+  });
+
+  test('with EMAIL_SIGN_IN=on both ways open one account', async () => {
+    const site = await serveWithMail({ env: { ...provider.env, EMAIL_SIGN_IN: 'on' }, now });
+    const [ola, email] = [await signInAtProvider(site), newAddress()];
+    await site.confirm(ola, email);
+    expect((await site.signIn(email)).id).toBe(ola.id);
+  });
+
+  test('codes are still offered while the provider is down', async () => {
+    const gone = await startQuirkyProvider();
+    gone.close();
+    const { caller } = await serveWithMail({ env: { ...gone.env, EMAIL_SIGN_IN: 'on' } });
+    expect(await caller().get('/auth/options')).toEqual({
+      mode: 'real',
+      emailSignIn: true,
+      providerIsDown: true,
+    });
+  });
+
+  test('settings that leave no sure way in stop the start', async () => {
+    await expect(serveWithMail({ env: { OIDC_ISSUER: provider.env.OIDC_ISSUER } })).rejects.toThrow(
+      'OIDC_CLIENT_ID',
+    );
+    await expect(startServer({ env: { EMAIL_SIGN_IN: 'on' } })).rejects.toThrow('needs SMTP_URL');
+  });
+});
+
+test('the operator moves an account whose mailbox is lost', async () => {
+  const storage = await scratchStorage();
+  const { signIn, foundEstate } = await serveWithMail({ storage });
+  const { admin, add } = await foundEstate();
+  const ola = await add();
+  const move = (address) => runEstate(['move-account', ola.membershipId, address], storage).exited;
+
+  expect(await move(admin.email)).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('Another account'),
+  });
+  expect((await move('Found@Example.org')).code).toBe(0);
+  expect((await ola.try.get('/me')).status).toBe(401);
+  expect((await signIn('found@example.org')).id).toBe(ola.id);
+  expect((await signIn(ola.email)).id).not.toBe(ola.id);
+});
