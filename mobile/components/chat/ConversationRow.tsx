@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { titleOf, formatPreview, formatSubject } from '@/lib/chat/format';
 import { useOutbox } from '@/lib/stores/outbox.store';
@@ -12,6 +13,7 @@ import { formatAge } from '@/lib/time/format';
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { user } = useResident();
   const { id, partner, lastMessage, unreadCount: count } = conversation;
   const failed = useOutbox(({ unsent, sending }) =>

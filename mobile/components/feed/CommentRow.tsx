@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { formatWrittenAt } from '@/lib/feed/format';
@@ -28,6 +29,7 @@ interface CommentRowProps {
 
 export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRowProps): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const styles = useStyles(sheets);
   const { user, isAdmin } = useResident();
   const remove = useCommentWrite(commentApi.remove);
