@@ -48,6 +48,29 @@ describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
     expect((await fetchPhoto(jan, photos[0].url)).status).toBe(200);
   });
 
+  test("asking who reads a chat passes no one's token or address through the database", async () => {
+    const passed = [];
+    database.on('notification', ({ payload }) => passed.push(payload));
+    await database.query('listen "socket.io#/"');
+    const people = await Promise.all(Array.from({ length: 20 }, (_, at) => estate.add(`Reader ${at}`)));
+    const memberIds = people.map(({ id }) => id);
+    const { id: conversationId } = await estate.admin.post('/conversations', { name: 'Many', memberIds });
+    for (const person of people) await person.put('/devices', { pushToken: person.id, platform: 'ios' });
+    const [away, ...readers] = await Promise.all(people.map((person) => listenAs(onOther(person))));
+    for (const reader of readers) await reader.emitWithAck('join', { conversationId });
+
+    await estate.admin.post(`/conversations/${conversationId}/messages`, { body: 'Hello' });
+    await eventually(() => away.heard('push')).toHaveLength(1);
+    for (const reader of readers) await reader.emitWithAck('leave', { conversationId });
+    expect(readers.flatMap((reader) => reader.heard('push'))).toEqual([]);
+
+    const { rows } = await database.query('select payload from socket_io_attachments');
+    const everything = [...passed, ...rows.map(({ payload }) => payload)].join();
+    expect(everything).toContain(`watching:${conversationId}`);
+    for (const secret of [...people.map(({ token }) => token), '127.0.0.1'])
+      expect(everything).not.toContain(secret);
+  });
+
   test('a race for one spot has one winner', async () => {
     const hours = { from: `${dateIn(3)}T08:00`, to: `${dateIn(3)}T18:00` };
     const owner = await estate.add('Owner');

@@ -1,12 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { limits, type ChangeEvent, type ServerEvents } from '@estate/contract';
 import { Server } from 'socket.io';
+import type { EstateView } from '../access/directory';
 import { afterCommit, type Context, type EstateContext } from '../context';
 
 export const rooms = {
   session: (sessionId: string): string => `session:${sessionId}`,
   user: (userId: string): string => `user:${userId}`,
-  /** Hears only ids and counts. Anything private goes to its recipients' own rooms. */
+  /** Hears only what every member may see. Anything private goes to its recipients' own rooms. */
   estate: (estateId: string): string => `estate:${estateId}`,
   /** Those with this chat on screen. */
   watching: (conversationId: string): string => `watching:${conversationId}`,
@@ -27,9 +28,12 @@ export class Realtime {
     this.io.on('relay', (to: string[], name: string, payload: unknown) =>
       this.io.local.to(to).emit(name, payload),
     );
+    this.io.on('usersIn', (room: string, answer: (userIds: string[]) => void) =>
+      answer(this.localUsersIn(room)),
+    );
   }
 
-  /** The adapter would hold each event until the database had taken it, and so reorder them for this process's own sockets too. */
+  /** This process's own sockets are told directly, since the adapter waits for the database and so reorders events. */
   emit<Name extends keyof ServerEvents>(to: string[], name: Name, payload: ServerEvents[Name]): void {
     // To Socket.IO, no rooms means everyone.
     if (to.length === 0) return;
@@ -43,13 +47,24 @@ export class Realtime {
     if (this.hasPeers) this.io.in(from)[move](room);
   }
 
-  /** The users with a socket in this room, on any process. If one has died and cannot answer, on this one. */
+  /**
+   * The users with a socket in this room, on every process that answers. Only their ids travel:
+   * `fetchSockets` would send each handshake, with its token and address, through the database.
+   */
   async usersIn(room: string): Promise<string[]> {
-    const sockets = await this.io
-      .in(room)
-      .fetchSockets()
-      .catch(() => this.io.local.in(room).fetchSockets());
-    return sockets.map((socket) => (socket.data as { userId: string }).userId);
+    const here = this.localUsersIn(room);
+    if (!this.hasPeers) return here;
+    const elsewhere = await new Promise<string[][]>((resolve) =>
+      this.io.serverSideEmit('usersIn', room, (_timeout: Error | null, answers: string[][]) =>
+        resolve(answers),
+      ),
+    );
+    return here.concat(...elsewhere);
+  }
+
+  private localUsersIn(room: string): string[] {
+    const { adapter, sockets } = this.io.sockets;
+    return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id)?.data.userId ?? []);
   }
 }
 
@@ -78,9 +93,12 @@ const SPREAD_PER_MEMBER = 10;
 const LONGEST_SPREAD = 10_000;
 const MOST_AT_ONCE = 20;
 
+/** The milliseconds over which the estate's apps spread a fetch that all of them make. */
+export function spreadOf({ members }: EstateView): number {
+  return members.length > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, members.length * SPREAD_PER_MEMBER) : 0;
+}
+
 /** Tells the whole estate what to fetch again. The more members it has, the longer their apps take turns. */
 export function emitChangeToEstate(ctx: EstateContext, change: Omit<ChangeEvent, 'spread'>): void {
-  const { length } = ctx.estate.members;
-  const spread = length > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, length * SPREAD_PER_MEMBER) : undefined;
-  emitToEstate(ctx, 'changed', { ...change, spread });
+  emitToEstate(ctx, 'changed', { ...change, spread: spreadOf(ctx.estate) || undefined });
 }
