@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { messageInput, type Message } from './api/chat';
 import type { Push } from './api/notifications';
+import type { Member, Person } from './api/people';
 import type { PostCounts } from './api/posts';
 import type { EndpointPath, Topic } from './endpoints';
 import { clientId, id } from './fields';
@@ -37,12 +38,23 @@ export interface ChangeEvent {
   spread?: number;
 }
 
-/** Hints that may be lost or reordered. A client refetches what it may have missed when it connects. */
+export interface PeopleEvent {
+  /** How these people appear from now on, wherever a reply names them. */
+  changed: Person[];
+  /** New members, who belong in everyone's lists. */
+  joined: Member[];
+}
+
+/** Events may be lost or reordered. A client checks what it may have missed when it connects. */
 export interface ServerEvents {
+  /** Catch up after `wait`, and fetch what a `post` event concerns within `spread`. Both are milliseconds. */
+  welcome: { wait: number; spread: number };
   changed: ChangeEvent;
   post: PostEvent;
+  people: PeopleEvent;
   'message:new': Message;
-  'conversation:update': { conversationId: string; unreadCount: number };
+  /** `lastSeq` is the latest message that the count takes in. */
+  'conversation:update': { conversationId: string; unreadCount: number; lastSeq: number };
   /** Sent by the local push sender only. */
   push: Push;
 }

@@ -10,8 +10,9 @@ import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
 
+/** With each conversation's own count, events keep the total current without a request. */
 export function useUnreadMessages(): number {
-  return useResource(chatApi.unread, {}).data?.count ?? 0;
+  return useResource(chatApi.unread, { each: true }).data?.count ?? 0;
 }
 
 /** Chats with an unsent message come first, also those that the loaded pages lack, such as one just started. */

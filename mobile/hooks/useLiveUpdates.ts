@@ -1,63 +1,52 @@
-import { accountApi, chatApi } from '@estate/contract';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { keyOf, queryClient, refresh } from '@/lib/api/query-client';
-import { followChange } from '@/lib/api/refresh-soon';
+import { request } from '@/lib/api/http';
+import { cache } from '@/lib/api/query-client';
 import { keepSocketOpen, onServerEvent, reconnectNow } from '@/lib/api/socket';
 import { receiveMessage } from '@/lib/chat/transcript';
 import { watchNetwork } from '@/lib/device/network';
-import { followPostEvent } from '@/lib/feed/post-cache';
 import { isReacting } from '@/lib/feed/reactions';
+import { followServer, probeUntilAnswered } from '@/lib/live/follow-server';
+import { afterRealTime } from '@/lib/live/live-app';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 
-const PROBE_INTERVAL = 3000;
-
-const refreshEverything = (): void => void queryClient.invalidateQueries();
+/** Calls the handler when the network is back, or the server answers again. */
+function onReturn(handler: () => void): () => void {
+  return useConnection.subscribe((now, before) => {
+    if ((isOffline(before) && !isOffline(now)) || (now.hasNetwork && !before.hasNetwork)) handler();
+  });
+}
 
 function watchDevice(): (() => void)[] {
   const foreground = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') reconnectNow();
   });
-  return [
-    () => foreground.remove(),
-    watchNetwork((hasNetwork) => useConnection.setState({ hasNetwork })),
-    useConnection.subscribe((now, before) => {
-      const isBack = isOffline(before) && !isOffline(now);
-      if (isBack || (now.hasNetwork && !before.hasNetwork)) {
-        reconnectNow();
-        refreshEverything();
-      }
-    }),
-  ];
+  return [() => foreground.remove(), watchNetwork((hasNetwork) => useConnection.setState({ hasNetwork }))];
 }
 
 function watchServer(): (() => void)[] {
+  const { resume, stop } = followServer({
+    cache,
+    request,
+    after: afterRealTime,
+    onEvent: onServerEvent,
+    isReacting,
+  });
   return [
-    // Events are hints, and those sent before the socket opened are lost.
-    onServerEvent('connect', refreshEverything),
-    onServerEvent('changed', followChange),
-    onServerEvent('post', (event) => followPostEvent(event, isReacting)),
-    onServerEvent('message:new', (message) => {
-      receiveMessage(message);
-      if (message.system) void refresh(chatApi.get);
-    }),
-    onServerEvent('conversation:update', () =>
-      [chatApi.list, chatApi.unread].forEach((endpoint) => void refresh(endpoint)),
-    ),
+    stop,
+    onReturn(reconnectNow),
+    onReturn(resume),
+    onServerEvent('message:new', receiveMessage),
     keepSocketOpen(),
   ];
 }
 
-/** One lost request marks the server as silent, and a quiet screen makes no other that would clear the mark. */
-function probeUntilAnswered(): () => void {
-  const timer = setInterval(
-    () => void queryClient.refetchQueries({ queryKey: keyOf(accountApi.me) }, { cancelRefetch: false }),
-    PROBE_INTERVAL,
-  );
-  return () => clearInterval(timer);
+/** With no session there is no socket, and only the sign-in options to fetch. */
+function watchSignedOut(): (() => void)[] {
+  return [onReturn(() => void cache.client.invalidateQueries())];
 }
 
 function stopAll(stops: (() => void)[]): () => void {
@@ -68,7 +57,7 @@ function stopAll(stops: (() => void)[]): () => void {
 export function useLiveUpdates(): void {
   const token = useSession(({ session }) => session?.token);
   const isServerSilent = useConnection(({ hasNetwork, serverAnswers }) => hasNetwork && !serverAnswers);
-  useEffect(() => (isServerSilent ? probeUntilAnswered() : undefined), [isServerSilent]);
+  useEffect(() => (isServerSilent ? probeUntilAnswered(cache) : undefined), [isServerSilent]);
   useEffect(() => stopAll(watchDevice()), []);
-  useEffect(() => (token ? stopAll(watchServer()) : undefined), [token]);
+  useEffect(() => stopAll(token ? watchServer() : watchSignedOut()), [token]);
 }

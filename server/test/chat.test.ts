@@ -34,6 +34,7 @@ test('a message arrives live, numbered, and once however often it is sent', asyn
   expect((await receiver.heard('conversation:update')).at(-1)).toEqual({
     conversationId: chat.id,
     unreadCount: 2,
+    lastSeq: 2,
   });
 });
 

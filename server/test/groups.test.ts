@@ -23,7 +23,9 @@ test("a new group is in each member's list at once, and a repeat creates nothing
   const input = { name: 'Chess', memberIds: [jana.id], clientId: 'once' };
   const [first, second] = await Promise.all([1, 2].map(() => anna.post('/conversations', input)));
   expect(second.id).toBe(first.id);
-  expect(await socket.heard('conversation:update')).toEqual([{ conversationId: first.id, unreadCount: 0 }]);
+  expect(await socket.heard('conversation:update')).toEqual([
+    { conversationId: first.id, unreadCount: 0, lastSeq: 0 },
+  ]);
   expect((await jana.get('/conversations')).items).toMatchObject([{ kind: 'group', name: 'Chess' }]);
   expect(await ola.get(path)).toMatchObject({ name: 'Garden club', partner: null, creatorId: anna.id });
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
-import { clientId, distinct, id, line, pageOf, paging, paragraph, time } from '../fields';
+import { clientId, distinct, id, line, pageOf, paging, paragraph, queryFlag, time } from '../fields';
 import { limits } from '../limits';
 import { personSchema } from './people';
 
@@ -74,8 +74,12 @@ export const chatApi = {
     output: pageOf(conversationSchema),
   }),
   unread: endpoint('GET /conversations/unread', 'member', {
-    summary: 'Unread messages in all conversations',
-    output: z.object({ count: z.int() }),
+    summary: 'Unread messages in all conversations, and with `each` in every one that has some',
+    input: z.object({ each: queryFlag.optional() }),
+    output: z.object({
+      count: z.int(),
+      each: z.array(z.object({ conversationId: id, unreadCount: z.int() })).optional(),
+    }),
   }),
   open: endpoint('POST /conversations', 'member', {
     summary: 'Find or start a direct chat, or with a `name` start a group',

@@ -1,15 +1,10 @@
-import { topicOf, type Endpoint, type Page, type Topic } from '@estate/contract';
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { ReplyCache } from './cache';
 import { ApiFailure, hasCode } from './http';
 
-export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>;
+export { keyOf, type Pages } from './cache';
 
-/** With no input, it matches every cached reply of the endpoint. */
-export function keyOf(endpoint: Endpoint, input?: object, shape: 'one' | 'pages' = 'one'): unknown[] {
-  return input ? [topicOf(endpoint), endpoint.path, shape, input] : [topicOf(endpoint), endpoint.path];
-}
-
-export const queryClient = new QueryClient({
+export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     // The caller's standing has changed, and the root navigator follows it.
     onError(error) {
@@ -31,33 +26,5 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches a topic, or one endpoint, where it is on screen, and marks the rest stale. */
-export function refresh(what: Topic | Endpoint): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: typeof what === 'string' ? [what] : keyOf(what) });
-}
-
-/** Rewrites the items of every cached list of an endpoint. Items returned as they are keep their identity. */
-export function editLists<Item>(endpoint: Endpoint, edit: (items: Item[]) => Item[]): void {
-  editCached<Pages<Item>>([...keyOf(endpoint), 'pages'], (data) => ({
-    ...data,
-    pages: data.pages.map((page) => ({ ...page, items: edit(page.items) })),
-  }));
-}
-
-/** Unlike `setQueryData`, it leaves what was stale stale, since the edit says nothing about the rest. */
-export function editCached<Data>(queryKey: unknown[], edit: (data: Data) => Data): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const { data, dataUpdatedAt, isInvalidated } = query.state;
-    if (data === undefined) continue;
-    queryClient.setQueryData(query.queryKey, edit(data as Data), { updatedAt: dataUpdatedAt });
-    if (isInvalidated) query.invalidate();
-  }
-}
-
-/** An item from any cached list of an endpoint, so that its screen opens at once, and offline. */
-export function findListed<Item extends { id: string }>(endpoint: Endpoint, id: string): Item | undefined {
-  return queryClient
-    .getQueriesData<Pages<Item>>({ queryKey: [...keyOf(endpoint), 'pages'] })
-    .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
-    .find((item) => item.id === id);
-}
+export const cache: ReplyCache = new ReplyCache(queryClient);
+export const { refresh, editLists, editCached, findListed } = cache;

@@ -4,27 +4,21 @@ import type {
   ClientEventName,
   ClientEventReplies,
   ErrorBody,
-  ServerEvents,
 } from '@estate/contract';
 import { Manager } from 'socket.io-client';
 import type { z } from 'zod';
+import { SOCKET_OPTIONS, type SocketEvents } from '@/lib/live/live-app';
 import { noteServerAnswer } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 import { ApiFailure, failureOf } from './http';
 import { serverUrl } from './server-address';
 
-const ACK_TIMEOUT = 10_000;
+const ACK_TIMEOUT = 5000;
 const RETRY_AFTER_REFUSAL = 3000;
 
 const currentToken = (): string | undefined => useSession.getState().session?.token;
 
-const manager = new Manager({
-  autoConnect: false,
-  // With no polling, several server processes need no sticky sessions.
-  transports: ['websocket'],
-  reconnectionDelay: 500,
-  reconnectionDelayMax: 10_000,
-});
+const manager = new Manager({ ...SOCKET_OPTIONS, autoConnect: false });
 const socket = manager.socket('/', { auth: (send) => send({ token: currentToken() }) });
 
 let wanted = false;
@@ -60,26 +54,29 @@ export function keepSocketOpen(): () => void {
 
 export const isSocketOpen = (): boolean => socket.connected;
 
-type Heard = ServerEvents & { connect: undefined };
-
 /** Returns the function that stops listening. */
-export function onServerEvent<Name extends keyof Heard>(
+export function onServerEvent<Name extends keyof SocketEvents>(
   name: Name,
-  handler: (payload: Heard[Name]) => void,
+  handler: (payload: SocketEvents[Name]) => void,
 ): () => void {
   socket.on<string>(name, handler);
   return () => void socket.off<string>(name, handler);
 }
 
+/** Engine.IO takes 45 seconds to notice a dead socket, so a missed acknowledgement opens a new one. */
 export async function askServer<Name extends ClientEventName>(
   name: Name,
   input: z.input<(typeof clientEventInputs)[Name]>,
 ): Promise<ClientEventReplies[Name]> {
   if (!socket.connected) throw new ApiFailure('offline');
+  const askedOn = socket.id;
   const answer = (await socket
     .timeout(ACK_TIMEOUT)
     .emitWithAck<string>(name, input)
-    .catch(() => Promise.reject(new ApiFailure('offline')))) as Acknowledgement<Name>;
+    .catch(() => {
+      if (socket.id === askedOn) socket.disconnect().connect();
+      throw new ApiFailure('offline');
+    })) as Acknowledgement<Name>;
   if (!answer.ok) throw failureOf(answer.error, currentToken());
   return answer;
 }

@@ -1,4 +1,12 @@
-import type { Conversation, ConversationDetail, Message, Page } from '@estate/contract';
+import type {
+  chatApi,
+  Conversation,
+  ConversationDetail,
+  Message,
+  Page,
+  Received,
+  Reply,
+} from '@estate/contract';
 import type { EstateView } from '../../platform/access/directory';
 import type { EstateTx, MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
@@ -161,13 +169,18 @@ export async function listConversations(
   return { items: await describeConversations(ctx, items), nextCursor };
 }
 
-export async function countUnread({ db, userId, estate }: MemberContext): Promise<{ count: number }> {
-  const { count } = await db
+export async function countUnread(
+  { db, userId, estate }: MemberContext,
+  { each }: Received<typeof chatApi.unread>,
+): Promise<Reply<typeof chatApi.unread>> {
+  const rows = await db
     .selectFrom('participants')
     .innerJoin('conversations', 'conversations.id', 'participants.conversationId')
-    .select((eb) => eb.fn.sum<number | null>('unreadCount').as('count'))
+    .select(['conversationId', 'unreadCount'])
     .where('userId', '=', userId)
     .where('estateId', '=', estate.id)
-    .executeTakeFirstOrThrow();
-  return { count: count ?? 0 };
+    .where('unreadCount', '>', 0)
+    .orderBy('conversationId')
+    .execute();
+  return { count: rows.reduce((sum, { unreadCount }) => sum + unreadCount, 0), ...(each && { each: rows }) };
 }

@@ -52,7 +52,8 @@ export function emitToReaders(
   const idsOf = (some: Reader[]): string[] => some.map(({ userId }) => userId).filter(tx.estate.isActive);
   const toldIds = idsOf(readers);
   for (const message of messages) emitToUsers(tx, toldIds, 'message:new', message);
+  const lastSeq = messages.at(-1)?.seq ?? 0;
   for (const [unreadCount, alike] of groupBy(readers, (reader) => reader.unreadCount))
-    emitToUsers(tx, idsOf(alike), 'conversation:update', { conversationId, unreadCount });
+    emitToUsers(tx, idsOf(alike), 'conversation:update', { conversationId, unreadCount, lastSeq });
   return toldIds;
 }

@@ -53,6 +53,10 @@ export function markRead(
       .where('conversationId', '=', id)
       .where('userId', '=', tx.userId)
       .execute();
-    emitToUsers(tx, [tx.userId], 'conversation:update', { conversationId: id, unreadCount });
+    emitToUsers(tx, [tx.userId], 'conversation:update', {
+      conversationId: id,
+      unreadCount,
+      lastSeq: own.lastSeq,
+    });
   });
 }

@@ -1,6 +1,7 @@
 import { touchDirectory } from '../../platform/access/directory';
 import { afterCommit, type Context, type Tx, type UserTx } from '../../platform/context';
 import { rooms, emitToUsers } from '../../platform/realtime/realtime';
+import { emitPeopleChange } from './people-events';
 
 export async function adminIdsOf({ db }: Context, estateId: string): Promise<string[]> {
   const rows = await db
@@ -25,13 +26,14 @@ export async function emitToAdmins(tx: Tx, estateId: string): Promise<void> {
 export async function touchEveryDirectory(tx: UserTx): Promise<void> {
   const rows = await tx.db
     .selectFrom('memberships')
-    .select('estateId')
+    .select(['estateId', 'joinedAt'])
     .where('userId', '=', tx.userId)
     .orderBy('estateId')
     .execute();
-  for (const { estateId } of rows) {
+  for (const { estateId, joinedAt } of rows) {
     await touchDirectory(tx, estateId);
     await emitToAdmins(tx, estateId);
+    if (joinedAt !== null) emitPeopleChange(tx, estateId, [tx.userId], 'edited');
   }
 }
 
@@ -41,7 +43,7 @@ export async function emitMembershipChange(tx: Tx, estateId: string, userIds: st
   await emitToAdmins(tx, estateId);
 }
 
-/** Lets sockets that are already open start or stop hearing the estate. */
+/** Lets sockets that are already open start or stop hearing the estate, and tells it who has come or gone. */
 export function moveSockets(
   tx: Tx,
   estateId: string,
@@ -49,8 +51,8 @@ export function moveSockets(
   move: 'socketsJoin' | 'socketsLeave',
 ): void {
   if (userIds.length === 0) return;
-  afterCommit(tx, ({ services: { realtime } }) => {
-    realtime.move(userIds.map(rooms.user), move, rooms.estate(estateId));
-    realtime.emit([rooms.estate(estateId)], 'changed', { topic: 'members' });
-  });
+  afterCommit(tx, ({ services }) =>
+    services.realtime.move(userIds.map(rooms.user), move, rooms.estate(estateId)),
+  );
+  emitPeopleChange(tx, estateId, userIds, move === 'socketsJoin' ? 'joined' : 'left');
 }

@@ -3,10 +3,10 @@ import { touchDirectory } from '../../platform/access/directory';
 import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import { nextVersion } from '../../platform/preconditions';
-import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { emitMembershipChange, moveSockets } from './changes';
 import { endMembership, requireAnotherAdmin } from './departure';
 import { currentEstateOf, requireBuilding } from './joining';
+import { emitPeopleChange } from './people-events';
 import { getMember } from './roster';
 
 type Decide = typeof membershipApi.decide;
@@ -111,7 +111,8 @@ export function editMember(
     if (buildingId) await requireBuilding(tx, tx.estate.id, buildingId);
     await tx.db.updateTable('memberships').set({ buildingId, unit, version }).where('id', '=', id).execute();
     await emitMembershipChange(tx, tx.estate.id, [before.userId]);
-    if (buildingId && buildingId !== before.buildingId) emitChangeToEstate(tx, { topic: 'members' });
+    if (buildingId && buildingId !== before.buildingId)
+      emitPeopleChange(tx, tx.estate.id, [before.userId], 'edited');
     return getMember(tx, id);
   });
 }

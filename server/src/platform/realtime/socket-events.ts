@@ -4,6 +4,7 @@ import {
   type ClientEventName,
   type ClientEventReplies,
   type RateName,
+  type ServerEvents,
 } from '@estate/contract';
 import type { Socket } from 'socket.io';
 import type { z } from 'zod';
@@ -11,7 +12,8 @@ import { bearerToken, identify, isMember, requireMember } from '../access/sessio
 import { newContext, type MemberContext, type Services } from '../context';
 import { asRefusal, validate } from '../errors';
 import { logIfSlow } from '../log';
-import { rooms } from './realtime';
+import { rooms, spreadOf } from './realtime';
+import { Turns } from './turns';
 
 export interface SocketEvent<Name extends ClientEventName = ClientEventName> {
   name: Name;
@@ -81,6 +83,7 @@ export function serveSockets(services: Services): void {
     identify(newContext(services), tokenOf(socket)).then(
       (ctx) => {
         socket.data.userId = ctx.userId;
+        socket.data.spread = isMember(ctx) ? spreadOf(ctx.estate) : 0;
         socket.data.rooms = [
           rooms.user(ctx.userId),
           rooms.session(ctx.sessionId),
@@ -95,8 +98,14 @@ export function serveSockets(services: Services): void {
     );
   });
 
+  const turns = new Turns();
   io.on('connection', (socket) => {
     void socket.join(socket.data.rooms);
+    const { userId, spread } = socket.data;
+    socket.emit('welcome', {
+      wait: turns.waitFor(userId, performance.now()),
+      spread,
+    } satisfies ServerEvents['welcome']);
     // One socket's events are handled in the order sent, so its messages keep their order.
     let last: Promise<unknown> = Promise.resolve();
     const inTurn = <T>(work: () => Promise<T>): Promise<T> => (last = last.then(work)) as Promise<T>;

@@ -1,0 +1,43 @@
+import type { Endpoint, Reply, Sent, ServerEvents } from '@estate/contract';
+import type { ReplyCache } from '../api/cache';
+
+export type SocketEvents = ServerEvents & { connect: undefined; disconnect: string };
+
+/** Runs the work after so many milliseconds. Returns the function that cancels it. */
+export type After = (milliseconds: number, work: () => void) => () => void;
+
+export const afterRealTime: After = (milliseconds, work) => {
+  const timer = setTimeout(work, milliseconds);
+  return () => clearTimeout(timer);
+};
+
+export const SOCKET_OPTIONS = {
+  // With no polling, several server processes need no sticky sessions.
+  transports: ['websocket'],
+  reconnectionDelay: 500,
+  reconnectionDelayMax: 10_000,
+};
+
+/**
+ * All that this folder needs of an app. Nothing here imports the app's own client, its socket or React
+ * Native, so the tests and the benchmark can run hundreds of apps in one process.
+ */
+export interface AppParts {
+  cache: ReplyCache;
+  after: After;
+  request<E extends Endpoint>(endpoint: E, input: Sent<E>): Promise<Reply<E>>;
+  /** Returns the function that stops listening. */
+  onEvent<Name extends keyof SocketEvents>(
+    name: Name,
+    handler: (payload: SocketEvents[Name]) => void,
+  ): () => void;
+  /** Whether this post has a tap on its way, so that its counts must not jump back meanwhile. */
+  isReacting(postId: string): boolean;
+}
+
+export interface LiveApp extends AppParts {
+  /** Fetches again what is on screen under a key, at a random moment within `spread` milliseconds. */
+  refreshSoon(queryKey: unknown[], spread?: number): void;
+  /** The milliseconds over which the estate's apps spread a fetch that all of them make. */
+  spread: number;
+}
