@@ -7,11 +7,29 @@ import { useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { showFailure } from '@/lib/utils/toast';
 import { receiveMessage } from './transcript';
 
-/** While the socket waits out its backoff, HTTP may already work. */
+/** HTTP may work while the socket is dead or waits out its backoff. The client id keeps a repeat from being stored twice. */
 async function transmit({ conversationId, body, clientId }: UnsentMessage): Promise<Message> {
-  if (isSocketOpen() && useConnection.getState().hasNetwork)
-    return (await askServer('message:send', { conversationId, body, clientId })).message;
+  if (isSocketOpen() && useConnection.getState().hasNetwork) {
+    try {
+      return (await askServer('message:send', { conversationId, body, clientId })).message;
+    } catch (error) {
+      if (!hasCode(error, 'offline')) throw error;
+    }
+  }
   return request(chatApi.send, { id: conversationId, body, clientId });
+}
+
+let latest: Promise<Message> | undefined;
+
+/** Messages go one at a time, so that they keep their order by either route. Those behind one that is offline fail with it. */
+function transmitInTurn(message: UnsentMessage): Promise<Message> {
+  const turn = Promise.resolve(latest)
+    .catch((error: unknown) => hasCode(error, 'offline') && Promise.reject(error))
+    .then(() => transmit(message))
+    .finally(() => {
+      if (latest === turn) latest = undefined;
+    });
+  return (latest = turn);
 }
 
 /** A message that fails stays in the outbox until its writer retries or deletes it. */
@@ -19,7 +37,7 @@ export async function deliver(message: UnsentMessage): Promise<void> {
   const { clientId } = message;
   useOutbox.setState(({ sending }) => ({ sending: [...sending, clientId] }));
   try {
-    receiveMessage(await transmit(message));
+    receiveMessage(await transmitInTurn(message));
   } catch (error) {
     // Offline, the banner and the message's own Retry say it all.
     if (!hasCode(error, 'offline')) showFailure(error);
