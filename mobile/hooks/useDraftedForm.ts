@@ -13,7 +13,6 @@ import { ApiFailure, hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
 import { formatFailure, formatFieldProblem, formatIssue } from '@/lib/i18n/failures';
-import { photosHaveArrived } from '@/lib/photos/arrivals';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { dropDraft, saveDraft, useDrafts } from '@/lib/stores/drafts.store';
 
@@ -39,7 +38,7 @@ export interface DraftedForm<Values extends FieldValues, Output> extends UseForm
   submit(save: (output: Output, clientId: string) => Promise<unknown>): () => Promise<void>;
   /** Drops the draft, and goes back to the defaults. */
   startOver(): void;
-  /** A submit is under way, or waits for photos that were just chosen. */
+  /** A submit is under way. */
   busy: boolean;
   /** Why the last submit failed, in words. */
   failure: string | null;
@@ -128,7 +127,6 @@ export function useDraftedForm<Values extends FieldValues, Output>({
       if (submitting.current) return;
       submitting.current = true;
       setBusy(true);
-      await photosHaveArrived();
       await form.handleSubmit(
         (output) => attempt(() => save(output, clientId.current)),
         () => fail(t('common.checkFields')),

@@ -44,8 +44,6 @@ export const editor = {
   important: 'Mark as important',
   importantHint: 'Notifies everyone, and stays above the Feed for 7 days.',
   post: 'Post',
-  discard: 'Discard draft',
-  discardTitle: 'Discard this draft?',
 } as const;
 
 export const comments = {
