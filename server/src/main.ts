@@ -64,6 +64,9 @@ program
   );
 
 try {
+  // Some of the libraries load each other in a way that older versions of Node refuse with a stack trace.
+  if (!process.features.require_module)
+    throw new OperatorError(`Node ${process.versions.node} cannot run this; install the latest Node 22.`);
   await program.parseAsync();
 } catch (error) {
   const { message, code, syscall } = error as NodeJS.ErrnoException;

@@ -124,6 +124,10 @@ test('list and make-admin give an admin to an estate that has none, beside the r
 
 test.each([
   [{}, 'Set OIDC_ISSUER and OIDC_CLIENT_ID to your sign-in provider, or run the demo with --demo.'],
+  [
+    { NODE_OPTIONS: '--no-experimental-require-module' },
+    `Node ${process.versions.node} cannot run this; install the latest Node 22.`,
+  ],
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
   [
     { ...REAL, OIDC_ISSUER: 'http://login.example' },
