@@ -47,6 +47,9 @@ export const estateSchema = z.object({
   utcOffsetMinutes: z.int(),
   currency: z.string(),
   currencyDigits: z.int(),
+  currencySign: z.string(),
+  /** The other words that may stand beside a typed price. */
+  currencyNames: z.array(z.string()),
   lat: z.number(),
   lng: z.number(),
 });

@@ -1,10 +1,15 @@
 import { limits } from '../limits';
 import type { FieldProblem } from '../problems';
+import { dropInvisible } from './invisible';
+import { fold } from './text';
 
 export interface Currency {
   currency: string;
   /** Decimal places: 2 for euros, 0 for yen. */
   currencyDigits: number;
+  /** What else a typed price may call it. These come from the server. */
+  currencySign?: string;
+  currencyNames?: string[];
 }
 
 export function formatMoney(minor: number, { currency, currencyDigits }: Currency, locale = 'en'): string {
@@ -38,23 +43,43 @@ function splitDecimals(amount: string, digits: number): [whole: string, decimals
   return digits === 3 ? split : null;
 }
 
-/** Drops the currency's own code or sign from either end. Any other, or one among the digits, changes the meaning. */
-function withoutCurrency(typed: string, currency: string): string {
-  const sign = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
-    .format(0)
-    .replace(/[\d.]/g, '')
-    .trim();
-  // A sign of letters may end in a point, as in "kr. 15".
-  const name = `(${currency}|${sign.replace('$', '\\$$')}${/[a-z]$/i.test(sign) ? '\\.?' : ''})`;
-  return typed.replace(new RegExp(`^${name} ?| ?${name}$`, 'giu'), '');
+const escapeForPattern = (text: string): string => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+
+/** Drops the currency's own code, sign or name from either end. Any other, or one among the digits, changes the meaning. */
+function withoutCurrency(
+  typed: string,
+  { currency, currencySign = currency, currencyNames = [] }: Currency,
+): string {
+  const spellings = [currency, currencySign, ...currencyNames]
+    .map((name) => fold(dropInvisible(name)))
+    .sort((a, b) => b.length - a.length)
+    // A word may end in a point or be cut short by one, as in "kr. 15" and "Fr. 15".
+    .map((name) => (/^[a-z]+$/.test(name) ? `${name}\\.?|${name.slice(0, 2)}\\.` : escapeForPattern(name)));
+  const name = `(?:${spellings.join('|')})`;
+  return typed.replace(new RegExp(`^(?:${name} ?){1,3}|(?: ?${name}){1,3}$`, 'g'), '');
 }
 
-/** Reads a price in major units as an English reader writes it, or says why it cannot. */
+/** Full-width, Arabic and Persian digits become ASCII ones, and letters lose their case and accents. */
+function inAscii(typed: string): string {
+  return fold(dropInvisible(typed))
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
+    .replace(/[\s\u066c]+/g, ' ')
+    .trim();
+}
+
+const FREE = /^(free|for free|free of charge|gratis|za darmo|bezplatnie)[.!]?$/;
+const DASH_FOR_NO_CENTS = /[.,:] ?[-–—−]{1,2}$/;
+
+/** Reads a price in major units as people write it, or says why it cannot. */
 export function parsePrice(typed: string, money: Currency): { minor: number } | FieldProblem {
-  const { currency, currencyDigits } = money;
-  const amount = withoutCurrency(typed.replace(/\s+/g, ' ').trim(), currency).replace(/[.,]-$/, '');
-  if (!typed.trim()) return { problem: 'required' };
-  if (!/\d/.test(amount)) return { problem: 'bad_price' };
+  const { currencyDigits } = money;
+  const plain = inAscii(typed);
+  if (!plain) return { problem: 'required' };
+  if (FREE.test(plain)) return { minor: 0 };
+  const amount = withoutCurrency(plain, money).replace(DASH_FOR_NO_CENTS, '');
+  // Folding would make 152 of 15².
+  if (!/\d/.test(amount) || /\p{No}/u.test(typed)) return { problem: 'bad_price' };
 
   const parts = splitDecimals(amount, currencyDigits);
   if (!parts) return { problem: 'ambiguous_price' };

@@ -1,6 +1,7 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
 import { lockSession, isMember, requireMember } from '../../platform/access/sessions';
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
+import { currencyWords } from '../../platform/currency';
 import { nextVersion } from '../../platform/preconditions';
 import { rooms, emitChangeToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
@@ -18,6 +19,7 @@ function describeEstate({ estate, now }: MemberContext): Estate {
     utcOffsetMinutes: estate.zone.offsetAt(now),
     currency,
     currencyDigits,
+    ...currencyWords(currency),
     lat,
     lng,
   };
