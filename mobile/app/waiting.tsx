@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailPrompt } from '@/components/auth/EmailPrompt';
+import { NameInUse } from '@/components/join/NameInUse';
 import { OutsiderHeader } from '@/components/join/OutsiderHeader';
 import { ScreenFrame, ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { EmptyView } from '@/components/shared/EmptyView';
@@ -13,7 +14,8 @@ import { confirm } from '@/lib/utils/confirm';
 
 export default function WaitingRoute(): ReactNode {
   const { t } = useTranslation();
-  const { estateName: estate = '', buildingName, unit = '' } = useMe().data?.membership ?? {};
+  const me = useMe().data;
+  const { estateName: estate = '', buildingName, unit = '' } = me?.membership ?? {};
   const leave = useWrite(membershipApi.leave);
 
   async function cancel(): Promise<void> {
@@ -30,6 +32,7 @@ export default function WaitingRoute(): ReactNode {
           body={t('join.waitingBody', { estate, building: buildingName ?? '', unit })}
         />
         <EmailPrompt reason="approval" />
+        {me && <NameInUse displayName={me.user.displayName} />}
       </ScrollBody>
       <StickyBar>
         <ActionButton look="outlined" label={t('join.cancelRequest')} busy={leave.pending} onPress={cancel} />

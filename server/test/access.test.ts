@@ -54,6 +54,7 @@ test('only these routes are open to people outside an estate', () => {
     'user GET /join/:code',
     'user POST /join',
     'user DELETE /me/membership',
+    'user GET /me/namesake',
     'user POST /writes/settle',
   ]);
 });

@@ -32,12 +32,16 @@ export const peopleApi = {
     output: pageOf(memberSchema),
   }),
   everyone: endpoint('GET /members/all', 'member', {
-    summary: 'Every active member at once, for pickers that search on the device',
+    summary: 'Every active member whom the caller has not blocked, for pickers that search on the device',
     output: pageOf(memberSchema),
   }),
   card: endpoint('GET /members/:id', 'member', {
     summary: "A neighbour's card",
     output: personSchema.extend({ blocked: z.boolean() }),
+  }),
+  namesake: endpoint('GET /me/namesake', 'user', {
+    summary: "Whether a member of the estate that the caller is in, or asks to join, has the caller's name",
+    output: z.object({ nameInUse: z.boolean() }),
   }),
   blocked: endpoint('GET /blocks', 'member', {
     summary: 'The neighbours whom the caller has blocked',

@@ -4,11 +4,16 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { mapPage, slicePage, wholePage } from '../../platform/paging';
 import { blockedBy, setBlock } from './blocks';
+import { checkOwnName } from './namesakes';
 
 export const people: Feature = {
   routes: [
     route(peopleApi.list, async ({ estate }, paging) => slicePage(estate.members, paging)),
-    route(peopleApi.everyone, async ({ estate }) => wholePage([...estate.members])),
+    route(peopleApi.everyone, async (ctx) => {
+      const blocked = new Set(await blockedBy(ctx));
+      return wholePage(ctx.estate.members.filter(({ id }) => !blocked.has(id)));
+    }),
+    route(peopleApi.namesake, checkOwnName),
     route(peopleApi.card, async (ctx, { id }) => {
       if (!ctx.estate.hasLivedHere(id)) throw new Refusal('not_found');
       return { ...ctx.estate.person(id), blocked: (await blockedBy(ctx)).includes(id) };
