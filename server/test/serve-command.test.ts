@@ -123,7 +123,10 @@ test('list and make-admin give an admin to an estate that has none, beside the r
 });
 
 test.each([
-  [{}, 'Set OIDC_ISSUER and OIDC_CLIENT_ID to your sign-in provider, or run the demo with --demo.'],
+  [
+    {},
+    'Set SMTP_URL and MAIL_FROM to sign people in by e-mail, or OIDC_ISSUER and OIDC_CLIENT_ID for a provider, or run the demo with --demo.',
+  ],
   [
     { NODE_OPTIONS: '--no-experimental-require-module' },
     `Node ${process.versions.node} cannot run this; install the latest Node 22.`,

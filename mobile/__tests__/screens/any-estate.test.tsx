@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import ExpoLinking from 'expo-linking/build/ExpoLinking';
+import ExpoLinking from '../../../node_modules/expo-linking/build/ExpoLinking';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { isSocketOpen } from '@/lib/api/socket';

@@ -39,7 +39,8 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-jest.mock('expo-linking/build/ExpoLinking', () => ({
+// The package does not export its native half.
+jest.mock('../../../node_modules/expo-linking/build/ExpoLinking', () => ({
   getLinkingURL: jest.fn(() => null),
   addListener: () => ({ remove() {} }),
 }));
