@@ -1,4 +1,5 @@
 // Every edit form, against the first two rules of docs/forms.md.
+import { SERVICE_FORMS } from './support/service-forms';
 import { agree, button, cards, expect, field, tap, test, text } from './support/app';
 import { sell } from './support/market';
 
@@ -8,6 +9,7 @@ import { sell } from './support/market';
  * `sends` lists all that a change of that field may send, beside the version. `values` replaces the three texts.
  */
 const FORMS = [
+  ...SERVICE_FORMS,
   {
     name: 'a post',
     label: 'Post text',

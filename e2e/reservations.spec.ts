@@ -25,16 +25,17 @@ test('7. Overlapping booking refused', async ({ estate, open }) => {
   await tap(a, 'Book');
   await expect(field(a, '18:30–19:00, Yours')).toBeVisible();
 
+  await expect(field(b, '18:30–19:00, Taken')).toBeVisible();
+  await expect(text(b, /18:30–19:00 · 30 min$/)).toBeVisible();
   await tap(b, 'Book');
   await expect(b.getByRole('alert')).toHaveText('Slot just taken');
-  await expect(field(b, '18:30–19:00, Taken')).toBeVisible();
   await expect(button(b, 'Book')).toBeDisabled();
   expect((await jan.get('/bookings')).items).toEqual([]);
 
   await test.step('with slots of an hour, 18:30 is not on offer', async () => {
     await estate.admin.patch(`/admin/spaces/${gym.id}`, { slotMinutes: 60 });
     await expect(field(b, '18:00–19:00, Taken')).toBeVisible();
-    await expect(text(b, /18:30/)).toHaveCount(0);
+    await expect(b.getByLabel(/^18:30/)).toHaveCount(0);
     const { body } = await jan.try.post('/bookings', { spaceId: gym.id, start: `${DATE}T18:30` });
     expect(body.code).toBe('booking_misaligned');
   });
@@ -55,8 +56,8 @@ test('a resident abroad books in estate time, inside the weekly limit, and cance
   await pick(page, '17:00–18:00');
   await pick(page, '19:00–20:00');
   await expect(text(page, /17:00–20:00 · 3 h$/)).toBeVisible();
-  await tap(page, 'Book');
   await expect(page.getByRole('alert')).toContainText('over your hours');
+  await expect(button(page, 'Book')).toBeDisabled();
   await pick(page, '19:00–20:00');
   await tap(page, 'Book');
   await expect(text(page, /^You have 0 h left of 2 h/)).toBeVisible();
@@ -100,7 +101,10 @@ test('offline, the slots stay on screen and a booking is not sent', async ({ est
   expect((await anna.get('/bookings')).items).toEqual([]);
 });
 
-test('an admin adds a space, and can remove it once nothing is booked', async ({ estate, open }) => {
+test('an admin adds a space, pauses it and removes it, and is told of its booking each time', async ({
+  estate,
+  open,
+}) => {
   const page = await open(estate.admin, '/admin/spaces');
   await tap(page, 'Add a space');
   await choose(page, 'Other');
@@ -119,16 +123,63 @@ test('an admin adds a space, and can remove it once nothing is booked', async ({
   const booking = await anna.post('/bookings', { spaceId, start: `${DATE}T22:00` });
   await tap(page, /^Roof terrace/);
   await expect(text(page, /^1 coming booking, until/)).toBeVisible();
-  await tap(page, 'Remove space');
-  await agree(page, 'Remove');
-  await expect(text(page, /^This space has coming bookings/)).toBeVisible();
-  await page.getByRole('switch', { name: 'Take new bookings' }).click();
+  await choose(page, 'Take new bookings', 'switch');
   await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText(/A booking stays: .*22:00/);
+  await agree(page, 'Save');
   await expect(text(page, /^Not taking new bookings/)).toBeVisible();
 
-  await anna.post(`/bookings/${booking.id}/cancel`);
   await tap(page, /^Roof terrace/);
+  await field(page, 'Name').fill('Unsaved');
   await tap(page, 'Remove space');
+  await expect(page.getByRole('dialog')).toContainText(/A booking is cancelled: .*22:00/);
   await agree(page, 'Remove');
   await expect(text(page, 'No spaces to book yet')).toBeVisible();
+  expect((await anna.get('/bookings', { when: 'past' })).items).toMatchObject([{ id: booking.id }]);
+});
+
+test('an admin cancels bookings by time, is asked again after a new one, and the holder is told', async ({
+  estate,
+  open,
+}) => {
+  const { id: spaceId } = await addGym(estate, 60);
+  const anna = await estate.add('Anna');
+  await anna.post('/bookings', { spaceId, start: `${DATE}T17:00` });
+  const page = await open(estate.admin, `/admin/space?id=${spaceId}`);
+  await tap(page, 'Cancel bookings');
+  await field(page, 'Until').fill(`${DATE}T23:00`);
+  await tap(page, 'Review bookings');
+  const question = page.getByRole('dialog');
+  await expect(question).toContainText('17:00–18:00');
+  await anna.post('/bookings', { spaceId, start: `${DATE}T20:00` });
+  await agree(page, 'Cancel bookings');
+  await expect(question).toContainText('20:00–21:00');
+  await expect(question).not.toContainText('Anna');
+  await agree(page, 'Cancel bookings');
+  await expect(text(page, '2 bookings cancelled')).toBeVisible();
+
+  const holder = await open(anna, '/notifications');
+  await text(holder, /An admin cancelled your bookings/).click();
+  await expect(text(holder, 'Cancelled')).toHaveCount(2);
+});
+
+test('a booking whose reply is lost is booked', async ({ estate, open }) => {
+  const page = await openDay(open, estate.admin, await addGym(estate, 60));
+  await page.route('**/api/v1/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pick(page, '18:00–19:00');
+  await tap(page, 'Book');
+  await expect(text(page, 'Booked')).toBeVisible();
+  await expect(field(page, '18:00–19:00, Yours')).toBeVisible();
+  await expect(text(page, "You're offline")).toHaveCount(0);
+  expect((await estate.admin.get('/bookings')).items).toHaveLength(1);
+});
+
+test('slots past midnight are booked on the day that opened', async ({ estate, open }) => {
+  const sauna = await estate.admin.post('/admin/spaces', { ...GYM, slotMinutes: 60, openTo: '02:00' });
+  const page = await openDay(open, estate.admin, sauna);
+  await pick(page, '23:00–00:00');
+  await pick(page, '00:00–01:00');
+  await tap(page, 'Book');
+  await expect(field(page, '00:00–01:00, Yours')).toBeVisible();
+  expect((await estate.admin.get('/bookings')).items[0].end).toContain(`${dateIn(4)}T01:00`);
 });

@@ -23,6 +23,8 @@ test('9. One ballot per member', async ({ estate, open }) => {
   });
   await otherPhone.goto(`/votes/${vote.id}`);
   await choose(otherPhone, 'Ada Kern');
+  const tooSlow = await open(estate.admin, `/votes/${vote.id}`);
+  await choose(tooSlow, 'Ada Kern');
 
   await cards(page, 'vote').click();
   await choose(page, 'Ada Kern');
@@ -39,6 +41,7 @@ test('9. One ballot per member', async ({ estate, open }) => {
     timeout: 2 * VOTING_TIME,
   });
   await expect(text(page, 'Turnout 50% · 1 of 2 voted')).toBeVisible();
+  await expect(text(tooSlow, /^The vote closed before you cast your ballot/)).toBeVisible();
 });
 
 test("the phone stores no trace of an election's choice", async ({ estate, open }) => {
@@ -115,4 +118,14 @@ test('an opening time that has passed asks first, and says when the vote closes'
   expect((await estate.admin.get('/admin/votes')).items).toEqual([]);
   await agree(page, 'Open the vote');
   await expect(cards(page, 'vote')).toContainText(/^OpenPoll/);
+});
+
+test('a closing time in the past is refused at its field, with no question', async ({ estate, open }) => {
+  const page = await open(estate.admin, '/admin/vote');
+  await field(page, 'Question or title').fill('Plant a hedge?');
+  await field(page, 'Options').fill('Yes\nNo');
+  await field(page, 'Closes').fill(`${dateIn(-1)}T19:30`);
+  await tap(page, 'Open the vote');
+  await expect(text(page, 'This time has already passed')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

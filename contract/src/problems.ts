@@ -28,6 +28,7 @@ export const problems = {
   no_server: 'No estate answers at this address. Check it, and your connection',
   bad_email: 'Type an e-mail address, such as ola@example.org',
   bad_mailed_code: 'Type the digits from the mail',
+  phase_gone: 'That phase has been removed. Choose again',
   bad_number: 'Type a whole number',
   bad_height: 'Type a height from 1 to 6 metres, such as 2.1',
   bad_price: 'Type a price in digits, such as 12.50',

@@ -50,6 +50,8 @@ const VISITS = {
   '/parking/spot/[id]': { id: idIn('/parking/spots') },
   '/reservations/[id]': { id: idIn('/spaces') },
   '/places/[id]': { id: idIn('/places') },
+  '/places/edit': { who: 'admin', id: idIn('/places') },
+  '/admin/cancel-bookings': { id: idIn('/spaces') },
   '/votes/[id]': { id: idIn('/votes') },
 };
 

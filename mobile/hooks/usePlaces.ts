@@ -35,21 +35,22 @@ export interface MapCentre {
   showMe(): Promise<void>;
 }
 
-/** Starts on the estate, and moves to the phone if that may be located and is nearby. */
-export function useMapCentre(): MapCentre {
+/** Given no `start`, it starts on the estate, and moves to the phone if that may be located and is nearby. */
+export function useMapCentre(start: Position | null): MapCentre {
   const { t } = useTranslation();
   const { lat, lng } = useResident().estate;
-  const [centre, move] = useState<Position>({ lat, lng });
+  const [centre, move] = useState<Position>(start ?? { lat, lng });
+  const followsPhone = start === null;
   const [here, setHere] = useState<Position | null>(null);
 
   useEffect(() => {
     const fromEstate = (position: Position): number => metresBetween({ lat, lng }, position);
     void currentPosition().then((fix) => {
       setHere(fix);
-      if (fix && fromEstate(fix) <= NEIGHBOURHOOD_METRES)
+      if (followsPhone && fix && fromEstate(fix) <= NEIGHBOURHOOD_METRES)
         move((shown) => (fromEstate(shown) < UNMOVED_METRES ? fix : shown));
     });
-  }, [lat, lng]);
+  }, [lat, lng, followsPhone]);
 
   async function showMe(): Promise<void> {
     const fix = await currentPosition();

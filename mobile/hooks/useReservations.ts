@@ -3,7 +3,7 @@ import { findListed } from '@/lib/api/query-client';
 import { usePages, useResource, type Paged, type Resource } from './useApi';
 
 export const AFTER_BOOKING = { refreshes: ['spaces', 'bookings'] } as const;
-export const AFTER_MANAGING = { refreshes: ['spaces', spaceApi.manage] } as const;
+export const AFTER_MANAGING = { refreshes: ['spaces', 'bookings', spaceApi.manage] } as const;
 
 export function useSpaces(): Paged<Space> {
   return usePages(spaceApi.list, {});

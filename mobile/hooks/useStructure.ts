@@ -1,10 +1,27 @@
-import { structureApi, type Endpoint } from '@estate/contract';
+import { structureApi, type Endpoint, type EstateOverview, type Phase } from '@estate/contract';
+import { ApiFailure, request } from '@/lib/api/http';
 import { useResource, useWrite, type Resource, type Write } from './useApi';
 
 export function useStructure(): Resource<typeof structureApi.overview> {
   return useResource(structureApi.overview, {});
 }
 
+export function usePhases(): Phase[] {
+  return useStructure().data?.phases ?? [];
+}
+
 export function useStructureWrite<E extends Endpoint>(endpoint: E): Write<E> {
   return useWrite(endpoint, { refreshes: [structureApi.overview] });
+}
+
+export const fetchStructure = (): Promise<EstateOverview> => request(structureApi.overview, {});
+
+/** One phase or building, as it is stored now. */
+export async function fetchPart<Part extends { id: string }>(
+  listOf: (overview: EstateOverview) => Part[],
+  id: string,
+): Promise<Part> {
+  const part = listOf(await fetchStructure()).find((each) => each.id === id);
+  if (!part) throw new ApiFailure('not_found');
+  return part;
 }

@@ -7,7 +7,7 @@ export function useVote(id = ''): Resource<typeof voteApi.get> {
   return useResource(voteApi.get, { id }, { enabled: id !== '', seed });
 }
 
-type VoteChange = (typeof voteApi)['create' | 'edit' | 'remove' | 'castBallot'];
+type VoteChange = (typeof voteApi)['create' | 'patch' | 'remove' | 'castBallot'];
 
 export function useVoteWrite<E extends VoteChange>(endpoint: E): Write<E> {
   return useWrite(endpoint, {

@@ -5,6 +5,8 @@ import { limits } from '../limits';
 import { buildingNames, positionFields } from './memberships';
 import { version } from './writes';
 
+export * from '../rules/name-list';
+
 export const structureRefusals = {
   phase_name_taken: [409, 'Another phase has this name'],
   phase_has_buildings: [409, 'This phase still has buildings. Move or remove them first'],
@@ -43,6 +45,7 @@ export const estateDetails = z.object({
   name: line(1, limits.estateName),
   address: line(0, limits.estateAddress),
   ...positionFields,
+  contacts: paragraph(0, limits.contacts),
 });
 
 export const phaseFields = z.object({
@@ -59,7 +62,7 @@ export const structureApi = {
     output: overviewSchema,
   }),
   editEstate: endpoint('PATCH /admin/estate', 'admin', {
-    summary: "Correct the estate's name, address or position",
+    summary: "Correct the estate's name, address, position or contacts",
     input: estateDetails.extend({ version }).partial(),
     output: overviewSchema,
   }),
@@ -108,6 +111,6 @@ export const structureApi = {
   }),
   setContacts: endpoint('PUT /admin/contacts', 'admin', {
     summary: "Replace the administration's contacts",
-    input: z.object({ contacts: paragraph(0, limits.contacts), version: version.optional() }),
+    input: z.object({ contacts: estateDetails.shape.contacts, version: version.optional() }),
   }),
 };

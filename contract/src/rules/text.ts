@@ -52,8 +52,3 @@ export function cleanNames(names: readonly string[]): string[] {
   }
   return Array.from(byKey.values());
 }
-
-/** Names typed one to a line, or pasted from a spreadsheet's column or row. */
-export function splitNames(pasted: string): string[] {
-  return cleanNames(pasted.split(/[\r\n\t]/));
-}

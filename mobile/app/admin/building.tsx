@@ -10,10 +10,10 @@ export default function BuildingRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return (
     <StructureEditor title={t(id ? 'estate.building' : 'estate.addBuildings')}>
-      {({ buildings, phases }) => {
-        if (!id) return <NewBuildingsForm phases={phases} />;
+      {({ buildings }) => {
+        if (!id) return <NewBuildingsForm />;
         const building = buildings.find((each) => each.id === id);
-        return building ? <BuildingForm building={building} phases={phases} /> : <Removed />;
+        return building ? <BuildingForm building={building} /> : <Removed />;
       }}
     </StructureEditor>
   );

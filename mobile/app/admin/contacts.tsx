@@ -7,7 +7,7 @@ export default function ContactsRoute(): ReactNode {
   const { t } = useTranslation();
   return (
     <StructureEditor title={t('estate.administration')}>
-      {({ contacts }) => <AdministrationForm contacts={contacts} />}
+      {(overview) => <AdministrationForm overview={overview} />}
     </StructureEditor>
   );
 }

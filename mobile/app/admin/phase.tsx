@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhaseForm } from '@/components/estate/PhaseForm';
+import { NewPhaseForm, PhaseForm } from '@/components/estate/PhaseForms';
 import { Removed } from '@/components/estate/Removed';
 import { StructureEditor } from '@/components/estate/StructureEditor';
 
@@ -11,8 +11,9 @@ export default function PhaseRoute(): ReactNode {
   return (
     <StructureEditor title={t(id ? 'estate.phase' : 'estate.addPhase')}>
       {({ phases }) => {
+        if (!id) return <NewPhaseForm />;
         const phase = phases.find((each) => each.id === id);
-        return id && !phase ? <Removed /> : <PhaseForm phase={phase} />;
+        return phase ? <PhaseForm phase={phase} /> : <Removed />;
       }}
     </StructureEditor>
   );

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Loaded } from '@/components/shared/Loaded';
-import { VoteForm } from '@/components/votes/VoteForm';
+import { NewVoteForm, VoteForm } from '@/components/votes/VoteForms';
 import { useVote } from '@/hooks/useVotes';
 
 export default function VoteEditorRoute(): ReactNode {
@@ -12,7 +12,11 @@ export default function VoteEditorRoute(): ReactNode {
   const query = useVote(id);
   return (
     <StackScreen title={t(id ? 'votes.edit' : 'votes.create')} list="/admin/votes">
-      {id ? <Loaded query={query}>{(vote) => <VoteForm vote={vote} />}</Loaded> : <VoteForm />}
+      {id ? (
+        <LoadedForEditing query={query}>{(vote) => <VoteForm vote={vote} />}</LoadedForEditing>
+      ) : (
+        <NewVoteForm />
+      )}
     </StackScreen>
   );
 }

@@ -1,3 +1,5 @@
+import { parsePosition } from '@estate/contract';
+import { useLocalSearchParams } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -8,6 +10,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { FloatingPill } from '@/components/places/FloatingControls';
 import { MapPanel } from '@/components/places/MapPanel';
 import { PlaceCard } from '@/components/places/PlaceCard';
+import { HAS_TILES } from '@/components/places/PlacesMap';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { PagedList } from '@/components/shared/PagedList';
@@ -17,8 +20,10 @@ import { useMapCentre, usePlaces } from '@/hooks/usePlaces';
 export default function PlacesRoute(): ReactNode {
   const { t } = useTranslation();
   const places = usePlaces();
-  const mapCentre = useMapCentre();
-  const [mode, setMode] = useState<'map' | 'aiming' | 'list'>('map');
+  const { show, at = '' } = useLocalSearchParams<{ show?: string; at?: string }>();
+  const mapCentre = useMapCentre(parsePosition(at));
+  // With no streets to go by, the list says more than the map.
+  const [mode, setMode] = useState<'map' | 'aiming' | 'list'>(HAS_TILES || show ? 'map' : 'list');
   const aim = (): void => setMode('aiming');
   const showMap = (): void => setMode('map');
 
@@ -52,6 +57,7 @@ export default function PlacesRoute(): ReactNode {
             <MapPanel
               places={places.items}
               mapCentre={mapCentre}
+              shownId={show}
               aiming={mode === 'aiming'}
               onAimed={showMap}
             >

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BookingRow } from '@/components/reservations/BookingRow';
@@ -13,7 +13,8 @@ const TABS = ['coming', 'past'] as const;
 
 export default function MyBookingsRoute(): ReactNode {
   const { t } = useTranslation();
-  const [when, setWhen] = useState<(typeof TABS)[number]>('coming');
+  // In the address, so that the notice of a cancelled booking can lead to it.
+  const when = useLocalSearchParams<{ when?: string }>().when === 'past' ? 'past' : 'coming';
   return (
     <StackScreen title={t('reservations.mine')} list="/reservations">
       <PagedList
@@ -21,7 +22,7 @@ export default function MyBookingsRoute(): ReactNode {
         header={
           <Segments
             value={when}
-            onChange={setWhen}
+            onChange={(tab) => router.setParams({ when: tab })}
             choices={TABS.map((value) => ({ value, label: t(`reservations.${value}`) }))}
           />
         }

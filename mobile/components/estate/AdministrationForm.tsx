@@ -1,24 +1,28 @@
-import { structureApi } from '@estate/contract';
+import { structureApi, type EstateOverview } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
-import { useStructureWrite } from '@/hooks/useStructure';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
+import { useEditForm } from '@/hooks/useEditForm';
+import { fetchStructure, useStructureWrite } from '@/hooks/useStructure';
+import { contactsSchema } from '@/lib/estate/forms';
 import { leaveEditor } from './StructureEditor';
 
-export function AdministrationForm({ contacts }: { contacts: string }): ReactNode {
+export function AdministrationForm({ overview }: { overview: EstateOverview }): ReactNode {
   const { t } = useTranslation();
-  const write = useStructureWrite(structureApi.setContacts);
-  const form = useDraftedForm({
-    schema: structureApi.setContacts.input,
-    defaults: { contacts },
-    draftKey: 'contacts',
+  const edit = useStructureWrite(structureApi.editEstate);
+  const form = useEditForm({
+    schema: contactsSchema,
+    item: overview,
+    toValues: ({ contacts }) => ({ contacts }),
+    describe: ({ contacts }) => [[t('estate.contacts'), contacts]],
+    reload: fetchStructure,
+    save: edit.send,
   });
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <FormText
           control={form.control}
           name="contacts"
@@ -27,12 +31,8 @@ export function AdministrationForm({ contacts }: { contacts: string }): ReactNod
           multiline
           numberOfLines={10}
         />
-      </ScrollBody>
-      <SubmitBar
-        form={form}
-        label={t('common.save')}
-        onPress={form.submit((values) => write.send(values).then(leaveEditor))}
-      />
+      </FormBody>
+      <FormBar form={form} label={t('common.save')} onSaved={leaveEditor} />
     </>
   );
 }

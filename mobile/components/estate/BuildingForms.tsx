@@ -1,83 +1,98 @@
-import { structureApi, type Building, type Phase } from '@estate/contract';
+import { buildingFields, structureApi, type Building, type Phase } from '@estate/contract';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, type Bound } from '@/components/forms/Fields';
-import { SubmitBar } from '@/components/forms/SubmitBar';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
-import { useStructureWrite } from '@/hooks/useStructure';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { useEditForm } from '@/hooks/useEditForm';
+import { fetchPart, usePhases, useStructureWrite } from '@/hooks/useStructure';
+import { phaseNameOf } from '@/lib/estate/format';
 import { newBuildingsSchema } from '@/lib/estate/forms';
+import { BuildingNamesField } from './BuildingNamesField';
 import { leaveEditor, RemoveButton } from './StructureEditor';
 
-function PhaseChips<Values extends FieldValues>({
-  phases,
-  ...bound
-}: Bound<Values> & { phases: Phase[] }): ReactNode {
+const offers = (phases: Phase[], phaseId: string | null): boolean =>
+  phaseId === null || phases.some(({ id }) => id === phaseId);
+
+/** If another admin removes the chosen phase, it says so and waits for another choice. */
+function PhaseChips<Values extends FieldValues>(bound: Bound<Values>): ReactNode {
   const { t } = useTranslation();
-  if (phases.length === 0) return null;
+  const phases = usePhases();
+  const isGone = !offers(phases, useWatch(bound));
+  if (phases.length === 0 && !isGone) return null;
   const choices = [
     { value: null, label: t('estate.noPhase') },
     ...phases.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  return <FormChips label={t('estate.phase')} choices={choices} {...bound} />;
+  return (
+    <FormChips
+      label={t('estate.phase')}
+      choices={choices}
+      {...bound}
+      {...(isGone && { error: t('problems.phase_gone') })}
+    />
+  );
 }
 
-export function NewBuildingsForm({ phases }: { phases: Phase[] }): ReactNode {
+export function NewBuildingsForm(): ReactNode {
   const { t } = useTranslation();
+  const phases = usePhases();
   const add = useStructureWrite(structureApi.addBuildings);
-  const form = useDraftedForm({
+  const form = useCreateForm({
     schema: newBuildingsSchema,
-    defaults: { names: '', phaseId: null },
+    blank: { names: '', phaseId: null },
     draftKey: 'building:new',
+    restore: (values) => (offers(phases, values.phaseId) ? values : { ...values, phaseId: null }),
+    kind: 'buildings',
+    send: async (list, sending) => void (await add.send(list, sending)),
   });
   return (
     <>
-      <ScrollBody>
-        <FormText
+      <FormBody form={form}>
+        <BuildingNamesField
           control={form.control}
           name="names"
           label={t('estate.buildingNames')}
           hint={t('estate.buildingNamesHint')}
-          multiline
-          numberOfLines={6}
         />
-        <PhaseChips control={form.control} name="phaseId" phases={phases} />
-      </ScrollBody>
-      <SubmitBar
-        form={form}
-        label={t('common.save')}
-        onPress={form.submit((values) => add.send(values).then(leaveEditor))}
-      />
+        <PhaseChips control={form.control} name="phaseId" />
+      </FormBody>
+      <FormBar form={form} label={t('common.save')} onSaved={leaveEditor} />
     </>
   );
 }
 
-export function BuildingForm({ building, phases }: { building: Building; phases: Phase[] }): ReactNode {
+export function BuildingForm({ building }: { building: Building }): ReactNode {
   const { t } = useTranslation();
-  const { id, ...defaults } = building;
-  const edit = useStructureWrite(structureApi.editBuilding);
-  const form = useDraftedForm({
-    schema: structureApi.editBuilding.input,
-    defaults,
-    draftKey: `building:${id}`,
+  const phases = usePhases();
+  const edit = useStructureWrite(structureApi.patchBuilding);
+  const { id } = building;
+  const form = useEditForm({
+    schema: buildingFields,
+    item: building,
+    toValues: ({ name, phaseId }) => ({ name, phaseId }),
+    describe: (values) => [
+      [t('estate.name'), values.name],
+      [t('estate.phase'), phaseNameOf(values, phases) ?? t('estate.noPhase')],
+    ],
+    reload: () => fetchPart(({ buildings }) => buildings, id),
+    save: (changes, sending) => edit.send({ ...changes, id }, sending),
   });
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <FormText control={form.control} name="name" label={t('estate.name')} />
-        <PhaseChips control={form.control} name="phaseId" phases={phases} />
+        <PhaseChips control={form.control} name="phaseId" />
         <RemoveButton
+          form={form}
           endpoint={structureApi.removeBuilding}
           item={building}
           label={t('estate.removeBuilding')}
         />
-      </ScrollBody>
-      <SubmitBar
-        form={form}
-        label={t('common.save')}
-        onPress={form.submit((values) => edit.send({ ...values, id }).then(leaveEditor))}
-      />
+      </FormBody>
+      <FormBar form={form} label={t('common.save')} onSaved={leaveEditor} />
     </>
   );
 }

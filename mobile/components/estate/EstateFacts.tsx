@@ -16,11 +16,18 @@ import { phaseNameOf } from '@/lib/estate/format';
 
 export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNode {
   const { t } = useTranslation();
-  const { name, phases, buildings, contacts } = overview;
+  const { name, address, phases, buildings, contacts } = overview;
   const { buildingId } = useResident().membership;
   return (
     <ScrollBody>
-      <AppText kind="title">{name}</AppText>
+      <Column gap="xs">
+        <AppText kind="title">{name}</AppText>
+        {address ? (
+          <AppText selectable color="second">
+            {address}
+          </AppText>
+        ) : null}
+      </Column>
       <ListGroup>
         <ListRow
           icon={BallotBox}

@@ -1,10 +1,11 @@
 import type { EstateOverview, structureApi } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
+import type { FormStatus } from '@/hooks/useRunningForm';
 import { useStructure, useStructureWrite } from '@/hooks/useStructure';
 import { confirm } from '@/lib/utils/confirm';
 
@@ -17,22 +18,24 @@ interface StructureEditorProps {
   children(overview: EstateOverview): ReactNode;
 }
 
-/** The frame of the forms for a phase, a building and the contacts. */
+/** The frame of the forms for the estate's details, its contacts, a phase and a building. */
 export function StructureEditor({ title, children }: StructureEditorProps): ReactNode {
   return (
     <StackScreen title={title} list={LIST}>
-      <Loaded query={useStructure()}>{children}</Loaded>
+      <LoadedForEditing query={useStructure()}>{children}</LoadedForEditing>
     </StackScreen>
   );
 }
 
 interface RemoveButtonProps {
+  /** Its changes go with the item, with no second question. */
+  form: FormStatus;
   endpoint: (typeof structureApi)['removePhase' | 'removeBuilding'];
   item: { id: string; name: string };
   label: string;
 }
 
-export function RemoveButton({ endpoint, item: { id, name }, label }: RemoveButtonProps): ReactNode {
+export function RemoveButton({ form, endpoint, item: { id, name }, label }: RemoveButtonProps): ReactNode {
   const { t } = useTranslation();
   const remove = useStructureWrite(endpoint);
 
@@ -42,7 +45,7 @@ export function RemoveButton({ endpoint, item: { id, name }, label }: RemoveButt
       action: t('common.remove'),
       destructive: true,
     };
-    if (await confirm(question)) await remove.run({ id }, leaveEditor);
+    if (await confirm(question)) await remove.run({ id }, () => void form.discard().then(leaveEditor));
   }
 
   return <ActionButton compact look="danger" label={label} busy={remove.pending} onPress={askAndRemove} />;

@@ -19,7 +19,8 @@ export function StructureMenu({
   const { t } = useTranslation();
   return (
     <ScrollBody>
-      <ListGroup label={t('estate.administration')}>
+      <ListGroup label={t('estate.title')}>
+        <ListRow icon={Pencil} label={t('estate.editDetails')} onPress={open('/admin/details')} />
         <ListRow
           icon={contacts ? Pencil : Plus}
           label={t(contacts ? 'estate.editContacts' : 'estate.addContacts')}

@@ -6,6 +6,8 @@ import { SendingStatus } from './SendingStatus';
 
 interface FormBarProps extends FormLifecycleProps {
   label: string;
+  /** For a form with no fields that could say what is missing. */
+  disabled?: boolean;
   /** What the person commits to, such as a price. */
   children?: ReactNode;
   /** Replaces the submit, on any step of a form but its last. */
@@ -13,7 +15,7 @@ interface FormBarProps extends FormLifecycleProps {
 }
 
 /** A form's pinned button, with the progress of a send or the reason for its failure just above. */
-export function FormBar({ form, label, onSaved, onNext, children }: FormBarProps): ReactNode {
+export function FormBar({ form, label, disabled, onSaved, onNext, children }: FormBarProps): ReactNode {
   return (
     <StickyBar>
       <FormLifecycle form={form} onSaved={onSaved} />
@@ -22,6 +24,7 @@ export function FormBar({ form, label, onSaved, onNext, children }: FormBarProps
       {form.phase !== 'conflict' && (
         <ActionButton
           label={label}
+          disabled={disabled}
           busy={form.busy || form.phase === 'saved'}
           onPress={onNext ?? form.submit}
         />

@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BuildingNamesField } from '@/components/estate/BuildingNamesField';
 import { FormChips, FormText } from '@/components/forms/Fields';
 import { StepHeading } from '@/components/layout/StepHeading';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -77,12 +78,11 @@ export function FounderStep({ control }: Pick<StepProps, 'control'>): ReactNode 
   return (
     <>
       <StepHeading step={2} steps={2} title={t('founding.peopleHeading')} />
-      <FormText
+      <BuildingNamesField
         control={control}
         name="buildings"
         label={t('founding.buildings')}
         hint={t('founding.buildingsHint')}
-        multiline
       />
       {buildings.length > 1 && (
         <FormChips

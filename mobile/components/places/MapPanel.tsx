@@ -21,6 +21,8 @@ import { PlacesMap } from './PlacesMap';
 interface MapPanelProps {
   places: Place[];
   mapCentre: MapCentre;
+  /** The place whose card shows at first. */
+  shownId?: string;
   /** A cross marks the middle as the spot for a new place, for those who cannot long-press. */
   aiming: boolean;
   onAimed(): void;
@@ -29,10 +31,17 @@ interface MapPanelProps {
 }
 
 /** The map, and all that floats above it. */
-export function MapPanel({ places, mapCentre, aiming, onAimed, children }: MapPanelProps): ReactNode {
+export function MapPanel({
+  places,
+  mapCentre,
+  shownId,
+  aiming,
+  onAimed,
+  children,
+}: MapPanelProps): ReactNode {
   const { t } = useTranslation();
   const { centre, move, here, showEstate, showMe } = mapCentre;
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState(shownId ?? null);
   const chosen = places.find(({ id }) => id === chosenId);
 
   function addAt(position: Position): void {

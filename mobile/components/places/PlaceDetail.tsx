@@ -1,4 +1,6 @@
-import { MOST_STARS, placeApi, type Place } from '@estate/contract';
+import { formatPosition, MOST_STARS, placeApi, type Place } from '@estate/contract';
+import { router } from 'expo-router';
+import MapIcon from 'lucide-react-native/icons/map';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,6 +72,13 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
           <AppText color="second">{formatPlaceLocation(place, estate)}</AppText>
         </Column>
       </Row>
+      <ActionButton
+        compact
+        look="outlined"
+        icon={MapIcon}
+        label={t('places.showOnMap')}
+        onPress={() => router.push({ pathname: '/places', params: { show: id, at: formatPosition(place) } })}
+      />
       <Card>
         <Row>
           <AppIcon shape={Star} size={24} color="coral" filled={ratingCount > 0} />
@@ -85,13 +94,21 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
         </AppText>
       </Section>
       {(isAdmin || creatorId === user.id) && (
-        <ActionButton
-          compact
-          look="danger"
-          label={t('places.remove')}
-          busy={remove.pending}
-          onPress={askAndRemove}
-        />
+        <Column gap="sm">
+          <ActionButton
+            compact
+            look="outlined"
+            label={t('places.edit')}
+            onPress={() => router.push({ pathname: '/places/edit', params: { id } })}
+          />
+          <ActionButton
+            compact
+            look="danger"
+            label={t('places.remove')}
+            busy={remove.pending}
+            onPress={askAndRemove}
+          />
+        </Column>
       )}
     </ScrollBody>
   );

@@ -68,4 +68,6 @@ function GoogleMap({ places, centre, onMove, here, onChoose, onLongPress }: Plac
 }
 
 /** Google's map cannot start without a key. */
-export const PlacesMap = Constants.expoConfig?.extra?.hasMapsKey ? GoogleMap : Plan;
+export const HAS_TILES = Boolean(Constants.expoConfig?.extra?.hasMapsKey);
+
+export const PlacesMap = HAS_TILES ? GoogleMap : Plan;

@@ -25,6 +25,9 @@ import type { PlanSize } from './PlanGrid';
 
 export const CLOSEST_ZOOM = 19;
 
+/** The side of the square that holds a pin and two lines of its name. */
+const PIN_ROOM = 76;
+
 interface PlanPinsProps extends Pick<PlacesMapProps, 'places' | 'here' | 'chosenId' | 'onChoose'> {
   view: Viewpoint;
   size: PlanSize;
@@ -47,18 +50,30 @@ export function PlanPins({
   const [listed, setListed] = useState<Place[] | null>(null);
   // Gathered around the estate, not the view's middle, so that dragging does not regroup them.
   const crowds = useMemo(
-    () => gatherCrowds(places, { centre: estate, zoom: view.zoom }, TOUCH_TARGET),
+    () => gatherCrowds(places, { centre: estate, zoom: view.zoom }, PIN_ROOM),
     [places, estate, view.zoom],
   );
 
-  function drawAt(position: Position, key: string, mark: ReactNode): ReactNode {
+  function drawAt(position: Position, key: string, mark: ReactNode, name?: string): ReactNode {
     const { x, y } = project(position, view);
     const left = x + (size.width - TOUCH_TARGET) / 2;
     const top = y + (size.height - TOUCH_TARGET) / 2;
-    if (Math.min(left, top) < -TOUCH_TARGET || left > size.width || top > size.height) return null;
+    if (Math.min(left, top) < -PIN_ROOM || left > size.width || top > size.height) return null;
     return (
       <View key={key} style={[styles.spot, { left, top }]}>
         {mark}
+        {name ? (
+          <AppText
+            aria-hidden
+            kind="meta"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1}
+            centred
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+        ) : null}
       </View>
     );
   }
@@ -66,7 +81,7 @@ export function PlanPins({
   /** Zooms in, or lists places that no zoom would part, such as two shops at one door. */
   function openCrowd(crowd: Crowd<Place>): void {
     const [{ lat, lng }] = crowd;
-    const parts = gatherCrowds(crowd, { centre: estate, zoom: CLOSEST_ZOOM }, TOUCH_TARGET);
+    const parts = gatherCrowds(crowd, { centre: estate, zoom: CLOSEST_ZOOM }, PIN_ROOM);
     if (parts.length > 1) onCloser({ lat, lng });
     else setListed(crowd);
   }
@@ -107,7 +122,9 @@ export function PlanPins({
           'here',
           <View accessible role="img" aria-label={t('places.myPosition')} style={styles.here} />,
         )}
-      {crowds.map((crowd) => drawAt(crowd[0], crowd[0].id, pin(crowd)))}
+      {crowds.map((crowd) =>
+        drawAt(crowd[0], crowd[0].id, pin(crowd), crowd.map(({ name }) => name).join(', ')),
+      )}
       {listed && (
         <Sheet title={t('places.crowd', { count: listed.length })} onClose={() => setListed(null)}>
           {listed.map((place) => (
@@ -136,6 +153,15 @@ const sheets = themed((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
+  },
+  name: {
+    position: 'absolute',
+    top: TOUCH_TARGET,
+    left: (TOUCH_TARGET - PIN_ROOM) / 2,
+    width: PIN_ROOM,
+    // On the web, text with a line limit is otherwise no wider than its parent.
+    maxWidth: PIN_ROOM,
+    pointerEvents: 'none',
   },
   target: { alignItems: 'center' },
   crowd: {

@@ -1,25 +1,21 @@
-import { bookingApi, limits, MINUTE, type Space } from '@estate/contract';
+import { limits, MINUTE, minutesPastMidnight, type Space } from '@estate/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
 import { TIME_FORMATS } from '@/components/ui/time-field';
 import { AppText } from '@/components/ui/AppText';
-import { useWrite } from '@/hooks/useApi';
+import { useBookingForm } from '@/hooks/useBookingForm';
 import { useEstateNow } from '@/hooks/useMe';
-import { AFTER_BOOKING, useSlots } from '@/hooks/useReservations';
-import { hasCode } from '@/lib/api/http';
-import { haptics } from '@/lib/device/haptics';
-import { formatFailure } from '@/lib/i18n/failures';
-import { pickSlot, type Run } from '@/lib/reservations/picking';
+import { useSlots } from '@/hooks/useReservations';
+import { isOnOffer, pickSlot, type Run } from '@/lib/reservations/picking';
 import { formatLength, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
-import { showToast } from '@/lib/utils/toast';
 import { DayStepper, stepDate } from './DayStepper';
 import { SlotGrid } from './SlotGrid';
 
@@ -27,36 +23,23 @@ const minutesIn = ({ start, end }: Run): number => (Date.parse(end) - Date.parse
 
 export function SpaceDay({ space }: { space: Space }): ReactNode {
   const { t } = useTranslation();
-  const today = useEstateNow().format(TIME_FORMATS.date);
+  const now = useEstateNow();
+  const today = now.format(TIME_FORMATS.date);
+  // It is yesterday while yesterday's opening runs past midnight.
+  const firstDay = now.subtract(minutesPastMidnight(space), 'minute').format(TIME_FORMATS.date);
   const lastDay = stepDate(today, limits.bookingDaysAhead);
-  const [date, setDate] = useState(today);
-  const [run, setRun] = useState<Run | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [date, setDate] = useState(firstDay);
+  const { form, run, pick, reportBooked } = useBookingForm(space.id);
   const day = useSlots(space.id, date);
-  const create = useWrite(bookingApi.create, AFTER_BOOKING);
   const slots = day.data?.items.filter(({ start }) => isAhead(start)) ?? [];
   const nothingToBook = date > lastDay || (day.data !== undefined && slots.length === 0);
-
-  function pick(next: Run | null): void {
-    setRun(next);
-    setFailure(null);
-  }
+  // A pick that is no longer on offer stays as it was made, and the server says why it cannot be booked.
+  const isOffered = run !== null && isOnOffer(slots, run);
+  const isOverHours = isOffered && minutesIn(run) > (day.data?.minutesLeft ?? 0);
 
   function showDay(next: string): void {
     setDate(next);
     pick(null);
-  }
-
-  async function book(wanted: Run): Promise<void> {
-    try {
-      await create.send({ spaceId: space.id, ...wanted });
-      pick(null);
-      showToast(t('reservations.booked'), { detail: formatRun(wanted) });
-    } catch (error) {
-      haptics.failure();
-      if (hasCode(error, 'slot_taken') || hasCode(error, 'booking_past')) setRun(null);
-      setFailure(formatFailure(error));
-    }
   }
 
   function listing(minutesLeft: number): ReactNode {
@@ -81,30 +64,29 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         {!space.bookable && <Callout accent="warning" text={t('refusals.space_paused')} />}
         <Column gap="xs">
-          <DayStepper date={date} first={today} last={lastDay} onChange={showDay} />
+          <DayStepper date={date} first={firstDay} last={lastDay} onChange={showDay} />
           <Loaded query={day} inset={false}>
             {({ minutesLeft }) => listing(minutesLeft)}
           </Loaded>
         </Column>
-      </ScrollBody>
-      {space.bookable && (!nothingToBook || failure !== null) && (
-        <StickyBar>
-          {failure && <Callout accent="danger" text={failure} />}
+      </FormBody>
+      {(run || (space.bookable && !nothingToBook)) && (
+        <FormBar
+          form={form}
+          label={t('reservations.book')}
+          disabled={!run || isOverHours || (!isOffered && form.failure !== null)}
+          onSaved={reportBooked}
+        >
+          {isOverHours && !form.failure && <Callout accent="danger" text={t('refusals.weekly_hours_used')} />}
           <AppText kind={run ? 'label' : 'small'} color={run ? 'main' : 'second'} aria-live="polite" centred>
             {run
               ? t('reservations.picked', { time: formatRun(run), length: formatLength(minutesIn(run)) })
               : t('reservations.pickHint')}
           </AppText>
-          <ActionButton
-            label={t('reservations.book')}
-            disabled={!run}
-            busy={create.pending}
-            onPress={() => run && book(run)}
-          />
-        </StickyBar>
+        </FormBar>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -22,19 +22,23 @@ const MARKS = {
   checkbox: { blank: Square, marked: SquareCheck },
 };
 
-export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
+interface BallotPaperProps {
+  vote: Vote;
+  optionIds: string[];
+  onMark(optionIds: string[]): void;
+}
+
+export function BallotPaper({ vote, optionIds, onMark }: BallotPaperProps): ReactNode {
   const { t } = useTranslation();
   const { id, kind, options, maxChoices } = vote;
   const cast = useVoteWrite(voteApi.castBallot);
-  // Held in memory only. A stored draft would leave an election's choice on the phone.
-  const [optionIds, setOptionIds] = useState<string[]>([]);
   const role = maxChoices === 1 ? 'radio' : 'checkbox';
   const isFull = role === 'checkbox' && optionIds.length === maxChoices;
 
   function mark(optionId: string): void {
     haptics.choice();
     const others = role === 'radio' ? [] : optionIds.filter((each) => each !== optionId);
-    setOptionIds(role === 'checkbox' && optionIds.includes(optionId) ? others : [...others, optionId]);
+    onMark(role === 'checkbox' && optionIds.includes(optionId) ? others : [...others, optionId]);
   }
 
   async function askAndCast(): Promise<void> {
@@ -62,7 +66,7 @@ export function BallotPaper({ vote }: { vote: Vote }): ReactNode {
                 role={role}
                 label={option.label}
                 chosen={chosen}
-                disabled={isFull && !chosen}
+                disabled={cast.pending || (isFull && !chosen)}
                 leading={
                   <AppIcon
                     shape={MARKS[role][chosen ? 'marked' : 'blank']}

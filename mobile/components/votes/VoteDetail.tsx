@@ -1,6 +1,6 @@
 import type { Vote } from '@estate/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Callout } from '@/components/ui/Callout';
@@ -13,10 +13,14 @@ import { VoteSummary } from './VoteSummary';
 export function VoteDetail({ vote }: { vote: Vote }): ReactNode {
   const { t } = useTranslation();
   const { status, hasVoted, options, myOptionIds, results } = vote;
-  if (status === 'open' && !hasVoted) return <BallotPaper vote={vote} />;
+  // Held in memory only. A stored draft would leave an election's choice on the phone.
+  const [marked, setMarked] = useState<string[]>([]);
+  if (status === 'open' && !hasVoted)
+    return <BallotPaper vote={vote} optionIds={marked} onMark={setMarked} />;
   return (
     <ScrollBody>
       <VoteSummary vote={vote} size="title" />
+      {marked.length > 0 && !hasVoted && <Callout accent="warning" text={t('votes.closedFirst')} />}
       {results ? (
         <ResultBars results={results} myOptionIds={myOptionIds} />
       ) : (

@@ -7,22 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/layout/Headers';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useVoteWrite } from '@/hooks/useVotes';
-import { confirm } from '@/lib/utils/confirm';
 
 /** What an admin can do with a vote. */
 export function VoteMenu({ vote: { id, title, status } }: { vote: Vote }): ReactNode {
   const { t } = useTranslation();
   const remove = useVoteWrite(voteApi.remove);
 
-  async function askAndRemove(): Promise<void> {
-    const question = {
-      title: t('votes.deleteTitle'),
-      body: status === 'draft' ? undefined : t('votes.deleteBody'),
-      action: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) await remove.run({ id }, () => goBack('/votes'));
-  }
+  const removal = {
+    title: t('votes.deleteTitle'),
+    ifNone: t('votes.deleteDraft'),
+    action: t('common.delete'),
+    destructive: true,
+  };
+  const askAndRemove = (): Promise<void> => remove.ask(removal, { id }, () => goBack('/votes'));
 
   return (
     <MenuButton

@@ -1,5 +1,5 @@
 import type { Building, Phase } from '@estate/contract';
 
-export function phaseNameOf({ phaseId }: Building, phases: Phase[]): string | undefined {
+export function phaseNameOf({ phaseId }: Pick<Building, 'phaseId'>, phases: Phase[]): string | undefined {
   return phases.find(({ id }) => id === phaseId)?.name;
 }

@@ -1,13 +1,27 @@
-import { buildingNames, membershipApi, splitNames, structureApi } from '@estate/contract';
+import {
+  buildingNames,
+  buildingFields,
+  estateDetails,
+  membershipApi,
+  readNames,
+  splitNames,
+} from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { typedPosition } from '@/lib/utils/form-schemas';
 import { typedList } from '@/lib/utils/typed-list';
 
-const typedBuildings = typedList(splitNames, buildingNames);
+const typedBuildings = typedList(readNames, buildingNames);
 const chosenBuilding = z.string().min(1, { error: () => t('join.chooseBuilding') });
 
-export const newBuildingsSchema = structureApi.addBuildings.input.extend({ names: typedBuildings });
+export const newBuildingsSchema = buildingFields.pick({ phaseId: true }).extend({ names: typedBuildings });
+
+export const contactsSchema = estateDetails.pick({ contacts: true });
+
+export const detailsSchema = estateDetails
+  .pick({ name: true, address: true })
+  .extend({ position: typedPosition })
+  .transform(({ position, ...fields }) => ({ ...fields, ...position }));
 
 export const joinSchema = membershipApi.join.input.extend({ buildingId: chosenBuilding });
 

@@ -1,4 +1,5 @@
-import { placeApi } from '@estate/contract';
+import { formatPosition, placeApi, type Place } from '@estate/contract';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { typedPosition } from '@/lib/utils/form-schemas';
 
@@ -12,3 +13,17 @@ export const placeFormSchema = z
     position: typedPosition,
   })
   .transform(({ position, ...place }) => ({ ...place, ...position }));
+
+export type PlaceValues = z.input<typeof placeFormSchema>;
+
+export function placeValues(place: Place): PlaceValues {
+  return { name: place.name, category: place.category, position: formatPosition(place) };
+}
+
+export function describePlace(values: PlaceValues): [string, string][] {
+  return [
+    [t('places.name'), values.name],
+    [t('places.category'), t(`places.categories.${category.parse(values.category)}`)],
+    [t('places.position'), values.position],
+  ];
+}

@@ -8,7 +8,7 @@ export function isInRun(run: Run | null, { start, end }: Run): boolean {
 }
 
 /** A run that was picked stops being so once it starts, is taken, or the space's slots change. */
-function isOnOffer(slots: readonly Slot[], run: Run): boolean {
+export function isOnOffer(slots: readonly Slot[], run: Run): boolean {
   const inside = slots.filter((slot) => isInRun(run, slot));
   return (
     inside[0]?.start === run.start &&

@@ -1,4 +1,5 @@
 import { spaceInput, type Space } from '@estate/contract';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { typedWholeNumber } from '@/lib/utils/form-schemas';
 
@@ -12,7 +13,7 @@ const NEW_SPACE: Omit<Space, 'id' | 'version'> = {
   bookable: true,
 };
 
-export function spaceValues(space = NEW_SPACE): z.input<typeof spaceFormSchema> {
+export function spaceValues(space = NEW_SPACE): SpaceValues {
   const { name, kind, slotMinutes, openFrom, openTo, maxHoursPerWeek, bookable } = space;
   return {
     name,
@@ -27,6 +28,25 @@ export function spaceValues(space = NEW_SPACE): z.input<typeof spaceFormSchema> 
 }
 
 export const spaceFormSchema = z
-  .object({ ...spaceInput.shape, slotMinutes: typedWholeNumber, maxHoursPerWeek: typedWholeNumber })
+  .object({
+    ...spaceInput.shape,
+    kind: spaceInput.shape.kind.unwrap(),
+    slotMinutes: typedWholeNumber,
+    maxHoursPerWeek: typedWholeNumber,
+  })
   .transform((terms): z.input<typeof spaceInput> => terms)
   .pipe(spaceInput);
+
+export type SpaceValues = z.input<typeof spaceFormSchema>;
+
+export function describeSpace(values: SpaceValues): [string, string][] {
+  return [
+    [t('reservations.admin.name'), values.name],
+    [t('reservations.admin.kind'), t(`reservations.kinds.${values.kind}`)],
+    [t('reservations.admin.opens'), values.openFrom],
+    [t('reservations.admin.closes'), values.openTo],
+    [t('reservations.admin.slotMinutes'), values.slotMinutes],
+    [t('reservations.admin.maxHours'), values.maxHoursPerWeek],
+    [t('reservations.admin.bookable'), t(values.bookable ? 'forms.on' : 'forms.off')],
+  ];
+}

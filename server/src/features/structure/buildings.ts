@@ -10,7 +10,7 @@ import { buildingsOf, hasNamesake, nameKey, phasesOf, changeStructure } from './
 
 async function requirePhase(tx: EstateTx, phaseId: string | null): Promise<void> {
   if (phaseId !== null && !(await phasesOf(tx)).some(({ id }) => id === phaseId))
-    throw invalidField('phaseId', { problem: 'invalid' });
+    throw invalidField('phaseId', { problem: 'phase_gone' });
 }
 
 function thoseNamed(buildings: Building[], names: string[]): Building[] {

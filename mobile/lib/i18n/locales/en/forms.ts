@@ -13,6 +13,7 @@ export const forms = {
   earlierSent: 'What you sent earlier did arrive.',
   notSentDraftKept: 'That was not sent. It is kept as a draft',
   conflict: 'Someone changed this while you were editing. It now says:',
+  lineProblem: 'Line {{line}}, “{{start}}”: {{problem}}',
   nothing: '(nothing)',
   on: 'On',
   off: 'Off',
@@ -27,5 +28,7 @@ export const consequences = {
   loan_stays: 'The loan to {{name}} stays as it is: {{time}}.',
   request_declined: 'The request from {{name}} is declined: {{time}}.',
   offer_stays: 'Your other offer of this spot stays: {{time}}.',
+  ballots_deleted: 'It has opened. Its ballots and results are deleted with it, for everyone.',
+  booking_stays: 'A booking stays: {{time}}.',
   booking_cancelled: 'A booking is cancelled: {{time}}.',
 } as const;

@@ -32,6 +32,8 @@ export const places = {
   ratingHint: 'Rating again replaces your earlier stars.',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
+  showOnMap: 'Show on map',
+  edit: 'Edit place',
   remove: 'Remove place',
   removeTitle: 'Remove {{name}}?',
   removeBody: 'It leaves the map for everyone, along with its ratings.',

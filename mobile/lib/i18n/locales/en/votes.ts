@@ -22,6 +22,7 @@ export const votes = {
   castChoice: '•\u00a0{{label}}',
   castBody: '{{choices}}\n\nYou cannot change it afterwards.',
   alreadyVoted: 'You have voted. A ballot cannot be changed, and results show when the vote closes.',
+  closedFirst: 'The vote closed before you cast your ballot, so your choice was not counted.',
   draftNote: 'Only admins see this vote until it opens. From then on it cannot be changed.',
   yourChoice: 'Your choice',
   results: 'Results',
@@ -34,7 +35,7 @@ export const votes = {
   edit: 'Edit vote',
   delete: 'Delete vote',
   deleteTitle: 'Delete this vote?',
-  deleteBody: 'Its ballots and results are deleted with it, for everyone.',
+  deleteDraft: 'It has not opened, so no one has voted.',
   form: {
     title: 'Question or title',
     kind: 'Kind',
