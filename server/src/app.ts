@@ -35,7 +35,7 @@ export interface App {
   close(): Promise<void>;
 }
 
-async function identityFor(settings: Settings, log: Logger): Promise<IdentityProvider> {
+export async function identityFor(settings: Settings, log: Logger): Promise<IdentityProvider> {
   const { mode, provider, emailSignIn } = settings;
   if (mode === 'demo') return demoIdentity;
   if (!provider && emailSignIn) return noProvider;

@@ -22,6 +22,13 @@ program
   .action(async (options) => (await import('./commands/serve')).serve(options));
 
 program
+  .command('check')
+  .description('test the disk, the database, backups, sign-in, the address and mail, and say what to do')
+  .option('--mail-to <address>', 'also send a test mail')
+  .option('--demo', OF_THE_DEMO)
+  .action(async (options) => (await import('./commands/check')).check(options));
+
+program
   .command('setup-code')
   .description('print a single-use code for creating an estate')
   .action(async () => (await import('./commands/setup-code')).printSetupCode());

@@ -74,7 +74,7 @@ test('--help names every command, --version gives the version, and a typo gets a
   const [help, version, typo] = await Promise.all(
     ['--help', '--version', 'bakup'].map((word) => run([word]).exited),
   );
-  expect(help.output).toMatch(/serve.+setup-code.+backup.+restore.+list.+make-admin/s);
+  expect(help.output).toMatch(/serve.+check.+setup-code.+backup.+restore.+list.+make-admin/s);
   expect(version).toEqual({ code: 0, output: expect.stringMatching(/^\d+\.\d+\.\d+\n$/) });
   expect(typo).toEqual({ code: 1, output: expect.stringContaining('Did you mean backup?') });
 });
