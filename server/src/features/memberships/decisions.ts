@@ -3,6 +3,8 @@ import { touchDirectory } from '../../platform/access/directory';
 import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import { nextVersion } from '../../platform/preconditions';
+import { scheduleApprovalMail } from '../../shared/mail/approval-mail';
+import { retractAdminNotices, retractRequestNotices } from './admin-notices';
 import { emitMembershipChange, moveSockets } from './changes';
 import { endMembership, requireAnotherAdmin } from './departure';
 import { currentEstateOf, requireBuilding } from './joining';
@@ -42,7 +44,11 @@ async function settle(tx: MemberTx, verdict: Verdict, requests: { id: string }[]
     .returning(['id', 'userId'])
     .execute();
   const userIds = settled.map(({ userId }) => userId);
-  if (verdict === 'approve') moveSockets(tx, tx.estate.id, userIds, 'socketsJoin');
+  if (verdict === 'approve') {
+    moveSockets(tx, tx.estate.id, userIds, 'socketsJoin');
+    await scheduleApprovalMail(tx, userIds);
+  }
+  await retractRequestNotices(tx, userIds);
   await emitMembershipChange(tx, tx.estate.id, userIds);
   return settled.map(({ id }) => id);
 }
@@ -94,7 +100,10 @@ export function setRole(
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     const userId = await userBehind(tx, id, 'active');
-    if (role === 'resident') await requireAnotherAdmin(tx, tx.estate.id, userId);
+    if (role === 'resident') {
+      await requireAnotherAdmin(tx, tx.estate.id, userId);
+      await retractAdminNotices(tx, userId);
+    }
     await tx.db.updateTable('memberships').set({ role }).where('id', '=', id).execute();
     await emitMembershipChange(tx, tx.estate.id, [userId]);
   });

@@ -3,6 +3,7 @@ import { inEstate, touchDirectory } from '../../platform/access/directory';
 import { transact, type Tx, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { requireAgreement } from '../../platform/preconditions';
+import { retractRequestNotices } from './admin-notices';
 import { adminIdsOf, emitMembershipChange, moveSockets } from './changes';
 import { replaceJoinCode } from './join-code';
 import { currentEstateOf } from './joining';
@@ -54,6 +55,7 @@ export async function endMembership(
   await touchDirectory(tx, estateId);
   const mine = tx.db.updateTable('memberships').where('userId', '=', userId).where('estateId', '=', estateId);
   await mine.where('status', '=', 'pending').set(ENDED).execute();
+  await retractRequestNotices(tx, [userId]);
   const others = await tx.db
     .selectFrom('memberships')
     .select('id')

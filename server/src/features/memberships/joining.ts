@@ -13,6 +13,7 @@ import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
+import { notifyOfRequest } from './admin-notices';
 import { emitMembershipChange, touchEveryDirectory } from './changes';
 
 /** Counts `attempt` against the caller's code guesses, unless it succeeds. */
@@ -155,6 +156,7 @@ export async function join(
       joinedAt: null,
     });
     await emitMembershipChange(tx, estateId, [tx.userId]);
+    await notifyOfRequest(tx, estateId, displayName);
   });
   return found((await ownStanding(ctx)).membership);
 }
