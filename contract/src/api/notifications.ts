@@ -90,9 +90,6 @@ const mailTopic = z.enum(mailTopics);
 const preferencesSchema = z.object({
   app: z.record(preferenceName, z.boolean()),
   mail: z.record(mailTopic, z.boolean()),
-  /** How this server's mail leaves it. The demo only shows it on a page. */
-  mailService: z.enum(['none', 'demo', 'smtp']),
-  hasAddress: z.boolean(),
 });
 export type Preferences = z.output<typeof preferencesSchema>;
 
@@ -122,7 +119,7 @@ export const notificationApi = {
     output: deviceSchema,
   }),
   preferences: endpoint('GET /preferences', 'member', {
-    summary: "The caller's switches in the app and by mail, and whether mail can reach them",
+    summary: "The caller's switches in the app and by mail",
     output: preferencesSchema,
   }),
   setPreferences: endpoint('PATCH /preferences', 'member', {

@@ -1,5 +1,6 @@
 import type { ReportableKind } from '@estate/contract';
 import type { Context, EstateTx, MemberContext, MemberTx, Tx } from './context';
+import type { ServerPage } from './http/pages';
 import type { Route } from './http/route';
 import type { Job } from './jobs';
 import type { MailKind } from './mail/deliveries';
@@ -34,6 +35,7 @@ export interface ChatSubject {
 /** All that a feature hands to the platform. The hooks let features meet without importing each other. */
 export interface Feature {
   routes: Route[];
+  pages?: ServerPage[];
   socketEvents?: SocketEvent[];
   jobs?: Job<never>[];
   mails?: MailKind<never>[];

@@ -2,6 +2,7 @@ import { SAMPLE_ESTATE } from '../features/accounts/sample-residents';
 import { newContext, transact, type Services } from '../platform/context';
 import { readMeta, writeMeta } from '../platform/database/migrate';
 import { RateLimiter } from '../platform/rate-limiter';
+import { giveSampleAddresses } from './addresses';
 import { sampleChats } from './chats';
 import { sampleFeed } from './feed';
 import { sampleMarket } from './market';
@@ -39,6 +40,7 @@ export async function addSampleEstate(services: Services): Promise<void> {
     const stage = new Stage(tx);
     const { estateId, cast } = await foundSampleEstate(stage);
     for (const scene of scenes) await scene(stage, cast);
+    await giveSampleAddresses(tx, cast);
     await writeMeta(tx.db, SAMPLE_ESTATE, estateId);
     await tx.db.deleteFrom('sessions').execute();
   });

@@ -7,6 +7,7 @@ import { serveSockets } from '../realtime/socket-events';
 import { serveApi } from './api';
 import { API_HEADERS } from './headers';
 import { servePhoneReturn } from './phone-return';
+import { servePages } from './pages';
 import { serveWebApp } from './web-app';
 
 const SLOWEST_UPLOAD = 5 * MINUTE;
@@ -55,6 +56,7 @@ export async function buildHttpServer(services: Services): Promise<FastifyInstan
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register((api) => serveApi(api, services));
   servePhoneReturn(app);
+  await app.register((pages) => servePages(pages, services));
   await app.register((web) => serveWebApp(web, services.settings));
 
   const { io } = services.realtime;

@@ -48,7 +48,8 @@ export function smtpTransport({ url, from }: MailSettings): MailTransport {
           from,
           // As an object it is one address, whatever it holds.
           to: { name: '', address: to },
-          subject,
+          // A mail app would decode `=?…?=` in a resident's name. An invisible joiner keeps it as it was typed.
+          subject: subject.replaceAll('=?', '=\u2060?'),
           text: asText(mail),
           html: asHtml(mail),
           messageId: `<${id}@${domain}>`,

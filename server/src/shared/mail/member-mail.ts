@@ -14,6 +14,16 @@ import { makeSecret, unsubscribeKey } from './mail-state';
 
 export const UNSUBSCRIBE_PATH = `${API_ROOT}/mail/unsubscribe`;
 
+/** The query of an unsubscribe link. */
+export interface Unsubscription {
+  user: string;
+  key: string;
+  topics: MailTopic[];
+}
+
+export const unsubscribeLink = ({ user, key, topics }: Unsubscription): string =>
+  `${UNSUBSCRIBE_PATH}?${new URLSearchParams({ user, key, topics: topics.join('.') })}`;
+
 export interface Reader extends ReaderContext {
   address: string;
   secret: string | null;
@@ -103,7 +113,6 @@ async function finish(
   const { userId, address, estate, services } = reader;
   const origin = publicUrlOf(services.settings);
   const key = unsubscribeKey(reader.secret ?? (await makeSecret(reader, userId)), address);
-  const query = new URLSearchParams({ user: userId, key, topics: topics.join('.') });
   return {
     to: address,
     subject,
@@ -111,7 +120,10 @@ async function finish(
     onSent,
     link: { label: mailWording.open, url: origin + path },
     reason: fillIn(mailWording.reason, { estate: estate.name }),
-    unsubscribe: { label: mailWording.unsubscribe, url: `${origin}${UNSUBSCRIBE_PATH}?${query}` },
+    unsubscribe: {
+      label: mailWording.unsubscribe,
+      url: origin + unsubscribeLink({ user: userId, key, topics }),
+    },
   };
 }
 

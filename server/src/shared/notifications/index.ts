@@ -4,7 +4,7 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { putDevice } from './devices';
 import { countUnread, listInbox, markAllRead, markRead } from './inbox';
-import { getPreferences, setPreferences } from './preferences';
+import { readSwitches, setPreferences } from './preferences';
 
 export const notifications: Feature = {
   routes: [
@@ -13,7 +13,7 @@ export const notifications: Feature = {
     route(notificationApi.markRead, (ctx, { id }) => markRead(ctx, id)),
     route(notificationApi.markAllRead, markAllRead),
     route(notificationApi.putDevice, putDevice),
-    route(notificationApi.preferences, getPreferences),
+    route(notificationApi.preferences, (ctx) => readSwitches(ctx, ctx.userId)),
     route(notificationApi.setPreferences, setPreferences),
   ],
 

@@ -11,10 +11,9 @@ import type { Tables } from '../../platform/database/tables';
 import { emitToUsers } from '../../platform/realtime/realtime';
 
 type Mute = Tables['mutes'];
-type Switches = Pick<Preferences, Mute['channel']>;
-type Changes = { [Channel in keyof Switches]?: Partial<Switches[Channel]> };
+type Changes = { [Channel in keyof Preferences]?: Partial<Preferences[Channel]> };
 
-export async function readSwitches({ db }: Context, userId: string): Promise<Switches> {
+export async function readSwitches({ db }: Context, userId: string): Promise<Preferences> {
   const mutes = await db.selectFrom('mutes').selectAll().where('userId', '=', userId).execute();
   const switches = <Name extends string>(channel: Mute['channel'], names: readonly Name[]) =>
     Object.fromEntries(
@@ -41,20 +40,6 @@ export async function setSwitches(tx: Tx, userId: string, changes: Changes): Pro
   if (Object.keys(changes.app ?? {}).length > 0) emitToUsers(tx, [userId], 'changed', { topic: 'devices' });
 }
 
-export async function getPreferences(ctx: MemberContext): Promise<Preferences> {
-  const { db, userId, services } = ctx;
-  const { email } = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return {
-    ...(await readSwitches(ctx, userId)),
-    mailService: services.settings.mail ? 'smtp' : services.outbox.transport ? 'demo' : 'none',
-    hasAddress: Boolean(email),
-  };
-}
-
 export function setPreferences(
   ctx: MemberContext,
   changes: Received<typeof notificationApi.setPreferences>,
@@ -62,6 +47,6 @@ export function setPreferences(
   return transact(ctx, async (tx) => {
     await lockMembership(tx);
     await setSwitches(tx, tx.userId, changes);
-    return getPreferences(tx);
+    return readSwitches(tx, tx.userId);
   });
 }
