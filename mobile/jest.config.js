@@ -14,11 +14,14 @@ function on(platform) {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/$1',
       '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
+      // The package does not export its native half, which the tests replace.
+      '^expo-linking/build/(.*)$': '<rootDir>/../node_modules/expo-linking/build/$1.js',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    // The router's test helper turns fake timers on. `hrtime` is left to fake, since with nothing left, all would be.
     fakeTimers: {
-      doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask'].concat(
+      doNotFake: ['Date', 'nextTick', 'performance', 'queueMicrotask'].concat(
         ['Immediate', 'Interval', 'Timeout'].flatMap((timer) => [`set${timer}`, `clear${timer}`]),
         ['requestAnimationFrame', 'cancelAnimationFrame'],
       ),
