@@ -129,7 +129,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/*.js', 'mobile/__tests__/**'],
+    files: ['mobile/*.js', 'mobile/plugins/*', 'mobile/__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

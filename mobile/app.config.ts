@@ -2,7 +2,15 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.ESTATE_APP_ID ?? 'org.example.estate';
 const MAPS_KEY = process.env.GOOGLE_MAPS_KEY;
+const BUILD_NUMBER = process.env.ESTATE_BUILD_NUMBER ?? '1';
+const RELEASE_KEY = {
+  keystore: process.env.ANDROID_KEYSTORE,
+  alias: process.env.ANDROID_KEY_ALIAS ?? 'upload',
+};
 const VIOLET = '#5f09fe';
+
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
+  throw new Error('ESTATE_BUILD_NUMBER must be a whole number from 1 to 999999999, higher for each upload.');
 
 const CAMERA = "The camera scans your estate's join code.";
 
@@ -15,9 +23,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     // Cached posts, chats and directions stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -25,13 +34,24 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: VIOLET,
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    // Without it Android may hold a reminder back until the loan has ended.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { appId: APP_ID, hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
+    './plugins/without-vendors',
+    ['./plugins/release-key', RELEASE_KEY],
+    // An app that is built with the iOS 27 SDK and has no scenes ends at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-notifications', { icon: './assets/notification.png', color: VIOLET }],
+    'expo-background-task',
     // Screens are not split into bundles, or a browser could not open a new one offline.
     ['expo-router', { sitemap: false }],
     'expo-web-browser',
@@ -54,7 +74,9 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your position centres the map, and places a new estate.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links CoreMotion whatever its options, and the store then insists on a sentence.
+        motionUsagePermission:
+          'The app does not read your motion. Its location library includes this feature.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],

@@ -1,4 +1,5 @@
-// Draws the app's icon and splash mark from mobile/assets/mark.svg.
+// Draws the app's icons and splash mark from mobile/assets/mark.svg.
+import { mkdirSync } from 'node:fs';
 import sharp from 'sharp';
 import { inRoot } from './lib/shell.js';
 
@@ -20,3 +21,15 @@ await sharp(Buffer.from(GROUND))
   .composite([{ input: large }])
   .removeAlpha()
   .toFile(asset('icon.png'));
+
+// A status bar shows only the outline of a notification's icon, and shows it small.
+await sharp(asset('mark.svg'))
+  .extract({ left: 272, top: 265, width: 480, height: 480 })
+  .resize(96)
+  .toFile(asset('notification.png'));
+
+const webIcons = inRoot('mobile', 'public', 'icons');
+mkdirSync(webIcons, { recursive: true });
+await sharp(asset('notification.png')).toFile(`${webIcons}/badge.png`);
+for (const size of [180, 192, 512])
+  await sharp(asset('icon.png')).resize(size).toFile(`${webIcons}/${size}.png`);
