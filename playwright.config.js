@@ -11,6 +11,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 15_000,
+    // A worker would download the whole app in every context. The tests that need one allow it.
+    serviceWorkers: 'block',
     // `npm test` finds or installs a Chromium, and names it here.
     launchOptions: { executablePath: process.env.CHROMIUM },
   },

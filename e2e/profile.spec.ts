@@ -73,7 +73,7 @@ test('a toggle silences its alerts, but never an important announcement', async 
   await switchOff(page, 'Posts');
   await page.reload();
   await expect(toggle(page, 'Posts')).not.toBeChecked();
-  await expect(text(page, /a closed app is not woken/)).toBeVisible();
+  await expect(text(page, /while you are looking at|open in the background/)).toBeVisible();
 
   await expect(async () => {
     await admin.post('/posts', rich`Heard, ${ola}`);

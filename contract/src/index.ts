@@ -27,6 +27,7 @@ export * from './links';
 export * from './problems';
 export * from './refusals';
 export * from './rules/join-code';
+export * from './rules/loan-reminders';
 export * from './rules/mention-editing';
 export * from './rules/money';
 export * from './rules/name-search';

@@ -4,6 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
+import { AlertsOffer } from '@/components/notifications/AlertsOffer';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
@@ -26,6 +27,7 @@ export default function NotificationsRoute(): ReactNode {
     <StackScreen title={t('inbox.title')} list="/" action={action}>
       <PagedList
         flush
+        header={<AlertsOffer inset />}
         paged={usePages(notificationApi.list, {})}
         empty={<EmptyView icon={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')} />}
         renderItem={(item) => <NotificationRow item={item} />}

@@ -1,22 +1,18 @@
 import { notificationApi, type Device, type PreferenceName } from '@estate/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Platform } from 'react-native';
-import { request } from '@/lib/api/http';
 import { editCached, keyOf } from '@/lib/api/query-client';
-import { pushGateway } from '@/lib/device/push-gateway';
+import { registerDevice } from '@/lib/device/push-gateway';
 import { useResource, useWrite } from './useApi';
 
 export function useUnreadNotifications(): number {
   return useResource(notificationApi.unread, {}).data?.count ?? 0;
 }
 
-/** Registers this device for pushes, and gives its preferences. Registering again changes nothing. */
 export function useDevice(): UseQueryResult<Device> {
   return useQuery({
     queryKey: keyOf(notificationApi.putDevice, {}),
-    queryFn: async () =>
-      request(notificationApi.putDevice, { pushToken: await pushGateway.register(), platform: Platform.OS }),
+    queryFn: registerDevice,
     staleTime: Infinity,
   });
 }

@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1a1d24" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <title>Estate</title>
     <style>
       html,
@@ -15,6 +19,8 @@
         height: 100%;
       }
       body {
+        position: fixed;
+        inset: 0;
         overflow: hidden;
         background: light-dark(#fafafb, #0f1115);
       }

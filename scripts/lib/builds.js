@@ -11,7 +11,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { whenStale } from './freshness.js';
-import { EXPO_ENV, inRoot, run } from './shell.js';
+import { EXPO_ENV, inRoot, run, stop } from './shell.js';
 
 const LOCK = 'package-lock.json';
 
@@ -74,6 +74,35 @@ function compress(folder) {
   }
 }
 
+/**
+ * The worker keeps the app's own files, and answers for its screens. It leaves everything else to the network.
+ * @param {string} folder
+ */
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    // The QR decoder's WebAssembly is left out, since joining needs the network anyway.
+    globPatterns: ['index.html', 'favicon.ico', 'manifest.webmanifest', '{_expo,assets}/**'],
+    globIgnores: [],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|socket\.io)\//, /^[^?]*\.\w+(\?|$)/],
+    // A new version never waits for tabs to close. Each open page chooses its own moment to reload.
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    importScripts: ['/notification-taps.js'],
+    inlineWorkboxRuntime: true,
+    mode: 'production',
+    sourcemap: false,
+    swDest: path.join(folder, 'sw.js'),
+  });
+  // Each warning is of a file that would be missing offline.
+  if (warnings.length > 0) stop(warnings.join('\n'));
+}
+
 export function buildWebApp() {
   const sources = [
     'app',
@@ -85,12 +114,14 @@ export function buildWebApp() {
     'public',
     'app.config.ts',
     'babel.config.js',
+    'entry.ts',
     'metro.config.js',
+    'plugins',
   ];
   const inputs = [LOCK, 'scripts/lib/builds.js', 'contract/src', ...sources.map((name) => `mobile/${name}`)];
   return whenStale(
     { name: 'web', doing: 'Building the web app (a minute or two)', inputs, output: 'dist/web/index.html' },
-    () => {
+    async () => {
       const exported = inRoot('mobile', 'dist');
       // The web build always talks to the server that serves it.
       run('expo', ['export', '--platform', 'web'], {
@@ -102,6 +133,7 @@ export function buildWebApp() {
         createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'),
         path.join(exported, 'zxing_reader.wasm'),
       );
+      await writeServiceWorker(exported);
       compress(exported);
       rmSync(inRoot('dist', 'web'), { recursive: true, force: true });
       mkdirSync(inRoot('dist'), { recursive: true });

@@ -53,3 +53,26 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (name) => void secrets.delete(name),
   };
 });
+
+// The preset passes for Expo Go, where the notification and task libraries hold back.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
+
+const mockHalf = (name) => require('./phone').nativeHalves[name];
+jest.mock('expo-notifications/build/NotificationPermissionsModule', () => mockHalf('permissions'));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => mockHalf('channels'));
+jest.mock('expo-notifications/build/NotificationScheduler', () => mockHalf('scheduler'));
+jest.mock('expo-notifications/build/NotificationPresenterModule', () => mockHalf('presenter'));
+jest.mock('expo-notifications/build/BadgeModule', () => mockHalf('badge'));
+jest.mock('expo-notifications/build/NotificationsEmitterModule', () => mockHalf('taps'));
+jest.mock('expo-notifications/build/NotificationsHandlerModule', () => mockHalf('handler'));
+jest.mock('expo-notifications/build/PushTokenManager', () => mockHalf('pushTokens'));
+jest.mock('expo-notifications/build/ServerRegistrationModule', () => mockHalf('pushRegistration'));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-task-manager/build/ExpoTaskManager', () => mockHalf('taskManager'));
+jest.mock('expo-background-task/build/ExpoBackgroundTaskModule', () => mockHalf('backgroundTask'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }));
+beforeEach(() => require('./phone').phone.reset());

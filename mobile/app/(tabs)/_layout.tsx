@@ -6,6 +6,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WebAppOffers } from '@/components/install/WebAppOffers';
 import { AboveTabBar } from '@/components/layout/ScreenFrame';
 import { TabBar, type Tab } from '@/components/layout/TabBar';
 import { useUnreadMessages } from '@/hooks/useChat';
@@ -21,7 +22,15 @@ export default function TabsNavigator(): ReactNode {
   ];
   return (
     <AboveTabBar value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(bar) => (
+          <>
+            <WebAppOffers />
+            <TabBar {...bar} tabs={tabs} />
+          </>
+        )}
+      >
         {tabs.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}

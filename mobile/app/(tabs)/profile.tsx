@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InstallRow } from '@/components/install/InstallRow';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
 import { AccountActions } from '@/components/profile/AccountActions';
@@ -70,6 +71,7 @@ export default function ProfileRoute(): ReactNode {
           />
           <ListRow icon={Ban} label={t('profile.blocked')} onPress={() => router.push('/account/blocked')} />
         </ListGroup>
+        <InstallRow />
         <AccountActions />
       </ScrollBody>
     </ScreenFrame>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
+import { AlertsStatus } from '@/components/notifications/AlertsOffer';
 import { PreferenceToggle } from '@/components/profile/PreferenceToggle';
 import { Loaded } from '@/components/shared/Loaded';
 import { Callout } from '@/components/ui/Callout';
@@ -24,9 +25,7 @@ export default function NotificationSettingsRoute(): ReactNode {
                 <PreferenceToggle key={name} device={device} name={name} />
               ))}
             </ListGroup>
-            <AppText kind="small" color="second">
-              {t('profile.onlyWhileOpen')}
-            </AppText>
+            <AlertsStatus />
             <AppText kind="small" color="second">
               {t('profile.thisDevice')}
             </AppText>

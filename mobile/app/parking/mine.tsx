@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
+import { AlertsOffer } from '@/components/notifications/AlertsOffer';
 import { LoanRow } from '@/components/parking/LoanRow';
 import { RequestCard } from '@/components/parking/RequestCard';
 import { EmptyView } from '@/components/shared/EmptyView';
@@ -41,6 +42,7 @@ export default function MyParkingRoute(): ReactNode {
                 action={{ label: t('parking.findSpot'), onPress: () => router.dismissTo('/parking') }}
               />
             )}
+            {!isEmpty && <AlertsOffer />}
             <ListGroup label={t('parking.coming')}>{loanRows(true)}</ListGroup>
             {received.map((request) => (
               <RequestCard key={request.id} request={request} />

@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useState, type ReactNode } from 'react';
 import { serverUrl } from '@/lib/api/server-address';
+import { useCachedPhoto } from '@/lib/device/image-cache';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 
@@ -14,27 +15,29 @@ interface ServerImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   fallback?: ReactNode;
 }
 
+type CachedImageProps = Omit<ImageProps, 'source'> & { uri: string; token: string; onError(): void };
+
+function CachedImage({ uri, token, ...image }: CachedImageProps): ReactNode {
+  return <Image source={useCachedPhoto(uri, token, image.onError)} {...image} />;
+}
+
 /** An upload, fetched with the session's token and kept on the device. */
 export function ServerImage({ url, thumbhash, alt = '', fallback, ...image }: ServerImageProps): ReactNode {
   const token = useSession(({ session }) => session?.token);
   const offline = useConnection(isOffline);
   const [failed, setFailed] = useState(false);
-  // Each new source is fetched anew, so it must stay the same from one render to the next.
-  const source = useMemo(
-    () => ({ uri: serverUrl() + url, headers: { Authorization: `Bearer ${token}` } }),
-    [url, token],
-  );
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
   if (!token) return null;
   return (
     <>
       {failed && fallback}
-      <Image
+      <CachedImage
         // One that failed is tried again when the connection changes.
         key={String(failed && offline)}
         onError={() => setFailed(true)}
         onLoad={() => setFailed(false)}
-        source={source}
+        uri={serverUrl() + url}
+        token={token}
         placeholder={placeholder}
         placeholderContentFit="cover"
         accessible={alt !== ''}

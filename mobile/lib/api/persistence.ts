@@ -86,7 +86,8 @@ export async function restoreCache(): Promise<void> {
 }
 
 export function storeCacheNow(): Promise<void> {
-  return persistQueryClientSave(options);
+  // The shared persister returns at once while it has a write waiting, and a phone may sleep before that.
+  return persistQueryClientSave({ ...options, persister: createAsyncStoragePersister(storage) });
 }
 
 export async function forgetStoredCache(): Promise<void> {

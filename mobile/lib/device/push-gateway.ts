@@ -1,7 +1,11 @@
+import { notificationApi, type Device } from '@estate/contract';
+import { AppState, Platform } from 'react-native';
+import { request } from '@/lib/api/http';
 import { onServerEvent } from '@/lib/api/socket';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
 import { personalStorage } from '@/lib/session/personal-storage';
 import { showBanner } from '@/lib/utils/toast';
+import { notifier } from './notifier';
 import { randomId } from './random-id';
 
 /** Where a push vendor plugs in. */
@@ -12,7 +16,7 @@ export interface PushGateway {
   onOpen(handler: (link: string) => void): () => void;
 }
 
-/** Shows what the server's local sender delivers over the socket, so it works only while the app is open. */
+/** The server's local sender delivers over the socket. What the device raises by itself opens the same way. */
 export const pushGateway: PushGateway = {
   async register() {
     const token = (await personalStorage.getItem('pushToken')) ?? `local-${randomId()}`;
@@ -20,8 +24,22 @@ export const pushGateway: PushGateway = {
     return token;
   },
 
-  onOpen: (handler) =>
-    onServerEvent('push', (push) =>
-      showBanner(formatHeadline(push), formatPreview(push), () => handler(push.link)),
-    ),
+  onOpen(handler) {
+    const stops = [
+      notifier.onOpen(handler),
+      onServerEvent('push', (push) => {
+        if (AppState.currentState !== 'background')
+          showBanner(formatHeadline(push), formatPreview(push), () => handler(push.link));
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
 };
+
+/** Registers this device for pushes, and gives its preferences. Registering again changes nothing. */
+export async function registerDevice(): Promise<Device> {
+  return request(notificationApi.putDevice, {
+    pushToken: await pushGateway.register(),
+    platform: Platform.OS,
+  });
+}

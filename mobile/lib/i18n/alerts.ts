@@ -1,4 +1,5 @@
 import { preferenceOf, type Push } from '@estate/contract';
+import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { formatWindow } from '@/lib/time/format';
 
@@ -8,8 +9,8 @@ export function formatHeadline({ kind, actor }: Push): string {
 }
 
 /** Parking news is about a spot, and carries its label. A request to all owners has none, and carries its note. */
-export function formatPreview({ kind, preview, window }: Push): string {
+export function formatPreview({ kind, preview, window }: Push, now?: Dayjs): string {
   const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits';
   const subject = isLabel ? t('offer.title', { label: preview }) : preview;
-  return [window && formatWindow(window), subject].filter(Boolean).join(' · ');
+  return [window && formatWindow(window, now), subject].filter(Boolean).join(' · ');
 }

@@ -7,6 +7,7 @@ import { describeDevice } from '@/lib/device/description';
 import { forgetSeenPhotos } from '@/lib/device/image-cache';
 import { vault } from '@/lib/device/vault';
 import { closeForms } from '@/lib/forms/open-forms';
+import { clearAlerts } from '@/lib/notifications/phone-alerts';
 import { forgetPhotosExcept } from '@/lib/photos/draft-photos';
 import { photosIn } from '@/lib/photos/form-photos';
 import { useDrafts } from '@/lib/stores/drafts.store';
@@ -81,7 +82,7 @@ export async function followEstate(me: Me): Promise<void> {
   if (current?.userId !== me.user.id || current.estateId === estateId) return;
   clearStores();
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
-  await Promise.all([open({ ...current, estateId }), forgetSeenPhotos()]);
+  await Promise.all([open({ ...current, estateId }), forgetSeenPhotos(), clearAlerts()]);
 }
 
 /** Drafts and unsent messages stay on the device, for the same person signing in again. */
@@ -91,7 +92,7 @@ async function closeSession(): Promise<void> {
   clearStores();
   useSession.setState({ session: null });
   queryClient.clear();
-  await Promise.all([forgetting, vault.erase(SESSION), forgetSeenPhotos()]);
+  await Promise.all([forgetting, vault.erase(SESSION), forgetSeenPhotos(), clearAlerts()]);
 }
 
 onSessionExpired(() => void closeSession());

@@ -1,4 +1,4 @@
-import { HOUR, DAY, links, MINUTE, type NotificationKind, type Interval } from '@estate/contract';
+import { DAY, links, LOAN_REMINDERS, type NotificationKind, type Interval } from '@estate/contract';
 import type { EstateContext, EstateTx } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { notify } from '../../shared/notifications/notify';
@@ -73,11 +73,6 @@ export async function notifyOfLoan(
     occasion: loan.to,
   });
 }
-
-const LOAN_REMINDERS = {
-  from: { kind: 'parking_starts_soon', ahead: HOUR },
-  to: { kind: 'parking_ends_soon', ahead: 30 * MINUTE },
-} as const;
 
 /** Says nothing if the loan was cancelled or moved since, or if the moment passed while the server was down. */
 export const remindOfLoan: Job<{ loanId: string; edge: 'from' | 'to'; at: number }> = {

@@ -29,6 +29,8 @@ export function webAppHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
         // Photos are fetched with the bearer header or picked from disk, and then shown from memory.
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
+        manifestSrc: ["'self'"],
+        workerSrc: ["'self'"],
         fontSrc: ["'self'"],
         baseUri: ["'none'"],
         formAction: ["'none'"],

@@ -3,6 +3,7 @@ import { admin } from './admin';
 import { alerts, inbox } from './alerts';
 import { chat } from './chat';
 import { common, tabs, time } from './common';
+import { deviceAlerts, install } from './device';
 import { email } from './email';
 import { estate } from './estate';
 import { comments, editor, feed, mentions, neighbour, photos, report } from './feed';
@@ -45,6 +46,8 @@ export const en = {
   report,
   alerts,
   inbox,
+  deviceAlerts,
+  install,
   chat,
   services,
   parking,

@@ -21,8 +21,6 @@ export const profile = {
   notifications: 'Notification settings',
   preferences,
   alwaysNotified: 'Important announcements always come, whatever you switch off.',
-  onlyWhileOpen:
-    'Alerts appear only while the app is open: a closed app is not woken. Mentions, replies and parking news wait under the bell.',
   thisDevice: 'These switches apply to this device, until you sign out.',
   theme: 'Theme',
   themes: { system: 'Same as the device', light: 'Light', dark: 'Dark' },

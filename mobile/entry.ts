@@ -1,0 +1,3 @@
+import 'expo-router/entry';
+import '@/lib/validation';
+import '@/lib/device/start-up';

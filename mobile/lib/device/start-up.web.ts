@@ -1,0 +1,38 @@
+import { onServerEvent } from '@/lib/api/socket';
+import { useWebApp } from '@/lib/stores/web-app.store';
+
+function watchInstallation(): void {
+  // Only Apple's browsers have `standalone`, and they have no prompt. A Mac has no touch screen.
+  if ('standalone' in navigator && !navigator.standalone && navigator.maxTouchPoints > 0)
+    useWebApp.setState({ installer: 'by-hand' });
+
+  const withdraw = (): void => useWebApp.setState({ installer: null });
+  addEventListener('appinstalled', withdraw);
+  addEventListener('beforeinstallprompt', (event) => {
+    // The browser's own bar would come up before the person has even signed in.
+    event.preventDefault();
+    // Each event can prompt once.
+    const installer = (): Promise<unknown> =>
+      (event as Event & { prompt(): Promise<unknown> }).prompt().finally(withdraw);
+    useWebApp.setState({ installer });
+  });
+}
+
+function keepAppOffline(workers: ServiceWorkerContainer): void {
+  let hadWorker = Boolean(workers.controller);
+  workers.addEventListener('controllerchange', () => {
+    if (hadWorker) useWebApp.setState({ isOutdated: true });
+    hadWorker = true;
+  });
+  // Without a worker the app still works, online. This is tried again on each connection.
+  const update = async (): Promise<unknown> =>
+    (await workers.getRegistration())?.update() ?? workers.register('/sw.js');
+  const tryUpdate = (): void => void update().catch(() => {});
+  addEventListener('load', tryUpdate);
+  // An installed app may stay open for weeks. A server that is upgraded restarts, and so reconnects it.
+  onServerEvent('connect', tryUpdate);
+}
+
+watchInstallation();
+// A page on plain HTTP may have no worker, and the development server builds none.
+if ('serviceWorker' in navigator && !__DEV__) keepAppOffline(navigator.serviceWorker);
