@@ -45,39 +45,35 @@ const stale: PageContent = {
 const button = (link: Unsubscription, label: string): string =>
   `<form method="post" action="${escapeHtml(unsubscribeLink(link))}"><button>${escapeHtml(label)}</button></form>`;
 
-/** Both pages end with the way to stop the rest. */
 const stopAll = (link: Unsubscription): string => button({ ...link, topics: ['all'] }, words.stopAll);
 const ending = paragraph(words.stillComes) + settingsLink;
 
 const listTopics = ({ topics }: Unsubscription): string =>
   `<ul>${topics.map((topic) => `<li>${escapeHtml(mailWording.topics[topic].label)}</li>`).join('')}</ul>`;
 
+async function offerChoices(ctx: Context, query: unknown): Promise<PageContent> {
+  const link = await readLink(ctx, query);
+  if (!link) return stale;
+  const stopThese = link.topics.includes('all')
+    ? ''
+    : paragraph(words.which) + listTopics(link) + button(link, words.stopThese);
+  return { title: words.title, body: stopThese + stopAll(link) + ending };
+}
+
+function unsubscribe(ctx: Context, query: unknown): Promise<PageContent> {
+  return transact(ctx, async (tx) => {
+    const link = await readLink(tx, query);
+    if (!link) return stale;
+    await setSwitches(tx, link.user, {
+      mail: Object.fromEntries(link.topics.map((topic) => [topic, false])),
+    });
+    return link.topics.includes('all')
+      ? { title: words.stoppedAll, body: ending }
+      : { title: words.stoppedThese, body: listTopics(link) + stopAll(link) + ending };
+  });
+}
+
 export const unsubscribePages: ServerPage[] = [
-  {
-    method: 'GET',
-    path: UNSUBSCRIBE_PATH,
-    async render(ctx, query) {
-      const link = await readLink(ctx, query);
-      if (!link) return stale;
-      const stopThese = link.topics.includes('all')
-        ? ''
-        : paragraph(words.which) + listTopics(link) + button(link, words.stopThese);
-      return { title: words.title, body: stopThese + stopAll(link) + ending };
-    },
-  },
-  {
-    method: 'POST',
-    path: UNSUBSCRIBE_PATH,
-    render: (ctx, query) =>
-      transact(ctx, async (tx) => {
-        const link = await readLink(tx, query);
-        if (!link) return stale;
-        await setSwitches(tx, link.user, {
-          mail: Object.fromEntries(link.topics.map((topic) => [topic, false])),
-        });
-        return link.topics.includes('all')
-          ? { title: words.stoppedAll, body: ending }
-          : { title: words.stoppedThese, body: listTopics(link) + stopAll(link) + ending };
-      }),
-  },
+  { method: 'GET', path: UNSUBSCRIBE_PATH, render: offerChoices },
+  { method: 'POST', path: UNSUBSCRIBE_PATH, render: unsubscribe },
 ];
