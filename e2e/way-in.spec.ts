@@ -16,7 +16,7 @@ test('a founder is shown each mistake at its field, and lives where they chose',
   await field(page, 'Unit').fill('1');
   await field(page, 'Buildings').fill('x'.repeat(61));
   await tap(page, 'Create estate');
-  await expect(text(page, 'Use at most 60 characters')).toBeVisible();
+  await expect(text(page, /^Line 1, .*: Use at most 60 characters$/)).toBeVisible();
 
   await field(page, 'Buildings').fill('Block 1\nBlock 2\nBlok 3');
   await choose(page, 'Blok 3');

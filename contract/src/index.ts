@@ -30,6 +30,7 @@ export * from './rules/join-code';
 export * from './rules/loan-reminders';
 export * from './rules/mention-editing';
 export * from './rules/money';
+export * from './rules/name-list';
 export * from './rules/name-search';
 export * from './rules/position';
 export * from './rules/rich-text';

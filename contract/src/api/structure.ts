@@ -5,8 +5,6 @@ import { limits } from '../limits';
 import { buildingNames, positionFields } from './memberships';
 import { version } from './writes';
 
-export * from '../rules/name-list';
-
 export const structureRefusals = {
   phase_name_taken: [409, 'Another phase has this name'],
   phase_has_buildings: [409, 'This phase still has buildings. Move or remove them first'],
