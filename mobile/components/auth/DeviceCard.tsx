@@ -9,6 +9,7 @@ import { IconDisc } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
 import { useSignOut } from '@/hooks/useSignIn';
 import { formatDay } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
@@ -19,6 +20,7 @@ function formatDevice({ system, browser }: SignedInDevice): string {
 }
 
 export function DeviceCard({ device }: { device: SignedInDevice }): ReactNode {
+  useClock();
   const end = useWrite(accountApi.endSession);
   const signOutHere = useSignOut();
   const name = formatDevice(device);

@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { corners, floatingShadow, space, type Accent } from '@/constants/theme';
 import { useSpoken } from '@/lib/device/screen-reader';
 import { themed, useStyles } from '@/lib/theme';
-import { hideOutdatedToasts } from '@/lib/utils/toast';
+import { hideToastOnSignOut } from '@/lib/utils/toast';
 
 type ToastCardProps = ToastConfigParams<unknown> & { icon: IconShape; accent: Accent };
 
@@ -47,7 +47,7 @@ const BAR_CLEARANCE = 88;
 
 export function ToastHost(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => hideOutdatedToasts(), []);
+  useEffect(() => hideToastOnSignOut(), []);
   return (
     <Toast
       config={config}

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { corners, type Accent } from '@/constants/theme';
 import { useSpoken } from '@/lib/device/screen-reader';
 import { usePalette } from '@/lib/theme';
+import { hideSuccessToast } from '@/lib/utils/toast';
 import { Column, Row } from './Flex';
 import { AppIcon, type IconShape } from './AppIcon';
 import { AppText } from './AppText';
@@ -14,11 +15,14 @@ interface CalloutProps {
   children?: ReactNode;
 }
 
-/** A tinted note. One of danger is announced as it appears. */
+/** A tinted note. One of danger is announced as it appears, and no toast covers it. */
 export function Callout({ text, accent = 'info', icon, children }: CalloutProps): ReactNode {
   const backgroundColor = usePalette()[`${accent}Tint`];
   const isFailure = accent === 'danger';
   useSpoken(isFailure && text);
+  useEffect(() => {
+    if (isFailure) hideSuccessToast();
+  }, [isFailure, text]);
   return (
     <Column gap="sm" padding="md" style={{ backgroundColor, borderRadius: corners.md }}>
       <Row>

@@ -1,6 +1,5 @@
 import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
-import { queryClient } from '@/lib/api/query-client';
 import { haptics } from '@/lib/device/haptics';
 import { Declined, formatFailure } from '@/lib/i18n/failures';
 import { useSession } from '@/lib/stores/session.store';
@@ -16,19 +15,16 @@ function show(toast: ToastShowParams): void {
   Toast.show(toast);
 }
 
-/** Takes down a toast that no longer holds, until the function returned is called. */
-export function hideOutdatedToasts(): () => void {
-  const stops = [
-    // News of one write's success would cover the next one's refusal, or pass for its outcome.
-    queryClient.getMutationCache().subscribe((event) => {
-      if (latestType === 'done' && event.type === 'updated' && event.action.type === 'error') Toast.hide();
-    }),
-    // What one person was told is not for whoever holds the phone next.
-    useSession.subscribe(({ session }, before) => {
-      if (before.session && !session) Toast.hide();
-    }),
-  ];
-  return () => stops.forEach((stop) => stop());
+/** News of an earlier success would cover a refusal, or pass for its outcome. */
+export function hideSuccessToast(): void {
+  if (latestType === 'done') Toast.hide();
+}
+
+/** What one person was told is not for whoever holds the phone next. Returns the function that stops watching. */
+export function hideToastOnSignOut(): () => void {
+  return useSession.subscribe(({ session }, before) => {
+    if (before.session && !session) Toast.hide();
+  });
 }
 
 /** What came of a tap shows near the thumb, unless Android's keyboard might hide it there. */
