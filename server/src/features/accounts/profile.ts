@@ -3,7 +3,7 @@ import { lockSession, isMember, requireMember } from '../../platform/access/sess
 import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
 import { currencyWords } from '../../platform/currency';
 import { nextVersion } from '../../platform/preconditions';
-import { rooms, emitChangeToEstate, emitToUsers } from '../../platform/realtime/realtime';
+import { rooms, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
 import { ownStanding } from '../memberships/joining';
@@ -56,7 +56,6 @@ export async function editMe(
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
     }
     emitToUsers(tx, [tx.userId], 'changed', { topic: 'me' });
-    if (isMember(tx)) emitChangeToEstate(tx, { topic: 'members' });
   });
   return describeMe(ctx);
 }
