@@ -10,6 +10,7 @@ import { loanApi, offerApi, parkingRequestApi, spotApi } from './api/parking';
 import { peopleApi } from './api/people';
 import { placeApi } from './api/places';
 import { commentApi, postApi } from './api/posts';
+import { readApi } from './api/reads';
 import { reportApi } from './api/reports';
 import { bookingApi, spaceApi } from './api/reservations';
 import { structureApi } from './api/structure';
@@ -35,6 +36,7 @@ const groups = [
   placeApi,
   commentApi,
   postApi,
+  readApi,
   reportApi,
   bookingApi,
   spaceApi,

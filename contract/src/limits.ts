@@ -4,6 +4,7 @@ export const limits = {
   socketMessageBytes: 64 * 1024,
   pageSize: 20,
   largestPage: 100,
+  checkedReads: 50,
   displayName: 60,
   unit: 20,
   estateName: 80,

@@ -55,6 +55,7 @@ test('only these routes are open to people outside an estate', () => {
     'user POST /join',
     'user DELETE /me/membership',
     'user GET /me/namesake',
+    'user POST /reads/check',
     'user POST /writes/settle',
   ]);
 });

@@ -10,6 +10,7 @@ import { notifications } from '../shared/notifications';
 import { parking } from './parking';
 import { people } from '../shared/people';
 import { places } from './places';
+import { reads } from './reads';
 import { reports } from './reports';
 import { reservations } from './reservations';
 import { structure } from './structure';
@@ -34,5 +35,6 @@ export const features: readonly Feature[] = [
   places,
   structure,
   votes,
+  reads,
   writes,
 ];

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { endpoint } from '../endpoint';
+import { limits } from '../limits';
+
+const readSchema = z.object({
+  /** A GET endpoint's path as it is declared, such as `/posts/:id`. */
+  path: z.string().max(200),
+  /** The path's parameters and the query. */
+  input: z.record(z.string().max(200), z.string().max(1000)).default({}),
+  /** `fingerprintOf` the reply that the caller holds. */
+  fingerprint: z.string().max(20),
+});
+export type Read = z.output<typeof readSchema>;
+
+export const readApi = {
+  check: endpoint('POST /reads/check', 'user', {
+    summary: 'Which of these earlier replies would be different now, or refused',
+    input: z.object({ reads: z.array(readSchema).max(limits.checkedReads) }),
+    output: z.object({ changed: z.array(z.boolean()) }),
+  }),
+};
