@@ -57,7 +57,7 @@ export async function addBuildings(
 }
 
 /** The other topics whose replies hold a building's name. */
-const NAMING_TOPICS = ['me', 'members', 'admin'] as const;
+const NAMING_TOPICS = ['me', 'members', 'admin', 'posts', 'listings', 'parking'] as const;
 
 export function editBuilding(
   ctx: MemberContext,
