@@ -27,7 +27,8 @@ async function settle(id: string, before: Reaction): Promise<void> {
     for (let kind = wanted.get(id) ?? null; kind !== confirmed; kind = wanted.get(id) ?? null) {
       const fresh = await (kind ? request(postApi.react, { id, kind }) : request(postApi.unreact, { id }));
       confirmed = kind;
-      patchPost(id, () => withReaction(fresh, wanted.get(id) ?? null));
+      const shown = withReaction(fresh, wanted.get(id) ?? null);
+      patchPost(id, () => shown);
     }
   } catch (error) {
     patchPost(id, (post) => withReaction(post, confirmed));
