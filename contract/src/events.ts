@@ -7,8 +7,6 @@ import type { EndpointPath, Topic } from './endpoints';
 import { clientId, id } from './fields';
 import type { ErrorBody } from './refusals';
 
-export * from './api/reads';
-
 export const clientEventInputs = {
   /** The chat is on screen, so its messages need no push. */
   join: z.object({ conversationId: id }),

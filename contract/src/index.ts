@@ -11,6 +11,7 @@ export * from './api/parking-shapes';
 export * from './api/people';
 export * from './api/places';
 export * from './api/posts';
+export * from './api/reads';
 export * from './api/reports';
 export * from './api/reservations';
 export * from './api/structure';
