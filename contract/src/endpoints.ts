@@ -13,6 +13,7 @@ import { commentApi, postApi } from './api/posts';
 import { readApi } from './api/reads';
 import { reportApi } from './api/reports';
 import { bookingApi, spaceApi } from './api/reservations';
+import { serverStatusApi } from './api/server-status';
 import { structureApi } from './api/structure';
 import { uploadApi } from './api/uploads';
 import { voteApi } from './api/votes';
@@ -40,6 +41,7 @@ const groups = [
   reportApi,
   bookingApi,
   spaceApi,
+  serverStatusApi,
   structureApi,
   uploadApi,
   voteApi,

@@ -14,6 +14,7 @@ export * from './api/posts';
 export * from './api/reads';
 export * from './api/reports';
 export * from './api/reservations';
+export * from './api/server-status';
 export * from './api/structure';
 export * from './api/uploads';
 export * from './api/votes';

@@ -1,6 +1,10 @@
 import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, test } from 'vitest';
+import { DAY, HOUR } from '@estate/contract';
+import { expect, test, vi } from 'vitest';
+import { backUpIfDue } from '../src/commands/nightly-backups';
+import { backupFile } from '../src/platform/archive/backup-folder';
+import { newContext } from '../src/platform/context';
 import { eventually, run, scratchFolder, serveDemo } from './support/processes';
 import { client, postTexts } from './support/residents';
 import { scratchStorage, startServer, uploadPhoto } from './support/server';
@@ -62,4 +66,33 @@ test('a server that has no backup of last night makes one, for its own user only
   const folder = path.join(storage.DATA_DIR, 'backups');
   expect(await readdir(folder)).toEqual([NEW]);
   expect((await stat(folder)).mode & 0o777).toBe(0o700);
+});
+
+test('one is made each night once there is an estate, a failure is tried again, and admins see how it stands', async () => {
+  const folder = await scratchFolder();
+  const server = await startServer({ env: { BACKUP_DIR: folder, BACKUPS_KEPT: '3', LOG_LEVEL: 'silent' } });
+  const backUp = vi.fn(() => writeFile(backupFile(folder, server.now(), 'whole'), ''));
+  const lookTwice = () => Promise.all([1, 2].map(() => backUpIfDue(newContext(server.services), backUp)));
+  await lookTwice();
+  expect(backUp).not.toHaveBeenCalled();
+
+  const { admin } = await server.foundEstate();
+  const status = async () => (await admin.get('/admin/server')).backups;
+  expect(await status()).toEqual({ state: 'waiting', lastAt: null });
+  await lookTwice();
+  expect(await status()).toEqual({ state: 'fine', lastAt: '2027-06-07T09:00:00+02:00' });
+  expect(backUp).toHaveBeenCalledTimes(1);
+
+  await server.moveClock(2 * DAY);
+  expect((await status()).state).toBe('overdue');
+  backUp.mockRejectedValueOnce(new Error('No room'));
+  await lookTwice();
+  expect(await status()).toEqual({ state: 'failing', lastAt: '2027-06-07T09:00:00+02:00' });
+  await server.moveClock(2 * HOUR);
+  await lookTwice();
+  expect((await status()).state).toBe('fine');
+
+  backUp.mockClear();
+  for (let hours = 0; hours < 48; hours++) await server.moveClock(HOUR).then(lookTwice);
+  expect(backUp).toHaveBeenCalledTimes(2);
 });

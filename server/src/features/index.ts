@@ -13,6 +13,7 @@ import { places } from './places';
 import { reads } from './reads';
 import { reports } from './reports';
 import { reservations } from './reservations';
+import { serverStatus } from './server-status';
 import { structure } from './structure';
 import { uploads } from '../shared/uploads';
 import { votes } from './votes';
@@ -33,6 +34,7 @@ export const features: readonly Feature[] = [
   market,
   reservations,
   places,
+  serverStatus,
   structure,
   votes,
   reads,
