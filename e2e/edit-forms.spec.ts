@@ -1,5 +1,6 @@
 // Every edit form, against the first two rules of docs/forms.md.
 import { SERVICE_FORMS } from './support/service-forms';
+import { dateIn } from '../server/test/support/residents';
 import { agree, button, cards, expect, field, tap, test, text } from './support/app';
 import { sell } from './support/market';
 
@@ -9,6 +10,67 @@ import { sell } from './support/market';
  * `sends` lists all that a change of that field may send, beside the version. `values` replaces the three texts.
  */
 const FORMS = [
+  {
+    name: "a spot's directions",
+    label: 'Directions',
+    sends: ['directions'],
+    async make({ admin: person }) {
+      const { id } = await person.post('/parking/spots', {
+        label: 'B-12',
+        directions: 'Stored',
+        heightLimitCm: 210,
+      });
+      return {
+        person,
+        start: `/parking/spot/${id}`,
+        enter: (page) => tap(page, 'Edit details'),
+        read: async () => (await person.get(`/parking/spots/${id}`)).directions,
+        change: (directions) => person.patch(`/parking/spots/${id}`, { directions }),
+      };
+    },
+  },
+  {
+    name: 'a parking offer',
+    label: 'Price per day (EUR)',
+    sends: ['agreement', 'pricePerDayMinor'],
+    values: ['4.50', '5.50', '6.50'],
+    async make({ admin: person }) {
+      const weekly = { days: [1, 2], start: '08:00', end: '17:00' };
+      const times = { from: `${dateIn(1)}T00:00`, to: `${dateIn(30)}T00:00`, weekly };
+      const { id } = await person.post('/parking/offers', {
+        spotLabel: 'B-12',
+        ...times,
+        pricePerDayMinor: 450,
+      });
+      return {
+        person,
+        start: `/parking/offer/${id}`,
+        enter: (page) => tap(page, 'Edit offer'),
+        read: async () => ((await person.get(`/parking/offers/${id}`)).pricePerDayMinor / 100).toFixed(2),
+        change: (price) => person.patch(`/parking/offers/${id}`, { pricePerDayMinor: price * 100 }),
+      };
+    },
+  },
+  {
+    name: "a loan's plate",
+    label: 'Number plate (optional)',
+    sends: ['plate'],
+    values: ['STORED', 'MINE', 'THEIRS'],
+    async make({ admin, add }) {
+      const person = await add('Jan');
+      const times = { from: `${dateIn(2)}T08:00`, to: `${dateIn(2)}T12:00` };
+      const offer = await admin.post('/parking/offers', { spotLabel: 'B-12', ...times, instant: true });
+      const path = `/parking/loans/${(await person.post('/parking/requests', { offerId: offer.id })).loanId}`;
+      await person.patch(path, { plate: 'Stored' });
+      return {
+        person,
+        start: '/parking/mine',
+        enter: (page) => tap(page, /Borrowed from/),
+        read: async () => (await person.get(path)).plate,
+        change: (plate) => person.patch(path, { plate }),
+      };
+    },
+  },
   ...SERVICE_FORMS,
   {
     name: 'a post',

@@ -50,18 +50,16 @@ test('a commuter in New York lends weekdays and a holiday, skips a day, and come
   await tap(page, 'Publish offer');
   await expect(text(page, 'Weekdays, 08:00–17:00')).toBeVisible();
   await expect(text(page, 'Up to 2.1 m')).toBeVisible();
+  await tap(page, 'Next month');
   const day = page.getByRole('checkbox').nth(3);
   await day.click();
-  await agree(page, 'Skip this day');
   await expect(day).not.toBeChecked();
 
   await tap(page, 'Back');
   await tap(page, 'Offer my spot');
   await expect(page.getByRole('radio', { name: 'B-12' })).toBeChecked();
   await pickTimes(page, `${dateIn(20)}T14:00`, `${dateIn(34)}T18:00`);
-  const shared = page.getByRole('switch', { name: /Suggested for more than a day/ });
-  await expect(shared).not.toBeChecked();
-  await shared.click();
+  await expect(page.getByRole('radio', { name: 'Several neighbours' })).toBeChecked();
   await choose(page, /^Instant/, 'switch');
   await tap(page, 'Publish offer');
   await expect(button(page, 'End sooner')).toBeVisible();
@@ -82,7 +80,7 @@ test('a commuter in New York lends weekdays and a holiday, skips a day, and come
   await tap(page, 'End sooner');
   await field(page, 'New end').fill(`${dateIn(33)}T18:00`);
   await tap(page, 'Continue');
-  await expect(page.getByRole('dialog')).toContainText(/will be cancelled.*Jan: .*09:00–12:00/s);
+  await expect(page.getByRole('dialog')).toContainText(/The loan to Jan is cancelled: .*09:00–12:00/);
   await agree(page, 'Change the end');
   await expect(button(page, /Lent to Jan.*Cancelled/)).toBeVisible();
   await tap(page, 'Withdraw');
@@ -115,8 +113,8 @@ test('a son finds a spot for his parents on Saturday, agrees it in chat, and tel
   await pickTimes(page, `${saturday}T14:00`, `${saturday}T20:00`);
   await expect(cards(page, 'offer')).toContainText([
     /B-12.*Fits your time/,
-    /€4\.50 a day/,
-    /Free for part: .*16:00–20:00/,
+    /€4\.50 a day.*Fits your time, for €4\.50/,
+    /Available for part: .*16:00–20:00/,
   ]);
   await cards(page, 'offer').first().click();
   await tap(page, 'Ask for this spot');
@@ -138,12 +136,14 @@ test('a son finds a spot for his parents on Saturday, agrees it in chat, and tel
     .filter({ hasText: /Anna is lending you a spot.*14:00–20:00 · Spot B-12/ })
     .click();
   await field(page, 'Number plate (optional)').fill('wx 123');
-  await tap(page, 'Save plate');
+  await tap(page, 'Save');
   await expect(field(page, 'Number plate (optional)')).toHaveValue('WX 123');
   await tap(page, 'Share with my guest');
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toMatch(/spot B-12 at Test Court\.\nSat .*14:00 – Sat .*20:00\nLevel −1\nThird bay on the left$/);
+    .toMatch(
+      /spot B-12 at Test Court\.\nSat .*14:00 – Sat .*20:00\nLevel −1\nThird bay on the left\nhttps:\/\/www\.google\.com\/maps.*52\.2,21$/,
+    );
   await tap(page, 'Cancel loan');
   await agree(page, 'Cancel loan');
   await expect(text(page, 'Cancelled')).toBeVisible();
@@ -161,8 +161,7 @@ test('with no match one tap asks everyone, and an owner lends a spot that she ne
   ];
   await choose(borrower, 'Tomorrow');
   await tap(borrower, 'Ask all neighbours');
-  await tap(owner, '1 neighbour needs a spot');
-  await tap(owner, 'Lend my spot');
+  await tap(owner, /^Lend my spot.*Jan needs a spot/);
   await field(owner, 'Spot label').fill('C-4');
   await tap(owner, 'Lend my spot');
   await expect(text(owner, 'Confirmed')).toBeVisible();
@@ -201,6 +200,8 @@ test('a running loan gets more time, is found occupied, ends early and is thanke
   await agree(page, 'End early');
   await tap(page, 'Say thank you');
   await expect(button(page, 'Thanks sent')).toBeDisabled();
+  await tap(page, 'Borrow again');
+  await expect(field(page, 'From')).toHaveValue(new RegExp(`^(${dateIn(7)}|${dateIn(8)})`));
 });
 
 test("the form says why a neighbour's label or a bad price is refused; an admin releases the label", async ({
@@ -246,7 +247,7 @@ test("taking time back names the spot's other offer and its loans, and Back drop
   await tap(page, /08:00–17:00/);
   await tap(page, 'Withdraw');
   await expect(page.getByRole('dialog')).toContainText(
-    /another offer.*On offer: .*06:00–22:00.*Jan: .*09:00–12:00/s,
+    /loan to Jan stays.*09:00–12:00.*other offer of this spot stays: .*06:00–22:00/s,
   );
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();

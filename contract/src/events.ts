@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { messageInput, type Message } from './api/chat';
 import type { Push } from './api/notifications';
+import type { ParkingSummary } from './api/parking-shapes';
 import type { Member, Person } from './api/people';
 import type { PostCounts } from './api/posts';
 import type { EndpointPath, Topic } from './endpoints';
@@ -51,6 +52,8 @@ export interface ServerEvents {
   welcome: { wait: number; spread: number };
   changed: ChangeEvent;
   post: PostEvent;
+  /** The reply that `GET /parking/summary` would now give. */
+  'parking:summary': ParkingSummary;
   people: PeopleEvent;
   'message:new': Message;
   /** `lastSeq` is the latest message that the count takes in. */

@@ -30,6 +30,7 @@ export const problems = {
   bad_mailed_code: 'Type the digits from the mail',
   phase_gone: 'That phase has been removed. Choose again',
   bad_number: 'Type a whole number',
+  bad_phone: 'Type a phone number, such as +48 601 234 567',
   bad_height: 'Type a height from 1 to 6 metres, such as 2.1',
   bad_price: 'Type a price in digits, such as 12.50',
   ambiguous_price: 'This could be thousands or decimals. Type it without the separator, or as 1.50',
@@ -40,7 +41,7 @@ export const problems = {
   window_too_long: 'Choose at most {{limit}} days',
   window_past: 'This time has already passed',
   window_too_far: 'Start within a year from now',
-  window_not_sooner: 'Choose a time before the offer ends. For more time, make another offer',
+  window_not_sooner: 'Choose a time before the offer ends. For more time, edit the offer',
   window_empty: 'None of the chosen days falls between these dates',
 } as const;
 

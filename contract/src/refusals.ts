@@ -4,7 +4,7 @@ import { emailRefusals } from './api/email';
 import { groupRefusals } from './api/groups';
 import { listingRefusals } from './api/listings';
 import { membershipRefusals } from './api/memberships';
-import { parkingRefusals } from './api/parking';
+import { parkingRefusals } from './api/parking-refusals';
 import { peopleRefusals } from './api/people';
 import { placeRefusals } from './api/places';
 import { postRefusals } from './api/posts';

@@ -11,14 +11,14 @@ import {
   type Sent,
 } from '@estate/contract';
 import { findListed } from '@/lib/api/query-client';
-import type { RestOfSpot } from '@/lib/parking/consequences';
 import { usePages, useResource, type Paged, type Resource } from './useApi';
 
 /** Offers expire and loans start with no event to say so. */
 const WITH_THE_CLOCK = { refetchInterval: MINUTE };
 
+/** Changes arrive as events. Only the passing of time needs a fetch, and every open app would make it. */
 export function useParkingSummary(): Resource<typeof offerApi.summary> {
-  return useResource(offerApi.summary, {}, WITH_THE_CLOCK);
+  return useResource(offerApi.summary, {}, { refetchInterval: 5 * MINUTE });
 }
 
 export function useOffers(filter: Sent<typeof offerApi.list>): Paged<Offer> {
@@ -33,6 +33,14 @@ export function useOwnSpots(): Resource<typeof spotApi.mine> {
   return useResource(spotApi.mine, {});
 }
 
+export function useOwnSpot(id: string): Resource<typeof spotApi.get> {
+  return useResource(spotApi.get, { id });
+}
+
+export function useLender(): Resource<typeof spotApi.lender> {
+  return useResource(spotApi.lender, {});
+}
+
 export function useParkingRequests(filter: Sent<typeof parkingRequestApi.list>): Paged<ParkingRequest> {
   return usePages(parkingRequestApi.list, { limit: limits.largestPage, ...filter }, WITH_THE_CLOCK);
 }
@@ -45,20 +53,9 @@ export function useParkingRequest(id: string): Resource<typeof parkingRequestApi
   );
 }
 
-/** All of one's own loans, or those of one offer. */
-export function useLoans(offerId?: string): Paged<Loan> {
-  return usePages(loanApi.list, offerId ? { offerId, limit: limits.largestPage } : {}, WITH_THE_CLOCK);
-}
-
-/** What else the caller has going on an offer's spot. Undefined until both are known. */
-export function useRestOfSpot({ id, spot }: Offer): RestOfSpot | undefined {
-  const offers = useOffers({ mine: true, limit: limits.openOffersPerMember });
-  const loans = usePages(loanApi.list, { spotId: spot.id, limit: limits.largestPage }, WITH_THE_CLOCK);
-  if (!offers.query.data || !loans.query.data) return undefined;
-  return {
-    offers: offers.items.filter((other) => other.spot.id === spot.id && other.id !== id),
-    loans: loans.items.filter(({ offerId }) => offerId !== id),
-  };
+/** All of one's own loans, or those of one offer or one standing loan. */
+export function useLoans(of?: { offerId: string } | { requestId: string }): Paged<Loan> {
+  return usePages(loanApi.list, of ? { ...of, limit: limits.largestPage } : {}, WITH_THE_CLOCK);
 }
 
 export function useLoan(id: string): Resource<typeof loanApi.get> {

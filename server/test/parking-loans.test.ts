@@ -5,6 +5,7 @@ import {
   clocks,
   hours,
   lend,
+  neighbours,
   offerNow,
   offerSpot,
   requestNow,
@@ -13,15 +14,11 @@ import {
   tryAccept,
 } from './support/parking';
 import { client } from './support/residents';
-import { inboxKinds, refusal, scratchStorage, START, startServer } from './support/server';
+import { inboxKinds, refusal, scratchStorage, startServer } from './support/server';
 
 const server = await startServer();
 let estate, anna, jan, ola;
-beforeEach(async () => {
-  await server.moveClock(START);
-  estate = await server.foundEstate();
-  [anna, jan, ola] = [await estate.add('Anna'), await estate.add('Jan'), await estate.add('Ola')];
-});
+beforeEach(async () => void ({ estate, anna, jan, ola } = await neighbours(server)));
 
 describe('a loan', () => {
   let offer, loan, path;
@@ -44,11 +41,11 @@ describe('a loan', () => {
     expect(JSON.stringify(await server.dump())).not.toContain('WX 4711Z');
   });
 
-  test('cancelled by the owner reopens the offer and the request', async () => {
+  test('cancelled by the owner reopens the offer, and the request is over', async () => {
     expect(await anna.post(`${path}/cancel`)).toMatchObject({ status: 'cancelled', directions: null });
     expect([await offerNow(anna, offer), await requestNow(jan, loan.requestId)]).toMatchObject([
       { status: 'open', takenById: null },
-      { status: 'open' },
+      { status: 'declined' },
     ]);
     await server.moveClock(saturdayAt('13:30'));
     expect(await inboxKinds(jan)).toEqual(['parking_accepted', 'parking_cancelled']);

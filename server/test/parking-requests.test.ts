@@ -4,6 +4,7 @@ import {
   clocks,
   hours,
   lend,
+  neighbours,
   offerNow,
   offerSpot,
   requestNow,
@@ -11,15 +12,11 @@ import {
   taken,
   tryAccept,
 } from './support/parking';
-import { inboxKinds, refusal, START, startServer, statusCounts } from './support/server';
+import { inboxKinds, refusal, startServer, statusCounts } from './support/server';
 
 const server = await startServer();
 let estate, anna, jan, ola;
-beforeEach(async () => {
-  await server.moveClock(START);
-  estate = await server.foundEstate();
-  [anna, jan, ola] = [await estate.add('Anna'), await estate.add('Jan'), await estate.add('Ola')];
-});
+beforeEach(async () => void ({ estate, anna, jan, ola } = await neighbours(server)));
 
 describe('accepting', () => {
   test('the first accept takes an ordinary offer whole; the other request stays open, and is told', async () => {
@@ -37,7 +34,11 @@ describe('accepting', () => {
     for (const request of [second, first]) expect(await tryAccept(anna, offer, request)).toEqual(taken);
     expect([await requestNow(jan, first.id), await requestNow(ola, second.id)]).toMatchObject([
       { status: 'fulfilled' },
-      { status: 'open', gone: true },
+      { status: 'open', gone: true, goneBecause: 'taken' },
+    ]);
+    expect([await anna.get('/parking/summary'), await anna.get('/notifications/unread')]).toMatchObject([
+      { waitingForMe: 0 },
+      { count: 0 },
     ]);
     expect(await Promise.all([anna, jan, ola].map(inboxKinds))).toEqual([
       ['parking_asked', 'parking_asked'],
@@ -170,8 +171,11 @@ describe('a request', () => {
 });
 
 describe('matching, after a loan', () => {
-  test("booking a spot meets one of its borrower's requests to everyone, and a cancellation reopens it", async () => {
-    const [first, second] = [await ask(jan, null), await ask(jan, null)];
+  test("booking a spot meets its borrower's request to everyone but not a second car's, and a cancellation reopens it", async () => {
+    const [first, second] = [
+      await ask(jan, null),
+      await ask(jan, null, { ...hours(14, 20), anotherCar: true }),
+    ];
     const loan = await lend(anna, await offerSpot(anna), jan);
     expect([await requestNow(jan, first.id), await requestNow(jan, second.id)]).toMatchObject([
       { loanId: loan.id },

@@ -5,6 +5,7 @@ import { asProblem, type FieldProblem } from '../problems';
 import type { Interval } from '../rules/intervals';
 import { labelKey } from '../rules/text';
 import { personSchema } from './people';
+import { version } from './writes';
 
 /** What is wrong with the window of an offer or a request, and at which end. */
 export function windowProblem(
@@ -22,6 +23,15 @@ export function windowProblem(
   return null;
 }
 
+/** Each started 24 hours is a day. Null where it is free. */
+export function totalPrice(pricePerDayMinor: number | null, { from, to }: Interval): number | null {
+  return pricePerDayMinor && pricePerDayMinor * Math.ceil((to - from) / DAY);
+}
+
+/** What a driver needs to get in. */
+export const spotAccesses = ['open', 'code', 'remote'] as const;
+const spotAccess = z.enum(spotAccesses).nullable();
+
 export const spotLabel = line(1, limits.spotLabel).refine(
   (label) => label === '' || labelKey(label) !== '',
   asProblem('invalid'),
@@ -29,6 +39,9 @@ export const spotLabel = line(1, limits.spotLabel).refine(
 
 export const spotDetailsInput = z
   .object({
+    /** Tells apart two spots with one label. */
+    garage: line(0, limits.spotGarage),
+    access: spotAccess,
     location: line(0, limits.spotLocation),
     covered: z.boolean(),
     charger: z.boolean(),
@@ -42,6 +55,8 @@ export type SpotDetails = z.output<typeof spotDetailsInput>;
 export const spotSchema = z.object({
   id,
   label: z.string(),
+  garage: z.string(),
+  access: spotAccess,
   location: z.string(),
   covered: z.boolean(),
   charger: z.boolean(),
@@ -50,7 +65,14 @@ export const spotSchema = z.object({
 });
 export type Spot = z.output<typeof spotSchema>;
 
-export const ownSpotSchema = spotSchema.extend({ directions: z.string() });
+export const ownSpotSchema = spotSchema.extend({
+  directions: z.string(),
+  /** The household that shares it. Each has the same controls and alerts. */
+  owners: z.array(personSchema),
+  /** Their requests need no approval. */
+  trusted: z.array(personSchema),
+  version,
+});
 export type OwnSpot = z.output<typeof ownSpotSchema>;
 
 export const weeklyInput = z.object({
@@ -70,7 +92,14 @@ export const offerSchema = windowSchema.extend({
   pricePerDayMinor: z.int().nullable(),
   shared: z.boolean(),
   instant: z.boolean(),
+  /** The caller needs no approval: it is instant, or its owner trusts them. */
+  instantForMe: z.boolean(),
+  /** The caller owns the spot, alone or with others. */
+  mine: z.boolean(),
   weekly: weeklyInput.nullable(),
+  /** A weekly offer that extends itself until it is stopped. */
+  renews: z.boolean(),
+  version,
   status: z.enum(['open', 'taken', 'expired', 'withdrawn']),
   takenById: id.nullable(),
   freeWindows: z.array(windowSchema),
@@ -78,8 +107,20 @@ export const offerSchema = windowSchema.extend({
   lentWindows: z.array(windowSchema),
   /** How much of the time searched for is free. Null with no search. */
   match: z.enum(['full', 'partial', 'none']).nullable(),
+  /** What a full match costs. Where it runs on into another offer of the spot, the higher price holds for all of it. */
+  totalMinor: z.int().nullable(),
 });
 export type Offer = z.output<typeof offerSchema>;
+
+/** An owner's answer that names a price. It becomes a loan only if the borrower accepts. */
+const proposalSchema = z.object({
+  id,
+  owner: personSchema,
+  spot: spotSchema,
+  pricePerDayMinor: z.int(),
+  totalMinor: z.int(),
+});
+export type Proposal = z.output<typeof proposalSchema>;
 
 export const parkingRequestSchema = windowSchema.extend({
   id,
@@ -90,8 +131,19 @@ export const parkingRequestSchema = windowSchema.extend({
   offerId: id.nullable(),
   spotLabel: z.string().nullable(),
   owner: personSchema.nullable(),
-  /** The time asked for has since been lent to someone else. */
+  /** It cannot be accepted now, because of someone else's loan. */
   gone: z.boolean(),
+  /** That very time is lent, or the offer was for one loan and is taken. */
+  goneBecause: z.enum(['lent', 'taken']).nullable(),
+  anotherCar: z.boolean(),
+  /** How many owners were told. */
+  reached: z.int(),
+  /** Set where it asks for the same hours every week, from `from` until `to`. */
+  weekly: weeklyInput.nullable(),
+  /** The most that its author has agreed to pay. */
+  pricePerDayMinor: z.int().nullable(),
+  /** All of them for its author, and their own for an owner. */
+  proposals: z.array(proposalSchema),
   /** Set where it asks for more time on a running loan. */
   extendsLoanId: id.nullable(),
   /** The loan that fulfilled it, for the two people in that loan. */
@@ -112,7 +164,24 @@ export const loanSchema = windowSchema.extend({
   /** Sent only while the loan is confirmed. */
   directions: z.string().nullable(),
   plate: z.string().nullable(),
+  /** Each is sent only while the loan is confirmed. */
+  ownerPhone: z.string().nullable(),
+  borrowerPhone: z.string().nullable(),
   pricePerDayMinor: z.int().nullable(),
+  totalMinor: z.int().nullable(),
+  anotherCar: z.boolean(),
+  /** Set where it is one week of a standing loan. The other weeks have the same `requestId`. */
+  weekly: weeklyInput.nullable(),
   thanked: z.boolean(),
+  version,
 });
 export type Loan = z.output<typeof loanSchema>;
+
+export const parkingSummarySchema = z.object({
+  freeNow: z.int(),
+  neighboursInNeed: z.int(),
+  waitingForMe: z.int(),
+  /** The soonest of the neighbours' requests that are open to all. */
+  nextRequest: windowSchema.extend({ id, requester: personSchema, note: z.string() }).nullable(),
+});
+export type ParkingSummary = z.output<typeof parkingSummarySchema>;

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
-import { offerFormSchema, offerValues } from '@/lib/parking/forms';
-import { moveStart, presetNames, presetWindow, problemWith } from '@/lib/parking/presets';
+import { weeksOfMonth } from '@/lib/parking/days';
+import { offerFormSchema, offerValues, termsValues } from '@/lib/parking/offer-form';
+import {
+  lengthNames,
+  moveStart,
+  presetNames,
+  presetWindow,
+  problemWith,
+  withLength,
+} from '@/lib/parking/presets';
 import { wall } from '@/lib/time/wall-clock';
 
 const EUROS = { currency: 'EUR', currencyDigits: 2 };
@@ -14,11 +22,13 @@ test.each([
   ['weekend', '2027-06-13T21:00', '2027-06-19T08:00', '2027-06-20T20:00'],
 ])('%s at %s', (name, now, from, to) => expect(presetWindow(name, wall(now))).toEqual({ from, to }));
 
-test('every preset is a valid window at any moment', () => {
+test('every preset, at every length, is a valid window at any moment', () => {
   fc.assert(
     fc.property(fc.nat(14 * 24 * 60), fc.constantFrom(...presetNames), (minutes, name) => {
       const now = wall('2027-06-07').add(minutes, 'minute');
-      expect(problemWith(presetWindow(name, now), now)).toBeNull();
+      const preset = presetWindow(name, now);
+      for (const window of [preset, ...lengthNames.map((length) => withLength(preset, length))])
+        expect(problemWith(window, now)).toBeNull();
     }),
     { seed: 1, numRuns: 1000 },
   );
@@ -30,7 +40,7 @@ test('a start moved past the end takes the end along', () => {
   );
 });
 
-test('a weekly night offer holds its last night whole, and its continuation starts with the next', () => {
+test('a weekly night offer holds its last night whole, and its edit form opens on the same days', () => {
   const now = wall('2027-06-07T09:00');
   const weekly = { days: [1, 2, 3, 4, 5, 6, 7], start: '22:00', end: '06:00' };
   const offer = offerFormSchema(EUROS).parse({
@@ -44,7 +54,7 @@ test('a weekly night offer holds its last night whole, and its continuation star
     '2027-09-05T06:00',
     null,
   ]);
-  expect(offerValues([], now, EUROS, offer).firstDay).toBe('2027-09-05');
+  expect(termsValues(offer, EUROS)).toMatchObject({ firstDay: '2027-06-07', lastDay: '2027-09-04' });
 });
 
 test.each([
@@ -52,10 +62,23 @@ test.each([
   ['2,10 m', 210],
   ['210', 210],
   ['195 cm', 195],
-  ['', null],
+  [' ', null],
   ['tall', undefined],
 ])('a height of %j is %j cm', (height, cm) => {
   const values = offerValues([], wall('2027-06-07T09:00'), EUROS);
   const typed = { ...values, spotLabel: 'B-12', spot: { ...values.spot, covered: true, height } };
   expect(offerFormSchema(EUROS).safeParse(typed).data?.spot.heightLimitCm).toBe(cm);
+});
+
+test('a month lists each of its days once, under its own weekday', () => {
+  fc.assert(
+    fc.property(fc.nat(120), (months) => {
+      const month = wall('2027-01-15').add(months, 'month');
+      const placed = weeksOfMonth(month).flatMap((week) =>
+        week.flatMap((day, at) => (day ? [[day.date(), day.day() === (at + 1) % 7]] : [])),
+      );
+      expect(placed).toEqual(Array.from({ length: month.daysInMonth() }, (_, at) => [at + 1, true]));
+    }),
+    { seed: 1 },
+  );
 });

@@ -10,7 +10,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { usePages, useWrite } from '@/hooks/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
-import { confirm } from '@/lib/utils/confirm';
+import { formatSpotLabel } from '@/lib/parking/format';
 
 export default function SpotClaimsRoute(): ReactNode {
   const { t } = useTranslation();
@@ -22,10 +22,11 @@ export default function SpotClaimsRoute(): ReactNode {
     const question = {
       title: t('admin.releaseTitle', { label, name }),
       body: t('admin.releaseBody'),
+      ifNone: t('offer.cancelsNothing'),
       action: t('admin.release'),
       destructive: true,
     };
-    if (await confirm(question)) await release.run({ id });
+    await release.ask(question, { id });
   }
 
   return (
@@ -34,10 +35,10 @@ export default function SpotClaimsRoute(): ReactNode {
         paged={claims}
         header={<SearchField label={t('admin.spotSearch')} value={search} onChangeText={setSearch} />}
         empty={<EmptyView icon={SquareParking} title={t('admin.noSpots')} />}
-        renderItem={({ id, label, owner: { displayName } }) => (
+        renderItem={({ id, label, garage, owner: { displayName } }) => (
           <ListGroup>
             <ListRow
-              label={label}
+              label={formatSpotLabel({ label, garage })}
               detail={displayName}
               trailing={
                 <ActionButton

@@ -4,21 +4,24 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
+import { askForSpot } from '@/components/parking/ask-for-spot';
 import { OffersTab } from '@/components/parking/OffersTab';
 import { RequestsTab } from '@/components/parking/RequestsTab';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
 import { Segments } from '@/components/ui/Segments';
-import { useOwnSpots, useParkingSummary } from '@/hooks/useParking';
+import { useEstateNow } from '@/hooks/useMe';
+import { useParkingSummary } from '@/hooks/useParking';
+import { presetWindow } from '@/lib/parking/presets';
 
 export default function ParkingRoute(): ReactNode {
   const { t } = useTranslation();
-  // Kept fresh here, so that the offer form opens with a spot that was only just registered.
-  useOwnSpots();
-  const [tab, setTab] = useState(
-    useLocalSearchParams<{ tab?: string }>().tab === 'requests' ? 'requests' : 'offers',
+  const params = useLocalSearchParams<{ tab?: string; when?: string }>();
+  const now = useEstateNow();
+  const [tab, setTab] = useState(params.tab === 'requests' ? 'requests' : 'offers');
+  const [window, setWindow] = useState<TimeWindow | null>(
+    params.when === 'now' ? presetWindow('now', now) : null,
   );
-  const [window, setWindow] = useState<TimeWindow | null>(null);
   const { waitingForMe = 0, neighboursInNeed = 0 } = useParkingSummary().data ?? {};
 
   const tabs = (
@@ -56,7 +59,7 @@ export default function ParkingRoute(): ReactNode {
             grow
             look="outlined"
             label={t('parking.askAround')}
-            onPress={() => router.push({ pathname: '/parking/new-request', params: { ...window } })}
+            onPress={() => askForSpot({ ...window })}
           />
           <ActionButton
             grow

@@ -1,33 +1,37 @@
 import { limits, links } from '@estate/contract';
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
+import Plus from 'lucide-react-native/icons/plus';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { AlertsOffer } from '@/components/notifications/AlertsOffer';
-import { LoanRow } from '@/components/parking/LoanRow';
+import { LenderCard } from '@/components/parking/LenderCard';
+import { LoanRows } from '@/components/parking/LoanRows';
 import { RequestCard } from '@/components/parking/RequestCard';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { useClock } from '@/hooks/useClock';
 import { useLoans, useOffers, useOwnSpots, useParkingRequests } from '@/hooks/useParking';
-import { formatRequestTarget, formatOfferTime } from '@/lib/parking/format';
-import { formatWindow } from '@/lib/time/format';
+import {
+  formatOfferTime,
+  formatRequestTarget,
+  formatRequestTime,
+  formatSpotLabel,
+} from '@/lib/parking/format';
 
 export default function MyParkingRoute(): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { items: loans, query } = useLoans();
   const received = useParkingRequests({ box: 'received' }).items;
   const sent = useParkingRequests({ box: 'sent' }).items;
-  const offers = useOffers({ mine: true, limit: limits.openOffersPerMember }).items;
+  const offers = useOffers({ mine: true, limit: limits.largestPage }).items;
   const spots = useOwnSpots().data?.items ?? [];
-  const loanRows = (coming: boolean): ReactNode =>
-    loans
-      .filter(({ status }) => (status === 'confirmed') === coming)
-      .map((loan) => <LoanRow key={loan.id} loan={loan} />);
   const isEmpty = loans.length + sent.length + spots.length === 0;
 
   return (
@@ -43,17 +47,20 @@ export default function MyParkingRoute(): ReactNode {
               />
             )}
             {!isEmpty && <AlertsOffer />}
-            <ListGroup label={t('parking.coming')}>{loanRows(true)}</ListGroup>
-            {received.map((request) => (
-              <RequestCard key={request.id} request={request} />
+            <LoanRows
+              label={t('parking.coming')}
+              loans={loans.filter(({ status }) => status === 'confirmed')}
+            />
+            {received.map((each) => (
+              <RequestCard key={each.id} request={each} />
             ))}
             <ListGroup label={t('parking.myRequests')}>
-              {sent.map((request) => (
+              {sent.map((each) => (
                 <ListRow
-                  key={request.id}
-                  label={formatWindow(request)}
-                  detail={formatRequestTarget(request)}
-                  onPress={() => router.push(links.parkingRequest(request.id))}
+                  key={each.id}
+                  label={formatRequestTime(each)}
+                  detail={formatRequestTarget(each)}
+                  onPress={() => router.push(links.parkingRequest(each.id))}
                 />
               ))}
             </ListGroup>
@@ -62,23 +69,32 @@ export default function MyParkingRoute(): ReactNode {
                 <ListRow
                   key={offer.id}
                   label={formatOfferTime(offer)}
-                  detail={offer.spotLabel}
+                  detail={formatSpotLabel(offer.spot)}
                   onPress={() => router.push(links.offer(offer.id))}
                 />
               ))}
             </ListGroup>
             <ListGroup label={t('parking.mySpots')}>
-              {spots.map(({ id, label, location }) => (
+              {spots.map((spot) => (
                 <ListRow
-                  key={id}
+                  key={spot.id}
                   icon={SquareParking}
-                  label={label}
-                  detail={location}
-                  onPress={() => router.push(`/parking/spot/${id}`)}
+                  label={formatSpotLabel(spot)}
+                  detail={spot.location}
+                  onPress={() => router.push(links.spot(spot.id))}
                 />
               ))}
+              <ListRow
+                icon={Plus}
+                label={t('spot.register')}
+                onPress={() => router.push('/parking/new-spot')}
+              />
             </ListGroup>
-            <ListGroup label={t('parking.past')}>{loanRows(false)}</ListGroup>
+            <LenderCard hasSpot={spots.length > 0} />
+            <LoanRows
+              label={t('parking.past')}
+              loans={loans.filter(({ status }) => status !== 'confirmed')}
+            />
             {query.hasNextPage && (
               <ActionButton compact look="quiet" label={t('common.showMore')} onPress={query.fetchNextPage} />
             )}

@@ -6,7 +6,7 @@ import { OfferForm } from '@/components/parking/OfferForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOffer, useOwnSpots } from '@/hooks/useParking';
 
-/** `after` names an offer to continue. */
+/** `after` names an offer to make again. */
 export default function NewOfferRoute(): ReactNode {
   const { t } = useTranslation();
   const { after } = useLocalSearchParams<{ after?: string }>();

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
+import type { Wanted } from '@/components/parking/ask-for-spot';
 import { RequestForm } from '@/components/parking/RequestForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOffer } from '@/hooks/useParking';
@@ -9,8 +10,8 @@ import { windowInLink } from '@/lib/parking/presets';
 
 export default function NewRequestRoute(): ReactNode {
   const { t } = useTranslation();
-  const { offerId, ...params } = useLocalSearchParams<{ offerId?: string; from?: string; to?: string }>();
-  const wanted = windowInLink(params);
+  const { offerId, anotherCar, ...params } = useLocalSearchParams<Partial<Record<keyof Wanted, string>>>();
+  const asked = { wanted: windowInLink(params), anotherCar: anotherCar === 'true' };
   const query = useOffer(offerId);
   return (
     <StackScreen
@@ -18,9 +19,9 @@ export default function NewRequestRoute(): ReactNode {
       list="/parking"
     >
       {offerId ? (
-        <Loaded query={query}>{(offer) => <RequestForm offer={offer} wanted={wanted} />}</Loaded>
+        <Loaded query={query}>{(offer) => <RequestForm offer={offer} {...asked} />}</Loaded>
       ) : (
-        <RequestForm wanted={wanted} />
+        <RequestForm {...asked} />
       )}
     </StackScreen>
   );

@@ -1,18 +1,18 @@
 import type { TimeWindow } from '@estate/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Section } from '@/components/ui/Section';
 import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
 import { useOffers } from '@/hooks/useParking';
+import { askForSpot } from './ask-for-spot';
 import { OfferCard } from './OfferCard';
 
 const MOST_SHOWN = 3;
 
 interface AlternativesProps {
-  window: TimeWindow;
+  need: TimeWindow & { anotherCar: boolean };
   /** The spot that fell through. */
   exceptLabel?: string | null;
   /** False where the neighbours have been asked already. */
@@ -20,7 +20,7 @@ interface AlternativesProps {
 }
 
 export function Alternatives({
-  window: { from, to },
+  need: { from, to, anotherCar },
   exceptLabel,
   offersToAsk = true,
 }: AlternativesProps): ReactNode {
@@ -36,7 +36,7 @@ export function Alternatives({
           <>
             {others.length === 0 && <AppText color="faint">{t('parking.nothingElse')}</AppText>}
             {others.map((offer) => (
-              <OfferCard key={offer.id} offer={offer} sought={{ from, to }} />
+              <OfferCard key={offer.id} offer={offer} sought={{ from, to, anotherCar }} />
             ))}
           </>
         )}
@@ -46,7 +46,7 @@ export function Alternatives({
           compact
           look="outlined"
           label={t('parking.askEveryone')}
-          onPress={() => router.push({ pathname: '/parking/new-request', params: { from, to } })}
+          onPress={() => askForSpot({ from, to, anotherCar })}
         />
       )}
     </Section>

@@ -11,14 +11,25 @@ interface EndPickerProps {
   busy: boolean;
   onPick(end: string): unknown;
   onCancel(): void;
+  /** Stands above the field. */
+  children: ReactNode;
 }
 
 /** Picks a new end for an offer or a loan. */
-export function EndPicker({ label, initial, action, busy, onPick, onCancel }: EndPickerProps): ReactNode {
+export function EndPicker({
+  label,
+  initial,
+  action,
+  busy,
+  onPick,
+  onCancel,
+  children,
+}: EndPickerProps): ReactNode {
   const { t } = useTranslation();
   const [end, setEnd] = useState(initial);
   return (
     <Column gap="md">
+      <Row wrap>{children}</Row>
       <TimeField label={label} value={end} onChange={setEnd} />
       <Row>
         <ActionButton grow compact look="outlined" label={t('common.cancel')} onPress={onCancel} />

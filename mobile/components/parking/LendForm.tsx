@@ -1,45 +1,63 @@
 import { links, parkingRequestApi, type OwnSpot, type ParkingRequest } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitBar } from '@/components/forms/SubmitBar';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
 import { PersonLine } from '@/components/shared/PersonLine';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
-import { firstSpotChoice, lendFormSchema } from '@/lib/parking/forms';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { useResident } from '@/hooks/useMe';
+import { lendFormSchema, priceValues } from '@/lib/parking/price-field';
+import { restoreSpotChoice, spotChoice } from '@/lib/parking/spot-form';
 import { formatWindow } from '@/lib/time/format';
+import { PriceFields } from './PriceFields';
 import { SpotChooser } from './SpotFields';
 
 export function LendForm({ request, spots }: { request: ParkingRequest; spots: OwnSpot[] }): ReactNode {
   const { t } = useTranslation();
+  const { estate } = useResident();
   const lend = useWrite(parkingRequestApi.lend);
-  const form = useDraftedForm({
-    schema: lendFormSchema,
-    defaults: firstSpotChoice(spots),
-    draftKey: `lend:${request.id}`,
+  const propose = useWrite(parkingRequestApi.propose);
+  const { id, requester } = request;
+  const form = useCreateForm({
+    kind: 'loan',
+    schema: lendFormSchema(estate),
+    blank: { ...spotChoice(spots[0]), ...priceValues(null, estate) },
+    draftKey: `lend:${id}`,
+    restore: (values) => restoreSpotChoice(values, spots),
+    send: ({ pricePerDayMinor, ...spot }, sending) =>
+      pricePerDayMinor
+        ? propose.send({ ...spot, pricePerDayMinor, id }, sending)
+        : lend.send({ ...spot, id }, sending),
   });
-  const submit = form.submit(async (spot, clientId) =>
-    router.replace(links.loan((await lend.send({ ...spot, id: request.id, clientId })).id)),
-  );
+  const isFree = useWatch({ control: form.control, name: 'free' });
+
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <Card>
           <Row>
-            <PersonLine person={request.requester} />
+            <PersonLine person={requester} />
           </Row>
           <AppText kind="strong">{formatWindow(request)}</AppText>
+          {request.note ? <AppText color="second">{request.note}</AppText> : null}
         </Card>
         <SpotChooser control={form.control} spots={spots} />
-        <AppText kind="fact" color="faint">
-          {t('parkingRequest.lendHint')}
-        </AppText>
-      </ScrollBody>
-      <SubmitBar form={form} label={t('parkingRequest.lend')} onPress={submit} />
+        <PriceFields
+          control={form.control}
+          hint={t('parkingRequest.proposeHint', { name: requester.displayName })}
+        />
+      </FormBody>
+      <FormBar
+        form={form}
+        label={t(isFree ? 'parkingRequest.lend' : 'parkingRequest.propose')}
+        onSaved={(savedId) => router.replace(isFree ? links.loan(savedId) : links.parkingRequest(id))}
+      />
     </>
   );
 }

@@ -1,99 +1,94 @@
-import { loanApi, type Loan } from '@estate/contract';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { links, loanApi, type Loan, type Person } from '@estate/contract';
+import Car from 'lucide-react-native/icons/car';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/shared/ContactButton';
-import { FormText } from '@/components/forms/Fields';
-import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { Linking } from 'react-native';
+import { ScrollBody } from '@/components/layout/ScreenFrame';
+import { AddToCalendar } from '@/components/shared/AddToCalendar';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Callout } from '@/components/ui/Callout';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { AppText } from '@/components/ui/AppText';
+import { Tag } from '@/components/ui/Tag';
 import { useWrite } from '@/hooks/useApi';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
-import { shareText } from '@/lib/device/share';
-import { formatLoanForGuest, formatEstatePrice } from '@/lib/parking/format';
-import { isAhead } from '@/lib/time/wall-clock';
+import { formatSpotLabel, formatTotal } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';
+import { isAhead } from '@/lib/time/wall-clock';
 import { confirm } from '@/lib/utils/confirm';
 import { Alternatives } from './Alternatives';
-import { LoanTag } from './LoanRow';
+import { LoanBar } from './LoanBar';
+import { LoanContactForm } from './LoanContactForm';
+import { LoanTag } from './LoanRows';
 import { RunningLoanActions } from './RunningLoanActions';
 import { SpotFacts } from './SpotFacts';
+import { StandingLoan } from './StandingLoan';
+import { TrustToggle } from './TrustToggle';
 
-function PlateForm({ loan: { id, plate } }: { loan: Loan }): ReactNode {
+function LoanSummary({
+  loan,
+  other,
+  isBorrower,
+}: {
+  loan: Loan;
+  other: Person;
+  isBorrower: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const save = useWrite(loanApi.setPlate);
-  const form = useDraftedForm({
-    schema: loanApi.setPlate.input,
-    defaults: { plate: plate ?? '' },
-    draftKey: `plate:${id}`,
-  });
-  const isChanged = useWatch({ control: form.control, name: 'plate' }) !== (plate ?? '');
-  const submit = form.submit(async (typed) =>
-    form.reset({ plate: (await save.send({ id, ...typed })).plate ?? '' }),
-  );
+  const { estate } = useResident();
+  const { pricePerDayMinor, totalMinor, status } = loan;
   return (
-    <Column gap="sm">
-      <FormText
-        control={form.control}
-        name="plate"
-        label={t('loan.plateOptional')}
-        hint={t('loan.plateHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={submit}
-      />
-      {form.failure && <Callout accent="danger" text={form.failure} />}
-      {isChanged && <ActionButton compact label={t('loan.savePlate')} busy={save.pending} onPress={submit} />}
-    </Column>
+    <Card>
+      <Column gap="xs">
+        <Row>
+          <AppText kind="title" grow>
+            {t('offer.title', { label: formatSpotLabel(loan.spot) })}
+          </AppText>
+          <LoanTag loan={loan} />
+        </Row>
+        <AppText kind="strong">{formatWindow(loan)}</AppText>
+        {pricePerDayMinor && status !== 'cancelled' ? (
+          <AppText kind="label">{formatTotal(totalMinor ?? 0, pricePerDayMinor, estate)}</AppText>
+        ) : null}
+      </Column>
+      <SpotFacts spot={loan.spot} />
+      <Row>
+        <PersonLine person={other} details={[t(isBorrower ? 'loan.owner' : 'loan.borrower')]} />
+        {pricePerDayMinor === null && (
+          <Tag label={t('common.free')} accent={status === 'confirmed' ? 'success' : undefined} />
+        )}
+      </Row>
+    </Card>
   );
 }
 
 export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { user, estate } = useResident();
   const cancel = useWrite(loanApi.cancel);
-  const thank = useWrite(loanApi.thank);
-  const { id, status, started, thanked } = loan;
+  const { id, status, spot, weekly, plate } = loan;
   const isBorrower = loan.borrower.id === user.id;
   const other = isBorrower ? loan.owner : loan.borrower;
+  const theirPhone = isBorrower ? loan.ownerPhone : loan.borrowerPhone;
   const isConfirmed = status === 'confirmed';
+  const hasStarted = !isAhead(loan.from);
 
   async function askAndCancel(): Promise<void> {
-    const question = {
-      title: t('loan.cancelTitle'),
-      body: t('loan.cancelBody', { name: other.displayName }),
-      action: t('loan.cancel'),
-      destructive: true,
-    };
-    if (await confirm(question)) await cancel.run({ id });
+    const body = t('loan.cancelBody', { name: other.displayName });
+    if (await confirm({ title: t('loan.cancelTitle'), body, action: t('loan.cancel'), destructive: true }))
+      await cancel.run({ id });
   }
 
   return (
     <>
       <ScrollBody>
-        <Card>
-          <Row>
-            <AppText kind="title" grow>
-              {t('offer.title', { label: loan.spotLabel })}
-            </AppText>
-            <LoanTag loan={loan} />
-          </Row>
-          <AppText kind="strong">{formatWindow(loan)}</AppText>
-          <SpotFacts spot={loan.spot} />
-          <Row>
-            <PersonLine person={other} details={[t(isBorrower ? 'loan.owner' : 'loan.borrower')]} />
-            <AppText kind="strong" color={loan.pricePerDayMinor === null ? 'success' : 'main'}>
-              {formatEstatePrice(loan.pricePerDayMinor, estate)}
-            </AppText>
-          </Row>
-        </Card>
+        <LoanSummary loan={loan} other={other} isBorrower={isBorrower} />
         {isConfirmed && (
           <Section title={t('loan.directions')}>
             <AppText color={loan.directions ? 'main' : 'faint'} selectable>
@@ -101,56 +96,49 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
             </AppText>
           </Section>
         )}
-        {isConfirmed && isBorrower ? (
-          <PlateForm loan={loan} />
-        ) : (
-          loan.plate && (
-            <Section title={t('loan.plate')}>
-              <AppText selectable>{loan.plate}</AppText>
-            </Section>
-          )
+        <ListGroup>
+          {theirPhone !== null && (
+            <ListRow
+              icon={Phone}
+              label={theirPhone}
+              detail={other.displayName}
+              onPress={() => Linking.openURL(`tel:${theirPhone.replace(/[^\d+]/g, '')}`)}
+            />
+          )}
+          {plate !== null && !(isBorrower && isConfirmed) && (
+            <ListRow icon={Car} label={plate} detail={t('loan.plate')} />
+          )}
+        </ListGroup>
+        {isConfirmed && hasStarted && isBorrower && <RunningLoanActions loan={loan} />}
+        {isConfirmed && <LoanContactForm loan={loan} isBorrower={isBorrower} />}
+        {!isBorrower && <TrustToggle spotId={spot.id} person={other} />}
+        {weekly && <StandingLoan loan={loan} weekly={weekly} otherName={other.displayName} />}
+        {isConfirmed && !hasStarted && (
+          <Row wrap style={{ justifyContent: 'center' }}>
+            <AddToCalendar
+              compact
+              id={id}
+              title={t('offer.title', { label: formatSpotLabel(spot) })}
+              window={loan}
+              place={estate.address || estate.name}
+              link={links.loan(id)}
+            />
+            {!weekly && (
+              <ActionButton
+                compact
+                look="quiet"
+                label={t('loan.cancel')}
+                busy={cancel.pending}
+                onPress={askAndCancel}
+              />
+            )}
+          </Row>
         )}
-        {isConfirmed && !started && (
-          <ActionButton
-            compact
-            look="danger"
-            label={t('loan.cancel')}
-            busy={cancel.pending}
-            onPress={askAndCancel}
-          />
-        )}
-        {isConfirmed && started && isBorrower && <RunningLoanActions loan={loan} />}
         {status === 'cancelled' && isBorrower && isAhead(loan.to) && (
-          <Alternatives window={loan} exceptLabel={loan.spotLabel} />
+          <Alternatives need={loan} exceptLabel={loan.spotLabel} />
         )}
       </ScrollBody>
-      <StickyBar>
-        <Row>
-          <ContactButton
-            grow
-            label={t('parking.contact')}
-            disabled={!other.active}
-            about={{ memberIds: [other.id], parkingOfferId: loan.offerId }}
-          />
-          {isBorrower && isConfirmed && (
-            <ActionButton
-              grow
-              label={t('loan.share')}
-              onPress={() => shareText(formatLoanForGuest(loan, estate.name))}
-            />
-          )}
-          {isBorrower && status === 'finished' && (
-            <ActionButton
-              grow
-              icon={HeartHandshake}
-              label={t(thanked ? 'loan.thanked' : 'loan.thank')}
-              disabled={thanked}
-              busy={thank.pending}
-              onPress={() => thank.run({ id })}
-            />
-          )}
-        </Row>
-      </StickyBar>
+      <LoanBar loan={loan} other={other} isBorrower={isBorrower} />
     </>
   );
 }

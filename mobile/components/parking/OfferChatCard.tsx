@@ -8,7 +8,7 @@ import { Strip } from '@/components/ui/Strip';
 import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useOffer, useParkingRequests } from '@/hooks/useParking';
-import { formatOfferTime, formatEstatePrice } from '@/lib/parking/format';
+import { formatDayPrice, formatOfferTime, formatRequestTime } from '@/lib/parking/format';
 import { usePalette } from '@/lib/theme';
 import { formatWindow } from '@/lib/time/format';
 import { RequestAnswer } from './RequestAnswer';
@@ -22,7 +22,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
   const request = useParkingRequests({ box: 'received', offerId }).items.find(
     ({ requester }) => requester.id === partnerId,
   );
-  const loan = useLoans(offerId).items.find(
+  const loan = useLoans({ offerId }).items.find(
     ({ status, owner, borrower }) =>
       status === 'confirmed' && [owner.id, borrower.id].includes(partnerId ?? ''),
   );
@@ -30,7 +30,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
 
   const state =
     offer.status === 'open'
-      ? formatEstatePrice(offer.pricePerDayMinor, estate)
+      ? formatDayPrice(offer.pricePerDayMinor, estate)
       : t(`offer.statuses.${offer.status}`);
   return (
     <Column
@@ -57,7 +57,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
       )}
       {request && (
         <>
-          <AppText kind="label">{t('parkingRequest.asksFor', { when: formatWindow(request) })}</AppText>
+          <AppText kind="label">{t('parkingRequest.asksFor', { when: formatRequestTime(request) })}</AppText>
           <RequestAnswer request={request} compact />
         </>
       )}

@@ -2,23 +2,26 @@ import { links, parkingRequestApi, type TimeWindow } from '@estate/contract';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Car from 'lucide-react-native/icons/car';
+import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
-import { Column } from '@/components/ui/Flex';
-import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { Strip } from '@/components/ui/Strip';
 import { useWrite } from '@/hooks/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useEstateNow } from '@/hooks/useMe';
-import { useOffers } from '@/hooks/useParking';
+import { useOffers, useOwnSpots } from '@/hooks/useParking';
 import { presetWindow, problemWith } from '@/lib/parking/presets';
 import { formatWindow } from '@/lib/time/format';
+import { askForSpot } from './ask-for-spot';
 import { OfferCard } from './OfferCard';
-import { PresetChips, WindowFields } from './WindowPicker';
+import { LengthChips, PresetChips, WindowFields } from './WindowPicker';
 
 interface OffersTabProps {
   /** Stands above the search. */
@@ -32,12 +35,22 @@ function AskEveryone({ window }: { window: TimeWindow }): ReactNode {
   const ask = useWrite(parkingRequestApi.create);
   return (
     <Callout accent="brand" text={t('parking.noMatch')}>
-      <ActionButton
-        compact
-        label={t('parking.askEveryone')}
-        busy={ask.pending}
-        onPress={() => ask.run(window, ({ id }) => router.push(links.parkingRequest(id)))}
-      />
+      <Row wrap>
+        <ActionButton
+          grow
+          compact
+          look="outlined"
+          label={t('parking.addNote')}
+          onPress={() => askForSpot(window)}
+        />
+        <ActionButton
+          grow
+          compact
+          label={t('parking.askEveryone')}
+          busy={ask.pending}
+          onPress={() => ask.run(window, ({ id }) => router.push(links.parkingRequest(id)))}
+        />
+      </Row>
     </Callout>
   );
 }
@@ -50,6 +63,7 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
   const typed = picking ? settled : window;
   const sought = typed && !problemWith(typed, now) ? typed : undefined;
   const offers = useOffers({ ...sought });
+  const hasNoSpot = useOwnSpots().data?.items.length === 0;
 
   function choose(next: TimeWindow | null, byHand = false): void {
     setPicking(byHand);
@@ -71,15 +85,24 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
             onPress={() => choose(window ?? presetWindow('tomorrow', now), true)}
           />
         </ChipGroup>
-        {window &&
-          (picking ? (
-            <WindowFields value={window} onChange={onWindow} />
-          ) : (
-            <AppText color="second">{formatWindow(window, now)}</AppText>
-          ))}
+        {window && picking && <WindowFields value={window} onChange={onWindow} />}
+        {window && !picking && (
+          <>
+            <AppText kind="strong">{formatWindow(window, now)}</AppText>
+            <LengthChips value={window} onChange={onWindow} />
+          </>
+        )}
       </Column>
       {sought && offers.query.isSuccess && offers.items[0]?.match !== 'full' && (
         <AskEveryone window={sought} />
+      )}
+      {!window && hasNoSpot && (
+        <Strip
+          icon={SquareParking}
+          accent="brand"
+          text={t('spot.invitation')}
+          onPress={() => router.push('/parking/new-spot')}
+        />
       )}
     </>
   );

@@ -1,52 +1,40 @@
-import { offerApi, type Offer, type TimeWindow } from '@estate/contract';
+import { offerApi, type Offer } from '@estate/contract';
+import type { Dayjs } from 'dayjs';
 import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailPrompt } from '@/components/auth/EmailPrompt';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
-import { Row } from '@/components/ui/Flex';
-import { ListGroup } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
 import { AppText } from '@/components/ui/AppText';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Column, Row } from '@/components/ui/Flex';
+import { Section } from '@/components/ui/Section';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
-import { useLoans, useParkingRequests, useRestOfSpot } from '@/hooks/useParking';
-import { formatConsequences } from '@/lib/parking/consequences';
+import { useLoans, useParkingRequests } from '@/hooks/useParking';
+import { isLongerThanADay } from '@/lib/parking/offer-form';
 import { asWallWindow } from '@/lib/parking/presets';
-import { isAhead } from '@/lib/time/wall-clock';
 import { formatDay, formatMoment } from '@/lib/time/format';
-import { confirm } from '@/lib/utils/confirm';
+import { isAhead, wall } from '@/lib/time/wall-clock';
 import { showToast } from '@/lib/utils/toast';
 import { EndPicker } from './EndPicker';
-import { LoanRow } from './LoanRow';
+import { LoanRows } from './LoanRows';
+import { MonthCalendar } from './MonthCalendar';
 import { RequestCard } from './RequestCard';
 
-interface PartProps {
-  offer: Offer;
-  /** Says what taking back this time would do. */
-  consequencesOf(window: TimeWindow): string;
-}
-
-const DAYS_AT_FIRST = 10;
-
-function WeeklyDays({ offer: { id }, consequencesOf }: PartProps): ReactNode {
+function DaysToSkip({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const now = useEstateNow();
+  const { id } = offer;
   const days = useResource(offerApi.days, { id }).data?.items ?? [];
   const skip = useWrite(offerApi.skipDay);
-  const [showsAll, setShowsAll] = useState(false);
 
-  async function toggle({
-    date,
-    skipped,
-    ...window
-  }: TimeWindow & { date: string; skipped: boolean }): Promise<void> {
-    const question = {
-      title: t('offer.skipTitle', { day: formatDay(date, now) }),
-      body: consequencesOf(window),
-      action: t('offer.skip'),
-    };
-    if (skipped || (await confirm(question))) await skip.run({ id, date, skipped: !skipped });
+  function toggleOn(day: Dayjs): { checked: boolean; onPress(): unknown } | undefined {
+    const { date, skipped } = days.find((each) => wall(each.date).isSame(day)) ?? {};
+    if (!date) return undefined;
+    const question = { title: t('offer.skipTitle', { day: formatDay(date, now) }), action: t('offer.skip') };
+    return { checked: !skipped, onPress: () => skip.ask(question, { id, date, skipped: !skipped }) };
   }
 
   return (
@@ -54,56 +42,25 @@ function WeeklyDays({ offer: { id }, consequencesOf }: PartProps): ReactNode {
       <AppText kind="fact" color="faint">
         {t('offer.daysHint')}
       </AppText>
-      <ChipGroup label={t('offer.days')}>
-        {days.slice(0, showsAll ? undefined : DAYS_AT_FIRST).map((day) => (
-          <ChoiceChip
-            key={day.date}
-            role="checkbox"
-            label={formatDay(day.date, now)}
-            chosen={!day.skipped}
-            onPress={() => toggle(day)}
-          />
-        ))}
-        {!showsAll && days.length > DAYS_AT_FIRST && (
-          <ChoiceChip role="button" label={t('common.showMore')} onPress={() => setShowsAll(true)} />
-        )}
-      </ChipGroup>
+      <MonthCalendar offer={offer} actionOn={toggleOn} />
     </Section>
   );
 }
 
-function Ending({ offer, consequencesOf }: PartProps): ReactNode {
+function Ending({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const now = useEstateNow();
   const shorten = useWrite(offerApi.shorten);
   const withdraw = useWrite(offerApi.withdraw);
   const [isPicking, setIsPicking] = useState(false);
   const { id } = offer;
+  const ifNone = t('offer.cancelsNothing');
 
-  async function endSooner(to: string): Promise<void> {
-    const body = consequencesOf({ from: to, to: offer.to });
-    if (
-      await confirm({
-        title: t('offer.shortenTitle', { when: formatMoment(to, now) }),
-        body,
-        action: t('offer.shortenAction'),
-      })
-    ) {
-      await shorten.run({ id, to }, () => setIsPicking(false));
-    }
-  }
-
-  async function askAndWithdraw(): Promise<void> {
-    if (
-      await confirm({
-        title: t('offer.withdrawTitle'),
-        body: consequencesOf(offer),
-        action: t('offer.withdraw'),
-        destructive: true,
-      })
-    ) {
-      await withdraw.run({ id }, () => showToast(t('offer.withdrawn')));
-    }
+  function endAt(to?: string): Promise<void> {
+    const title = to ? t('offer.shortenTitle', { when: formatMoment(to, now) }) : t('offer.endNowTitle');
+    return shorten.ask({ title, ifNone, action: t('offer.shortenAction') }, { id, to }, () =>
+      setIsPicking(false),
+    );
   }
 
   if (isPicking) {
@@ -113,11 +70,19 @@ function Ending({ offer, consequencesOf }: PartProps): ReactNode {
         initial={asWallWindow(offer).to}
         action={t('common.continue')}
         busy={shorten.pending}
-        onPick={endSooner}
+        onPick={endAt}
         onCancel={() => setIsPicking(false)}
-      />
+      >
+        <ChoiceChip role="button" label={t('parking.presets.now')} onPress={() => endAt()} />
+      </EndPicker>
     );
   }
+  const withdrawing = {
+    title: t('offer.withdrawTitle'),
+    ifNone,
+    action: t('offer.withdraw'),
+    destructive: true,
+  };
   return (
     <Row>
       <ActionButton
@@ -133,50 +98,57 @@ function Ending({ offer, consequencesOf }: PartProps): ReactNode {
         look="danger"
         label={t('offer.withdraw')}
         busy={withdraw.pending}
-        onPress={askAndWithdraw}
+        onPress={() => withdraw.ask(withdrawing, { id }, () => showToast(t('offer.withdrawn')))}
       />
     </Row>
   );
 }
 
-/** The part of an offer's screen that only its owner sees. */
+/** The part of an offer's screen that only its owners see. */
 export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
-  const requests = useParkingRequests({ box: 'received', offerId: offer.id }).items;
-  const { items: loans, query } = useLoans(offer.id);
+  const { id: offerId } = offer;
+  const requests = useParkingRequests({ box: 'received', offerId }).items;
+  const loans = useLoans({ offerId }).items;
   const isCurrent = offer.status !== 'withdrawn' && isAhead(offer.to);
-  // Taking time back names the loans that it cancels, so it waits until they are known.
-  const rest = useRestOfSpot(offer);
-  const consequencesOf =
-    isCurrent && query.data && rest && ((window: TimeWindow) => formatConsequences(window, loans, rest));
 
   return (
     <>
-      {(isCurrent || requests.length > 0) && (
+      {requests.length > 0 && (
         <Section title={t('offer.requests')}>
-          {requests.length === 0 && <AppText color="faint">{t('offer.noRequests')}</AppText>}
-          {requests.map((request) => (
-            <RequestCard key={request.id} request={request} />
+          {requests.map((each) => (
+            <RequestCard key={each.id} request={each} />
           ))}
         </Section>
       )}
+      {isCurrent && <EmailPrompt reason="parking" />}
       {loans.length > 0 && (
         <Section title={t('offer.loans')}>
-          <ListGroup>
-            {loans.map((loan) => (
-              <LoanRow key={loan.id} loan={loan} />
-            ))}
-          </ListGroup>
+          <LoanRows loans={loans} />
         </Section>
       )}
-      {consequencesOf && offer.weekly && <WeeklyDays offer={offer} consequencesOf={consequencesOf} />}
-      {consequencesOf && <Ending offer={offer} consequencesOf={consequencesOf} />}
-      {(offer.weekly || !isCurrent) && (
+      {isCurrent &&
+        (offer.weekly ? (
+          <DaysToSkip offer={offer} />
+        ) : (
+          offer.shared && isLongerThanADay(offer) && <MonthCalendar offer={offer} />
+        ))}
+      {isCurrent ? (
+        <Column gap="sm">
+          <ActionButton
+            compact
+            look="outlined"
+            icon={Pencil}
+            label={t('offer.edit')}
+            onPress={() => router.push({ pathname: '/parking/edit-offer', params: { id: offerId } })}
+          />
+          <Ending offer={offer} />
+        </Column>
+      ) : (
         <ActionButton
           compact
-          look="quiet"
-          label={t(isCurrent ? 'offer.continue' : 'offer.renew')}
-          onPress={() => router.push({ pathname: '/parking/new-offer', params: { after: offer.id } })}
+          label={t('offer.renew')}
+          onPress={() => router.push({ pathname: '/parking/new-offer', params: { after: offerId } })}
         />
       )}
     </>

@@ -1,28 +1,49 @@
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
+import HandHelping from 'lucide-react-native/icons/hand-helping';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '@/components/ui/Strip';
 import { useParkingSummary } from '@/hooks/useParking';
+import { formatWindow } from '@/lib/time/format';
 
-/** Hides when there is nothing to say. */
+/** Parking's news on the Feed. It hides when there is nothing to say. */
 export function ParkingStrip(): ReactNode {
   const { t } = useTranslation();
-  const { freeNow = 0, neighboursInNeed = 0, waitingForMe = 0 } = useParkingSummary().data ?? {};
-  const parts = [
-    waitingForMe > 0 && t('parking.waiting', { count: waitingForMe }),
-    freeNow > 0 && t('parking.freeNow', { count: freeNow }),
-    neighboursInNeed > 0 &&
-      t(freeNow > 0 ? 'parking.inNeed' : 'parking.inNeedAlone', { count: neighboursInNeed }),
-  ].filter(Boolean);
-  if (parts.length === 0) return null;
-  const tab = waitingForMe > 0 || freeNow === 0 ? 'requests' : 'offers';
+  const { freeNow = 0, neighboursInNeed = 0, waitingForMe = 0, nextRequest } = useParkingSummary().data ?? {};
+  const open = (params: Record<string, string>): void => router.push({ pathname: '/parking', params });
   return (
-    <Strip
-      icon={Car}
-      accent="brand"
-      text={parts.join(' · ')}
-      onPress={() => router.push({ pathname: '/parking', params: { tab } })}
-    />
+    <>
+      {waitingForMe > 0 && (
+        <Strip
+          icon={Car}
+          accent="brand"
+          text={t('parking.waiting', { count: waitingForMe })}
+          onPress={() => open({ tab: 'requests' })}
+        />
+      )}
+      {nextRequest && (
+        <Strip
+          icon={HandHelping}
+          accent="brand"
+          lead={t('parkingRequest.lend')}
+          text={t('parking.needsSpot', {
+            name: nextRequest.requester.displayName,
+            when: formatWindow(nextRequest),
+          })}
+          onPress={() =>
+            neighboursInNeed > 1 ? open({ tab: 'requests' }) : router.push(`/parking/lend/${nextRequest.id}`)
+          }
+        />
+      )}
+      {freeNow > 0 && (
+        <Strip
+          icon={Car}
+          accent="success"
+          text={t('parking.freeNow', { count: freeNow })}
+          onPress={() => open({ when: 'now' })}
+        />
+      )}
+    </>
   );
 }

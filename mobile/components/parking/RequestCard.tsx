@@ -4,19 +4,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';
-import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
-import { formatRequestTarget } from '@/lib/parking/format';
-import { formatWindow } from '@/lib/time/format';
+import { formatDates, formatRequestTarget, formatRequestTime } from '@/lib/parking/format';
 import { RequestAnswer } from './RequestAnswer';
 
 export function RequestCard({ request }: { request: ParkingRequest }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const isMine = useResident().user.id === request.requester.id;
   const open = (): void => router.push(links.parkingRequest(request.id));
   return (
@@ -27,15 +28,22 @@ export function RequestCard({ request }: { request: ParkingRequest }): ReactNode
       </Row>
       <Column gap="xs" align="flex-start">
         <Row wrap>
-          <AppText kind="strong">{formatWindow(request)}</AppText>
+          <AppText kind="strong">{formatRequestTime(request)}</AppText>
           {isMine && <Tag label={t('offer.yours')} accent="brand" />}
         </Row>
+        {request.weekly && (
+          <AppText kind="small" color="second">
+            {formatDates(request)}
+          </AppText>
+        )}
         {request.note ? (
           <AppText kind="small" color="second" numberOfLines={3}>
             {request.note}
           </AppText>
         ) : null}
-        {request.gone && <Tag label={t('parkingRequest.gone')} accent="warning" />}
+        {request.goneBecause && (
+          <Tag label={t(`parkingRequest.gone.${request.goneBecause}`)} accent="warning" />
+        )}
       </Column>
       {!isMine && <RequestAnswer request={request} compact />}
     </Card>

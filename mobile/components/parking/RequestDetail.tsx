@@ -1,23 +1,27 @@
 import { links, parkingRequestApi, type ParkingRequest } from '@estate/contract';
 import { router } from 'expo-router';
+import Car from 'lucide-react-native/icons/car';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactButton } from '@/components/shared/ContactButton';
+import { EmailPrompt } from '@/components/auth/EmailPrompt';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
+import { ContactButton } from '@/components/shared/ContactButton';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
-import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
-import { formatRequestTarget } from '@/lib/parking/format';
+import { formatDates, formatDayPrice, formatRequestTarget, formatRequestTime } from '@/lib/parking/format';
 import { isAhead } from '@/lib/time/wall-clock';
-import { formatWindow } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 import { Alternatives } from './Alternatives';
+import { Proposals } from './Proposals';
 import { RequestAnswer } from './RequestAnswer';
 
 const ACCENTS = {
@@ -30,12 +34,18 @@ const ACCENTS = {
 
 export function RequestDetail({ request }: { request: ParkingRequest }): ReactNode {
   const { t } = useTranslation();
-  const { user, isAdmin } = useResident();
+  const { user, isAdmin, estate } = useResident();
+  useClock();
   const withdraw = useWrite(parkingRequestApi.withdraw);
   const { id, status, owner, requester, offerId, loanId, gone } = request;
   const isMine = requester.id === user.id;
   const isOpen = status === 'open';
-  const needsAnother = isMine && isAhead(request.to) && (status === 'declined' || gone || (isOpen && !owner));
+  const needsAnother =
+    isMine &&
+    !request.weekly &&
+    !request.extendsLoanId &&
+    isAhead(request.to) &&
+    (status === 'declined' || gone || (isOpen && !owner));
 
   async function askAndWithdraw(): Promise<void> {
     if (
@@ -56,7 +66,12 @@ export function RequestDetail({ request }: { request: ParkingRequest }): ReactNo
             <PersonLine person={requester} details={[formatRequestTarget(request)]} />
             <Tag label={t(`parkingRequest.statuses.${status}`)} accent={ACCENTS[status]} />
           </Row>
-          <AppText kind="lead">{formatWindow(request)}</AppText>
+          <AppText kind="lead">{formatRequestTime(request)}</AppText>
+          {request.weekly && <AppText color="second">{formatDates(request)}</AppText>}
+          {request.anotherCar && <Fact icon={Car} text={t('parkingRequest.forAnotherCar')} />}
+          {request.pricePerDayMinor !== null && (
+            <AppText kind="label">{formatDayPrice(request.pricePerDayMinor, estate)}</AppText>
+          )}
           {request.note ? <AppText color="second">{request.note}</AppText> : null}
           {owner && offerId && (
             <ContactButton
@@ -66,23 +81,29 @@ export function RequestDetail({ request }: { request: ParkingRequest }): ReactNo
             />
           )}
         </Card>
-        {gone && <Callout accent="warning" text={t('parkingRequest.goneHint')} />}
+        {request.goneBecause && (
+          <Callout accent="warning" text={t(`parkingRequest.goneHints.${request.goneBecause}`)} />
+        )}
+        <Proposals proposals={request.proposals} isMine={isMine} />
         {isMine && isOpen && !gone && (
           <Callout
             text={
               owner
                 ? t('parkingRequest.waitingFor', { name: owner.displayName })
-                : t('parkingRequest.waitingForAnyone')
+                : request.reached > 0
+                  ? t('parkingRequest.reached', { count: request.reached })
+                  : t('parkingRequest.reachedNoOne')
             }
           />
         )}
+        {isMine && isOpen && <EmailPrompt reason="parking" />}
         {needsAnother && (
-          <Alternatives window={request} exceptLabel={request.spotLabel} offersToAsk={owner !== null} />
+          <Alternatives need={request} exceptLabel={request.spotLabel} offersToAsk={owner !== null} />
         )}
         {isOpen && (isMine || (isAdmin && !owner)) && (
           <ActionButton
             compact
-            look="danger"
+            look="quiet"
             label={t('parkingRequest.withdraw')}
             busy={withdraw.pending}
             onPress={askAndWithdraw}

@@ -1,14 +1,16 @@
-import { chatApi, loanApi, type Loan } from '@estate/contract';
+import { chatApi, formatMoney, loanApi, type Loan } from '@estate/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
 import { useOpenChat } from '@/hooks/useChat';
+import { useResident } from '@/hooks/useMe';
 import { useParkingRequests } from '@/hooks/useParking';
-import { toWallTime, wall } from '@/lib/time/wall-clock';
 import { formatMoment } from '@/lib/time/format';
+import { toWallTime, wall } from '@/lib/time/wall-clock';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 import { Alternatives } from './Alternatives';
@@ -16,6 +18,7 @@ import { EndPicker } from './EndPicker';
 
 function MoreTime({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
+  const { estate } = useResident();
   const ask = useWrite(loanApi.askForMore);
   const asked = useParkingRequests({ box: 'sent', offerId: loan.offerId }).items.find(
     ({ extendsLoanId }) => extendsLoanId === loan.id,
@@ -50,7 +53,13 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
       busy={ask.pending}
       onPick={send}
       onCancel={() => setIsPicking(false)}
-    />
+    >
+      {loan.pricePerDayMinor !== null && (
+        <AppText kind="fact" color="second">
+          {t('loan.morePrice', { price: formatMoney(loan.pricePerDayMinor, estate) })}
+        </AppText>
+      )}
+    </EndPicker>
   );
 }
 
@@ -58,6 +67,7 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
 export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
   const end = useWrite(loanApi.endEarly);
+  const report = useWrite(loanApi.reportOccupied);
   const openChat = useOpenChat();
   const message = useWrite(chatApi.send);
   // The car needs another spot whether or not the message gets through.
@@ -79,8 +89,11 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
   function reportOccupied(): Promise<void> {
     setOccupied(true);
     const body = t('loan.occupiedMessage', { label: loan.spotLabel });
-    return openChat.run({ memberIds: [loan.owner.id], parkingOfferId: loan.offerId }, ({ id }) =>
-      message.run({ id, body }, () => setReported(true)),
+    // The notice reaches every owner at once, and the message starts the talk about it.
+    return report.run({ id: loan.id }, () =>
+      openChat.run({ memberIds: [loan.owner.id], parkingOfferId: loan.offerId }, ({ id }) =>
+        message.run({ id, body }, () => setReported(true)),
+      ),
     );
   }
 
@@ -100,14 +113,14 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
         ) : (
           <ActionButton
             compact
-            look="danger"
+            look="quiet"
             label={t(isOccupied ? 'loan.tellOwner' : 'loan.occupied')}
-            busy={openChat.pending || message.pending}
+            busy={report.pending || openChat.pending || message.pending}
             onPress={reportOccupied}
           />
         )}
       </Column>
-      {isOccupied && <Alternatives window={loan} exceptLabel={loan.spotLabel} />}
+      {isOccupied && <Alternatives need={{ ...loan, anotherCar: true }} exceptLabel={loan.spotLabel} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { Spot } from '@estate/contract';
 import Accessibility from 'lucide-react-native/icons/accessibility';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
@@ -20,6 +21,7 @@ export function SpotFacts({ spot }: { spot: Spot }): ReactNode {
   const { t } = useTranslation();
   const facts = [
     ...(spot.location ? [{ icon: MapPin, text: spot.location }] : []),
+    ...(spot.access ? [{ icon: KeyRound, text: t(`spot.accessFacts.${spot.access}`) }] : []),
     ...SPOT_FEATURES.filter(({ name }) => spot[name]).map(({ name, icon }) => ({
       icon,
       text: t(`spot.${name}`),

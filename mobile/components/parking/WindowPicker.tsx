@@ -1,4 +1,5 @@
-import type { TimeWindow } from '@estate/contract';
+import type { TimeWindow, Values } from '@estate/contract';
+import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,27 +9,53 @@ import { TimeField } from '@/components/ui/TimeField';
 import type { FormControl } from '@/hooks/useField';
 import { useEstateNow } from '@/hooks/useMe';
 import { formatFieldProblem } from '@/lib/i18n/failures';
-import { moveStart, presetNames, presetWindow, problemWith } from '@/lib/parking/presets';
+import {
+  lengthNames,
+  moveStart,
+  presetNames,
+  presetWindow,
+  problemWith,
+  withLength,
+} from '@/lib/parking/presets';
+import { formatWindow } from '@/lib/time/format';
 
 interface WindowProps<Value> {
   value: Value;
   onChange(window: TimeWindow): void;
 }
 
+/** A preset stays chosen when only its length is changed. */
 export function PresetChips({ value, onChange }: WindowProps<TimeWindow | null>): ReactNode {
   const { t } = useTranslation();
   const now = useEstateNow();
-  return presetNames.map((name) => {
-    const preset = presetWindow(name, now);
-    return (
-      <ChoiceChip
-        key={name}
-        label={t(`parking.presets.${name}`)}
-        chosen={preset.from === value?.from && preset.to === value.to}
-        onPress={() => onChange(preset)}
-      />
-    );
-  });
+  const presets = presetNames.map((name) => ({ name, window: presetWindow(name, now) }));
+  const startsAlike = presets.filter(({ window }) => window.from === value?.from);
+  const chosen = startsAlike.find(({ window }) => window.to === value?.to) ?? startsAlike[0];
+  return presets.map(({ name, window }) => (
+    <ChoiceChip
+      key={name}
+      label={t(`parking.presets.${name}`)}
+      chosen={name === chosen?.name}
+      onPress={() => onChange(window)}
+    />
+  ));
+}
+
+export function LengthChips({ value, onChange }: WindowProps<TimeWindow>): ReactNode {
+  const { t } = useTranslation();
+  const chosen = lengthNames.find((name) => withLength(value, name).to === value.to);
+  return (
+    <ChipGroup label={t('parking.length')}>
+      {lengthNames.map((name) => (
+        <ChoiceChip
+          key={name}
+          label={t(`parking.lengths.${name}`)}
+          chosen={name === chosen}
+          onPress={() => onChange(withLength(value, name))}
+        />
+      ))}
+    </ChipGroup>
+  );
 }
 
 /** Says what is wrong with the window while it is being picked. */
@@ -57,16 +84,17 @@ export function WindowFields({ value, onChange }: WindowProps<TimeWindow>): Reac
 
 interface FormWindowProps<Values extends FieldValues> {
   control: FormControl<Values>;
-  /** Chips to show in place of the usual presets. */
-  shortcuts?(props: WindowProps<TimeWindow>): ReactNode;
+  /** Windows to offer in place of the usual presets. Null shows no chips at all. */
+  shortcuts?: TimeWindow[] | null;
 }
 
-/** Presets and pickers over a form's `from` and `to`. */
-export function FormWindow<Values extends Partial<TimeWindow>>({
+/** Chips and pickers over a form's `from` and `to`. */
+export function FormWindow<Values extends TimeWindow>({
   control,
   shortcuts,
 }: FormWindowProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const now = useEstateNow();
   const bound = control as unknown as FormControl<TimeWindow>;
   const from = useController({ control: bound, name: 'from' }).field;
   const to = useController({ control: bound, name: 'to' }).field;
@@ -77,11 +105,22 @@ export function FormWindow<Values extends Partial<TimeWindow>>({
       to.onChange(window.to);
     },
   };
+  if (shortcuts === null) return <WindowFields {...props} />;
   return (
     <Column gap="sm">
-      <ChipGroup label={t('parking.shortcuts')}>
-        {shortcuts ? shortcuts(props) : <PresetChips {...props} />}
-      </ChipGroup>
+      <Column>
+        <ChipGroup label={t('parking.shortcuts')}>
+          {shortcuts?.map((window) => (
+            <ChoiceChip
+              key={window.from + window.to}
+              label={formatWindow(window, now)}
+              chosen={dequal(window, props.value)}
+              onPress={() => props.onChange(window)}
+            />
+          )) ?? <PresetChips {...props} />}
+        </ChipGroup>
+        <LengthChips {...props} />
+      </Column>
       <WindowFields {...props} />
     </Column>
   );

@@ -6,6 +6,8 @@ import { formatWindow } from '@/lib/time/format';
 import { confirm, type Question } from '@/lib/utils/confirm';
 
 function formatConsequence({ effect, person, window }: Consequence): string {
+  if (effect === 'loan_cancelled' && !person)
+    return t('consequences.unnamed_loan_cancelled', { time: formatWindow(window) });
   return t(`consequences.${effect}`, { name: person?.displayName ?? '', time: formatWindow(window) });
 }
 

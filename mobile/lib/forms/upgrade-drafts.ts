@@ -5,6 +5,12 @@ import type { Draft } from './form-state';
 const EDIT_KEY =
   /^(profile|contacts|(chat:add|post|listing|plate|spot|building|phase|space|vote):(?!new$).*)$/;
 
+const renamed = (key: string): string =>
+  key
+    .replace(/^(parking-request:[^:]+):.*/, '$1')
+    .replace('parking-request:undefined', 'parking-request:all')
+    .replace('offer:undefined', 'offer:new');
+
 async function moveToFile({ localUri, ...photo }: DraftPhoto & { localUri?: string }): Promise<DraftPhoto> {
   // One that the system has purged shows as missing in its own tile.
   if (localUri) await photoFiles.keep(photo.key, localUri).catch(() => {});
@@ -17,7 +23,7 @@ export async function upgradeDrafts(stored: unknown): Promise<Record<string, Dra
   for (const [key, { values }] of Object.entries(stored as Record<string, { values: object }>)) {
     if (EDIT_KEY.test(key)) continue;
     const photos = await Promise.all(photosIn(values).map(moveToFile));
-    drafts[key] = { values: 'photos' in values ? { ...values, photos } : values, attempt: null };
+    drafts[renamed(key)] = { values: 'photos' in values ? { ...values, photos } : values, attempt: null };
   }
   return drafts;
 }

@@ -2,7 +2,7 @@
 // - An event that carries what changed is written into the cache.
 // - One that only names it leads to a fetch of what is on screen, merged and spread.
 // - Events are lost while the socket is closed, so each connection asks once what has changed.
-import { accountApi } from '@estate/contract';
+import { accountApi, offerApi } from '@estate/contract';
 import { keyOf, type ReplyCache } from '../api/cache';
 import { catchUp } from './catch-up';
 import { followChatEvents } from './chat-events';
@@ -49,6 +49,7 @@ export function followServer(parts: AppParts): Following {
     }),
     onEvent('post', (event) => followPostEvent(app, event)),
     onEvent('people', (event) => followPeopleEvent(app, event)),
+    onEvent('parking:summary', (summary) => cache.client.setQueryData(keyOf(offerApi.summary, {}), summary)),
     ...followChatEvents(app),
   ];
 

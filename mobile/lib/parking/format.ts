@@ -1,21 +1,33 @@
 import {
   formatMoney,
   type Currency,
+  type Estate,
   type Loan,
   type Offer,
   type ParkingRequest,
-  type Interval,
+  type Spot,
   type TimeWindow,
   type WeeklyHours,
 } from '@estate/contract';
 import { t } from 'i18next';
-import { isAhead, wall } from '@/lib/time/wall-clock';
 import { formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
+import { isAhead, wall } from '@/lib/time/wall-clock';
 
-export function formatEstatePrice(pricePerDayMinor: number | null, money: Currency): string {
+export function formatDayPrice(pricePerDayMinor: number | null, money: Currency): string {
   return pricePerDayMinor === null
     ? t('common.free')
     : t('offer.perDay', { price: formatMoney(pricePerDayMinor, money) });
+}
+
+export function formatTotal(totalMinor: number, pricePerDayMinor: number, money: Currency): string {
+  return t('offer.total', {
+    total: formatMoney(totalMinor, money),
+    price: formatMoney(pricePerDayMinor, money),
+  });
+}
+
+export function formatSpotLabel({ label, garage }: Pick<Spot, 'label' | 'garage'>): string {
+  return garage ? t('spot.inGarage', { label, garage }) : label;
 }
 
 const NAMED_DAYS = {
@@ -24,7 +36,10 @@ const NAMED_DAYS = {
   '67': 'offer.weekends',
 } as const;
 
-function formatWeekly({ days, start, end }: WeeklyHours): string {
+export function formatWeekly({ days, start, end }: WeeklyHours): string {
+  const [only] = days;
+  if (only && days.length === 1)
+    return t('offer.everyWeek', { day: formatWeekday(only, 'long'), start, end });
   const named = NAMED_DAYS[days.join('') as keyof typeof NAMED_DAYS];
   return t('offer.weekly', {
     days: named ? t(named) : days.map((day) => formatWeekday(day)).join(', '),
@@ -40,31 +55,43 @@ export function formatOfferTime(offer: Offer): string {
   return isUnderWay(offer) ? t('offer.until', { end: formatMoment(offer.to) }) : formatWindow(offer);
 }
 
-/** The dates between which a weekly offer holds. */
-export function formatOfferDates(offer: Offer): string {
-  const end = formatDay(offer.to);
-  return isUnderWay(offer)
+/** The dates between which a weekly offer or a standing loan holds. */
+export function formatDates(span: TimeWindow): string {
+  const end = formatDay(span.to);
+  return isUnderWay(span)
     ? t('offer.until', { end })
-    : t('offer.between', { start: formatDay(offer.from), end });
+    : t('offer.between', { start: formatDay(span.from), end });
 }
 
-/** For a guest, who may read it on another day, so it has dates in place of "Tomorrow". */
-export function formatLoanForGuest(loan: Loan, estate: string): string {
-  const [from, to] = [loan.from, loan.to].map((time) => wall(time).format(t('loan.shareWindowFormat')));
+export function formatRequestTime(asked: ParkingRequest): string {
+  return asked.weekly ? formatWeekly(asked.weekly) : formatWindow(asked);
+}
+
+export const formatDate = (date: string): string => wall(date).format(t('time.dayFormat'));
+
+/** For someone who may read it on another day, so it has dates in place of "Tomorrow". */
+export function formatDatedWindow({ from, to }: TimeWindow): string {
+  const [start, end] = [from, to].map((each) => wall(each).format(t('loan.shareWindowFormat'))) as [
+    string,
+    string,
+  ];
+  return t('offer.between', { start, end });
+}
+
+export function formatLoanForGuest(loan: Loan, { name, address, lat, lng }: Estate): string {
+  const { spot } = loan;
   return [
-    t('loan.shareIntro', { label: loan.spotLabel, estate }),
-    `${from} – ${to}`,
-    loan.spot.location,
+    t('loan.shareIntro', { label: formatSpotLabel(spot), estate: name }),
+    formatDatedWindow(loan),
+    spot.location,
+    spot.access && t(`spot.accessFacts.${spot.access}`),
     loan.directions,
+    address,
+    `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`,
   ]
     .filter(Boolean)
     .join('\n');
 }
-
-export const wallStretch = ({ from, to }: TimeWindow): Interval => ({
-  from: wall(from).valueOf(),
-  to: wall(to).valueOf(),
-});
 
 export function formatRequestTarget({ spotLabel: label, extendsLoanId }: ParkingRequest): string {
   if (label === null) return t('parkingRequest.toAll');

@@ -1,13 +1,13 @@
-import { windowProblem, type Offer, type TimeWindow } from '@estate/contract';
+import { windowProblem, type Interval, type Offer, type TimeWindow } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
 
-export const presetNames = ['now', 'tonight', 'tomorrow', 'weekend'] as const;
+export const presetNames = ['now', 'inTwoHours', 'tonight', 'tomorrow', 'weekend'] as const;
 export type PresetName = (typeof presetNames)[number];
 
-const MORNING = 8;
+export const MORNING = 8;
 const EVENING = 18;
-const NIGHT = 20;
+export const NIGHT = 20;
 const SATURDAY = 6;
 
 /** A preset that has begun starts at the present quarter of an hour. */
@@ -21,11 +21,27 @@ export function presetWindow(name: PresetName, now: Dayjs): TimeWindow {
 
   const [from, to] = {
     now: [start, start.add(3, 'hour')],
+    inTwoHours: [start.add(2, 'hour'), start.add(5, 'hour')],
     tonight: [evening, evening.add(1, 'day').hour(MORNING)],
     tomorrow: [today.add(1, 'day').hour(MORNING), today.add(1, 'day').hour(NIGHT)],
     weekend: [saturday.hour(MORNING), saturday.add(1, 'day').hour(NIGHT)],
   }[name] as [Dayjs, Dayjs];
   return { from: toWallTime(from.isBefore(start) ? start : from), to: toWallTime(to) };
+}
+
+export const lengthNames = ['twoHours', 'fourHours', 'allDay', 'overnight'] as const;
+
+/** The same start with another end. A day ends at 20:00 or, if begun later, at midnight, and a night at 08:00. */
+export function withLength({ from }: TimeWindow, name: (typeof lengthNames)[number]): TimeWindow {
+  const start = wall(from);
+  const day = start.startOf('day');
+  const to = {
+    twoHours: start.add(2, 'hour'),
+    fourHours: start.add(4, 'hour'),
+    allDay: day.hour(start.hour() < EVENING ? NIGHT : 24),
+    overnight: day.add(start.hour() < 5 ? 0 : 1, 'day').hour(MORNING),
+  }[name];
+  return { from, to: toWallTime(to) };
 }
 
 /** Moving the start past the end takes the end along. */
@@ -37,8 +53,13 @@ export function moveStart({ from: before, to }: TimeWindow, from: string): TimeW
   };
 }
 
-export function problemWith({ from, to }: TimeWindow, now: Dayjs): ReturnType<typeof windowProblem> {
-  return windowProblem({ from: wall(from).valueOf(), to: wall(to).valueOf() }, now.valueOf());
+export const wallInterval = ({ from, to }: TimeWindow): Interval => ({
+  from: wall(from).valueOf(),
+  to: wall(to).valueOf(),
+});
+
+export function problemWith(window: TimeWindow, now: Dayjs): ReturnType<typeof windowProblem> {
+  return windowProblem(wallInterval(window), now.valueOf());
 }
 
 export function asWallWindow({ from, to }: TimeWindow): TimeWindow {
@@ -47,7 +68,7 @@ export function asWallWindow({ from, to }: TimeWindow): TimeWindow {
 
 const MOST_SUGGESTED = 4;
 
-/** Times to ask an offer for. A free stretch of days is not suggested whole, since few need all of it. */
+/** Times to ask an offer for. A free run of days is not suggested whole, since few need all of it. */
 export function suggestedWindows({ freeWindows, shared }: Offer, now: Dayjs): TimeWindow[] {
   const presets = presetNames.map((name) => presetWindow(name, now));
   const suggestions = freeWindows.map(asWallWindow).flatMap((free) => {

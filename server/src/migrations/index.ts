@@ -17,6 +17,7 @@ import { membershipEndings } from './015-membership-endings';
 import { outbox } from './016-outbox';
 import { signIn } from './017-sign-in';
 import { preferences } from './018-preferences';
+import { lendingHabits } from './019-lending-habits';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -38,4 +39,5 @@ export const migrations: readonly Migration[] = [
   outbox,
   signIn,
   preferences,
+  lendingHabits,
 ];

@@ -16,6 +16,11 @@ const claim = precompiled((db, write: Tables['clientWrites']) =>
     .returning(['resultId', 'cancelled']),
 );
 
+/** What `create` returns where an item that exists serves in place of a new one. */
+export class Existing {
+  constructor(readonly id: string) {}
+}
+
 /**
  * Runs `create` in a transaction and returns the id that it was given. If this user has sent the same
  * `clientId` for this kind before, it returns the first id and creates nothing.
@@ -33,8 +38,15 @@ export function createOnce<Ctx extends UserContext>(
       if (first?.cancelled) throw new Refusal('write_cancelled');
       if (first && first.resultId !== resultId) return first.resultId;
     }
-    await create(tx, resultId);
-    return resultId;
+    const made = await create(tx, resultId);
+    if (!(made instanceof Existing)) return resultId;
+    if (clientId !== undefined)
+      await tx.db
+        .updateTable('clientWrites')
+        .set({ resultId: made.id })
+        .where((eb) => eb.and({ userId: tx.userId, kind, clientId }))
+        .execute();
+    return made.id;
   });
 }
 

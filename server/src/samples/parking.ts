@@ -1,4 +1,4 @@
-import { chatApi, loanApi, offerApi, parkingRequestApi } from '@estate/contract';
+import { chatApi, loanApi, offerApi, parkingRequestApi, spotApi } from '@estate/contract';
 import type { Cast } from './residents';
 import type { Stage } from './stage';
 
@@ -18,6 +18,7 @@ export async function sampleParking(
       location: 'Garage, level −1',
       covered: true,
       heightLimitCm: 210,
+      access: 'code',
       directions: 'Enter from Linden Street. Keep left after the ramp; it is the third bay, beside the lift.',
     },
     ...between(-3, '09:00', '20:00'),
@@ -31,12 +32,23 @@ export async function sampleParking(
     spotLabel: 'B-12',
     ...between(-1, '00:00', '00:00', 60),
     weekly: { days: [1, 2, 3, 4, 5], start: '08:00', end: '17:00' },
+    renews: true,
   });
+  await anna.call(spotApi.addOwner, { id: workdays.spot.id, userId: tomas.id });
+  await anna.call(spotApi.trust, { id: workdays.spot.id, userId: jiri.id });
+  await jiri.call(parkingRequestApi.create, {
+    offerId: workdays.id,
+    ...between(2, '00:00', '00:00', 44),
+    weekly: { days: [2], start: '09:00', end: '12:00' },
+    note: "My father's carer",
+  });
+  await soren.call(spotApi.register, { label: '12', garage: 'North garage', access: 'remote' });
   const holiday = await tomas.call(offerApi.create, {
     spotLabel: 'C-4',
     spot: {
       location: 'Courtyard, by Cedar House',
       charger: true,
+      access: 'open',
       directions: 'The bay with the green charger, right of the gate.',
     },
     ...between(-1, '12:00', '18:00', 9),
@@ -45,7 +57,7 @@ export async function sampleParking(
   });
   await lucja.call(offerApi.create, {
     spotLabel: 'A-7',
-    spot: { location: 'Garage, level −2', covered: true, accessible: true },
+    spot: { location: 'Garage, level −2', covered: true, accessible: true, access: 'remote' },
     ...between(2, '08:00', '20:00', 4),
     free: false,
     pricePerDayMinor: 400,
@@ -57,16 +69,19 @@ export async function sampleParking(
     ...between(1, '14:00', '20:00'),
     note: 'The plumber is coming',
   });
-  await priya.call(parkingRequestApi.create, {
+  const van = await priya.call(parkingRequestApi.create, {
     ...between(11, '10:00', '18:00'),
     note: 'A van with the last of my boxes',
   });
+  await lucja.call(parkingRequestApi.propose, { id: van.id, spotLabel: 'A-7', pricePerDayMinor: 400 });
 
   stage.rewind({ hours: 2 });
   const { freeWindows } = await ola.call(offerApi.get, { id: workdays.id });
   await ola.call(parkingRequestApi.create, {
     offerId: workdays.id,
-    ...freeWindows[2],
+    ...freeWindows.find(
+      ({ from, to }) => from > stage.time(2, '00:00') && from.includes('T08') && to.includes('T17'),
+    ),
     note: 'My mother is minding the children',
   });
   const chat = await ola.call(chatApi.open, { memberIds: [anna.id], parkingOfferId: workdays.id });

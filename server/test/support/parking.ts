@@ -1,4 +1,4 @@
-import { refusal } from './server';
+import { refusal, START } from './server';
 
 /** Hours of one day of June 2027, on the estate's wall clock. The tests' clock starts on Monday the 7th. */
 export function hours(from, to, day = 12) {
@@ -33,3 +33,18 @@ export const requestNow = (person, id) => person.get(`/parking/requests/${id}`);
 
 /** A time of day on the date that `hours` means by default. */
 export const saturdayAt = (clock) => `2027-06-12T${clock}+02:00`;
+
+/** Anna, Jan and Ola in a new estate, on the tests' first morning. */
+export async function neighbours(server) {
+  await server.moveClock(START);
+  const estate = await server.foundEstate();
+  return {
+    estate,
+    anna: await estate.add('Anna'),
+    jan: await estate.add('Jan'),
+    ola: await estate.add('Ola'),
+  };
+}
+
+export const loansOf = async (person, status = 'confirmed') =>
+  (await person.get('/parking/loans', { limit: 100 })).items.filter((loan) => loan.status === status);

@@ -9,14 +9,20 @@ import { windowInLink } from '@/lib/parking/presets';
 
 export default function OfferRoute(): ReactNode {
   const { t } = useTranslation();
-  const { id, ...params } = useLocalSearchParams<{ id: string; from?: string; to?: string }>();
+  const { id, anotherCar, ...params } = useLocalSearchParams<{
+    id: string;
+    from?: string;
+    to?: string;
+    anotherCar?: string;
+  }>();
+  const wanted = { ...windowInLink(params), anotherCar: anotherCar === 'true' };
   const query = useOffer(id);
   return (
     <StackScreen
       title={query.data ? t('offer.title', { label: query.data.spotLabel }) : t('parking.title')}
       list="/parking"
     >
-      <Loaded query={query}>{(offer) => <OfferDetail offer={offer} wanted={windowInLink(params)} />}</Loaded>
+      <Loaded query={query}>{(offer) => <OfferDetail offer={offer} wanted={wanted} />}</Loaded>
     </StackScreen>
   );
 }

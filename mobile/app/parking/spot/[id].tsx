@@ -1,26 +1,22 @@
 import { links } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { SpotForm } from '@/components/parking/SpotForm';
-import { EmptyView } from '@/components/shared/EmptyView';
+import { SpotDetail } from '@/components/parking/SpotDetail';
 import { Loaded } from '@/components/shared/Loaded';
-import { useOwnSpots } from '@/hooks/useParking';
+import { useOwnSpot } from '@/hooks/useParking';
 
 export default function SpotRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useOwnSpots();
-  const spot = query.data?.items.find((each) => each.id === id);
+  const query = useOwnSpot(id);
   return (
-    <StackScreen title={t('offer.title', { label: spot?.label ?? '' })} list={links.myParking}>
-      <Loaded query={query}>
-        {() =>
-          spot ? <SpotForm spot={spot} /> : <EmptyView icon={SearchX} title={t('refusals.not_found')} />
-        }
-      </Loaded>
+    <StackScreen
+      title={query.data ? t('offer.title', { label: query.data.label }) : t('parking.title')}
+      list={links.myParking}
+    >
+      <Loaded query={query}>{(spot) => <SpotDetail spot={spot} />}</Loaded>
     </StackScreen>
   );
 }

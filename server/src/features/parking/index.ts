@@ -1,96 +1,95 @@
-import { DAY, limits, loanApi, offerApi, parkingRequestApi, spotApi } from '@estate/contract';
+import { loanApi, offerApi, parkingRequestApi, spotApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { askForMore, createRequest, declineRequest, withdrawRequest } from './asking';
-import { accept, lendMySpot } from './lending';
-import { cancelLoan, endEarly, setPlate, thankOwner } from './loan-changes';
-import { getLoan, listLoans } from './loans';
-import { labelOf, remindOfLoan, remindOfWeeklyEnd } from './notices';
-import { createOffer } from './offering';
-import { getOffer, listOffers } from './offers';
-import { getRequest, listRequests } from './requests';
-import { findOffer, isLentBetween } from './rows';
-import { editSpot, listClaims, listOwnSpots } from './spots';
+import { eraseParking, leaveParking, partWays, sweepParking } from './departure';
+import { describeLender, setLender } from './lender';
+import { cancelLoan, editLoan, endEarly, reportOccupied, thankOwner } from './loan-changes';
+import { accept } from './loan-create';
+import { endLoansLater } from './loan-ending';
+import { getLoan, isLentBetween, listLoans } from './loan-reads';
+import { remindOfLoan } from './loan-reminders';
+import { nameOfSpot } from './notices';
+import { editOffer, shortenOffer, skipDay, withdrawOffer } from './offer-changes';
+import { createOffer } from './offer-create';
+import { getOffer, listDays, listOffers, listWeeks } from './offer-reads';
+import { findOffer, lendersOf } from './offer-rows';
+import { remindOfWeeklyEnd, renewWeeklyOffer } from './offer-weeks';
+import { acceptProposal, dropProposal, lendMySpot, propose } from './request-answers';
+import { declineRequest, withdrawRequest } from './request-closing';
+import { askForMore, createRequest } from './request-create';
+import { getRequest, listRequests } from './request-reads';
+import { askMoreOwners } from './request-waves';
+import { editSpot, registerSpot } from './spot-changes';
+import { addOwner, distrust, removeOwner, trust } from './spot-people';
+import { getOwnSpot, listClaims, listOwnSpots } from './spot-reads';
+import { releaseSpot } from './spot-release';
 import { summarise } from './summary';
-import {
-  clearOut,
-  declineBetween,
-  listDays,
-  releaseSpot,
-  shortenOffer,
-  skipDay,
-  withdrawOffer,
-} from './taking-back';
 
 export const parking: Feature = {
   routes: [
     route(spotApi.mine, listOwnSpots),
+    route(spotApi.register, registerSpot),
+    route(spotApi.get, (ctx, { id }) => getOwnSpot(ctx, id)),
     route(spotApi.edit, editSpot),
-    route(spotApi.release, (ctx, { id }) => releaseSpot(ctx, id)),
+    route(spotApi.release, releaseSpot),
+    route(spotApi.addOwner, addOwner),
+    route(spotApi.removeOwner, removeOwner),
+    route(spotApi.trust, trust),
+    route(spotApi.distrust, distrust),
     route(spotApi.claims, listClaims),
+    route(spotApi.lender, describeLender),
+    route(spotApi.setLender, setLender),
 
     route(offerApi.summary, summarise),
     route(offerApi.list, listOffers),
     route(offerApi.create, createOffer),
     route(offerApi.get, getOffer),
+    route(offerApi.edit, editOffer),
     route(offerApi.accept, accept),
-    route(offerApi.withdraw, (ctx, { id }) => withdrawOffer(ctx, id)),
+    route(offerApi.withdraw, withdrawOffer),
     route(offerApi.shorten, shortenOffer),
     route(offerApi.days, (ctx, { id }) => listDays(ctx, id)),
     route(offerApi.skipDay, skipDay),
+    route(offerApi.weeks, listWeeks),
 
     route(parkingRequestApi.list, listRequests),
     route(parkingRequestApi.create, createRequest),
     route(parkingRequestApi.get, (ctx, { id }) => getRequest(ctx, id)),
     route(parkingRequestApi.withdraw, (ctx, { id }) => withdrawRequest(ctx, id)),
-    route(parkingRequestApi.decline, (ctx, { id }) => declineRequest(ctx, id)),
+    route(parkingRequestApi.decline, (ctx, { id }) =>
+      declineRequest(ctx, id).then(() => getRequest(ctx, id)),
+    ),
     route(parkingRequestApi.lend, lendMySpot),
+    route(parkingRequestApi.propose, propose),
+    route(parkingRequestApi.acceptProposal, (ctx, { id }) => acceptProposal(ctx, id)),
+    route(parkingRequestApi.dropProposal, (ctx, { id }) => dropProposal(ctx, id)),
 
     route(loanApi.list, listLoans),
     route(loanApi.get, (ctx, { id }) => getLoan(ctx, id)),
-    route(loanApi.setPlate, setPlate),
-    route(loanApi.cancel, (ctx, { id }) => cancelLoan(ctx, id)),
+    route(loanApi.edit, editLoan),
+    route(loanApi.cancel, cancelLoan),
     route(loanApi.endEarly, (ctx, { id }) => endEarly(ctx, id)),
     route(loanApi.askForMore, askForMore),
+    route(loanApi.reportOccupied, (ctx, { id }) => reportOccupied(ctx, id)),
     route(loanApi.thank, (ctx, { id }) => thankOwner(ctx, id)),
   ],
 
-  jobs: [remindOfLoan, remindOfWeeklyEnd],
+  jobs: [remindOfLoan, remindOfWeeklyEnd, renewWeeklyOffer, askMoreOwners, endLoansLater],
 
   chatSubjects: {
     parkingOffer: {
       async describe(ctx, id) {
         const offer = await findOffer(ctx, id);
-        return offer && { title: await labelOf(ctx, offer), ownerId: offer.ownerId };
+        if (!offer) return undefined;
+        const isOwner = (await lendersOf(ctx, offer)).includes(ctx.userId);
+        return { title: await nameOfSpot(ctx, offer.spotId), ownerId: isOwner ? ctx.userId : offer.ownerId };
       },
       outlastsBlock: isLentBetween,
     },
   },
 
-  onBlock: declineBetween,
-  onDeparture: clearOut,
-
-  async onErasure({ db }, userId) {
-    await db.updateTable('loans').set({ plate: null }).where('borrowerId', '=', userId).execute();
-    await db.updateTable('parkingRequests').set({ note: '' }).where('requesterId', '=', userId).execute();
-    await db
-      .updateTable('spots')
-      .set({ location: '', directions: '' })
-      .where('ownerId', '=', userId)
-      .execute();
-    await db
-      .deleteFrom('notifications')
-      .where('actorId', '=', userId)
-      .where('kind', '=', 'parking_request_fits')
-      .execute();
-  },
-
-  async sweep({ db, now }) {
-    await db
-      .updateTable('loans')
-      .set({ plate: null })
-      .where('plate', 'is not', null)
-      .where('to', '<=', now - limits.plateDays * DAY)
-      .execute();
-  },
+  onBlock: partWays,
+  onDeparture: leaveParking,
+  onErasure: eraseParking,
+  sweep: sweepParking,
 };

@@ -1,67 +1,44 @@
 import type { Loan, loanApi, Received } from '@estate/contract';
 import { requireOwner } from '../../platform/access/sessions';
-import type { EstateContext, EstateTx, MemberContext, MemberTx } from '../../platform/context';
+import type { MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { getLoan, statusOfLoan } from './loans';
-import { notifyFittingOwners, retractOutbid } from './matching';
+import { nextVersion } from '../../platform/preconditions';
+import { cancelLoans, endRunningLoan, noteLoan } from './loan-ending';
+import { getLoan, ownLoan, requireRunning, statusOfLoan } from './loan-reads';
 import { notifyOfLoan } from './notices';
-import { changeParking, lockLoan, present, withdrawRequests } from './rows';
 import type { LoanRow } from './tables';
-
-export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
-  if (statusOfLoan(ctx, loan) !== 'confirmed' || loan.from > ctx.now) throw new Refusal('loan_not_running');
-}
-
-export function withdrawExtensions(tx: EstateTx, loan: LoanRow): Promise<void> {
-  return withdrawRequests(tx, (eb) => eb.and({ offerId: loan.offerId, extendsLoanId: loan.id }));
-}
-
-/** Frees the time of a loan that has not started, with its spot locked. Unless the borrower cancelled, their request reopens. */
-export async function callOff(tx: EstateTx, loan: LoanRow, actorId: string): Promise<void> {
-  await tx.db.updateTable('loans').set({ cancelled: 1 }).where('id', '=', loan.id).execute();
-  const offer = tx.db.updateTable('offers').where('id', '=', loan.offerId);
-  await offer.set({ takenById: null }).execute();
-  await offer.set({ withdrawn: 1 }).where('forOneLoan', '=', 1).execute();
-  const requests = await tx.db
-    .updateTable('parkingRequests')
-    .set({ status: actorId === loan.borrowerId ? 'withdrawn' : 'open', loanId: null })
-    .where('requesterId', '=', loan.borrowerId)
-    .where('status', '=', 'fulfilled')
-    .where('loanId', '=', loan.id)
-    .returningAll()
-    .execute();
-  await notifyOfLoan(tx, loan, 'parking_cancelled', actorId);
-  await retractOutbid(tx, loan);
-  for (const request of requests) {
-    if (request.status === 'open' && !request.offerId) await notifyFittingOwners(tx, request, loan.ownerId);
-  }
-}
-
-/** Ends a running loan now, with its spot locked. */
-export async function cutShort(tx: EstateTx, loan: LoanRow): Promise<void> {
-  await tx.db
-    .updateTable('loans')
-    .set({ to: present(tx) })
-    .where('id', '=', loan.id)
-    .execute();
-  await withdrawExtensions(tx, loan);
-  await notifyOfLoan(tx, loan, 'parking_ended_early', loan.borrowerId);
-}
+import { actOnParking, type MemberParkingTx } from './transaction';
 
 async function changeLoan(
   ctx: MemberContext,
   id: string,
-  change: (tx: MemberTx, loan: LoanRow) => Promise<unknown>,
+  change: (tx: MemberParkingTx, loan: LoanRow) => Promise<unknown>,
 ): Promise<Loan> {
-  await changeParking(ctx, async (tx) => change(tx, await lockLoan(tx, id)));
+  await actOnParking(ctx, async (tx) => {
+    const loan = await ownLoan(tx, id);
+    await change(tx, loan);
+    await noteLoan(tx, loan);
+  });
   return getLoan(ctx, id);
 }
 
-export function cancelLoan(ctx: MemberContext, id: string): Promise<Loan> {
+export function cancelLoan(
+  ctx: MemberContext,
+  { id, following }: Received<typeof loanApi.cancel>,
+): Promise<Loan> {
   return changeLoan(ctx, id, async (tx, loan) => {
-    if (statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
-    if (loan.from <= tx.now) throw new Refusal('loan_started');
-    await callOff(tx, loan, tx.userId);
+    const weeks = tx.db
+      .selectFrom('loans')
+      .selectAll()
+      .where('requestId', '=', loan.requestId)
+      .where('cancelled', '=', 0);
+    const coming = await (following ? weeks.where('from', '>=', loan.from) : weeks.where('id', '=', id))
+      .where('from', '>', tx.now)
+      .orderBy('from')
+      .execute();
+    if (coming.length === 0)
+      throw new Refusal(statusOfLoan(tx, loan) === 'confirmed' ? 'loan_started' : 'loan_over');
+    await cancelLoans(tx, coming, tx.userId);
   });
 }
 
@@ -69,22 +46,30 @@ export function endEarly(ctx: MemberContext, id: string): Promise<Loan> {
   return changeLoan(ctx, id, async (tx, loan) => {
     requireOwner(tx, loan.borrowerId);
     requireRunning(tx, loan);
-    await cutShort(tx, loan);
+    await endRunningLoan(tx, loan);
   });
 }
 
-export function setPlate(
+export function editLoan(
   ctx: MemberContext,
-  { id, plate }: Received<typeof loanApi.setPlate>,
+  { id, plate, phone, version }: Received<typeof loanApi.edit>,
 ): Promise<Loan> {
   return changeLoan(ctx, id, async (tx, loan) => {
+    if (plate !== undefined) requireOwner(tx, loan.borrowerId);
+    if ((plate || phone) && statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
+    const change: Partial<LoanRow> = { version: nextVersion(loan, version) };
+    if (plate !== undefined) change.plate = plate || null;
+    if (phone !== undefined)
+      change[tx.userId === loan.borrowerId ? 'borrowerPhone' : 'ownerPhone'] = phone || null;
+    await tx.db.updateTable('loans').set(change).where('id', '=', id).execute();
+  });
+}
+
+export async function reportOccupied(ctx: MemberContext, id: string): Promise<void> {
+  await changeLoan(ctx, id, async (tx, loan) => {
     requireOwner(tx, loan.borrowerId);
-    if (plate && statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
-    await tx.db
-      .updateTable('loans')
-      .set({ plate: plate || null })
-      .where('id', '=', id)
-      .execute();
+    requireRunning(tx, loan);
+    await notifyOfLoan(tx, loan, 'parking_occupied', tx.userId);
   });
 }
 

@@ -1,26 +1,20 @@
-import { DAY, links, LOAN_REMINDERS, type NotificationKind, type Interval } from '@estate/contract';
+import { links, type Interval, type NotificationKind } from '@estate/contract';
 import type { EstateContext, EstateTx } from '../../platform/context';
-import { enqueue, type Job } from '../../platform/jobs';
 import { notify } from '../../shared/notifications/notify';
 import { storeText } from '../../shared/people/stored-text';
-import { findOffer, offerRow, spotRow } from './rows';
-import type { LoanRow, OfferRow } from './tables';
+import { lendersOf, offerRow } from './offer-rows';
+import { spotRow } from './spot-reads';
+import type { LoanRow, RequestRow, SpotRow } from './tables';
 
 type ParkingKind = Extract<NotificationKind, `parking_${string}`>;
 
-const LINK_TO = {
-  offer: links.offer,
-  request: links.parkingRequest,
-  loan: links.loan,
-  spot: () => links.myParking,
-};
-
 interface ParkingNotice {
   kind: ParkingKind;
-  about: keyof typeof LINK_TO;
+  /** The spot, offer, request or loan that it is about. */
   id: string;
+  link: string;
   actorId: string | null;
-  /** The spot's label, or the note of a request that is open to all. */
+  /** The spot's name, or the note of a request that is open to all. */
   preview: string;
   window?: Interval;
   /** Tells apart notices of one kind about one item, where more than one may be due. */
@@ -34,78 +28,66 @@ export function sourceOf(id: string, kind: ParkingKind, occasion: string | numbe
 export function notifyParking(
   tx: EstateTx,
   userIds: string[],
-  { kind, about, id, actorId, preview, window, occasion }: ParkingNotice,
+  { id, occasion, preview, ...notice }: ParkingNotice,
 ): Promise<void> {
   return notify(tx, userIds, {
-    kind,
-    actorId,
-    window,
+    ...notice,
     itemId: id,
-    sourceId: sourceOf(id, kind, occasion),
-    link: LINK_TO[about](id),
+    sourceId: sourceOf(id, notice.kind, occasion),
     preview: storeText({ text: preview, mentions: [] }),
   });
 }
 
-export async function labelOf(ctx: EstateContext, { spotId }: { spotId: string }): Promise<string> {
-  return (await spotRow(ctx, spotId)).label;
+export function askingKind({ extendsLoanId, weeklyDays }: RequestRow): ParkingKind {
+  if (extendsLoanId) return 'parking_more_time';
+  return weeklyDays === null ? 'parking_asked' : 'parking_asked_weekly';
 }
 
-/** Tells whichever of the loan's two people did not act. Blocks do not silence a loan that exists. */
+export function spotName({ label, garage }: SpotRow): string {
+  return garage ? `${label} (${garage})` : label;
+}
+
+export async function nameOfSpot(ctx: EstateContext, spotId: string): Promise<string> {
+  return spotName(await spotRow(ctx, spotId));
+}
+
+/** Who hears each kind of news of a loan. Whoever acted never does. */
+const LOAN_AUDIENCES = {
+  parking_accepted: 'borrower',
+  parking_more_time_granted: 'borrower',
+  parking_shortened: 'borrower',
+  parking_starts_soon: 'borrower',
+  parking_ends_soon: 'borrower',
+  parking_booked: 'lenders',
+  parking_booked_weekly: 'lenders',
+  parking_more_time_booked: 'lenders',
+  parking_ended_early: 'lenders',
+  parking_occupied: 'lenders',
+  parking_thanks: 'lenders',
+  parking_cancelled: 'both',
+  parking_weeks_cancelled: 'both',
+} as const satisfies Partial<Record<ParkingKind, string>>;
+
+/** Blocks do not silence a loan that exists. */
 export async function notifyOfLoan(
   tx: EstateTx,
   loan: LoanRow,
-  kind: ParkingKind,
+  kind: keyof typeof LOAN_AUDIENCES,
   actorId: string | null,
 ): Promise<void> {
-  const preview = await labelOf(tx, await offerRow(tx, loan.offerId));
-  const to =
-    kind === 'parking_starts_soon' || kind === 'parking_ends_soon'
-      ? [loan.borrowerId]
-      : [loan.ownerId, loan.borrowerId];
-  await notifyParking(tx, to, {
+  const { spotId } = await offerRow(tx, loan.offerId);
+  const audience = LOAN_AUDIENCES[kind];
+  const userIds = [
+    ...(audience === 'lenders' ? [] : [loan.borrowerId]),
+    ...(audience === 'borrower' ? [] : await lendersOf(tx, { spotId, ownerId: loan.ownerId })),
+  ];
+  await notifyParking(tx, userIds, {
     kind,
-    about: 'loan',
     id: loan.id,
+    link: links.loan(loan.id),
     actorId,
-    preview,
+    preview: await nameOfSpot(tx, spotId),
     window: loan,
-    occasion: loan.to,
+    occasion: kind === 'parking_shortened' ? `${loan.from} ${loan.to}` : loan.to,
   });
-}
-
-/** Says nothing if the loan was cancelled or moved since, or if the moment passed while the server was down. */
-export const remindOfLoan: Job<{ loanId: string; edge: 'from' | 'to'; at: number }> = {
-  kind: 'remind-of-loan',
-  async run(tx, { loanId, edge, at }) {
-    const loan = await tx.db
-      .selectFrom('loans')
-      .selectAll()
-      .where('id', '=', loanId)
-      .executeTakeFirstOrThrow();
-    if (!loan.cancelled && loan[edge] === at && at > tx.now)
-      await notifyOfLoan(tx, loan, LOAN_REMINDERS[edge].kind, null);
-  },
-};
-
-export async function scheduleReminder(tx: EstateTx, loan: LoanRow, edge: 'from' | 'to'): Promise<void> {
-  const runAt = loan[edge] - LOAN_REMINDERS[edge].ahead;
-  if (runAt > tx.now) await enqueue(tx, remindOfLoan, { loanId: loan.id, edge, at: loan[edge] }, runAt);
-}
-
-const WEEKLY_REMINDER_AHEAD = 3 * DAY;
-
-export const remindOfWeeklyEnd: Job<{ offerId: string; at: number }> = {
-  kind: 'remind-of-weekly-end',
-  async run(tx, { offerId, at }) {
-    const offer = await findOffer(tx, offerId);
-    if (!offer || offer.withdrawn || offer.to !== at) return;
-    const notice = { kind: 'parking_weekly_ending', about: 'offer', id: offerId, actorId: null } as const;
-    await notifyParking(tx, [offer.ownerId], { ...notice, preview: await labelOf(tx, offer) });
-  },
-};
-
-export async function scheduleWeeklyReminder(tx: EstateTx, offer: OfferRow): Promise<void> {
-  const runAt = offer.to - WEEKLY_REMINDER_AHEAD;
-  if (runAt > tx.now) await enqueue(tx, remindOfWeeklyEnd, { offerId: offer.id, at: offer.to }, runAt);
 }

@@ -1,11 +1,9 @@
 import { DAY, type Interval, type WeeklyHours } from '@estate/contract';
 import { addDays, minutesOf, weekdayOf, type Zone } from '../../platform/zone';
-import type { OfferRow } from './tables';
+import type { WeeklyColumns } from './tables';
 
 const MINUTES_A_DAY = DAY / 60_000;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-type WeeklyColumns = Pick<OfferRow, 'weeklyDays' | 'weeklyStart' | 'weeklyEnd'>;
 
 export function toWeeklyColumns(weekly: WeeklyHours | null | undefined): WeeklyColumns {
   if (!weekly) return { weeklyDays: null, weeklyStart: null, weeklyEnd: null };

@@ -1,6 +1,6 @@
 import { fold, FORMER_RESIDENT, type Member, type Person } from '@estate/contract';
 import { LRUCache } from 'lru-cache';
-import type { Context, EstateContext, Tx } from '../context';
+import type { Context, EstateContext, EstateTx, Tx } from '../context';
 import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import { Zone } from '../zone';
@@ -135,4 +135,22 @@ export async function touchDirectory(
     .set({ directoryStamp: newId(tx.now) })
     .where('id', '=', estateId)
     .execute();
+}
+
+/** Makes transactions take turns with each other, and with every change to the directory, such as a departure. */
+export async function lockEstate({ db, estate }: EstateTx): Promise<void> {
+  await db
+    .updateTable('estates')
+    .set((eb) => ({ name: eb.ref('name') }))
+    .where('id', '=', estate.id)
+    .execute();
+}
+
+/** As stored now. `tx.estate` was read before the transaction began. */
+export async function isActiveMember({ db, estate }: EstateTx, userId: string): Promise<boolean> {
+  const membership = db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => eb.and({ userId, estateId: estate.id, status: 'active' }));
+  return (await membership.executeTakeFirst()) !== undefined;
 }

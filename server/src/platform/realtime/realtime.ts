@@ -25,8 +25,8 @@ export class Realtime {
   /** Call once the server has an adapter that reaches other processes. */
   relayToPeers(): void {
     this.hasPeers = true;
-    this.io.on('relay', (to: string[], name: string, payload: unknown) =>
-      this.io.local.to(to).emit(name, payload),
+    this.io.on('relay', (to: string[], name: string, payload: unknown, except: string[]) =>
+      this.io.local.to(to).except(except).emit(name, payload),
     );
     this.io.on('usersIn', (room: string, answer: (userIds: string[]) => void) =>
       answer(this.localUsersIn(room)),
@@ -34,11 +34,16 @@ export class Realtime {
   }
 
   /** This process's own sockets are told directly, since the adapter waits for the database and so reorders events. */
-  emit<Name extends keyof ServerEvents>(to: string[], name: Name, payload: ServerEvents[Name]): void {
+  emit<Name extends keyof ServerEvents>(
+    to: string[],
+    name: Name,
+    payload: ServerEvents[Name],
+    except: string[] = [],
+  ): void {
     // To Socket.IO, no rooms means everyone.
     if (to.length === 0) return;
-    this.io.local.to(to).emit<string>(name, payload);
-    if (this.hasPeers) this.io.serverSideEmit('relay', to, name, payload);
+    this.io.local.to(to).except(except).emit<string>(name, payload);
+    if (this.hasPeers) this.io.serverSideEmit('relay', to, name, payload, except);
   }
 
   /** Takes the sockets of some rooms into another, or out of it: at once here, and then on every process. */

@@ -150,3 +150,9 @@ export async function retractNotices(tx: Tx, by: 'sourceId' | 'itemId', id: stri
     await tx.db.deleteFrom('notifications').where(by, '=', id).returning('userId').execute(),
   );
 }
+
+/** For news that stays on record but no longer needs anyone, so that it is not mailed either. */
+export async function markNoticesRead(tx: Tx, by: 'sourceId' | 'itemId', id: string): Promise<void> {
+  const unread = tx.db.updateTable('notifications').where(by, '=', id).where('read', '=', 0);
+  emitInboxChange(tx, await unread.set({ read: 1 }).returning('userId').execute());
+}

@@ -24,6 +24,7 @@ export const forms = {
 export const consequences = {
   changed: 'Something has changed since you were asked.',
   loan_cancelled: 'The loan to {{name}} is cancelled: {{time}}.',
+  unnamed_loan_cancelled: 'A loan is cancelled: {{time}}.',
   loan_shortened: 'The loan to {{name}} is shortened to {{time}}.',
   loan_stays: 'The loan to {{name}} stays as it is: {{time}}.',
   request_declined: 'The request from {{name}} is declined: {{time}}.',

@@ -1,0 +1,84 @@
+import { loanApi, type Loan } from '@estate/contract';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormText } from '@/components/forms/Fields';
+import { FormLifecycle } from '@/components/forms/FormLifecycle';
+import { SendingStatus } from '@/components/forms/SendingStatus';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Column } from '@/components/ui/Flex';
+import { Locked } from '@/components/ui/Locked';
+import { useWrite } from '@/hooks/useApi';
+import { useEditForm } from '@/hooks/useEditForm';
+import { keyOf } from '@/lib/api/cache';
+import { request } from '@/lib/api/http';
+import { queryClient } from '@/lib/api/query-client';
+import { isOpen } from '@/lib/forms/form-state';
+
+interface LoanContactFormProps {
+  loan: Loan;
+  isBorrower: boolean;
+}
+
+function Fields({ loan, isBorrower, onReopen }: LoanContactFormProps & { onReopen(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { id } = loan;
+  const edit = useWrite(loanApi.edit, {
+    onDone: (saved) => queryClient.setQueryData(keyOf(loanApi.get, { id }), saved),
+  });
+  const form = useEditForm({
+    schema: loanApi.edit.input.pick({ plate: true, phone: true }).required(),
+    item: loan,
+    toValues: ({ plate, ownerPhone, borrowerPhone }) => ({
+      plate: (isBorrower && plate) || '',
+      phone: (isBorrower ? borrowerPhone : ownerPhone) ?? '',
+    }),
+    describe: ({ plate, phone }) => [
+      [t('loan.plate'), plate],
+      [t('loan.phone'), phone],
+    ],
+    reload: () => request(loanApi.get, { id }),
+    save: (changes, sending) => edit.send({ ...changes, id }, sending),
+  });
+  // The form stays on its screen, so with nothing unsaved in it, it opens again on each newer version.
+  const isBehind = loan.version > (form.base.version ?? 0) && !form.hasChanges && !form.busy;
+  useEffect(() => void (isBehind && onReopen()), [isBehind, onReopen]);
+
+  return (
+    <Column gap="md">
+      <FormLifecycle form={form} onSaved={onReopen} />
+      <Locked value={!isOpen(form.phase)}>
+        {isBorrower && (
+          <FormText
+            control={form.control}
+            name="plate"
+            label={t('loan.plateOptional')}
+            hint={t('loan.plateHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={form.submit}
+          />
+        )}
+        <FormText
+          control={form.control}
+          name="phone"
+          label={t('loan.phoneOptional')}
+          hint={t('loan.phoneHint')}
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={form.submit}
+        />
+      </Locked>
+      <SendingStatus form={form} />
+      {form.hasChanges && form.phase !== 'conflict' && (
+        <ActionButton compact label={t('common.save')} busy={form.busy} onPress={form.submit} />
+      )}
+    </Column>
+  );
+}
+
+/** The borrower's number plate, and either side's phone number. */
+export function LoanContactForm(props: LoanContactFormProps): ReactNode {
+  const [openings, setOpenings] = useState(0);
+  const reopen = useCallback(() => setOpenings((count) => count + 1), []);
+  return <Fields key={openings} {...props} onReopen={reopen} />;
+}

@@ -1,0 +1,134 @@
+// The household that shares a spot, and the neighbours whom it always accepts.
+import { limits, links } from '@estate/contract';
+import { isActiveMember } from '../../platform/access/directory';
+import type { MemberContext } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { retractNotices } from '../../shared/notifications/notify';
+import { requireNoBlock } from '../../shared/people/blocks';
+import { endLoans } from './loan-ending';
+import { notifyParking, sourceOf, spotName } from './notices';
+import { selectOffersOf } from './offer-rows';
+import { dropProposals } from './request-answers';
+import { closeRequests } from './request-closing';
+import { ownerIdsOf, ownSpotRow, spotsOwnedBy, trustedIdsOf } from './spot-reads';
+import type { SpotRow } from './tables';
+import { allThatIsLeft } from './time';
+import { actOnParking, type MemberParkingTx, type ParkingTx } from './transaction';
+
+interface SpotAndPerson {
+  id: string;
+  userId: string;
+}
+
+function changePeople(
+  ctx: MemberContext,
+  { id, userId }: SpotAndPerson,
+  change: (tx: MemberParkingTx, spot: SpotRow, ownerIds: string[]) => Promise<unknown>,
+): Promise<void> {
+  return actOnParking(ctx, async (tx) => {
+    const spot = await ownSpotRow(tx, id);
+    const ownerIds = await ownerIdsOf(tx, id);
+    await change(tx, spot, ownerIds);
+    tx.changes.addPeople([...ownerIds, ...[userId].filter(tx.estate.isActive)]);
+  });
+}
+
+async function requireNeighbour(tx: MemberParkingTx, userId: string): Promise<void> {
+  if (!(await isActiveMember(tx, userId))) throw new Refusal('not_found');
+  await requireNoBlock(tx, tx.userId, userId);
+}
+
+export function addOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void> {
+  const { id: spotId, userId } = input;
+  return changePeople(ctx, input, async (tx, spot, ownerIds) => {
+    if (ownerIds.includes(userId)) return;
+    await requireNeighbour(tx, userId);
+    if (ownerIds.length >= limits.ownersPerSpot) throw new Refusal('too_many_owners');
+    if ((await spotsOwnedBy(tx, userId)).length >= limits.spotsPerMember) throw new Refusal('too_many_spots');
+    await tx.db.insertInto('spotOwners').values({ spotId, userId, since: tx.now }).execute();
+    await closeRequests(tx, 'withdrawn', (eb) =>
+      eb('requesterId', '=', userId).and('offerId', 'in', selectOffersOf(tx.db, [spotId])),
+    );
+    await notifyParking(tx, [userId], {
+      kind: 'parking_co_owner',
+      id: spotId,
+      occasion: userId,
+      link: links.spot(spotId),
+      actorId: tx.userId,
+      preview: spotName(spot),
+    });
+  });
+}
+
+/** Takes one of several owners off a spot. What they have offered and lent passes to the longest-standing other. */
+export async function handOver(
+  tx: ParkingTx,
+  spotId: string,
+  leaverId: string,
+  heirId: string,
+): Promise<void> {
+  const { db, now } = tx;
+  await db.deleteFrom('spotOwners').where('spotId', '=', spotId).where('userId', '=', leaverId).execute();
+  await dropProposals(tx, (eb) => eb.and({ spotId, ownerId: leaverId }));
+  await db.updateTable('spots').set({ ownerId: heirId }).where('id', '=', spotId).execute();
+  await retractNotices(tx, 'sourceId', sourceOf(spotId, 'parking_co_owner', leaverId));
+
+  const loans = await db
+    .selectFrom('loans')
+    .selectAll()
+    .where('offerId', 'in', selectOffersOf(db, [spotId]))
+    .where('ownerId', '=', leaverId)
+    .where('cancelled', '=', 0)
+    .where('to', '>', now)
+    .execute();
+  for (const loan of loans) {
+    // No one borrows from themselves.
+    if (loan.borrowerId === heirId) await endLoans(tx, [loan], heirId);
+    else
+      await db
+        .updateTable('loans')
+        .set({ ownerId: heirId, ownerPhone: null })
+        .where('id', '=', loan.id)
+        .execute();
+    tx.changes.addPeople([loan.borrowerId]);
+  }
+  await db
+    .updateTable('offers')
+    .set({ ownerId: heirId })
+    .where('spotId', '=', spotId)
+    .where('ownerId', '=', leaverId)
+    .execute();
+  tx.changes.addPeople(await ownerIdsOf(tx, spotId));
+  tx.changes.addTime(spotId, allThatIsLeft(tx));
+}
+
+export function removeOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void> {
+  return changePeople(ctx, input, async (tx, spot, ownerIds) => {
+    if (!ownerIds.includes(input.userId)) return;
+    const heirId = ownerIds.find((ownerId) => ownerId !== input.userId);
+    if (!heirId) throw new Refusal('last_owner');
+    await handOver(tx, spot.id, input.userId, heirId);
+  });
+}
+
+export function trust(ctx: MemberContext, input: SpotAndPerson): Promise<void> {
+  const { id: spotId, userId } = input;
+  return changePeople(ctx, input, async (tx) => {
+    const trustedIds = await trustedIdsOf(tx, spotId);
+    if (trustedIds.includes(userId)) return;
+    if (userId === tx.userId) throw new Refusal('not_yourself');
+    await requireNeighbour(tx, userId);
+    if (trustedIds.length >= limits.trustedPerSpot) throw new Refusal('too_many_trusted');
+    await tx.db.insertInto('trustedBorrowers').values({ spotId, userId }).execute();
+  });
+}
+
+export function distrust(ctx: MemberContext, input: SpotAndPerson): Promise<void> {
+  return changePeople(ctx, input, ({ db }) =>
+    db
+      .deleteFrom('trustedBorrowers')
+      .where('spotId', '=', input.id)
+      .where('userId', '=', input.userId)
+      .execute(),
+  );
+}
