@@ -9,16 +9,18 @@ import { useTranslation } from 'react-i18next';
 import { WebAppOffers } from '@/components/install/WebAppOffers';
 import { AboveTabBar } from '@/components/layout/ScreenFrame';
 import { TabBar, type Tab } from '@/components/layout/TabBar';
+import { useAdminWaiting } from '@/hooks/useAdmin';
 import { useUnreadMessages } from '@/hooks/useChat';
 
 export default function TabsNavigator(): ReactNode {
   const { t } = useTranslation();
+  const { joins, reports } = useAdminWaiting();
   const tabs: Tab[] = [
     { name: 'index', label: t('tabs.feed'), icon: House },
     { name: 'market', label: t('tabs.market'), icon: ShoppingBag },
     { name: 'messages', label: t('tabs.messages'), icon: MessageCircle, unread: useUnreadMessages() },
     { name: 'services', label: t('tabs.services'), icon: LayoutGrid },
-    { name: 'profile', label: t('tabs.profile'), icon: User },
+    { name: 'profile', label: t('tabs.profile'), icon: User, unread: joins + reports },
   ];
   return (
     <AboveTabBar value>

@@ -12,6 +12,7 @@ import { InstallRow } from '@/components/install/InstallRow';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
 import { AccountActions } from '@/components/profile/AccountActions';
+import { DemoMailsRow } from '@/components/profile/DemoMailsRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -71,6 +72,7 @@ export default function ProfileRoute(): ReactNode {
           />
           <ListRow icon={Ban} label={t('profile.blocked')} onPress={() => router.push('/account/blocked')} />
         </ListGroup>
+        <DemoMailsRow />
         <InstallRow />
         <AccountActions />
       </ScrollBody>

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAlertsWhileAway } from '@/hooks/useAlertsWhileAway';
 import { useUnreadMessages } from '@/hooks/useChat';
-import { useDevice, useUnreadNotifications } from '@/hooks/useNotifications';
+import { useDevice, useUnreadNotifications, useVisitReports } from '@/hooks/useNotifications';
 import { useLoans } from '@/hooks/useParking';
 import { request } from '@/lib/api/http';
 import { pushGateway } from '@/lib/device/push-gateway';
@@ -42,6 +42,7 @@ export function MemberServices(): null {
   const loans = useLoans();
   const unread = useUnreadNotifications() + useUnreadMessages();
 
+  useVisitReports();
   useAlertsWhileAway(isPermitted ? session : null, preferences, loans);
   // An iPhone shows no count until it has permission.
   useEffect(() => void (session && showUnreadCount(session, unread)), [session, unread, isPermitted]);

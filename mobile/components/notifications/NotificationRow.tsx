@@ -1,15 +1,22 @@
 import { notificationApi, preferenceOf, type Notice } from '@estate/contract';
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { IconShape } from '@/components/ui/AppIcon';
 import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
 import { formatAge } from '@/lib/time/format';
+
+function iconOf({ kind }: Notice): IconShape {
+  if (kind === 'join_requested') return UserPlus;
+  return preferenceOf[kind] === 'parking' ? Car : Vote;
+}
 
 export function NotificationRow({ item }: { item: Notice }): ReactNode {
   const { t } = useTranslation();
@@ -25,11 +32,7 @@ export function NotificationRow({ item }: { item: Notice }): ReactNode {
   return (
     <InboxRow
       avatar={
-        item.actor ? (
-          <Avatar person={item.actor} size={44} />
-        ) : (
-          <IconDisc icon={preferenceOf[item.kind] === 'parking' ? Car : Vote} size={44} />
-        )
+        item.actor ? <Avatar person={item.actor} size={44} /> : <IconDisc icon={iconOf(item)} size={44} />
       }
       title={formatHeadline(item)}
       preview={formatPreview(item)}

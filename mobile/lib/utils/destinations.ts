@@ -5,6 +5,7 @@ const LISTS: [prefix: string, list: string][] = [
   ['/parking/', '/parking'],
   ['/listing/', '/market'],
   ['/votes/', '/votes'],
+  ['/admin/', '/admin'],
 ];
 
 export function listOf(link: string): string {

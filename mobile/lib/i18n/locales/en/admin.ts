@@ -62,7 +62,7 @@ export const admin = {
   removeMember: 'Remove from the estate',
   removeMemberTitle: 'Remove {{name}} from the estate?',
   removeMemberBody:
-    'They are told, and lose access at once. Their listings and offers are withdrawn, and their coming loans and bookings cancelled. Their posts stay, and they can ask to join again.',
+    'They lose access at once, and see why when they open the app. Their listings and offers are withdrawn, and their coming loans and bookings cancelled. Their posts stay, and they can ask to join again.',
   unit: 'Unit\u00a0{{unit}}',
   sameUnit: 'Also in this unit: {{names}}',
   joinCode: 'Join QR code',

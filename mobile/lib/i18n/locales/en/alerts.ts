@@ -1,4 +1,4 @@
-import { headlines } from '@estate/contract';
+import { headlines, mailWording, type PreferenceName } from '@estate/contract';
 
 // The wording is the contract's, since mail uses it too.
 export const alerts = headlines;
@@ -10,3 +10,27 @@ export const inbox = {
   emptyBody: 'Mentions, replies and parking news will show here.',
   unread: 'Unread',
 } as const;
+
+const appSwitches = {
+  posts: { label: 'Posts', hint: 'New posts in the feed' },
+  comments: { label: 'Comments', hint: 'Comments on your posts, and replies to you' },
+  mentions: { label: 'Mentions', hint: 'When someone @mentions you' },
+  messages: { label: 'Messages', hint: 'Direct and group chats' },
+  parking: { label: 'Parking', hint: 'Requests, loans and reminders' },
+  events: { label: 'Events', hint: 'Votes, cancelled bookings and, for admins, join requests and reports' },
+} as const satisfies Record<PreferenceName, { label: string; hint: string }>;
+
+export const switches = {
+  channels: { app: 'In the app', mail: 'By mail' },
+  app: appSwitches,
+  mail: mailWording.topics,
+  alwaysNotified: 'Important announcements always come in the app, whatever you switch off.',
+  everyDevice: 'These switches hold on all your devices. The bell keeps its news whatever they say.',
+  addAddress: 'Add an address',
+  goesTo: 'Mail goes to {{email}}, and only about what you have not read in the app.',
+  demoSendsNone: 'The demo sends nothing to {{email}}. Its mails are on a page that Profile links to.',
+  quietHours:
+    'From 22:00 to 07:00 mail waits for the morning, except for important announcements, and parking or a booking that starts within 12 hours.',
+} as const;
+
+export const demoMails = { title: mailWording.demo.title, hint: 'What residents would get by mail' } as const;

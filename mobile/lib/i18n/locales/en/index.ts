@@ -1,6 +1,6 @@
 import { problems, refusals, type RefusalCode } from '@estate/contract';
 import { admin } from './admin';
-import { alerts, inbox } from './alerts';
+import { alerts, demoMails, inbox, switches } from './alerts';
 import { chat } from './chat';
 import { common, tabs, time } from './common';
 import { deviceAlerts, install } from './device';
@@ -46,6 +46,8 @@ export const en = {
   report,
   alerts,
   inbox,
+  switches,
+  demoMails,
   deviceAlerts,
   install,
   chat,

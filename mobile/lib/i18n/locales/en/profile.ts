@@ -1,14 +1,3 @@
-import type { PreferenceName } from '@estate/contract';
-
-const preferences = {
-  posts: { label: 'Posts', hint: 'New posts in the feed' },
-  comments: { label: 'Comments', hint: 'Comments on your posts, and replies to you' },
-  mentions: { label: 'Mentions', hint: 'When someone @mentions you' },
-  messages: { label: 'Messages', hint: 'Direct and group chats' },
-  parking: { label: 'Parking', hint: 'Requests, loans and reminders' },
-  events: { label: 'Events', hint: 'When a vote opens or closes' },
-} as const satisfies Record<PreferenceName, { label: string; hint: string }>;
-
 export const profile = {
   home: '{{building}}, unit {{unit}}',
   settings: 'Settings',
@@ -19,9 +8,6 @@ export const profile = {
   choosePhoto: 'Choose a photo',
   removePhoto: 'Remove photo',
   notifications: 'Notification settings',
-  preferences,
-  alwaysNotified: 'Important announcements always come, whatever you switch off.',
-  thisDevice: 'These switches apply to this device, until you sign out.',
   theme: 'Theme',
   themes: { system: 'Same as the device', light: 'Light', dark: 'Dark' },
   blocked: 'Blocked neighbours',
@@ -44,9 +30,9 @@ export const profile = {
     action: 'Close the estate',
     title: 'You are the last member',
     body_one:
-      'If you go, the estate closes and its join code stops working. {{count}} person is waiting to join, and will be told that their request has ended.',
+      'If you go, the estate closes and its join code stops working. {{count}} person is waiting to join, and will see in the app that their request has ended.',
     body_other:
-      'If you go, the estate closes and its join code stops working. {{count}} people are waiting to join, and will be told that their requests have ended.',
+      'If you go, the estate closes and its join code stops working. {{count}} people are waiting to join, and will see in the app that their requests have ended.',
   },
   handOver: {
     action: 'Choose an admin',

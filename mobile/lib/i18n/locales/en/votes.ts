@@ -49,7 +49,8 @@ export const votes = {
     closesAt: 'Closes',
     open: 'Open the vote',
     openTitle: 'Open the vote now?',
-    openBody: 'Closes: {{time}}\n\nEvery member is notified, and the vote can no longer be changed.',
+    openBody:
+      'Closes: {{time}}\n\nIt appears under every member’s bell, and the vote can no longer be changed.',
     schedule: 'Schedule the vote',
   },
 } as const;
