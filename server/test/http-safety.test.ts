@@ -18,24 +18,22 @@ describe('headers', async () => {
   const { url } = await startServer({ env: { WEB_DIR } });
   const headersOf = async (address) => Object.fromEntries((await fetch(address)).headers);
 
-  test.each(['/', '/post/1'])(
-    '%s runs only its own scripts, and leaves HTTP and the sign-in window alone',
-    async (page) => {
-      const headers = await headersOf(url + page);
-      expect(headers['content-security-policy'].split(';')).toEqual(
-        expect.arrayContaining([
-          "default-src 'none'",
-          "script-src 'self' 'wasm-unsafe-eval'",
-          "frame-ancestors 'none'",
-        ]),
-      );
-      expect(headers).toMatchObject({
-        'x-content-type-options': 'nosniff',
-        'referrer-policy': 'no-referrer',
-      });
-      expect(JSON.stringify(headers)).not.toMatch(/upgrade-insecure|strict-transport|opener-policy/);
-    },
-  );
+  test.each(['/', '/post/1'])('%s runs only its own scripts, and leaves HTTP alone', async (page) => {
+    const headers = await headersOf(url + page);
+    expect(headers['content-security-policy'].split(';')).toEqual(
+      expect.arrayContaining([
+        "default-src 'none'",
+        "script-src 'self' 'wasm-unsafe-eval'",
+        "frame-ancestors 'none'",
+      ]),
+    );
+    expect(headers).toMatchObject({
+      'x-content-type-options': 'nosniff',
+      'referrer-policy': 'no-referrer',
+      'cross-origin-opener-policy': 'same-origin',
+    });
+    expect(JSON.stringify(headers)).not.toMatch(/upgrade-insecure|strict-transport/);
+  });
 
   test.each(['/health', '/posts', '/%ff'])(
     '%s of the API is never cached or taken for a page',

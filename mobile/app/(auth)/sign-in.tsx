@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ServerChooser } from '@/components/auth/ServerChooser';
+import { ServerName } from '@/components/auth/ServerName';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { SignInPanel } from '@/components/auth/SignInPanel';
 import { AboveKeyboard, FieldScroller } from '@/components/layout/PlatformRoot';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
 import { ASKS_FOR_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
@@ -28,9 +28,9 @@ export default function SignInRoute(): ReactNode {
           {isChoosing ? <ServerChooser onChosen={() => setChoosing(false)} /> : <SignInPanel />}
           {ASKS_FOR_SERVER && server !== '' && (
             <Row>
-              <AppText kind="small" color="second" grow>
-                {t('signIn.server.current', { host: new URL(server).host })}
-              </AppText>
+              <Column grow>
+                <ServerName />
+              </Column>
               <ActionButton
                 compact
                 look="quiet"

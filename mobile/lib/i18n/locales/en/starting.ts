@@ -20,9 +20,9 @@ export const firstSteps = {
 
 export const poster = {
   print: 'Print a poster',
-  lead: 'News, help from neighbours and parking spots to borrow, in one app',
+  lead: 'News, neighbourly help and parking spots to borrow',
   noCamera: 'Or open {{host}} and type this code:',
-  scan: 'Point your phone’s camera at the square, and open the link.',
+  scan: 'Scan the square with your phone’s camera.',
   ask: 'Sign in, and give your name, building and unit.',
   enter: 'An admin lets you in. Then say hello!',
 } as const;
