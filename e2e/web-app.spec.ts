@@ -6,6 +6,7 @@ import { dateIn, foundEstate, rich } from '../server/test/support/residents';
 import { button, cards, expect, field, openTab, serve, settled, tap, test, text } from './support/app';
 
 const WITH_WORKER = { serviceWorkers: 'allow' };
+const HOURS = { openFrom: '16:00', openTo: '22:00', slotMinutes: 60, maxHoursPerWeek: 2 };
 
 const workerInCharge = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const loadedPhotos = (page) =>
@@ -57,8 +58,7 @@ test('after one visit, a new tab opens with no server, and signing out erases th
   const offer = await admin.post('/parking/offers', { spotLabel: 'B-12', spot, instant: true, ...window });
   await ola.post('/parking/requests', { offerId: offer.id });
   const [loan] = (await ola.get('/parking/loans')).items;
-  const hours = { openFrom: '16:00', openTo: '22:00', slotMinutes: 60, maxHoursPerWeek: 2 };
-  const gym = await admin.post('/admin/spaces', { name: 'Gym', kind: 'gym', ...hours });
+  const gym = await admin.post('/admin/spaces', { name: 'Gym', kind: 'gym', ...HOURS });
   const booking = await ola.post('/bookings', { spaceId: gym.id, start: `${dateIn(2)}T18:00` });
 
   const first = await open(ola, '/', WITH_WORKER);
@@ -134,6 +134,32 @@ test('a new version waits for the form, keeps its draft, and then takes over', a
     await server.close();
     await rm(WEB_DIR, { recursive: true });
   }
+});
+
+test('a new version that first starts offline keeps the replies that it can still read', async ({
+  open,
+  estate,
+}) => {
+  await estate.admin.post('/posts', { text: 'Loaded earlier' });
+  await estate.admin.post('/admin/spaces', { name: 'Gym', kind: 'gym', ...HOURS });
+  const page = await open(estate.admin);
+  await expect(cards(page, 'post')).toHaveCount(1);
+  await openTab(page, 'Services');
+  await tap(page, /^Reservations/);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('slotMinutes');
+
+  // As an older version would have stored it, with another name for one field of a space.
+  await page.addInitScript(() => {
+    const key = Object.keys(localStorage).find((each) => each.endsWith(':cache'));
+    const older = JSON.parse(localStorage[key].replaceAll('slotMinutes', 'slotLength'));
+    localStorage[key] = JSON.stringify({ ...older, buster: 'older' });
+  });
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/');
+  await expect(cards(page, 'post')).toContainText('Loaded earlier');
+  await openTab(page, 'Services');
+  await tap(page, /^Reservations/);
+  await expect(text(page, 'Not saved on this device')).toBeVisible();
 });
 
 test('a tab in the background raises a notification that opens its item, and counts in its title', async ({

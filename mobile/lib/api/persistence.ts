@@ -62,13 +62,28 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-const storage = { storage: personalStorage, key: 'cache', serialize };
+const buster = fingerprintOfReplies(endpoints);
+
+function stillFits({ queryKey: [, path, shape], state: { data } }: StoredQuery): boolean {
+  const output = endpoints.find((each) => each.method === 'GET' && each.path === path)?.output;
+  const replies = shape === 'pages' ? (data as Pages<unknown>).pages : [data];
+  return replies.every((reply) => output?.safeParse(reply).success);
+}
+
+/** A new version of the app may first start with no signal, so it keeps each reply that it can still read. */
+function deserialize(stored: string): PersistedClient {
+  const client = JSON.parse(stored) as PersistedClient;
+  if (client.buster === buster) return client;
+  const queries = client.clientState.queries.filter(stillFits);
+  return { ...client, buster, clientState: { queries, mutations: [] } };
+}
+
+const storage = { storage: personalStorage, key: 'cache', serialize, deserialize };
 
 const options: Parameters<typeof persistQueryClientSave>[0] = {
   queryClient,
   persister: createAsyncStoragePersister(storage),
-  // An update in which a reply has changed shape drops the old cache. Drafts are kept apart.
-  buster: fingerprintOfReplies(endpoints),
+  buster,
   // A refetch that fails offline leaves good data behind an error.
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) =>
