@@ -1,9 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { formatIcs } from '@/lib/calendar/ics';
+import { endSession } from '@/lib/session/lifecycle';
 import { foundEstate } from '../../../server/test/support/residents';
 import { openAs, SERVER } from '../support/app';
 
@@ -37,6 +38,8 @@ test('a booking goes to the calendar as a file with an alarm', async () => {
       'TRIGGER:-PT30M',
     ]),
   );
+  await act(endSession);
+  expect(file.exists).toBe(false);
 });
 
 test("a resident's words stay text, on lines of at most 75 bytes", () => {

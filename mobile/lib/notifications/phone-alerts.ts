@@ -20,6 +20,7 @@ import {
 } from '@estate/contract';
 import { request } from '@/lib/api/http';
 import { startBackgroundTask, stopBackgroundTask } from '@/lib/device/background-task';
+import { forgetCalendarFile } from '@/lib/device/calendar';
 import { cancelScheduledExcept, notifier, scheduleNotification } from '@/lib/device/notifier';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
 import { personalStorage } from '@/lib/session/personal-storage';
@@ -137,5 +138,7 @@ export function checkInBackground(): Promise<void> {
 
 /** For someone who has signed out, or is no longer a member. */
 export function clearAlerts(): Promise<void> {
-  return inTurn(async () => void (await Promise.allSettled([notifier.clear(), stopBackgroundTask()])));
+  return inTurn(async () => {
+    await Promise.allSettled([notifier.clear(), stopBackgroundTask(), forgetCalendarFile()]);
+  });
 }
