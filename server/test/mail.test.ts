@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { Zone } from '../src/platform/zone';
 import { afterQuietHours } from '../src/shared/mail/rules';
 import { linksIn, mailedEstate, ORIGIN } from './support/mailed-estate';
-import { ask, hours, offerSpot } from './support/parking';
+import { ask, hours, lend, offerSpot } from './support/parking';
 import { rich } from './support/residents';
 import { inboxKinds } from './support/server';
 
@@ -34,6 +34,17 @@ describe('parking', () => {
     await after(HOUR);
     expect(jiri.subjects()).toEqual(['Anna is lending you B-12, Wed 10:00–14:00']);
     expect(anna.mails()).toHaveLength(1);
+  });
+
+  test('a loan that is cancelled before its mail goes is mailed only as cancelled', async () => {
+    const { after, anna, jiri } = await mailedEstate();
+    const loan = await lend(anna, await offerSpot(anna, hours(8, 20, 9)), jiri, hours(10, 14, 9));
+    await anna.post(`/parking/loans/${loan.id}/cancel`);
+    await after(BRIEFLY);
+    expect([anna.subjects(), jiri.subjects()]).toEqual([
+      [],
+      ['Anna cancelled the loan of Anna-1, Wed 10:00–14:00'],
+    ]);
   });
 
   test('a time that is far off, or spans days, is spelt out', async () => {
