@@ -1,7 +1,7 @@
-import type { DeviceDescription } from '@estate/contract';
+import { limits, type DeviceDescription } from '@estate/contract';
 import Bowser from 'bowser';
 
 export function describeDevice(): DeviceDescription {
   const { os, browser } = Bowser.parse(navigator.userAgent);
-  return { system: os.name, browser: browser.name?.slice(0, 40) || undefined };
+  return { system: os.name, browser: browser.name?.slice(0, limits.deviceName) || undefined };
 }
