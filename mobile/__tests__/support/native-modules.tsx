@@ -76,3 +76,6 @@ jest.mock('expo-background-task/build/ExpoBackgroundTaskModule', () => mockHalf(
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }));
 beforeEach(() => require('./phone').phone.reset());
+
+// The preset's Android has no model, which every real one has.
+Object.assign(require('react-native').Platform.constants, { Model: 'Pixel 9' });
