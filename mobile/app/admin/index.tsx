@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ServerStatusCard, ServerWarning } from '@/components/admin/ServerStatus';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -23,6 +24,7 @@ export default function AdminRoute(): ReactNode {
   return (
     <StackScreen title={t('admin.title')} list="/profile">
       <ScrollBody>
+        <ServerWarning />
         <ListGroup label={t('admin.people')}>
           <ListRow icon={UserPlus} label={t('admin.joins')} count={joins} onPress={open('/admin/joins')} />
           <ListRow icon={Users} label={t('admin.members')} onPress={open('/admin/members')} />
@@ -38,6 +40,7 @@ export default function AdminRoute(): ReactNode {
           <ListRow icon={CalendarClock} label={t('admin.spaces')} onPress={open('/admin/spaces')} />
           <ListRow icon={SquareParking} label={t('admin.spots')} onPress={open('/admin/spots')} />
         </ListGroup>
+        <ServerStatusCard />
       </ScrollBody>
     </StackScreen>
   );

@@ -88,4 +88,29 @@ export const admin = {
   release: 'Release',
   releaseTitle: 'Release {{label}} from {{name}}?',
   releaseBody: 'Its offers are withdrawn and its coming loans cancelled. Anyone can then register the label.',
+  server: {
+    title: 'Server',
+    backups: 'Backups',
+    lastBackup: 'Last backup: {{age}}',
+    backupStates: {
+      off: 'Nightly backups are switched off.',
+      waiting: 'The first one has not been made yet.',
+      fine: 'One is made every night. Keep a copy on another machine too.',
+      overdue: "Last night's backup is missing.",
+      failing: 'The latest backup failed.',
+    },
+    disk: 'Disk',
+    diskStates: {
+      fine: 'There is room for new photos.',
+      nearly_full: 'The disk is nearly full, so residents cannot add photos.',
+    },
+    mail: 'Mail',
+    mailStates: {
+      off: 'No mail is set up, so residents learn of parking requests, messages and announcements only when they open the app.',
+      untried: 'It is set up, and nothing has been sent lately.',
+      fine: 'The latest mail was sent.',
+      failing: 'The latest mail could not be sent, so residents may be missing news and sign-in codes.',
+    },
+    needsAttention: 'Ask whoever runs the server to run “estate check”, which says what to do.',
+  },
 } as const;

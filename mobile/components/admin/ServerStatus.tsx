@@ -1,0 +1,61 @@
+import { MINUTE, serverStatusApi, type ServerStatus } from '@estate/contract';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Mail from 'lucide-react-native/icons/mail';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/shared/Loaded';
+import { Callout } from '@/components/ui/Callout';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { useResource, type Resource } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
+import { formatAge } from '@/lib/time/format';
+
+function useServerStatus(): Resource<typeof serverStatusApi.get> {
+  return useResource(serverStatusApi.get, {}, { refetchInterval: MINUTE });
+}
+
+/** What is broken, for the top of the console. It shows nothing while all is well. */
+export function ServerWarning(): ReactNode {
+  const { t } = useTranslation();
+  const { data } = useServerStatus();
+  if (!data) return null;
+  const { backups, disk, mail } = data;
+  const problems = [
+    disk === 'nearly_full' && t(`admin.server.diskStates.${disk}`),
+    ['overdue', 'failing'].includes(backups.state) && t(`admin.server.backupStates.${backups.state}`),
+    mail === 'failing' && t(`admin.server.mailStates.${mail}`),
+  ].filter(Boolean);
+  if (problems.length === 0) return null;
+  const text = [...problems, t('admin.server.needsAttention')].join('\n\n');
+  return <Callout accent="warning" icon={TriangleAlert} text={text} />;
+}
+
+function StatusRows({ backups: { state, lastAt }, disk, mail }: ServerStatus): ReactNode {
+  const { t } = useTranslation();
+  useClock();
+  return (
+    <ListGroup label={t('admin.server.title')}>
+      <ListRow
+        icon={DatabaseBackup}
+        label={lastAt ? t('admin.server.lastBackup', { age: formatAge(lastAt) }) : t('admin.server.backups')}
+        detail={t(`admin.server.backupStates.${state}`)}
+      />
+      <ListRow
+        icon={HardDrive}
+        label={t('admin.server.disk')}
+        detail={t(`admin.server.diskStates.${disk}`)}
+      />
+      <ListRow icon={Mail} label={t('admin.server.mail')} detail={t(`admin.server.mailStates.${mail}`)} />
+    </ListGroup>
+  );
+}
+
+export function ServerStatusCard(): ReactNode {
+  return (
+    <Loaded query={useServerStatus()} inset={false}>
+      {(status) => <StatusRows {...status} />}
+    </Loaded>
+  );
+}
