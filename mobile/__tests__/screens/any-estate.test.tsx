@@ -128,4 +128,5 @@ test('a link that is opened signed out leads to its screen after signing in', as
   await launch('/account/devices');
   await press(/Anna Kowal/);
   await screen.findByText('This device');
+  expect(screen.getByText(`Server: ${new URL(SERVER).host}`)).toBeOnTheScreen();
 });

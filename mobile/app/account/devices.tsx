@@ -2,9 +2,11 @@ import { accountApi } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeviceCard } from '@/components/auth/DeviceCard';
+import { ServerName } from '@/components/auth/ServerName';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { PagedList } from '@/components/shared/PagedList';
 import { usePages } from '@/hooks/useApi';
+import { ASKS_FOR_SERVER } from '@/lib/api/server-address';
 
 export default function DevicesRoute(): ReactNode {
   const { t } = useTranslation();
@@ -12,6 +14,7 @@ export default function DevicesRoute(): ReactNode {
     <StackScreen title={t('devices.title')} list="/profile">
       <PagedList
         paged={usePages(accountApi.sessions, {})}
+        header={ASKS_FOR_SERVER && <ServerName />}
         empty={null}
         renderItem={(device) => <DeviceCard device={device} />}
       />
