@@ -125,7 +125,7 @@ test('an owner registers a spot, shares it, hears a request, and names a price t
   await choose(husband, 'Paid');
   await field(husband, 'Price per day (EUR)').fill('3');
   await tap(husband, 'Propose this price');
-  await expect(cards(borrower, 'proposal')).toContainText('€3.00 in all');
+  await expect(cards(borrower, 'proposal')).toContainText('€3 in all');
   await tap(borrower, 'Accept the price');
   await expect(text(borrower, 'Confirmed')).toBeVisible();
   await owner.goto('/parking/mine');

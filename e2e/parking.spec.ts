@@ -84,7 +84,7 @@ test('a commuter in New York lends weekdays and a holiday, skips a day, and come
   await agree(page, 'Change the end');
   await expect(button(page, /Lent to Jan.*Cancelled/)).toBeVisible();
   await tap(page, 'Withdraw');
-  await expect(page.getByRole('dialog')).toContainText('No loan is cancelled');
+  await expect(page.getByRole('dialog')).toContainText('Your other offer of this spot stays');
   await agree(page, 'Withdraw');
   await expect(text(page, 'Withdrawn')).toBeVisible();
 });

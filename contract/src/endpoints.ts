@@ -1,5 +1,6 @@
 import { accountApi } from './api/accounts';
 import { chatApi } from './api/chat';
+import { commentApi } from './api/comments';
 import { emailApi } from './api/email';
 import { greetingApi } from './api/greetings';
 import { groupApi } from './api/groups';
@@ -7,9 +8,10 @@ import { listingApi } from './api/listings';
 import { membershipApi } from './api/memberships';
 import { notificationApi } from './api/notifications';
 import { loanApi, offerApi, parkingRequestApi, spotApi } from './api/parking';
+import { pauseApi } from './api/pauses';
 import { peopleApi } from './api/people';
 import { placeApi } from './api/places';
-import { commentApi, postApi } from './api/posts';
+import { postApi } from './api/posts';
 import { readApi } from './api/reads';
 import { reportApi } from './api/reports';
 import { bookingApi, spaceApi } from './api/reservations';
@@ -33,6 +35,7 @@ const groups = [
   offerApi,
   parkingRequestApi,
   spotApi,
+  pauseApi,
   peopleApi,
   placeApi,
   commentApi,

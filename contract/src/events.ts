@@ -3,7 +3,7 @@ import { messageInput, type Message } from './api/chat';
 import type { Push } from './api/notifications';
 import type { ParkingSummary } from './api/parking-shapes';
 import type { Member, Person } from './api/people';
-import type { PostCounts } from './api/posts';
+import type { PostCounts } from './api/post-shapes';
 import type { EndpointPath, Topic } from './endpoints';
 import { clientId, id } from './fields';
 import type { ErrorBody } from './refusals';
@@ -28,7 +28,9 @@ export type Acknowledgement<Name extends ClientEventName> =
 
 export type PostEvent =
   | { change: 'created' | 'edited' | 'deleted'; id: string }
-  | { change: 'reacted' | 'commented'; id: string; counts: PostCounts };
+  | { change: 'reacted' | 'commented'; id: string; counts: PostCounts }
+  /** In place of the counts, to a reader whose own differ because of a block. */
+  | { change: 'responded'; id: string };
 
 /** What the endpoints of this topic return has changed. */
 export interface ChangeEvent {

@@ -15,6 +15,7 @@ export const links = {
   vote: (voteId: string): string => `/votes/${voteId}`,
   pastBookings: '/reservations/mine?when=past',
   feed: '/',
+  newPost: '/post/new',
   messages: '/messages',
   notifications: '/notifications',
   notificationSettings: '/account/notifications',

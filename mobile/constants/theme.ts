@@ -66,6 +66,22 @@ export type TextColor = Accent | 'main' | 'second' | 'faint' | 'onBrand';
 /** Runs corner to corner. Keep text off its coral end. */
 export const brandGradient = ['#3a0699', '#5f09fe', '#ee8b60'] as const;
 
+/** Each person has one, by their id. White text reads on all of them, in both themes. */
+export const avatarHues = [
+  '#6d28d9',
+  '#be185d',
+  '#b45309',
+  '#0f766e',
+  '#1d4ed8',
+  '#a21caf',
+  '#b91c1c',
+  '#4d7c0f',
+  '#0369a1',
+  '#c2410c',
+  '#15803d',
+  '#4338ca',
+] as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Gap = keyof typeof space;
 

@@ -1,7 +1,6 @@
 import { chatApi, type Conversation, type ConversationDetail } from '@estate/contract';
 import { useMutation, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { request } from '@/lib/api/http';
 import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
 import { askServer, onServerEvent } from '@/lib/api/socket';
@@ -9,6 +8,7 @@ import { catchUp, loadOlder, transcriptKey, type Transcript } from '@/lib/chat/t
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
+import { useReadingOnline } from './useReadingOnline';
 
 /** With each conversation's own count, events keep the total current without a request. */
 export function useUnreadMessages(): number {
@@ -68,19 +68,12 @@ export function useOlderMessages(id: string): { load(): void; pending: boolean }
   return { load: () => void (isPending || mutate()), pending: isPending };
 }
 
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
 // Neither of these is worth an error on screen: both are sent again when the connection returns.
 const ignore = (): void => {};
 
 /** While the chat is in front of its reader, its messages are not pushed, and count as read up to `seenSeq`. */
 export function useReading(conversationId: string, isFocused: boolean, seenSeq: number): void {
-  const inForeground = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  const offline = useConnection(isOffline);
-  const isReading = isFocused && inForeground && !offline;
+  const isReading = useReadingOnline(isFocused);
 
   useEffect(() => {
     if (!isReading) return;

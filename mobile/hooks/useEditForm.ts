@@ -6,10 +6,9 @@ import { changedFields, openForm, type Base, type FormRules } from '@/lib/forms/
 import { needsChecking, photoUrlsIn, prepareToSend } from '@/lib/forms/sending';
 import { copyOf, useRunningForm, type RunningForm } from './useRunningForm';
 
-interface EditFormOptions<Item, Values extends FieldValues, Output> extends Pick<
-  FormRules<NoInfer<Values>>,
-  'together'
-> {
+interface EditFormOptions<Item, Values extends FieldValues, Output> {
+  /** Fields that change as one, named as the form or the request names them. */
+  together?: NoInfer<keyof Values | keyof Output>[];
   schema: z.ZodType<Output, Values>;
   /** Read once, when the form opens. `LoadedForEditing` gives a fresh one. */
   item: Item;
@@ -67,7 +66,7 @@ export function useEditForm<
     schema,
     open: () => openForm(baseOf(item)),
     ports: {
-      together,
+      together: together as FormRules<Values>['together'],
       newClientId: randomId,
       prepare: prepareToSend,
       needsChecking,

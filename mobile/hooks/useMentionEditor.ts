@@ -1,17 +1,22 @@
 import {
   applyTyping,
+  indexNames,
   insertMention,
   limits,
   mentionQueryAt,
+  searchNames,
+  type Edited,
   type Member,
   type RichText,
   type Selection,
 } from '@estate/contract';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
+import { groupsFor, type MentionGroup } from '@/lib/feed/mention-groups';
 import { showProblem } from '@/lib/utils/toast';
+import { useResident } from './useMe';
 import { useMemberSearch } from './useMembers';
 
 const MOST_SUGGESTIONS = 8;
@@ -21,12 +26,15 @@ export interface MentionEditor {
   input: RefObject<TextInput | null>;
   inputProps: TextInputProps;
   suggestions: Member[];
+  groups: MentionGroup[];
   namesakes: Map<string, string>;
   /** An `@` has been typed, but the members could not be fetched and none are stored. */
   lacksMembers: boolean;
   /** The suggestion that Enter picks. */
   activeIndex: number;
-  pick(member: Member): void;
+  pick(mentioned: Member | MentionGroup): void;
+  /** Types an `@` at the caret, which opens the picker. */
+  startMention(): void;
 }
 
 /** Ties a plain text input to the rules of mention editing. */
@@ -37,6 +45,11 @@ export function useMentionEditor(
 ): MentionEditor {
   const { t } = useTranslation();
   const { query: members, find, namesakes } = useMemberSearch(threadIds);
+  const { membership, isAdmin } = useResident();
+  const groupIndex = useMemo(
+    () => indexNames(groupsFor(members.data?.items ?? [], membership.buildingId, isAdmin)),
+    [members.data, membership.buildingId, isAdmin],
+  );
   const input = useRef<TextInput>(null);
   // Keystrokes can outrun rendering, and the text event comes before the selection event.
   const latest = useRef({ value, selection: { start: value.text.length, end: value.text.length } });
@@ -48,25 +61,42 @@ export function useMentionEditor(
 
   const query = caret === null ? null : mentionQueryAt(value, caret);
   const suggestions = query ? find(query.typed, MOST_SUGGESTIONS) : [];
+  const groups = query ? searchNames(groupIndex, query.typed, MOST_SUGGESTIONS) : [];
   const lacksMembers = query !== null && !members.data && members.isError;
   const activeIndex = Math.min(highlighted, suggestions.length - 1);
 
-  function commit({ caret: at, ...next }: ReturnType<typeof applyTyping>): void {
+  function commit({ caret: at, ...next }: Edited): void {
     latest.current = { value: next, selection: { start: at, end: at } };
     setCaret(at);
     setHighlighted(0);
     onChange(next);
   }
 
-  function pick(member: Member): void {
-    if (!query) return;
-    if (value.mentions.length >= limits.mentions)
-      return showProblem(t('mentions.tooMany', { count: limits.mentions }));
-    const edited = insertMention(value, query, member);
-    haptics.choice();
+  function place(edited: Edited): void {
     commit(edited);
     setPlacedCaret({ start: edited.caret, end: edited.caret });
     input.current?.focus();
+  }
+
+  function startMention(): void {
+    if (query) return input.current?.focus();
+    const { value: before, selection } = latest.current;
+    const at = Math.min(selection.end, before.text.length);
+    const head = before.text.slice(0, at);
+    place(
+      applyTyping(before, head + (/\S$/.test(head) ? ' @' : '@') + before.text.slice(at), {
+        start: at,
+        end: at,
+      }),
+    );
+  }
+
+  function pick(mentioned: Member | MentionGroup): void {
+    if (!query) return;
+    if (value.mentions.length >= limits.mentions)
+      return showProblem(t('mentions.tooMany', { count: limits.mentions }));
+    haptics.choice();
+    place(insertMention(value, query, mentioned));
   }
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
@@ -104,5 +134,16 @@ export function useMentionEditor(
     onKeyPress: Platform.OS === 'web' ? onKeyPress : undefined,
   };
 
-  return { value, input, inputProps, suggestions, namesakes, lacksMembers, activeIndex, pick };
+  return {
+    value,
+    input,
+    inputProps,
+    suggestions,
+    groups,
+    namesakes,
+    lacksMembers,
+    activeIndex,
+    pick,
+    startMention,
+  };
 }

@@ -91,9 +91,11 @@ test('a mention outranks a reply, which outranks a comment', async () => {
   const path = `/posts/${post.id}/comments`;
   const own = await anna.post(path, { text: 'Own comment' });
   await ola.post(path, { text: 'Comment' });
+  expect(await inboxKinds(anna)).toEqual(['comment']);
   await ola.post(path, { text: 'Reply', parentId: own.id });
+  expect(await inboxKinds(anna)).toEqual(['reply']);
   const last = await ola.post(path, { ...rich`${anna}`, parentId: own.id });
-  expect(await inboxKinds(anna)).toEqual(['comment', 'reply', 'mention']);
+  expect(await inboxKinds(anna)).toEqual(['mention']);
   expect((await anna.get('/notifications')).items[0].link).toBe(`/post/${post.id}?comment=${last.id}`);
 });
 

@@ -43,12 +43,21 @@ describe.each(readdirSync(RELEASES))('release %s', (release) => {
 
     test('gives the old sessions every old answer, to which fields may be added', async () => {
       for (const { idToken, token, answers } of recorded.residents) {
-        for (const [route, answer] of Object.entries(answers))
-          expect
-            .soft(await client(server.url, token).get(route), `${idToken} ${route}`)
-            .toMatchObject(answer);
+        for (const [route, answer] of Object.entries(answers)) {
+          const given = await client(server.url, token).get(route);
+          // What awaits an answer now comes first.
+          if (route === '/notifications') given.items.sort((a, b) => b.id.localeCompare(a.id));
+          expect.soft(given, `${idToken} ${route}`).toMatchObject(answer);
+        }
         expect((await server.signIn('', idToken)).id).toBe(answers['/me'].user.id);
       }
+    });
+
+    test('finds old posts by their words and by their comments', async () => {
+      const posts = (await lender.get('/posts')).items;
+      const commented = posts.find(({ commentCount }) => commentCount > 0);
+      for (const q of [commented.text.slice(0, 30), commented.latestComment.text.slice(0, 20)])
+        expect((await lender.get('/posts', { q })).items.map(({ id }) => id)).toContain(commented.id);
     });
 
     test('has every photo and every route', async () => {

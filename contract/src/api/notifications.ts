@@ -27,8 +27,14 @@ export const DEMO_MAILS_PATH = `${API_ROOT}/demo/mails`;
 export const preferenceOf = {
   post: 'posts',
   mention: 'mentions',
+  building_mention: 'mentions',
+  board_mention: 'mentions',
   reply: 'comments',
   comment: 'comments',
+  followed_comment: 'comments',
+  event_changed: 'events',
+  event_cancelled: 'events',
+  posting_paused: null,
   announcement: null,
   message: 'messages',
   parking_asked: 'parking',
@@ -79,7 +85,17 @@ const pushSchema = z.object({
 });
 export type Push = z.output<typeof pushSchema>;
 
-const noticeSchema = pushSchema.extend({ id, itemId: id, read: z.boolean(), createdAt: time });
+const noticeSchema = pushSchema.extend({
+  id,
+  itemId: id,
+  read: z.boolean(),
+  /** How many others have commented, where the row stands for several comments on one post. */
+  others: z.int(),
+  awaitsAnswer: z.boolean(),
+  /** It alerts whatever the preferences say: an important announcement, or a mention in one. */
+  urgent: z.boolean(),
+  createdAt: time,
+});
 export type Notice = z.output<typeof noticeSchema>;
 
 const preferenceName = z.enum(preferenceNames);
@@ -99,7 +115,7 @@ export type Preferences = z.output<typeof preferencesSchema>;
 
 export const notificationApi = {
   list: endpoint('GET /notifications', 'member', {
-    summary: 'The inbox, newest first',
+    summary: 'The inbox, with one row for each post. What awaits an answer comes first, and then the newest',
     input: z.object(paging),
     output: pageOf(noticeSchema),
   }),

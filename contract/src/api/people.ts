@@ -19,6 +19,8 @@ export const personSchema = z.object({
   active: z.boolean(),
   /** Their account is deleted, so `displayName` is a stand-in that an app may translate. */
   deleted: z.boolean(),
+  /** They are one of the estate's admins. */
+  board: z.boolean(),
 });
 export type Person = z.output<typeof personSchema>;
 

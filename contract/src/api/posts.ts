@@ -1,123 +1,79 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
-import { clientId, distinct, id, line, pageOf, paging, queryFlag, time, verbatim } from '../fields';
+import { clientId, distinct, id, line, pageOf, paging, queryFlag, timeInput, verbatim } from '../fields';
 import { limits } from '../limits';
-import { asProblem } from '../problems';
-import { hasSoundRanges, splitAtMentions, type RichText } from '../rules/rich-text';
-import { countCharacters } from '../rules/text';
 import { personSchema } from './people';
-import { photoSchema, photoUrl } from './uploads';
+import {
+  badRanges,
+  checkRanges,
+  checkRevision,
+  groupMentionsInput,
+  mentionsInput,
+  postCategories,
+  postSchema,
+  reactionKinds,
+  revisedText,
+} from './post-shapes';
+import { photoUrl } from './uploads';
 import { version } from './writes';
 
 export const postRefusals = {
-  mention_not_member: [400, 'Someone you mention is not a member of the estate. Remove the mention'],
+  mention_not_member: [
+    400,
+    'You cannot mention someone who is not in the estate: {{names}}. Remove the mention',
+  ],
+  not_your_building: [403, 'You can mention your own building, but not another'],
+  too_many_building_mentions: [
+    429,
+    'You can mention your building {{limit}} times a day. Remove the mention, or wait until tomorrow',
+  ],
   not_resolvable: [409, 'Only help and lost-and-found posts can be resolved'],
+  not_an_event: [409, 'This post is not an event with a time'],
+  comments_closed: [409, 'Comments on this post are closed'],
+  posting_paused: [403, 'An admin has paused your posting: {{reason}}'],
+  cannot_pause_admin: [409, 'An admin cannot be paused. Make them a resident first'],
 } as const satisfies Refusals;
-
-export const postCategories = ['general', 'help', 'lost_found', 'event', 'announcement'] as const;
-export type PostCategory = (typeof postCategories)[number];
-
-export const reactionKinds = ['like', 'love', 'laugh', 'wow'] as const;
-export type ReactionKind = (typeof reactionKinds)[number];
-
-export function isResolvable(category: PostCategory): boolean {
-  return category === 'help' || category === 'lost_found';
-}
-
-const mentionSchema = z.object({ userId: id, start: z.int().min(0), end: z.int().min(0) });
-const mentionsInput = z.array(mentionSchema).max(limits.mentions);
-
-function checkRanges({ text = '', mentions = [] }: Partial<RichText>): boolean {
-  return hasSoundRanges({ text, mentions });
-}
-const badRanges = { ...asProblem('bad_mention'), path: ['mentions'] };
-
-const writingFields = {
-  id,
-  author: personSchema,
-  text: z.string(),
-  mentions: z.array(mentionSchema),
-  createdAt: time,
-  editedAt: time.nullable(),
-  editedByAdmin: z.boolean(),
-  version,
-};
-
-const postCountsSchema = z.object({
-  /** Rises with every change, so that a late hint can be told from a new one. */
-  revision: z.int(),
-  commentCount: z.int(),
-  reactions: z.record(z.enum(reactionKinds), z.int()),
-});
-export type PostCounts = z.output<typeof postCountsSchema>;
-
-const postSchema = postCountsSchema.extend({
-  ...writingFields,
-  category: z.enum(postCategories),
-  hashtags: z.array(z.string()),
-  photoUrls: z.array(z.string()),
-  photos: z.array(photoSchema),
-  important: z.boolean(),
-  resolved: z.boolean(),
-  myReaction: z.enum(reactionKinds).nullable(),
-});
-export type Post = z.output<typeof postSchema>;
-
-const commentSchema = z.object({
-  ...writingFields,
-  postId: id,
-  parentId: id.nullable(),
-  /** Null, with no text, where a deleted or blocked comment only holds its replies together. */
-  author: personSchema.nullable(),
-  deleted: z.boolean(),
-});
-export type PostComment = z.output<typeof commentSchema>;
 
 const postFields = {
   text: verbatim(1, limits.postText),
   mentions: mentionsInput,
+  groupMentions: groupMentionsInput,
   category: z.enum(postCategories),
   photoUrls: distinct(z.array(photoUrl).max(limits.postPhotos)),
   important: z.boolean(),
 };
 
-/** An edit leaves its mentions out of the count, since a name that has grown since must not make it fail. */
-const revisedText = (limit: number): z.ZodString =>
-  verbatim(1, limit, limits.mentions * (limits.displayName + 1));
+/** What only an announcement or an event has. */
+const detailFields = {
+  buildingIds: distinct(z.array(id).max(limits.buildings)).optional(),
+  startsAt: timeInput.nullish(),
+  endsAt: timeInput.nullish(),
+  place: line(0, limits.eventPlace).optional(),
+};
 
-function checkRevision(limit: number): (rich: Partial<RichText>, ctx: z.RefinementCtx) => void {
-  return ({ text = '', mentions = [] }, ctx) => {
-    const ownWords = splitAtMentions({ text, mentions })
-      .filter(({ kind }) => kind === 'plain')
-      .map((part) => part.text);
-    if (!checkRanges({ text, mentions }))
-      ctx.addIssue({ code: 'custom', path: ['mentions'], params: { problem: 'bad_mention' } });
-    else if (countCharacters(ownWords.join('')) > limit)
-      ctx.addIssue({ code: 'custom', path: ['text'], ...asProblem('too_long', limit) });
-  };
-}
-
-const revisedPostFields = z.object({ ...postFields, text: revisedText(limits.postText) });
+const revisedPostFields = z.object({ ...postFields, ...detailFields, text: revisedText(limits.postText) });
 
 /** A whole post, as its editor holds it. */
 export const revisedPostInput = revisedPostFields.superRefine(checkRevision(limits.postText));
 
-const commentFields = { text: verbatim(1, limits.commentText), mentions: mentionsInput.default([]) };
-
 export const postApi = {
   list: endpoint('GET /posts', 'member', {
-    summary: 'The feed, newest first. Filters combine',
+    summary:
+      'The feed, newest first. Filters combine. `q` finds all of its words, by their starts, in a post and its comments',
     input: z.object({
       category: z.enum(postCategories).optional(),
+      q: line(0, limits.searchText).optional(),
       tag: line(0, 100).optional(),
       mentionsMe: queryFlag.optional(),
+      myBuilding: queryFlag.optional(),
+      saved: queryFlag.optional(),
       authorId: id.optional(),
       ...paging,
     }),
     output: pageOf(postSchema),
   }),
   important: endpoint('GET /posts/important', 'member', {
-    summary: `Important announcements of the last ${limits.importantDays} days`,
+    summary: `Important announcements for the caller's building, for ${limits.importantDays} days or until their end`,
     input: z.object(paging),
     output: pageOf(postSchema),
   }),
@@ -132,9 +88,11 @@ export const postApi = {
       .object({
         text: postFields.text,
         mentions: postFields.mentions.default([]),
+        groupMentions: postFields.groupMentions.default([]),
         category: postFields.category.default('general'),
         photoUrls: postFields.photoUrls.default([]),
         important: postFields.important.default(false),
+        ...detailFields,
         clientId: clientId.optional(),
       })
       .refine(checkRanges, badRanges),
@@ -152,6 +110,36 @@ export const postApi = {
     input: z.object({ resolved: z.boolean().default(true) }),
     output: postSchema,
   }),
+  close: endpoint('PUT /posts/:id/closed', 'member', {
+    summary:
+      "Close or reopen the comments, as the post's author or an admin. What an admin closed, only an admin reopens",
+    input: z.object({ closed: z.boolean() }),
+    example: { closed: true },
+    output: postSchema,
+  }),
+  follow: endpoint('PUT /posts/:id/following', 'member', {
+    summary: 'Follow a post, or mute it. A mention of the caller still gets through a mute',
+    input: z.object({ following: z.boolean() }),
+    example: { following: true },
+    output: postSchema,
+  }),
+  save: endpoint('PUT /posts/:id/saved', 'member', {
+    summary: "Add a post to the caller's saved ones, or take it out",
+    input: z.object({ saved: z.boolean() }),
+    example: { saved: true },
+    output: postSchema,
+  }),
+  go: endpoint('PUT /posts/:id/going', 'member', {
+    summary: 'Say whether the caller is going to an event',
+    input: z.object({ going: z.boolean() }),
+    example: { going: true },
+    output: postSchema,
+  }),
+  read: endpoint('PUT /posts/:id/read', 'member', {
+    summary:
+      'Say that the caller has read a post, and its comments up to one. This reads its row in the inbox',
+    input: z.object({ upTo: id.optional() }),
+  }),
   react: endpoint('PUT /posts/:id/reaction', 'member', {
     summary: "Set the caller's reaction, replacing any other",
     input: z.object({ kind: z.enum(reactionKinds) }),
@@ -166,33 +154,5 @@ export const postApi = {
     summary: 'Who reacted',
     input: z.object(paging),
     output: pageOf(z.object({ person: personSchema, kind: z.enum(reactionKinds) })),
-  }),
-};
-
-export const commentApi = {
-  list: endpoint('GET /posts/:id/comments', 'member', {
-    summary: 'Comments, oldest first, each followed by its replies',
-    input: z.object(paging),
-    output: pageOf(commentSchema),
-  }),
-  create: endpoint('POST /posts/:id/comments', 'member', {
-    summary: 'Comment or reply. A reply to a reply joins the same thread',
-    input: z
-      .object({ ...commentFields, parentId: id.nullish(), clientId: clientId.optional() })
-      .refine(checkRanges, badRanges),
-    example: { text: 'I have a ladder you can borrow' },
-    output: commentSchema,
-  }),
-  get: endpoint('GET /comments/:id', 'member', { summary: 'One comment', output: commentSchema }),
-  edit: endpoint('PATCH /comments/:id', 'member', {
-    summary: 'Edit a comment, as its author or an admin',
-    input: z
-      .object({ ...commentFields, text: revisedText(limits.commentText), version: version.optional() })
-      .superRefine(checkRevision(limits.commentText)),
-    example: { text: 'I have two ladders' },
-    output: commentSchema,
-  }),
-  remove: endpoint('DELETE /comments/:id', 'member', {
-    summary: 'Delete a comment, as its author or an admin',
   }),
 };

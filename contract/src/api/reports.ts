@@ -11,7 +11,10 @@ const reportedItemSchema = z.object({
   id,
   kind: reportableSchema,
   author: personSchema,
+  /** The text as it was when it was first reported. */
   preview: z.string(),
+  /** Today's text, where it has been edited since. */
+  editedTo: z.string().nullable(),
   link: z.string(),
   reports: z.array(z.object({ reporter: personSchema, reason: z.string(), createdAt: time })),
 });
@@ -19,7 +22,7 @@ export type ReportedItem = z.output<typeof reportedItemSchema>;
 
 export const reportApi = {
   create: endpoint('POST /reports', 'member', {
-    summary: 'Report something to the admins. Reporting it again changes nothing',
+    summary: 'Report something to the admins. Reporting it again adds the new reason',
     input: z.object({
       kind: reportableSchema,
       itemId: id,

@@ -3,7 +3,6 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FirstSteps } from '@/components/admin/FirstSteps';
-import { FeedFilters } from '@/components/feed/FeedFilters';
 import { FeedList } from '@/components/feed/FeedList';
 import { ImportantStrip } from '@/components/feed/ImportantStrip';
 import { NewNeighbours } from '@/components/greetings/NewNeighbours';
@@ -12,11 +11,13 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { BellButton } from '@/components/notifications/BellButton';
 import { ParkingStrip } from '@/components/parking/ParkingStrip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { useResident } from '@/hooks/useMe';
 
 export default function FeedRoute(): ReactNode {
   const { t } = useTranslation();
+  const { estate } = useResident();
   const header = (
-    <TabHeader title={t('tabs.feed')}>
+    <TabHeader title={estate.name}>
       <ChoiceChip
         role="button"
         chosen
@@ -37,7 +38,6 @@ export default function FeedRoute(): ReactNode {
   );
   return (
     <ScreenFrame header={header}>
-      <FeedFilters />
       <FeedList highlights={highlights} />
     </ScreenFrame>
   );

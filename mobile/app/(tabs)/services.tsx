@@ -3,6 +3,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Car from 'lucide-react-native/icons/car';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
@@ -36,6 +37,12 @@ export default function ServicesRoute(): ReactNode {
             detail={t('services.placesHint')}
             leading={<IconDisc icon={MapPin} />}
             onPress={() => router.push('/places')}
+          />
+          <ListRow
+            label={t('neighbour.directory')}
+            detail={t('neighbour.directoryHint')}
+            leading={<IconDisc icon={Users} />}
+            onPress={() => router.push('/neighbour')}
           />
           <ListRow
             label={t('services.estate')}

@@ -21,7 +21,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
     schema: postFormSchema,
     item: post,
     toValues: valuesOf,
-    together: ['text', 'mentions'],
+    together: ['text', 'mentions', 'groupMentions'],
     describe: describePost,
     reload: () => request(postApi.get, { id }),
     save: (changes, { photoUrls, signal }) => edit.send({ ...changes, photoUrls, id }, { signal }),

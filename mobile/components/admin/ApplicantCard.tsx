@@ -25,7 +25,7 @@ export function ApplicantCard({ request, trailing, children }: ApplicantCardProp
     <Card testID="applicant">
       <Row>
         <PersonLine
-          person={{ ...request, active: false, deleted: false }}
+          person={{ ...request, active: false, deleted: false, board: false }}
           details={[t('admin.unit', { unit }), formatAge(requestedAt)]}
         />
         {trailing}

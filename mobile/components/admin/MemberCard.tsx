@@ -48,7 +48,7 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
     <Card testID="member" style={{ paddingVertical: space.sm, paddingRight: space.xs }}>
       <Row gap="xs">
         <PersonLine
-          person={{ ...member, id: userId, active: true, deleted: false }}
+          person={{ ...member, id: userId, active: true, deleted: false, board: false }}
           details={[t('admin.unit', { unit }), isAdmin && t('admin.adminRole'), isMe && t('common.you')]}
         />
         <MenuButton

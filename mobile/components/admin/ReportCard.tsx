@@ -27,6 +27,11 @@ export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
         <PersonLine person={item.author} details={[t(`admin.reportedKinds.${item.kind}`)]} />
       </Row>
       <AppText numberOfLines={6}>{item.preview}</AppText>
+      {item.editedTo !== null && (
+        <AppText kind="small" color="second" numberOfLines={6}>
+          {t('report.editedTo', { text: item.editedTo })}
+        </AppText>
+      )}
       {item.reports.map(({ reporter, reason }) => (
         <Callout
           key={reporter.id}

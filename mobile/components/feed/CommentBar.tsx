@@ -1,4 +1,5 @@
 import { limits, type RichText } from '@estate/contract';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { RestoredDraft } from '@/components/forms/DraftNotice';
 import { FormLifecycle } from '@/components/forms/FormLifecycle';
 import { SendingStatus } from '@/components/forms/SendingStatus';
 import { StickyBar } from '@/components/layout/ScreenFrame';
+import { MentionButton } from '@/components/mentions/MentionButton';
 import { MentionInput } from '@/components/mentions/MentionInput';
 import { MentionPicker } from '@/components/mentions/MentionPicker';
 import { CharacterCount } from '@/components/shared/CharacterCount';
@@ -14,6 +16,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Locked } from '@/components/ui/Locked';
+import { space } from '@/constants/theme';
 import type { FormControl } from '@/hooks/useField';
 import { useRichField } from '@/hooks/useRichField';
 import type { FormStatus } from '@/hooks/useRunningForm';
@@ -25,6 +28,8 @@ interface CommentBarProps<Values extends RichText> {
   threadIds: string[];
   /** Says that this is a reply or an edit. The field takes the focus when its `id` changes. */
   purpose: { id: string; text: string; onCancel(): unknown } | null;
+  /** Only a new comment takes a photo. */
+  photo?: { tile: ReactNode; onAdd(): unknown };
   onSaved(id: string): void;
 }
 
@@ -33,6 +38,7 @@ export function CommentBar<Values extends RichText>({
   form,
   threadIds,
   purpose,
+  photo,
   onSaved,
 }: CommentBarProps<Values>): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +63,14 @@ export function CommentBar<Values extends RichText>({
         )}
         <SendingStatus form={form} error={error} />
         <Locked value={!form.keepsDraft && !isOpen(form.phase)}>
-          <Row align="flex-end">
+          {photo?.tile}
+          <Row align="flex-end" gap="xs">
+            <Row style={{ gap: 0, marginStart: -space.md }}>
+              <MentionButton editor={editor} />
+              {photo && (
+                <IconButton icon={ImagePlus} size={20} label={t('comments.addPhoto')} onPress={photo.onAdd} />
+              )}
+            </Row>
             <Column grow>
               <MentionInput
                 editor={editor}
@@ -71,7 +84,7 @@ export function CommentBar<Values extends RichText>({
               look="filled"
               size={22}
               label={t('comments.send')}
-              disabled={!value.text.trim() || form.busy}
+              disabled={(!value.text.trim() && !photo?.tile) || form.busy}
               onPress={form.submit}
             />
           </Row>

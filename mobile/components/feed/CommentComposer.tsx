@@ -2,7 +2,9 @@ import { commentApi, type PostComment } from '@estate/contract';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PhotoTile } from '@/components/photos/PhotoTile';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { BLANK_COMMENT, commentFormSchema, withoutSentComment } from '@/lib/feed/comment-form';
 import { CommentBar } from './CommentBar';
@@ -14,11 +16,13 @@ export interface Composer {
 interface CommentComposerProps {
   ref: Ref<Composer>;
   postId: string;
+  /** Then it shows only while it holds something, so that nothing typed disappears. */
+  closed: boolean;
   threadIds: string[];
   onSent(id: string): void;
 }
 
-export function CommentComposer({ ref, postId, threadIds, onSent }: CommentComposerProps): ReactNode {
+export function CommentComposer({ ref, postId, closed, threadIds, onSent }: CommentComposerProps): ReactNode {
   const { t } = useTranslation();
   const create = useCommentWrite(commentApi.create);
   const form = useCreateForm({
@@ -27,17 +31,32 @@ export function CommentComposer({ ref, postId, threadIds, onSent }: CommentCompo
     blank: BLANK_COMMENT,
     draftKey: `comment:${postId}`,
     withoutSent: withoutSentComment,
-    send: (comment, sending) => create.send({ ...comment, id: postId }, sending),
+    send: (comment, { photoUrls: [photoUrl], signal }) =>
+      create.send({ ...comment, photoUrl, id: postId }, { signal }),
   });
-  const replyTo = useWatch({ control: form.control, name: 'replyTo' });
+  const [replyTo, photos, text] = useWatch({ control: form.control, name: ['replyTo', 'photos', 'text'] });
+  const { add, upload, remove } = useDraftPhotos(photos, (next) => form.setValue('photos', next), 1);
   useImperativeHandle(ref, () => ({
     replyTo: ({ id, author }) => form.setValue('replyTo', { id, name: author?.displayName ?? '' }),
   }));
 
+  const [photo] = photos;
+  if (closed && !text && !photo) return null;
+  const tile = photo && (
+    <PhotoTile photo={photo} number={1} onRetry={() => upload(photo)} onRemove={() => remove(photo)} />
+  );
   const purpose = replyTo && {
     id: replyTo.id,
     text: t('comments.replyingTo', { name: replyTo.name }),
     onCancel: () => form.setValue('replyTo', null),
   };
-  return <CommentBar form={form} threadIds={threadIds} purpose={purpose} onSaved={onSent} />;
+  return (
+    <CommentBar
+      form={form}
+      threadIds={threadIds}
+      purpose={purpose}
+      photo={{ tile, onAdd: add }}
+      onSaved={onSent}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { commentApi, type PostComment } from '@estate/contract';
+import { commentApi, joinMentions, type PostComment } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -21,8 +21,8 @@ export function CommentEditor({ comment, threadIds, onClose }: CommentEditorProp
   const form = useEditForm({
     schema: commentEditSchema,
     item: comment,
-    toValues: ({ text, mentions }) => ({ text, mentions }),
-    together: ['text', 'mentions'],
+    toValues: (stored) => joinMentions(stored),
+    together: ['text', 'mentions', 'groupMentions'],
     describe: ({ text }) => [[t('comments.one'), text]],
     reload: () => request(commentApi.get, { id }),
     save: ({ text = '', ...changes }, sending) => edit.send({ ...changes, text, id }, sending),

@@ -6,10 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkedText } from '@/components/mentions/LinkedText';
-import { PersonLine } from '@/components/shared/PersonLine';
+import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
+import { BoardBadge } from '@/components/shared/BoardBadge';
+import { openNeighbour } from '@/components/shared/PersonLine';
 import { reportAction } from '@/components/shared/report-action';
+import { Avatar } from '@/components/ui/Avatar';
+import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
+import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
@@ -22,7 +27,7 @@ import { confirm } from '@/lib/utils/confirm';
 interface CommentRowProps {
   comment: PostComment;
   highlighted: boolean;
-  /** Left out while an edit has the field. */
+  /** Left out while an edit has the field, and when comments are closed. */
   onReply?(): void;
   onEdit?(): void;
 }
@@ -54,48 +59,87 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
       testID="comment"
       style={[styles.comment, comment.parentId !== null && styles.reply, highlighted && styles.highlighted]}
     >
-      <View style={styles.byline}>
-        <PersonLine person={author} size={32} details={formatWrittenAt(comment)} />
-        <IconButton
-          icon={Reply}
-          size={18}
-          label={t('comments.replyTo', { name: author.displayName })}
-          disabled={!onReply}
-          onPress={() => onReply?.()}
-        />
-        <MenuButton
-          title={t('comments.one')}
-          label={t('comments.actions')}
-          actions={[
-            mayChange && onEdit !== undefined && { label: t('common.edit'), icon: Pencil, onPress: onEdit },
-            author.id !== user.id && reportAction('comment', id),
-            mayChange && {
-              label: t('common.delete'),
-              icon: Trash,
-              destructive: true,
-              onPress: deleteComment,
-            },
-          ]}
-        />
-      </View>
-      <LinkedText rich={comment} folds />
+      <Tappable
+        role="link"
+        aria-label={author.displayName}
+        disabled={!author.active}
+        style={styles.author}
+        onPress={() => openNeighbour(author.id)}
+      >
+        <Avatar person={author} size={comment.parentId ? 26 : 32} />
+      </Tappable>
+      <Column grow style={styles.words}>
+        <View style={styles.byline}>
+          <Row gap="xs" wrap grow style={styles.facts}>
+            <AppText kind="label" style={styles.name}>
+              {author.displayName}
+            </AppText>
+            <BoardBadge person={author} />
+            <AppText kind="meta" color="faint" style={styles.name}>
+              {[author.buildingName, ...formatWrittenAt(comment)].filter(Boolean).join(' · ')}
+            </AppText>
+          </Row>
+          <IconButton
+            icon={Reply}
+            size={18}
+            label={t('comments.replyTo', { name: author.displayName })}
+            disabled={!onReply}
+            onPress={() => onReply?.()}
+          />
+          <MenuButton
+            title={t('comments.one')}
+            label={t('comments.actions')}
+            actions={[
+              mayChange && onEdit !== undefined && { label: t('common.edit'), icon: Pencil, onPress: onEdit },
+              author.id !== user.id && reportAction('comment', id),
+              mayChange && {
+                label: t('common.delete'),
+                icon: Trash,
+                destructive: true,
+                onPress: deleteComment,
+              },
+            ]}
+          />
+        </View>
+        {comment.text ? <LinkedText rich={comment} folds /> : null}
+        {comment.photo && (
+          <View style={styles.photo}>
+            <PhotoCarousel photos={[comment.photo]} />
+          </View>
+        )}
+      </Column>
     </View>
   );
 }
 
 const sheets = themed((palette) => ({
   comment: {
-    paddingHorizontal: space.md,
-    gap: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
-    borderRadius: corners.lg,
-    borderWidth: 1,
-    borderColor: palette.divider,
-    backgroundColor: palette.card,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingStart: space.md,
+    paddingTop: 2,
+    paddingBottom: space.sm,
   },
-  reply: { marginLeft: space.xl, marginTop: -space.xs },
-  highlighted: { borderColor: palette.brand },
-  byline: { flexDirection: 'row', marginRight: -space.md },
-  placeholder: { padding: space.md, fontStyle: 'italic' },
+  reply: { paddingStart: space.md + space.xxl },
+  highlighted: { backgroundColor: palette.brandTint },
+  author: { alignItems: 'center' },
+  words: { paddingStart: space.xs, paddingEnd: space.lg },
+  // The buttons keep their whole targets, which reach a little over the first line of the text.
+  byline: {
+    flexDirection: 'row',
+    marginEnd: -space.md,
+    marginBottom: -space.md,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  facts: {
+    rowGap: 0,
+    alignContent: 'center',
+    paddingBottom: space.md,
+    paddingTop: space.xs,
+    pointerEvents: 'none',
+  },
+  name: { flexShrink: 1 },
+  photo: { maxWidth: 260, marginTop: space.xs, borderRadius: corners.md, overflow: 'hidden' },
+  placeholder: { paddingHorizontal: space.lg, paddingVertical: space.md, fontStyle: 'italic' },
 }));

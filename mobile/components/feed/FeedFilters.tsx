@@ -1,46 +1,43 @@
-import { postCategories, tagKey } from '@estate/contract';
+import { limits, postCategories, tagKey } from '@estate/contract';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Building2 from 'lucide-react-native/icons/building-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Keyboard, StyleSheet } from 'react-native';
+import { ChipStrip, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useTagSuggestions } from '@/hooks/usePosts';
-import { useFeedFilter, type FeedFilter } from '@/lib/stores/feed-filter.store';
-import { themed, useStyles } from '@/lib/theme';
+import { showTag, useFeedFilter, type FeedChips } from '@/lib/stores/feed-filter.store';
 
-function ChipStrip({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={label}
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={useStyles(sheets).strip}
-    >
-      {children}
-    </ScrollView>
-  );
-}
+const SWITCHES = [
+  ['mentionsMe', AtSign],
+  ['myBuilding', Building2],
+  ['saved', Bookmark],
+] as const;
 
+/** The search box and the chips. They head the list, and scroll away with it. */
 export function FeedFilters(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(sheets);
-  const { category, mentionsMe, tag } = useFeedFilter();
+  const { chips, typed } = useFeedFilter();
   // Not ended by a blur, which would take the suggestions away just before a click lands on one.
   const [searching, setSearching] = useState(false);
-  const suggestions = useTagSuggestions(useDebounced(tagKey(tag)), searching).filter(
-    (each) => tagKey(each) !== tagKey(tag),
+  const prefix = tagKey(typed);
+  const suggestions = useTagSuggestions(useDebounced(prefix), searching && prefix.length <= 30).filter(
+    (each) => tagKey(each) !== prefix,
   );
 
-  function choose(filter: Partial<FeedFilter>): void {
-    useFeedFilter.setState(filter);
+  function stopSearching(): void {
     setSearching(false);
     Keyboard.dismiss();
+  }
+
+  function choose(next: FeedChips): void {
+    useFeedFilter.setState({ chips: next });
+    stopSearching();
   }
 
   return (
@@ -49,10 +46,11 @@ export function FeedFilters(): ReactNode {
         <SearchField
           label={t('feed.searchLabel')}
           placeholder={t('feed.searchPlaceholder')}
-          value={tag}
+          value={typed}
+          maxLength={limits.searchText}
           onFocus={() => setSearching(true)}
           onSubmitEditing={() => setSearching(false)}
-          onChangeText={(typed) => useFeedFilter.setState({ tag: typed })}
+          onChangeText={(text) => useFeedFilter.setState({ typed: text, isTag: false })}
         />
       </Column>
       {suggestions.length > 0 && (
@@ -62,7 +60,10 @@ export function FeedFilters(): ReactNode {
               key={each}
               role="button"
               label={`#${each}`}
-              onPress={() => choose({ tag: `#${each}` })}
+              onPress={() => {
+                showTag(each, chips);
+                stopSearching();
+              }}
             />
           ))}
         </ChipStrip>
@@ -70,22 +71,25 @@ export function FeedFilters(): ReactNode {
       <ChipStrip label={t('feed.filters')}>
         <ChoiceChip
           label={t('feed.all')}
-          chosen={!category && !mentionsMe}
-          onPress={() => choose({ category: undefined, mentionsMe: undefined })}
+          chosen={!Object.values(chips).some(Boolean)}
+          onPress={() => choose({})}
         />
-        <ChoiceChip
-          role="checkbox"
-          icon={AtSign}
-          label={t('feed.mentionsMe')}
-          chosen={mentionsMe}
-          onPress={() => choose({ mentionsMe: mentionsMe ? undefined : true })}
-        />
+        {SWITCHES.map(([name, icon]) => (
+          <ChoiceChip
+            key={name}
+            role="checkbox"
+            icon={icon}
+            label={t(`feed.${name}`)}
+            chosen={chips[name]}
+            onPress={() => choose({ ...chips, [name]: chips[name] ? undefined : true })}
+          />
+        ))}
         {postCategories.map((each) => (
           <ChoiceChip
             key={each}
             label={t(`feed.categories.${each}`)}
-            chosen={each === category}
-            onPress={() => choose({ category: each === category ? undefined : each })}
+            chosen={each === chips.category}
+            onPress={() => choose({ ...chips, category: each === chips.category ? undefined : each })}
           />
         ))}
       </ChipStrip>
@@ -93,13 +97,8 @@ export function FeedFilters(): ReactNode {
   );
 }
 
-const sheets = themed((palette) => ({
-  frame: {
-    paddingBottom: space.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-    backgroundColor: palette.card,
-  },
-  search: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  strip: { gap: space.sm, paddingHorizontal: space.lg },
-}));
+const styles = StyleSheet.create({
+  // The chips scroll through the list's gutters.
+  frame: { marginHorizontal: -space.lg, marginTop: -space.sm, marginBottom: -space.xs },
+  search: { paddingHorizontal: space.lg },
+});

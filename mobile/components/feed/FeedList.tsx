@@ -3,6 +3,7 @@ import { router, useScrollToTop } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
@@ -11,12 +12,17 @@ import { PagedList } from '@/components/shared/PagedList';
 import { Placeholder } from '@/components/shared/Placeholder';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
+import { Strip } from '@/components/ui/Strip';
 import { corners, floatingShadow, space } from '@/constants/theme';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useFeed } from '@/hooks/useFeed';
 import { useWaitsForHighlights } from '@/hooks/useHighlights';
-import { useFeed } from '@/hooks/usePosts';
+import { useLastVisit } from '@/hooks/useLastVisit';
 import { resetFeedFilter, useFeedFilter } from '@/lib/stores/feed-filter.store';
+import { FeedFilters } from './FeedFilters';
+import { LastVisitMark } from './LastVisitMark';
 import { PostCard } from './PostCard';
+import { SearchResult } from './SearchResult';
 
 /** The post being read stays put when something above it comes or goes. A browser does this by itself. */
 const STEADY = { minIndexForVisible: 0, autoscrollToTopThreshold: space.lg };
@@ -24,16 +30,19 @@ const STEADY = { minIndexForVisible: 0, autoscrollToTopThreshold: space.lg };
 /** `highlights` stand above the posts while no filter is on. */
 export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { category, mentionsMe, tag: typed, timesPosted } = useFeedFilter();
-  const tag = useDebounced(tagKey(typed)) || undefined;
-  const feed = useFeed({ category, mentionsMe, tag });
+  const { chips, typed, isTag, timesPosted } = useFeedFilter();
+  const sought = typed.trim();
+  const words = useDebounced(isTag || sought === '#' ? '' : sought);
+  const filter = { ...chips, ...(isTag ? { tag: tagKey(typed) } : { q: words || undefined }) };
+  const feed = useFeed(filter);
   const waits = useWaitsForHighlights(feed.query);
-  const isFiltered = Boolean(category ?? mentionsMe ?? tag);
+  const isFiltered = Object.values(filter).some(Boolean);
+  const firstSeenId = useLastVisit(isFiltered ? [] : feed.items);
 
   const list = useRef<FlatList<Post>>(null);
   useScrollToTop(list);
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
-  useEffect(toTop, [category, mentionsMe, tag, timesPosted]);
+  useEffect(toTop, [chips, typed, timesPosted]);
 
   if (waits) return <Placeholder />;
 
@@ -41,7 +50,7 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
     <EmptyView
       icon={SearchX}
       title={t('feed.noMatches')}
-      action={{ label: t('feed.clearFilters'), onPress: () => resetFeedFilter() }}
+      action={{ label: t('feed.clearFilters'), onPress: resetFeedFilter }}
     />
   ) : (
     <EmptyView
@@ -60,9 +69,28 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
         onRefresh={feed.showNews}
         initialNumToRender={5}
         maintainVisibleContentPosition={STEADY}
-        header={!isFiltered && highlights}
+        header={
+          <Column style={styles.header}>
+            <FeedFilters />
+            {chips.myBuilding && (
+              <Strip
+                icon={Users}
+                accent="brand"
+                lead={t('neighbour.directory')}
+                text={t('neighbour.directoryHint')}
+                onPress={() => router.push('/neighbour')}
+              />
+            )}
+            {!isFiltered && highlights}
+          </Column>
+        }
         empty={empty}
-        renderItem={(post) => <PostCard post={post} />}
+        renderItem={(post) => (
+          <>
+            {post.id === firstSeenId && <LastVisitMark />}
+            {post.match ? <SearchResult post={post} match={post.match} /> : <PostCard post={post} />}
+          </>
+        )}
       />
       {feed.hasNews && (
         <ActionButton
@@ -78,6 +106,7 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: 6, marginBottom: -space.xs },
   pill: {
     position: 'absolute',
     top: space.sm,

@@ -1,7 +1,9 @@
 import { peopleApi, type Reply } from '@estate/contract';
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BoardBadge } from '@/components/shared/BoardBadge';
 import { ContactButton } from '@/components/shared/ContactButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Avatar } from '@/components/ui/Avatar';
@@ -12,10 +14,11 @@ import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { useBlockWrite } from '@/hooks/useMembers';
 import { confirm } from '@/lib/utils/confirm';
+import { PauseNote } from './PauseNote';
 
 export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card> }): ReactNode {
   const { t } = useTranslation();
-  const { user } = useResident();
+  const { user, isAdmin } = useResident();
   const block = useBlockWrite(peopleApi.block);
   const unblock = useBlockWrite(peopleApi.unblock);
   const { id, displayName: name, blocked, active } = person;
@@ -38,6 +41,7 @@ export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card>
           {name}
         </AppText>
         <AppText color="second">{active ? person.buildingName : t('neighbour.left')}</AppText>
+        <BoardBadge person={person} />
       </Column>
       {blocked && <Callout accent="warning" text={t('neighbour.blocked')} />}
       {id !== user.id && (
@@ -72,6 +76,19 @@ export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card>
             />
           )}
         </Row>
+      )}
+      {isAdmin && active && !person.board && (
+        <PauseNote
+          userId={id}
+          otherwise={
+            <ActionButton
+              compact
+              look="quiet"
+              label={t('neighbour.pause')}
+              onPress={() => router.push({ pathname: '/admin/pause', params: { id } })}
+            />
+          }
+        />
       )}
     </Card>
   );

@@ -1,31 +1,26 @@
-import { links, type Post, type PostCategory } from '@estate/contract';
+import { links, type Post } from '@estate/contract';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { LinkedText } from '@/components/mentions/LinkedText';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import { PersonLine } from '@/components/shared/PersonLine';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { AppIcon } from '@/components/ui/AppIcon';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
-import { AppText } from '@/components/ui/AppText';
-import { space, type Accent } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { formatWrittenAt } from '@/lib/feed/format';
+import { themed, useStyles } from '@/lib/theme';
+import { EventPanel } from './EventPanel';
 import { PostMenu } from './PostMenu';
+import { PostTags } from './PostTags';
 import { ReactionButtons, ReactorsSheet } from './Reactions';
-
-const ACCENTS: Record<Exclude<PostCategory, 'general'>, Accent> = {
-  help: 'info',
-  lost_found: 'warning',
-  event: 'success',
-  announcement: 'brand',
-};
 
 interface PostCardProps {
   post: Post;
@@ -33,70 +28,102 @@ interface PostCardProps {
   detail?: { onDeleted(): void };
 }
 
-function PostTags({ post: { category, important, resolved } }: { post: Post }): ReactNode {
+function LatestComment({ post: { id, latestComment } }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  if (category === 'general') return null;
+  const styles = useStyles(sheets);
+  if (!latestComment) return null;
+  const { author, text } = latestComment;
   return (
-    <Row gap="xs" wrap>
-      {important && <Tag label={t('feed.important')} accent="coral" />}
-      <Tag label={t(`feed.categories.${category}`)} accent={ACCENTS[category]} />
-      {resolved && <Tag label={t('feed.resolved')} accent="success" icon={Check} />}
-    </Row>
+    <Tappable
+      testID="latest-comment"
+      style={styles.latest}
+      onPress={() => router.push(links.comment(id, latestComment.id))}
+    >
+      <Avatar person={author} size={24} />
+      <AppText kind="fact" color="second" numberOfLines={2} grow>
+        <AppText kind="chip">{`${author.displayName} `}</AppText>
+        {text || t('feed.photoComment')}
+      </AppText>
+    </Tappable>
   );
 }
 
 /** Renders again only when its own post changes. */
 export const PostCard = memo(function PostCard({ post, detail }: PostCardProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles(sheets);
   useClock();
   const [showReactors, setShowReactors] = useState(false);
+  const { commentCount, newComments } = post;
   const hasReactions = Object.values(post.reactions).some(Boolean);
   const open = (): void => router.push(links.post(post.id));
 
   return (
     <>
       <Card flush holdsControls onPress={detail ? undefined : open} testID="post">
-        <Column gap="sm" style={styles.top}>
+        <Column gap="sm" style={[styles.top, post.photos.length > 0 && styles.abovePhotos]}>
           <Row style={styles.byline}>
             <PersonLine person={post.author} details={formatWrittenAt(post)} />
             <PostMenu post={post} onDeleted={detail?.onDeleted} />
           </Row>
           <PostTags post={post} />
           <LinkedText rich={post} folds={!detail} />
+          {post.category === 'event' && <EventPanel post={post} detail={Boolean(detail)} />}
         </Column>
         <PhotoCarousel photos={post.photos} large={Boolean(detail)} />
         <Row gap="xs" wrap style={styles.bottom}>
-          <ReactionButtons post={post} onLongPress={() => setShowReactors(true)} />
-          {detail ? (
-            hasReactions && (
-              <Tappable style={styles.last} onPress={() => setShowReactors(true)}>
-                <AppText kind="chip" color="brand">
-                  {t('feed.whoReacted')}
-                </AppText>
-              </Tappable>
-            )
-          ) : (
-            <Tappable
-              aria-label={t('feed.commentCount', { count: post.commentCount })}
-              style={styles.last}
-              onPress={open}
-            >
-              <AppIcon shape={MessageCircle} size={18} />
-              <AppText kind="chip" color="second">
-                {post.commentCount}
-              </AppText>
-            </Tappable>
-          )}
+          <ReactionButtons post={post} showsAll={Boolean(detail)} onLongPress={() => setShowReactors(true)} />
+          <Row gap="xs" style={styles.last}>
+            {detail ? (
+              hasReactions && (
+                <Tappable onPress={() => setShowReactors(true)}>
+                  <AppText kind="chip" color="brand">
+                    {t('feed.whoReacted')}
+                  </AppText>
+                </Tappable>
+              )
+            ) : (
+              <>
+                {newComments ? (
+                  <Tag label={t('feed.newComments', { count: newComments })} accent="brand" />
+                ) : null}
+                <Tappable
+                  aria-label={t('feed.commentCount', { count: commentCount })}
+                  style={styles.comments}
+                  onPress={open}
+                >
+                  <AppIcon shape={MessageCircle} size={18} />
+                  {commentCount > 0 && (
+                    <AppText kind="chip" color="second">
+                      {commentCount}
+                    </AppText>
+                  )}
+                </Tappable>
+              </>
+            )}
+          </Row>
         </Row>
+        {!detail && <LatestComment post={post} />}
       </Card>
       {showReactors && <ReactorsSheet postId={post.id} onClose={() => setShowReactors(false)} />}
     </>
   );
 });
 
-const styles = StyleSheet.create({
-  top: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
-  byline: { marginRight: -space.md },
-  bottom: { paddingHorizontal: 14, paddingVertical: space.xs },
-  last: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});
+const sheets = themed((palette) => ({
+  top: { paddingHorizontal: space.lg, paddingTop: space.md },
+  abovePhotos: { paddingBottom: space.sm },
+  byline: { marginEnd: -space.md },
+  bottom: { paddingHorizontal: space.md, paddingVertical: 2 },
+  last: { marginStart: 'auto' },
+  comments: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  latest: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+  },
+}));

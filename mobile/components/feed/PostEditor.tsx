@@ -2,19 +2,24 @@ import { limits, postCategories } from '@estate/contract';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormToggle } from '@/components/forms/Fields';
+import { FormChips } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
+import { MentionButton } from '@/components/mentions/MentionButton';
 import { MentionInput } from '@/components/mentions/MentionInput';
 import { MentionPicker } from '@/components/mentions/MentionPicker';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { CharacterCount } from '@/components/shared/CharacterCount';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Row } from '@/components/ui/Flex';
+import { space } from '@/constants/theme';
 import type { FormControl } from '@/hooks/useField';
 import { useResident } from '@/hooks/useMe';
 import { useRichField } from '@/hooks/useRichField';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import type { PostValues } from '@/lib/feed/post-form';
+import { PauseNote } from './PauseNote';
+import { AnnouncementFields, EventFields } from './PostDetailFields';
 
 interface PostOptionsProps {
   control: FormControl<PostValues>;
@@ -25,7 +30,8 @@ interface PostOptionsProps {
 const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptionsProps): ReactNode {
   const { t } = useTranslation();
   const { isAdmin } = useResident();
-  const isAnnouncement = useWatch({ control, name: 'category' }) === 'announcement';
+  const chosen = useWatch({ control, name: 'category' });
+  const isAnnouncement = chosen === 'announcement';
   // A former admin's draft may still be an announcement, and they must see that to change it.
   const categories = postCategories.filter(
     (category) => isAdmin || isAnnouncement || category !== 'announcement',
@@ -38,14 +44,8 @@ const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptio
         label={t('editor.category')}
         choices={categories.map((value) => ({ value, label: t(`feed.categories.${value}`) }))}
       />
-      {isAnnouncement && (
-        <FormToggle
-          control={control}
-          name="important"
-          label={t('editor.important')}
-          hint={t('editor.importantHint')}
-        />
-      )}
+      {isAnnouncement && <AnnouncementFields control={control} />}
+      {chosen === 'event' && <EventFields control={control} />}
       <PhotoField control={control} name="photos" most={addsPhotos ? limits.postPhotos : 0} />
     </>
   );
@@ -61,10 +61,12 @@ interface PostEditorProps {
 
 export function PostEditor({ form, action, addsPhotos = true, onSaved }: PostEditorProps): ReactNode {
   const { t } = useTranslation();
+  const { user } = useResident();
   const { editor, error } = useRichField(form.control);
   return (
     <>
       <FormBody form={form}>
+        <PauseNote userId={user.id} />
         <FieldFrame error={error}>
           <MentionInput
             editor={editor}
@@ -74,7 +76,10 @@ export function PostEditor({ form, action, addsPhotos = true, onSaved }: PostEdi
             wrong={Boolean(error)}
             autoFocus
           />
-          <CharacterCount text={editor.value.text} limit={limits.postText} />
+          <Row style={{ justifyContent: 'space-between', marginBottom: -space.md }}>
+            <MentionButton editor={editor} />
+            <CharacterCount text={editor.value.text} limit={limits.postText} />
+          </Row>
         </FieldFrame>
         <PostOptions control={form.control} addsPhotos={addsPhotos} />
       </FormBody>

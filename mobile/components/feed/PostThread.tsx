@@ -1,10 +1,17 @@
 import type { Post, PostComment } from '@estate/contract';
+import { useIsFocused } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { goBack } from '@/components/layout/Headers';
 import { PagedList } from '@/components/shared/PagedList';
 import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
+import { Column } from '@/components/ui/Flex';
+import { space } from '@/constants/theme';
+import { useResident } from '@/hooks/useMe';
+import { usePostReading } from '@/hooks/usePostReading';
 import { useComments } from '@/hooks/usePosts';
 import { CommentComposer, type Composer } from './CommentComposer';
 import { CommentEditor } from './CommentEditor';
@@ -19,8 +26,10 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
   const { t } = useTranslation();
   const [soughtId, setSoughtId] = useState(commentId);
   const [edited, setEdited] = useState<PostComment | null>(null);
+  const { isAdmin } = useResident();
   const composer = useRef<Composer>(null);
   const comments = useComments(post.id, soughtId);
+  usePostReading(post.id, comments, useIsFocused());
   const threadIds = useMemo(
     () =>
       [post, ...comments.items].flatMap(({ author, mentions }) => [
@@ -48,6 +57,7 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
     <>
       <PagedList
         ref={list}
+        flush
         paged={comments}
         // A row far down has not been measured. Moving towards it mounts more rows, and it is tried again.
         onScrollToIndexFailed={() => {
@@ -55,30 +65,48 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
           setMisses((count) => Math.min(count + 1, comments.items.length));
         }}
         header={
-          <>
+          <Column gap="md" style={styles.header}>
             <PostCard post={post} detail={DETAIL} />
-            <AppText kind="section">
+            <AppText kind="strong">
               {post.commentCount > 0
                 ? t('feed.commentCount', { count: post.commentCount })
                 : t('comments.title')}
             </AppText>
-          </>
+            {post.closedBy && <Callout icon={Lock} text={t(`comments.closedBy.${post.closedBy}`)} />}
+          </Column>
         }
-        empty={<AppText color="faint">{t('comments.empty')}</AppText>}
+        empty={
+          !post.closedBy && (
+            <AppText color="faint" style={styles.empty}>
+              {t('comments.empty')}
+            </AppText>
+          )
+        }
         renderItem={(comment) => (
           <CommentRow
             comment={comment}
             highlighted={comment.id === soughtId}
-            onReply={edited ? undefined : () => composer.current?.replyTo(comment)}
-            onEdit={edited ? undefined : () => setEdited(comment)}
+            onReply={edited || post.closedBy ? undefined : () => composer.current?.replyTo(comment)}
+            onEdit={edited || (post.closedBy && !isAdmin) ? undefined : () => setEdited(comment)}
           />
         )}
       />
       {edited ? (
         <CommentEditor comment={edited} threadIds={threadIds} onClose={() => setEdited(null)} />
       ) : (
-        <CommentComposer ref={composer} postId={post.id} threadIds={threadIds} onSent={setSoughtId} />
+        <CommentComposer
+          ref={composer}
+          postId={post.id}
+          closed={post.closedBy !== null}
+          threadIds={threadIds}
+          onSent={setSoughtId}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { padding: space.lg, paddingBottom: space.sm },
+  empty: { paddingHorizontal: space.lg },
+});

@@ -1,10 +1,12 @@
 import { postApi, reactionKinds, type Post, type ReactionKind } from '@estate/contract';
-import type { ReactNode } from 'react';
+import SmilePlus from 'lucide-react-native/icons/smile-plus';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
@@ -17,10 +19,19 @@ import { themed, useStyles } from '@/lib/theme';
 
 const EMOJI: Record<ReactionKind, string> = { like: '👍', love: '❤️', laugh: '😂', wow: '😮' };
 
-export function ReactionButtons({ post, onLongPress }: { post: Post; onLongPress(): void }): ReactNode {
+interface ReactionButtonsProps {
+  post: Post;
+  /** Without it, only the reactions that the post has are shown, until React is tapped. */
+  showsAll: boolean;
+  onLongPress(): void;
+}
+
+export function ReactionButtons({ post, showsAll, onLongPress }: ReactionButtonsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  return reactionKinds.map((kind) => {
+  const [choosing, setChoosing] = useState(false);
+  const shown = reactionKinds.filter((kind) => showsAll || choosing || post.reactions[kind] > 0);
+  const buttons = shown.map((kind) => {
     const [count, mine] = [post.reactions[kind], post.myReaction === kind];
     return (
       <Tappable
@@ -32,6 +43,7 @@ export function ReactionButtons({ post, onLongPress }: { post: Post; onLongPress
         onPress={() => {
           haptics.choice();
           toggleReaction(post, kind);
+          setChoosing(false);
         }}
       >
         <View style={[styles.pill, mine && styles.mine]}>
@@ -45,6 +57,14 @@ export function ReactionButtons({ post, onLongPress }: { post: Post; onLongPress
       </Tappable>
     );
   });
+  return (
+    <>
+      {buttons}
+      {shown.length < reactionKinds.length && (
+        <IconButton icon={SmilePlus} size={18} label={t('feed.react')} onPress={() => setChoosing(true)} />
+      )}
+    </>
+  );
 }
 
 export function ReactorsSheet({ postId, onClose }: { postId: string; onClose(): void }): ReactNode {

@@ -2,7 +2,6 @@ import { greetingApi } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Column } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
@@ -14,28 +13,30 @@ export function NewNeighbours(): ReactNode {
   const { items, query } = usePages(greetingApi.newcomers, {});
   if (items.length === 0) return null;
   return (
-    <Column gap="sm">
-      <AppText kind="overline" color="faint">
-        {t('greetings.title')}
-      </AppText>
-      <FlatList
-        horizontal
-        testID="newcomers"
-        data={items}
-        renderItem={({ item }) => <NewcomerCard newcomer={item} />}
-        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-        initialNumToRender={3}
-        windowSize={5}
-        showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.cards}
-      />
-    </Column>
+    <FlatList
+      horizontal
+      testID="newcomers"
+      data={items}
+      ListHeaderComponent={
+        <AppText kind="tag" color="faint">
+          {t('greetings.title')}
+        </AppText>
+      }
+      ListHeaderComponentStyle={styles.title}
+      renderItem={({ item }) => <NewcomerCard newcomer={item} />}
+      onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+      initialNumToRender={3}
+      windowSize={5}
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.cards}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // The cards scroll through the feed's gutters.
   list: { marginHorizontal: -space.lg },
+  title: { justifyContent: 'center', maxWidth: 76, marginEnd: space.sm },
   cards: { paddingLeft: space.lg, paddingRight: space.sm },
 });

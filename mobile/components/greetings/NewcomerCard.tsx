@@ -42,7 +42,7 @@ function GreetButton({ newcomer: { id, displayName: name, greeting } }: { newcom
   return (
     <ActionButton
       compact
-      look="outlined"
+      look="quiet"
       label={t(greeting ? 'greetings.reply' : 'greetings.sayHi')}
       aria-label={t(greeting ? 'greetings.replyTo' : 'greetings.sayHiTo', { name })}
       disabled={greet.pending}
@@ -51,7 +51,7 @@ function GreetButton({ newcomer: { id, displayName: name, greeting } }: { newcom
   );
 }
 
-const USUAL_WIDTH = 264;
+const USUAL_WIDTH = 240;
 const MOST_WIDTH = 400;
 // Every card is as tall as the tallest, so a longer name is cut.
 const LONGEST_WRAPPED_NAME = 26;
@@ -68,7 +68,7 @@ export function NewcomerCard({ newcomer }: { newcomer: Newcomer }): ReactNode {
     <Card flush testID="newcomer" style={[styles.card, { minWidth, maxWidth }]}>
       <PersonLine
         person={newcomer}
-        size={36}
+        size={32}
         oneLine={newcomer.displayName.length > LONGEST_WRAPPED_NAME}
         details={[greetedMe && t('greetings.greetedYou')]}
       />
@@ -84,8 +84,10 @@ const sheets = themed((palette) => ({
     alignItems: 'center',
     gap: space.sm,
     marginRight: space.sm,
-    padding: space.sm,
-    borderRadius: corners.lg,
+    paddingVertical: 2,
+    paddingStart: space.sm,
+    paddingEnd: 2,
+    borderRadius: corners.md,
   },
   said: {
     minHeight: TOUCH_TARGET,

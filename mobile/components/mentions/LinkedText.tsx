@@ -1,4 +1,13 @@
-import { FORMER_RESIDENT, segmentsOf, splitAtLinks, type RichText, type Segment } from '@estate/contract';
+import {
+  FORMER_RESIDENT,
+  groupOf,
+  joinMentions,
+  type WrittenText,
+  segmentsOf,
+  splitAtLinks,
+  type RichText,
+  type Segment,
+} from '@estate/contract';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -10,15 +19,19 @@ import { Column } from '@/components/ui/Flex';
 import { directionByLine } from '@/components/ui/line-direction';
 import { Tappable } from '@/components/ui/Tappable';
 import { usePhoneFinder } from '@/hooks/usePhoneFinder';
-import { resetFeedFilter } from '@/lib/stores/feed-filter.store';
+import { showTag } from '@/lib/stores/feed-filter.store';
 import { themed, useStyles } from '@/lib/theme';
 import { showFailure } from '@/lib/utils/toast';
 
 function follow(segment: Segment): void {
-  if (segment.kind === 'mention') openNeighbour(segment.userId);
+  if (segment.kind === 'mention') {
+    const group = groupOf(segment.userId);
+    if (group === null) openNeighbour(segment.userId);
+    else router.push({ pathname: '/neighbour', params: { group } });
+  }
   if (segment.kind === 'link' && Platform.OS !== 'web') openURL(segment.url).catch(showFailure);
   if (segment.kind === 'tag') {
-    resetFeedFilter(`#${segment.tag}`);
+    showTag(segment.tag);
     router.dismissTo('/');
   }
 }
@@ -46,7 +59,7 @@ function useSegments(text: string, mentions: RichText['mentions'] | undefined): 
 
 interface LinkedTextProps {
   /** A post or a comment. Any other text comes as a string, in which a `#tag` stays plain. */
-  rich: RichText | string;
+  rich: WrittenText | string;
   folds?: boolean;
   selectable?: boolean;
   /** For text on the brand's fill. */
@@ -58,7 +71,10 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
   const { t } = useTranslation();
   const styles = useStyles(sheets);
   const [unfolded, setUnfolded] = useState(false);
-  const { text, mentions } = typeof rich === 'string' ? { text: rich, mentions: undefined } : rich;
+  const { text, mentions } = useMemo(
+    () => (typeof rich === 'string' ? { text: rich, mentions: undefined } : joinMentions(rich)),
+    [rich],
+  );
   const segments = useSegments(text, mentions);
   const folded = folds && !unfolded && isLong(text);
   return (

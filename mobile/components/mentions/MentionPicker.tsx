@@ -1,16 +1,17 @@
 import type { Member } from '@estate/contract';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { AppText } from '@/components/ui/AppText';
+import { ChipStrip, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Tappable } from '@/components/ui/Tappable';
 import { floatingShadow, space } from '@/constants/theme';
 import type { MentionEditor } from '@/hooks/useMentionEditor';
 import { themed, useStyles } from '@/lib/theme';
 
 const ROW_HEIGHT = 52;
-const ROWS_SHOWN = 3.5;
+const ROWS_SHOWN = 2.75;
 
 /** Most keystrokes leave most rows as they are. */
 const Suggestion = memo(function Suggestion({ member, note }: { member: Member; note?: string }): ReactNode {
@@ -21,49 +22,63 @@ const Suggestion = memo(function Suggestion({ member, note }: { member: Member; 
 export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  const { suggestions, namesakes, lacksMembers, activeIndex, pick } = editor;
+  const { suggestions, groups, namesakes, lacksMembers, activeIndex, pick } = editor;
   const list = useRef<ScrollView>(null);
   useEffect(
-    () => list.current?.scrollTo({ y: Math.max(0, activeIndex - 2) * ROW_HEIGHT, animated: false }),
+    () => list.current?.scrollTo({ y: Math.max(0, activeIndex - 1) * ROW_HEIGHT, animated: false }),
     [activeIndex],
   );
 
   if (lacksMembers) {
     return (
-      <AppText role="status" kind="meta" color="faint" style={[styles.list, styles.notice]}>
+      <AppText role="status" kind="meta" color="faint" style={[styles.frame, styles.notice]}>
         {t('mentions.notStored')}
       </AppText>
     );
   }
-  if (suggestions.length === 0) return null;
+  if (suggestions.length + groups.length === 0) return null;
   return (
-    <ScrollView
-      ref={list}
-      role="menu"
-      aria-label={t('mentions.suggestions')}
-      keyboardShouldPersistTaps="always"
-      style={styles.list}
-    >
-      {suggestions.map((member, at) => (
-        // Keyed by place, so that a keystroke updates the rows and builds none.
-        <Tappable
-          key={at}
-          role="menuitem"
-          style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
-          onPress={() => pick(member)}
+    <View style={styles.frame}>
+      {groups.length > 0 && (
+        <ChipStrip label={t('mentions.groups')}>
+          {groups.map((group) => (
+            <ChoiceChip
+              key={group.id}
+              role="button"
+              label={t('mentions.group', { name: group.displayName, count: group.size })}
+              onPress={() => pick(group)}
+            />
+          ))}
+        </ChipStrip>
+      )}
+      {suggestions.length > 0 && (
+        <ScrollView
+          ref={list}
+          role="menu"
+          aria-label={t('mentions.suggestions')}
+          keyboardShouldPersistTaps="always"
+          style={styles.list}
         >
-          <Suggestion member={member} note={namesakes.get(member.id)} />
-        </Tappable>
-      ))}
-    </ScrollView>
+          {suggestions.map((member, at) => (
+            // Keyed by place, so that a keystroke updates the rows and builds none.
+            <Tappable
+              key={at}
+              role="menuitem"
+              style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
+              onPress={() => pick(member)}
+            >
+              <Suggestion member={member} note={namesakes.get(member.id)} />
+            </Tappable>
+          ))}
+        </ScrollView>
+      )}
+    </View>
   );
 }
 
 const sheets = themed((palette) => ({
-  list: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: ROW_HEIGHT * ROWS_SHOWN,
+  list: { flexGrow: 0, maxHeight: ROW_HEIGHT * ROWS_SHOWN },
+  frame: {
     borderTopWidth: 1,
     borderTopColor: palette.divider,
     backgroundColor: palette.card,

@@ -1,5 +1,6 @@
 import { notificationApi, preferenceOf, type Notice } from '@estate/contract';
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Car from 'lucide-react-native/icons/car';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Vote from 'lucide-react-native/icons/vote';
@@ -15,7 +16,8 @@ import { formatAge } from '@/lib/time/format';
 
 function iconOf({ kind }: Notice): IconShape {
   if (kind === 'join_requested') return UserPlus;
-  return preferenceOf[kind] === 'parking' ? Car : Vote;
+  if (preferenceOf[kind] === 'parking') return Car;
+  return kind === 'posting_paused' ? Bell : Vote;
 }
 
 export function NotificationRow({ item }: { item: Notice }): ReactNode {
@@ -34,7 +36,12 @@ export function NotificationRow({ item }: { item: Notice }): ReactNode {
       avatar={
         item.actor ? <Avatar person={item.actor} size={44} /> : <IconDisc icon={iconOf(item)} size={44} />
       }
-      title={formatHeadline(item)}
+      title={
+        item.others > 0
+          ? t('inbox.commented', { name: item.actor?.displayName ?? '', count: item.others })
+          : formatHeadline(item)
+      }
+      context={item.awaitsAnswer ? t('inbox.awaitsAnswer') : null}
       preview={formatPreview(item)}
       time={formatAge(item.createdAt)}
       unread={item.read ? undefined : { label: t('inbox.unread') }}

@@ -1,49 +1,72 @@
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Strip } from '@/components/ui/Strip';
+import { space } from '@/constants/theme';
 import { useParkingSummary } from '@/hooks/useParking';
 import { formatWindow } from '@/lib/time/format';
 
-/** Parking's news on the Feed. It hides when there is nothing to say. */
+/** Parking's news on the Feed. It hides when there is nothing to say, and takes one row however much there is. */
 export function ParkingStrip(): ReactNode {
   const { t } = useTranslation();
   const { freeNow = 0, neighboursInNeed = 0, waitingForMe = 0, nextRequest } = useParkingSummary().data ?? {};
   const open = (params: Record<string, string>): void => router.push({ pathname: '/parking', params });
+  const strips = Children.toArray([
+    waitingForMe > 0 && (
+      <Strip
+        key="waiting"
+        icon={Car}
+        accent="brand"
+        text={t('parking.waiting', { count: waitingForMe })}
+        onPress={() => open({ tab: 'requests' })}
+      />
+    ),
+    nextRequest && (
+      <Strip
+        key="needed"
+        icon={HandHelping}
+        accent="brand"
+        lead={t('parkingRequest.lend')}
+        text={t('parking.needsSpot', {
+          name: nextRequest.requester.displayName,
+          when: formatWindow(nextRequest),
+        })}
+        onPress={() =>
+          neighboursInNeed > 1 ? open({ tab: 'requests' }) : router.push(`/parking/lend/${nextRequest.id}`)
+        }
+      />
+    ),
+    freeNow > 0 && (
+      <Strip
+        key="free"
+        icon={Car}
+        accent="success"
+        text={t('parking.freeNow', { count: freeNow })}
+        onPress={() => open({ when: 'now' })}
+      />
+    ),
+  ]);
+  if (strips.length < 2) return strips;
   return (
-    <>
-      {waitingForMe > 0 && (
-        <Strip
-          icon={Car}
-          accent="brand"
-          text={t('parking.waiting', { count: waitingForMe })}
-          onPress={() => open({ tab: 'requests' })}
-        />
-      )}
-      {nextRequest && (
-        <Strip
-          icon={HandHelping}
-          accent="brand"
-          lead={t('parkingRequest.lend')}
-          text={t('parking.needsSpot', {
-            name: nextRequest.requester.displayName,
-            when: formatWindow(nextRequest),
-          })}
-          onPress={() =>
-            neighboursInNeed > 1 ? open({ tab: 'requests' }) : router.push(`/parking/lend/${nextRequest.id}`)
-          }
-        />
-      )}
-      {freeNow > 0 && (
-        <Strip
-          icon={Car}
-          accent="success"
-          text={t('parking.freeNow', { count: freeNow })}
-          onPress={() => open({ when: 'now' })}
-        />
-      )}
-    </>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.strips}
+    >
+      {Children.map(strips, (strip) => (
+        <View style={styles.strip}>{strip}</View>
+      ))}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The strips scroll through the feed's gutters.
+  row: { marginHorizontal: -space.lg },
+  strips: { gap: space.sm, paddingHorizontal: space.lg },
+  strip: { maxWidth: 250 },
+});

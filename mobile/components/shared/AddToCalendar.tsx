@@ -2,7 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { serverUrl } from '@/lib/api/server-address';
+import { urlOf } from '@/lib/api/server-address';
 import type { CalendarEvent } from '@/lib/calendar/ics';
 import { addToCalendar } from '@/lib/device/calendar';
 import { showProblem } from '@/lib/utils/toast';
@@ -18,9 +18,7 @@ interface AddToCalendarProps extends Omit<CalendarEvent, 'url'> {
 export function AddToCalendar({ link, compact, ...event }: AddToCalendarProps): ReactNode {
   const { t } = useTranslation();
   const add = (): Promise<void> =>
-    addToCalendar({ ...event, url: (serverUrl() || location.origin) + link }).catch(() =>
-      showProblem(t('common.noCalendar')),
-    );
+    addToCalendar({ ...event, url: urlOf(link) }).catch(() => showProblem(t('common.noCalendar')));
   return (
     <ActionButton
       compact={compact}

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
+import { BoardBadge } from './BoardBadge';
 
 interface PersonLineProps {
   person: Person;
@@ -32,9 +33,12 @@ export function PersonLine({
     <Row gap="md">
       <Avatar person={person} size={size} />
       <Column grow>
-        <AppText kind="label" numberOfLines={oneLine ? 1 : undefined}>
-          {person.displayName}
-        </AppText>
+        <Row gap="xs">
+          <AppText kind="label" numberOfLines={oneLine ? 1 : undefined} style={{ flexShrink: 1 }}>
+            {person.displayName}
+          </AppText>
+          <BoardBadge person={person} />
+        </Row>
         <AppText kind="meta" color="faint">
           {[person.buildingName, ...details].filter(Boolean).join(' · ')}
         </AppText>

@@ -1,14 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { brandGradient, corners, type Accent } from '@/constants/theme';
+import { avatarHues, corners, type Accent } from '@/constants/theme';
 import { usePalette } from '@/lib/theme';
 import { AppIcon, type IconShape } from './AppIcon';
 import { ServerImage } from './ServerImage';
 import { AppText } from './AppText';
 
 interface AvatarProps {
-  person: { displayName: string; photoUrl?: string | null };
+  /** A row that is not itself a user, such as a membership, has a `userId`. */
+  person: { id?: string; userId?: string; displayName: string; photoUrl?: string | null };
   size?: number;
 }
 
@@ -17,16 +17,17 @@ function initialsOf(name: string): string {
   return `${letters[0] ?? ''}${letters.length > 1 ? letters[letters.length - 1] : ''}`.toUpperCase();
 }
 
-export function Avatar({ person: { displayName, photoUrl }, size = 40 }: AvatarProps): ReactNode {
+function hueOf(key: string): string | undefined {
+  return avatarHues[
+    Array.from(key).reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % avatarHues.length
+  ];
+}
+
+export function Avatar({ person, size = 40 }: AvatarProps): ReactNode {
+  const { displayName, photoUrl } = person;
+  const backgroundColor = hueOf(person.userId ?? person.id ?? displayName);
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      <LinearGradient
-        colors={brandGradient}
-        locations={[0, 0.65, 1]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <AppText
         kind="label"
         color="onBrand"

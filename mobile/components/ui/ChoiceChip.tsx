@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { corners, space } from '@/constants/theme';
 import { haptics } from '@/lib/device/haptics';
 import { themed, useStyles } from '@/lib/theme';
@@ -54,8 +54,25 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
   );
 }
 
+/** Chips in one row that scrolls sideways. */
+export function ChipStrip({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={label}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={useStyles(sheets).strip}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const sheets = themed((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  strip: { gap: space.sm, paddingHorizontal: space.lg },
   target: { maxWidth: '100%', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',

@@ -26,14 +26,16 @@ export function Strip({ icon, accent, text, lead, onPress }: StripProps): ReactN
         alignItems: 'center',
         gap: space.sm,
         paddingHorizontal: space.md,
-        paddingVertical: space.sm,
-        borderRadius: corners.lg,
+        paddingVertical: space.xs,
+        borderRadius: corners.md,
         backgroundColor,
       }}
     >
       <AppIcon shape={icon} size={18} color={accent} />
-      <AppText kind="small" numberOfLines={2} grow>
-        {lead ? <AppText kind="label" color={accent}>{`${lead} `}</AppText> : null}
+      <AppText kind="fact" numberOfLines={2} grow>
+        {lead ? (
+          <AppText kind="chip" color={accent} style={{ fontWeight: '700' }}>{`${lead} `}</AppText>
+        ) : null}
         {text}
       </AppText>
       <AppIcon shape={ChevronRight} size={16} color={accent} />

@@ -13,3 +13,6 @@ export const useServer = create<{ url: string }>(() => ({ url: BUILT_IN_SERVER }
 export const serverUrl = (): string => useServer.getState().url;
 
 export const lacksServer = (): boolean => ASKS_FOR_SERVER && !serverUrl();
+
+/** The whole address of a screen, for a link that leaves the app. */
+export const urlOf = (path: string): string => (serverUrl() || location.origin) + path;

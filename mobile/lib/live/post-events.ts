@@ -1,4 +1,4 @@
-import { commentApi, postApi, type Post, type PostEvent } from '@estate/contract';
+import { commentApi, postApi, type Post, type PostCounts, type PostEvent } from '@estate/contract';
 import { editPages, keyOf, listsOf, type Pages, type ReplyCache } from '../api/cache';
 import type { LiveApp } from './live-app';
 
@@ -22,7 +22,9 @@ export class PostCache {
   /** The patch must bear repeating, since it is also applied to an answer that is on its way. */
   patchPost = (id: string, patch: (post: Post) => Post): void => {
     for (const list of LISTS)
-      this.editLists(listsOf(list), (posts) => posts.map((post) => (post.id === id ? patch(post) : post)));
+      this.editLists(listsOf(list), (posts) =>
+        posts.map((post) => (post.id === id ? { ...patch(post), match: post.match } : post)),
+      );
     this.cache.applyEvent<Post>(keyOf(postApi.get, { id }), patch);
   };
 
@@ -47,16 +49,26 @@ export class PostCache {
   }
 }
 
-function followEdit({ cache, request, after, refreshSoon, spread }: LiveApp, id: string): void {
-  const posts = new PostCache(cache);
+function followEdit(app: LiveApp, id: string): void {
+  const { cache, refreshSoon, spread } = app;
   // Only the server knows which filters and searches the post fits now.
   for (const list of cache.find(listsOf(postApi.list)))
     if (Object.values(filterOf(list)).some(Boolean)) refreshSoon([...list.queryKey], spread);
+  refetchPost(app, id);
+}
+
+function refetchPost({ cache, request, after, refreshSoon, spread }: LiveApp, id: string): void {
+  const posts = new PostCache(cache);
   if (!posts.cachedPost(id)) return;
   // A refusal means that the post is no longer for this reader.
   after(Math.random() * spread, () =>
     request(postApi.get, { id }).then(posts.replacePost, () => refreshSoon(['posts'])),
   );
+}
+
+/** The reader's own comment is counted too, until their screen reads it a moment later. */
+function countNew({ newComments, commentCount }: Post, counts: PostCounts): number | null {
+  return newComments === null ? null : Math.max(0, newComments + counts.commentCount - commentCount);
 }
 
 export function followPostEvent(app: LiveApp, event: PostEvent): void {
@@ -67,11 +79,20 @@ export function followPostEvent(app: LiveApp, event: PostEvent): void {
     const { counts } = event;
     posts.patchPost(id, (post) =>
       counts.revision > post.revision
-        ? { ...post, ...counts, reactions: isReacting(id) ? post.reactions : counts.reactions }
+        ? {
+            ...post,
+            ...counts,
+            newComments: countNew(post, counts),
+            reactions: isReacting(id) ? post.reactions : counts.reactions,
+          }
         : post,
     );
     refreshSoon(keyOf(event.change === 'commented' ? commentApi.list : postApi.reactions, { id }, 'pages'));
     return;
+  }
+  if (event.change === 'responded') {
+    for (const list of [commentApi.list, postApi.reactions]) refreshSoon(keyOf(list, { id }, 'pages'));
+    return refetchPost(app, id);
   }
   if (event.change === 'deleted') posts.dropPost(id);
   if (event.change === 'edited') followEdit(app, id);

@@ -28,7 +28,7 @@ import { useSession, type Session } from '@/lib/stores/session.store';
 import { listReminders, reminderIdOf } from './reminders';
 
 type Preferences = Device['prefs'];
-type News = Push & { id: string };
+type News = Push & { id: string; urgent?: boolean };
 
 interface Dealt {
   /** Missing until the first look, which raises nothing. */
@@ -109,13 +109,13 @@ export async function lookForNews(session: Session, preferences?: Preferences): 
   await change(session, async ({ newestId, reminderIds }) => {
     const fresh = news.filter(({ id }) => id > (newestId ?? ''));
     const isWanted = (item: News): boolean => {
-      const name = preferenceOf[item.kind];
+      const name = item.urgent ? null : preferenceOf[item.kind];
       return (!name || Boolean(preferences?.[name])) && !reminderIds.includes(reminderIdOf(item) ?? '');
     };
     const wanted = preferences && newestId !== undefined ? fresh.filter(isWanted) : [];
     // An important announcement is never crowded out.
     const raised = wanted.filter(
-      ({ kind }, at) => at >= wanted.length - MOST_RAISED_AT_ONCE || kind === 'announcement',
+      ({ urgent }, at) => at >= wanted.length - MOST_RAISED_AT_ONCE || urgent,
     );
     for (const item of raised) {
       // A chat has one notification, which its latest message replaces.

@@ -1,22 +1,35 @@
 import type { PostCategory } from '@estate/contract';
 import { create } from 'zustand';
 
-export interface FeedFilter {
+export interface FeedChips {
   category?: PostCategory;
   mentionsMe?: true;
-  /** As typed into the search box. */
-  tag: string;
+  myBuilding?: true;
+  saved?: true;
+}
+
+export interface FeedFilter {
+  chips: FeedChips;
+  /** What the search box holds. */
+  typed: string;
+  /** It holds a tag that was tapped, which means that very tag, and no longer one that starts the same. */
+  isTag: boolean;
   /** Rises with each post written here, which sends the list to its top. */
   timesPosted: number;
 }
 
-export const useFeedFilter = create<FeedFilter>(() => ({ tag: '', timesPosted: 0 }));
+const UNFILTERED = { chips: {}, typed: '', isTag: false };
 
-export function resetFeedFilter(tag = ''): void {
-  useFeedFilter.setState({ tag, category: undefined, mentionsMe: undefined });
+export const useFeedFilter = create<FeedFilter>(() => ({ ...UNFILTERED, timesPosted: 0 }));
+
+export function resetFeedFilter(): void {
+  useFeedFilter.setState(UNFILTERED);
+}
+
+export function showTag(tag: string, chips: FeedChips = {}): void {
+  useFeedFilter.setState({ chips, typed: `#${tag}`, isTag: true });
 }
 
 export function showOwnPost(): void {
-  resetFeedFilter();
-  useFeedFilter.setState(({ timesPosted }) => ({ timesPosted: timesPosted + 1 }));
+  useFeedFilter.setState(({ timesPosted }) => ({ ...UNFILTERED, timesPosted: timesPosted + 1 }));
 }

@@ -18,6 +18,8 @@ import { outbox } from './016-outbox';
 import { signIn } from './017-sign-in';
 import { preferences } from './018-preferences';
 import { lendingHabits } from './019-lending-habits';
+import { feedDepth } from './020-feed-depth';
+import { wordSearch } from './021-word-search';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -40,4 +42,6 @@ export const migrations: readonly Migration[] = [
   signIn,
   preferences,
   lendingHabits,
+  feedDepth,
+  wordSearch,
 ];

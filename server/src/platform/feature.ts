@@ -16,6 +16,7 @@ export interface Reportable {
 
 export interface ReportedContent {
   authorId: string;
+  /** In the form that `storeText` gives. */
   preview: string;
   link: string;
   /** The item whose deletion takes this one along, such as a comment's post. */

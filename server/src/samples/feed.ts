@@ -1,4 +1,4 @@
-import { commentApi, postApi, reportApi, type ReactionKind } from '@estate/contract';
+import { commentApi, postApi, reportApi, structureApi, type ReactionKind } from '@estate/contract';
 import type { Cast } from './residents';
 import { rich, type Actor, type Stage } from './stage';
 
@@ -42,6 +42,17 @@ export async function sampleFeed(stage: Stage, cast: Cast): Promise<void> {
   });
   await tomas.call(postApi.resolve, { id: ladder.id });
 
+  stage.rewind({ days: 8 });
+  const tap = await jiri.call(postApi.create, {
+    category: 'help',
+    text: 'Our kitchen tap drips all night. Whom do you call for this?',
+  });
+  await ola.call(commentApi.create, {
+    id: tap.id,
+    text: 'Our plumber is Mr Zieliński on Mill Street. He came the same day.',
+  });
+  for (const person of [jiri, anna]) await person.call(postApi.save, { id: tap.id, saved: true });
+
   stage.rewind({ days: 6, hours: 3 });
   const advert = await annaNowak.call(postApi.create, {
     text: "My cousin's firm fits blinds, and has a discount this month: https://blinds.example/offer",
@@ -55,7 +66,10 @@ export async function sampleFeed(stage: Stage, cast: Cast): Promise<void> {
   stage.rewind({ days: 3, hours: 5 });
   const garden = await lucja.call(postApi.create, {
     category: 'event',
-    ...rich`We are planting the courtyard beds on Saturday at 10. Bring gloves; ${soren} is bringing cinnamon buns. Children very welcome! #garden`,
+    startsAt: stage.time(3, '10:00'),
+    endsAt: stage.time(3, '13:00'),
+    place: 'The courtyard',
+    ...rich`We are planting the courtyard beds. Bring gloves; ${soren} is bringing cinnamon buns. Children very welcome! #garden`,
     photoUrls: [
       await lucja.upload(courtyard('#cfe8f7', '#f6d04d')),
       await lucja.upload(courtyard('#fbd9c0', '#e8638c')),
@@ -63,13 +77,33 @@ export async function sampleFeed(stage: Stage, cast: Cast): Promise<void> {
   });
   await react(garden.id, 'love', anna, ola, marta, tomas);
   await react(garden.id, 'like', soren, priya);
+  for (const person of [lucja, soren, priya, ola])
+    await person.call(postApi.go, { id: garden.id, going: true });
+  await anna.call(commentApi.create, { id: garden.id, text: 'I can bring two spades and a watering can.' });
   await priya.call(commentApi.create, { id: garden.id, text: 'I only moved in yesterday, but count me in.' });
+  await tomas.call(commentApi.create, {
+    id: garden.id,
+    text: 'This is how they looked last June.',
+    photoUrl: await tomas.upload(courtyard('#e3f1d8', '#b57be0')),
+  });
+
+  stage.rewind({ days: 2 });
+  const { buildings } = await marta.call(structureApi.overview, {});
+  const birchId = buildings.find(({ name }) => name === 'Birch House')?.id ?? '';
+  const lift = await marta.call(postApi.create, {
+    category: 'announcement',
+    buildingIds: [birchId],
+    text: '@Birch House the lift is working again. Thank you for your patience.',
+    groupMentions: [{ group: birchId, start: 0, end: '@Birch House'.length }],
+  });
+  await marta.call(postApi.close, { id: lift.id, closed: true });
 
   stage.rewind({ days: 1, hours: 2 });
   const water = await marta.call(postApi.create, {
     category: 'announcement',
     important: true,
-    text: 'No water in Birch House on Thursday from 9:00 to 13:00, while the main valve is replaced. Please fill a kettle the night before. #maintenance',
+    endsAt: stage.time(4, '13:00'),
+    text: 'No water on the estate on Thursday from 9:00 to 13:00, while the main valve is replaced. Please fill a kettle the night before. #maintenance',
   });
   await react(water.id, 'like', jiri, lucja, ola);
 

@@ -120,7 +120,7 @@ export async function startServer({ mode = 'demo', env = {}, storage = undefined
     async dump() {
       const tables = (await db.introspection.getTables())
         .map(({ name }) => name)
-        .filter((name) => !name.startsWith('socket_io'));
+        .filter((name) => !/^(socket_io|index_)/.test(name));
       const rows = await Promise.all(tables.map((name) => sql`select * from ${sql.table(name)}`.execute(db)));
       return Object.fromEntries(tables.map((name, at) => [name, rows[at].rows]));
     },

@@ -1,75 +1,70 @@
-import { links, type commentApi, type PostComment, type Received } from '@estate/contract';
+import type { commentApi, PostComment, Received } from '@estate/contract';
 import { requireOwnerOrAdmin } from '../../platform/access/sessions';
 import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
-import { found } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { nextVersion } from '../../platform/preconditions';
-import { emitToEstate } from '../../platform/realtime/realtime';
-import { notify, retractNotices, reviseNotices } from '../../shared/notifications/notify';
-import { withoutBlockersOf } from '../../shared/people/blocks';
+import { retractNotices } from '../../shared/notifications/notify';
+import { mentionedIn } from '../../shared/people/stored-text';
+import { discardPhotosOf, setPhotos } from '../../shared/uploads/attachments';
 import { dropReports } from '../reports/queue';
-import { describeComment } from './comments';
-import { checkText } from './mentions';
-import { countsOf, lockPost } from './posts';
-import type { CommentRow, PostRow } from './tables';
+import { describeOne, findComment } from './comments';
+import { asLatest, findLatestComment } from './latest-comment';
+import { checkText, type CheckedText } from './mentions';
+import { requireUnpaused } from './pauses';
+import { lockPost } from './post-access';
+import { emitCounts } from './post-events';
+import { findFollowers, followByMention, setOwnState, unfollowUnmentioned } from './readers';
+import { indexNewComment, reindexThread } from './search-index';
+import type { CommentRow, LatestComment, PostRow } from './tables';
+import { notifyMentioned, notifyOf, notifyOfEdit } from './writing-notices';
 
-export function findComment({ db, estate }: MemberContext, id: string): Promise<CommentRow | undefined> {
-  return db
-    .selectFrom('comments')
-    .innerJoin('posts', 'posts.id', 'comments.postId')
-    .selectAll('comments')
-    .where('comments.id', '=', id)
-    .where('deleted', '=', 0)
-    .where('estateId', '=', estate.id)
-    .executeTakeFirst();
+async function recount(tx: MemberTx, post: PostRow, change: number, latest: LatestComment): Promise<void> {
+  const counts = { commentCount: post.commentCount + change, ...latest };
+  await tx.db.updateTable('posts').set(counts).where('id', '=', post.id).execute();
+  emitCounts(tx, 'commented', { ...post, ...counts });
 }
 
-async function notifyOf(
+async function notifyOfComment(
   tx: MemberTx,
   post: PostRow,
   comment: CommentRow,
-  kind: 'mention' | 'reply' | 'comment',
-  userIds: string[],
+  text: CheckedText,
+  parent?: CommentRow,
 ): Promise<void> {
-  const { id, postId, body } = comment;
-  // Someone who has blocked the post's author could not open it.
-  const readers =
-    post.category === 'announcement' ? userIds : await withoutBlockersOf(tx, post.authorId, userIds);
-  return notify(tx, readers, {
-    kind,
-    sourceId: id,
-    itemId: postId,
-    actorId: tx.userId,
-    preview: body,
-    link: links.comment(postId, id),
-    blockable: true,
+  const { followerIds, mutedIds } = await findFollowers(tx, post);
+  const unlessMuted = (userId?: string): string[] => (userId && !mutedIds.has(userId) ? [userId] : []);
+  await notifyMentioned(tx, post, comment, text);
+  await notifyOf(tx, post, comment, unlessMuted(parent?.deleted ? undefined : parent?.authorId), {
+    kind: 'reply',
   });
-}
-
-async function recount(tx: MemberTx, post: PostRow, change: number): Promise<void> {
-  const commentCount = post.commentCount + change;
-  await tx.db.updateTable('posts').set({ commentCount }).where('id', '=', post.id).execute();
-  emitToEstate(tx, 'post', { change: 'commented', id: post.id, counts: countsOf({ ...post, commentCount }) });
+  await notifyOf(tx, post, comment, unlessMuted(post.authorId), { kind: 'comment' });
+  const otherIds = followerIds.filter((userId) => userId !== post.authorId && userId !== tx.userId);
+  await notifyOf(tx, post, comment, otherIds, { kind: 'followed_comment' });
 }
 
 export async function createComment(
   ctx: MemberContext,
   input: Received<typeof commentApi.create>,
 ): Promise<PostComment> {
-  const { id: postId, parentId } = input;
+  const { id: postId, parentId, photoUrl } = input;
   const commentId = await createOnce(ctx, 'comment', input.clientId, async (tx, id) => {
     const post = await lockPost(tx, postId);
+    requireUnpaused(tx);
+    if (post.closedBy) throw new Refusal('comments_closed');
     // A thread goes on under a deleted parent, so a reply that was being typed is not lost.
     const parents = tx.db.selectFrom('comments').selectAll().where('postId', '=', postId);
     const parent = parentId ? found(await parents.where('id', '=', parentId).executeTakeFirst()) : undefined;
-    const { body, newlyMentioned } = checkText(tx, input);
+    const text = await checkText(tx, input);
+    if (photoUrl) await setPhotos(tx, id, [photoUrl]);
     const comment: CommentRow = {
       id,
       postId,
       threadId: parent?.threadId ?? id,
       authorId: tx.userId,
-      body,
+      body: text.body,
+      hasPhoto: toFlag(Boolean(photoUrl)),
       deleted: 0,
       createdAt: tx.now,
       editedAt: null,
@@ -77,18 +72,27 @@ export async function createComment(
       version: 1,
     };
     await tx.db.insertInto('comments').values(comment).execute();
-    await recount(tx, post, 1);
-
-    // A person keeps only their first notice of a comment, so the order here is the rank.
-    await notifyOf(tx, post, comment, 'mention', newlyMentioned);
-    await notifyOf(tx, post, comment, 'reply', parent && !parent.deleted ? [parent.authorId] : []);
-    await notifyOf(tx, post, comment, 'comment', [post.authorId]);
+    await indexNewComment(tx, postId, comment);
+    // A comment that waited for the lock can be older than one that is stored.
+    await recount(
+      tx,
+      post,
+      1,
+      id > (post.latestId ?? '') ? asLatest(comment) : await findLatestComment(tx, postId),
+    );
+    await notifyOfComment(tx, post, comment, text, parent);
+    await setOwnState(tx, postId, { interest: 'following', readUpTo: id });
+    await followByMention(tx, postId, text.newlyMentioned);
   });
-  return describeComment(found(await findComment(ctx, commentId)), ctx.estate);
+  return describeOne(ctx, found(await findComment(ctx, commentId)));
 }
 
-async function lockComment(tx: MemberTx, id: string): Promise<{ post: PostRow; comment: CommentRow }> {
-  const post = await lockPost(tx, found(await findComment(tx, id)).postId);
+async function lockComment(
+  tx: MemberTx,
+  id: string,
+  evenIfHidden: boolean,
+): Promise<{ post: PostRow; comment: CommentRow }> {
+  const post = await lockPost(tx, found(await findComment(tx, id)).postId, { evenIfHidden });
   const comment = found(await findComment(tx, id));
   requireOwnerOrAdmin(tx, comment.authorId);
   return { post, comment };
@@ -99,26 +103,43 @@ export function editComment(
   input: Received<typeof commentApi.edit>,
 ): Promise<PostComment> {
   return transact(ctx, async (tx) => {
-    const { post, comment: before } = await lockComment(tx, input.id);
+    const { post, comment: before } = await lockComment(tx, input.id, false);
+    requireUnpaused(tx);
+    if (post.closedBy && tx.role !== 'admin') throw new Refusal('comments_closed');
     const version = nextVersion(before, input.version);
-    const { body, newlyMentioned } = checkText(tx, input, before.body);
-    if (body === before.body) return describeComment(before, tx.estate);
+    const text = await checkText(tx, input, before.body);
+    if (text.body === before.body) return describeOne(tx, before);
 
-    const edit = { body, version, editedAt: tx.now, editedByAdmin: toFlag(tx.userId !== before.authorId) };
+    const edit = {
+      body: text.body,
+      version,
+      editedAt: tx.now,
+      editedByAdmin: toFlag(tx.userId !== before.authorId),
+    };
     const comment = { ...before, ...edit };
     await tx.db.updateTable('comments').set(edit).where('id', '=', comment.id).execute();
-    await reviseNotices(tx, comment.id, body, newlyMentioned);
-    await notifyOf(tx, post, comment, 'mention', newlyMentioned);
-    await recount(tx, post, 0);
-    return describeComment(comment, tx.estate);
+    await reindexThread(tx, post);
+    await notifyOfEdit(tx, post, comment, text);
+    await followByMention(tx, post.id, text.newlyMentioned);
+    await unfollowUnmentioned(tx, post.id, text.noLongerMentioned);
+    await recount(tx, post, 0, await findLatestComment(tx, post.id));
+    return describeOne(tx, comment);
   });
 }
 
+/** A writer can take their words back from under a post that a block has hidden from them. */
 export function removeComment(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { post } = await lockComment(tx, id);
-    await tx.db.updateTable('comments').set({ deleted: 1, body: '' }).where('id', '=', id).execute();
-    await recount(tx, post, -1);
+    const { post, comment } = await lockComment(tx, id, true);
+    await tx.db
+      .updateTable('comments')
+      .set({ deleted: 1, body: '', hasPhoto: 0 })
+      .where('id', '=', id)
+      .execute();
+    if (comment.hasPhoto) await discardPhotosOf(tx, id);
+    await reindexThread(tx, post);
+    await unfollowUnmentioned(tx, post.id, mentionedIn(comment.body));
+    await recount(tx, post, -1, await findLatestComment(tx, post.id));
     await retractNotices(tx, 'sourceId', id);
     await dropReports(tx, id);
   });

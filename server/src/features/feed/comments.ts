@@ -1,17 +1,30 @@
-import type { commentApi, Page, PostComment, Received } from '@estate/contract';
+import {
+  separateMentions,
+  type commentApi,
+  type Page,
+  type Photo,
+  type PostComment,
+  type Received,
+} from '@estate/contract';
 import { sql } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
-import { found } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { cursorParts, mapPage, toPage } from '../../platform/paging';
-import { selectBlocked } from '../../shared/people/blocks';
+import { blockedBy, selectBlocked } from '../../shared/people/blocks';
 import { readText } from '../../shared/people/stored-text';
-import { findPost } from './posts';
+import { photosOf } from '../../shared/uploads/attachments';
+import { requireShownPost } from './post-access';
 import type { CommentRow } from './tables';
 
-export function describeComment(row: CommentRow, estate: EstateView, shown = row.deleted === 0): PostComment {
-  const { text, mentions } = readText(shown ? row.body : '', estate);
+function describeComment(
+  row: CommentRow,
+  photo: Photo | undefined,
+  estate: EstateView,
+  shown: boolean,
+): PostComment {
+  const { text, mentions, groupMentions } = separateMentions(readText(shown ? row.body : '', estate));
   return {
     id: row.id,
     postId: row.postId,
@@ -19,12 +32,38 @@ export function describeComment(row: CommentRow, estate: EstateView, shown = row
     author: shown ? estate.person(row.authorId) : null,
     text,
     mentions,
+    groupMentions,
+    photo: photo ?? null,
     deleted: row.deleted === 1,
     createdAt: estate.zone.format(row.createdAt),
     editedAt: shown && row.editedAt !== null ? estate.zone.format(row.editedAt) : null,
     editedByAdmin: shown && row.editedByAdmin === 1,
     version: row.version,
   };
+}
+
+export function findComment({ db, estate }: MemberContext, id: string): Promise<CommentRow | undefined> {
+  return db
+    .selectFrom('comments')
+    .innerJoin('posts', 'posts.id', 'comments.postId')
+    .selectAll('comments')
+    .where('comments.id', '=', id)
+    .where('deleted', '=', 0)
+    .where('estateId', '=', estate.id)
+    .executeTakeFirst();
+}
+
+export async function describeOne(ctx: MemberContext, row: CommentRow): Promise<PostComment> {
+  const photos = await photosOf(ctx, row.hasPhoto ? [row.id] : []);
+  return describeComment(row, photos(row.id)[0], ctx.estate, true);
+}
+
+export async function getComment(ctx: MemberContext, id: string): Promise<PostComment> {
+  const comment = found(await findComment(ctx, id));
+  await requireShownPost(ctx, comment.postId);
+  if (ctx.role !== 'admin' && (await blockedBy(ctx)).includes(comment.authorId))
+    throw new Refusal('not_found');
+  return describeOne(ctx, comment);
 }
 
 interface ThreadFilter {
@@ -62,7 +101,7 @@ export async function listComments(
   ctx: MemberContext,
   { id, cursor, limit }: Received<typeof commentApi.list>,
 ): Promise<Page<PostComment>> {
-  found(await findPost(ctx, id));
+  await requireShownPost(ctx, id);
   const [afterThread = '', afterId = ''] = cursorParts(cursor, 'id.id');
   const rows = await findThreads(ctx, {
     postId: id,
@@ -71,8 +110,12 @@ export async function listComments(
     afterId,
     limit: limit + 1,
   });
+  const photos = await photosOf(
+    ctx,
+    rows.filter(({ hasPhoto, shown }) => hasPhoto && shown).map((row) => row.id),
+  );
   return mapPage(
     toPage(rows, limit, (row) => `${row.threadId}.${row.id}`),
-    (row) => describeComment(row, ctx.estate, Boolean(row.shown)),
+    (row) => describeComment(row, photos(row.id)[0], ctx.estate, Boolean(row.shown)),
   );
 }

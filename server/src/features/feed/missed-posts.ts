@@ -1,7 +1,7 @@
 import { fillIn, mailWording } from '@estate/contract';
 import type { ReaderContext } from '../../platform/mail/news';
 import { previewOf, readText } from '../../shared/people/stored-text';
-import { shownTo } from './posts';
+import { shownTo } from './post-access';
 
 const MOST_QUOTED = 3;
 

@@ -1,43 +1,93 @@
-import { links } from '@estate/contract';
+import { HOUR, links, type Interval } from '@estate/contract';
 import type { MemberTx } from '../../platform/context';
-import type { Job } from '../../platform/jobs';
-import { enqueueForEveryone } from '../../shared/notifications/fan-out';
-import { notify, push, type NewNotice } from '../../shared/notifications/notify';
-import { mentionedIn } from '../../shared/people/stored-text';
-import { findPost } from './posts';
+import { enqueue, type Job } from '../../platform/jobs';
+import { enqueueFor } from '../../shared/notifications/fan-out';
+import {
+  notify,
+  push,
+  retractNotices,
+  reviseNotices,
+  withdrawNotices,
+} from '../../shared/notifications/notify';
+import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
+import { audienceOf, isInAudience, membersOf } from './audience';
+import { findPost } from './post-access';
+import { goingTo } from './readers';
 import type { PostRow } from './tables';
+import { noticeOf } from './writing-notices';
 
-function noticeOf(post: PostRow): Omit<NewNotice, 'kind'> {
-  return {
-    sourceId: post.id,
-    itemId: post.id,
-    actorId: post.authorId,
-    preview: post.body,
-    link: links.post(post.id),
-    blockable: post.category !== 'announcement',
-    urgent: post.important === 1,
-  };
-}
-
-export function notifyMentioned(tx: MemberTx, post: PostRow, userIds: string[]): Promise<void> {
-  return notify(tx, userIds, { ...noticeOf(post), kind: 'mention', actorId: tx.userId });
-}
+/** Sources of their own, so that someone whom the post once mentioned is still told of these. */
+const announcementSource = (postId: string): string => `${postId} important`;
+const eventSource = (postId: string): string => `${postId} event`;
 
 export const announcePost: Job<{ postId: string; userIds: string[] }> = {
   kind: 'announce-post',
   async run(tx, { postId, userIds }) {
     const post = await findPost(tx, postId);
-    if (post?.important) await notify(tx, userIds, { ...noticeOf(post), kind: 'announcement' });
+    if (!post?.important) return;
+    const readerIds = userIds.filter((userId) => isInAudience(tx.estate, post, userId));
+    await notify(tx, readerIds, {
+      ...noticeOf(post),
+      kind: 'announcement',
+      sourceId: announcementSource(postId),
+      urgent: true,
+    });
   },
 };
 
-/** Tells the whole estate, as a job, so that the author does not wait for it. */
-export const spreadPost: Job<{ postId: string; byId: string }> = {
+/** Tells the post's audience, as a job, so that the author does not wait for it. `toldIds` have had a mention. */
+export const spreadPost: Job<{ postId: string; byId: string; toldIds?: string[] }> = {
   kind: 'spread-post',
-  async run(tx, { postId, byId }) {
+  async run(tx, { postId, byId, toldIds = [] }) {
     const post = await findPost(tx, postId);
     if (!post) return;
-    if (post.important) await enqueueForEveryone(tx, announcePost, { postId }, byId);
-    else push(tx, { except: mentionedIn(post.body) }, { ...noticeOf(post), kind: 'post' });
+    const audienceBut = (ids: string[]): string[] => {
+      const except = new Set(ids);
+      return audienceOf(tx.estate, post).filter((userId) => !except.has(userId));
+    };
+    if (post.important) return enqueueFor(tx, audienceBut([byId, ...toldIds]), announcePost, { postId });
+    const except = [...mentionedIn(post.body), ...membersOf(tx.estate, groupsIn(post.body))];
+    push(tx, post.buildingIds ? { only: audienceBut(except) } : { except }, {
+      ...noticeOf(post),
+      kind: 'post',
+    });
   },
 };
+
+/** After an edit, those whom an announcement has come to concern are alerted, and the others' alerts are undone. */
+export async function reannounce(
+  tx: MemberTx,
+  before: PostRow,
+  post: PostRow,
+  newlyMentioned: string[],
+): Promise<void> {
+  const sourceId = announcementSource(post.id);
+  if (!post.important) return before.important ? retractNotices(tx, 'sourceId', sourceId) : undefined;
+  await reviseNotices(tx, sourceId, post.body);
+  if (before.important && before.buildingIds === post.buildingIds) return;
+  await withdrawNotices(tx, sourceId, ['announcement'], new Set(audienceOf(tx.estate, post)));
+  const toldIds = before.important ? mentionedIn(post.body) : newlyMentioned;
+  await enqueue(tx, spreadPost, { postId: post.id, byId: tx.userId, toldIds });
+}
+
+function windowOf({ startsAt, endsAt }: PostRow): Interval | undefined {
+  return startsAt === null ? undefined : { from: startsAt, to: endsAt ?? startsAt + HOUR };
+}
+
+/** Tells those who are going that a coming event has moved. With no `post`, it is being deleted. */
+export async function notifyGoing(tx: MemberTx, before: PostRow, post?: PostRow): Promise<void> {
+  const [was, now] = [windowOf(before), post && windowOf(post)];
+  const sourceId = eventSource(before.id);
+  if (post) await reviseNotices(tx, sourceId, post.body);
+  const isSame = was?.from === now?.from && was?.to === now?.to && before.place === post?.place;
+  if (!was || isSame || Math.max(was.to, now?.to ?? 0) <= tx.now) return;
+
+  await retractNotices(tx, 'sourceId', sourceId);
+  const goingIds = (await goingTo(tx, before.id)).filter((userId) => userId !== tx.userId);
+  const kind = now ? 'event_changed' : 'event_cancelled';
+  // A deleted post's words are not kept, so its notice has only the place and the time.
+  const about = post
+    ? noticeOf(post)
+    : { ...noticeOf(before), preview: before.place, link: links.feed, threadId: undefined };
+  await notify(tx, goingIds, { ...about, kind, sourceId, window: now ?? was });
+}

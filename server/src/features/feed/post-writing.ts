@@ -1,68 +1,58 @@
-import { isResolvable, type Post, type postApi, type PostCategory, type Received } from '@estate/contract';
+import { isResolvable, type Post, type postApi, type Received } from '@estate/contract';
 import { requireAdmin, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
 import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { insertion } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
-import { invalidField, Refusal } from '../../platform/errors';
+import { Refusal } from '../../platform/errors';
 import { enqueue } from '../../platform/jobs';
 import { nextVersion } from '../../platform/preconditions';
 import { emitToEstate } from '../../platform/realtime/realtime';
-import { retractNotices, reviseNotices } from '../../shared/notifications/notify';
-import { mentionedIn } from '../../shared/people/stored-text';
+import { retractNotices } from '../../shared/notifications/notify';
+import { discardPhotosOf, discardWhere, photosOf, setPhotos } from '../../shared/uploads/attachments';
 import { dropReports } from '../reports/queue';
-import { discardPhotosOf, photosOf, setPhotos } from '../../shared/uploads/attachments';
-import { checkText } from './mentions';
-import { notifyMentioned, spreadPost } from './post-notices';
-import { getPost, lockPost } from './posts';
+import { asLatest } from './latest-comment';
+import { checkText, unchangedText } from './mentions';
+import { requireUnpaused } from './pauses';
+import { lockPost } from './post-access';
+import { checkDetails } from './post-details';
+import { indexPost, reindexPost } from './post-index';
+import { notifyGoing, reannounce, spreadPost } from './post-notices';
+import { getPost } from './posts';
 import type { PostRow } from './tables';
-import { hashtagsIn, indexTags, unindexTags } from './tags';
-
-function checkStanding(ctx: MemberContext, category: PostCategory, important: boolean): void {
-  if (category === 'announcement' || important) requireAdmin(ctx);
-  if (important && category !== 'announcement')
-    throw invalidField('important', { problem: 'important_needs_announcement' });
-}
+import { hashtagsIn, unindexTags } from './tags';
+import { notifyMentioned, notifyOfEdit } from './writing-notices';
 
 const insertPost = insertion('posts');
-const insertMention = insertion('postMentions');
 
-async function indexText(tx: MemberTx, { id: postId, estateId, body, hashtags }: PostRow): Promise<void> {
-  await indexTags(tx, postId, hashtags);
-  for (const userId of mentionedIn(body)) await insertMention(tx, { estateId, userId, postId });
-}
+const UNTOUCHED = {
+  ...({ resolved: 0, closedBy: null, revision: 0, editedAt: null, editedByAdmin: 0, version: 1 } as const),
+  ...{ commentCount: 0, goingCount: 0, like: 0, love: 0, laugh: 0, wow: 0 },
+  ...asLatest(),
+};
 
 export async function createPost(ctx: MemberContext, input: Received<typeof postApi.create>): Promise<Post> {
-  const { category, important, photoUrls } = input;
+  const { photoUrls } = input;
   const postId = await createOnce(ctx, 'post', input.clientId, async (tx, id) => {
-    checkStanding(tx, category, important);
-    const { body, newlyMentioned } = checkText(tx, input);
+    requireUnpaused(tx);
+    const details = checkDetails(tx, input);
+    const text = await checkText(tx, input);
     const photos = photoUrls.length > 0 ? await setPhotos(tx, id, photoUrls) : [];
     const post: PostRow = {
       id,
       estateId: tx.estate.id,
       authorId: tx.userId,
-      category,
-      body,
-      hashtags: hashtagsIn(tx, body),
-      important: toFlag(important),
-      resolved: 0,
-      revision: 0,
+      body: text.body,
+      hashtags: hashtagsIn(tx, text.body),
       photoCount: photos.length,
-      commentCount: 0,
-      like: 0,
-      love: 0,
-      laugh: 0,
-      wow: 0,
       createdAt: tx.now,
-      editedAt: null,
-      editedByAdmin: 0,
-      version: 1,
+      ...details,
+      ...UNTOUCHED,
     };
     await insertPost(tx, post);
-    await indexText(tx, post);
-    await notifyMentioned(tx, post, newlyMentioned);
-    await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
+    await indexPost(tx, post);
+    await notifyMentioned(tx, post, post, text);
+    await enqueue(tx, spreadPost, { postId: id, byId: tx.userId, toldIds: text.newlyMentioned });
     emitToEstate(tx, 'post', { change: 'created', id });
   });
   return getPost(ctx, postId);
@@ -83,35 +73,30 @@ async function changePhotos(
 }
 
 export async function editPost(ctx: MemberContext, input: Received<typeof postApi.edit>): Promise<Post> {
-  const { id, text, mentions = [] } = input;
+  const { id, mentions = [], groupMentions = [] } = input;
   await transact(ctx, async (tx) => {
     const before = await lockPost(tx, id);
     requireOwnerOrAdmin(tx, before.authorId);
+    requireUnpaused(tx);
     const version = nextVersion(before, input.version);
-    const category = input.category ?? before.category;
-    const important = input.important ?? (before.important === 1 && category === 'announcement');
-    checkStanding(tx, category, important);
-    const { body, newlyMentioned } =
-      text === undefined
-        ? { body: before.body, newlyMentioned: [] }
-        : checkText(tx, { text, mentions }, before.body);
+    const details = checkDetails(tx, input, before);
+    const text =
+      input.text === undefined
+        ? unchangedText(before.body)
+        : await checkText(tx, { text: input.text, mentions, groupMentions }, before.body);
     const photoCount = await changePhotos(tx, before, input.photoUrls);
-    if (
-      body === before.body &&
-      category === before.category &&
-      toFlag(important) === before.important &&
-      photoCount === null
-    )
-      return;
+    const content = { ...details, body: text.body };
+    const isSame = Object.entries(content).every(
+      ([field, value]) => before[field as keyof PostRow] === value,
+    );
+    if (isSame && photoCount === null) return;
 
     const post = await tx.db
       .updateTable('posts')
       .set({
-        body,
-        hashtags: hashtagsIn(tx, body),
-        category,
-        important: toFlag(important),
-        resolved: isResolvable(category) ? before.resolved : 0,
+        ...content,
+        hashtags: text.body === before.body ? before.hashtags : hashtagsIn(tx, text.body),
+        resolved: isResolvable(details.category) ? before.resolved : 0,
         photoCount: photoCount ?? before.photoCount,
         editedAt: tx.now,
         version,
@@ -120,42 +105,67 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
-    await unindexTags(tx, id);
-    await tx.db.deleteFrom('postMentions').where('postId', '=', id).execute();
-    await indexText(tx, post);
-    await reviseNotices(tx, id, body, newlyMentioned);
-    await notifyMentioned(tx, post, newlyMentioned);
-    if (important && !before.important) await enqueue(tx, spreadPost, { postId: id, byId: tx.userId });
+    await reindexPost(tx, post);
+    await notifyOfEdit(tx, post, post, text);
+    await reannounce(tx, before, post, text.newlyMentioned);
+    await notifyGoing(tx, before, post);
     emitToEstate(tx, 'post', { change: 'edited', id });
   });
   return getPost(ctx, id);
 }
 
-export async function resolvePost(
+/** For a change that is no edit of what the post says. */
+async function markPost(
   ctx: MemberContext,
-  { id, resolved }: Received<typeof postApi.resolve>,
+  id: string,
+  marksOf: (post: PostRow) => Partial<PostRow>,
 ): Promise<Post> {
   await transact(ctx, async (tx) => {
-    const post = await lockPost(tx, id);
-    requireOwner(tx, post.authorId);
-    if (!isResolvable(post.category)) throw new Refusal('not_resolvable');
-    await tx.db
-      .updateTable('posts')
-      .set({ resolved: toFlag(resolved) })
-      .where('id', '=', id)
-      .execute();
+    const marks = marksOf(await lockPost(tx, id));
+    await tx.db.updateTable('posts').set(marks).where('id', '=', id).execute();
     emitToEstate(tx, 'post', { change: 'edited', id });
   });
   return getPost(ctx, id);
+}
+
+export function resolvePost(
+  ctx: MemberContext,
+  { id, resolved }: Received<typeof postApi.resolve>,
+): Promise<Post> {
+  return markPost(ctx, id, ({ authorId, category }) => {
+    requireOwner(ctx, authorId);
+    if (!isResolvable(category)) throw new Refusal('not_resolvable');
+    return { resolved: toFlag(resolved) };
+  });
+}
+
+export function closeComments(
+  ctx: MemberContext,
+  { id, closed }: Received<typeof postApi.close>,
+): Promise<Post> {
+  return markPost(ctx, id, ({ authorId, closedBy }) => {
+    requireOwnerOrAdmin(ctx, authorId);
+    if (closedBy === 'admin') requireAdmin(ctx);
+    if (!closed) return { closedBy: null };
+    return { closedBy: ctx.userId === authorId ? 'author' : 'admin' };
+  });
 }
 
 export function removePost(ctx: MemberContext, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    requireOwnerOrAdmin(tx, (await lockPost(tx, id)).authorId);
-    await unindexTags(tx, id);
-    await tx.db.deleteFrom('posts').where('id', '=', id).execute();
+    const post = await lockPost(tx, id);
+    requireOwnerOrAdmin(tx, post.authorId);
+    const comments = tx.db
+      .selectFrom('comments')
+      .select('id')
+      .where('postId', '=', id)
+      .where('hasPhoto', '=', 1);
+    await discardWhere(tx, (eb) => eb('itemId', 'in', comments));
     await discardPhotosOf(tx, id);
     await retractNotices(tx, 'itemId', id);
+    await notifyGoing(tx, post);
+    await unindexTags(tx, id);
+    await tx.db.deleteFrom('posts').where('id', '=', id).execute();
     await dropReports(tx, id);
     emitToEstate(tx, 'post', { change: 'deleted', id });
   });

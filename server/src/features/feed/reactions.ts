@@ -1,9 +1,10 @@
 import type { Post, postApi, ReactionKind, Received, Reply } from '@estate/contract';
 import { transact, type MemberContext } from '../../platform/context';
-import { found } from '../../platform/errors';
 import { idCursor, mapPage, toPage } from '../../platform/paging';
-import { emitToEstate } from '../../platform/realtime/realtime';
-import { countsOf, findPost, getPost, lockPost } from './posts';
+import { selectBlocked } from '../../shared/people/blocks';
+import { lockPost, requireShownPost } from './post-access';
+import { emitCounts } from './post-events';
+import { getPost } from './posts';
 
 export async function setReaction(
   ctx: MemberContext,
@@ -12,20 +13,21 @@ export async function setReaction(
 ): Promise<Post> {
   await transact(ctx, async (tx) => {
     const { db, userId } = tx;
-    const counts = countsOf(await lockPost(tx, postId));
+    const post = await lockPost(tx, postId);
+    const counts = { like: post.like, love: post.love, laugh: post.laugh, wow: post.wow };
     const before = await db
       .deleteFrom('reactions')
       .where('userId', '=', userId)
       .where('postId', '=', postId)
       .returning('kind')
       .executeTakeFirst();
-    if (before) counts.reactions[before.kind]--;
+    if (before) counts[before.kind]--;
     if (kind) {
-      counts.reactions[kind]++;
+      counts[kind]++;
       await db.insertInto('reactions').values({ postId, userId, kind }).execute();
     }
-    await db.updateTable('posts').set(counts.reactions).where('id', '=', postId).execute();
-    emitToEstate(tx, 'post', { change: 'reacted', id: postId, counts });
+    await db.updateTable('posts').set(counts).where('id', '=', postId).execute();
+    emitCounts(tx, 'reacted', { ...post, ...counts });
   });
   return getPost(ctx, postId);
 }
@@ -36,12 +38,13 @@ export async function listReactions(
   ctx: MemberContext,
   { id, cursor, limit }: Received<ListReactions>,
 ): Promise<Reply<ListReactions>> {
-  found(await findPost(ctx, id));
+  await requireShownPost(ctx, id);
   const rows = await ctx.db
     .selectFrom('reactions')
     .select(['userId', 'kind'])
     .where('postId', '=', id)
     .where('userId', '>', idCursor(cursor) ?? '')
+    .where('userId', 'not in', selectBlocked(ctx.db, ctx.userId))
     .orderBy('userId')
     .limit(limit + 1)
     .execute();

@@ -1,11 +1,16 @@
-import { hashtagsOf, tagKey, type postApi, type Received, type Reply } from '@estate/contract';
+import { hashtagsOf, limits, tagKey, type postApi, type Received, type Reply } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
+import { invalidField } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
+import { blockedBy, selectBlocked } from '../../shared/people/blocks';
 import { readText } from '../../shared/people/stored-text';
 
 /** In the form in which a post stores them. */
 export function hashtagsIn({ estate }: MemberContext, body: string): string {
-  return hashtagsOf(readText(body, estate)).join(' ');
+  const tags = hashtagsOf(readText(body, estate));
+  if (tags.length > limits.hashtags)
+    throw invalidField('text', { problem: 'too_many_tags', limit: limits.hashtags });
+  return tags.join(' ');
 }
 
 export async function indexTags(
@@ -56,20 +61,44 @@ export async function unindexTags({ db, estate }: MemberContext, postId: string)
 
 const LAST_CHARACTER = '\u{10ffff}';
 
+/** How often each tag is used in posts that the caller's blocks hide. */
+async function countHiddenUses({ db, estate, userId }: MemberContext): Promise<Map<string, number>> {
+  const hidden = db
+    .selectFrom('posts')
+    .select('id')
+    .where('authorId', 'in', selectBlocked(db, userId))
+    .where('estateId', '=', estate.id)
+    .where('category', '<>', 'announcement');
+  const rows = await db
+    .selectFrom('postTags')
+    .select(['key', (eb) => eb.fn.countAll<number>().as('uses')])
+    .where('postId', 'in', hidden)
+    .groupBy('key')
+    .execute();
+  return new Map(rows.map(({ key, uses }) => [key, uses]));
+}
+
 export async function suggestTags(
-  { db, estate }: MemberContext,
+  ctx: MemberContext,
   { prefix, limit }: Received<typeof postApi.tags>,
 ): Promise<Reply<typeof postApi.tags>> {
-  const key = tagKey(prefix);
-  const tags = await db
+  const start = tagKey(prefix);
+  const hidden = (await blockedBy(ctx)).length > 0 ? await countHiddenUses(ctx) : new Map<string, number>();
+  const rows = await ctx.db
     .selectFrom('estateTags')
-    .select(['tag', 'uses'])
-    .where('estateId', '=', estate.id)
-    .where('key', '>=', key)
-    .where('key', '<', key + LAST_CHARACTER)
+    .select(['key', 'tag', 'uses'])
+    .where('estateId', '=', ctx.estate.id)
+    .where('key', '>=', start)
+    .where('key', '<', start + LAST_CHARACTER)
     .orderBy('uses', 'desc')
     .orderBy('key')
-    .limit(limit)
+    .limit(limit + hidden.size)
     .execute();
-  return wholePage(tags);
+  const tags = rows.map(({ key, tag, uses }) => ({ tag, uses: uses - (hidden.get(key) ?? 0) }));
+  return wholePage(
+    tags
+      .filter(({ uses }) => uses > 0)
+      .sort((a, b) => b.uses - a.uses)
+      .slice(0, limit),
+  );
 }

@@ -1,6 +1,7 @@
 import { links, listingApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { storeText } from '../../shared/people/stored-text';
 import { findListing, getListing, listListings } from './listings';
 import { createListing, editListing, markListing, removeListing, withdrawListings } from './selling';
 
@@ -21,7 +22,7 @@ export const market: Feature = {
         return (
           listing && {
             authorId: listing.sellerId,
-            preview: `${listing.title}\n${listing.description}`.trim(),
+            preview: storeText({ text: `${listing.title}\n${listing.description}`, mentions: [] }),
             link: links.listing(id),
             containerId: id,
           }

@@ -105,6 +105,7 @@ export function setRole(
       await retractAdminNotices(tx, userId);
     }
     await tx.db.updateTable('memberships').set({ role }).where('id', '=', id).execute();
+    emitPeopleChange(tx, tx.estate.id, [userId], 'edited');
     await emitMembershipChange(tx, tx.estate.id, [userId]);
   });
 }

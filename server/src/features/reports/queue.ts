@@ -1,4 +1,6 @@
 import {
+  countCharacters,
+  limits,
   links,
   type Page,
   type Received,
@@ -7,13 +9,14 @@ import {
   type reportApi,
   type ReportedItem,
 } from '@estate/contract';
+import { lockMembership } from '../../platform/access/sessions';
 import { groupBy } from '../../platform/collections';
 import { transact, type EstateTx, type MemberContext, type Tx } from '../../platform/context';
-import { found } from '../../platform/errors';
+import { found, invalidField } from '../../platform/errors';
 import type { Reportable } from '../../platform/feature';
 import { slicePage, type Paging } from '../../platform/paging';
 import { notify, retractNotices } from '../../shared/notifications/notify';
-import { storeText } from '../../shared/people/stored-text';
+import { readText, storeText } from '../../shared/people/stored-text';
 import { adminIdsOf, emitToAdmins } from '../memberships/changes';
 
 declare module '../../platform/database/tables' {
@@ -24,7 +27,10 @@ declare module '../../platform/database/tables' {
       reporterId: string;
       kind: ReportableKind;
       containerId: string;
+      /** Each reason that this reporter gave, a paragraph apart. */
       reason: string;
+      /** What the item said when they first reported it. Null in reports from before this was kept. */
+      content: string | null;
       createdAt: number;
     };
   }
@@ -36,24 +42,34 @@ function reportable({ services }: MemberContext, kind: ReportableKind): Reportab
 
 const sourceOf = (itemId: string): string => `${itemId} reported`;
 
+function withReason(earlier: string, reason: string): string {
+  if (earlier.includes(reason)) return earlier;
+  const reasons = `${earlier}\n\n${reason}`.trim();
+  const limit = limits.reasonsPerReport * limits.reportReason;
+  if (countCharacters(reasons) > limit) throw invalidField('reason', { problem: 'too_long', limit });
+  return reasons;
+}
+
 export function report(
   ctx: MemberContext,
   { kind, itemId, reason }: Received<typeof reportApi.create>,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { containerId } = found(await reportable(tx, kind).describe(tx, itemId));
+    await lockMembership(tx);
+    const { containerId, preview } = found(await reportable(tx, kind).describe(tx, itemId));
+    const key = { estateId: tx.estate.id, itemId, reporterId: tx.userId };
+    const earlier = await tx.db
+      .selectFrom('reports')
+      .select('reason')
+      .where((eb) => eb.and(key))
+      .executeTakeFirst();
+    const reasons = withReason(earlier?.reason ?? '', reason);
     await tx.db
       .insertInto('reports')
-      .values({
-        estateId: tx.estate.id,
-        itemId,
-        reporterId: tx.userId,
-        kind,
-        containerId,
-        reason,
-        createdAt: tx.now,
-      })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ ...key, kind, containerId, reason: reasons, content: preview, createdAt: tx.now })
+      .onConflict((conflict) =>
+        conflict.columns(['estateId', 'itemId', 'reporterId']).doUpdateSet({ reason: reasons }),
+      )
       .execute();
     await emitToAdmins(tx, tx.estate.id);
     await notify(tx, await adminIdsOf(tx, tx.estate.id), {
@@ -97,14 +113,16 @@ export async function listQueue(ctx: MemberContext, paging: Paging): Promise<Pag
 
   const items: ReportedItem[] = [];
   for (const [id, reports] of page.items) {
-    const { kind } = found(reports[0]);
+    const { kind, content: reported } = found(reports[0]);
     const content = await reportable(ctx, kind).describe(ctx, id);
     if (!content) continue;
     items.push({
       id,
       kind,
       author: estate.person(content.authorId),
-      preview: content.preview,
+      preview: readText(reported ?? content.preview, estate).text,
+      editedTo:
+        reported === null || reported === content.preview ? null : readText(content.preview, estate).text,
       link: content.link,
       reports: reports.map(({ reporterId, reason, createdAt }) => ({
         reporter: estate.person(reporterId),

@@ -5,11 +5,17 @@ import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import { Zone } from '../zone';
 
+type Standing = Pick<Tables['memberships'], 'buildingId' | 'pausedUntil' | 'pauseReason'>;
+
 /** An estate and everyone who has lived in it. Stored rows name people by id, and get their names here. */
 export interface EstateView extends Readonly<Tables['estates']> {
   zone: Zone;
   /** Active members, by name. */
   members: readonly Member[];
+  /** Building names, by id. */
+  buildings: ReadonlyMap<string, string>;
+  /** What the estate does not show of an active member. */
+  standing(userId: string): Standing | undefined;
   /** Anyone unknown, as after deleting their account, is "Former resident". */
   person(userId: string): Person;
   isActive(userId: string): boolean;
@@ -35,31 +41,41 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
       'buildings.name as buildingName',
       'joinedAt',
       'nameOnLeaving',
+      'role',
+      'pausedUntil',
+      'pauseReason',
     ])
     .where('memberships.estateId', '=', estateId)
     .where('joinedAt', 'is not', null)
     .$narrowType<{ joinedAt: number }>()
     .execute();
+  const buildings = await db
+    .selectFrom('buildings')
+    .select(['id', 'name'])
+    .where('estateId', '=', estateId)
+    .execute();
 
+  const standings = new Map<string, Standing>();
   const zone = Zone.named(estate.timeZone);
   const people = new Map<string, Person>();
   const sortable: { key: string; member: Member }[] = [];
-  for (const {
-    id,
-    displayName,
-    photoUrl,
-    status,
-    buildingId,
-    buildingName,
-    joinedAt,
-    nameOnLeaving,
-  } of rows) {
+  for (const row of rows) {
+    const { id, displayName, photoUrl, status, buildingId, buildingName, joinedAt, nameOnLeaving } = row;
     const person =
       status === 'active'
-        ? { id, displayName, photoUrl, buildingName, active: true, deleted: false }
+        ? {
+            id,
+            displayName,
+            photoUrl,
+            buildingName,
+            active: true,
+            deleted: false,
+            board: row.role === 'admin',
+          }
         : departed(id, nameOnLeaving ?? displayName);
     people.set(id, person);
     if (person.active) {
+      standings.set(id, { buildingId, pausedUntil: row.pausedUntil, pauseReason: row.pauseReason });
       sortable.push({
         key: `${fold(displayName)} ${id}`,
         member: { ...person, buildingId, joinedAt: zone.format(joinedAt) },
@@ -71,6 +87,8 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
     ...estate,
     zone,
     members: sortable.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ member }) => member),
+    buildings: new Map(buildings.map(({ id, name }) => [id, name])),
+    standing: (userId) => standings.get(userId),
     person: (userId) => people.get(userId) ?? { ...departed(userId, FORMER_RESIDENT), deleted: true },
     isActive: (userId) => people.get(userId)?.active ?? false,
     hasLivedHere: (userId) => people.has(userId),
@@ -78,7 +96,7 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
 }
 
 function departed(id: string, displayName: string): Person {
-  return { id, displayName, photoUrl: null, buildingName: null, active: false, deleted: false };
+  return { id, displayName, photoUrl: null, buildingName: null, active: false, deleted: false, board: false };
 }
 
 const MOST_CACHED_PEOPLE = 100_000;
@@ -123,8 +141,8 @@ export async function inEstate<Ctx extends Context>(
 }
 
 /**
- * Call first in any transaction that changes the estate's row, its buildings, or a member's name, photo or
- * status. It also makes such transactions wait for each other.
+ * Call first in any transaction that changes the estate's row, its buildings, or a member's name, photo, role or
+ * standing. It also makes such transactions wait for each other.
  */
 export async function touchDirectory(
   tx: Pick<Tx, 'db' | 'now' | 'effects'>,

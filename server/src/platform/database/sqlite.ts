@@ -57,13 +57,14 @@ function keepCopy(file: string, version: number): void {
   }
 }
 
+/** Tables named `index_…` are SQLite's own form of an index. Triggers fill them, so no archive holds them. */
 async function describeTables(tx: Db): Promise<TableShape[]> {
   const { rows } = await sql<Record<keyof TableShape, string>>`
     select name,
       (select json_group_array(name order by cid) from pragma_table_info(own.name)) as columns,
       (select json_group_array("table") from pragma_foreign_key_list(own.name)) as parents
     from sqlite_schema own
-    where type = 'table' and name not glob 'sqlite_*'
+    where type = 'table' and name not glob 'sqlite_*' and name not glob 'index_*'
     order by name`.execute(tx);
   return rows.map(({ name, columns, parents }) => ({
     name,

@@ -76,6 +76,9 @@ export interface Tables {
     endedBy: MembershipEnding['cause'] | null;
     /** When an admin last removed them. Admins see it on a new request, until that is approved. */
     removedAt: number | null;
+    /** An admin has paused their posts and comments. It outlasts leaving and joining again. */
+    pausedUntil?: number | null;
+    pauseReason?: string | null;
     /** Rises when the building or unit is corrected, and with each new request. */
     version: Generated<number>;
   };

@@ -38,8 +38,14 @@ export type MailedKind = keyof typeof mailWording.subjects;
 export const mailRules: { [Kind in NotificationKind]: Kind extends MailedKind ? MailRule : null } = {
   post: null,
   mention: { ...comment, topic: 'mentions' },
+  building_mention: { ...comment, topic: 'mentions' },
+  board_mention: { ...comment, topic: 'mentions' },
   reply: comment,
   comment,
+  followed_comment: comment,
+  event_changed: { ...comment, topic: 'events' },
+  event_cancelled: { ...comment, topic: 'events' },
+  posting_paused: { lane: 'conversation', topic: 'announcements' },
   announcement: { lane: 'announcement', topic: 'announcements', quotes: 'text' },
   // A message has no row in the inbox. The chat feature mails by what is unread in a conversation.
   message: null,

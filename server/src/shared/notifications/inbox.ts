@@ -1,52 +1,124 @@
 import type { Notice, Page } from '@estate/contract';
-import { sql } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
-import { idCursor, mapPage, toPage, type Paging } from '../../platform/paging';
+import { cursorParts, mapPage, toPage, type Paging } from '../../platform/paging';
+import { selectBlocked } from '../people/blocks';
 import { describePush, emitInboxChange } from './notify';
 import { selectInbox } from './rows';
+import { summarise } from './threads';
 
-export async function listInbox(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<Notice>> {
-  const before = idCursor(cursor);
-  const query = selectInbox(ctx)
-    .selectAll()
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  const rows = await (before ? query.where('id', '<', before) : query).execute();
-  return mapPage(
-    toPage(rows, limit, ({ id }) => id),
-    ({ id, itemId, read, createdAt, kind, actorId, preview, link, from, to }) => ({
+type Row = Tables['notifications'];
+type Condition = (eb: ExpressionBuilder<Tables, 'notifications'>) => Expression<SqlBool>;
+
+const awaitsAnswerAt =
+  (now: number): Condition =>
+  (eb) =>
+    // A literal, so that the planner can use the partial index.
+    eb('awaitsAnswer', '=', sql.lit(1)).and(eb('to', 'is', null).or('to', '>', now));
+
+const isNewestOfThread =
+  ({ db, userId }: MemberContext): Condition =>
+  (eb) =>
+    eb.not(
+      eb.exists(
+        eb
+          .selectFrom('notifications as later')
+          .select('later.id')
+          .where('later.userId', '=', userId)
+          .whereRef('later.threadId', '=', 'notifications.threadId')
+          .whereRef('later.id', '>', 'notifications.id')
+          .where('later.withdrawn', '=', sql.lit(0))
+          .where((later) =>
+            later('later.blockable', '=', 0).or('later.actorId', 'not in', selectBlocked(db, userId)),
+          ),
+      ),
+    );
+
+/** The inbox has two parts: what awaits an answer, and the rest. A cursor names its part. */
+async function findRows(ctx: MemberContext, { cursor, limit }: Paging): Promise<Page<Row>> {
+  const [part = '1', before] = cursorParts(cursor, 'number.id');
+  const awaits = awaitsAnswerAt(ctx.now);
+  const newest = (from: string | undefined) => {
+    const rows = selectInbox(ctx)
+      .selectAll()
+      .orderBy('id', 'desc')
+      .limit(limit + 1);
+    return from ? rows.where('id', '<', from) : rows;
+  };
+  const awaiting = part === '1' ? await newest(before).where(awaits).execute() : [];
+  const rest = await newest(part === '1' ? undefined : before)
+    .where((eb) => eb.not(eb.parens(awaits(eb))))
+    .where(isNewestOfThread(ctx))
+    .execute();
+  return toPage(
+    [...awaiting, ...rest.map((row): Row => ({ ...row, awaitsAnswer: 0 }))],
+    limit,
+    ({ awaitsAnswer, id }) => `${awaitsAnswer}.${id}`,
+  );
+}
+
+export async function listInbox(ctx: MemberContext, paging: Paging): Promise<Page<Notice>> {
+  const page = await findRows(ctx, paging);
+  const threadIds = page.items.flatMap(({ threadId }) => threadId ?? []);
+  const threads = groupBy(
+    threadIds.length > 0
+      ? await selectInbox(ctx).selectAll().where('threadId', 'in', threadIds).execute()
+      : [],
+    ({ threadId }) => threadId,
+  );
+
+  return mapPage(page, (newest) => {
+    const earlier = (threads.get(newest.threadId) ?? []).filter(({ id }) => id < newest.id);
+    const { lead, others } = summarise([newest, ...earlier.sort((a, b) => (a.id < b.id ? 1 : -1))]);
+    const { kind, actorId, preview, link, from, to } = lead;
+    return {
       ...describePush(
         { kind, actorId, preview, link, window: from && to ? { from, to } : undefined },
         ctx.estate,
       ),
-      id,
-      itemId,
-      read: read === 1,
-      createdAt: ctx.estate.zone.format(createdAt),
-    }),
-  );
+      id: newest.id,
+      itemId: newest.itemId,
+      read: lead.read === 1,
+      others,
+      urgent: lead.urgent === 1,
+      awaitsAnswer: newest.awaitsAnswer === 1,
+      createdAt: ctx.estate.zone.format(newest.createdAt),
+    };
+  });
 }
 
 export function countUnread(ctx: MemberContext): Promise<{ count: number }> {
-  // A literal, so that the planner can use the partial index.
   return selectInbox(ctx)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .select(({ fn }) => fn.count<number>(fn.coalesce('threadId', 'id')).distinct().as('count'))
     .where('read', '=', sql.lit(0))
     .executeTakeFirstOrThrow();
 }
 
-const readingOwn = ({ db, userId }: MemberContext) =>
-  db.updateTable('notifications').set({ read: 1 }).where('userId', '=', userId);
+/** Marks those of the caller's notices as read that fit. */
+export async function readOwnNotices(ctx: MemberContext, fits: Condition): Promise<void> {
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('userId', '=', ctx.userId)
+    .where('read', '=', sql.lit(0))
+    .where(fits)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) emitInboxChange(ctx, [ctx]);
+}
 
+/** It reads the earlier notices of the same thread too, since the row stood for them. */
 export async function markRead(ctx: MemberContext, id: string): Promise<void> {
-  found(await readingOwn(ctx).where('id', '=', id).returning('id').executeTakeFirst());
-  emitInboxChange(ctx, [ctx]);
+  const own = ctx.db.selectFrom('notifications').select('threadId').where('userId', '=', ctx.userId);
+  const { threadId } = found(await own.where('id', '=', id).executeTakeFirst());
+  await readOwnNotices(ctx, (eb) =>
+    threadId === null ? eb('id', '=', id) : eb('threadId', '=', threadId).and('id', '<=', id),
+  );
 }
 
 /** With a link, only those that lead there. */
-export async function markAllRead(ctx: MemberContext, { link }: { link?: string }): Promise<void> {
-  const unread = readingOwn(ctx).where('read', '=', sql.lit(0));
-  await (link ? unread.where('link', '=', link) : unread).execute();
-  emitInboxChange(ctx, [ctx]);
+export function markAllRead(ctx: MemberContext, { link }: { link?: string }): Promise<void> {
+  return readOwnNotices(ctx, (eb) => eb.and({ link }));
 }

@@ -36,7 +36,19 @@ export interface NewNotice extends NewPush {
   sourceId: string;
   /** The item whose deletion removes the notification. */
   itemId: string;
+  /** Notices with the same one share a row in the inbox. */
+  threadId?: string;
 }
+
+/** They stay on top of the inbox until they are retracted, marked by `markNoticesRead`, or their time is over. */
+const AWAITING_ANSWER: NotificationKind[] = [
+  'parking_asked',
+  'parking_asked_weekly',
+  'parking_more_time',
+  'parking_proposed',
+  'join_requested',
+  'reported',
+];
 
 export function describePush({ kind, actorId, preview, window, link }: NewPush, estate: EstateView): Push {
   return {
@@ -99,6 +111,10 @@ export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: Ne
     link,
     sourceId,
     itemId,
+    threadId: notice.threadId ?? null,
+    awaitsAnswer: toFlag(AWAITING_ANSWER.includes(kind)),
+    urgent: toFlag(notice.urgent ?? false),
+    withdrawn: 0 as const,
     estateId: tx.estate.id,
     createdAt: tx.now,
     preview: previewOf(notice.preview),
@@ -125,16 +141,9 @@ export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: Ne
   }
 }
 
-/** After an edit, no inbox keeps the old words, and someone newly mentioned sees it as a mention. */
-export async function reviseNotices(
-  tx: Tx,
-  sourceId: string,
-  stored: string,
-  mentionedIds: string[],
-): Promise<void> {
+/** After an edit, no inbox keeps the old words. */
+export async function reviseNotices(tx: Tx, sourceId: string, stored: string): Promise<void> {
   const notices = tx.db.updateTable('notifications').where('sourceId', '=', sourceId);
-  if (mentionedIds.length > 0)
-    await notices.set({ kind: 'mention' }).where('userId', 'in', mentionedIds).execute();
   emitInboxChange(
     tx,
     await notices
@@ -142,6 +151,44 @@ export async function reviseNotices(
       .returning('userId')
       .execute(),
   );
+}
+
+/** Those who already have a notice of this source get it back on top, unread and of this kind, with no second alert. */
+export async function renewNotices(
+  tx: Tx,
+  sourceId: string,
+  userIds: string[],
+  kind: NotificationKind,
+): Promise<void> {
+  for (const userId of userIds)
+    await tx.db
+      .updateTable('notifications')
+      .set({ kind, id: newId(tx.now), createdAt: tx.now, read: 0, withdrawn: 0 })
+      .where((eb) => eb.and({ sourceId, userId }))
+      .execute();
+}
+
+/** Hides a source's notices of these kinds, but for those of the people whom they still concern. */
+export async function withdrawNotices(
+  tx: Tx,
+  sourceId: string,
+  kinds: NotificationKind[],
+  keptIds: ReadonlySet<string>,
+): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('notifications')
+    .select(['id', 'userId'])
+    .where((eb) => eb.and({ sourceId, withdrawn: 0 }))
+    .where('kind', 'in', kinds)
+    .execute();
+  const withdrawn = rows.filter(({ userId }) => !keptIds.has(userId));
+  for (const batch of batches(withdrawn.map(({ id }) => id)))
+    await tx.db
+      .updateTable('notifications')
+      .set({ withdrawn: 1, read: 1 })
+      .where('id', 'in', batch)
+      .execute();
+  emitInboxChange(tx, withdrawn);
 }
 
 export async function retractNotices(tx: Tx, by: 'sourceId' | 'itemId', id: string): Promise<void> {
@@ -153,6 +200,9 @@ export async function retractNotices(tx: Tx, by: 'sourceId' | 'itemId', id: stri
 
 /** For news that stays on record but no longer needs anyone, so that it is not mailed either. */
 export async function markNoticesRead(tx: Tx, by: 'sourceId' | 'itemId', id: string): Promise<void> {
-  const unread = tx.db.updateTable('notifications').where(by, '=', id).where('read', '=', 0);
-  emitInboxChange(tx, await unread.set({ read: 1 }).returning('userId').execute());
+  const waiting = tx.db
+    .updateTable('notifications')
+    .where(by, '=', id)
+    .where((eb) => eb('read', '=', 0).or('awaitsAnswer', '=', 1));
+  emitInboxChange(tx, await waiting.set({ read: 1, awaitsAnswer: 0 }).returning('userId').execute());
 }

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { EstateContext } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { selectBlocked } from '../people/blocks';
@@ -13,5 +13,6 @@ export function selectInbox({
     .selectFrom('notifications')
     .where('userId', '=', userId)
     .where('estateId', '=', estate.id)
+    .where('withdrawn', '=', sql.lit(0))
     .where((eb) => eb('blockable', '=', 0).or('actorId', 'not in', selectBlocked(db, userId)));
 }

@@ -14,6 +14,12 @@ declare module '../../platform/database/tables' {
       actorId: string | null;
       blockable: Flag;
       read: Flag;
+      /** The inbox shows the rows of one thread as one. It is a post's id. */
+      threadId: string | null;
+      awaitsAnswer: Flag;
+      urgent: Flag;
+      /** It is no longer true and is not shown. It stays so that the person is not alerted a second time. */
+      withdrawn: Flag;
       createdAt: number;
       link: string;
       preview: string;

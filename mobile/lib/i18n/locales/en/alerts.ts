@@ -9,6 +9,9 @@ export const inbox = {
   empty: 'Nothing yet',
   emptyBody: 'Mentions, replies and parking news will show here.',
   unread: 'Unread',
+  awaitsAnswer: 'Waiting for your answer',
+  commented_one: '{{name}} and {{count}} other commented',
+  commented_other: '{{name}} and {{count}} others commented',
 } as const;
 
 const appSwitches = {

@@ -1,0 +1,45 @@
+import { pauseApi } from '@estate/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormText } from '@/components/forms/Fields';
+import { FormBar } from '@/components/forms/FormBar';
+import { FormBody } from '@/components/forms/FormBody';
+import { goBack } from '@/components/layout/Headers';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Loaded } from '@/components/shared/Loaded';
+import { PersonLine } from '@/components/shared/PersonLine';
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Flex';
+import { useWrite } from '@/hooks/useApi';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { useNeighbour } from '@/hooks/useMembers';
+
+export default function PauseRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const card = `/neighbour/${id}`;
+  const pause = useWrite(pauseApi.set);
+  const form = useCreateForm({
+    schema: pauseApi.set.input,
+    blank: { reason: '' },
+    draftKey: `pause:${id}`,
+    send: async ({ reason }, sending) => void (await pause.send({ id, reason }, sending)),
+  });
+  return (
+    <StackScreen title={t('neighbour.pause')} list={card}>
+      <FormBody form={form}>
+        <Loaded query={useNeighbour(id)}>
+          {(person) => (
+            <Row>
+              <PersonLine person={person} opensCard={false} />
+            </Row>
+          )}
+        </Loaded>
+        <AppText color="second">{t('neighbour.pauseBody')}</AppText>
+        <FormText control={form.control} name="reason" label={t('neighbour.pauseReason')} multiline />
+      </FormBody>
+      <FormBar form={form} label={t('neighbour.pauseAction')} onSaved={() => goBack(card)} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import { BOARD, links, type NotificationKind } from '@estate/contract';
+import type { EstateTx } from '../../platform/context';
+import type { Job } from '../../platform/jobs';
+import { enqueueFor } from '../../shared/notifications/fan-out';
+import {
+  notify,
+  renewNotices,
+  reviseNotices,
+  withdrawNotices,
+  type NewNotice,
+} from '../../shared/notifications/notify';
+import { withoutBlockersOf } from '../../shared/people/blocks';
+import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
+import { isInAudience, membersOf } from './audience';
+import type { CheckedText } from './mentions';
+import { findPost } from './post-access';
+import { findFollowers } from './readers';
+import type { PostRow, WritingRow } from './tables';
+
+/** The post itself, or one of its comments. */
+type Writing = Pick<WritingRow, 'id' | 'authorId' | 'body'>;
+
+/** The actor is always the author, so that a block holds when an admin edits their words. */
+export function noticeOf(post: PostRow, { id, authorId, body }: Writing = post): Omit<NewNotice, 'kind'> {
+  const isPost = id === post.id;
+  return {
+    sourceId: id,
+    itemId: post.id,
+    threadId: post.id,
+    actorId: authorId,
+    preview: body,
+    link: isPost ? links.post(id) : links.comment(post.id, id),
+    blockable: !isPost || post.category !== 'announcement',
+  };
+}
+
+/** A person keeps only their first notice of a writing, so the order of the calls is the rank. */
+export async function notifyOf(
+  tx: EstateTx,
+  post: PostRow,
+  writing: Writing,
+  userIds: string[],
+  news: Partial<NewNotice> & { kind: NotificationKind },
+): Promise<void> {
+  // Someone who has blocked the post's author could not open a comment under it.
+  const isOpenToAll = writing.id === post.id || post.category === 'announcement';
+  const readerIds = isOpenToAll ? userIds : await withoutBlockersOf(tx, post.authorId, userIds);
+  await notify(tx, readerIds, { ...noticeOf(post, writing), ...news });
+}
+
+/** Those whom an important announcement alerts anyway. */
+function isAlerted(tx: EstateTx, post: PostRow, writing: Writing, userId: string): boolean {
+  return writing.id === post.id && post.important === 1 && isInAudience(tx.estate, post, userId);
+}
+
+export const mentionGroup: Job<{ postId: string; writingId: string; group: string; userIds: string[] }> = {
+  kind: 'mention-group',
+  async run(tx, { postId, writingId, group, userIds }) {
+    const post = await findPost(tx, postId);
+    const comments = tx.db.selectFrom('comments').selectAll().where('id', '=', writingId);
+    const writing = writingId === postId ? post : await comments.executeTakeFirst();
+    if (!post || !writing || !groupsIn(writing.body).includes(group)) return;
+    const { mutedIds } = await findFollowers(tx, post);
+    const readerIds = userIds.filter(
+      (userId) => !mutedIds.has(userId) && !isAlerted(tx, post, writing, userId),
+    );
+    await notifyOf(tx, post, writing, readerIds, {
+      kind: group === BOARD ? 'board_mention' : 'building_mention',
+    });
+  },
+};
+
+/** People are told in this transaction, and groups by jobs, so that the writer does not wait for a building. */
+export async function notifyMentioned(
+  tx: EstateTx,
+  post: PostRow,
+  writing: Writing,
+  { newlyMentioned, newGroups }: CheckedText,
+): Promise<void> {
+  for (const urgent of [true, false]) {
+    const userIds = newlyMentioned.filter((userId) => isAlerted(tx, post, writing, userId) === urgent);
+    if (userIds.length > 0) await notifyOf(tx, post, writing, userIds, { kind: 'mention', urgent });
+  }
+  for (const group of newGroups)
+    await enqueueFor(tx, membersOf(tx.estate, [group]), mentionGroup, {
+      postId: post.id,
+      writingId: writing.id,
+      group,
+    });
+}
+
+/** Makes every inbox agree with an edited text. */
+export async function notifyOfEdit(
+  tx: EstateTx,
+  post: PostRow,
+  writing: Writing,
+  text: CheckedText,
+): Promise<void> {
+  const { id, body } = writing;
+  await withdrawNotices(tx, id, ['mention'], new Set(mentionedIn(body)));
+  await withdrawNotices(
+    tx,
+    id,
+    ['building_mention', 'board_mention'],
+    new Set(membersOf(tx.estate, groupsIn(body))),
+  );
+  await renewNotices(tx, id, text.newlyMentioned, 'mention');
+  await reviseNotices(tx, id, body);
+  await notifyMentioned(tx, post, writing, text);
+}
