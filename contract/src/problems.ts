@@ -12,6 +12,7 @@ export const problems = {
   too_small: 'Use {{limit}} or more',
   repeated: 'Each one may appear only once',
   unreadable_text: 'This contains characters that cannot be stored',
+  reserved_name: 'This name stands for deleted accounts. Use your own',
   bad_time: 'Give a date and time, such as 2027-03-28T08:00',
   bad_date: 'Give a date, such as 2027-03-28',
   bad_clock: 'Give a time of day, such as 08:00',

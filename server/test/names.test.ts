@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { ESTATE } from './support/residents';
 import { startServer } from './support/server';
 
 const server = await startServer();
@@ -16,6 +17,18 @@ test.each(['\u200b', '\u3164'])('a name, post or message of only %j is refused a
     body: required,
   });
 });
+
+test.each(['Former resident', 'former  RESIDENT.', 'Former res\u200bident'])(
+  'no one can be called %j',
+  async (displayName) => {
+    const refused = { displayName: { problem: 'reserved_name' } };
+    const stranger = await server.signIn('Stranger');
+    const request = { code: estate.joinCode, buildingId: estate.buildings[0].id, unit: '9', displayName };
+    expect(await problemsOf(ola.try.patch('/me', { displayName }))).toEqual(refused);
+    expect(await problemsOf(stranger.try.post('/join', request))).toEqual(refused);
+    expect(await problemsOf(stranger.try.post('/estates', { ...ESTATE, displayName }))).toEqual(refused);
+  },
+);
 
 test('someone who asks to join under a name in use is told, until they add to it', async () => {
   const nameInUse = async (person) => (await person.get('/me/namesake')).nameInUse;

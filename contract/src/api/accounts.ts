@@ -3,6 +3,7 @@ import { API_ROOT, endpoint, type Refusals } from '../endpoint';
 import { id, line, pageOf, paging, time, verbatim } from '../fields';
 import { limits } from '../limits';
 import { departureInput, estateSchema, membershipEndingSchema, membershipSchema } from './memberships';
+import { displayNameInput } from './people';
 import { photoUrl } from './uploads';
 import { version } from './writes';
 
@@ -136,7 +137,7 @@ export const accountApi = {
   editMe: endpoint('PATCH /me', 'user', {
     summary: 'Change name or photo',
     input: z.object({
-      displayName: line(1, limits.displayName).optional(),
+      displayName: displayNameInput.optional(),
       photoUrl: photoUrl.nullable().optional(),
       version: version.optional(),
     }),

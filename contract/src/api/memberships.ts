@@ -5,6 +5,7 @@ import { limits } from '../limits';
 import { asProblem } from '../problems';
 import { cleanCode } from '../rules/join-code';
 import { cleanNames } from '../rules/text';
+import { displayNameInput } from './people';
 import { agreement, version } from './writes';
 
 export const membershipRefusals = {
@@ -91,7 +92,7 @@ export const buildingNames = z
 
 export const positionFields = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 
-const residentFields = { displayName: line(1, limits.displayName), unit: line(1, limits.unit) };
+const residentFields = { displayName: displayNameInput, unit: line(1, limits.unit) };
 const typedCode = line(1, 200).overwrite(cleanCode);
 const joinCodeSchema = z.object({ joinCode: z.string(), link: z.string() });
 const membershipIds = z.object({ ids: z.array(id).min(1).max(limits.bulkIds) });

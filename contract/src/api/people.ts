@@ -1,8 +1,17 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
-import { id, pageOf, paging, time } from '../fields';
+import { id, line, pageOf, paging, time } from '../fields';
+import { limits } from '../limits';
+import { asProblem } from '../problems';
+import { personNameKey } from '../rules/name-search';
 
 export const FORMER_RESIDENT = 'Former resident';
+
+/** No one may pass for a deleted account. */
+export const displayNameInput = line(1, limits.displayName).refine(
+  (name) => personNameKey(name) !== personNameKey(FORMER_RESIDENT),
+  asProblem('reserved_name'),
+);
 
 export const peopleRefusals = {
   blocked: [403, 'You and this neighbour cannot contact each other'],

@@ -1,6 +1,5 @@
 import {
-  limits,
-  line,
+  displayNameInput,
   type accountApi,
   type Received,
   type Reply,
@@ -37,7 +36,7 @@ export async function signInOptions(
 }
 
 /** The provider's name for someone only fills in the join form, so one that does not fit is dropped. */
-const suggestedName = line(1, limits.displayName).catch('');
+const suggestedName = displayNameInput.catch('');
 
 async function spendIdToken({ db, services }: Tx, token: NonNullable<Identity['token']>): Promise<void> {
   const spent = await db
