@@ -5,7 +5,6 @@ import { request } from '@/lib/api/http';
 import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
 import { askServer, onServerEvent } from '@/lib/api/socket';
 import { catchUp, loadOlder, transcriptKey, type Transcript } from '@/lib/chat/transcript';
-import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
 import { useReadingOnline } from './useReadingOnline';

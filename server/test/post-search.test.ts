@@ -3,11 +3,10 @@ import { everything, postTexts, rich } from './support/residents';
 import { refusal, startServer } from './support/server';
 
 const server = await startServer();
-let estate, admin, anna, ola, jan;
+let estate, anna, ola, jan;
 beforeEach(async () => {
   estate = await server.foundEstate();
-  [admin, anna, ola, jan] = [
-    estate.admin,
+  [anna, ola, jan] = [
     await estate.add('Anna'),
     await estate.add('Ola'),
     await estate.add('Jan', { building: 1 }),

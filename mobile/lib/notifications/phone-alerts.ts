@@ -114,9 +114,7 @@ export async function lookForNews(session: Session, preferences?: Preferences): 
     };
     const wanted = preferences && newestId !== undefined ? fresh.filter(isWanted) : [];
     // An important announcement is never crowded out.
-    const raised = wanted.filter(
-      ({ urgent }, at) => at >= wanted.length - MOST_RAISED_AT_ONCE || urgent,
-    );
+    const raised = wanted.filter(({ urgent }, at) => at >= wanted.length - MOST_RAISED_AT_ONCE || urgent);
     for (const item of raised) {
       // A chat has one notification, which its latest message replaces.
       const id = item.kind === 'message' ? item.link : item.id;
