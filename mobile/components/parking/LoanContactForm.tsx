@@ -23,6 +23,7 @@ function Fields({ loan, isBorrower, onReopen }: LoanContactFormProps & { onReope
   const { t } = useTranslation();
   const { id } = loan;
   const edit = useWrite(loanApi.edit, {
+    refreshes: [loanApi.list],
     onDone: (saved) => queryClient.setQueryData(keyOf(loanApi.get, { id }), saved),
   });
   const form = useEditForm({

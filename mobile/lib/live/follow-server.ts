@@ -49,7 +49,7 @@ export function followServer(parts: AppParts): Following {
     }),
     onEvent('post', (event) => followPostEvent(app, event)),
     onEvent('people', (event) => followPeopleEvent(app, event)),
-    onEvent('parking:summary', (summary) => cache.client.setQueryData(keyOf(offerApi.summary, {}), summary)),
+    onEvent('parking:summary', (summary) => cache.applyEvent(keyOf(offerApi.summary), () => summary)),
     ...followChatEvents(app),
   ];
 

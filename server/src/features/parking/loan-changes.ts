@@ -1,9 +1,10 @@
-import type { Loan, loanApi, Received } from '@estate/contract';
+import { loanApi, type Loan, type Received } from '@estate/contract';
 import { requireOwner } from '../../platform/access/sessions';
 import type { MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { nextVersion } from '../../platform/preconditions';
-import { cancelLoans, endRunningLoan, noteLoan } from './loan-ending';
+import { emitToUsers } from '../../platform/realtime/realtime';
+import { cancelLoans, endRunningLoan, noteLoan, partiesTo } from './loan-ending';
 import { getLoan, ownLoan, requireRunning, statusOfLoan } from './loan-reads';
 import { notifyOfLoan } from './notices';
 import type { LoanRow } from './tables';
@@ -50,11 +51,12 @@ export function endEarly(ctx: MemberContext, id: string): Promise<Loan> {
   });
 }
 
-export function editLoan(
+export async function editLoan(
   ctx: MemberContext,
   { id, plate, phone, version }: Received<typeof loanApi.edit>,
 ): Promise<Loan> {
-  return changeLoan(ctx, id, async (tx, loan) => {
+  await actOnParking(ctx, async (tx) => {
+    const loan = await ownLoan(tx, id);
     if (plate !== undefined) requireOwner(tx, loan.borrowerId);
     if ((plate || phone) && statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
     const change: Partial<LoanRow> = { version: nextVersion(loan, version) };
@@ -62,7 +64,13 @@ export function editLoan(
     if (phone !== undefined)
       change[tx.userId === loan.borrowerId ? 'borrowerPhone' : 'ownerPhone'] = phone || null;
     await tx.db.updateTable('loans').set(change).where('id', '=', id).execute();
+    // A plate or a phone number shows nowhere but in the loan.
+    emitToUsers(tx, await partiesTo(tx, loan), 'changed', {
+      topic: 'parking',
+      paths: [loanApi.list.path, loanApi.get.path],
+    });
   });
+  return getLoan(ctx, id);
 }
 
 export async function reportOccupied(ctx: MemberContext, id: string): Promise<void> {

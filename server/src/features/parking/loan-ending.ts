@@ -16,11 +16,12 @@ import { changeParking, type ParkingTx } from './transaction';
 
 /** Has the screens of a loan's people refresh. */
 export async function noteLoan(tx: ParkingTx, loan: LoanRow): Promise<void> {
-  tx.changes.addPeople([
-    loan.borrowerId,
-    loan.ownerId,
-    ...(await lendersOf(tx, await offerRow(tx, loan.offerId))),
-  ]);
+  tx.changes.addPeople(await partiesTo(tx, loan));
+}
+
+/** Everyone who can see the loan. */
+export async function partiesTo(tx: ParkingTx, loan: LoanRow): Promise<string[]> {
+  return [loan.borrowerId, loan.ownerId, ...(await lendersOf(tx, await offerRow(tx, loan.offerId)))];
 }
 
 export async function withdrawExtensions(tx: ParkingTx, loan: LoanRow): Promise<void> {
