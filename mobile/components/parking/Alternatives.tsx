@@ -5,6 +5,7 @@ import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
+import { useClock } from '@/hooks/useClock';
 import { useOffers } from '@/hooks/useParking';
 import { askForSpot } from './ask-for-spot';
 import { OfferCard } from './OfferCard';
@@ -25,6 +26,7 @@ export function Alternatives({
   offersToAsk = true,
 }: AlternativesProps): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { items, query } = useOffers({ from, to });
   const others = items
     .filter(({ spotLabel, match }) => spotLabel !== exceptLabel || match === 'partial')

@@ -7,6 +7,7 @@ import { Callout } from '@/components/ui/Callout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useWrite } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useParkingRequests } from '@/hooks/useParking';
 import { windowToAskOn } from '@/lib/parking/days';
@@ -20,6 +21,7 @@ import { RequestCard } from './RequestCard';
 /** The part of an offer's screen that everyone but its owners sees. */
 export function BorrowerPanel({ offer, anotherCar }: { offer: Offer; anotherCar?: boolean }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { isAdmin } = useResident();
   const { id: offerId, freeWindows } = offer;
   const requests = useParkingRequests({ box: 'sent', offerId }).items;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Flex';
 import { Strip } from '@/components/ui/Strip';
 import { AppText } from '@/components/ui/AppText';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useOffer, useParkingRequests } from '@/hooks/useParking';
 import { formatDayPrice, formatOfferTime, formatRequestTime } from '@/lib/parking/format';
@@ -16,6 +17,7 @@ import { RequestAnswer } from './RequestAnswer';
 /** Tops a chat about an offer. The owner can answer the other person's request from here. */
 export function OfferChatCard({ offerId, partnerId }: { offerId: string; partnerId?: string }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { estate } = useResident();
   const { card, divider } = usePalette();
   const offer = useOffer(offerId).data;
