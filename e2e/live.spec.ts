@@ -107,7 +107,8 @@ test('a toast goes when the next write is refused, and on signing out', async ({
   await choose(page, '19:00–20:00, Free', 'checkbox');
   await anna.post('/bookings', { spaceId: gym.id, start: `${dateIn(3)}T19:00` });
   await tap(page, 'Book');
-  await expect(page.getByRole('alert')).toHaveText('Slot just taken');
+  await expect(text(page, 'Slot just taken')).toBeVisible();
+  await expect(cards(page, 'toast')).toBeHidden();
 
   await page.goto('/profile');
   await settled(page);
