@@ -27,9 +27,8 @@ export const limits = {
   reasonsPerReport: 5,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
-  /** A progressive JPEG, an interlaced PNG or a WebP is decoded whole, at up to 8 bytes a pixel. */
-  wholePhotoPixels: 13_000_000,
-  sentPhotoEdge: 16_384,
+  decodedPhotoBytes: 52_000_000,
+  pngWidth: 8192,
   photoEdge: 1600,
   uploadsPerDay: 300,
   uploadsAtOnce: 6,

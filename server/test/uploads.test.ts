@@ -44,12 +44,18 @@ test('a transparent PNG is stored on white', async () => {
 });
 
 test.each([
-  ['an interlaced PNG', () => picture(4000, 3300).png({ progressive: true, compressionLevel: 1 })],
-  ['a progressive JPEG', () => picture(4000, 3300).jpeg({ progressive: true })],
-  ['a WebP', () => picture(4000, 3300).webp({ effort: 0 })],
-  ['a very wide PNG', () => picture(limits.sentPhotoEdge + 1, 2).png()],
+  ['an interlaced PNG', () => picture(5000, 3500).png({ progressive: true, compressionLevel: 1 })],
+  ['a progressive JPEG', () => picture(3000, 3000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' })],
+  ['a 16-bit PNG', () => picture(3000, 3000).toColourspace('rgb16').png({ compressionLevel: 1 })],
+  ['a WebP', () => picture(5000, 3500).webp({ effort: 0 })],
+  ['a very wide PNG', () => picture(limits.pngWidth + 1, 2).png()],
 ])('%s that would not fit in memory is refused', async (_, make) => {
   expect(await tryUpload(anna, await make().toBuffer())).toEqual(refusal(413, 'photo_too_complex'));
+});
+
+test("a phone's 12 megapixels pass as a progressive JPEG too", async () => {
+  const { body } = await tryUpload(anna, await picture(4032, 3024).jpeg({ progressive: true }).toBuffer());
+  expect(body.width).toBe(limits.photoEdge);
 });
 
 test.each([

@@ -12,7 +12,7 @@ export const uploadRefusals = {
   ],
   photo_too_complex: [
     413,
-    `Send this picture as an ordinary JPEG, or with at most ${limits.wholePhotoPixels / 1e6} megapixels and ${limits.sentPhotoEdge} pixels a side`,
+    'This picture is too large for its format. Make it smaller, or send an ordinary JPEG',
   ],
   too_many_photos_today: [429, `You can add ${limits.uploadsPerDay} photos a day. Try again tomorrow`],
   uploads_busy: [503, 'The server is busy with other photos. Try again in a moment'],

@@ -1,6 +1,6 @@
 import { limits } from '@estate/contract';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../../platform/errors';
 import type { PhotoSize } from '../../platform/photo-store';
@@ -29,15 +29,21 @@ export interface Picture {
 const within = (image: Sharp, edge: number): Sharp =>
   image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 
-/** Most pictures are decoded a band of rows at a time, but an interlaced one or a WebP is held whole. */
+/** A 16-bit sample takes two bytes. So does a progressive JPEG's, but it usually has half as many. */
+function decodedBytes({ width, height, channels, format, depth, chromaSubsampling }: Metadata): number {
+  const hasTwoBytes = depth === 'ushort' || (format === 'jpeg' && chromaSubsampling !== '4:2:0');
+  return width * height * channels * (hasTwoBytes ? 2 : 1);
+}
+
+/** An ordinary picture is decoded a band of rows at a time. The costly kinds keep most or all of it in memory. */
 async function requireFitInMemory(bytes: Buffer): Promise<void> {
-  const { width, height, isProgressive, format } = await sharp(bytes, { limitInputPixels: false }).metadata();
+  const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
+  const { width, height, format, depth, isProgressive } = metadata;
   if (width * height > limits.photoPixels) throw new Refusal('photo_too_large');
-  const isHeldWhole = isProgressive || format === 'webp';
-  if (
-    Math.max(width, height) > limits.sentPhotoEdge ||
-    (isHeldWhole && width * height > limits.wholePhotoPixels)
-  )
+
+  const isCostly = isProgressive || format === 'webp' || depth === 'ushort';
+  const hasWideBands = format === 'png' && width > limits.pngWidth;
+  if (hasWideBands || (isCostly && decodedBytes(metadata) > limits.decodedPhotoBytes))
     throw new Refusal('photo_too_complex');
 }
 
