@@ -27,6 +27,7 @@ export * from './endpoints';
 export * from './events';
 export * from './fields';
 export * from './fingerprint';
+export * from './languages';
 export * from './limits';
 export * from './links';
 export * from './problems';

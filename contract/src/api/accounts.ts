@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { API_ROOT, endpoint, type Refusals } from '../endpoint';
 import { id, line, pageOf, paging, time, verbatim } from '../fields';
+import { languageSchema } from '../languages';
 import { limits } from '../limits';
 import { departureInput, estateSchema, membershipEndingSchema, membershipSchema } from './memberships';
 import { displayNameInput } from './people';
@@ -38,7 +39,7 @@ export type SignedInDevice = z.output<typeof sessionSchema>;
 const userSchema = z.object({ id, displayName: z.string(), photoUrl: z.string().nullable() });
 
 const meSchema = z.object({
-  user: userSchema.extend({ version }),
+  user: userSchema.extend({ version, language: languageSchema }),
   membership: membershipSchema.nullable(),
   ending: membershipEndingSchema.nullable(),
   estate: estateSchema.nullable(),
@@ -135,10 +136,11 @@ export const accountApi = {
     output: meSchema,
   }),
   editMe: endpoint('PATCH /me', 'user', {
-    summary: 'Change name or photo',
+    summary: 'Change name, photo or the language of mail',
     input: z.object({
       displayName: displayNameInput.optional(),
       photoUrl: photoUrl.nullable().optional(),
+      language: languageSchema.optional(),
       version: version.optional(),
     }),
     output: meSchema,

@@ -48,7 +48,7 @@ const topics = {
   weekly: { label: 'What you missed', hint: 'If you have not opened the app for a week' },
 } as const satisfies Record<MailTopic, { label: string; hint: string }>;
 
-/** Mail and its pages in English. No sentence needs a plural form. */
+/** Mail and its pages. */
 export const mailWording = {
   subjects,
   topics,
@@ -61,11 +61,28 @@ export const mailWording = {
   unsubscribe: 'Unsubscribe',
   // The formats are Luxon's.
   time: {
-    soon: 'ccc HH:mm',
-    later: 'ccc d LLL HH:mm',
+    soon: 'ccc',
+    later: 'ccc d LLL',
     clock: 'HH:mm',
-    sameDay: '{{from}}–{{to}}',
-    days: '{{from}} – {{to}}',
+    sameDay: '{{day}} {{hours}}',
+    days: '{{firstDay}} {{from}} – {{lastDay}} {{to}}',
+  },
+  code: {
+    signIn: {
+      subject: '{{code}} is your sign-in code',
+      use: "Type this code at {{host}}, or in your estate's app, to sign in:",
+    },
+    confirm: {
+      subject: '{{code}} is your confirmation code',
+      use: "Type this code at {{host}}, or in your estate's app, to confirm this address:",
+    },
+    warning:
+      'It works once, for {{minutes}} minutes. Never pass it on, not even to an admin. If you did not ask for it, you need do nothing.',
+  },
+  addressChanged: {
+    subject: 'Your account has a new e-mail address',
+    body: 'Your account at {{host}} now uses another address, and this one gets no more mail.',
+    notYou: "If that was not you, ask whoever runs your estate's server to move the account back.",
   },
   approved: {
     subject: 'You are in: welcome to {{estate}}',

@@ -20,6 +20,7 @@ import { preferences } from './018-preferences';
 import { lendingHabits } from './019-lending-habits';
 import { feedDepth } from './020-feed-depth';
 import { wordSearch } from './021-word-search';
+import { language } from './022-language';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -44,4 +45,5 @@ export const migrations: readonly Migration[] = [
   lendingHabits,
   feedDepth,
   wordSearch,
+  language,
 ];

@@ -1,11 +1,12 @@
 // The caller's own address. No route shows it to anyone else.
-import type { emailApi, OwnEmail, Received } from '@estate/contract';
+import type { emailApi, Language, OwnEmail, Received } from '@estate/contract';
 import { hashSecret, isMember, lockSession } from '../../platform/access/sessions';
 import { transact, type Tx, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { queueMail, type MailKind } from '../../platform/mail/deliveries';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { publicUrlOf } from '../../platform/settings';
+import { translators } from '../../platform/translation';
 import { EMAIL_SUBJECT } from './email-sign-in';
 import { mailCode, withMailedCode } from './mailed-codes';
 
@@ -25,6 +26,11 @@ export async function describeEmail({ db, userId, services }: UserContext): Prom
   };
 }
 
+async function readLanguage({ db, userId }: UserContext): Promise<Language> {
+  return (await db.selectFrom('users').select('language').where('id', '=', userId).executeTakeFirstOrThrow())
+    .language;
+}
+
 /** Whether another account has the address is told only to someone who proves the mailbox. */
 export async function mailConfirmationCode(
   ctx: UserContext,
@@ -32,7 +38,8 @@ export async function mailConfirmationCode(
 ): Promise<void> {
   const { userId } = ctx;
   if (!ctx.services.outbox.transport) throw new Refusal('mail_off');
-  const request = { email, holder: userId, asker: userId, isMember: isMember(ctx), userId };
+  const language = await readLanguage(ctx);
+  const request = { email, language, holder: userId, asker: userId, isMember: isMember(ctx), userId };
   await transact(ctx, async (tx) => {
     await lockSession(tx);
     if (!(await mailCode(tx, { ...request, purpose: 'confirm' }))) throw new Refusal('too_many_codes');
@@ -40,17 +47,19 @@ export async function mailConfirmationCode(
 }
 
 /** The old mailbox is told, since whoever changed the address may have been using someone else's phone. */
-export const addressChangedMail: MailKind<{ email: string }> = {
+export const addressChangedMail: MailKind<{ email: string; language: Language }> = {
   kind: 'address_changed',
   priority: 'usual',
-  compose: async ({ services }, { email }) => ({
-    to: email,
-    subject: 'Your account has a new e-mail address',
-    paragraphs: [
-      `Your account at ${new URL(publicUrlOf(services.settings)).host} now uses another address, and this one gets no more mail.`,
-      "If that was not you, ask whoever runs your estate's server to move the account back.",
-    ],
-  }),
+  async compose({ services }, { email, language }) {
+    const t = translators[language];
+    const { host } = new URL(publicUrlOf(services.settings));
+    return {
+      to: email,
+      language,
+      subject: t('mail.addressChanged.subject'),
+      paragraphs: [t('mail.addressChanged.body', { host }), t('mail.addressChanged.notYou')],
+    };
+  },
 };
 
 export function confirmEmail(ctx: UserContext, input: Received<typeof emailApi.confirm>): Promise<OwnEmail> {
@@ -62,7 +71,10 @@ export function confirmEmail(ctx: UserContext, input: Received<typeof emailApi.c
     const owner = await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
     if (owner && owner.id !== userId) throw new Refusal('email_taken');
     await tx.db.updateTable('users').set({ email }).where('id', '=', userId).execute();
-    if (old && old !== email) await queueMail(tx, addressChangedMail, [{ payload: { email: old }, userId }]);
+    if (old && old !== email) {
+      const payload = { email: old, language: await readLanguage(tx) };
+      await queueMail(tx, addressChangedMail, [{ payload, userId }]);
+    }
     emitToUsers(tx, [userId], 'changed', { topic: 'me' });
     return describeEmail(tx);
   });

@@ -1,4 +1,4 @@
-import type { emailApi, Received, Reply } from '@estate/contract';
+import { matchLanguage, type emailApi, type Received, type Reply } from '@estate/contract';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { networkOf } from '../../platform/http/client-address';
@@ -17,14 +17,14 @@ function requireEmailSignIn({ services }: Context): void {
 /** The answer is the same whether the address is known, and whether a mail goes. */
 export async function mailSignInCode(
   ctx: Context,
-  { email, attempt = '' }: Received<typeof emailApi.mailSignInCode>,
+  { email, language = '', attempt = '' }: Received<typeof emailApi.mailSignInCode>,
   { address }: Call,
 ): Promise<void> {
   requireEmailSignIn(ctx);
   const owner = await ctx.db
     .selectFrom('users')
     .leftJoin('memberships', (join) => join.onRef('userId', '=', 'users.id').on('status', '=', 'active'))
-    .select(['users.id', 'estateId'])
+    .select(['users.id', 'estateId', 'language'])
     .where('email', '=', email)
     .executeTakeFirst();
   const isSent = await mailCode(ctx, {
@@ -34,6 +34,7 @@ export async function mailSignInCode(
     asker: networkOf(address),
     isMember: Boolean(owner?.estateId),
     userId: owner?.id,
+    language: matchLanguage([language, owner?.language ?? '']),
   });
   if (!isSent) ctx.services.log.warn('sign-in code not sent, since too many have gone unused');
 }

@@ -8,13 +8,14 @@
  *   code, which anyone may try and no guess can kill. So there is always a live code in their mailbox.
  */
 import { randomInt } from 'node:crypto';
-import { DAY, HOUR, limits, MINUTE } from '@estate/contract';
+import { DAY, HOUR, limits, MINUTE, type Language } from '@estate/contract';
 import { hashSecret } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { queueMail, type MailKind } from '../../platform/mail/deliveries';
 import { publicUrlOf } from '../../platform/settings';
+import { translators } from '../../platform/translation';
 import type { MailedCodeRow } from './tables';
 
 const LIFETIME = limits.mailedCodeMinutes * MINUTE;
@@ -33,20 +34,16 @@ interface CodeRequest extends CodeClaim {
   isMember: boolean;
   /** Whose account the mail goes with. */
   userId?: string;
+  language: Language;
 }
 
 const holderHashOf = ({ purpose, holder }: CodeClaim): string => hashSecret(`${purpose} ${holder}`);
 const codeHashOf = (id: string, code: string): string => hashSecret(`${id} ${code}`);
 
-const WORDING = {
-  signIn: { subject: 'is your sign-in code', use: 'to sign in' },
-  confirm: { subject: 'is your confirmation code', use: 'to confirm this address' },
-};
-
-export const codeMail: MailKind<{ id: string } & Pick<CodeClaim, 'email' | 'purpose'>> = {
+export const codeMail: MailKind<{ id: string } & Pick<CodeRequest, 'email' | 'purpose' | 'language'>> = {
   kind: 'code',
   priority: 'code',
-  async compose({ db, now, services }, { id, email, purpose }) {
+  async compose({ db, now, services }, { id, email, purpose, language }) {
     const row = await db.selectFrom('mailedCodes').selectAll().where('id', '=', id).executeTakeFirst();
     if (!row || row.createdAt <= now - LIFETIME) return null;
     const digits = row.kind === 'long' ? limits.longCodeDigits : limits.mailedCodeDigits;
@@ -56,14 +53,16 @@ export const codeMail: MailKind<{ id: string } & Pick<CodeClaim, 'email' | 'purp
       .set({ codeHash: codeHashOf(id, code) })
       .where('id', '=', id)
       .execute();
-    const { subject, use } = WORDING[purpose];
+    const t = translators[language];
+    const { host } = new URL(publicUrlOf(services.settings));
     return {
       to: email,
-      subject: `${code} ${subject}`,
+      language,
+      subject: t(`mail.code.${purpose}.subject`, { code }),
       paragraphs: [
-        `Type this code at ${new URL(publicUrlOf(services.settings)).host}, or in your estate's app, ${use}:`,
+        t(`mail.code.${purpose}.use`, { host }),
         code,
-        `It works once, for ${limits.mailedCodeMinutes} minutes. Never pass it on, not even to an admin. If you did not ask for it, you need do nothing.`,
+        t('mail.code.warning', { minutes: limits.mailedCodeMinutes }),
       ],
     };
   },
@@ -117,7 +116,7 @@ export function mailCode(ctx: Context, request: CodeRequest): Promise<boolean> {
   return transact(ctx, async (tx) => {
     const kind = await kindAllowed(tx, request);
     if (!kind) return false;
-    const { email, purpose, userId } = request;
+    const { email, purpose, language, userId } = request;
     const id = newId(tx.now);
     await tx.db
       .insertInto('mailedCodes')
@@ -132,7 +131,7 @@ export function mailCode(ctx: Context, request: CodeRequest): Promise<boolean> {
         createdAt: tx.now,
       })
       .execute();
-    await queueMail(tx, codeMail, [{ payload: { id, email, purpose }, userId }]);
+    await queueMail(tx, codeMail, [{ payload: { id, email, purpose, language }, userId }]);
     return true;
   });
 }

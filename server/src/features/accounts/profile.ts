@@ -29,7 +29,7 @@ export async function describeMe(ctx: UserContext): Promise<Me> {
   return {
     user: await ctx.db
       .selectFrom('users')
-      .select(['id', 'displayName', 'photoUrl', 'version'])
+      .select(['id', 'displayName', 'photoUrl', 'version', 'language'])
       .where('id', '=', ctx.userId)
       .executeTakeFirstOrThrow(),
     ...(await ownStanding(ctx)),
@@ -39,18 +39,23 @@ export async function describeMe(ctx: UserContext): Promise<Me> {
 
 export async function editMe(
   ctx: UserContext,
-  { displayName, photoUrl, version: seen }: Received<typeof accountApi.editMe>,
+  { displayName, photoUrl, language, version: seen }: Received<typeof accountApi.editMe>,
 ): Promise<Me> {
   await transact(ctx, async (tx) => {
     await lockSession(tx);
-    await touchEveryDirectory(tx);
     const user = tx.db.updateTable('users').where('id', '=', tx.userId);
+    // No neighbour sees the language, and a profile form that is open elsewhere does not conflict with it.
+    if (language && displayName === undefined && photoUrl === undefined) {
+      await user.set({ language }).execute();
+      return;
+    }
+    await touchEveryDirectory(tx);
     // Someone with no estate has no directory to lock, so their row is locked by writing to it.
     const before = await user
       .set((eb) => ({ version: eb.ref('version') }))
       .returning('version')
       .executeTakeFirstOrThrow();
-    await user.set({ displayName, version: nextVersion(before, seen) }).execute();
+    await user.set({ displayName, language, version: nextVersion(before, seen) }).execute();
     if (photoUrl !== undefined) {
       const [photo] = await setPhotos(requireMember(tx), tx.userId, photoUrl === null ? [] : [photoUrl]);
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
@@ -73,7 +78,7 @@ export function deleteAccount(ctx: UserContext, input: Received<typeof accountAp
     await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
     await db
       .updateTable('users')
-      .set({ authSubject: null, email: null, displayName: '', photoUrl: null })
+      .set({ authSubject: null, email: null, language: 'en', displayName: '', photoUrl: null })
       .where('id', '=', userId)
       .execute();
     afterCommit(tx, ({ services }) => services.realtime.io.in(rooms.user(userId)).disconnectSockets(true));

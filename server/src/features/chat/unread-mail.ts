@@ -1,4 +1,4 @@
-import { fillIn, links, mailWording } from '@estate/contract';
+import { links } from '@estate/contract';
 import type { News, ReaderContext } from '../../platform/mail/news';
 import { selectBlocked } from '../../shared/people/blocks';
 
@@ -25,7 +25,7 @@ export async function unmailedMessages(reader: ReaderContext): Promise<News[]> {
     .groupBy(['conversations.id', 'authorId'])
     .execute();
   return rows.map(({ id, authorId, at, lastSeq }) => {
-    const subject = fillIn(mailWording.message, { name: estate.person(authorId).displayName });
+    const subject = reader.t('mail.message', { name: estate.person(authorId).displayName });
     return {
       topic: 'messages',
       at,
@@ -46,5 +46,5 @@ export async function unmailedMessages(reader: ReaderContext): Promise<News[]> {
 export async function missedMessages(reader: ReaderContext, since: number): Promise<string[]> {
   const rows = await unreadChats(reader).select('unreadCount').where('activeAt', '>', since).execute();
   const count = rows.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
-  return count > 0 ? [fillIn(mailWording.weekly.messages, { count })] : [];
+  return count > 0 ? [reader.t('mail.weekly.messages', { count })] : [];
 }

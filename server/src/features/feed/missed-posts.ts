@@ -1,4 +1,3 @@
-import { fillIn, mailWording } from '@estate/contract';
 import type { ReaderContext } from '../../platform/mail/news';
 import { previewOf, readText } from '../../shared/people/stored-text';
 import { shownTo } from './post-access';
@@ -6,7 +5,10 @@ import { shownTo } from './post-access';
 const MOST_QUOTED = 3;
 
 /** How many posts someone has missed, and the start of those with the most comments. */
-export async function missedPosts({ db, userId, estate }: ReaderContext, since: number): Promise<string[]> {
+export async function missedPosts(
+  { db, userId, estate, t }: ReaderContext,
+  since: number,
+): Promise<string[]> {
   const rows = await db
     .selectFrom('posts')
     .select(['authorId', 'body'])
@@ -20,10 +22,10 @@ export async function missedPosts({ db, userId, estate }: ReaderContext, since: 
     .limit(MOST_QUOTED)
     .execute();
   const quoted = rows.map(({ authorId, body }) =>
-    fillIn(mailWording.weekly.post, {
+    t('mail.weekly.post', {
       name: estate.person(authorId).displayName,
       quote: readText(previewOf(body), estate).text,
     }),
   );
-  return rows[0] ? [fillIn(mailWording.weekly.posts, { count: rows[0].count }), ...quoted] : [];
+  return rows[0] ? [t('mail.weekly.posts', { count: rows[0].count }), ...quoted] : [];
 }

@@ -1,4 +1,4 @@
-import type { MembershipEnding, MembershipStatus, Role } from '@estate/contract';
+import type { Language, MembershipEnding, MembershipStatus, Role } from '@estate/contract';
 import type { Generated, Kysely } from 'kysely';
 
 export type Flag = 0 | 1;
@@ -28,6 +28,8 @@ export interface Tables {
     authSubject: string | null;
     /** Confirmed by a code, and in lowercase. No other person ever sees it. */
     email?: string | null;
+    /** The language of their mail. */
+    language: Generated<Language>;
     displayName: string;
     photoUrl: string | null;
     version: Generated<number>;

@@ -1,3 +1,4 @@
+import { directionOf, matchLanguage, type Language } from '@estate/contract';
 import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
 import { newContext, type Context, type Services } from '../context';
@@ -6,6 +7,7 @@ import { API_HEADERS } from './headers';
 
 export interface PageContent {
   status?: number;
+  language: Language;
   title: string;
   /** HTML. Every value in it must have been escaped. */
   body: string;
@@ -15,7 +17,8 @@ export interface PageContent {
 export interface ServerPage {
   method: 'GET' | 'POST';
   path: string;
-  render(ctx: Context, query: unknown): Promise<PageContent>;
+  /** `language` is the browser's. */
+  render(ctx: Context, query: unknown, language: Language): Promise<PageContent>;
 }
 
 const PAGE_HEADERS = {
@@ -47,9 +50,9 @@ export const paragraph = (text: string): string => `<p dir="auto">${escapeHtml(t
 export const linkTo = (url: string, label: string): string =>
   `<p><a href="${escapeHtml(url)}">${escapeHtml(label)}</a></p>`;
 
-function asDocument({ title, body }: PageContent): string {
+function asDocument({ language, title, body }: PageContent): string {
   const heading = escapeHtml(title);
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${heading}</title><style>${STYLE}</style><main><h1>${heading}</h1>${body}</main></html>`;
+  return `<!doctype html><html lang="${language}" dir="${directionOf(language)}"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${heading}</title><style>${STYLE}</style><main><h1>${heading}</h1>${body}</main></html>`;
 }
 
 export async function servePages(app: FastifyInstance, services: Services): Promise<void> {
@@ -63,7 +66,11 @@ export async function servePages(app: FastifyInstance, services: Services): Prom
       url: path,
       async handler(request, reply) {
         if (method === 'POST') await services.limiter.spend('write', networkOf(request.ip));
-        const content = await services.background.waitFor(render(newContext(services), request.query));
+        // Browsers list their languages with the most wanted first.
+        const language = matchLanguage(request.headers['accept-language']?.split(/[,;]\s*/) ?? []);
+        const content = await services.background.waitFor(
+          render(newContext(services), request.query, language),
+        );
         return reply
           .headers(PAGE_HEADERS)
           .code(content.status ?? 200)

@@ -1,8 +1,11 @@
+import { directionOf, type Language } from '@estate/contract';
 import escapeHtml from 'escape-html';
 
 /** One mail, in plain words. Residents' text may stand in any of them. */
 export interface Mail {
   to: string;
+  /** English, unless given. */
+  language?: Language;
   subject: string;
   paragraphs: string[];
   /** Opening it must change nothing, since mail scanners open links. */
@@ -34,10 +37,10 @@ function anchor(link: MailLink | undefined, style: string): string {
 }
 
 /** It loads nothing, so no one learns whether it was read. */
-export function asHtml({ paragraphs, link, reason, unsubscribe }: Mail): string {
+export function asHtml({ language = 'en', paragraphs, link, reason, unsubscribe }: Mail): string {
   const body = paragraphs
     .map((text) => `<p dir="auto">${escapeHtml(text).replaceAll('\n', '<br>')}</p>`)
     .join('');
   const smallPrint = reason ? `<p style="${FOOTNOTE}">${escapeHtml(reason)}</p>` : '';
-  return `<div style="max-width:560px;font:16px/1.45 system-ui,sans-serif">${body}${anchor(link, BUTTON)}${smallPrint}${anchor(unsubscribe, FOOTNOTE)}</div>`;
+  return `<div lang="${language}" dir="${directionOf(language)}" style="max-width:560px;font:16px/1.45 system-ui,sans-serif">${body}${anchor(link, BUTTON)}${smallPrint}${anchor(unsubscribe, FOOTNOTE)}</div>`;
 }

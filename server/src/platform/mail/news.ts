@@ -1,10 +1,13 @@
-import type { MailTopic, Role } from '@estate/contract';
+import type { Language, MailTopic, Role } from '@estate/contract';
+import type { TFunction } from 'i18next';
 import type { EstateContext, Tx } from '../context';
 
 /** The member for whom a mail is being written. */
 export interface ReaderContext extends EstateContext {
   userId: string;
   role: Role;
+  language: Language;
+  t: TFunction;
 }
 
 /** Something that a member has not read, and has had no mail about. */

@@ -1,20 +1,24 @@
-import { fillIn, links, mailWording } from '@estate/contract';
+import { links } from '@estate/contract';
 import type { Tx } from '../../platform/context';
 import { memberMail, queueForMembers, withAddress } from './member-mail';
 import { afterQuietHours, lanes } from './rules';
 
 /** It is news only to someone who has not been in the app since. */
-export const approvalMail = memberMail('approval', 'usual', async ({ estate, now, joinedAt, visitedAt }) => {
-  if (visitedAt >= joinedAt) return null;
-  const values = { estate: estate.name };
-  return {
-    subject: fillIn(mailWording.approved.subject, values),
-    paragraphs: [fillIn(mailWording.approved.body, values)],
-    path: links.feed,
-    topics: ['all'],
-    notBefore: afterQuietHours(estate.zone, now),
-  };
-});
+export const approvalMail = memberMail(
+  'approval',
+  'usual',
+  async ({ estate, now, joinedAt, visitedAt, t }) => {
+    if (visitedAt >= joinedAt) return null;
+    const values = { estate: estate.name };
+    return {
+      subject: t('mail.approved.subject', values),
+      paragraphs: [t('mail.approved.body', values)],
+      path: links.feed,
+      topics: ['all'],
+      notBefore: afterQuietHours(estate.zone, now),
+    };
+  },
+);
 
 export async function scheduleApprovalMail(tx: Tx, userIds: string[]): Promise<void> {
   const approved = (await withAddress(tx, userIds)).map((userId) => ({ userId }));

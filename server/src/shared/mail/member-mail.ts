@@ -2,13 +2,14 @@
  * What every mail to a member has in common. It is written just before it is sent, and goes only if they are still
  * a member, still have an address and still want it. One that is too early is queued again.
  */
-import { API_ROOT, fillIn, mailWording, type MailTopic } from '@estate/contract';
+import { API_ROOT, type MailTopic, type Person } from '@estate/contract';
 import { inEstate } from '../../platform/access/directory';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { queueMail, type ComposedMail, type MailKind } from '../../platform/mail/deliveries';
 import type { ReaderContext } from '../../platform/mail/news';
 import { publicUrlOf } from '../../platform/settings';
+import { translators } from '../../platform/translation';
 import { readSwitches } from '../notifications/preferences';
 import { makeSecret, unsubscribeKey } from './mail-state';
 
@@ -50,13 +51,22 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .leftJoin('mailStates', 'mailStates.userId', 'users.id')
-    .select(['estateId', 'role', 'joinedAt', 'email', 'secret', 'visitedAt', 'adminMailAt'])
+    .select(['estateId', 'role', 'joinedAt', 'email', 'language', 'secret', 'visitedAt', 'adminMailAt'])
     .where('memberships.userId', '=', userId)
     .where('status', '=', 'active')
     .executeTakeFirst();
   if (!row?.email) return undefined;
+  const { estate, ...rest } = await inEstate(ctx, row.estateId);
+  const t = translators[row.language];
+  function person(id: string): Person {
+    const found = estate.person(id);
+    return found.deleted ? { ...found, displayName: t('common.formerResident') } : found;
+  }
   return {
-    ...(await inEstate(ctx, row.estateId)),
+    ...rest,
+    estate: { ...estate, person },
+    language: row.language,
+    t,
     userId,
     role: row.role,
     address: row.email,
@@ -110,18 +120,19 @@ async function finish(
   reader: Reader,
   { subject, paragraphs, path, topics, onSent }: Draft,
 ): Promise<ComposedMail> {
-  const { userId, address, estate, services } = reader;
+  const { userId, address, estate, services, language, t } = reader;
   const origin = publicUrlOf(services.settings);
   const key = unsubscribeKey(reader.secret ?? (await makeSecret(reader, userId)), address);
   return {
     to: address,
+    language,
     subject,
     paragraphs,
     onSent,
-    link: { label: mailWording.open, url: origin + path },
-    reason: fillIn(mailWording.reason, { estate: estate.name }),
+    link: { label: t('mail.open'), url: origin + path },
+    reason: t('mail.reason', { estate: estate.name }),
     unsubscribe: {
-      label: mailWording.unsubscribe,
+      label: t('mail.unsubscribe'),
       url: origin + unsubscribeLink({ user: userId, key, topics }),
     },
   };

@@ -1,4 +1,4 @@
-import { fillIn, links, mailWording, type NotificationKind } from '@estate/contract';
+import { links, type NotificationKind } from '@estate/contract';
 import type { Tx } from '../../platform/context';
 import type { MailKind } from '../../platform/mail/deliveries';
 import type { News } from '../../platform/mail/news';
@@ -44,12 +44,12 @@ async function write(reader: Reader, lane: Lane, { userId, sourceId }: Owed): Pr
   if (!first) return null;
   const paragraphs = news.slice(0, MOST_LISTED).map(({ paragraph }) => paragraph);
   if (news.length > MOST_LISTED)
-    paragraphs.push(fillIn(mailWording.andMore, { count: news.length - MOST_LISTED }));
+    paragraphs.push(reader.t('mail.andMore', { count: news.length - MOST_LISTED }));
   return {
     subject:
       news.length === 1
         ? first.subject
-        : fillIn(mailWording.several, { first: first.subject, count: news.length - 1 }),
+        : reader.t('mail.several', { first: first.subject, count: news.length - 1 }),
     paragraphs,
     path: pathTo(news, first),
     topics: [...new Set(news.map(({ topic }) => topic))],

@@ -1,4 +1,4 @@
-import { DAY, fillIn, headlines, mailWording, shorten, type Interval } from '@estate/contract';
+import { DAY, keepOrder, shorten, type Interval } from '@estate/contract';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Tables } from '../../platform/database/tables';
@@ -14,22 +14,26 @@ const WEEKDAY_IS_CLEAR = 5 * DAY;
 const QUOTE_IN_SUBJECT = 70;
 
 /** `Sat 10:00–14:00`, on the estate's clock. */
-function formatWhen({ estate, now }: ReaderContext, { from, to }: Interval): string {
-  const { time } = mailWording;
-  const format = (instant: number, pattern?: string): string =>
-    DateTime.fromMillis(instant, { zone: estate.timeZone, locale: 'en' }).toFormat(
-      pattern ?? (instant > now - DAY && instant < now + WEEKDAY_IS_CLEAR ? time.soon : time.later),
-    );
+function formatWhen({ estate, now, language, t }: ReaderContext, { from, to }: Interval): string {
+  const format = (instant: number, pattern: 'soon' | 'later' | 'clock'): string =>
+    DateTime.fromMillis(instant, {
+      zone: estate.timeZone,
+      locale: language,
+      numberingSystem: 'latn',
+    }).toFormat(t(`mail.time.${pattern}`));
+  const day = (instant: number): string =>
+    format(instant, instant > now - DAY && instant < now + WEEKDAY_IS_CLEAR ? 'soon' : 'later');
+  const [start, end] = [format(from, 'clock'), format(to, 'clock')];
   return estate.zone.dateAt(from) === estate.zone.dateAt(to - 1)
-    ? fillIn(time.sameDay, { from: format(from), to: format(to, time.clock) })
-    : fillIn(time.days, { from: format(from), to: format(to) });
+    ? t('mail.time.sameDay', { day: day(from), hours: keepOrder(`${start}–${end}`, language) })
+    : t('mail.time.days', { firstDay: day(from), from: start, lastDay: day(to), to: end });
 }
 
 const nameOf = ({ estate }: ReaderContext, { actorId }: Row): string =>
   actorId ? estate.person(actorId).displayName : '';
 
 export const formatHeadline = (reader: ReaderContext, row: Row): string =>
-  fillIn(headlines[row.kind], { name: nameOf(reader, row) });
+  reader.t(`alerts.${row.kind}`, { name: nameOf(reader, row) });
 
 function newsOf(reader: ReaderContext, row: Row): News[] {
   const { id, link, from, to, createdAt, mailLane } = row;
@@ -39,7 +43,7 @@ function newsOf(reader: ReaderContext, row: Row): News[] {
   if (!rule || (to !== null && to <= reader.now && !rule.outlastsWindow)) return [];
 
   const quote = rule.quotes ? readText(row.preview, reader.estate).text : '';
-  const subject = fillIn(mailWording.subjects[kind as MailedKind], {
+  const subject = reader.t(`mail.subjects.${kind as MailedKind}`, {
     name: nameOf(reader, row),
     estate: reader.estate.name,
     quote: shorten(quote, QUOTE_IN_SUBJECT),
@@ -53,7 +57,7 @@ function newsOf(reader: ReaderContext, row: Row): News[] {
       subject,
       paragraph:
         rule.quotes === 'text'
-          ? `${formatHeadline(reader, { ...row, kind })}\n${fillIn(mailWording.quoted, { quote })}`
+          ? `${formatHeadline(reader, { ...row, kind })}\n${reader.t('mail.quoted', { quote })}`
           : subject,
       startsAt: rule.lane === 'prompt' ? (from ?? undefined) : undefined,
       // By id, so that a row which has been renewed since is still owed its mail.

@@ -1,4 +1,4 @@
-import { DAY, fillIn, links, mailWording } from '@estate/contract';
+import { DAY, links } from '@estate/contract';
 import { sql } from 'kysely';
 import { batches } from '../../platform/collections';
 import { transact, type Context } from '../../platform/context';
@@ -23,7 +23,7 @@ async function missedNotices(reader: Reader, since: number): Promise<string[]> {
     .execute();
   const lines = [...new Set(rows.map((row) => formatHeadline(reader, row)))].slice(0, MOST_HEADLINES);
   return rows.length > 0
-    ? [[fillIn(mailWording.weekly.notices, { count: rows.length }), ...lines].join('\n')]
+    ? [[reader.t('mail.weekly.notices', { count: rows.length }), ...lines].join('\n')]
     : [];
 }
 
@@ -38,7 +38,7 @@ export const weeklyMail = memberMail<{ userId: string; since: number }>(
       paragraphs.push(...((await feature.missedSince?.(reader, since)) ?? []));
     if (paragraphs.length === 0) return null;
     return {
-      subject: fillIn(mailWording.weekly.subject, { estate: estate.name }),
+      subject: reader.t('mail.weekly.subject', { estate: estate.name }),
       paragraphs,
       path: links.feed,
       topics: ['weekly'],

@@ -1,0 +1,28 @@
+import { interpolationFor, languages, type Language } from '@estate/contract';
+import { catalogues, type en } from '@estate/contract/src/wording/catalogues';
+import { createInstance, type TFunction } from 'i18next';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const resources = Object.fromEntries(languages.map((each) => [each, { translation: catalogues[each] }]));
+
+function createTranslator(language: Language): TFunction {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources,
+    initAsync: false,
+    interpolation: interpolationFor(language),
+  });
+  return instance.t;
+}
+
+/** For mail and its pages. The API itself answers in English. */
+export const translators = Object.fromEntries(
+  languages.map((language) => [language, createTranslator(language)]),
+) as Record<Language, TFunction>;
