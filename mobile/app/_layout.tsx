@@ -11,6 +11,7 @@ import { MemberServices } from '@/components/layout/MemberServices';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
+import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ResidentContext, useLastResident, useMe } from '@/hooks/useMe';
 import { useRevocation } from '@/hooks/useSignIn';
@@ -44,6 +45,7 @@ function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
   const memberRoutes = useMemberRoutes();
   useLiveUpdates();
   useRevocation();
+  useAccountLanguage(me?.user);
 
   if (signedIn && !me) {
     return (

@@ -84,7 +84,15 @@ async function writeServiceWorker(folder) {
     globDirectory: folder,
     // The QR decoder's WebAssembly is left out, since joining needs the network anyway.
     globPatterns: ['index.html', 'favicon.ico', 'manifest.webmanifest', '{_expo,assets}/**'],
-    globIgnores: [],
+    // A browser keeps only the languages that it has used.
+    globIgnores: ['**/catalogue-*'],
+    runtimeCaching: [
+      {
+        urlPattern: /\/catalogue-/,
+        handler: 'CacheFirst',
+        options: { cacheName: 'languages', expiration: { maxEntries: 6 } },
+      },
+    ],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
     navigateFallback: '/index.html',

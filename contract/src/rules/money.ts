@@ -23,24 +23,41 @@ export function formatMoney(minor: number, { currency, currencyDigits }: Currenc
   }).format(major);
 }
 
+interface Separators {
+  group: string;
+  decimal: string;
+}
+
+function separatorsOf(locale: string): Separators {
+  const [group = ',', decimal = '.'] =
+    new Intl.NumberFormat(locale).format(123_456.5).match(/\D(?=456)|\D(?=5$)/g) ?? [];
+  return { group, decimal };
+}
+
 /** A stored price as it stands in a field being edited. */
-export function typedPrice(minor: number, { currencyDigits }: Currency): string {
+export function typedPrice(minor: number, { currencyDigits }: Currency, locale = 'en'): string {
   const major = minor / 10 ** currencyDigits;
-  return Number.isInteger(major) ? String(major) : major.toFixed(currencyDigits);
+  return Number.isInteger(major)
+    ? String(major)
+    : major.toFixed(currencyDigits).replace('.', separatorsOf(locale).decimal);
 }
 
 const GROUPED = /^[1-9]\d{0,2}([ .,'’])\d{3}(\1\d{3})*$/;
 
-/** Splits off the decimals. Null where a lone separator before three digits could be either. */
-function splitDecimals(amount: string, digits: number): [whole: string, decimals: string] | null {
+/** Splits off the decimals. A lone separator before three digits is read as the locale uses it, or is null if in doubt. */
+function splitDecimals(
+  amount: string,
+  digits: number,
+  { group, decimal }: Separators,
+): [whole: string, decimals: string] | null {
   const at = Math.max(amount.lastIndexOf('.'), amount.lastIndexOf(','));
   if (at < 0) return [amount, ''];
   const split: [string, string] = [amount.slice(0, at), amount.slice(at + 1)];
   if (digits < 3 && /^[1-9]\d{3,}[.,]\d{3}$/.test(amount)) return null;
   if (!GROUPED.test(amount)) return split;
   if (!/^\d+[.,]\d+$/.test(amount)) return [amount, ''];
-  if (amount.includes(',')) return digits === 3 ? null : [amount, ''];
-  return digits === 3 ? split : null;
+  if (amount.includes(group)) return digits === 3 ? null : [amount, ''];
+  return digits === 3 && amount.includes(decimal) ? split : null;
 }
 
 const escapeForPattern = (text: string): string => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
@@ -60,28 +77,30 @@ function withoutCurrency(
 }
 
 /** Full-width, Arabic and Persian digits become ASCII ones, and letters lose their case and accents. */
-function inAscii(typed: string): string {
+function inAscii(typed: string, { decimal }: Separators): string {
   return fold(dropInvisible(typed))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\u066b/g, '.')
+    .replace(/\u066b/g, decimal)
     .replace(/[\s\u066c]+/g, ' ')
     .trim();
 }
 
-const FREE = /^(free|for free|free of charge|gratis|za darmo|bezplatnie)[.!]?$/;
+const FREE =
+  /^(free|for free|free of charge|gratis|za darmo|bezplatnie|kostenlos|zu verschenken|gratuit|مجانا|مجاني)[.!]?$/;
 const DASH_FOR_NO_CENTS = /[.,:] ?[-–—−]{1,2}$/;
 
-/** Reads a price in major units as people write it, or says why it cannot. */
-export function parsePrice(typed: string, money: Currency): { minor: number } | FieldProblem {
+/** Reads a price in major units as people write it in a locale, or says why it cannot. */
+export function parsePrice(typed: string, money: Currency, locale = 'en'): { minor: number } | FieldProblem {
   const { currencyDigits } = money;
-  const plain = inAscii(typed);
+  const separators = separatorsOf(locale);
+  const plain = inAscii(typed, separators);
   if (!plain) return { problem: 'required' };
   if (FREE.test(plain)) return { minor: 0 };
   const amount = withoutCurrency(plain, money).replace(DASH_FOR_NO_CENTS, '');
   // Folding would make 152 of 15².
   if (!/\d/.test(amount) || /\p{No}/u.test(typed)) return { problem: 'bad_price' };
 
-  const parts = splitDecimals(amount, currencyDigits);
+  const parts = splitDecimals(amount, currencyDigits, separators);
   if (!parts) return { problem: 'ambiguous_price' };
   const [whole, decimals] = parts;
   const reusesSeparator = decimals !== '' && whole.includes(amount.charAt(whole.length));
@@ -95,6 +114,6 @@ export function parsePrice(typed: string, money: Currency): { minor: number } | 
     whole.replace(/\D/g, '') + decimals.padEnd(currencyDigits, '0').slice(0, currencyDigits),
   );
   if (minor > limits.priceMinor)
-    return { problem: 'price_too_high', limit: formatMoney(limits.priceMinor, money) };
+    return { problem: 'price_too_high', limit: formatMoney(limits.priceMinor, money, locale) };
   return { minor };
 }

@@ -72,10 +72,10 @@ test.each([
 
 test('a month lists each of its days once, under its own weekday', () => {
   fc.assert(
-    fc.property(fc.nat(120), (months) => {
+    fc.property(fc.nat(120), fc.integer({ min: 1, max: 7 }), (months, firstWeekday) => {
       const month = wall('2027-01-15').add(months, 'month');
-      const placed = weeksOfMonth(month).flatMap((week) =>
-        week.flatMap((day, at) => (day ? [[day.date(), day.day() === (at + 1) % 7]] : [])),
+      const placed = weeksOfMonth(month, firstWeekday).flatMap((week) =>
+        week.flatMap((day, at) => (day ? [[day.date(), day.day() === (at + firstWeekday) % 7]] : [])),
       );
       expect(placed).toEqual(Array.from({ length: month.daysInMonth() }, (_, at) => [at + 1, true]));
     }),

@@ -7,6 +7,7 @@ import { ServerName } from '@/components/auth/ServerName';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { SignInPanel } from '@/components/auth/SignInPanel';
 import { AboveKeyboard, FieldScroller } from '@/components/layout/PlatformRoot';
+import { LanguagePicker } from '@/components/profile/LanguagePicker';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
@@ -39,6 +40,7 @@ export default function SignInRoute(): ReactNode {
               />
             </Row>
           )}
+          <LanguagePicker look="button" />
         </Column>
       </FieldScroller>
     </AboveKeyboard>

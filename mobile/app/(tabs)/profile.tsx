@@ -13,6 +13,7 @@ import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
 import { AccountActions } from '@/components/profile/AccountActions';
 import { DemoMailsRow } from '@/components/profile/DemoMailsRow';
+import { LanguagePicker } from '@/components/profile/LanguagePicker';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -65,6 +66,7 @@ export default function ProfileRoute(): ReactNode {
             detail={t(`profile.themes.${theme}`)}
             onPress={() => router.push('/account/theme')}
           />
+          <LanguagePicker look="row" />
           <ListRow
             icon={MonitorSmartphone}
             label={t('devices.title')}

@@ -6,6 +6,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { useClock } from '@/hooks/useClock';
+import { formatList } from '@/lib/i18n/format';
 import { formatAge, formatDay } from '@/lib/time/format';
 
 interface ApplicantCardProps {
@@ -31,7 +32,7 @@ export function ApplicantCard({ request, trailing, children }: ApplicantCardProp
         {trailing}
       </Row>
       {removedAt && <Callout accent="warning" text={t('admin.wasRemoved', { day: formatDay(removedAt) })} />}
-      {sameUnit.length > 0 && <Callout text={t('admin.sameUnit', { names: sameUnit.join(', ') })} />}
+      {sameUnit.length > 0 && <Callout text={t('admin.sameUnit', { names: formatList(sameUnit) })} />}
       <Row wrap>{children}</Row>
     </Card>
   );

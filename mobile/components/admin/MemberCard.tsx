@@ -45,7 +45,7 @@ export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
   }
 
   return (
-    <Card testID="member" style={{ paddingVertical: space.sm, paddingRight: space.xs }}>
+    <Card testID="member" style={{ paddingVertical: space.sm, paddingEnd: space.xs }}>
       <Row gap="xs">
         <PersonLine
           person={{ ...member, id: userId, active: true, deleted: false, board: false }}

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
+import { formatName } from '@/lib/i18n/format';
 import { confirm } from '@/lib/utils/confirm';
 
 export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
@@ -36,7 +37,7 @@ export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
         <Callout
           key={reporter.id}
           accent="warning"
-          text={[t('admin.reportedBy', { name: reporter.displayName }), reason].filter(Boolean).join(': ')}
+          text={[t('admin.reportedBy', { name: formatName(reporter) }), reason].filter(Boolean).join(': ')}
         />
       ))}
       <Row wrap>

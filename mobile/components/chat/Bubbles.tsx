@@ -10,6 +10,7 @@ import { corners, space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { deliver } from '@/lib/chat/sending';
 import { formatMessage } from '@/lib/chat/format';
+import { formatName } from '@/lib/i18n/format';
 import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { themed, useStyles } from '@/lib/theme';
 import { formatClock, formatDay } from '@/lib/time/format';
@@ -69,7 +70,7 @@ export function SentMessage({ message, previous, mine, inGroup }: SentMessagePro
           body={message.body}
           note={formatClock(sentAt)}
           mine={mine}
-          sender={showsSender ? author.displayName : undefined}
+          sender={showsSender ? formatName(author) : undefined}
         />
       )}
     </Column>
@@ -106,10 +107,10 @@ const sheets = themed((palette) => ({
     paddingVertical: space.sm,
     borderRadius: corners.lg,
   },
-  mine: { alignSelf: 'flex-end', borderBottomRightRadius: corners.xs, backgroundColor: palette.brandFill },
+  mine: { alignSelf: 'flex-end', borderBottomEndRadius: corners.xs, backgroundColor: palette.brandFill },
   theirs: {
     alignSelf: 'flex-start',
-    borderBottomLeftRadius: corners.xs,
+    borderBottomStartRadius: corners.xs,
     borderWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.card,

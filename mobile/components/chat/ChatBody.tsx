@@ -5,6 +5,7 @@ import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { useBlockWrite } from '@/hooks/useMembers';
+import { formatName } from '@/lib/i18n/format';
 import { MessageComposer } from './MessageComposer';
 import { ChatHistory } from './ChatHistory';
 
@@ -19,7 +20,7 @@ function BlockedNotice({ partner }: { partner: Person }): ReactNode {
   const unblock = useBlockWrite(peopleApi.unblock);
   return (
     <StickyBar>
-      <Callout text={t('chat.partnerBlocked', { name: partner.displayName })} />
+      <Callout text={t('chat.partnerBlocked', { name: formatName(partner) })} />
       <ActionButton
         compact
         look="outlined"
@@ -37,7 +38,7 @@ function ChatFooter({ conversation: { id, partner, blocked }, hasLeft }: ChatBod
     return (
       <StickyBar>
         <Callout
-          text={partner ? t('chat.partnerLeft', { name: partner.displayName }) : t('chat.group.notMember')}
+          text={partner ? t('chat.partnerLeft', { name: formatName(partner) }) : t('chat.group.notMember')}
         />
       </StickyBar>
     );

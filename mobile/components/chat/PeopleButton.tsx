@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openNeighbour } from '@/components/shared/PersonLine';
 import { IconButton } from '@/components/ui/IconButton';
+import { formatName } from '@/lib/i18n/format';
 
 /** Leads from a chat to who is in it. */
 export function PeopleButton({ conversation: { id, partner } }: { conversation: Conversation }): ReactNode {
@@ -24,7 +25,7 @@ export function PeopleButton({ conversation: { id, partner } }: { conversation: 
     <IconButton
       icon={User}
       look="brand"
-      label={t('chat.aboutPartner', { name: partner.displayName })}
+      label={t('chat.aboutPartner', { name: formatName(partner) })}
       onPress={() => openNeighbour(partner.id)}
     />
   );

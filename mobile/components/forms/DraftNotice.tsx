@@ -38,5 +38,5 @@ export function RestoredDraft({ form }: { form: FormStatus }): ReactNode {
 }
 
 const sheets = themed((palette) => ({
-  notice: { paddingLeft: space.md, borderRadius: corners.md, backgroundColor: palette.brandTint },
+  notice: { paddingStart: space.md, borderRadius: corners.md, backgroundColor: palette.brandTint },
 }));

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   // The cards scroll through the feed's gutters.
   list: { marginHorizontal: -space.lg },
   title: { justifyContent: 'center', maxWidth: 76, marginEnd: space.sm },
-  cards: { paddingLeft: space.lg, paddingRight: space.sm },
+  cards: { paddingStart: space.lg, paddingEnd: space.sm },
 });

@@ -83,7 +83,7 @@ const sheets = themed((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: space.sm,
-    marginRight: space.sm,
+    marginEnd: space.sm,
     paddingVertical: 2,
     paddingStart: space.sm,
     paddingEnd: 2,

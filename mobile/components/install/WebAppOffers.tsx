@@ -58,5 +58,5 @@ export function WebAppOffers(): ReactNode {
 }
 
 const sheets = themed((palette) => ({
-  bar: { padding: space.xs, paddingLeft: space.lg, backgroundColor: palette.brandTint },
+  bar: { padding: space.xs, paddingStart: space.lg, backgroundColor: palette.brandTint },
 }));

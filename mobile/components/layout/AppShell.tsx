@@ -1,3 +1,4 @@
+import { directionOf } from '@estate/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -5,8 +6,10 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ConfirmHost } from '@/components/shared/ConfirmHost';
 import { ToastHost } from '@/components/shared/ToastHost';
+import { Direction } from '@/components/ui/Direction';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { queryClient } from '@/lib/api/query-client';
+import { currentLanguage } from '@/lib/i18n/locale';
 import { themed, useIsDark, usePalette, useStyles } from '@/lib/theme';
 import { PlatformRoot } from './PlatformRoot';
 
@@ -32,22 +35,25 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <NavigationTheme value={navigationTheme}>
-        <PlatformRoot>
-          <View style={styles.window}>
-            <View style={styles.column}>
-              {children}
-              <ToastHost />
+        <Direction dir={directionOf(currentLanguage())} style={styles.root}>
+          <PlatformRoot>
+            <View style={styles.window}>
+              <View style={styles.column}>
+                {children}
+                <ToastHost />
+              </View>
             </View>
-          </View>
-          <ConfirmHost />
-          <StatusBar style={dark ? 'light' : 'dark'} />
-        </PlatformRoot>
+            <ConfirmHost />
+            <StatusBar style={dark ? 'light' : 'dark'} />
+          </PlatformRoot>
+        </Direction>
       </NavigationTheme>
     </QueryClientProvider>
   );
 }
 
 const sheets = themed((palette) => ({
+  root: { flex: 1 },
   window: { flex: 1, alignItems: 'center', backgroundColor: palette.sunken },
   column: {
     flex: 1,

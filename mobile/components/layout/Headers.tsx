@@ -80,7 +80,7 @@ const sheets = themed((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
-  tab: { paddingLeft: space.lg, paddingRight: space.md },
+  tab: { paddingStart: space.lg, paddingEnd: space.md },
   stack: { gap: 0 },
   title: { paddingHorizontal: space.xs },
   action: { minWidth: TOUCH_TARGET },

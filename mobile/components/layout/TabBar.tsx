@@ -67,5 +67,5 @@ const sheets = themed((palette) => ({
     backgroundColor: palette.card,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
-  count: { position: 'absolute', top: 2, left: '55%' },
+  count: { position: 'absolute', top: 2, start: '55%' },
 }));

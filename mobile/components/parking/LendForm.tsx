@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useResident } from '@/hooks/useMe';
+import { formatName } from '@/lib/i18n/format';
 import { lendFormSchema, priceValues } from '@/lib/parking/price-field';
 import { restoreSpotChoice, spotChoice } from '@/lib/parking/spot-form';
 import { formatWindow } from '@/lib/time/format';
@@ -50,7 +51,7 @@ export function LendForm({ request, spots }: { request: ParkingRequest; spots: O
         <SpotChooser control={form.control} spots={spots} />
         <PriceFields
           control={form.control}
-          hint={t('parkingRequest.proposeHint', { name: requester.displayName })}
+          hint={t('parkingRequest.proposeHint', { name: formatName(requester) })}
         />
       </FormBody>
       <FormBar

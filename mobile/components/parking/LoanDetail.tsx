@@ -17,6 +17,8 @@ import { Tag } from '@/components/ui/Tag';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { formatName } from '@/lib/i18n/format';
+import { inOrder } from '@/lib/i18n/locale';
 import { formatSpotLabel, formatTotal } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';
 import { isAhead } from '@/lib/time/wall-clock';
@@ -80,7 +82,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
   const hasStarted = !isAhead(loan.from);
 
   async function askAndCancel(): Promise<void> {
-    const body = t('loan.cancelBody', { name: other.displayName });
+    const body = t('loan.cancelBody', { name: formatName(other) });
     if (await confirm({ title: t('loan.cancelTitle'), body, action: t('loan.cancel'), destructive: true }))
       await cancel.run({ id });
   }
@@ -100,19 +102,19 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
           {theirPhone !== null && (
             <ListRow
               icon={Phone}
-              label={theirPhone}
-              detail={other.displayName}
+              label={inOrder(theirPhone)}
+              detail={formatName(other)}
               onPress={() => Linking.openURL(`tel:${theirPhone.replace(/[^\d+]/g, '')}`)}
             />
           )}
           {plate !== null && !(isBorrower && isConfirmed) && (
-            <ListRow icon={Car} label={plate} detail={t('loan.plate')} />
+            <ListRow icon={Car} label={inOrder(plate)} detail={t('loan.plate')} />
           )}
         </ListGroup>
         {isConfirmed && hasStarted && isBorrower && <RunningLoanActions loan={loan} />}
         {isConfirmed && <LoanContactForm loan={loan} isBorrower={isBorrower} />}
         {!isBorrower && <TrustToggle spotId={spot.id} person={other} />}
-        {weekly && <StandingLoan loan={loan} weekly={weekly} otherName={other.displayName} />}
+        {weekly && <StandingLoan loan={loan} weekly={weekly} otherName={formatName(other)} />}
         {isConfirmed && !hasStarted && (
           <Row wrap style={{ justifyContent: 'center' }}>
             <AddToCalendar

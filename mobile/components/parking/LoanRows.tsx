@@ -7,6 +7,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { formatName } from '@/lib/i18n/format';
 import { formatWindow } from '@/lib/time/format';
 
 export function LoanTag({ loan: { status, started } }: { loan: Loan }): ReactNode {
@@ -28,7 +29,7 @@ function LoanRow({ loan }: { loan: Loan }): ReactNode {
   const isPlain = loan.status === 'confirmed' && !loan.started;
   const details = [
     loan.spotLabel,
-    t(isBorrower ? 'loan.borrowedFrom' : 'loan.lentTo', { name: other.displayName }),
+    t(isBorrower ? 'loan.borrowedFrom' : 'loan.lentTo', { name: formatName(other) }),
     loan.weekly && t('loan.everyWeek'),
   ];
   return (

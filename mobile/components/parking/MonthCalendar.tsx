@@ -12,8 +12,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { useEstateNow } from '@/hooks/useMe';
+import { firstWeekday } from '@/lib/device/language';
 import { firstDayOf, stateOfDay, weeksOfMonth } from '@/lib/parking/days';
-import { formatWeekday } from '@/lib/time/format';
+import { formatWeekday, weekdaysInOrder } from '@/lib/time/format';
 import { wall } from '@/lib/time/wall-clock';
 import { DayCell } from './DayCell';
 
@@ -84,7 +85,7 @@ export function MonthCalendar({ offer, actionOn }: MonthCalendarProps): ReactNod
         />
       </Row>
       <View aria-hidden style={styles.week}>
-        {[1, 2, 3, 4, 5, 6, 7].map((day) => (
+        {weekdaysInOrder().map((day) => (
           <AppText
             key={day}
             kind="meta"
@@ -98,7 +99,7 @@ export function MonthCalendar({ offer, actionOn }: MonthCalendarProps): ReactNod
           </AppText>
         ))}
       </View>
-      {weeksOfMonth(month)
+      {weeksOfMonth(month, firstWeekday())
         .filter((week) => week.some((day) => day && !day.isBefore(first)))
         .map((week, at) => (
           <View key={at} style={styles.week}>

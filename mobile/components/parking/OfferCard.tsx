@@ -1,4 +1,4 @@
-import { formatMoney, links, type Offer, type TimeWindow } from '@estate/contract';
+import { links, type Offer, type TimeWindow } from '@estate/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import User from 'lucide-react-native/icons/user';
@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { useResident } from '@/hooks/useMe';
+import { formatName, formatPrice } from '@/lib/i18n/format';
 import { isLongerThanADay } from '@/lib/parking/offer-form';
 import { formatWindow } from '@/lib/time/format';
 import { askForSpot, type Wanted } from './ask-for-spot';
@@ -42,7 +43,7 @@ export function OfferCard({ offer, sought }: OfferCardProps): ReactNode {
     <Card testID="offer" holdsControls={booksHere} onPress={open}>
       <OfferLead offer={offer} />
       <Column gap="xs">
-        <Fact icon={User} text={offer.owner.displayName} />
+        <Fact icon={User} text={formatName(offer.owner)} />
         <SpotFacts spot={offer.spot} />
         {isInstant && <Fact icon={Zap} color="info" text={t('offer.instantFact')} />}
         {match === 'full' && (
@@ -51,7 +52,7 @@ export function OfferCard({ offer, sought }: OfferCardProps): ReactNode {
             color="success"
             text={
               totalMinor
-                ? t('offer.fullMatchFor', { total: formatMoney(totalMinor, estate) })
+                ? t('offer.fullMatchFor', { total: formatPrice(totalMinor, estate) })
                 : t('offer.fullMatch')
             }
           />

@@ -16,7 +16,7 @@ export function OfferLead({ offer, kind = 'lead' }: { offer: Offer; kind?: 'lead
   return (
     <Column gap="xs">
       <Row gap="xs" wrap>
-        <AppText kind={kind} color={isOpen ? 'main' : 'faint'} style={{ marginRight: 'auto' }}>
+        <AppText kind={kind} color={isOpen ? 'main' : 'faint'} style={{ marginEnd: 'auto' }}>
           {formatSpotLabel(offer.spot)}
         </AppText>
         {offer.mine && <Tag label={t('offer.yours')} accent="brand" />}

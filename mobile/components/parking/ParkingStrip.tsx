@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Strip } from '@/components/ui/Strip';
 import { space } from '@/constants/theme';
 import { useParkingSummary } from '@/hooks/useParking';
+import { formatName } from '@/lib/i18n/format';
 import { formatWindow } from '@/lib/time/format';
 
 /** Parking's news on the Feed. It hides when there is nothing to say, and takes one row however much there is. */
@@ -31,7 +32,7 @@ export function ParkingStrip(): ReactNode {
         accent="brand"
         lead={t('parkingRequest.lend')}
         text={t('parking.needsSpot', {
-          name: nextRequest.requester.displayName,
+          name: formatName(nextRequest.requester),
           when: formatWindow(nextRequest),
         })}
         onPress={() =>

@@ -6,6 +6,7 @@ import { ContactButton } from '@/components/shared/ContactButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
+import { formatName } from '@/lib/i18n/format';
 import { showToast } from '@/lib/utils/toast';
 
 /** What an owner can do about someone's open request. */
@@ -49,7 +50,7 @@ export function RequestAnswer({
         busy={accept.pending}
         onPress={() =>
           accept.run({ id: offerId, requestId: id }, () =>
-            showToast(t('parkingRequest.accepted', { name: requester.displayName })),
+            showToast(t('parkingRequest.accepted', { name: formatName(requester) })),
           )
         }
       />

@@ -22,7 +22,7 @@ export function RequestCard({ request }: { request: ParkingRequest }): ReactNode
   const open = (): void => router.push(links.parkingRequest(request.id));
   return (
     <Card testID="request" holdsControls onPress={open}>
-      <Row style={{ marginRight: -space.md }}>
+      <Row style={{ marginEnd: -space.md }}>
         <PersonLine person={request.requester} details={[formatRequestTarget(request)]} />
         <IconButton icon={ChevronRight} label={t('parkingRequest.open')} onPress={open} />
       </Row>

@@ -17,6 +17,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { formatName } from '@/lib/i18n/format';
 import { formatDates, formatDayPrice, formatRequestTarget, formatRequestTime } from '@/lib/parking/format';
 import { isAhead } from '@/lib/time/wall-clock';
 import { confirm } from '@/lib/utils/confirm';
@@ -89,7 +90,7 @@ export function RequestDetail({ request }: { request: ParkingRequest }): ReactNo
           <Callout
             text={
               owner
-                ? t('parkingRequest.waitingFor', { name: owner.displayName })
+                ? t('parkingRequest.waitingFor', { name: formatName(owner) })
                 : request.reached > 0
                   ? t('parkingRequest.reached', { count: request.reached })
                   : t('parkingRequest.reachedNoOne')

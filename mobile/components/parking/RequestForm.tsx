@@ -16,6 +16,7 @@ import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEstateNow, useResident } from '@/hooks/useMe';
 import { useLoans, useParkingRequests } from '@/hooks/useParking';
 import { useQuote, type Quote } from '@/hooks/useQuote';
+import { formatName } from '@/lib/i18n/format';
 import { formatDayPrice, formatTotal } from '@/lib/parking/format';
 import { presetWindow, suggestedWindows, wallInterval } from '@/lib/parking/presets';
 import { canRepeat, requestFormSchema, requestValues } from '@/lib/parking/request-form';
@@ -128,7 +129,7 @@ export function RequestForm({ offer, wanted, anotherCar: forAnotherCar }: Reques
           <AppText color="second">
             {offer
               ? t(isInstant ? 'parkingRequest.instantHint' : 'parkingRequest.aimedHint', {
-                  name: offer.owner.displayName,
+                  name: formatName(offer.owner),
                 })
               : t('parkingRequest.openHint')}
           </AppText>

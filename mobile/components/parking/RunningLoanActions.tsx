@@ -1,4 +1,4 @@
-import { chatApi, formatMoney, loanApi, type Loan } from '@estate/contract';
+import { chatApi, loanApi, type Loan } from '@estate/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -9,6 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useOpenChat } from '@/hooks/useChat';
 import { useResident } from '@/hooks/useMe';
 import { useParkingRequests } from '@/hooks/useParking';
+import { formatName, formatPrice } from '@/lib/i18n/format';
 import { formatMoment } from '@/lib/time/format';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
 import { confirm } from '@/lib/utils/confirm';
@@ -56,7 +57,7 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
     >
       {loan.pricePerDayMinor !== null && (
         <AppText kind="fact" color="second">
-          {t('loan.morePrice', { price: formatMoney(loan.pricePerDayMinor, estate) })}
+          {t('loan.morePrice', { price: formatPrice(loan.pricePerDayMinor, estate) })}
         </AppText>
       )}
     </EndPicker>
@@ -73,7 +74,7 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
   // The car needs another spot whether or not the message gets through.
   const [isOccupied, setOccupied] = useState(false);
   const [reported, setReported] = useState(false);
-  const name = loan.owner.displayName;
+  const name = formatName(loan.owner);
 
   async function endEarly(): Promise<void> {
     if (

@@ -16,6 +16,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
+import { formatName } from '@/lib/i18n/format';
 import { formatSpotLabel } from '@/lib/parking/format';
 import { confirm } from '@/lib/utils/confirm';
 import { SpotFacts } from './SpotFacts';
@@ -36,14 +37,14 @@ function People({ spotId, role, people, onRemove }: PeopleProps): ReactNode {
       {people.map((person) => (
         <ListRow
           key={person.id}
-          label={person.displayName}
+          label={formatName(person)}
           leading={<Avatar person={person} size={32} />}
           trailing={
             onRemove && (
               <IconButton
                 icon={X}
                 size={16}
-                label={t('spot.removePerson', { name: person.displayName })}
+                label={t('spot.removePerson', { name: formatName(person) })}
                 style={{ marginVertical: -8 }}
                 onPress={() => onRemove(person)}
               />

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
+import { formatNumber } from '@/lib/i18n/format';
 
 export const SPOT_FEATURES = [
   { name: 'covered', icon: Warehouse },
@@ -27,7 +28,7 @@ export function SpotFacts({ spot }: { spot: Spot }): ReactNode {
       text: t(`spot.${name}`),
     })),
     ...(spot.heightLimitCm
-      ? [{ icon: MoveVertical, text: t('spot.height', { metres: spot.heightLimitCm / 100 }) }]
+      ? [{ icon: MoveVertical, text: t('spot.height', { metres: formatNumber(spot.heightLimitCm / 100) }) }]
       : []),
   ];
   if (facts.length === 0) return null;

@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import type { FormControl } from '@/hooks/useField';
 import { isLongerThanADay, type TermsValues } from '@/lib/parking/offer-form';
-import { formatWeekday } from '@/lib/time/format';
+import { formatWeekday, weekdaysInOrder } from '@/lib/time/format';
 import { PriceFields } from './PriceFields';
 import { FormWindow } from './WindowPicker';
 
@@ -23,7 +23,7 @@ function WeeklyFields({ control }: { control: Control }): ReactNode {
         control={control}
         name="weekly.days"
         label={t('offerForm.days')}
-        choices={[1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: formatWeekday(value) }))}
+        choices={weekdaysInOrder().map((value) => ({ value, label: formatWeekday(value) }))}
       />
       <Row wrap align="flex-start">
         <FormTime grow control={control} name="weekly.start" mode="time" label={t('time.from')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useWrite } from '@/hooks/useApi';
 import { useOwnSpots } from '@/hooks/useParking';
+import { formatName } from '@/lib/i18n/format';
 
 /** For a spot's owners. It shows nothing once the spot is no longer theirs. */
 export function TrustToggle({ spotId, person }: { spotId: string; person: Person }): ReactNode {
@@ -14,7 +15,7 @@ export function TrustToggle({ spotId, person }: { spotId: string; person: Person
   if (!spot || !person.active) return null;
   return (
     <ToggleRow
-      label={t('loan.alwaysAccept', { name: person.displayName })}
+      label={t('loan.alwaysAccept', { name: formatName(person) })}
       hint={t('spot.trusted.hint')}
       value={spot.trusted.some((each) => each.id === person.id)}
       onChange={(value) => (value ? trust : distrust).run({ id: spotId, userId: person.id })}

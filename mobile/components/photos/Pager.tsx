@@ -3,7 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Direction } from '@/components/ui/Direction';
 import { IconButton } from '@/components/ui/IconButton';
+import { isRightToLeft } from '@/lib/i18n/locale';
 
 interface PagerProps {
   pages: ReactNode[];
@@ -17,8 +19,10 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
+  // Each platform measures a mirrored scroll in its own way, so the pages are reversed and the scroll is not.
+  const slotOf = (page: number): number => (isRightToLeft() ? pages.length - 1 - page : page);
   const turnTo = (page: number, animated = true): void =>
-    scroller.current?.scrollTo({ x: page * size.width, animated });
+    scroller.current?.scrollTo({ x: slotOf(page) * size.width, animated });
 
   return (
     <View
@@ -27,32 +31,34 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
         layout.width > 0 && setSize({ width: layout.width, height: layout.height })
       }
     >
-      <ScrollView
-        ref={scroller}
-        horizontal
-        pagingEnabled
-        scrollEnabled={!locked && pages.length > 1}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onContentSizeChange={() => turnTo(index, false)}
-        onScroll={({ nativeEvent }) =>
-          size.width > 0 && onIndex(Math.round(nativeEvent.contentOffset.x / size.width))
-        }
-        style={StyleSheet.absoluteFill}
-      >
-        {pages.map((page, at) => (
-          <View key={at} style={size}>
-            {page}
-          </View>
-        ))}
-      </ScrollView>
+      <Direction dir="ltr" style={StyleSheet.absoluteFill}>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          pagingEnabled
+          scrollEnabled={!locked && pages.length > 1}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onContentSizeChange={() => turnTo(index, false)}
+          onScroll={({ nativeEvent }) =>
+            size.width > 0 && onIndex(slotOf(Math.round(nativeEvent.contentOffset.x / size.width)))
+          }
+          style={StyleSheet.absoluteFill}
+        >
+          {pages.map((_, at) => (
+            <View key={at} style={size}>
+              {pages[slotOf(at)]}
+            </View>
+          ))}
+        </ScrollView>
+      </Direction>
       {Platform.OS === 'web' && index > 0 && (
         <IconButton
           repeats
           icon={ChevronLeft}
           look="overPhoto"
           label={t('photos.previous')}
-          style={styles.left}
+          style={styles.previous}
           onPress={() => turnTo(index - 1)}
         />
       )}
@@ -62,7 +68,7 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
           icon={ChevronRight}
           look="overPhoto"
           label={t('photos.next')}
-          style={styles.right}
+          style={styles.next}
           onPress={() => turnTo(index + 1)}
         />
       )}
@@ -72,6 +78,6 @@ export function Pager({ pages, index, onIndex, locked }: PagerProps): ReactNode 
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'center' },
-  left: { position: 'absolute', left: 0 },
-  right: { position: 'absolute', right: 0 },
+  previous: { position: 'absolute', start: 0 },
+  next: { position: 'absolute', end: 0 },
 });

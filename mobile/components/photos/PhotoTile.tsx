@@ -110,5 +110,5 @@ const sheets = themed((palette) => ({
   track: { margin: space.sm, borderRadius: corners.pill, backgroundColor: palette.scrim },
   sent: { height: 6, borderRadius: corners.pill, backgroundColor: palette.white },
   retry: { alignSelf: 'flex-start' },
-  remove: { position: 'absolute', top: 0, right: 0 },
+  remove: { position: 'absolute', top: 0, end: 0 },
 }));

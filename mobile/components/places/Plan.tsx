@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Direction } from '@/components/ui/Direction';
 import { Column } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
@@ -48,7 +49,12 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
     .onStart(() => pins.onChoose(null));
 
   return (
-    <View testID="plan" style={styles.plan} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <Direction
+      dir="ltr"
+      testID="plan"
+      style={styles.plan}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), longPress, tap)}>
         <View
           collapsable={false}
@@ -83,7 +89,7 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
         />
       </Column>
       <ScaleBar {...scale} />
-    </View>
+    </Direction>
   );
 }
 

@@ -17,6 +17,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { corners, TOUCH_TARGET } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
+import { formatList } from '@/lib/i18n/format';
 import { formatPin, formatRating } from '@/lib/places/format';
 import { themed, useStyles } from '@/lib/theme';
 import { CategoryDisc } from './CategoryDisc';
@@ -123,7 +124,7 @@ export function PlanPins({
           <View accessible role="img" aria-label={t('places.myPosition')} style={styles.here} />,
         )}
       {crowds.map((crowd) =>
-        drawAt(crowd[0], crowd[0].id, pin(crowd), crowd.map(({ name }) => name).join(', ')),
+        drawAt(crowd[0], crowd[0].id, pin(crowd), formatList(crowd.map(({ name }) => name))),
       )}
       {listed && (
         <Sheet title={t('places.crowd', { count: listed.length })} onClose={() => setListed(null)}>

@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { useBlockWrite } from '@/hooks/useMembers';
+import { formatName } from '@/lib/i18n/format';
 
 export function BlockedNeighbour({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function BlockedNeighbour({ person }: { person: Person }): ReactNode {
         compact
         look="outlined"
         label={t('neighbour.unblock')}
-        aria-label={t('profile.unblockName', { name: person.displayName })}
+        aria-label={t('profile.unblockName', { name: formatName(person) })}
         busy={unblock.pending}
         onPress={() => unblock.run({ id: person.id })}
       />

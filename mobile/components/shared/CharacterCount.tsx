@@ -2,6 +2,7 @@ import { countCharacters } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
+import { alignText } from '@/components/ui/Direction';
 
 const SHOWN_FROM = 0.9;
 
@@ -11,7 +12,7 @@ export function CharacterCount({ text, limit }: { text: string; limit: number })
   const used = countCharacters(text);
   if (used < limit * SHOWN_FROM) return null;
   return (
-    <AppText kind="meta" color={used > limit ? 'danger' : 'faint'} style={{ textAlign: 'right' }}>
+    <AppText kind="meta" color={used > limit ? 'danger' : 'faint'} style={alignText('end')}>
       {used > limit
         ? t('common.charactersOver', { count: used - limit })
         : t('common.charactersLeft', { count: limit - used })}

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
+import { formatName } from '@/lib/i18n/format';
 import { BoardBadge } from './BoardBadge';
 
 interface PersonLineProps {
@@ -35,7 +36,7 @@ export function PersonLine({
       <Column grow>
         <Row gap="xs">
           <AppText kind="label" numberOfLines={oneLine ? 1 : undefined} style={{ flexShrink: 1 }}>
-            {person.displayName}
+            {formatName(person)}
           </AppText>
           <BoardBadge person={person} />
         </Row>

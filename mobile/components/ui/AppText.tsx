@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { typeScale, type TextColor } from '@/constants/theme';
+import { isRightToLeft } from '@/lib/i18n/locale';
 import { usePalette } from '@/lib/theme';
+import { alignText } from './Direction';
 
 export type TextKind = keyof typeof typeScale;
 
@@ -31,6 +33,8 @@ export function AppText({
       style={[
         typeScale[kind],
         { color: value, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+        // Spacing would break the joins between Arabic letters.
+        isRightToLeft() && [alignText('start'), { letterSpacing: 0 }],
         centred && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarHues, corners, type Accent } from '@/constants/theme';
+import { formatName } from '@/lib/i18n/format';
 import { usePalette } from '@/lib/theme';
 import { AppIcon, type IconShape } from './AppIcon';
 import { ServerImage } from './ServerImage';
@@ -8,7 +9,7 @@ import { AppText } from './AppText';
 
 interface AvatarProps {
   /** A row that is not itself a user, such as a membership, has a `userId`. */
-  person: { id?: string; userId?: string; displayName: string; photoUrl?: string | null };
+  person: { id?: string; userId?: string; displayName: string; photoUrl?: string | null; deleted?: boolean };
   size?: number;
 }
 
@@ -34,7 +35,7 @@ export function Avatar({ person, size = 40 }: AvatarProps): ReactNode {
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size }}
       >
-        {initialsOf(displayName)}
+        {initialsOf(formatName(person))}
       </AppText>
       {photoUrl ? <ServerImage url={photoUrl} style={StyleSheet.absoluteFill} /> : null}
     </View>

@@ -1,6 +1,7 @@
 import { use, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useStyles } from '@/lib/theme';
+import { alignInput } from './Direction';
 import { fieldSheets } from './FieldFrame';
 import { directionByLine } from './line-direction';
 import { Locked } from './Locked';
@@ -46,7 +47,7 @@ export function GrowingInput({
         placeholderTextColor={faint}
         maxFontSizeMultiplier={2}
         textBreakStrategy="simple"
-        style={[field.text, StyleSheet.absoluteFill, styles.input]}
+        style={[field.text, StyleSheet.absoluteFill, styles.input, !input.value && alignInput()]}
         {...input}
       />
     </View>

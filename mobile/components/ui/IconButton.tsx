@@ -52,5 +52,5 @@ const sheets = themed((palette) => ({
   sunken: { backgroundColor: palette.sunken },
   filled: { backgroundColor: palette.brandFill },
   overPhoto: { backgroundColor: palette.scrim, padding: 6 },
-  count: { position: 'absolute', top: -1, right: -3 },
+  count: { position: 'absolute', top: -1, end: -3 },
 }));

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 interface OptionCardProps extends Pick<TappableProps, 'onPress' | 'role' | 'disabled'> {
   label: string;
   hint?: string;
-  leading: ReactNode;
+  leading?: ReactNode;
   /** Give it with the role of a radio or a checkbox. */
   chosen?: boolean;
 }

@@ -6,6 +6,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { corners, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
 import { themed, usePalette, useStyles } from '@/lib/theme';
 import { AppIcon } from './AppIcon';
+import { alignInput } from './Direction';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps extends TextInputProps {
@@ -29,7 +30,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
         enterKeyHint="search"
         maxLength={100}
         maxFontSizeMultiplier={2}
-        style={[styles.input, input.value !== '' && styles.clearable]}
+        style={[styles.input, alignInput(), input.value !== '' && styles.clearable]}
         {...input}
       />
       <View style={styles.lens}>
@@ -53,14 +54,14 @@ const sheets = themed((palette) => ({
   input: {
     ...typeScale.input,
     minHeight: TOUCH_TARGET,
-    paddingLeft: 40,
+    paddingStart: 40,
     color: palette.main,
     borderRadius: corners.md,
     borderWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.sunken,
   },
-  clearable: { paddingRight: TOUCH_TARGET },
-  lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 0 },
+  clearable: { paddingEnd: TOUCH_TARGET },
+  lens: { position: 'absolute', start: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', end: 0 },
 }));

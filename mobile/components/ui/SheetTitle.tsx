@@ -16,7 +16,7 @@ export interface SheetProps {
 export function SheetTitle({ title, onClose }: Omit<SheetProps, 'children'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row style={{ paddingLeft: space.lg, paddingRight: space.xs }}>
+    <Row style={{ paddingStart: space.lg, paddingEnd: space.xs }}>
       <AppText kind="section" grow>
         {title}
       </AppText>

@@ -1,6 +1,7 @@
 import { use, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette, useStyles } from '@/lib/theme';
+import { alignInput } from './Direction';
 import { FieldFrame, fieldSheets, type FieldFrameProps } from './FieldFrame';
 import { Locked } from './Locked';
 
@@ -19,7 +20,13 @@ export function TextField({ label, hint, error, grow, ...input }: TextFieldProps
         readOnly={use(Locked)}
         placeholderTextColor={faint}
         maxFontSizeMultiplier={2}
-        style={[styles.box, styles.text, input.multiline && styles.tall, Boolean(error) && styles.wrong]}
+        style={[
+          styles.box,
+          styles.text,
+          alignInput(),
+          input.multiline && styles.tall,
+          Boolean(error) && styles.wrong,
+        ]}
         {...input}
       />
     </FieldFrame>

@@ -57,11 +57,11 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
   const steps = mode === 'datetime' ? (['date', 'time'] as const) : [mode];
   const shown = steps
     .map((step) => moment.format(t(step === 'date' ? 'time.dayFormat' : 'time.clockFormat')))
-    .join(', ');
+    .join(t('common.listSeparator'));
   return (
     <FieldFrame {...frame}>
       <Tappable
-        aria-label={`${frame.label}: ${shown}`}
+        aria-label={t('common.labelled', { label: frame.label, text: shown })}
         style={[styles.box, Boolean(frame.error) && styles.wrong]}
         onPress={() => askOnAndroid([...steps], moment.toDate(), pick)}
       >

@@ -28,7 +28,7 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
 
   // The browser orders day and month, and counts hours, by its own language. So the value is also put in words.
   const day = mode === 'time' ? undefined : wall(value).format(t('time.dayWithYearFormat'));
-  const inWords = mode === 'datetime' ? `${day}, ${formatClock(value)}` : day;
+  const inWords = day && mode === 'datetime' ? t('time.moment', { day, clock: formatClock(value) }) : day;
 
   return (
     <FieldFrame {...frame} hint={frame.hint ?? inWords}>

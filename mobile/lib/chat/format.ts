@@ -1,8 +1,9 @@
 import type { Conversation, Message } from '@estate/contract';
 import { t } from 'i18next';
+import { formatName } from '@/lib/i18n/format';
 
 export function titleOf({ name, partner }: Conversation): string {
-  return partner?.displayName ?? name ?? '';
+  return partner ? formatName(partner) : (name ?? '');
 }
 
 /** What a direct chat is about, which tells a pair's chats apart. */
@@ -13,7 +14,7 @@ export function formatSubject({ subject, listingId, parkingOfferId }: Conversati
 
 /** A system line is worded here from its event, so that it can be translated. */
 export function formatMessage({ event, author, body }: Message): string {
-  return event ? t(`chat.events.${event}`, { name: author.displayName }) : body;
+  return event ? t(`chat.events.${event}`, { name: formatName(author) }) : body;
 }
 
 export function formatPreview({ lastMessage: last, kind }: Conversation, myId: string): string {
@@ -21,5 +22,8 @@ export function formatPreview({ lastMessage: last, kind }: Conversation, myId: s
   const isPlain = last.system || (kind === 'direct' && last.authorId !== myId);
   return isPlain
     ? formatMessage(last)
-    : `${last.authorId === myId ? t('common.you') : last.author.displayName}: ${last.body}`;
+    : t('common.labelled', {
+        label: last.authorId === myId ? t('common.you') : formatName(last.author),
+        text: last.body,
+      });
 }

@@ -1,7 +1,8 @@
-import { groupCode } from '@estate/contract';
+import { directionOf, groupCode } from '@estate/contract';
 import escapeHtml from 'escape-html';
 import { t } from 'i18next';
 import { toString as drawQrCode } from 'qrcode';
+import { currentLanguage } from '@/lib/i18n/locale';
 
 interface PosterFacts {
   estate: string;
@@ -29,12 +30,12 @@ export async function drawPoster({ estate, joinCode, link }: PosterFacts): Promi
   const words = t('poster', { returnObjects: true, host: new URL(link).host });
   const steps = [words.scan, words.ask, words.enter].map((step) => `<li>${escapeHtml(step)}</li>`);
   return `<style>${STYLE}</style>
-    <div class="poster">
+    <div class="poster" lang="${currentLanguage()}" dir="${directionOf(currentLanguage())}">
       <h1 dir="auto" class="${estate.length > LONG_NAME ? 'long' : ''}">${escapeHtml(estate)}</h1>
       <p>${escapeHtml(words.lead)}</p>
       ${await drawQrCode(link, { type: 'svg' })}
       <p>${escapeHtml(words.noCamera)}</p>
-      <p class="code">${escapeHtml(groupCode(joinCode))}</p>
+      <p class="code" dir="ltr">${escapeHtml(groupCode(joinCode))}</p>
       <ol>${steps.join('')}</ol>
     </div>`;
 }

@@ -2,13 +2,14 @@ import type { Consequence } from '@estate/contract';
 import { t } from 'i18next';
 import { ApiFailure } from '@/lib/api/http';
 import { Declined } from '@/lib/i18n/failures';
+import { formatName } from '@/lib/i18n/format';
 import { formatWindow } from '@/lib/time/format';
 import { confirm, type Question } from '@/lib/utils/confirm';
 
 function formatConsequence({ effect, person, window }: Consequence): string {
   if (effect === 'loan_cancelled' && !person)
     return t('consequences.unnamed_loan_cancelled', { time: formatWindow(window) });
-  return t(`consequences.${effect}`, { name: person?.displayName ?? '', time: formatWindow(window) });
+  return t(`consequences.${effect}`, { name: person ? formatName(person) : '', time: formatWindow(window) });
 }
 
 export interface AgreementQuestion extends Question {

@@ -2,10 +2,11 @@ import { preferenceOf, type Push } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { formatWindow } from '@/lib/time/format';
+import { formatName } from './format';
 
 /** A notification's headline, the same in the inbox and in a push. */
 export function formatHeadline({ kind, actor }: Push): string {
-  return t(`alerts.${kind}`, { name: actor?.displayName ?? '' });
+  return t(`alerts.${kind}`, { name: actor ? formatName(actor) : '' });
 }
 
 /** Parking news is about a spot, and carries its label. A request to all owners has none, and carries its note. */

@@ -1,5 +1,8 @@
+import '@/lib/device/plural-rules';
+import { interpolationFor } from '@estate/contract';
 import { use as install } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { currentLanguage } from './locale';
 import { en } from './locales/en';
 
 declare module 'i18next' {
@@ -10,8 +13,11 @@ declare module 'i18next' {
 
 void install(initReactI18next).init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React shows every string as text. A resident's words are never read as a further placeholder.
-  interpolation: { escapeValue: false, skipOnVariables: true },
+  interpolation: {
+    ...interpolationFor('en'),
+    escape: (value) => interpolationFor(currentLanguage()).escape(value),
+  },
 });

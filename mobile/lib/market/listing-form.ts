@@ -8,6 +8,7 @@ import {
 } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import { currentLocale } from '@/lib/i18n/locale';
 import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/form-photos';
 import { failField } from '@/lib/utils/form-schemas';
 import { formatCategory } from './format';
@@ -34,7 +35,7 @@ export function listingValues(listing: Listing, money: Currency): ListingValues 
     description,
     category,
     negotiable,
-    priceMinor: typedPrice(priceMinor, money),
+    priceMinor: typedPrice(priceMinor, money, currentLocale()),
     photos: photos.map(asDraftPhoto),
   };
 }
@@ -56,7 +57,7 @@ export function listingFormSchema(money: Currency): z.ZodType<ListingFields, Lis
   const fields = listingApi.create.input.omit({ photoUrls: true }).extend({
     photos: draftPhotosSchema.min(1),
     priceMinor: z.string().transform((typed, ctx) => {
-      const price = parsePrice(typed, money);
+      const price = parsePrice(typed, money, currentLocale());
       return 'minor' in price ? price.minor : failField(ctx, [], price);
     }),
   });

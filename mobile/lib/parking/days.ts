@@ -41,10 +41,10 @@ export function firstDayOf({ from }: TimeWindow, now: Dayjs): Dayjs {
   return (wall(from).isAfter(now) ? wall(from) : now).startOf('day');
 }
 
-/** A month as weeks from Monday, with null where a day belongs to another month. */
-export function weeksOfMonth(month: Dayjs): (Dayjs | null)[][] {
+/** A month as weeks from `firstWeekday`, with null where a day belongs to another month. */
+export function weeksOfMonth(month: Dayjs, firstWeekday: number): (Dayjs | null)[][] {
   const first = month.startOf('month');
-  const before = (first.day() + 6) % 7;
+  const before = (first.day() + 7 - firstWeekday) % 7;
   return Array.from({ length: Math.ceil((before + first.daysInMonth()) / 7) }, (_, week) =>
     Array.from({ length: 7 }, (_day, at) => {
       const day = first.add(week * 7 + at - before, 'day');

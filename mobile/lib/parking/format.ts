@@ -1,5 +1,4 @@
 import {
-  formatMoney,
   type Currency,
   type Estate,
   type Loan,
@@ -10,19 +9,20 @@ import {
   type WeeklyHours,
 } from '@estate/contract';
 import { t } from 'i18next';
+import { formatList, formatPrice } from '@/lib/i18n/format';
 import { formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
 import { isAhead, wall } from '@/lib/time/wall-clock';
 
 export function formatDayPrice(pricePerDayMinor: number | null, money: Currency): string {
   return pricePerDayMinor === null
     ? t('common.free')
-    : t('offer.perDay', { price: formatMoney(pricePerDayMinor, money) });
+    : t('offer.perDay', { price: formatPrice(pricePerDayMinor, money) });
 }
 
 export function formatTotal(totalMinor: number, pricePerDayMinor: number, money: Currency): string {
   return t('offer.total', {
-    total: formatMoney(totalMinor, money),
-    price: formatMoney(pricePerDayMinor, money),
+    total: formatPrice(totalMinor, money),
+    price: formatPrice(pricePerDayMinor, money),
   });
 }
 
@@ -42,7 +42,7 @@ export function formatWeekly({ days, start, end }: WeeklyHours): string {
     return t('offer.everyWeek', { day: formatWeekday(only, 'long'), start, end });
   const named = NAMED_DAYS[days.join('') as keyof typeof NAMED_DAYS];
   return t('offer.weekly', {
-    days: named ? t(named) : days.map((day) => formatWeekday(day)).join(', '),
+    days: named ? t(named) : formatList(days.map((day) => formatWeekday(day))),
     start,
     end,
   });
@@ -60,7 +60,7 @@ export function formatDates(span: TimeWindow): string {
   const end = formatDay(span.to);
   return isUnderWay(span)
     ? t('offer.until', { end })
-    : t('offer.between', { start: formatDay(span.from), end });
+    : t('time.between', { start: formatDay(span.from), end });
 }
 
 export function formatRequestTime(asked: ParkingRequest): string {
@@ -75,7 +75,7 @@ export function formatDatedWindow({ from, to }: TimeWindow): string {
     string,
     string,
   ];
-  return t('offer.between', { start, end });
+  return t('time.between', { start, end });
 }
 
 export function formatLoanForGuest(loan: Loan, { name, address, lat, lng }: Estate): string {

@@ -120,7 +120,7 @@ export function offerValues(spots: OwnSpot[], now: Dayjs, money: Currency, befor
 export function describeTerms(values: TermsValues): [string, string][] {
   const { repeats, weekly, firstDay, lastDay, free, pricePerDayMinor } = values;
   const onOrOff = (value: boolean): string => t(value ? 'forms.on' : 'forms.off');
-  const dates = t('offer.between', { start: formatDate(firstDay), end: formatDate(lastDay) });
+  const dates = t('time.between', { start: formatDate(firstDay), end: formatDate(lastDay) });
   return [
     [t('offerForm.when'), repeats ? `${formatWeekly(weekly)}\n${dates}` : formatDatedWindow(values)],
     [t('offerForm.cost'), free ? t('common.free') : pricePerDayMinor],

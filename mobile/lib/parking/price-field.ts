@@ -1,5 +1,6 @@
 import { parkingRequestApi, parsePrice, typedPrice, type Currency } from '@estate/contract';
 import { z } from 'zod';
+import { currentLocale } from '@/lib/i18n/locale';
 import { failField } from '@/lib/utils/form-schemas';
 import { toSpotInput, type SpotChoice } from './spot-form';
 
@@ -12,7 +13,7 @@ export interface PriceValues {
 export function priceValues(pricePerDayMinor: number | null, money: Currency): PriceValues {
   return {
     free: pricePerDayMinor === null,
-    pricePerDayMinor: pricePerDayMinor ? typedPrice(pricePerDayMinor, money) : '',
+    pricePerDayMinor: pricePerDayMinor ? typedPrice(pricePerDayMinor, money, currentLocale()) : '',
   };
 }
 
@@ -22,7 +23,7 @@ export function toPrice(
   ctx: z.RefinementCtx,
 ): number | null {
   if (free) return null;
-  const price = parsePrice(typed, money);
+  const price = parsePrice(typed, money, currentLocale());
   if ('minor' in price && price.minor > 0) return price.minor;
   return failField(ctx, ['pricePerDayMinor'], 'minor' in price ? { problem: 'price_needed' } : price);
 }

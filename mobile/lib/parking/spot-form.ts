@@ -11,6 +11,7 @@ import {
 import { t } from 'i18next';
 import { z } from 'zod';
 import { changedFields } from '@/lib/forms/form-state';
+import { formatNumber } from '@/lib/i18n/format';
 import { failField } from '@/lib/utils/form-schemas';
 
 export interface SpotValues extends Required<Omit<SpotDetails, 'heightLimitCm'>> {
@@ -20,7 +21,7 @@ export interface SpotValues extends Required<Omit<SpotDetails, 'heightLimitCm'>>
 export function spotValues(spot?: OwnSpot): SpotValues {
   const { garage = '', access = null, location = '', directions = '', heightLimitCm } = spot ?? {};
   const { covered = false, charger = false, accessible = false } = spot ?? {};
-  const height = heightLimitCm ? String(heightLimitCm / 100) : '';
+  const height = heightLimitCm ? formatNumber(heightLimitCm / 100) : '';
   return { garage, access, location, directions, covered, charger, accessible, height };
 }
 

@@ -1,7 +1,7 @@
 import type { ManagedSpace, Space } from '@estate/contract';
 import { t } from 'i18next';
 import { wall } from '@/lib/time/wall-clock';
-import { formatClock, formatWindow } from '@/lib/time/format';
+import { formatHours, formatWindow } from '@/lib/time/format';
 import type { Run } from './picking';
 
 export function formatLength(totalMinutes: number): string {
@@ -13,7 +13,7 @@ export function formatLength(totalMinutes: number): string {
 }
 
 export function formatClocks({ start, end }: Run): string {
-  return t('reservations.clocks', { from: formatClock(start), to: formatClock(end) });
+  return formatHours({ from: start, to: end });
 }
 
 export const formatRun = ({ start, end }: Run): string => formatWindow({ from: start, to: end });

@@ -7,6 +7,7 @@ import { describeDevice } from '@/lib/device/description';
 import { forgetSeenPhotos } from '@/lib/device/image-cache';
 import { vault } from '@/lib/device/vault';
 import { closeForms } from '@/lib/forms/open-forms';
+import { restoreLanguage } from '@/lib/i18n/language';
 import { clearAlerts } from '@/lib/notifications/phone-alerts';
 import { forgetPhotosExcept } from '@/lib/photos/draft-photos';
 import { photosIn } from '@/lib/photos/form-photos';
@@ -54,7 +55,7 @@ async function restoreServer(): Promise<void> {
 
 /** Opens the stored session with its cache, and waits for no request. */
 export async function restoreSession(): Promise<void> {
-  await restoreServer();
+  await Promise.all([restoreServer(), restoreLanguage()]);
   if (lacksServer()) return useSession.setState({ session: null });
   // A keystore that cannot be read, as after a restore to another phone, means signing in again.
   const stored = JSON.parse((await vault.read(SESSION).catch(() => null)) ?? 'null') as StoredSession | null;

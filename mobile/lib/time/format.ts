@@ -1,11 +1,16 @@
 import { DAY, HOUR, MINUTE, type TimeWindow } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
+import { firstWeekday } from '@/lib/device/language';
+import { inOrder } from '@/lib/i18n/locale';
 import { wall, wallNowBeside } from './wall-clock';
 
 const NEAR_DAYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' } as const;
 
 export const formatClock = (time: string): string => wall(time).format(t('time.clockFormat'));
+
+export const formatHours = ({ from, to }: TimeWindow): string =>
+  inOrder(`${formatClock(from)}–${formatClock(to)}`);
 
 export const formatMonth = (time: string): string => wall(time).format(t('time.monthFormat'));
 
@@ -19,14 +24,14 @@ export function formatDay(time: string, now: Dayjs = wallNowBeside(time)): strin
 }
 
 export function formatMoment(time: string, now?: Dayjs): string {
-  return `${formatDay(time, now)}, ${formatClock(time)}`;
+  return t('time.moment', { day: formatDay(time, now), clock: formatClock(time) });
 }
 
 export function formatWindow({ from, to }: TimeWindow, now?: Dayjs): string {
   const sameDay = wall(to).subtract(1, 'second').isSame(wall(from), 'day');
   return sameDay
-    ? `${formatMoment(from, now)}–${formatClock(to)}`
-    : `${formatMoment(from, now)} – ${formatMoment(to, now)}`;
+    ? t('time.moment', { day: formatDay(from, now), clock: formatHours({ from, to }) })
+    : t('time.between', { start: formatMoment(from, now), end: formatMoment(to, now) });
 }
 
 export function formatAge(time: string): string {
@@ -34,6 +39,12 @@ export function formatAge(time: string): string {
   if (age < MINUTE) return t('time.justNow');
   if (age < HOUR) return t('time.minutesAgo', { count: Math.floor(age / MINUTE) });
   return age < DAY ? t('time.hoursAgo', { count: Math.floor(age / HOUR) }) : formatDay(time);
+}
+
+/** The days of the week in the order of the device's calendar. Monday is 1. */
+export function weekdaysInOrder(): number[] {
+  const first = firstWeekday();
+  return Array.from({ length: 7 }, (_, at) => ((first - 1 + at) % 7) + 1);
 }
 
 /** Monday is 1. */

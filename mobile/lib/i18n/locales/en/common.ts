@@ -17,6 +17,10 @@ export const common = {
   loading: 'Loading',
   free: 'Free',
   you: 'You',
+  formerResident: 'Former resident',
+  listSeparator: ', ',
+  /** A label and what it names, as in "Anna: See you at six". */
+  labelled: '{{label}}: {{text}}',
   offline: 'Offline',
   backOnline: 'The connection is back. Try again',
   notSaved: 'Not saved on this device',
@@ -37,6 +41,13 @@ export const common = {
   signOut: 'Sign out',
 } as const;
 
+export const language = {
+  title: 'Language',
+  device: 'Same as the device',
+  current: 'Language: {{name}}',
+  notLoaded: 'This language could not be loaded. Try again when you are online',
+} as const;
+
 export const tabs = {
   feed: 'Feed',
   market: 'Market',
@@ -51,6 +62,8 @@ export const time = {
   dayFormat: 'ddd D MMM',
   dayWithYearFormat: 'ddd D MMM YYYY',
   monthFormat: 'MMM YYYY',
+  moment: '{{day}}, {{clock}}',
+  between: '{{start}} – {{end}}',
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',

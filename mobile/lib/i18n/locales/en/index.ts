@@ -2,7 +2,7 @@ import { problems, refusals, type RefusalCode } from '@estate/contract';
 import { admin } from './admin';
 import { alerts, demoMails, inbox, switches } from './alerts';
 import { chat } from './chat';
-import { common, tabs, time } from './common';
+import { common, language, tabs, time } from './common';
 import { deviceAlerts, install } from './device';
 import { email } from './email';
 import { estate } from './estate';
@@ -28,6 +28,7 @@ export const en = {
   common,
   forms,
   consequences,
+  language,
   tabs,
   time,
   signIn,

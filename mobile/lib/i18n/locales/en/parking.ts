@@ -85,7 +85,6 @@ export const offer = {
   everyDay: 'Every day',
   weekdays: 'Weekdays',
   weekends: 'Weekends',
-  between: '{{start}} – {{end}}',
   until: 'Now – {{end}}',
   ask: 'Ask for this spot',
   book: 'Book now',

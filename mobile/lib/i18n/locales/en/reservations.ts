@@ -13,7 +13,6 @@ export const reservations = {
   dayBefore: 'Previous day',
   dayAfter: 'Next day',
   allowance: 'You have {{left}} left of {{most}} for the week, Monday to Sunday',
-  clocks: '{{from}}–{{to}}',
   slotWithStatus: '{{time}}, {{status}}',
   statuses: { free: 'Free', taken: 'Taken', mine: 'Yours', closed: 'Unavailable' },
   dayOver: 'No more slots on this day',

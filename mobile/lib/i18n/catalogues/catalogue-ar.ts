@@ -1,0 +1,3 @@
+import 'dayjs/locale/ar';
+
+export { ar as catalogue } from '@estate/contract/src/wording/ar';

@@ -1,0 +1,3 @@
+import 'dayjs/locale/pl';
+
+export { pl as catalogue } from '@estate/contract/src/wording/pl';

@@ -1,0 +1,19 @@
+import { formatMoney, type Currency, type Person } from '@estate/contract';
+import { t } from 'i18next';
+import { currentLocale } from './locale';
+
+export const formatPrice = (minor: number, money: Currency): string =>
+  formatMoney(minor, money, currentLocale());
+
+export function formatNumber(value: number, minimumFractionDigits = 0): string {
+  return new Intl.NumberFormat(currentLocale(), { minimumFractionDigits }).format(value);
+}
+
+export function formatName({
+  displayName,
+  deleted,
+}: Pick<Person, 'displayName'> & { deleted?: boolean }): string {
+  return deleted ? t('common.formerResident') : displayName;
+}
+
+export const formatList = (items: string[]): string => items.join(t('common.listSeparator'));

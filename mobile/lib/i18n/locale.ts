@@ -1,0 +1,23 @@
+// The language is settled once, before the first screen. Choosing another starts the app again.
+import { directionOf, keepOrder, languageOf, type Language } from '@estate/contract';
+import i18next from 'i18next';
+import { deviceLanguageTags } from '@/lib/device/region';
+
+export const currentLanguage = (): Language => i18next.language as Language;
+
+export const isRightToLeft = (): boolean => directionOf(currentLanguage()) === 'rtl';
+
+/** For codes, phone numbers and spans of hours that stand outside a sentence. */
+export const inOrder = (text: string): string => keepOrder(text, currentLanguage());
+
+const locales: Partial<Record<Language, string>> = {};
+
+/** How numbers are written: by the device's variant of the language, if it has one, and always in 0 to 9. */
+export function currentLocale(): string {
+  const language = currentLanguage();
+  const variant = (): string | undefined =>
+    deviceLanguageTags()
+      .find((tag) => languageOf(tag) === language)
+      ?.match(/^[a-z]{2}-([A-Z]{2}|\d{3})\b/)?.[0];
+  return (locales[language] ??= `${variant() ?? language}-u-nu-latn`);
+}
