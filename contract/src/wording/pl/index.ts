@@ -1,1 +1,70 @@
-export const pl = {};
+import { admin } from './admin';
+import { alerts, demoMails, inbox, switches } from './alerts';
+import { chat } from './chat';
+import { common, language, tabs, time } from './common';
+import { deviceAlerts, install } from './device';
+import { email } from './email';
+import { estate } from './estate';
+import { comments, editor, feed, mentions, neighbour, photos, report } from './feed';
+import { consequences, forms } from './forms';
+import { greetings } from './greetings';
+import { devices, founding, join, signIn } from './joining';
+import { mail } from './mail';
+import { market } from './market';
+import { loan, offer, offerForm, parking, parkingRequest, spot } from './parking';
+import { places } from './places';
+import { problems } from './problems';
+import { profile } from './profile';
+import { refusals } from './refusals';
+import { reservations } from './reservations';
+import { services } from './services';
+import { firstSteps, poster } from './starting';
+import { votes } from './votes';
+
+export const pl = {
+  problems,
+  refusals,
+  common,
+  forms,
+  consequences,
+  language,
+  tabs,
+  time,
+  signIn,
+  devices,
+  email,
+  firstSteps,
+  poster,
+  join,
+  founding,
+  feed,
+  editor,
+  comments,
+  mentions,
+  photos,
+  neighbour,
+  report,
+  alerts,
+  inbox,
+  switches,
+  demoMails,
+  deviceAlerts,
+  install,
+  chat,
+  services,
+  parking,
+  offer,
+  offerForm,
+  parkingRequest,
+  loan,
+  spot,
+  greetings,
+  market,
+  reservations,
+  places,
+  estate,
+  votes,
+  admin,
+  profile,
+  mail,
+};

@@ -1,0 +1,36 @@
+export const forms = {
+  restored: 'Das ist dein ungesendeter Entwurf.',
+  discardDraft: 'Verwerfen',
+  discardDraftTitle: 'Diesen Entwurf verwerfen?',
+  discard: 'Verwerfen',
+  discardChangesTitle: 'Deine Änderungen verwerfen?',
+  keepEditing: 'Weiter bearbeiten',
+  preparing: 'Wird vorbereitet…',
+  sending: 'Wird gesendet…',
+  checking: 'Prüfe, ob es ankam…',
+  unsure:
+    'Vielleicht ist es angekommen. Das wird geprüft, sobald die Verbindung wieder da ist, damit nichts doppelt gesendet wird.',
+  sent: 'Gesendet',
+  earlierSent: 'Was du vorhin gesendet hast, ist angekommen.',
+  notSentDraftKept: 'Das wurde nicht gesendet. Es bleibt als Entwurf',
+  conflict: 'Jemand hat das geändert, während du es bearbeitet hast. Jetzt steht dort:',
+  lineProblem: 'Zeile {{line}}, „{{start}}“: {{problem}}',
+  nothing: '(nichts)',
+  on: 'An',
+  off: 'Aus',
+  keepMine: 'Meine Änderungen behalten',
+  takeTheirs: 'Andere Fassung nehmen',
+};
+
+export const consequences = {
+  changed: 'Seit der letzten Frage hat sich etwas geändert.',
+  loan_cancelled: 'Die Leihe an {{name}} wird storniert: {{time}}.',
+  unnamed_loan_cancelled: 'Eine Leihe wird storniert: {{time}}.',
+  loan_shortened: 'Die Leihe an {{name}} wird verkürzt auf {{time}}.',
+  loan_stays: 'Die Leihe an {{name}} bleibt, wie sie ist: {{time}}.',
+  request_declined: 'Die Anfrage von {{name}} wird abgelehnt: {{time}}.',
+  offer_stays: 'Dein anderes Angebot für diesen Stellplatz bleibt: {{time}}.',
+  ballots_deleted: 'Sie hat begonnen. Stimmen und Ergebnisse werden mit ihr gelöscht, für alle.',
+  booking_stays: 'Eine Buchung bleibt: {{time}}.',
+  booking_cancelled: 'Eine Buchung wird storniert: {{time}}.',
+};

@@ -1,0 +1,10 @@
+export const greetings = {
+  title: 'Neue Nachbarn',
+  sayHi: 'Hallo sagen',
+  sayHiTo: '{{name}} Hallo sagen',
+  saidHi: 'Begrüßt',
+  saidHiTo: '{{name}} begrüßt',
+  greetedYou: 'Hat dich begrüßt',
+  reply: 'Antworten',
+  replyTo: '{{name}} antworten',
+};
