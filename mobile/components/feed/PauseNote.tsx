@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { useResource, useWrite } from '@/hooks/useApi';
+import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { formatMoment } from '@/lib/time/format';
 import { isAhead } from '@/lib/time/wall-clock';
@@ -17,6 +18,7 @@ interface PauseNoteProps {
 /** Says that a member's posting is paused, and why. Only they and admins may ask. */
 export function PauseNote({ userId: id, otherwise = null }: PauseNoteProps): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { isAdmin } = useResident();
   const lift = useWrite(pauseApi.lift);
   const pause = useResource(pauseApi.get, { id }).data?.pause;
