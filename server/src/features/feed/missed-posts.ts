@@ -1,3 +1,4 @@
+import { idBoundary } from '../../platform/ids';
 import type { ReaderContext } from '../../platform/mail/news';
 import { previewOf, readText } from '../../shared/people/stored-text';
 import { shownTo } from './post-access';
@@ -14,6 +15,8 @@ export async function missedPosts(
     .select(['authorId', 'body'])
     .select(({ fn }) => fn.countAll<number>().over().as('count'))
     .where('estateId', '=', estate.id)
+    // The id lets the index skip older posts.
+    .where('id', '>=', idBoundary(since))
     .where('createdAt', '>', since)
     .where('authorId', '<>', userId)
     .where(shownTo(db, userId))
