@@ -50,7 +50,7 @@ export function termsOf(typed: string): Term[] {
 }
 
 /** The index keeps only the start of a long word. `findTerms` settles the rest. */
-const KEY_LENGTH = 8;
+export const KEY_LENGTH = 8;
 
 function pairsIn(run: string): string[] {
   return Array.from(run).map((letter, at, letters) => letter + (letters[at + 1] ?? ''));

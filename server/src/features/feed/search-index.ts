@@ -1,4 +1,4 @@
-import { indexKeysOf, keyPrefixesOf, limits, type Term } from '@estate/contract';
+import { countCharacters, indexKeysOf, KEY_LENGTH, keyPrefixesOf, limits, type Term } from '@estate/contract';
 import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context, Tx } from '../../platform/context';
 import { insertion } from '../../platform/database/precompiled';
@@ -53,8 +53,10 @@ export interface WordFilter {
 
 export function wordFilterOf({ services }: Context, terms: Term[]): WordFilter {
   const prefixes = keyPrefixesOf(terms);
+  // FTS5 has an index for each shorter prefix. For one of full length, it would read every post that has it.
+  const star = (prefix: string): string => (countCharacters(prefix) < KEY_LENGTH ? '*' : '');
   return services.engine.name === 'sqlite'
-    ? { fts5: prefixes.map((prefix) => `"${prefix}"*`).join(' ') }
+    ? { fts5: prefixes.map((prefix) => `"${prefix}"${star(prefix)}`).join(' ') }
     : { tsquery: prefixes.map((prefix) => `'${prefix}':*`).join(' & ') };
 }
 
