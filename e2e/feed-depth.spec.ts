@@ -199,7 +199,7 @@ test('under an announcement, parking news and newcomers, the first post starts i
     await expect(above).toBeVisible();
   expect((await cards(page, 'post').first().boundingBox()).y).toBeLessThan(844 * 0.4);
   await expect(page.getByRole('heading', { name: 'Test Court' })).toBeVisible();
-  await cards(page, 'feed').evaluate((list) => list.scrollTo(0, 400));
+  await cards(page, 'feed').evaluate((list) => (list.scrollTop = 400));
   await expect(field(page, SEARCH)).not.toBeInViewport();
   await openTab(page, 'Feed');
   await expect(field(page, SEARCH)).toBeInViewport();

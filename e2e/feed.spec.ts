@@ -100,13 +100,15 @@ test('new posts raise a pill and do not move the list; edits and deletions show 
 test('the post being read stays put when a highlight appears above it', async ({ open, estate }) => {
   const { admin } = estate;
   for (let number = 1; number <= 12; number++) await admin.post('/posts', { text: `Post ${number}` });
-  const page = await open(await estate.add('Ola'));
+  const ola = await estate.add('Ola');
+  await ola.post('/parking/spots', { label: 'A-1' });
+  const page = await open(ola);
   await settled(page);
   const read = text(page, 'Post 6');
   await read.evaluate((words) => words.scrollIntoView({ block: 'center' }));
   const { y } = await read.boundingBox();
   await admin.post('/parking/requests', { from: `${dateIn(2)}T10:00`, to: `${dateIn(2)}T12:00` });
-  await expect(button(page, '1 neighbour needs a spot')).toBeAttached();
+  await expect(button(page, /Marta Lis needs a spot/)).toBeAttached();
   expect((await read.boundingBox()).y).toBeCloseTo(y, 0);
 });
 
@@ -202,6 +204,7 @@ test('photos are shrunk upright before upload, six at most, and the viewer swipe
   await expect(text(page, 'Only 6 photos fit, so the rest were left out')).toBeVisible();
   await tap(page, 'Remove photo 6');
   await field(page, 'Post text').fill('The garden');
+  await expect(page.getByLabel('Preparing a photo')).toHaveCount(0);
   await page.reload();
   await tap(page, 'Post');
   await tap(page, 'Photo 1 of 5');

@@ -17,9 +17,17 @@ export function goBack(list: Href): void {
 
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   const styles = useStyles(sheets);
+  // An estate's name can be longer than any tab's.
+  const isLong = title.length > 14;
   return (
     <Row gap="xs" style={[styles.bar, styles.tab]}>
-      <AppText kind="lead" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} grow>
+      <AppText
+        kind={isLong ? 'strong' : 'lead'}
+        role="heading"
+        numberOfLines={isLong ? 2 : 1}
+        maxFontSizeMultiplier={1.2}
+        grow
+      >
         {title}
       </AppText>
       {children}

@@ -19,6 +19,7 @@ export function ParkingStrip(): ReactNode {
     waitingForMe > 0 && (
       <Strip
         key="waiting"
+        quiet
         icon={Car}
         accent="brand"
         text={t('parking.waiting', { count: waitingForMe })}
@@ -28,6 +29,7 @@ export function ParkingStrip(): ReactNode {
     nextRequest && (
       <Strip
         key="needed"
+        quiet
         icon={HandHelping}
         accent="brand"
         lead={t('parkingRequest.lend')}
@@ -43,6 +45,7 @@ export function ParkingStrip(): ReactNode {
     freeNow > 0 && (
       <Strip
         key="free"
+        quiet
         icon={Car}
         accent="success"
         text={t('parking.freeNow', { count: freeNow })}

@@ -12,12 +12,15 @@ interface StripProps {
   text: string;
   /** In bold, before the text. */
   lead?: string;
+  /** Untinted, so that it does not compete with an announcement. */
+  quiet?: boolean;
   onPress(): void;
 }
 
 /** A compact tinted row that leads somewhere. */
-export function Strip({ icon, accent, text, lead, onPress }: StripProps): ReactNode {
-  const backgroundColor = usePalette()[`${accent}Tint`];
+export function Strip({ icon, accent, text, lead, quiet, onPress }: StripProps): ReactNode {
+  const palette = usePalette();
+  const backgroundColor = quiet ? palette.card : palette[`${accent}Tint`];
   return (
     <Tappable
       onPress={onPress}
@@ -26,8 +29,10 @@ export function Strip({ icon, accent, text, lead, onPress }: StripProps): ReactN
         alignItems: 'center',
         gap: space.sm,
         paddingHorizontal: space.md,
-        paddingVertical: space.xs,
+        paddingVertical: 3,
         borderRadius: corners.md,
+        borderWidth: 1,
+        borderColor: quiet ? palette.divider : backgroundColor,
         backgroundColor,
       }}
     >
