@@ -40,6 +40,14 @@ test('a search shows the matching line, opens at its comment, and works on saved
   await expect(text(page, 'No posts match')).toBeVisible();
 });
 
+test('a tag in a comment finds that comment', async ({ open, estate }) => {
+  const { id } = await estate.admin.post('/posts', { text: 'Our tap drips' });
+  await estate.admin.post(`/posts/${id}/comments`, { text: 'Mended #repairs' });
+  const page = await open(estate.admin, `/post/${id}`);
+  await page.getByRole('link', { name: '#repairs' }).click();
+  await expect(cards(page, 'match')).toHaveText(['#repairs']);
+});
+
 test('a follower sees what is new, in one row that reading the post reads', async ({ open, estate }) => {
   const [anna, ola, jan] = [await estate.add('Anna'), await estate.add('Ola'), await estate.add('Jan')];
   const { id } = await anna.post('/posts', { text: 'Who knows a plumber?' });

@@ -21,7 +21,7 @@ export interface Feed extends Paged<Post> {
 export function useFeed(filter: PostQuery): Feed {
   const { user, membership } = useResident();
   const filterKey = JSON.stringify(filter);
-  const { items, query } = usePages(postApi.list, filter, { transient: Boolean(filter.tag ?? filter.q) });
+  const { items, query } = usePages(postApi.list, filter, { transient: Boolean(filter.q) });
   const newest =
     useResource(postApi.list, { ...filter, limit: 1 }, { transient: true, enabled: query.isSuccess }).data
       ?.items[0]?.id ?? '';

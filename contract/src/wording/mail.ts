@@ -8,7 +8,7 @@ const subjects = {
   board_mention: '{{name}} mentioned the board: {{quote}}',
   followed_comment: '{{name}} commented on a post that you follow: {{quote}}',
   event_changed: 'An event has changed: {{quote}}',
-  event_cancelled: 'An event is cancelled: {{quote}}',
+  event_cancelled: 'An event is cancelled: {{when}}',
   posting_paused: 'An admin has paused your posting, {{when}}',
   reply: '{{name}} replied to you: {{quote}}',
   comment: '{{name}} commented on your post: {{quote}}',

@@ -50,7 +50,7 @@ export function FeedFilters(): ReactNode {
           maxLength={limits.searchText}
           onFocus={() => setSearching(true)}
           onSubmitEditing={() => setSearching(false)}
-          onChangeText={(text) => useFeedFilter.setState({ typed: text, isTag: false })}
+          onChangeText={(text) => useFeedFilter.setState({ typed: text })}
         />
       </Column>
       {suggestions.length > 0 && (

@@ -1,4 +1,4 @@
-import { tagKey, type Post } from '@estate/contract';
+import type { Post } from '@estate/contract';
 import { router, useScrollToTop } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -30,14 +30,17 @@ const STEADY = { minIndexForVisible: 0, autoscrollToTopThreshold: space.lg };
 /** `highlights` stand above the posts while no filter is on. */
 export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { chips, typed, isTag, timesPosted } = useFeedFilter();
+  const { chips, typed, timesPosted } = useFeedFilter();
   const sought = typed.trim();
-  const words = useDebounced(isTag || sought === '#' ? '' : sought);
-  const filter = { ...chips, ...(isTag ? { tag: tagKey(typed) } : { q: words || undefined }) };
+  const words = useDebounced(sought === '#' ? '' : sought);
+  const filter = { ...chips, q: words || undefined };
   const feed = useFeed(filter);
   const waits = useWaitsForHighlights(feed.query);
   const isFiltered = Object.values(filter).some(Boolean);
   const firstSeenId = useLastVisit(isFiltered ? [] : feed.items);
+
+  // A tag shows by itself in a post, so a search for one lists whole cards.
+  const showsLine = ({ match }: Post): boolean => Boolean(match?.commentId) || !/^#\S+$/.test(words);
 
   const list = useRef<FlatList<Post>>(null);
   useScrollToTop(list);
@@ -88,7 +91,11 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
         renderItem={(post) => (
           <>
             {post.id === firstSeenId && <LastVisitMark />}
-            {post.match ? <SearchResult post={post} match={post.match} /> : <PostCard post={post} />}
+            {post.match && showsLine(post) ? (
+              <SearchResult post={post} match={post.match} />
+            ) : (
+              <PostCard post={post} />
+            )}
           </>
         )}
       />

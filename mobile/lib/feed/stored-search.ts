@@ -1,7 +1,7 @@
-import { findTerms, joinMentions, postApi, tagKey, termsOf, type Post, type Sent } from '@estate/contract';
+import { findTerms, joinMentions, postApi, termsOf, type Post, type Sent } from '@estate/contract';
 import { keyOf, queryClient, type Pages } from '@/lib/api/query-client';
 
-export type PostQuery = Omit<Sent<typeof postApi.list>, 'cursor' | 'limit'>;
+export type PostQuery = Omit<Sent<typeof postApi.list>, 'tag' | 'cursor' | 'limit'>;
 
 interface Reader {
   userId: string;
@@ -21,7 +21,7 @@ function concernsBuilding(
 
 /** Without a connection: the posts on this device that fit. Their comments are not searched. */
 export function searchStoredPosts(
-  { category, authorId, tag, q = '', mentionsMe, myBuilding, saved }: PostQuery,
+  { category, authorId, q = '', mentionsMe, myBuilding, saved }: PostQuery,
   reader: Reader,
 ): Post[] {
   const stored = queryClient
@@ -31,7 +31,6 @@ export function searchStoredPosts(
   const fits = (post: Post): boolean =>
     (!category || post.category === category) &&
     (!authorId || post.author.id === authorId) &&
-    (!tag || post.hashtags.some((each) => tagKey(each) === tag)) &&
     (!mentionsMe || post.mentions.some(({ userId }) => userId === reader.userId)) &&
     (!myBuilding || concernsBuilding(post, reader)) &&
     (!saved || post.saved) &&

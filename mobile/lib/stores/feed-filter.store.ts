@@ -12,13 +12,11 @@ export interface FeedFilter {
   chips: FeedChips;
   /** What the search box holds. */
   typed: string;
-  /** It holds a tag that was tapped, which means that very tag, and no longer one that starts the same. */
-  isTag: boolean;
   /** Rises with each post written here, which sends the list to its top. */
   timesPosted: number;
 }
 
-const UNFILTERED = { chips: {}, typed: '', isTag: false };
+const UNFILTERED = { chips: {}, typed: '' };
 
 export const useFeedFilter = create<FeedFilter>(() => ({ ...UNFILTERED, timesPosted: 0 }));
 
@@ -27,7 +25,7 @@ export function resetFeedFilter(): void {
 }
 
 export function showTag(tag: string, chips: FeedChips = {}): void {
-  useFeedFilter.setState({ chips, typed: `#${tag}`, isTag: true });
+  useFeedFilter.setState({ chips, typed: `#${tag}` });
 }
 
 export function showOwnPost(): void {

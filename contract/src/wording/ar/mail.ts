@@ -6,7 +6,7 @@ export const mail = {
     board_mention: 'إشارة إلى المجلس من {{name}}: {{quote}}',
     followed_comment: 'تعليق من {{name}} على منشور تتابعه: {{quote}}',
     event_changed: 'تغيّرت فعالية: {{quote}}',
-    event_cancelled: 'أُلغيت فعالية: {{quote}}',
+    event_cancelled: 'أُلغيت فعالية: {{when}}',
     posting_paused: 'أوقف مشرف نشرك مؤقتًا، {{when}}',
     reply: 'رد عليك من {{name}}: {{quote}}',
     comment: 'تعليق من {{name}} على منشورك: {{quote}}',

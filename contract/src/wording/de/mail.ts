@@ -6,7 +6,7 @@ export const mail = {
     board_mention: '{{name}} hat den Beirat erwähnt: {{quote}}',
     followed_comment: '{{name}} hat einen Beitrag kommentiert, dem du folgst: {{quote}}',
     event_changed: 'Eine Veranstaltung hat sich geändert: {{quote}}',
-    event_cancelled: 'Eine Veranstaltung ist abgesagt: {{quote}}',
+    event_cancelled: 'Eine Veranstaltung ist abgesagt: {{when}}',
     posting_paused: 'Ein Admin hat dein Posten pausiert, {{when}}',
     reply: '{{name}} hat dir geantwortet: {{quote}}',
     comment: '{{name}} hat deinen Beitrag kommentiert: {{quote}}',

@@ -6,7 +6,7 @@ export const mail = {
     board_mention: '{{name}} ha mencionado a la junta: {{quote}}',
     followed_comment: '{{name}} ha comentado una publicación que sigues: {{quote}}',
     event_changed: 'Un evento ha cambiado: {{quote}}',
-    event_cancelled: 'Un evento se ha cancelado: {{quote}}',
+    event_cancelled: 'Un evento se ha cancelado: {{when}}',
     posting_paused: 'Un administrador ha pausado tus publicaciones, {{when}}',
     reply: '{{name}} te ha respondido: {{quote}}',
     comment: '{{name}} ha comentado tu publicación: {{quote}}',

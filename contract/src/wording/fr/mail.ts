@@ -6,7 +6,7 @@ export const mail = {
     board_mention: '{{name}} a mentionné le conseil syndical : {{quote}}',
     followed_comment: '{{name}} a commenté une publication que vous suivez : {{quote}}',
     event_changed: 'Un événement a changé : {{quote}}',
-    event_cancelled: 'Un événement est annulé : {{quote}}',
+    event_cancelled: 'Un événement est annulé : {{when}}',
     posting_paused: 'Un admin a suspendu vos publications, {{when}}',
     reply: '{{name}} vous a répondu : {{quote}}',
     comment: '{{name}} a commenté votre publication : {{quote}}',

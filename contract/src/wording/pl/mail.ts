@@ -6,7 +6,7 @@ export const mail = {
     board_mention: '{{name}} wspomina zarząd: {{quote}}',
     followed_comment: '{{name}} komentuje obserwowany wpis: {{quote}}',
     event_changed: 'Wydarzenie się zmieniło: {{quote}}',
-    event_cancelled: 'Wydarzenie odwołane: {{quote}}',
+    event_cancelled: 'Wydarzenie odwołane: {{when}}',
     posting_paused: 'Administrator wstrzymał Ci publikowanie, {{when}}',
     reply: '{{name}} odpowiada Ci: {{quote}}',
     comment: '{{name}} komentuje Twój wpis: {{quote}}',
