@@ -32,7 +32,7 @@ export default function WaitingRoute(): ReactNode {
           body={t('join.waitingBody', { estate, building: buildingName ?? '', unit })}
         />
         <EmailPrompt reason="approval" />
-        {me && <NameInUse displayName={me.user.displayName} />}
+        {me && <NameInUse user={me.user} />}
       </ScrollBody>
       <StickyBar>
         <ActionButton look="outlined" label={t('join.cancelRequest')} busy={leave.pending} onPress={cancel} />

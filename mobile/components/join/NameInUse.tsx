@@ -1,12 +1,15 @@
-import { accountApi, peopleApi } from '@estate/contract';
+import { accountApi, peopleApi, type Me } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
+import { FormLifecycle } from '@/components/forms/FormLifecycle';
+import { SendingStatus } from '@/components/forms/SendingStatus';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Flex';
+import { Locked } from '@/components/ui/Locked';
 import { useResource, useWrite } from '@/hooks/useApi';
-import { useDraftedForm } from '@/hooks/useDraftedForm';
+import { useCreateForm } from '@/hooks/useCreateForm';
+import { isOpen } from '@/lib/forms/form-state';
 import { showToast } from '@/lib/utils/toast';
 
 const schema = accountApi.editMe.input.pick({ displayName: true }).required();
@@ -14,28 +17,33 @@ const schema = accountApi.editMe.input.pick({ displayName: true }).required();
 function LongerName({ displayName }: { displayName: string }): ReactNode {
   const { t } = useTranslation();
   const edit = useWrite(accountApi.editMe, { refreshes: ['me'] });
-  const form = useDraftedForm({ schema, defaults: { displayName }, draftKey: 'longer-name' });
-  const save = form.submit(async (name) => {
-    await edit.send(name);
-    showToast(t('common.saved'));
+  const form = useCreateForm({
+    schema,
+    blank: { displayName },
+    draftKey: 'longer-name',
+    send: async (name, { signal }) => (await edit.send({ displayName: name.displayName }, { signal })).user,
   });
   return (
     <Column gap="md">
-      <FormText
-        control={form.control}
-        name="displayName"
-        label={t('join.name')}
-        hint={t('neighbour.nameInUse')}
-        autoCapitalize="words"
-      />
-      {form.failure && <Callout accent="danger" text={form.failure} />}
-      <ActionButton label={t('neighbour.changeName')} busy={form.busy} onPress={save} />
+      <Locked value={!isOpen(form.phase)}>
+        <FormText
+          control={form.control}
+          name="displayName"
+          label={t('join.name')}
+          hint={t('neighbour.nameInUse')}
+          autoCapitalize="words"
+        />
+      </Locked>
+      <FormLifecycle form={form} onSaved={() => showToast(t('common.saved'))} />
+      <SendingStatus form={form} />
+      <ActionButton label={t('neighbour.changeName')} busy={form.busy} onPress={form.submit} />
     </Column>
   );
 }
 
 /** Suggests adding to a name that a neighbour already has. Keeping it is allowed. */
-export function NameInUse({ displayName }: { displayName: string }): ReactNode {
+export function NameInUse({ user }: Pick<Me, 'user'>): ReactNode {
   const { data } = useResource(peopleApi.namesake, {}, { transient: true, staleTime: 0 });
-  return data?.nameInUse ? <LongerName key={displayName} displayName={displayName} /> : null;
+  // A saved form stays locked, so each save opens a new one, in case that name is in use too.
+  return data?.nameInUse ? <LongerName key={user.version} displayName={user.displayName} /> : null;
 }
