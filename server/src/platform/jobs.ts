@@ -13,6 +13,7 @@ import {
 import { insertion } from './database/precompiled';
 import type { Tables } from './database/tables';
 import { keepIdsAscending, newId } from './ids';
+import { SharedPass } from './shared-pass';
 import { storageFaultOf } from './storage-faults';
 
 /** Work that survives a restart. `run` shares a transaction with the job's removal, so it takes effect once. */
@@ -52,8 +53,7 @@ export class JobRunner {
   private timer?: NodeJS.Timeout;
   private stopped = false;
   private lastPassAt = 0;
-  private running: Promise<void> = Promise.resolve();
-  private queued?: Promise<void>;
+  private readonly passes = new SharedPass(() => this.drain());
 
   constructor(private readonly services: () => Services) {}
 
@@ -72,12 +72,7 @@ export class JobRunner {
 
   /** Settles once all that is due now has run. Calls made meanwhile share one further pass. */
   runDue(): Promise<void> {
-    const pass = (): Promise<void> => {
-      this.queued = undefined;
-      return this.drain();
-    };
-    this.queued ??= this.running = this.running.then(pass, pass);
-    return this.queued;
+    return this.passes.run();
   }
 
   /** The clock may have been ahead until now, and neither the sweep nor new ids may wait for that time. */

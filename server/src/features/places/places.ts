@@ -1,6 +1,7 @@
 import { limits, metresBetween, type Page, type Place, type placeApi, type Received } from '@estate/contract';
+import { lockEstate } from '../../platform/access/directory';
 import { requireOwnerOrAdmin } from '../../platform/access/sessions';
-import { transact, type EstateContext, type EstateTx, type MemberContext } from '../../platform/context';
+import { transact, type EstateTx, type MemberContext } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
 import { found, Refusal } from '../../platform/errors';
 import { wholePage } from '../../platform/paging';
@@ -42,17 +43,13 @@ export async function getPlace(ctx: MemberContext, id: string): Promise<Place> {
   return describePlace(found(await selectPlaces(ctx).where('id', '=', id).executeTakeFirst()));
 }
 
-async function requireRoom({ db, estate }: EstateContext): Promise<void> {
-  // The update changes nothing. It makes additions take turns, so that the limit cannot be raced.
-  await db
-    .updateTable('estates')
-    .set((row) => ({ name: row.ref('name') }))
-    .where('id', '=', estate.id)
-    .execute();
-  const { count } = await db
+async function requireRoom(tx: EstateTx): Promise<void> {
+  // Additions take turns, so that the limit cannot be raced.
+  await lockEstate(tx);
+  const { count } = await tx.db
     .selectFrom('places')
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('estateId', '=', estate.id)
+    .where('estateId', '=', tx.estate.id)
     .executeTakeFirstOrThrow();
   if (count >= limits.places) throw new Refusal('too_many_places');
 }
