@@ -13,7 +13,7 @@ export const writeRefusals = {
 /** Rises with each edit of an item. An edit that names an older one is refused. */
 export const version = z.int().min(1);
 
-/** The `agreement` of a `not_agreed` refusal. Any other text asks what the consequences are, and changes nothing. */
+/** The `agreement` of a `not_agreed` refusal. Any other non-empty text asks for the consequences, and changes nothing. */
 export const agreement = z.string().max(64).optional();
 
 export const consequenceSchema = z.object({
