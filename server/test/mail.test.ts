@@ -143,6 +143,22 @@ describe('mentions, replies and messages', () => {
     expect(anna.subjects()).toEqual(['Jiří sent you a message']);
   });
 
+  test('a follower is mailed the answer, and someone going is mailed a moved event', async () => {
+    const { after, anna, jiri } = await mailedEstate();
+    const party = { category: 'event', text: 'Garden party', startsAt: '2027-06-09T18:00' };
+    const path = `/posts/${(await jiri.post('/posts', party)).id}`;
+    await anna.put(`${path}/following`, { following: true });
+    await anna.put(`${path}/going`, { going: true });
+    await jiri.post(`${path}/comments`, { text: 'Bring a chair' });
+    await after(5 * MINUTE);
+    await jiri.patch(path, { place: 'The lawn' });
+    await after(5 * MINUTE);
+    expect(anna.subjects()).toEqual([
+      'Jiří commented on a post that you follow: Bring a chair',
+      'An event has changed: Garden party',
+    ]);
+  });
+
   test('what is deleted, blocked, or said in a group is not mailed', async () => {
     const { add, after, anna, jiri } = await mailedEstate();
     const pest = await add('Pest');

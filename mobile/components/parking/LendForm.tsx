@@ -9,6 +9,7 @@ import { PersonLine } from '@/components/shared/PersonLine';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
+import { useClock } from '@/hooks/useClock';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useResident } from '@/hooks/useMe';
@@ -21,6 +22,7 @@ import { SpotChooser } from './SpotFields';
 
 export function LendForm({ request, spots }: { request: ParkingRequest; spots: OwnSpot[] }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { estate } = useResident();
   const lend = useWrite(parkingRequestApi.lend);
   const propose = useWrite(parkingRequestApi.propose);

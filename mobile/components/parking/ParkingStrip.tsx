@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Strip } from '@/components/ui/Strip';
 import { space } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { useParkingSummary } from '@/hooks/useParking';
 import { formatName } from '@/lib/i18n/format';
 import { formatWindow } from '@/lib/time/format';
@@ -13,6 +14,7 @@ import { formatWindow } from '@/lib/time/format';
 /** Parking's news on the Feed. It hides when there is nothing to say, and takes one row however much there is. */
 export function ParkingStrip(): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { freeNow = 0, neighboursInNeed = 0, waitingForMe = 0, nextRequest } = useParkingSummary().data ?? {};
   const open = (params: Record<string, string>): void => router.push({ pathname: '/parking', params });
   const strips = Children.toArray([
