@@ -75,7 +75,7 @@ const FORMS = [
   {
     name: 'a post',
     label: 'Post text',
-    sends: ['text', 'mentions'],
+    sends: ['text', 'mentions', 'groupMentions'],
     async make({ admin, add }) {
       const person = await add('Ola');
       const { id } = await person.post('/posts', { text: 'Stored', category: 'help' });
@@ -95,7 +95,7 @@ const FORMS = [
     name: 'a comment',
     label: 'Write a comment',
     save: 'Send comment',
-    sends: ['text', 'mentions'],
+    sends: ['text', 'mentions', 'groupMentions'],
     async make({ admin, add }) {
       const person = await add('Ola');
       const post = await admin.post('/posts', { text: 'Ladder?' });

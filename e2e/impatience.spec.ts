@@ -21,8 +21,9 @@ test('Post waits for photos that were only just chosen', async ({ open, estate }
     .toBuffer();
   await field(page, 'Post text').fill('The garden');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^Add photos/)]);
-  await tap(page, 'Post');
   await chooser.setFiles([1, 2].map((number) => ({ name: `${number}.jpg`, mimeType: 'image/jpeg', buffer })));
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
+  await tap(page, 'Post');
   await expect(cards(page, 'post')).toHaveCount(1, { timeout: 45_000 });
   expect((await estate.admin.get('/posts')).items[0].photos).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { test as base, button, cards, expect, field, openTab, settled, tap, text } from './support/app';
+import { test as base, button, cards, choose, expect, field, openTab, settled, tap, text } from './support/app';
 import { gateBefore } from './support/gate';
 
 const test = base.extend({
@@ -9,8 +9,6 @@ const test = base.extend({
     gate.close();
   },
 });
-
-const BACK_ONLINE = 'The connection is back. Try again';
 
 const jpeg = () =>
   sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
@@ -31,9 +29,10 @@ test('11. Offline feed', async ({ open, estate }) => {
   await expect(text(page, 'Offline')).toBeVisible();
   await expect(cards(page, 'post')).toContainText('Loaded earlier');
 
-  await page.getByRole('checkbox', { name: 'Like, 0' }).click();
+  await tap(page, 'React');
+  await choose(page, 'Like, 0', 'checkbox');
   await expect(page.getByTestId('toast')).toHaveText("You're offline");
-  await expect(page.getByRole('checkbox', { name: 'Like, 0' })).not.toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /^Like/ })).toHaveCount(0);
   await page.getByTestId('toast').click();
 
   await tap(page, 'New post');
@@ -42,7 +41,7 @@ test('11. Offline feed', async ({ open, estate }) => {
   await expect(text(page, "You're offline")).toBeVisible();
   await page.context().setOffline(false);
   await expect(text(page, 'Offline')).toBeHidden();
-  await expect(text(page, BACK_ONLINE)).toBeVisible();
+  await expect(text(page, 'The connection is back. Try again')).toBeVisible();
   expect((await estate.admin.get('/posts')).items).toHaveLength(1);
   await tap(page, 'Post');
   await expect(cards(page, 'post')).toContainText(['Written in the lift', 'Loaded earlier']);
@@ -119,11 +118,8 @@ test('an upload is retried three times, the draft is kept, and a lost reply post
   await page.reload();
   gate.loseReplies('POST /api/v1/posts');
   await tap(page, 'Post');
-  await expect(text(page, BACK_ONLINE)).toBeVisible();
-  await field(page, 'Post text').fill('Better words');
-  await tap(page, 'Post');
-  await expect(cards(page, 'post')).toContainText(['Better words']);
-  expect((await ola.get('/posts')).items).toMatchObject([{ text: 'Better words', photos: [{ width: 300 }] }]);
+  await expect(cards(page, 'post')).toContainText(['First words']);
+  expect((await ola.get('/posts')).items).toMatchObject([{ text: 'First words', photos: [{ width: 300 }] }]);
 });
 
 test("after A signs out and B signs in, nothing of A's is on the phone", async ({ open, estate, gate }) => {
@@ -152,10 +148,12 @@ test('new words after a lost reply make a new comment, and leave the first alone
   const { id } = await estate.admin.post('/posts', { text: 'A post' });
   const page = await open(estate.admin, `${gate.url}/post/${id}`);
   gate.loseReplies(`POST /api/v1/posts/${id}/comments`);
+  await page.route('**/writes/settle', (route) => route.abort());
   await field(page, 'Write a comment').fill('I have a ladder');
   await tap(page, 'Send comment');
-  await expect(text(page, BACK_ONLINE)).toBeVisible();
+  await expect(text(page, /It may have arrived/)).toBeVisible();
   await field(page, 'Write a comment').fill('Something else');
+  await page.unroute('**/writes/settle');
   await tap(page, 'Send comment');
   await expect(cards(page, 'comment')).toContainText(['I have a ladder', 'Something else']);
 });
