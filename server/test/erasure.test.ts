@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { hours, lend, offerSpot } from './support/parking';
+import { ask, hours, lend, offerSpot } from './support/parking';
 import { rich } from './support/residents';
 import { fetchPhoto, refusal, startServer, uploadPhoto } from './support/server';
 
@@ -11,6 +11,24 @@ const UNIT = 'Attic-QX';
 const PLATE = 'ZQ 7731X';
 const PUSH_TOKEN = 'push-token-of-an-old-phone';
 const DIRECTIONS = 'The remote is under the gnome';
+
+const PHONES = {
+  asLender: '+48 600 111 222',
+  asBorrower: '+48 600 333 444',
+  ofSharedSpot: '+48 600 555 666',
+};
+const PAUSE_REASON = 'Shouting about the bins';
+
+/** Tables that record what a person did or chose, and that nothing else needs once they are gone. */
+const HABITS = {
+  spotOwners: 'userId',
+  trustedBorrowers: 'userId',
+  unaskedOwners: 'userId',
+  askedOwners: 'userId',
+  proposals: 'ownerId',
+  postReaders: 'userId',
+  buildingMentions: 'userId',
+};
 
 const GYM = { name: 'Gym', slotMinutes: 60, openFrom: '06:00', openTo: '22:00', maxHoursPerWeek: 5 };
 
@@ -109,6 +127,56 @@ test.each(Object.keys(departures))(
     expect(JSON.stringify(await ola.get('/notifications'))).not.toContain(traces.firstName);
   },
 );
+
+async function habitsKeptOf(person) {
+  await server.settle();
+  const tables = await server.dump();
+  return Object.keys(HABITS).filter((name) => tables[name].some((row) => row[HABITS[name]] === person.id));
+}
+
+test.each(Object.keys(departures))('no phone number or habit is kept of %s', async (who) => {
+  const estate = await server.foundEstate();
+  const [zenobia, ola, jan] = [await estate.add(NAME), await estate.add('Ola'), await estate.add('Jan')];
+
+  const own = await offerSpot(zenobia, { spotLabel: 'P-1' });
+  const shared = await offerSpot(zenobia, { spotLabel: 'P-2' });
+  await zenobia.put(`/parking/spots/${shared.spot.id}/owners/${jan.id}`);
+  const olas = await offerSpot(ola, hours(8, 20, 13));
+  const loans = {
+    asLender: await lend(zenobia, own, ola),
+    asBorrower: await lend(ola, olas, zenobia, hours(9, 12, 13)),
+    ofSharedSpot: await lend(zenobia, shared, estate.admin),
+  };
+  for (const [role, { id }] of Object.entries(loans))
+    await zenobia.patch(`/parking/loans/${id}`, { phone: PHONES[role] });
+  await ola.put(`/parking/spots/${olas.spot.id}/trusted/${zenobia.id}`);
+  const request = await ask(ola, null, hours(9, 12, 14));
+  await server.settle();
+  await zenobia.post(`/parking/requests/${request.id}/proposals`, {
+    spotLabel: 'P-2',
+    pricePerDayMinor: 400,
+  });
+  await zenobia.put('/parking/lender', { askMe: false });
+
+  const post = await ola.post('/posts', { text: 'Bins' });
+  await zenobia.put(`/posts/${post.id}/saved`, { saved: true });
+  await zenobia.put(`/posts/${post.id}/following`, { following: true });
+  await zenobia.post('/posts', {
+    text: '@x',
+    groupMentions: [{ group: estate.buildings[0].id, start: 0, end: 2 }],
+  });
+  await estate.admin.put(`/pauses/${zenobia.id}`, { reason: PAUSE_REASON });
+
+  const traces = { ...PHONES, pauseReason: PAUSE_REASON };
+  expect(await surviving(traces)).toEqual(Object.keys(traces));
+  expect(await habitsKeptOf(zenobia)).toEqual(Object.keys(HABITS));
+
+  await departures[who](zenobia, estate);
+  await zenobia.delete('/me');
+
+  expect(await surviving(traces)).toEqual([]);
+  expect(await habitsKeptOf(zenobia)).toEqual([]);
+});
 
 test('deleting ends sessions, offers, listings, loans and bookings, and the next sign-in starts afresh', async () => {
   const estate = await server.foundEstate();
