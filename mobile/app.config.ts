@@ -52,7 +52,6 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification.png', color: VIOLET }],
     'expo-background-task',
-    // Screens are not split into bundles, or a browser could not open a new one offline.
     ['expo-router', { sitemap: false }],
     'expo-web-browser',
     'expo-localization',

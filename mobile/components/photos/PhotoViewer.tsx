@@ -2,13 +2,12 @@ import { API_ROOT } from '@estate/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Column } from '@/components/ui/Flex';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { AppText } from '@/components/ui/AppText';
 import { usePalette } from '@/lib/theme';
 import { Pager } from './Pager';
-import { Zoomable } from './Zoomable';
+import { Zoomable, ZoomRoot } from './Zoomable';
 
 interface PhotoViewerProps {
   uploadIds: string[];
@@ -56,13 +55,13 @@ export function PhotoViewer({ uploadIds, index, onIndex }: PhotoViewerProps): Re
     );
   });
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: black }}>
+    <ZoomRoot style={{ flex: 1, backgroundColor: black }}>
       <Pager
         pages={pages}
         index={index}
         onIndex={onIndex}
         locked={zoomedIds.includes(uploadIds[index] ?? '')}
       />
-    </GestureHandlerRootView>
+    </ZoomRoot>
   );
 }

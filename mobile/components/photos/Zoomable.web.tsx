@@ -1,20 +1,11 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { lateGestures } from '@/components/shared/late-gestures';
 import type { PinchZoomProps } from './PinchZoom';
 
-const Still = ({ children }: PinchZoomProps): ReactNode => children;
+export { View as ZoomRoot } from 'react-native';
 
-// Reanimated is a fifth of the app's script, and only zooming needs it. Offline, the photo shows without zoom.
-const LoadedZoom = lazy(() =>
-  import('./PinchZoom').then(
-    ({ PinchZoom }) => ({ default: PinchZoom }),
-    () => ({ default: Still }),
-  ),
-);
-
+/** Until its script has come, the photo shows without zoom. */
 export function Zoomable(props: PinchZoomProps): ReactNode {
-  return (
-    <Suspense fallback={props.children}>
-      <LoadedZoom {...props} />
-    </Suspense>
-  );
+  const { data: gestures } = lateGestures.useModule();
+  return gestures ? <gestures.PinchZoom {...props} /> : props.children;
 }

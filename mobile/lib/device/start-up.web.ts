@@ -1,4 +1,7 @@
+import { postApi } from '@estate/contract';
+import { queryClient } from '@/lib/api/query-client';
 import { onServerEvent } from '@/lib/api/socket';
+import { lateScreens } from '@/lib/scripts/late-screens';
 import { useWebApp } from '@/lib/stores/web-app.store';
 
 function watchInstallation(): void {
@@ -18,6 +21,18 @@ function watchInstallation(): void {
   });
 }
 
+/** Resolves once the Feed has been drawn with its posts, or with their failure. */
+function feedDrawn(): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = queryClient.getQueryCache().subscribe(({ query }) => {
+      if (query.queryKey[1] !== postApi.list.path || !query.isActive() || query.state.status === 'pending')
+        return;
+      stop();
+      requestAnimationFrame(() => setTimeout(resolve));
+    });
+  });
+}
+
 function keepAppOffline(workers: ServiceWorkerContainer): void {
   let hadWorker = Boolean(workers.controller);
   workers.addEventListener('controllerchange', () => {
@@ -27,12 +42,16 @@ function keepAppOffline(workers: ServiceWorkerContainer): void {
   // Without a worker the app still works, online. This is tried again on each connection.
   const update = async (): Promise<unknown> =>
     (await workers.getRegistration())?.update() ?? workers.register('/sw.js');
-  const tryUpdate = (): void => void update().catch(() => {});
-  addEventListener('load', tryUpdate);
+  // The worker downloads the whole app, which would hold up the screen that is being waited for.
+  const tryUpdate = (): void => void lateScreens.tried.then(update).catch(() => {});
+  tryUpdate();
   // An installed app may stay open for weeks. A server that is upgraded restarts, and so reconnects it.
   onServerEvent('connect', tryUpdate);
 }
 
 watchInstallation();
+void feedDrawn().then(lateScreens.load);
+onServerEvent('connect', lateScreens.retry);
+addEventListener('online', lateScreens.retry);
 // A page on plain HTTP may have no worker, and the development server builds none.
 if ('serviceWorker' in navigator && !__DEV__) keepAppOffline(navigator.serviceWorker);

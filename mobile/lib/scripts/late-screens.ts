@@ -1,0 +1,4 @@
+import { lateModule } from './late-module';
+
+/** Every screen but the Feed. */
+export const lateScreens = lateModule(() => import('./screens'));
