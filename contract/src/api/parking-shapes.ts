@@ -99,6 +99,8 @@ export const offerSchema = windowSchema.extend({
   weekly: weeklyInput.nullable(),
   /** A weekly offer that extends itself until it is stopped. */
   renews: z.boolean(),
+  /** Made for one loan by answering a request. It was never published, and cannot be edited. */
+  forOneLoan: z.boolean(),
   version,
   status: z.enum(['open', 'taken', 'expired', 'withdrawn']),
   takenById: id.nullable(),

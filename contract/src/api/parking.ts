@@ -255,7 +255,8 @@ export const loanApi = {
   }),
   get: endpoint('GET /parking/loans/:id', 'member', { summary: 'One loan', output: loanSchema }),
   edit: endpoint('PATCH /parking/loans/:id', 'member', {
-    summary: "Set or clear the number plate, as the borrower, or the caller's phone number",
+    summary:
+      "Set or clear the number plate, as the borrower, or the caller's phone number. It holds for every coming week",
     input: z
       .object({
         plate: line(0, limits.plate).toUpperCase(),

@@ -27,6 +27,7 @@ export const headlines = {
   parking_weeks_cancelled: '{{name}} cancelled several weeks of the loan',
   parking_spot_removed: '{{name}} removed the spot that you shared',
   parking_co_owner: '{{name}} shares a spot with you',
+  parking_taken_off: '{{name}} no longer shares the spot with you',
   parking_accepted: '{{name}} is lending you a spot',
   parking_booked: '{{name}} booked your spot',
   parking_declined: '{{name}} cannot lend you the spot',

@@ -1,10 +1,11 @@
 import { chatApi, loanApi, offerApi, parkingRequestApi, spotApi } from '@estate/contract';
+import { weekdayOf } from '../platform/zone';
 import type { Cast } from './residents';
 import type { Stage } from './stage';
 
 export async function sampleParking(
   stage: Stage,
-  { anna, jiri, ola, soren, lucja, tomas, priya }: Cast,
+  { anna, jiri, ola, soren, lucja, tomas, priya, felix }: Cast,
 ): Promise<void> {
   const between = (day: number, from: string, to: string, lastDay = day): { from: string; to: string } => ({
     from: stage.time(day, from),
@@ -25,6 +26,12 @@ export async function sampleParking(
   });
   const sister = await soren.call(parkingRequestApi.create, { offerId: past.id, note: 'For my sister' });
   const loan = await anna.call(offerApi.accept, { id: past.id, requestId: sister.id });
+  const visit = await anna.call(offerApi.create, {
+    spotLabel: 'B-12',
+    ...between(-4, '10:00', '16:00'),
+    instant: true,
+  });
+  await jiri.call(parkingRequestApi.create, { offerId: visit.id });
   stage.rewind({ days: 1 });
   await soren.call(loanApi.thank, { id: loan.id });
 
@@ -36,12 +43,18 @@ export async function sampleParking(
   });
   await anna.call(spotApi.addOwner, { id: workdays.spot.id, userId: tomas.id });
   await anna.call(spotApi.trust, { id: workdays.spot.id, userId: jiri.id });
-  await jiri.call(parkingRequestApi.create, {
+  // She needs the spot on one Tuesday, so a standing loan has a week that is not free.
+  const { items: days } = await anna.call(offerApi.days, { id: workdays.id });
+  const [, , needed] = days.filter(({ date }) => weekdayOf(date) === 2);
+  await anna.call(offerApi.skipDay, { id: workdays.id, date: needed?.date ?? '' });
+  const carer = await jiri.call(parkingRequestApi.create, {
     offerId: workdays.id,
     ...between(2, '00:00', '00:00', 44),
     weekly: { days: [2], start: '09:00', end: '12:00' },
     note: "My father's carer",
   });
+  await jiri.call(loanApi.edit, { id: carer.loanId ?? '', plate: 'WX 4821K' });
+  await anna.call(loanApi.edit, { id: carer.loanId ?? '', phone: '+44 7700 900123' });
   await soren.call(spotApi.register, { label: '12', garage: 'North garage', access: 'remote' });
   const holiday = await tomas.call(offerApi.create, {
     spotLabel: 'C-4',
@@ -68,6 +81,17 @@ export async function sampleParking(
     offerId: holiday.id,
     ...between(1, '14:00', '20:00'),
     note: 'The plumber is coming',
+  });
+  const evening = await felix.call(offerApi.create, {
+    spotLabel: '12',
+    spot: { garage: 'South garage', access: 'code' },
+    ...between(1, '14:00', '22:00'),
+    instant: true,
+  });
+  await jiri.call(parkingRequestApi.create, {
+    offerId: evening.id,
+    anotherCar: true,
+    note: 'And so is the electrician',
   });
   const van = await priya.call(parkingRequestApi.create, {
     ...between(11, '10:00', '18:00'),

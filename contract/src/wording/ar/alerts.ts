@@ -24,6 +24,7 @@ export const alerts = {
   parking_weeks_cancelled: 'أُلغيت عدة أسابيع من الإعارة من جانب {{name}}',
   parking_spot_removed: 'أُزيل موقفكما المشترك من جانب {{name}}',
   parking_co_owner: 'أصبحت شريكًا في موقف {{name}}',
+  parking_taken_off: 'أُزيلت مشاركتك في الموقف من جانب {{name}}',
   parking_accepted: 'موقف مُعار لك من {{name}}',
   parking_booked: 'حُجز موقفك باسم {{name}}',
   parking_declined: 'اعتذار من {{name}} عن إعارة الموقف',

@@ -24,6 +24,7 @@ export const alerts = {
   parking_weeks_cancelled: '{{name}} ha cancelado varias semanas del préstamo',
   parking_spot_removed: '{{name}} ha quitado la plaza compartida contigo',
   parking_co_owner: '{{name}} comparte una plaza contigo',
+  parking_taken_off: '{{name}} ya no comparte la plaza contigo',
   parking_accepted: '{{name}} te presta una plaza',
   parking_booked: '{{name}} ha reservado tu plaza',
   parking_declined: '{{name}} no puede prestarte la plaza',

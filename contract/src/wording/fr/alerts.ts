@@ -24,6 +24,7 @@ export const alerts = {
   parking_weeks_cancelled: '{{name}} a annulé plusieurs semaines du prêt',
   parking_spot_removed: '{{name}} a retiré la place que vous partagiez',
   parking_co_owner: '{{name}} partage une place avec vous',
+  parking_taken_off: '{{name}} ne partage plus la place avec vous',
   parking_accepted: '{{name}} vous prête une place',
   parking_booked: '{{name}} a réservé votre place',
   parking_declined: '{{name}} ne peut pas vous prêter la place',

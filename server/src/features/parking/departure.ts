@@ -1,13 +1,13 @@
 // What becomes of someone's parking when they leave, block a neighbour or delete their account.
 import { DAY, limits } from '@estate/contract';
 import type { Context, EstateTx, MemberTx, Tx } from '../../platform/context';
-import { emitInboxChange, retractNotices } from '../../shared/notifications/notify';
+import { emitInboxChange } from '../../shared/notifications/notify';
 import { endLoansInBatches } from './loan-ending';
 import { dropProposals } from './request-answers';
 import { closeRequests } from './request-closing';
 import { selectOpenRequests } from './request-reads';
-import { handOver } from './spot-people';
-import { ownerIdsOf, selectOwnedSpots, spotsOwnedBy } from './spot-reads';
+import { handOver, shutOutBlocked } from './spot-people';
+import { ownerIdsOf, spotsOwnedBy } from './spot-reads';
 import { release } from './spot-release';
 import { changeParking } from './transaction';
 
@@ -31,6 +31,7 @@ export function leaveParking(ctx: EstateTx, userId: string): Promise<void> {
     }
     for (const table of ['trustedBorrowers', 'unaskedOwners', 'askedOwners'] as const)
       await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
+    // A guest may still be parked in a spot that they gave up earlier.
     await tx.db
       .updateTable('loans')
       .set({ ownerPhone: null })
@@ -45,11 +46,8 @@ export function partWays(ctx: MemberTx, otherId: string): Promise<void> {
   const pair = [ctx.userId, otherId];
   return changeParking(ctx, async (tx) => {
     const { db } = tx;
-    const theirOffers = db.selectFrom('offers').select('id').where('ownerId', 'in', pair);
-    const declined = await closeRequests(tx, 'declined', (eb) =>
-      eb('requesterId', 'in', pair).and('offerId', 'in', theirOffers),
-    );
-    for (const { id } of declined) await retractNotices(tx, 'itemId', id);
+    for (const ownerId of pair)
+      for (const spot of await spotsOwnedBy(tx, ownerId)) await shutOutBlocked(tx, spot);
 
     const theirRequests = selectOpenRequests(tx).select('id').where('requesterId', 'in', pair);
     await dropProposals(tx, (eb) => eb('ownerId', 'in', pair).and('requestId', 'in', theirRequests));
@@ -58,12 +56,6 @@ export function partWays(ctx: MemberTx, otherId: string): Promise<void> {
       tx,
       await told.where('userId', 'in', pair).where('actorId', 'in', pair).returning('userId').execute(),
     );
-    for (const [ownerId, userId] of [pair, [otherId, tx.userId]] as [string, string][])
-      await db
-        .deleteFrom('trustedBorrowers')
-        .where('userId', '=', userId)
-        .where('spotId', 'in', selectOwnedSpots(db, ownerId))
-        .execute();
     tx.changes.addPeople(pair);
   });
 }

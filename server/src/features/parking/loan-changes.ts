@@ -59,11 +59,22 @@ export async function editLoan(
     const loan = await ownLoan(tx, id);
     if (plate !== undefined) requireOwner(tx, loan.borrowerId);
     if ((plate || phone) && statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
-    const change: Partial<LoanRow> = { version: nextVersion(loan, version) };
+    const change: Partial<LoanRow> = {};
     if (plate !== undefined) change.plate = plate || null;
     if (phone !== undefined)
       change[tx.userId === loan.borrowerId ? 'borrowerPhone' : 'ownerPhone'] = phone || null;
-    await tx.db.updateTable('loans').set(change).where('id', '=', id).execute();
+    const loans = tx.db.updateTable('loans');
+    await loans
+      .set({ ...change, version: nextVersion(loan, version) })
+      .where('id', '=', id)
+      .execute();
+    // The same car comes in the other weeks of a standing loan.
+    await loans
+      .set((eb) => ({ ...change, version: eb('version', '+', 1) }))
+      .where((eb) => eb.and({ requestId: loan.requestId, cancelled: 0 }))
+      .where('id', '<>', id)
+      .where('to', '>', tx.now)
+      .execute();
     // A plate or a phone number shows nowhere but in the loan.
     emitToUsers(tx, await partiesTo(tx, loan), 'changed', {
       topic: 'parking',

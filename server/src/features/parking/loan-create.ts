@@ -12,9 +12,10 @@ import { scheduleReminders } from './loan-reminders';
 import { notifyOfLoan } from './notices';
 import { lendersOf, ownOfferRow } from './offer-rows';
 import { closeRequests, requireOpen } from './request-closing';
-import { lendableTimes } from './request-fit';
-import { requestRow } from './request-reads';
+import { hasSpotTest, lendableTimes } from './request-fit';
+import { requestRow, selectOpenRequests } from './request-reads';
 import type { LoanRow, OfferRow, RequestRow } from './tables';
+import { timesWanted } from './time';
 import { actOnParking, type MemberParkingTx } from './transaction';
 
 const LOAN_KINDS = { accepted: 'parking_accepted', booked: 'parking_booked' } as const;
@@ -56,6 +57,17 @@ async function closeCoveredRequests(
           .and('to', '<=', to),
       status === 'fulfilled' ? loan.id : null,
     );
+}
+
+/** The same for a request that only several loans cover, such as one for every week. */
+async function withdrawNeedlessRequests(tx: MemberParkingTx, requesterId: string): Promise<void> {
+  const requests = await selectOpenRequests(tx)
+    .selectAll()
+    .where((eb) => eb.and({ requesterId, anotherCar: 0 }))
+    .execute();
+  for (const request of requests)
+    if (timesWanted(tx, request).every(await hasSpotTest(tx, request)))
+      await closeRequests(tx, 'withdrawn', (eb) => eb('id', '=', request.id));
 }
 
 async function startLoan(
@@ -127,6 +139,7 @@ export async function fulfil(
     await closeCoveredRequests(tx, loan, request.extendsLoanId ? request : loan);
     tx.changes.addTime(loan.spotId, loan);
   }
+  await withdrawNeedlessRequests(tx, request.requesterId);
   await noteLoan(tx, first);
   const isBooked = tx.userId === request.requesterId;
   const kinds = request.extendsLoanId

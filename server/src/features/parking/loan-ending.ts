@@ -6,7 +6,7 @@ import { enqueue, type Job } from '../../platform/jobs';
 import { markNoticesRead } from '../../shared/notifications/notify';
 import { scheduleReminders } from './loan-reminders';
 import { notifyOfLoan } from './notices';
-import { lendersOf, offerRow } from './offer-rows';
+import { lendersOf, offerRow, selectOffersOf } from './offer-rows';
 import { closeRequests } from './request-closing';
 import { hasSpotTest } from './request-fit';
 import { reopenRequest } from './request-waves';
@@ -22,6 +22,18 @@ export async function noteLoan(tx: ParkingTx, loan: LoanRow): Promise<void> {
 /** Everyone who can see the loan. */
 export async function partiesTo(tx: ParkingTx, loan: LoanRow): Promise<string[]> {
   return [loan.borrowerId, loan.ownerId, ...(await lendersOf(tx, await offerRow(tx, loan.offerId)))];
+}
+
+/** The number on the lenders' side may be any owner's, so it goes whenever someone stops owning the spot. */
+export async function forgetOwnersPhone(tx: ParkingTx, spotId: string): Promise<void> {
+  const loans = await tx.db
+    .updateTable('loans')
+    .set((eb) => ({ ownerPhone: null, version: eb('version', '+', 1) }))
+    .where('offerId', 'in', selectOffersOf(tx.db, [spotId]))
+    .where('ownerPhone', 'is not', null)
+    .returning('borrowerId')
+    .execute();
+  tx.changes.addPeople(loans.map(({ borrowerId }) => borrowerId));
 }
 
 export async function withdrawExtensions(tx: ParkingTx, loan: LoanRow): Promise<void> {
@@ -109,14 +121,20 @@ async function freeOffers(tx: ParkingTx, { id, offerId }: LoanRow): Promise<void
   for (const offer of freed) tx.changes.addTime(spotId, offer);
 }
 
-/** For loans that have not started. The weeks of one standing loan make one notice. */
-export async function cancelLoans(tx: ParkingTx, loans: LoanRow[], actorId: string): Promise<void> {
+/** For loans that have not started. The weeks of one standing loan make one notice, unless it `isTold` already. */
+export async function cancelLoans(
+  tx: ParkingTx,
+  loans: LoanRow[],
+  actorId: string,
+  isTold = false,
+): Promise<void> {
   for (const weeks of groupBy(loans, ({ requestId }) => requestId).values()) {
     for (const week of weeks)
       await freeOffers(
         tx,
         await saveLoan(tx, week, { cancelled: 1, ownerPhone: null, borrowerPhone: null }, actorId),
       );
+    if (isTold) continue;
     await notifyOfLoan(
       tx,
       weeks[0] as LoanRow,
@@ -126,15 +144,18 @@ export async function cancelLoans(tx: ParkingTx, loans: LoanRow[], actorId: stri
   }
 }
 
-export async function shortenLoan(
+/** The weeks of one standing loan make one notice here too, of the nearest. */
+export async function shortenLoans(
   tx: ParkingTx,
-  before: LoanRow,
-  { from, to }: Interval,
+  cuts: { before: LoanRow; kept: Interval }[],
   actorId: string,
 ): Promise<void> {
-  const loan = await saveLoan(tx, before, { from, to }, actorId);
-  await scheduleReminders(tx, loan, before);
-  await notifyOfLoan(tx, loan, 'parking_shortened', actorId);
+  for (const weeks of groupBy(cuts, ({ before }) => before.requestId).values())
+    for (const [at, { before, kept }] of weeks.entries()) {
+      const loan = await saveLoan(tx, before, { from: kept.from, to: kept.to }, actorId);
+      await scheduleReminders(tx, loan, before);
+      if (at === 0) await notifyOfLoan(tx, loan, 'parking_shortened', actorId);
+    }
 }
 
 export async function endRunningLoan(tx: ParkingTx, before: LoanRow): Promise<void> {
@@ -144,11 +165,17 @@ export async function endRunningLoan(tx: ParkingTx, before: LoanRow): Promise<vo
 }
 
 /** Cancels a coming loan. A running one ends only if it is its borrower who goes. */
-export async function endLoans(tx: ParkingTx, loans: LoanRow[], actorId: string): Promise<void> {
+export async function endLoans(
+  tx: ParkingTx,
+  loans: LoanRow[],
+  actorId: string,
+  isTold = false,
+): Promise<void> {
   await cancelLoans(
     tx,
     loans.filter(({ from }) => from > tx.now),
     actorId,
+    isTold,
   );
   for (const loan of loans)
     if (loan.from <= tx.now && loan.borrowerId === actorId) await endRunningLoan(tx, loan);
@@ -157,9 +184,9 @@ export async function endLoans(tx: ParkingTx, loans: LoanRow[], actorId: string)
 /** Other requests wait while a transaction writes, and are served between batches. */
 const LOANS_PER_BATCH = 5;
 
-export const endLoansLater: Job<{ loanIds: string[]; actorId: string }> = {
+export const endLoansLater: Job<{ loanIds: string[]; actorId: string; isTold: boolean }> = {
   kind: 'end-loans',
-  run: (ctx, { loanIds, actorId }) =>
+  run: (ctx, { loanIds, actorId, isTold }) =>
     changeParking(ctx, async (tx) => {
       const loans = await tx.db
         .selectFrom('loans')
@@ -169,14 +196,23 @@ export const endLoansLater: Job<{ loanIds: string[]; actorId: string }> = {
         .where('to', '>', tx.now)
         .orderBy('from')
         .execute();
-      await endLoans(tx, loans, actorId);
+      await endLoans(tx, loans, actorId, isTold);
     }),
 };
 
-/** The first few end in this transaction, and the rest just after it. */
+/** The first few end in this transaction, and the rest just after it. Only a standing loan's first batch makes a notice. */
 export async function endLoansInBatches(tx: ParkingTx, loans: LoanRow[], actorId: string): Promise<void> {
-  const [first = [], ...later] = batches(loans, LOANS_PER_BATCH);
-  await endLoans(tx, first, actorId);
-  for (const batch of later)
-    await enqueue(tx, endLoansLater, { loanIds: batch.map(({ id }) => id), actorId });
+  const groups = [...groupBy(loans, ({ requestId }) => requestId).values()];
+  const singles = groups.filter(({ length }) => length === 1).flat();
+  const [first, ...later] = [
+    ...[...batches(singles, LOANS_PER_BATCH)].map((batch) => ({ batch, isTold: false })),
+    ...groups
+      .filter(({ length }) => length > 1)
+      .flatMap((weeks) =>
+        [...batches(weeks, LOANS_PER_BATCH)].map((batch, at) => ({ batch, isTold: at > 0 })),
+      ),
+  ];
+  await endLoans(tx, first?.batch ?? [], actorId);
+  for (const { batch, isTold } of later)
+    await enqueue(tx, endLoansLater, { loanIds: batch.map(({ id }) => id), actorId, isTold });
 }

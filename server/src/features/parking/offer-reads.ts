@@ -14,9 +14,9 @@ import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { Refusal } from '../../platform/errors';
 import { slicePage, wholePage } from '../../platform/paging';
-import { blockedEitherWay } from '../../shared/people/blocks';
 import { calendarOf, calendarsOf, type Calendar } from './calendar';
 import { isFit, isLent } from './fit';
+import { hiddenOfferTest } from './household-blocks';
 import { isLentBetween } from './loan-reads';
 import { offerRow, ownOfferRow } from './offer-rows';
 import { matchOf, searchOffers, type Match } from './offer-search';
@@ -114,6 +114,7 @@ async function describeOffers(
       mine: offer.ownerId === ctx.userId || owned.has(offer.spotId),
       weekly: fromWeeklyColumns(offer),
       renews: offer.renews === 1,
+      forOneLoan: offer.forOneLoan === 1,
       version: offer.version,
       status,
       takenById: offer.takenById,
@@ -133,7 +134,7 @@ function soughtWindow(ctx: MemberContext, input: { from?: string; to?: string })
 /** An offer says when its owner is away, which a block hides unless a loan is under way. */
 async function visibleOffer(ctx: MemberContext, id: string, { owned }: Standing): Promise<OfferRow> {
   const offer = await offerRow(ctx, id);
-  const isBlocked = !owned.has(offer.spotId) && (await blockedEitherWay(ctx, ctx.userId)).has(offer.ownerId);
+  const isBlocked = !owned.has(offer.spotId) && (await hiddenOfferTest(ctx))(offer);
   if (isBlocked && !(await isLentBetween(ctx, id, offer.ownerId))) throw new Refusal('not_found');
   return offer;
 }
@@ -170,10 +171,10 @@ async function currentOffers(ctx: MemberContext, { owned }: Standing, mine: bool
   const offers = await (
     mine ? current.where('spotId', 'in', [...owned]) : current.where('forOneLoan', '=', 0)
   ).execute();
-  const blocked = await blockedEitherWay(ctx, ctx.userId);
+  const isHidden = await hiddenOfferTest(ctx);
   const taken = (offer: OfferRow): number => Number(offer.takenById !== null);
   return offers
-    .filter(({ ownerId, spotId }) => owned.has(spotId) || !blocked.has(ownerId))
+    .filter((offer) => owned.has(offer.spotId) || !isHidden(offer))
     .sort(
       (a, b) =>
         taken(a) - taken(b) ||

@@ -1,9 +1,9 @@
 import { covers, freeTime, totalLength, type Interval, type Offer } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
-import { blockedEitherWay } from '../../shared/people/blocks';
 import { calendarsDuring, type Calendar } from './calendar';
 import { fitOf, isFit, priceOf, type Fit } from './fit';
+import { hiddenOfferTest } from './household-blocks';
 import { SHORTEST_LOAN } from './time';
 
 /** How well an offer serves a time that someone needs. */
@@ -63,15 +63,15 @@ function addsNothing(match: Match, ofItsSpot: Match[]): boolean {
     );
 }
 
-/** It leaves out the caller's own spots, and those of people with a block between them. */
+/** It leaves out the caller's own spots, and those that a block hides. */
 export async function searchOffers(
   ctx: MemberContext,
   sought: Interval,
   ownSpotIds: Set<string>,
 ): Promise<Match[]> {
-  const blocked = await blockedEitherWay(ctx, ctx.userId);
+  const isHidden = await hiddenOfferTest(ctx);
   const matches = (await calendarsDuring(ctx, sought))
-    .filter(({ offer }) => !blocked.has(offer.ownerId) && !ownSpotIds.has(offer.spotId))
+    .filter(({ offer }) => !isHidden(offer) && !ownSpotIds.has(offer.spotId))
     .map((calendar) => listedMatchOf(calendar, sought))
     .filter(({ match }) => match !== 'none')
     .sort(bestFirst);

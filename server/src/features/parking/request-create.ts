@@ -15,13 +15,16 @@ import type { MemberContext } from '../../platform/context';
 import { createOnce, Existing } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { invalidField, Refusal } from '../../platform/errors';
+import { reviseNotices } from '../../shared/notifications/notify';
 import { blockedEitherWay, requireNoBlock } from '../../shared/people/blocks';
+import { storeText } from '../../shared/people/stored-text';
 import { calendarOf } from './calendar';
 import { isLent, priceOf } from './fit';
+import { hiddenOfferTest } from './household-blocks';
 import { fulfil } from './loan-create';
 import { withdrawExtensions } from './loan-ending';
 import { borrowedLoan, requireRunning } from './loan-reads';
-import { askingKind, nameOfSpot, notifyParking } from './notices';
+import { askingKind, nameOfSpot, notifyParking, sourceOf } from './notices';
 import { lendersOf, offerRow } from './offer-rows';
 import { closeRequests, noteRequest } from './request-closing';
 import { hasSpotTest, lendableTimes } from './request-fit';
@@ -103,7 +106,7 @@ const isTrusted = async (tx: MemberParkingTx, { spotId }: OfferRow): Promise<boo
 async function askForSpot(tx: MemberParkingTx, id: string, offerId: string, input: Asking): Promise<void> {
   const offer = await offerRow(tx, offerId);
   if ((await lendersOf(tx, offer)).includes(tx.userId)) throw new Refusal('own_spot');
-  await requireNoBlock(tx, tx.userId, offer.ownerId);
+  if ((await hiddenOfferTest(tx))(offer)) throw new Refusal('blocked');
   if (offer.to <= tx.now) throw new Refusal('offer_closed');
 
   const left = allThatIsLeft(tx);
@@ -153,9 +156,22 @@ async function askEveryone(tx: MemberParkingTx, id: string, input: Asking): Prom
       .set({ note: input.note })
       .where('id', '=', existing.id)
       .execute();
+    await reviseNotices(
+      tx,
+      sourceOf(existing.id, 'parking_request_fits'),
+      storeText({ text: input.note, mentions: [] }),
+    );
     await noteRequest(tx, existing);
   }
   if (existing) return new Existing(existing.id);
+  // A longer time takes the place of a shorter one, or two owners would each give up a spot for one car.
+  await closeRequests(tx, 'withdrawn', (eb) =>
+    eb
+      .and({ requesterId: tx.userId, anotherCar: request.anotherCar })
+      .and('offerId', 'is', null)
+      .and('from', '>=', request.from > tx.now ? request.from : 0)
+      .and('to', '<=', request.to),
+  );
   await insertRequest(tx, request);
   await askNextOwners(tx, request);
   return undefined;

@@ -1,11 +1,12 @@
 // Keeps what people have been told about a spot true, as its offers and loans change.
 import { links } from '@estate/contract';
 import { markNoticesRead, retractNotices } from '../../shared/notifications/notify';
-import { blockedEitherWay } from '../../shared/people/blocks';
 import { calendarOf, calendarsOf } from './calendar';
 import { fitOf, isFit } from './fit';
+import { blockedByHousehold } from './household-blocks';
 import { askingKind, nameOfSpot, notifyParking, sourceOf } from './notices';
 import { lendersOf, selectOffersOf } from './offer-rows';
+import { dropProposals } from './request-answers';
 import { calendarsAskedBy, goneBecause, selectOpenRequests } from './request-reads';
 import type { OfferRow } from './tables';
 import { allThatIsLeft, fromNow, present } from './time';
@@ -21,7 +22,7 @@ export async function notifyCoveredRequests(tx: ParkingTx, offer: OfferRow): Pro
     .execute();
   if (requests.length === 0) return;
   const calendar = await calendarOf(tx, offer, allThatIsLeft(tx));
-  const except = new Set([...(await blockedEitherWay(tx, offer.ownerId)), ...(await lendersOf(tx, offer))]);
+  const except = new Set([...(await blockedByHousehold(tx, offer)), ...(await lendersOf(tx, offer))]);
   for (const request of requests) {
     if (except.has(request.requesterId) || !isFit(fitOf(calendar, fromNow(tx, request)))) continue;
     await notifyParking(tx, [request.requesterId], {
@@ -86,7 +87,21 @@ async function retractOffersThatNoLongerFit(tx: ParkingTx, spotId: string): Prom
         await retractNotices(tx, 'sourceId', sourceId);
 }
 
+/** A price cannot be accepted for time that the spot has since been lent for. */
+function dropProposalsForLentTime(tx: ParkingTx, spotId: string): Promise<void> {
+  const clashing = selectOpenRequests(tx)
+    .innerJoin('loans', (join) =>
+      join.onRef('loans.from', '<', 'parkingRequests.to').onRef('loans.to', '>', 'parkingRequests.from'),
+    )
+    .select('parkingRequests.id')
+    .where('loans.spotId', '=', spotId)
+    .where('loans.cancelled', '=', 0)
+    .where('loans.to', '>', tx.now);
+  return dropProposals(tx, (eb) => eb('spotId', '=', spotId).and('requestId', 'in', clashing));
+}
+
 export async function reviseSpotNews(tx: ParkingTx, spotId: string): Promise<void> {
   await reviseGoneNews(tx, spotId);
   await retractOffersThatNoLongerFit(tx, spotId);
+  await dropProposalsForLentTime(tx, spotId);
 }

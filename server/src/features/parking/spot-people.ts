@@ -3,9 +3,10 @@ import { limits, links } from '@estate/contract';
 import { isActiveMember } from '../../platform/access/directory';
 import type { MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { retractNotices } from '../../shared/notifications/notify';
+import { emitInboxChange, retractNotices } from '../../shared/notifications/notify';
 import { requireNoBlock } from '../../shared/people/blocks';
-import { endLoans } from './loan-ending';
+import { blockedByHousehold } from './household-blocks';
+import { endLoans, forgetOwnersPhone } from './loan-ending';
 import { notifyParking, sourceOf, spotName } from './notices';
 import { selectOffersOf } from './offer-rows';
 import { dropProposals } from './request-answers';
@@ -38,6 +39,23 @@ async function requireNeighbour(tx: MemberParkingTx, userId: string): Promise<vo
   await requireNoBlock(tx, tx.userId, userId);
 }
 
+/** Ends the requests and the trust of everyone who has a block with one of the spot's owners. No one is notified. */
+export async function shutOutBlocked(tx: ParkingTx, { id: spotId, ownerId }: SpotRow): Promise<void> {
+  const blocked = await blockedByHousehold(tx, { spotId, ownerId });
+  if (blocked.length === 0) return;
+  const declined = await closeRequests(tx, 'declined', (eb) =>
+    eb('requesterId', 'in', blocked).and('offerId', 'in', selectOffersOf(tx.db, [spotId])),
+  );
+  for (const { id } of declined) await retractNotices(tx, 'itemId', id);
+  await tx.db
+    .deleteFrom('trustedBorrowers')
+    .where('spotId', '=', spotId)
+    .where('userId', 'in', blocked)
+    .execute();
+  tx.changes.addPeople(await ownerIdsOf(tx, spotId));
+  tx.changes.addTime(spotId, allThatIsLeft(tx));
+}
+
 export function addOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void> {
   const { id: spotId, userId } = input;
   return changePeople(ctx, input, async (tx, spot, ownerIds) => {
@@ -49,6 +67,8 @@ export function addOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void
     await closeRequests(tx, 'withdrawn', (eb) =>
       eb('requesterId', '=', userId).and('offerId', 'in', selectOffersOf(tx.db, [spotId])),
     );
+    await shutOutBlocked(tx, spot);
+    await retractNotices(tx, 'sourceId', sourceOf(spotId, 'parking_taken_off', userId));
     await notifyParking(tx, [userId], {
       kind: 'parking_co_owner',
       id: spotId,
@@ -72,11 +92,28 @@ export async function handOver(
   await dropProposals(tx, (eb) => eb.and({ spotId, ownerId: leaverId }));
   await db.updateTable('spots').set({ ownerId: heirId }).where('id', '=', spotId).execute();
   await retractNotices(tx, 'sourceId', sourceOf(spotId, 'parking_co_owner', leaverId));
+  await forgetOwnersPhone(tx, spotId);
+  // They could no longer open or answer these.
+  const offerIds = selectOffersOf(db, [spotId]);
+  const requestIds = db.selectFrom('parkingRequests').select('id').where('offerId', 'in', offerIds);
+  const loanIds = db
+    .selectFrom('loans')
+    .select('id')
+    .where('offerId', 'in', offerIds)
+    .where('borrowerId', '<>', leaverId);
+  const notices = db.deleteFrom('notifications').where('userId', '=', leaverId);
+  emitInboxChange(
+    tx,
+    await notices
+      .where('itemId', 'in', requestIds.where('requesterId', '<>', leaverId).union(loanIds))
+      .returning('userId')
+      .execute(),
+  );
 
   const loans = await db
     .selectFrom('loans')
     .selectAll()
-    .where('offerId', 'in', selectOffersOf(db, [spotId]))
+    .where('offerId', 'in', offerIds)
     .where('ownerId', '=', leaverId)
     .where('cancelled', '=', 0)
     .where('to', '>', now)
@@ -84,12 +121,7 @@ export async function handOver(
   for (const loan of loans) {
     // No one borrows from themselves.
     if (loan.borrowerId === heirId) await endLoans(tx, [loan], heirId);
-    else
-      await db
-        .updateTable('loans')
-        .set({ ownerId: heirId, ownerPhone: null })
-        .where('id', '=', loan.id)
-        .execute();
+    else await db.updateTable('loans').set({ ownerId: heirId }).where('id', '=', loan.id).execute();
     tx.changes.addPeople([loan.borrowerId]);
   }
   await db
@@ -108,6 +140,14 @@ export function removeOwner(ctx: MemberContext, input: SpotAndPerson): Promise<v
     const heirId = ownerIds.find((ownerId) => ownerId !== input.userId);
     if (!heirId) throw new Refusal('last_owner');
     await handOver(tx, spot.id, input.userId, heirId);
+    await notifyParking(tx, [input.userId], {
+      kind: 'parking_taken_off',
+      id: spot.id,
+      occasion: input.userId,
+      link: links.myParking,
+      actorId: tx.userId,
+      preview: spotName(spot),
+    });
   });
 }
 

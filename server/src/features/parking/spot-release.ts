@@ -3,7 +3,7 @@ import type { MemberContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { retractNotices } from '../../shared/notifications/notify';
 import { hideBorrowers, noteConsequence } from './consequences';
-import { endLoansInBatches } from './loan-ending';
+import { endLoansInBatches, forgetOwnersPhone } from './loan-ending';
 import { notifyParking, spotName } from './notices';
 import { selectOffersOf } from './offer-rows';
 import { dropProposals } from './request-answers';
@@ -42,6 +42,7 @@ export async function release(tx: ParkingTx, spotId: string, actorId: string): P
   await db.updateTable('spots').set({ released: 1 }).where('id', '=', spotId).execute();
   for (const table of ['spotOwners', 'trustedBorrowers'] as const)
     await db.deleteFrom(table).where('spotId', '=', spotId).execute();
+  await forgetOwnersPhone(tx, spotId);
   await dropProposals(tx, (eb) => eb('spotId', '=', spotId));
   await endLoansInBatches(
     tx,

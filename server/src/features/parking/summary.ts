@@ -46,8 +46,11 @@ function summaryFor(
   userId: string,
   blocked: Set<string>,
 ): ParkingSummary {
-  const own = new Set(parking.spotsOf.get(userId)?.map(({ spotId }) => spotId));
-  const free = parking.freeNow.filter(({ ownerId, spotId }) => !blocked.has(ownerId) && !own.has(spotId));
+  const spotIdsOf = (ownerId: string): string[] =>
+    (parking.spotsOf.get(ownerId) ?? []).map(({ spotId }) => spotId);
+  const own = new Set(spotIdsOf(userId));
+  const hidden = new Set([...blocked].flatMap(spotIdsOf));
+  const free = parking.freeNow.filter(({ spotId }) => !hidden.has(spotId) && !own.has(spotId));
   const inNeed = parking.openToAll.filter(
     ({ requesterId }) => requesterId !== userId && !blocked.has(requesterId),
   );

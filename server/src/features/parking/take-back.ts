@@ -2,7 +2,7 @@ import { freeTime, overlaps, type Interval } from '@estate/contract';
 import type { Calendar } from './calendar';
 import { noteConsequence } from './consequences';
 import { offersHolding } from './fit';
-import { cancelLoans, shortenLoan } from './loan-ending';
+import { cancelLoans, shortenLoans } from './loan-ending';
 import { selectOffersOf } from './offer-rows';
 import { declineRequests } from './request-closing';
 import type { LoanRow, RequestRow } from './tables';
@@ -32,14 +32,16 @@ async function takeBackLoans(tx: MemberParkingTx, calendar: Calendar, removed: I
     .orderBy('from')
     .execute();
   const cancelled: LoanRow[] = [];
+  const cuts: { before: LoanRow; kept: Interval }[] = [];
   for (const loan of loans.filter((each) => touches([each], removed))) {
     // A car that is already there cannot be moved by the app.
     const kept = loan.from <= tx.now ? loan : whatRemains(loan, calendar, removed);
     const effect = kept === loan ? 'loan_stays' : kept ? 'loan_shortened' : 'loan_cancelled';
     noteConsequence(tx, effect, { ...loan, ...kept }, loan.borrowerId);
     if (!kept) cancelled.push(loan);
-    else if (kept !== loan) await shortenLoan(tx, loan, kept, tx.userId);
+    else if (kept !== loan) cuts.push({ before: loan, kept });
   }
+  await shortenLoans(tx, cuts, tx.userId);
   await cancelLoans(tx, cancelled, tx.userId);
 }
 

@@ -62,6 +62,7 @@ export const mailRules: { [Kind in NotificationKind]: Kind extends MailedKind ? 
   parking_weeks_cancelled: spot,
   parking_spot_removed: null,
   parking_co_owner: null,
+  parking_taken_off: null,
   parking_accepted: spot,
   parking_booked: spot,
   parking_declined: parking,
