@@ -11,6 +11,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWrite } from '@/hooks/useApi';
 import { useMemberSearch } from '@/hooks/useMembers';
+import { useOwnSpot } from '@/hooks/useParking';
 import { confirm } from '@/lib/utils/confirm';
 
 const MOST_SHOWN = 20;
@@ -22,6 +23,9 @@ export default function AddPersonRoute(): ReactNode {
   const role = params.role === 'trusted' ? 'trusted' : 'owners';
   const [typed, setTyped] = useState('');
   const { query, find } = useMemberSearch();
+  const spot = useOwnSpot(id).data;
+  // An owner does not borrow the spot, so is left out of both lists.
+  const listed = spot ? [...spot.owners, ...spot[role]] : [];
   const add = useWrite(role === 'trusted' ? spotApi.trust : spotApi.addOwner);
 
   async function pick({ id: userId, displayName: name }: Member): Promise<void> {
@@ -40,15 +44,17 @@ export default function AddPersonRoute(): ReactNode {
         <Loaded query={query} inset={false}>
           {() => (
             <ListGroup>
-              {find(typed, MOST_SHOWN).map((member) => (
-                <ListRow
-                  key={member.id}
-                  label={member.displayName}
-                  detail={member.buildingName}
-                  leading={<Avatar person={member} />}
-                  onPress={() => pick(member)}
-                />
-              ))}
+              {find(typed, MOST_SHOWN)
+                .filter((member) => !listed.some((person) => person.id === member.id))
+                .map((member) => (
+                  <ListRow
+                    key={member.id}
+                    label={member.displayName}
+                    detail={member.buildingName}
+                    leading={<Avatar person={member} />}
+                    onPress={() => pick(member)}
+                  />
+                ))}
             </ListGroup>
           )}
         </Loaded>

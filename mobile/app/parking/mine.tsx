@@ -30,7 +30,9 @@ export default function MyParkingRoute(): ReactNode {
   const { items: loans, query } = useLoans();
   const received = useParkingRequests({ box: 'received' }).items;
   const sent = useParkingRequests({ box: 'sent' }).items;
-  const offers = useOffers({ mine: true, limit: limits.largestPage }).items;
+  const offers = useOffers({ mine: true, limit: limits.largestPage }).items.filter(
+    ({ forOneLoan }) => !forOneLoan,
+  );
   const spots = useOwnSpots().data?.items ?? [];
   const isEmpty = loans.length + sent.length + spots.length === 0;
 
@@ -47,13 +49,13 @@ export default function MyParkingRoute(): ReactNode {
               />
             )}
             {!isEmpty && <AlertsOffer />}
+            {received.map((each) => (
+              <RequestCard key={each.id} request={each} />
+            ))}
             <LoanRows
               label={t('parking.coming')}
               loans={loans.filter(({ status }) => status === 'confirmed')}
             />
-            {received.map((each) => (
-              <RequestCard key={each.id} request={each} />
-            ))}
             <ListGroup label={t('parking.myRequests')}>
               {sent.map((each) => (
                 <ListRow

@@ -6,10 +6,10 @@ import { OfferForm } from '@/components/parking/OfferForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOffer, useOwnSpots } from '@/hooks/useParking';
 
-/** `after` names an offer to make again. */
+/** `after` names an offer to make again, and `spotId` the spot to start with. */
 export default function NewOfferRoute(): ReactNode {
   const { t } = useTranslation();
-  const { after } = useLocalSearchParams<{ after?: string }>();
+  const { after, spotId } = useLocalSearchParams<{ after?: string; spotId?: string }>();
   const continued = useOffer(after);
   return (
     <StackScreen title={t('parking.offerSpot')} list="/parking">
@@ -18,7 +18,7 @@ export default function NewOfferRoute(): ReactNode {
           after ? (
             <Loaded query={continued}>{(before) => <OfferForm spots={items} before={before} />}</Loaded>
           ) : (
-            <OfferForm spots={items} />
+            <OfferForm spots={items} spotId={spotId} />
           )
         }
       </Loaded>

@@ -54,6 +54,13 @@ function LoanSummary({
           <LoanTag loan={loan} />
         </Row>
         <AppText kind="strong">{formatWindow(loan)}</AppText>
+        <Row wrap gap="xs">
+          {pricePerDayMinor === null && (
+            <Tag label={t('common.free')} accent={status === 'confirmed' ? 'success' : undefined} />
+          )}
+          {loan.weekly && <Tag label={t('loan.everyWeek')} accent="brand" />}
+          {loan.anotherCar && <Tag label={t('parkingRequest.forAnotherCar')} />}
+        </Row>
         {pricePerDayMinor && status !== 'cancelled' ? (
           <AppText kind="label">{formatTotal(totalMinor ?? 0, pricePerDayMinor, estate)}</AppText>
         ) : null}
@@ -61,9 +68,6 @@ function LoanSummary({
       <SpotFacts spot={loan.spot} />
       <Row>
         <PersonLine person={other} details={[t(isBorrower ? 'loan.owner' : 'loan.borrower')]} />
-        {pricePerDayMinor === null && (
-          <Tag label={t('common.free')} accent={status === 'confirmed' ? 'success' : undefined} />
-        )}
       </Row>
     </Card>
   );
@@ -114,7 +118,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
         {isConfirmed && hasStarted && isBorrower && <RunningLoanActions loan={loan} />}
         {isConfirmed && <LoanContactForm loan={loan} isBorrower={isBorrower} />}
         {!isBorrower && <TrustToggle spotId={spot.id} person={other} />}
-        {weekly && <StandingLoan loan={loan} weekly={weekly} otherName={formatName(other)} />}
+        {weekly && <StandingLoan loan={loan} otherName={formatName(other)} />}
         {isConfirmed && !hasStarted && (
           <Row wrap style={{ justifyContent: 'center' }}>
             <AddToCalendar

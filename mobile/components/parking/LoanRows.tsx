@@ -8,6 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { formatName } from '@/lib/i18n/format';
+import { formatSpotLabel } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';
 
 export function LoanTag({ loan: { status, started } }: { loan: Loan }): ReactNode {
@@ -28,7 +29,7 @@ function LoanRow({ loan }: { loan: Loan }): ReactNode {
   const other = isBorrower ? loan.owner : loan.borrower;
   const isPlain = loan.status === 'confirmed' && !loan.started;
   const details = [
-    loan.spotLabel,
+    formatSpotLabel(loan.spot),
     t(isBorrower ? 'loan.borrowedFrom' : 'loan.lentTo', { name: formatName(other) }),
     loan.weekly && t('loan.everyWeek'),
   ];

@@ -100,7 +100,7 @@ export function MonthCalendar({ offer, actionOn }: MonthCalendarProps): ReactNod
         ))}
       </View>
       {weeksOfMonth(month, firstWeekday())
-        .filter((week) => week.some((day) => day && !day.isBefore(first)))
+        .filter((week) => week.some((day) => day && !day.isBefore(first) && day.isBefore(wall(offer.to))))
         .map((week, at) => (
           <View key={at} style={styles.week}>
             {week.map(renderDay)}

@@ -45,7 +45,9 @@ export function OfferCard({ offer, sought }: OfferCardProps): ReactNode {
       <Column gap="xs">
         <Fact icon={User} text={formatName(offer.owner)} />
         <SpotFacts spot={offer.spot} />
-        {isInstant && <Fact icon={Zap} color="info" text={t('offer.instantFact')} />}
+        {isInstant && (
+          <Fact icon={Zap} color="info" text={t(offer.instant ? 'offer.instantFact' : 'offer.trustedFact')} />
+        )}
         {match === 'full' && (
           <Fact
             icon={Check}

@@ -16,7 +16,7 @@ import { formatDates } from '@/lib/parking/format';
 import { askForSpot, type Wanted } from './ask-for-spot';
 import { BorrowerPanel } from './BorrowerPanel';
 import { OfferLead } from './OfferLead';
-import { OwnerPanel } from './OwnerPanel';
+import { OwnerBar, OwnerPanel } from './OwnerPanel';
 import { SpotFacts } from './SpotFacts';
 
 function Terms({ offer }: { offer: Offer }): ReactNode {
@@ -53,7 +53,9 @@ export function OfferDetail({ offer, wanted }: { offer: Offer; wanted: Wanted })
         </Card>
         {mine ? <OwnerPanel offer={offer} /> : <BorrowerPanel offer={offer} anotherCar={wanted.anotherCar} />}
       </ScrollBody>
-      {!mine && (
+      {mine ? (
+        <OwnerBar offer={offer} />
+      ) : (
         <StickyBar>
           <Row>
             <ContactButton

@@ -14,16 +14,24 @@ import { restoreSpotChoice } from '@/lib/parking/spot-form';
 import { SpotChooser } from './SpotFields';
 import { TermsFields } from './TermsFields';
 
-/** `before` is an offer that is over, and is being made again. */
-export function OfferForm({ spots, before }: { spots: OwnSpot[]; before?: Offer }): ReactNode {
+interface OfferFormProps {
+  spots: OwnSpot[];
+  /** The spot to start with. */
+  spotId?: string;
+  /** An offer that is over, and is being made again. */
+  before?: Offer;
+}
+
+export function OfferForm({ spots, spotId, before }: OfferFormProps): ReactNode {
   const { t } = useTranslation();
   const { estate } = useResident();
   const create = useWrite(offerApi.create);
+  const choices = spots.filter(({ id }) => !spotId || id === spotId);
   const form = useCreateForm({
     kind: 'offer',
     schema: offerFormSchema(estate),
-    blank: restoreSpotChoice(offerValues(spots, useEstateNow(), estate, before), spots),
-    draftKey: `offer:${before?.id ?? 'new'}`,
+    blank: restoreSpotChoice(offerValues(choices, useEstateNow(), estate, before), spots),
+    draftKey: `offer:${before?.id ?? spotId ?? 'new'}`,
     restore: (values) => restoreSpotChoice(values, spots),
     send: create.send,
   });

@@ -19,12 +19,14 @@ export function OfferLead({ offer, kind = 'lead' }: { offer: Offer; kind?: 'lead
         <AppText kind={kind} color={isOpen ? 'main' : 'faint'} style={{ marginEnd: 'auto' }}>
           {formatSpotLabel(offer.spot)}
         </AppText>
-        {offer.mine && <Tag label={t('offer.yours')} accent="brand" />}
-        {!isOpen && <Tag label={t(`offer.statuses.${status}`)} accent="warning" />}
-        <Tag
-          label={formatDayPrice(offer.pricePerDayMinor, estate)}
-          accent={isOpen ? (free ? 'success' : 'info') : undefined}
-        />
+        <Row gap="xs" wrap>
+          {offer.mine && <Tag label={t('offer.yours')} accent="brand" />}
+          {!isOpen && <Tag label={t(`offer.statuses.${status}`)} accent="warning" />}
+          <Tag
+            label={formatDayPrice(offer.pricePerDayMinor, estate)}
+            accent={isOpen ? (free ? 'success' : 'info') : undefined}
+          />
+        </Row>
       </Row>
       <AppText kind="strong" color={isOpen ? 'main' : 'faint'}>
         {formatOfferTime(offer)}

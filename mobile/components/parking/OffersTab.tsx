@@ -10,7 +10,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
-import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Strip } from '@/components/ui/Strip';
 import { useWrite } from '@/hooks/useApi';
@@ -20,6 +20,7 @@ import { useOffers, useOwnSpots } from '@/hooks/useParking';
 import { presetWindow, problemWith } from '@/lib/parking/presets';
 import { formatWindow } from '@/lib/time/format';
 import { askForSpot } from './ask-for-spot';
+import { ChipRow } from './ChipRow';
 import { OfferCard } from './OfferCard';
 import { LengthChips, PresetChips, WindowFields } from './WindowPicker';
 
@@ -74,17 +75,21 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
     <>
       {top}
       <Column gap="xs">
-        <AppText kind="section">{t('parking.when')}</AppText>
-        <ChipGroup label={t('parking.when')}>
-          <ChoiceChip label={t('parking.anyTime')} chosen={!window} onPress={() => choose(null)} />
-          <PresetChips value={picking ? null : window} onChange={choose} />
+        <Row gap="xs">
+          <AppText kind="section" grow>
+            {t('parking.when')}
+          </AppText>
           <ChoiceChip
             icon={CalendarClock}
             label={t('parking.pickTimes')}
             chosen={picking}
             onPress={() => choose(window ?? presetWindow('tomorrow', now), true)}
           />
-        </ChipGroup>
+        </Row>
+        <ChipRow label={t('parking.when')}>
+          <ChoiceChip label={t('parking.anyTime')} chosen={!window} onPress={() => choose(null)} />
+          <PresetChips value={picking ? null : window} onChange={choose} />
+        </ChipRow>
         {window && picking && <WindowFields value={window} onChange={onWindow} />}
         {window && !picking && (
           <>

@@ -5,10 +5,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailPrompt } from '@/components/auth/EmailPrompt';
+import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useEstateNow } from '@/hooks/useMe';
@@ -22,6 +23,8 @@ import { EndPicker } from './EndPicker';
 import { LoanRows } from './LoanRows';
 import { MonthCalendar } from './MonthCalendar';
 import { RequestCard } from './RequestCard';
+
+const isCurrent = ({ status, to }: Offer): boolean => status !== 'withdrawn' && isAhead(to);
 
 function DaysToSkip({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
@@ -110,7 +113,6 @@ export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
   const { id: offerId } = offer;
   const requests = useParkingRequests({ box: 'received', offerId }).items;
   const loans = useLoans({ offerId }).items;
-  const isCurrent = offer.status !== 'withdrawn' && isAhead(offer.to);
 
   return (
     <>
@@ -121,36 +123,43 @@ export function OwnerPanel({ offer }: { offer: Offer }): ReactNode {
           ))}
         </Section>
       )}
-      {isCurrent && <EmailPrompt reason="parking" />}
+      {isCurrent(offer) && <EmailPrompt reason="parking" />}
       {loans.length > 0 && (
         <Section title={t('offer.loans')}>
           <LoanRows loans={loans} />
         </Section>
       )}
-      {isCurrent &&
+      {isCurrent(offer) &&
         (offer.weekly ? (
           <DaysToSkip offer={offer} />
         ) : (
           offer.shared && isLongerThanADay(offer) && <MonthCalendar offer={offer} />
         ))}
-      {isCurrent ? (
-        <Column gap="sm">
-          <ActionButton
-            compact
-            look="outlined"
-            icon={Pencil}
-            label={t('offer.edit')}
-            onPress={() => router.push({ pathname: '/parking/edit-offer', params: { id: offerId } })}
-          />
-          <Ending offer={offer} />
-        </Column>
+      {isCurrent(offer) && <Ending offer={offer} />}
+    </>
+  );
+}
+
+/** An owner's main action. An offer that was made for one loan has nothing to edit. */
+export function OwnerBar({ offer }: { offer: Offer }): ReactNode {
+  const { t } = useTranslation();
+  const { id } = offer;
+  if (offer.forOneLoan) return null;
+  return (
+    <StickyBar>
+      {isCurrent(offer) ? (
+        <ActionButton
+          look="outlined"
+          icon={Pencil}
+          label={t('offer.edit')}
+          onPress={() => router.push({ pathname: '/parking/edit-offer', params: { id } })}
+        />
       ) : (
         <ActionButton
-          compact
           label={t('offer.renew')}
-          onPress={() => router.push({ pathname: '/parking/new-offer', params: { after: offerId } })}
+          onPress={() => router.push({ pathname: '/parking/new-offer', params: { after: id } })}
         />
       )}
-    </>
+    </StickyBar>
   );
 }

@@ -30,6 +30,7 @@ export function RequestCard({ request }: { request: ParkingRequest }): ReactNode
         <Row wrap>
           <AppText kind="strong">{formatRequestTime(request)}</AppText>
           {isMine && <Tag label={t('offer.yours')} accent="brand" />}
+          {request.anotherCar && <Tag label={t('parkingRequest.forAnotherCar')} />}
         </Row>
         {request.weekly && (
           <AppText kind="small" color="second">

@@ -126,7 +126,10 @@ export function SpotDetail({ spot }: { spot: OwnSpot }): ReactNode {
         </ListGroup>
       </ScrollBody>
       <StickyBar>
-        <ActionButton label={t('parking.offerSpot')} onPress={() => router.push('/parking/new-offer')} />
+        <ActionButton
+          label={t('parking.offerSpot')}
+          onPress={() => router.push({ pathname: '/parking/new-offer', params: { spotId: id } })}
+        />
       </StickyBar>
     </>
   );

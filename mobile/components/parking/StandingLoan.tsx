@@ -1,22 +1,19 @@
-import { loanApi, type Loan, type WeeklyHours } from '@estate/contract';
+import { loanApi, type Loan } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useWrite } from '@/hooks/useApi';
 import { useLoans } from '@/hooks/useParking';
-import { formatWeekly } from '@/lib/parking/format';
-import { formatDay } from '@/lib/time/format';
+import { formatDay, formatWindow } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 
-/** The coming weeks of a standing loan, each of which can be skipped. */
+/** The coming weeks of a standing loan, each of which can be skipped. Each has its own hours, since an owner can cut them. */
 export function StandingLoan({
   loan: { id, requestId },
-  weekly,
   otherName,
 }: {
   loan: Loan;
-  weekly: WeeklyHours;
   otherName: string;
 }): ReactNode {
   const { t } = useTranslation();
@@ -36,11 +33,11 @@ export function StandingLoan({
   }
 
   return (
-    <ListGroup label={formatWeekly(weekly)}>
+    <ListGroup label={t('loan.everyWeek')}>
       {coming.map((week) => (
         <ListRow
           key={week.id}
-          label={formatDay(week.from)}
+          label={formatWindow(week)}
           detail={week.id === id ? t('loan.thisWeek') : null}
           trailing={
             <ActionButton

@@ -3,7 +3,8 @@ import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
 import { TimeField } from '@/components/ui/TimeField';
 import type { FormControl } from '@/hooks/useField';
@@ -18,6 +19,7 @@ import {
   withLength,
 } from '@/lib/parking/presets';
 import { formatWindow } from '@/lib/time/format';
+import { ChipRow } from './ChipRow';
 
 interface WindowProps<Value> {
   value: Value;
@@ -45,7 +47,7 @@ export function LengthChips({ value, onChange }: WindowProps<TimeWindow>): React
   const { t } = useTranslation();
   const chosen = lengthNames.find((name) => withLength(value, name).to === value.to);
   return (
-    <ChipGroup label={t('parking.length')}>
+    <ChipRow label={t('parking.length')}>
       {lengthNames.map((name) => (
         <ChoiceChip
           key={name}
@@ -54,7 +56,7 @@ export function LengthChips({ value, onChange }: WindowProps<TimeWindow>): React
           onPress={() => onChange(withLength(value, name))}
         />
       ))}
-    </ChipGroup>
+    </ChipRow>
   );
 }
 
@@ -108,17 +110,18 @@ export function FormWindow<Values extends TimeWindow>({
   if (shortcuts === null) return <WindowFields {...props} />;
   return (
     <Column gap="sm">
+      <ChipRow label={t('parking.shortcuts')}>
+        {shortcuts?.map((window) => (
+          <ChoiceChip
+            key={window.from + window.to}
+            label={formatWindow(window, now)}
+            chosen={dequal(window, props.value)}
+            onPress={() => props.onChange(window)}
+          />
+        )) ?? <PresetChips {...props} />}
+      </ChipRow>
       <Column>
-        <ChipGroup label={t('parking.shortcuts')}>
-          {shortcuts?.map((window) => (
-            <ChoiceChip
-              key={window.from + window.to}
-              label={formatWindow(window, now)}
-              chosen={dequal(window, props.value)}
-              onPress={() => props.onChange(window)}
-            />
-          )) ?? <PresetChips {...props} />}
-        </ChipGroup>
+        <AppText kind="label">{t('parking.length')}</AppText>
         <LengthChips {...props} />
       </Column>
       <WindowFields {...props} />

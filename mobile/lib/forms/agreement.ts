@@ -6,10 +6,16 @@ import { formatName } from '@/lib/i18n/format';
 import { formatWindow } from '@/lib/time/format';
 import { confirm, type Question } from '@/lib/utils/confirm';
 
-function formatConsequence({ effect, person, window }: Consequence): string {
-  if (effect === 'loan_cancelled' && !person)
-    return t('consequences.unnamed_loan_cancelled', { time: formatWindow(window) });
-  return t(`consequences.${effect}`, { name: person ? formatName(person) : '', time: formatWindow(window) });
+/** One sentence for each person and effect, so that the weeks of a standing loan do not fill the screen. */
+function formatConsequences(consequences: Consequence[]): string[] {
+  const sentences = consequences.map(({ effect, person }) => {
+    const alike = consequences.filter((each) => each.effect === effect && each.person?.id === person?.id);
+    const time = alike.map(({ window }) => formatWindow(window)).join('; ');
+    return effect === 'loan_cancelled' && !person
+      ? t('consequences.unnamed_loan_cancelled', { time })
+      : t(`consequences.${effect}`, { name: person ? formatName(person) : '', time });
+  });
+  return [...new Set(sentences)];
 }
 
 export interface AgreementQuestion extends Question {
@@ -33,7 +39,7 @@ export async function withAgreement<Result>(
     } catch (error) {
       const { consequences, agreement } = error instanceof ApiFailure ? error.details : {};
       if (!consequences || !agreement) throw error;
-      const described = summarise ? [summarise(consequences)] : consequences.map(formatConsequence);
+      const described = summarise ? [summarise(consequences)] : formatConsequences(consequences);
       const lines = consequences.length > 0 ? described : ifNone ? [ifNone] : [];
       const body = [asked && t('consequences.changed'), question.body, ...lines].filter(Boolean).join('\n\n');
       if (lines.length > 0 && !(await confirm({ ...question, body }))) throw new Declined();

@@ -11,7 +11,7 @@ import {
 import { t } from 'i18next';
 import { formatList, formatPrice } from '@/lib/i18n/format';
 import { formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
-import { isAhead, wall } from '@/lib/time/wall-clock';
+import { isAhead, toWallTime, wall } from '@/lib/time/wall-clock';
 
 export function formatDayPrice(pricePerDayMinor: number | null, money: Currency): string {
   return pricePerDayMinor === null
@@ -57,7 +57,8 @@ export function formatOfferTime(offer: Offer): string {
 
 /** The dates between which a weekly offer or a standing loan holds. */
 export function formatDates(span: TimeWindow): string {
-  const end = formatDay(span.to);
+  // One that ends at midnight has the day before as its last.
+  const end = formatDay(toWallTime(wall(span.to).subtract(1, 'minute')));
   return isUnderWay(span)
     ? t('offer.until', { end })
     : t('time.between', { start: formatDay(span.from), end });
