@@ -1,5 +1,16 @@
 import sharp from 'sharp';
-import { test as base, button, cards, choose, expect, field, openTab, settled, tap, text } from './support/app';
+import {
+  test as base,
+  button,
+  cards,
+  choose,
+  expect,
+  field,
+  openTab,
+  settled,
+  tap,
+  text,
+} from './support/app';
 import { gateBefore } from './support/gate';
 
 const test = base.extend({
