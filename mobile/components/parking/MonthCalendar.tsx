@@ -118,10 +118,16 @@ export function MonthCalendar({ offer, actionOn }: MonthCalendarProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xs },
+  // On the narrowest phones the card reaches into the screen's margins, so that each day still fits a thumb.
+  card: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET + 2, paddingVertical: space.xs },
   week: { flexDirection: 'row' },
-  // Seven must fit a phone of 320.
-  day: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 2 },
+  day: {
+    flex: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+  },
   legend: { justifyContent: 'center', padding: space.sm },
   key: { minWidth: 80 },
 });
