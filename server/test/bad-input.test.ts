@@ -22,6 +22,7 @@ import {
   spoilt,
   stackedAccents,
 } from './support/bad-values';
+import { ask, hours, lend, offerSpot } from './support/parking';
 import { scratchFolder } from './support/processes';
 import { onPostgres, scratchStorage, startServer, uploadPhoto } from './support/server';
 
@@ -49,6 +50,16 @@ const people = await Promise.all(
   ['sample-admin', 'sample-lender', 'sample-borrower', 'outsider'].map((idToken) => home.signIn('', idToken)),
 );
 const unusedPhoto = await uploadPhoto(people[0]);
+
+// None of these people has a running loan or a price to answer in the sample estate.
+const [, lender, borrower] = people;
+const spot = { spotLabel: 'Z-1' };
+const offer = await offerSpot(lender, { ...spot, ...hours(9, 20, 7) });
+const running = await lend(lender, offer, borrower, hours(9, 12, 7));
+await borrower.post(`/parking/loans/${running.id}/extend`, { to: hours(9, 13, 7).to });
+const request = await ask(borrower, null, hours(9, 12, 27));
+await lender.post(`/parking/requests/${request.id}/proposals`, { ...spot, pricePerDayMinor: 400 });
+
 await home.settle();
 recording = false;
 const tables = await home.dump();
@@ -240,6 +251,13 @@ test.each(routes.map((route) => [`${route.endpoint.method} ${route.endpoint.path
 
 test('most routes were tried from a call that succeeds, so that bad input reached their depths', () => {
   expect(succeeded.length / routes.length).toBeGreaterThan(0.75);
+});
+
+test('so was every route of parking and the feed, but the one that needs a finished loan', () => {
+  const core = routes
+    .map(({ endpoint }) => `${endpoint.method} ${endpoint.path}`)
+    .filter((title) => / \/(parking|posts|comments|pauses|tags)/.test(title));
+  expect(core.filter((title) => !succeeded.includes(title))).toEqual(['POST /parking/loans/:id/thanks']);
 });
 
 test.each(events.map(({ name }) => name))('socket event %s', async (name) => {
