@@ -1,19 +1,11 @@
 import { DAY } from '@estate/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { postTexts, rich } from './support/residents';
+import { postTexts, rich, twoBuildings } from './support/residents';
 import { inboxKinds, refusal, startServer, statusCounts } from './support/server';
 
 const server = await startServer();
 let estate, admin, anna, ola, jan;
-beforeEach(async () => {
-  estate = await server.foundEstate();
-  [admin, anna, ola, jan] = [
-    estate.admin,
-    await estate.add('Anna'),
-    await estate.add('Ola'),
-    await estate.add('Jan', { building: 1 }),
-  ];
-});
+beforeEach(async () => void ({ estate, admin, anna, ola, jan } = await twoBuildings(server)));
 
 const [alder, birch] = [0, 1].map((at) => () => estate.buildings[at].id);
 const IMPORTANT = { category: 'announcement', important: true, text: 'No water' };

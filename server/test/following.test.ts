@@ -1,18 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { everything, rich } from './support/residents';
+import { everything, rich, twoBuildings } from './support/residents';
 import { inboxKinds, refusal, startServer } from './support/server';
 
 const server = await startServer();
 let estate, admin, anna, ola, jan;
-beforeEach(async () => {
-  estate = await server.foundEstate();
-  [admin, anna, ola, jan] = [
-    estate.admin,
-    await estate.add('Anna'),
-    await estate.add('Ola'),
-    await estate.add('Jan', { building: 1 }),
-  ];
-});
+beforeEach(async () => void ({ estate, admin, anna, ola, jan } = await twoBuildings(server)));
 
 const inbox = async (person) => (await person.get('/notifications')).items;
 const unread = async (person) => (await person.get('/notifications/unread')).count;

@@ -1,19 +1,11 @@
 import { DAY } from '@estate/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { rich } from './support/residents';
+import { rich, twoBuildings } from './support/residents';
 import { fetchPhoto, inboxKinds, refusal, startServer, uploadPhoto } from './support/server';
 
 const server = await startServer();
-let estate, admin, anna, ola, jan;
-beforeEach(async () => {
-  estate = await server.foundEstate();
-  [admin, anna, ola, jan] = [
-    estate.admin,
-    await estate.add('Anna'),
-    await estate.add('Ola'),
-    await estate.add('Jan', { building: 1 }),
-  ];
-});
+let admin, anna, ola, jan;
+beforeEach(async () => void ({ admin, anna, ola, jan } = await twoBuildings(server)));
 
 const newPost = async (body = { text: 'The bins' }) => `/posts/${(await anna.post('/posts', body)).id}`;
 const PARTY = { category: 'event', text: 'Garden party', startsAt: '2027-08-14T18:00', place: 'Courtyard' };

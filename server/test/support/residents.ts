@@ -103,3 +103,15 @@ export const postTexts = async (person, query = {}) =>
 export function dateIn(days) {
   return new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
 }
+
+/** A new estate in which Jan lives in the second building, and everyone else in the first. */
+export async function twoBuildings(server) {
+  const estate = await server.foundEstate();
+  return {
+    estate,
+    admin: estate.admin,
+    anna: await estate.add('Anna'),
+    ola: await estate.add('Ola'),
+    jan: await estate.add('Jan', { building: 1 }),
+  };
+}
