@@ -87,6 +87,12 @@ test("a carer's family asks once for every week, is always accepted after that, 
   await choose(owner, /^Always accept Jiří/, 'switch');
   await expect.poll(async () => (await jiri.get(`/parking/offers/${offer.id}`)).instantForMe).toBe(true);
 
+  await tap(owner, 'Back');
+  await tap(owner, 'Withdraw');
+  // One sentence names all three weeks.
+  await expect(dialog(owner)).toContainText(/The loan to Jiří is cancelled: [^;.]+; [^;.]+; [^;.]+\./);
+  await agree(owner, 'Not now');
+
   await tap(page, 'Open the loan');
   await button(page, /^Skip /)
     .last()

@@ -93,6 +93,7 @@ test('a son finds a spot for his parents on Saturday, agrees it in chat, and tel
   open,
   estate,
 }) => {
+  await estate.admin.patch('/admin/estate', { address: 'Linden Street 12' });
   const [anna, jan] = [await estate.add('Anna'), await estate.add('Jan')];
   const at = (from, to) => ({ from: `${saturday}T${from}`, to: `${saturday}T${to}` });
   await estate.admin.post('/parking/offers', { spotLabel: 'P-1', ...at('16:00', '22:00') });
@@ -142,7 +143,7 @@ test('a son finds a spot for his parents on Saturday, agrees it in chat, and tel
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(
-      /spot B-12 at Test Court\.\nSat .*14:00 – Sat .*20:00\nLevel −1\nThird bay on the left\nhttps:\/\/www\.google\.com\/maps.*52\.2,21$/,
+      /spot B-12 at Test Court\.\nSat .*14:00 – Sat .*20:00\nLevel −1\nThird bay on the left\nLinden Street 12\nhttps:\/\/www\.google\.com\/maps.*52\.2,21$/,
     );
   await tap(page, 'Cancel loan');
   await agree(page, 'Cancel loan');
