@@ -1,4 +1,4 @@
-import type { TimeWindow, Values } from '@estate/contract';
+import type { TimeWindow } from '@estate/contract';
 import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
