@@ -119,8 +119,8 @@ export function MonthCalendar({ offer, actionOn }: MonthCalendarProps): ReactNod
 
 const styles = StyleSheet.create({
   // On the narrowest phones the card reaches into the screen's margins, so that each day still fits a thumb.
-  card: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET + 2, paddingVertical: space.xs },
-  week: { flexDirection: 'row' },
+  card: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET + 2, padding: space.xs },
+  week: { flexDirection: 'row', justifyContent: 'center' },
   day: {
     flex: 1,
     minWidth: TOUCH_TARGET,
