@@ -35,6 +35,10 @@ test('11. Offline feed', async ({ open, estate }) => {
   await estate.admin.post('/posts', { text: 'Loaded earlier' });
   const page = await open(await estate.add('Ola'));
   await expect(cards(page, 'post')).toHaveCount(1);
+  // The post editor's script is downloaded after the Feed has been drawn.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => /\/screens-\w+\.js$/.test(name)),
+  );
   await settled(page);
   await page.context().setOffline(true);
   await expect(text(page, 'Offline')).toBeVisible();
