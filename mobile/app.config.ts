@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.ESTATE_APP_ID ?? 'org.example.estate';
@@ -12,7 +14,13 @@ const VIOLET = '#5f09fe';
 if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
   throw new Error('ESTATE_BUILD_NUMBER must be a whole number from 1 to 999999999, higher for each upload.');
 
-const CAMERA = "The camera scans your estate's join code.";
+// The sentences of iOS's permission prompts, by language. Android words its own.
+const WORDING = path.join(__dirname, '../contract/src/wording');
+const LANGUAGES = readdirSync(WORDING).filter((name) => !name.includes('.'));
+const promptsIn = (language: string): Record<string, string> =>
+  JSON.parse(readFileSync(path.join(WORDING, language, 'permissions.json'), 'utf8'));
+const PROMPTS = promptsIn('en');
+const CAMERA = PROMPTS.NSCameraUsageDescription;
 
 const config: ExpoConfig = {
   name: 'Estate',
@@ -43,6 +51,7 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: promptsIn(language) }])),
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { appId: APP_ID, hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
@@ -54,7 +63,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     ['expo-router', { sitemap: false }],
     'expo-web-browser',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: VIOLET }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -62,7 +71,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'You choose which photos to show your neighbours.',
+        photosPermission: PROMPTS.NSPhotoLibraryUsageDescription,
         cameraPermission: CAMERA,
         microphonePermission: false,
       },
@@ -70,12 +79,12 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your position centres the map, and places a new estate.',
+        locationWhenInUsePermission: PROMPTS.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // The library links CoreMotion whatever its options, and the store then insists on a sentence.
         motionUsagePermission:
-          'The app does not read your motion. Its location library includes this feature.',
+          PROMPTS.NSMotionUsageDescription,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],

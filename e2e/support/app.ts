@@ -37,6 +37,7 @@ export async function storeSession(context, person) {
     estateId: (await person.get('/me')).estate?.id ?? null,
   };
   await context.addInitScript((stored) => {
+    if (location.protocol === 'about:') return;
     if (!localStorage.getItem('seeded')) localStorage.setItem('vault:session', stored);
     localStorage.setItem('seeded', 'yes');
   }, JSON.stringify(session));
@@ -93,11 +94,11 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const agree = (page, action) => tap(page.getByRole('dialog'), action);
 
 /** Waits until the screen has loaded all that it will. Playwright's own idle state can pass while the app is still starting. */
-export async function settled(page) {
+export async function settled(page, loading = 'Loading') {
   await page.getByRole('heading').first().waitFor();
   const fetched = () => page.evaluate(() => performance.getEntriesByType('resource').length);
   for (let before = -1; before !== (await fetched()); await page.waitForTimeout(500)) {
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+    await page.getByRole('progressbar', { name: loading }).first().waitFor({ state: 'hidden' });
     before = await fetched();
   }
 }

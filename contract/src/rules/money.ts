@@ -86,7 +86,7 @@ function inAscii(typed: string, { decimal }: Separators): string {
 }
 
 const FREE =
-  /^(free|for free|free of charge|gratis|za darmo|bezplatnie|kostenlos|zu verschenken|gratuit|مجانا|مجاني)[.!]?$/;
+  /^(free|for free|free of charge|gratis|za darmo|bezplatnie|kostenlos|zu verschenken|gratuit|مجان(\u064b?ا\u064b?|ي))[.!]?$/;
 const DASH_FOR_NO_CENTS = /[.,:] ?[-–—−]{1,2}$/;
 
 /** Reads a price in major units as people write it in a locale, or says why it cannot. */

@@ -1,3 +1,4 @@
+import { languages } from '@estate/contract';
 import { execFileSync } from 'node:child_process';
 import { Platform } from 'react-native';
 
@@ -14,6 +15,7 @@ const named = (elements) => Object.fromEntries(elements.map(({ $ }) => [$['andro
 function expectIos({ infoPlist, entitlements }) {
   expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
   expect(infoPlist.NSMotionUsageDescription).toMatch(/^The app does not read your motion/);
+  expect(infoPlist.CFBundleLocalizations).toEqual([...languages].sort());
   expect(infoPlist.CFBundleVersion).toBe('42');
   expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
   expect(infoPlist.UIBackgroundModes).toContain('processing');

@@ -1,0 +1,50 @@
+import { languages } from '@estate/contract';
+import { expect, test } from 'vitest';
+import { linksIn, mailedEstate } from './support/mailed-estate';
+import { startMailServer } from './support/mail-server';
+import { ask, hours, offerSpot } from './support/parking';
+import { client } from './support/residents';
+import { afterThisFile, startServer } from './support/server';
+
+test("an account keeps its language, which is no edit of the profile and leaves the API's English alone", async () => {
+  const { anna } = await mailedEstate();
+  const { user } = await anna.get('/me');
+  expect(user.language).toBe('en');
+  expect((await anna.patch('/me', { language: 'pl' })).user).toEqual({ ...user, language: 'pl' });
+  const { status, body } = await anna.try.patch('/me', { language: 'xx' });
+  expect([status, body.message]).toEqual([400, 'language: This value is not valid']);
+});
+
+test("each mail and its unsubscribe page is in its reader's language, on the estate's clock", async () => {
+  const { after, locally, anna, jiri } = await mailedEstate();
+  await anna.patch('/me', { language: 'pl' });
+  await jiri.patch('/me', { language: 'ar' });
+  const offer = await offerSpot(anna, { spotLabel: 'B-12', ...hours(8, 20, 9) });
+  const request = await ask(jiri, offer, hours(10, 14, 9));
+  await after(20_000);
+  expect(anna.subjects()).toEqual(['Jiří prosi o miejsce B-12, śr. 10:00–14:00']);
+  const page = await (await fetch(locally(linksIn(anna.mails()[0])[1]))).text();
+  expect(page).toMatch(/<html lang="pl" dir="ltr">.*Wyłącz wszystkie e-maile/s);
+
+  await anna.post(`/parking/offers/${offer.id}/accept`, { requestId: request.id });
+  await after(20_000);
+  const [{ subject, html }] = jiri.mails();
+  expect(subject).toContain('\u2068B-12\u2069');
+  expect(subject).toContain('\u206610:00–14:00\u2069');
+  expect(html).toContain('lang="ar" dir="rtl"');
+});
+
+test('a sign-in code comes in the language that was asked for, or else in English', async () => {
+  const box = await startMailServer();
+  afterThisFile(box.close);
+  const server = await startServer({ mode: 'real', env: box.env });
+  async function subjectIn(language) {
+    const email = `${language.toLowerCase()}@example.org`;
+    await client(server.url).post('/auth/email', { email, language });
+    await server.services.outbox.sendDue();
+    return box.to(email)[0].subject;
+  }
+  expect(await subjectIn('de-AT')).toMatch(/^\d{6} ist dein Anmeldecode$/);
+  expect(await subjectIn('cs')).toMatch(/^\d{6} is your sign-in code$/);
+  for (const language of languages) expect(await subjectIn(language)).toMatch(/\d{6}/);
+});
