@@ -1,7 +1,7 @@
 // Each screen at 320 wide in German, whose words are the longest, and in Arabic. Arabic also serves as the
 // pseudo-language: a Latin letter that came neither from the server nor from its catalogue has bypassed it.
-import { FORMER_RESIDENT } from '@estate/contract';
-import { ar } from '@estate/contract/src/wording/ar';
+import { FORMER_RESIDENT } from '../contract/src';
+import { ar } from '../contract/src/wording/ar';
 import { test as base, expect, serve, settled } from './support/app';
 import { layoutFaults } from './support/layout';
 import { allScreens, visitTo } from './support/screens';

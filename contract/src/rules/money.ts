@@ -28,9 +28,10 @@ interface Separators {
   decimal: string;
 }
 
+/** Some locales, such as Austria's, group money differently from other numbers. */
 function separatorsOf(locale: string): Separators {
-  const [group = ',', decimal = '.'] =
-    new Intl.NumberFormat(locale).format(123_456.5).match(/\D(?=456)|\D(?=5$)/g) ?? [];
+  const sample = formatMoney(12_345_678, { currency: 'EUR', currencyDigits: 2 }, locale);
+  const [group = ',', decimal = '.'] = sample.match(/\D(?=456|78)/g) ?? [];
   return { group, decimal };
 }
 

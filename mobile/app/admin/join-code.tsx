@@ -16,7 +16,7 @@ import { useResident } from '@/hooks/useMe';
 import { printPage } from '@/lib/device/print';
 import { shareText } from '@/lib/device/share';
 import { drawPoster } from '@/lib/estate/poster';
-import { inOrder } from '@/lib/i18n/locale';
+import { leftToRight } from '@/lib/i18n/locale';
 import { usePalette } from '@/lib/theme';
 import { confirm } from '@/lib/utils/confirm';
 import { showFailure } from '@/lib/utils/toast';
@@ -57,7 +57,7 @@ export default function JoinCodeRoute(): ReactNode {
                   <QRCode value={link} size={220} />
                 </View>
                 <AppText kind="lead" selectable testID="join-code">
-                  {inOrder(groupCode(joinCode))}
+                  {leftToRight(groupCode(joinCode))}
                 </AppText>
                 <AppText color="second" centred>
                   {t('admin.joinCodeBody')}

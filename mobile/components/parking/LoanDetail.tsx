@@ -18,7 +18,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { formatName } from '@/lib/i18n/format';
-import { inOrder } from '@/lib/i18n/locale';
+import { leftToRight } from '@/lib/i18n/locale';
 import { formatSpotLabel, formatTotal } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';
 import { isAhead } from '@/lib/time/wall-clock';
@@ -106,13 +106,13 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
           {theirPhone !== null && (
             <ListRow
               icon={Phone}
-              label={inOrder(theirPhone)}
+              label={leftToRight(theirPhone)}
               detail={formatName(other)}
               onPress={() => Linking.openURL(`tel:${theirPhone.replace(/[^\d+]/g, '')}`)}
             />
           )}
           {plate !== null && !(isBorrower && isConfirmed) && (
-            <ListRow icon={Car} label={inOrder(plate)} detail={t('loan.plate')} />
+            <ListRow icon={Car} label={leftToRight(plate)} detail={t('loan.plate')} />
           )}
         </ListGroup>
         {isConfirmed && hasStarted && isBorrower && <RunningLoanActions loan={loan} />}

@@ -8,7 +8,7 @@ export const currentLanguage = (): Language => i18next.language as Language;
 export const isRightToLeft = (): boolean => directionOf(currentLanguage()) === 'rtl';
 
 /** For codes, phone numbers and spans of hours that stand outside a sentence. */
-export const inOrder = (text: string): string => keepOrder(text, currentLanguage());
+export const leftToRight = (text: string): string => keepOrder(text, currentLanguage());
 
 const locales: Partial<Record<Language, string>> = {};
 

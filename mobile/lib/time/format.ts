@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, type TimeWindow } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { firstWeekday } from '@/lib/device/language';
-import { inOrder } from '@/lib/i18n/locale';
+import { leftToRight } from '@/lib/i18n/locale';
 import { wall, wallNowBeside } from './wall-clock';
 
 const NEAR_DAYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' } as const;
@@ -10,7 +10,7 @@ const NEAR_DAYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' 
 export const formatClock = (time: string): string => wall(time).format(t('time.clockFormat'));
 
 export const formatHours = ({ from, to }: TimeWindow): string =>
-  inOrder(`${formatClock(from)}–${formatClock(to)}`);
+  leftToRight(`${formatClock(from)}–${formatClock(to)}`);
 
 export const formatMonth = (time: string): string => wall(time).format(t('time.monthFormat'));
 
