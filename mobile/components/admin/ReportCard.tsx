@@ -37,7 +37,7 @@ export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
         <Callout
           key={reporter.id}
           accent="warning"
-          text={[t('admin.reportedBy', { name: formatName(reporter) }), reason].filter(Boolean).join(': ')}
+          text={t(reason ? 'admin.reportedFor' : 'admin.reportedBy', { name: formatName(reporter), reason })}
         />
       ))}
       <Row wrap>

@@ -7,6 +7,7 @@ import { useCreateForm } from '@/hooks/useCreateForm';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { BLANK_COMMENT, commentFormSchema, withoutSentComment } from '@/lib/feed/comment-form';
+import { formatName } from '@/lib/i18n/format';
 import { CommentBar } from './CommentBar';
 
 export interface Composer {
@@ -37,7 +38,7 @@ export function CommentComposer({ ref, postId, closed, threadIds, onSent }: Comm
   const [replyTo, photos, text] = useWatch({ control: form.control, name: ['replyTo', 'photos', 'text'] });
   const { add, upload, remove } = useDraftPhotos(photos, (next) => form.setValue('photos', next), 1);
   useImperativeHandle(ref, () => ({
-    replyTo: ({ id, author }) => form.setValue('replyTo', { id, name: author?.displayName ?? '' }),
+    replyTo: ({ id, author }) => form.setValue('replyTo', { id, name: author ? formatName(author) : '' }),
   }));
 
   const [photo] = photos;

@@ -21,6 +21,7 @@ import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { formatWrittenAt } from '@/lib/feed/format';
+import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 import { confirm } from '@/lib/utils/confirm';
 
@@ -61,7 +62,7 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
     >
       <Tappable
         role="link"
-        aria-label={author.displayName}
+        aria-label={formatName(author)}
         disabled={!author.active}
         style={styles.author}
         onPress={() => openNeighbour(author.id)}
@@ -72,7 +73,7 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
         <View style={styles.byline}>
           <Row gap="xs" wrap grow style={styles.facts}>
             <AppText kind="label" style={styles.name}>
-              {author.displayName}
+              {formatName(author)}
             </AppText>
             <BoardBadge person={author} />
             <AppText kind="meta" color="faint" style={styles.name}>
@@ -82,7 +83,7 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
           <IconButton
             icon={Reply}
             size={18}
-            label={t('comments.replyTo', { name: author.displayName })}
+            label={t('comments.replyTo', { name: formatName(author) })}
             disabled={!onReply}
             onPress={() => onReply?.()}
           />

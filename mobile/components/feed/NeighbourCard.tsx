@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { useBlockWrite } from '@/hooks/useMembers';
+import { formatName } from '@/lib/i18n/format';
 import { confirm } from '@/lib/utils/confirm';
 import { PauseNote } from './PauseNote';
 
@@ -21,7 +22,8 @@ export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card>
   const { user, isAdmin } = useResident();
   const block = useBlockWrite(peopleApi.block);
   const unblock = useBlockWrite(peopleApi.unblock);
-  const { id, displayName: name, blocked, active } = person;
+  const { id, blocked, active } = person;
+  const name = formatName(person);
 
   async function askAndBlock(): Promise<void> {
     const question = {

@@ -16,6 +16,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { formatWrittenAt } from '@/lib/feed/format';
+import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 import { EventPanel } from './EventPanel';
 import { PostMenu } from './PostMenu';
@@ -41,7 +42,7 @@ function LatestComment({ post: { id, latestComment } }: { post: Post }): ReactNo
     >
       <Avatar person={author} size={24} />
       <AppText kind="fact" color="second" numberOfLines={2} grow>
-        <AppText kind="chip">{`${author.displayName} `}</AppText>
+        <AppText kind="chip">{`${formatName(author)} `}</AppText>
         {text || t('feed.photoComment')}
       </AppText>
     </Tappable>

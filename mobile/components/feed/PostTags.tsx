@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import type { Accent } from '@/constants/theme';
+import { formatList } from '@/lib/i18n/format';
 import { formatMoment } from '@/lib/time/format';
 
 const ACCENTS: Record<Exclude<PostCategory, 'general'>, Accent> = {
@@ -26,7 +27,7 @@ export function PostTags({ post }: { post: Post }): ReactNode {
       {resolved && <Tag label={t('feed.resolved')} accent="success" icon={Check} />}
       {buildingNames.length > 0 && (
         <AppText kind="meta" color="second">
-          {t('feed.forBuildings', { names: buildingNames.join(', ') })}
+          {t('feed.forBuildings', { names: formatList(buildingNames) })}
         </AppText>
       )}
       {category === 'announcement' && endsAt && (

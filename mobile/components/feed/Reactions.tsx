@@ -15,6 +15,7 @@ import { corners, space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
 import { haptics } from '@/lib/device/haptics';
 import { toggleReaction } from '@/lib/feed/reactions';
+import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 
 const EMOJI: Record<ReactionKind, string> = { like: '👍', love: '❤️', laugh: '😂', wow: '😮' };
@@ -79,7 +80,7 @@ export function ReactorsSheet({ postId, onClose }: { postId: string; onClose(): 
             {items.map(({ person, kind }) => (
               <ListRow
                 key={person.id}
-                label={person.displayName}
+                label={formatName(person)}
                 detail={person.buildingName}
                 leading={<Avatar person={person} size={32} />}
                 trailing={<AppText kind="input">{EMOJI[kind]}</AppText>}

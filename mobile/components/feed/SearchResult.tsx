@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
+import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 import { formatAge } from '@/lib/time/format';
 
@@ -57,7 +58,7 @@ export function SearchResult({ post, match }: { post: Post; match: PostMatch }):
             {post.text}
           </AppText>
           <Column style={styles.comment}>
-            <AppText kind="label">{author.displayName}</AppText>
+            <AppText kind="label">{formatName(author)}</AppText>
             <MatchedLine match={match} />
           </Column>
         </>

@@ -6,8 +6,7 @@ import {
   segmentsOf,
   splitAtLinks,
   type RichText,
-  type Segment,
-} from '@estate/contract';
+  type Segment, BOARD_NAME, FORMER_BUILDING } from '@estate/contract';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -22,6 +21,13 @@ import { usePhoneFinder } from '@/hooks/usePhoneFinder';
 import { showTag } from '@/lib/stores/feed-filter.store';
 import { themed, useStyles } from '@/lib/theme';
 import { showFailure } from '@/lib/utils/toast';
+
+/** The names that the server puts in a text for those who have none of their own. */
+const STAND_INS = {
+  [`@${FORMER_RESIDENT}`]: 'common.formerResident',
+  [`@${FORMER_BUILDING}`]: 'mentions.formerBuilding',
+  [`@${BOARD_NAME}`]: 'neighbour.board',
+} as const;
 
 function follow(segment: Segment): void {
   if (segment.kind === 'mention') {
@@ -76,6 +82,10 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
     [rich],
   );
   const segments = useSegments(text, mentions);
+  function shown({ kind, text: written }: Segment): string {
+    const standIn = kind === 'mention' && STAND_INS[written];
+    return standIn ? `@${t(standIn)}` : written;
+  }
   const folded = folds && !unfolded && isLong(text);
   return (
     <Column>
@@ -87,7 +97,7 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
       >
         {segments.map((segment, at) =>
           segment.kind === 'plain' || segment.text === `@${FORMER_RESIDENT}` ? (
-            segment.text
+            shown(segment)
           ) : (
             <Text
               key={at}
@@ -96,7 +106,7 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
               onPress={() => follow(segment)}
               {...anchorProps(segment)}
             >
-              {segment.text}
+              {shown(segment)}
             </Text>
           ),
         )}

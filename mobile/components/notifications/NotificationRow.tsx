@@ -12,6 +12,7 @@ import { InboxRow } from '@/components/ui/InboxRow';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { formatHeadline, formatPreview } from '@/lib/i18n/alerts';
+import { formatName } from '@/lib/i18n/format';
 import { formatAge } from '@/lib/time/format';
 
 function iconOf({ kind }: Notice): IconShape {
@@ -38,7 +39,7 @@ export function NotificationRow({ item }: { item: Notice }): ReactNode {
       }
       title={
         item.others > 0
-          ? t('inbox.commented', { name: item.actor?.displayName ?? '', count: item.others })
+          ? t('inbox.commented', { name: item.actor ? formatName(item.actor) : '', count: item.others })
           : formatHeadline(item)
       }
       context={item.awaitsAnswer ? t('inbox.awaitsAnswer') : null}

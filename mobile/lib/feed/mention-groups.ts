@@ -1,4 +1,5 @@
-import { BOARD, BOARD_NAME, mentionIdOf, type Member } from '@estate/contract';
+import { BOARD, mentionIdOf, type Member } from '@estate/contract';
+import { t } from 'i18next';
 
 export interface MentionGroup {
   id: string;
@@ -13,7 +14,7 @@ export function groupsFor(members: Member[], buildingId: string | null, isAdmin:
     groups.set(group, { id: mentionIdOf(group), displayName, size: (groups.get(group)?.size ?? 0) + 1 });
   }
   for (const member of members) {
-    if (member.board) count(BOARD, BOARD_NAME);
+    if (member.board) count(BOARD, t('neighbour.board'));
     if (member.buildingId && (isAdmin || member.buildingId === buildingId))
       count(member.buildingId, member.buildingName ?? '');
   }

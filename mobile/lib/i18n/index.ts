@@ -1,9 +1,9 @@
 import '@/lib/device/plural-rules';
 import { interpolationFor } from '@estate/contract';
+import { en } from '@estate/contract/src/wording/en';
 import { use as install } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { currentLanguage } from './locale';
-import { en } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

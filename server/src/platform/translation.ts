@@ -1,5 +1,6 @@
 import { interpolationFor, languages, type Language } from '@estate/contract';
-import { catalogues, type en } from '@estate/contract/src/wording/catalogues';
+import { catalogues } from '@estate/contract/src/wording/catalogues';
+import type { en } from '@estate/contract/src/wording/en';
 import { createInstance, type TFunction } from 'i18next';
 
 declare module 'i18next' {

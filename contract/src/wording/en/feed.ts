@@ -96,6 +96,7 @@ export const mentions = {
   suggestions: 'Neighbours to mention',
   start: 'Mention someone',
   groups: 'Groups to mention',
+  formerBuilding: 'Former building',
   group_one: '@{{name}} · {{count}} person',
   group_other: '@{{name}} · {{count}} people',
   joined: 'joined {{month}}',

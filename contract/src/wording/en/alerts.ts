@@ -1,4 +1,6 @@
-import { headlines, mailWording, type PreferenceName } from '@estate/contract';
+import type { PreferenceName } from '../../api/notifications';
+import { headlines } from '../headlines';
+import { mailWording } from '../mail';
 
 // The wording is the contract's, since mail uses it too.
 export const alerts = headlines;

@@ -79,6 +79,7 @@ export const admin = {
   noReportsBody: 'Posts, comments and listings that neighbours report appear here.',
   reportedKinds: { post: 'Post', comment: 'Comment', listing: 'Listing' },
   reportedBy: 'Reported by {{name}}',
+  reportedFor: 'Reported by {{name}}: {{reason}}',
   open: 'Open',
   dismiss: 'Dismiss',
   removeTitle: 'Remove this for everyone?',

@@ -1,4 +1,6 @@
-import { problems, refusals, type RefusalCode } from '@estate/contract';
+import { problems } from '../../problems';
+import { refusals, type RefusalCode } from '../../refusals';
+import { mailWording as mail } from '../mail';
 import { admin } from './admin';
 import { alerts, demoMails, inbox, switches } from './alerts';
 import { chat } from './chat';
@@ -19,7 +21,7 @@ import { services } from './services';
 import { firstSteps, poster } from './starting';
 import { votes } from './votes';
 
-// The English wording of problems and refusals is the contract's, since the API sends it too.
+// Problems and refusals are worded where they are declared, since the API sends their English too.
 const refusalWords = Object.fromEntries(Object.entries(refusals).map(([code, [, words]]) => [code, words]));
 
 export const en = {
@@ -67,4 +69,5 @@ export const en = {
   votes,
   admin,
   profile,
+  mail,
 } as const;
