@@ -38,7 +38,10 @@ function wordsOnScreen() {
 async function openInArabic(open, person, url) {
   const page = await open(person, 'about:blank', { ...SMALL, locale: 'ar-EG' });
   const replies = [];
-  page.on('response', (reply) => reply.url().includes('/api/') && replies.push(reply.json().catch(() => null)));
+  page.on(
+    'response',
+    (reply) => reply.url().includes('/api/') && replies.push(reply.json().catch(() => null)),
+  );
   await page.goto(url);
   await settled(page, ar.common.loading);
 
@@ -73,6 +76,9 @@ for (const screen of allScreens('mobile/app')) {
 
 test('the walk notices text that has bypassed the catalogue', async ({ open, samples }) => {
   const { page, untranslated } = await openInArabic(open, null, `${samples.url}/sign-in`);
-  await page.getByRole('heading').first().evaluate((heading) => heading.append('Forgotten words'));
+  await page
+    .getByRole('heading')
+    .first()
+    .evaluate((heading) => heading.append('Forgotten words'));
   expect(await untranslated()).toEqual(['Forgotten words']);
 });

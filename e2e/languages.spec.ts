@@ -23,7 +23,10 @@ test('the app follows the device, falls back to English, and loads only that lan
   await expect(text(czech, 'Twoi sąsiedzi w jednym miejscu')).toBeVisible();
 });
 
-test('a choice in Profile mirrors the app, is stored with the account, and can be undone', async ({ estate, open }) => {
+test('a choice in Profile mirrors the app, is stored with the account, and can be undone', async ({
+  estate,
+  open,
+}) => {
   const anna = await estate.add('Anna Berg');
   const page = await open(anna, '/profile');
   await tap(page, /^Language/);
@@ -50,10 +53,15 @@ test('a language that cannot be loaded is not chosen', async ({ open }) => {
 });
 
 test('the language of a first visit is there offline, and no other is kept', async ({ estate, open }) => {
-  const page = await open(await estate.add('Anna Berg'), '/market', { locale: 'pl-PL', serviceWorkers: 'allow' });
+  const page = await open(await estate.add('Anna Berg'), '/market', {
+    locale: 'pl-PL',
+    serviceWorkers: 'allow',
+  });
   const kept = () =>
     page.evaluate(async () => {
-      const lists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+      const lists = await Promise.all(
+        (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+      );
       return lists.flat().flatMap(({ url }) => /catalogue-(\w+)/.exec(url)?.[1] ?? []);
     });
   await expect.poll(kept, { timeout: 30_000 }).toEqual(['pl']);
@@ -78,11 +86,17 @@ test('a German price is read and shown as Germans write it', async ({ estate, op
   await expect.poll(async () => (await anna.get(`/listings/${id}`)).priceMinor).toBe(150_000);
 });
 
-test('a deleted account is named in the language, and its words stay as written', async ({ estate, open }) => {
+test('a deleted account is named in the language, and its words stay as written', async ({
+  estate,
+  open,
+}) => {
   const [anna, ola] = [await estate.add('Anna Berg'), await estate.add('Ola Holm')];
   await ola.post('/posts', { text: 'Goodbye all' });
   await anna.post('/posts', rich`Thanks ${ola}!`);
   await ola.delete('/me');
   const page = await open(anna, '/', { locale: 'es-MX' });
-  await expect(cards(page, 'post')).toContainText(['Thanks @Antiguo residente!', /Antiguo residente.*Goodbye all/]);
+  await expect(cards(page, 'post')).toContainText([
+    'Thanks @Antiguo residente!',
+    /Antiguo residente.*Goodbye all/,
+  ]);
 });

@@ -83,8 +83,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // The library links CoreMotion whatever its options, and the store then insists on a sentence.
-        motionUsagePermission:
-          PROMPTS.NSMotionUsageDescription,
+        motionUsagePermission: PROMPTS.NSMotionUsageDescription,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],

@@ -25,19 +25,12 @@ export const matchLanguage = (tags: string[]): Language => tags.map(languageOf).
 
 export const directionOf = (language: Language): 'ltr' | 'rtl' => (language === 'ar' ? 'rtl' : 'ltr');
 
-/** How i18next fills placeholders, in the app and on the server. */
-export function interpolationFor(language: Language): {
-  skipOnVariables: boolean;
-  escape(value: string): string;
-} {
-  return {
-    // A resident's words are never read as a further placeholder.
-    skipOnVariables: true,
-    // React and the mail's layout escape HTML themselves. In a right-to-left sentence each value is isolated, so
-    // that a plate or a number keeps its order. The mark before it stops a Latin name from turning the sentence.
-    escape: (value) => (directionOf(language) === 'rtl' && value ? `\u200f\u2068${value}\u2069` : value),
-  };
-}
+/**
+ * Sets a value apart in a right-to-left sentence, so that a plate or a number keeps its order. The mark before it
+ * stops a Latin name from turning the whole sentence round.
+ */
+export const isolateValue = (value: string, language: Language): string =>
+  directionOf(language) === 'rtl' && value ? `\u200f\u2068${value}\u2069` : value;
 
 /** Keeps text such as `08:00–18:00` or a phone number left to right, in a language that runs the other way. */
 export const keepOrder = (text: string, language: Language): string =>

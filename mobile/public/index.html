@@ -27,6 +27,9 @@
       #root {
         display: flex;
       }
+      [dir='rtl'] :placeholder-shown {
+        direction: rtl;
+      }
       :focus-visible {
         outline: 2px solid #813dfe;
       }

@@ -3,7 +3,11 @@ test('plurals are right on an engine with no Intl.PluralRules, as Hermes is', as
   require('@/lib/i18n');
   const i18next = require('i18next');
   for (const language of ['pl', 'ar'])
-    i18next.addResourceBundle(language, 'translation', require(`@estate/contract/src/wording/${language}`)[language]);
+    i18next.addResourceBundle(
+      language,
+      'translation',
+      require(`@estate/contract/src/wording/${language}`)[language],
+    );
   const comments = (...counts) => counts.map((count) => i18next.t('feed.commentCount', { count }));
 
   await i18next.changeLanguage('pl');

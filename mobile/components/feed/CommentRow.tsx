@@ -21,7 +21,7 @@ import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { formatWrittenAt } from '@/lib/feed/format';
-import { formatName } from '@/lib/i18n/format';
+import { formatName, formatFacts } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 import { confirm } from '@/lib/utils/confirm';
 
@@ -77,7 +77,7 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
             </AppText>
             <BoardBadge person={author} />
             <AppText kind="meta" color="faint" style={styles.name}>
-              {[author.buildingName, ...formatWrittenAt(comment)].filter(Boolean).join(' · ')}
+              {formatFacts([author.buildingName, ...formatWrittenAt(comment)])}
             </AppText>
           </Row>
           <IconButton

@@ -6,7 +6,10 @@ import {
   segmentsOf,
   splitAtLinks,
   type RichText,
-  type Segment, BOARD_NAME, FORMER_BUILDING } from '@estate/contract';
+  type Segment,
+  BOARD_NAME,
+  FORMER_BUILDING,
+} from '@estate/contract';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';

@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
-import { formatName } from '@/lib/i18n/format';
+import { formatFacts, formatName } from '@/lib/i18n/format';
 import { formatSpotLabel } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';
 
@@ -36,7 +36,7 @@ function LoanRow({ loan }: { loan: Loan }): ReactNode {
   return (
     <ListRow
       label={formatWindow(loan)}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={formatFacts(details)}
       leading={<Avatar person={other} />}
       trailing={isPlain ? undefined : <LoanTag loan={loan} />}
       onPress={() => router.push(links.loan(loan.id))}

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useOffer, useParkingRequests } from '@/hooks/useParking';
+import { formatFacts } from '@/lib/i18n/format';
 import { formatDayPrice, formatOfferTime, formatRequestTime } from '@/lib/parking/format';
 import { usePalette } from '@/lib/theme';
 import { formatWindow } from '@/lib/time/format';
@@ -45,7 +46,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
           icon={SquareParking}
           accent="success"
           lead={loan.spotLabel}
-          text={`${t('loan.statuses.confirmed')} · ${formatWindow(loan)}`}
+          text={formatFacts([t('loan.statuses.confirmed'), formatWindow(loan)])}
           onPress={() => router.push(links.loan(loan.id))}
         />
       ) : (
@@ -53,7 +54,7 @@ export function OfferChatCard({ offerId, partnerId }: { offerId: string; partner
           icon={SquareParking}
           accent="brand"
           lead={offer.spotLabel}
-          text={`${state} · ${formatOfferTime(offer)}`}
+          text={formatFacts([state, formatOfferTime(offer)])}
           onPress={() => router.push(links.offer(offerId))}
         />
       )}

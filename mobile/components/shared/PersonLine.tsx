@@ -5,7 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
-import { formatName } from '@/lib/i18n/format';
+import { formatName, formatFacts } from '@/lib/i18n/format';
 import { BoardBadge } from './BoardBadge';
 
 interface PersonLineProps {
@@ -41,7 +41,7 @@ export function PersonLine({
           <BoardBadge person={person} />
         </Row>
         <AppText kind="meta" color="faint">
-          {[person.buildingName, ...details].filter(Boolean).join(' · ')}
+          {formatFacts([person.buildingName, ...details])}
         </AppText>
       </Column>
     </Row>

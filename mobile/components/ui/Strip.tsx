@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { corners, space, type Accent } from '@/constants/theme';
+import { isolate } from '@/lib/i18n/locale';
 import { usePalette } from '@/lib/theme';
 import { AppIcon, type IconShape } from './AppIcon';
 import { Tappable } from './Tappable';
@@ -39,9 +40,9 @@ export function Strip({ icon, accent, text, lead, quiet, onPress }: StripProps):
       <AppIcon shape={icon} size={18} color={accent} />
       <AppText kind="fact" numberOfLines={2} grow>
         {lead ? (
-          <AppText kind="chip" color={accent} style={{ fontWeight: '700' }}>{`${lead} `}</AppText>
+          <AppText kind="chip" color={accent} style={{ fontWeight: '700' }}>{`${isolate(lead)} `}</AppText>
         ) : null}
-        {text}
+        {isolate(text)}
       </AppText>
       <AppIcon shape={ChevronRight} size={16} color={accent} />
     </Tappable>

@@ -2,7 +2,7 @@ import { preferenceOf, type Push } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { formatWindow } from '@/lib/time/format';
-import { formatName } from './format';
+import { formatName, formatFacts } from './format';
 
 /** A notification's headline, the same in the inbox and in a push. */
 export function formatHeadline({ kind, actor }: Push): string {
@@ -13,5 +13,5 @@ export function formatHeadline({ kind, actor }: Push): string {
 export function formatPreview({ kind, preview, window }: Push, now?: Dayjs): string {
   const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits';
   const subject = isLabel ? t('offer.title', { label: preview }) : preview;
-  return [window && formatWindow(window, now), subject].filter(Boolean).join(' · ');
+  return formatFacts([window && formatWindow(window, now), subject]);
 }

@@ -1,6 +1,6 @@
 import { formatMoney, type Currency, type Person } from '@estate/contract';
 import { t } from 'i18next';
-import { currentLocale } from './locale';
+import { currentLocale, isolate } from './locale';
 
 export const formatPrice = (minor: number, money: Currency): string =>
   formatMoney(minor, money, currentLocale());
@@ -15,5 +15,9 @@ export function formatName({
 }: Pick<Person, 'displayName'> & { deleted?: boolean }): string {
   return deleted ? t('common.formerResident') : displayName;
 }
+
+/** Separate facts on one line, such as a building and an age. Those that are missing are left out. */
+export const formatFacts = (facts: (string | false | null | undefined)[]): string =>
+  facts.flatMap((fact) => (fact ? isolate(fact) : [])).join(' · ');
 
 export const formatList = (items: string[]): string => items.join(t('common.listSeparator'));

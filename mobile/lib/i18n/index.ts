@@ -1,9 +1,8 @@
 import '@/lib/device/plural-rules';
-import { interpolationFor } from '@estate/contract';
 import { en } from '@estate/contract/src/wording/en';
 import { use as install } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { currentLanguage } from './locale';
+import { isolate } from './locale';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,8 +15,6 @@ void install(initReactI18next).init({
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  interpolation: {
-    ...interpolationFor('en'),
-    escape: (value) => interpolationFor(currentLanguage()).escape(value),
-  },
+  // React shows every string as text. A resident's words are never read as a further placeholder.
+  interpolation: { skipOnVariables: true, escape: isolate },
 });

@@ -1,11 +1,14 @@
 // The language is settled once, before the first screen. Choosing another starts the app again.
-import { directionOf, keepOrder, languageOf, type Language } from '@estate/contract';
+import { directionOf, isolateValue, keepOrder, languageOf, type Language } from '@estate/contract';
 import i18next from 'i18next';
 import { deviceLanguageTags } from '@/lib/device/region';
 
 export const currentLanguage = (): Language => i18next.language as Language;
 
 export const isRightToLeft = (): boolean => directionOf(currentLanguage()) === 'rtl';
+
+/** For one part of a line whose parts may be in different scripts. */
+export const isolate = (text: string): string => isolateValue(text, currentLanguage());
 
 /** For codes, phone numbers and spans of hours that stand outside a sentence. */
 export const leftToRight = (text: string): string => keepOrder(text, currentLanguage());

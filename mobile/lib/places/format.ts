@@ -1,6 +1,6 @@
 import { metresBetween, type Place, type Position } from '@estate/contract';
 import { t } from 'i18next';
-import { formatNumber } from '@/lib/i18n/format';
+import { formatNumber, formatFacts } from '@/lib/i18n/format';
 
 export function formatDistance(metres: number): string {
   if (Math.round(metres) < 1000) return t('places.metres', { distance: Math.round(metres) });
@@ -11,7 +11,7 @@ export function formatDistance(metres: number): string {
 
 export function formatPlaceLocation(place: Place, estate: Position): string {
   const distance = formatDistance(metresBetween(estate, place));
-  return `${t(`places.categories.${place.category}`)} · ${t('places.fromEstate', { distance })}`;
+  return formatFacts([t(`places.categories.${place.category}`), t('places.fromEstate', { distance })]);
 }
 
 export function formatRating({ averageRating, ratingCount }: Place): string {

@@ -1,4 +1,4 @@
-import { interpolationFor, languages, type Language } from '@estate/contract';
+import { isolateValue, languages, type Language } from '@estate/contract';
 import { catalogues } from '@estate/contract/src/wording/catalogues';
 import type { en } from '@estate/contract/src/wording/en';
 import { createInstance, type TFunction } from 'i18next';
@@ -18,7 +18,8 @@ function createTranslator(language: Language): TFunction {
     fallbackLng: 'en',
     resources,
     initAsync: false,
-    interpolation: interpolationFor(language),
+    // The mail's layout escapes HTML. A resident's words are never read as a further placeholder.
+    interpolation: { skipOnVariables: true, escape: (value) => isolateValue(value, language) },
   });
   return instance.t;
 }

@@ -89,6 +89,7 @@ export const admin = {
   noReportsBody: 'تظهر هنا المنشورات والتعليقات والإعلانات التي يبلغ عنها الجيران.',
   reportedKinds: { post: 'منشور', comment: 'تعليق', listing: 'إعلان' },
   reportedBy: 'بلاغ من {{name}}',
+  reportedFor: 'بلاغ من {{name}}: {{reason}}',
   open: 'فتح',
   dismiss: 'تجاهل',
   removeTitle: 'هل تريد إزالته لدى الجميع؟',

@@ -103,6 +103,7 @@ export const mentions = {
   suggestions: 'جيران للإشارة إليهم',
   start: 'الإشارة إلى شخص',
   groups: 'مجموعات للإشارة إليها',
+  formerBuilding: 'مبنى سابق',
   group_zero: '@{{name}} · {{count}} شخص',
   group_one: '@{{name}} · شخص واحد',
   group_two: '@{{name}} · شخصان',

@@ -43,7 +43,7 @@ export const admin = {
   members: 'Mitglieder',
   adminRole: 'Admin',
   manageName: '{{name}} verwalten',
-  editHome: 'Gebäude oder Wohnung ändern',
+  editHome: 'Wohnung ändern',
   roleChanges: {
     promoting: {
       action: 'Zum Admin machen',
@@ -81,11 +81,12 @@ export const admin = {
   noReportsBody: 'Gemeldete Beiträge, Kommentare und Anzeigen erscheinen hier.',
   reportedKinds: { post: 'Beitrag', comment: 'Kommentar', listing: 'Anzeige' },
   reportedBy: 'Gemeldet von {{name}}',
+  reportedFor: 'Gemeldet von {{name}}: {{reason}}',
   open: 'Öffnen',
   dismiss: 'Verwerfen',
   removeTitle: 'Das für alle entfernen?',
   spots: 'Stellplätze',
-  spotSearch: 'Nach Nummer oder Name suchen',
+  spotSearch: 'Nummer oder Name',
   noSpots: 'Keine Stellplätze gefunden',
   release: 'Freigeben',
   releaseTitle: '{{label}} von {{name}} freigeben?',

@@ -106,6 +106,7 @@ export const mentions = {
   suggestions: 'Nachbarn zum Erwähnen',
   start: 'Jemanden erwähnen',
   groups: 'Gruppen zum Erwähnen',
+  formerBuilding: 'Ehemaliges Gebäude',
   group_one: '@{{name}} · {{count}} Person',
   group_other: '@{{name}} · {{count}} Personen',
   joined: 'dabei seit {{month}}',

@@ -30,6 +30,8 @@ export const refusals = {
   photo_unreadable: 'Diese Datei ist kein JPEG-, PNG- oder WebP-Bild',
   photo_not_yours: 'Eines der Fotos ist nicht mehr verfügbar. Entferne es und füge es neu hinzu',
   photo_too_large: 'Ein Foto darf höchstens 10 MB und 50 Megapixel haben',
+  photo_too_complex:
+    'Dieses Bild ist für sein Format zu groß. Verkleinere es oder sende ein gewöhnliches JPEG',
   too_many_photos_today: 'Du kannst 300 Fotos am Tag hinzufügen. Versuch es morgen wieder',
   uploads_busy: 'Der Server ist mit anderen Fotos beschäftigt. Versuch es gleich noch einmal',
   no_room_for_photos:

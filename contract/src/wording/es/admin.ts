@@ -83,6 +83,7 @@ export const admin = {
   noReportsBody: 'Aquí aparecen las publicaciones, comentarios y anuncios que denuncian los vecinos.',
   reportedKinds: { post: 'Publicación', comment: 'Comentario', listing: 'Anuncio' },
   reportedBy: 'Denunciado por {{name}}',
+  reportedFor: 'Denunciado por {{name}}: {{reason}}',
   open: 'Abrir',
   dismiss: 'Descartar',
   removeTitle: '¿Retirarlo para todos?',

@@ -107,6 +107,7 @@ export const mentions = {
   suggestions: 'Vecinos que mencionar',
   start: 'Mencionar a alguien',
   groups: 'Grupos que mencionar',
+  formerBuilding: 'Antiguo edificio',
   group_one: '@{{name}} · {{count}} persona',
   group_many: '@{{name}} · {{count}} personas',
   group_other: '@{{name}} · {{count}} personas',

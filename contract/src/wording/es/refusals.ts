@@ -30,6 +30,7 @@ export const refusals = {
   photo_unreadable: 'Este archivo no es una imagen JPEG, PNG ni WebP',
   photo_not_yours: 'Una de las fotos ya no está disponible. Quítala y añádela de nuevo',
   photo_too_large: 'Una foto puede tener como máximo 10 MB y 50 megapíxeles',
+  photo_too_complex: 'Esta imagen es demasiado grande para su formato. Redúcela o envía un JPEG normal',
   too_many_photos_today: 'Puedes añadir 300 fotos al día. Inténtalo mañana',
   uploads_busy: 'El servidor está ocupado con otras fotos. Inténtalo en un momento',
   no_room_for_photos:

@@ -84,6 +84,7 @@ export const admin = {
   noReportsBody: 'Les publications, commentaires et annonces signalés apparaissent ici.',
   reportedKinds: { post: 'Publication', comment: 'Commentaire', listing: 'Annonce' },
   reportedBy: 'Signalé par {{name}}',
+  reportedFor: 'Signalé par {{name}} : {{reason}}',
   open: 'Ouvrir',
   dismiss: 'Ignorer',
   removeTitle: 'Le retirer pour tout le monde ?',

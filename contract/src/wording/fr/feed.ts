@@ -105,6 +105,7 @@ export const mentions = {
   suggestions: 'Voisins à mentionner',
   start: 'Mentionner quelqu’un',
   groups: 'Groupes à mentionner',
+  formerBuilding: 'Ancien bâtiment',
   group_one: '@{{name}} · {{count}} personne',
   group_many: '@{{name}} · {{count}} personnes',
   group_other: '@{{name}} · {{count}} personnes',

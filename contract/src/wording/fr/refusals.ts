@@ -30,6 +30,7 @@ export const refusals = {
   photo_unreadable: 'Ce fichier n’est pas une image JPEG, PNG ou WebP',
   photo_not_yours: 'Une des photos n’est plus disponible. Retirez-la et ajoutez-la à nouveau',
   photo_too_large: 'Une photo ne peut dépasser 10 Mo et 50 mégapixels',
+  photo_too_complex: 'Cette image est trop grande pour son format. Réduisez-la, ou envoyez un JPEG ordinaire',
   too_many_photos_today: 'Vous pouvez ajouter 300 photos par jour. Réessayez demain',
   uploads_busy: 'Le serveur traite d’autres photos. Réessayez dans un instant',
   no_room_for_photos:

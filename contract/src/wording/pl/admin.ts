@@ -87,6 +87,7 @@ export const admin = {
   noReportsBody: 'Tu pojawią się wpisy, komentarze i ogłoszenia zgłoszone przez sąsiadów.',
   reportedKinds: { post: 'Wpis', comment: 'Komentarz', listing: 'Ogłoszenie' },
   reportedBy: 'Zgłasza: {{name}}',
+  reportedFor: 'Zgłasza {{name}}: {{reason}}',
   open: 'Otwórz',
   dismiss: 'Odrzuć',
   removeTitle: 'Usunąć to dla wszystkich?',

@@ -111,6 +111,7 @@ export const mentions = {
   suggestions: 'Sąsiedzi do wspomnienia',
   start: 'Wspomnij kogoś',
   groups: 'Grupy do wspomnienia',
+  formerBuilding: 'Dawny budynek',
   group_one: '@{{name}} · {{count}} osoba',
   group_few: '@{{name}} · {{count}} osoby',
   group_many: '@{{name}} · {{count}} osób',

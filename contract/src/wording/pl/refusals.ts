@@ -30,6 +30,7 @@ export const refusals = {
   photo_unreadable: 'Ten plik nie jest obrazem JPEG, PNG ani WebP',
   photo_not_yours: 'Jedno ze zdjęć jest już niedostępne. Usuń je i dodaj ponownie',
   photo_too_large: 'Zdjęcie może mieć najwyżej 10 MB i 50 megapikseli',
+  photo_too_complex: 'Ten obraz jest za duży jak na swój format. Zmniejsz go lub wyślij zwykły JPEG',
   too_many_photos_today: 'Możesz dodać 300 zdjęć dziennie. Spróbuj jutro',
   uploads_busy: 'Serwer przetwarza inne zdjęcia. Spróbuj za chwilę',
   no_room_for_photos:
