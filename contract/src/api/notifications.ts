@@ -155,6 +155,3 @@ export const notificationApi = {
     summary: 'Say that the caller has the app in front of them, which puts off the weekly mail',
   }),
 };
-
-export * from '../wording/headlines';
-export * from '../wording/mail';

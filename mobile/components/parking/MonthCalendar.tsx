@@ -95,7 +95,7 @@ export function MonthCalendar({ offer, actionOn }: MonthCalendarProps): ReactNod
             centred
             grow
           >
-            {formatWeekday(day)}
+            {formatWeekday(day, 'narrow')}
           </AppText>
         ))}
       </View>

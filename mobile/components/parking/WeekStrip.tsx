@@ -24,7 +24,7 @@ export function WeekStrip({ offer }: { offer: Offer }): ReactNode {
       {days.map(({ day, state }) => (
         <Column key={day.date()} grow align="center" style={{ gap: 2 }}>
           <AppText kind="meta" color="faint" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-            {formatWeekday(day.day() || 7)}
+            {formatWeekday(day.day() || 7, 'narrow')}
           </AppText>
           <DayCell label={String(day.date())} state={state} />
         </Column>

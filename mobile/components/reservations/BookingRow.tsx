@@ -40,7 +40,7 @@ function Standing({ booking }: { booking: Booking }): ReactNode {
     <ActionButton
       compact
       look="danger"
-      label={t('common.cancel')}
+      label={t('reservations.cancel')}
       aria-label={t('reservations.cancelNamed', named)}
       busy={cancel.pending}
       onPress={askAndCancel}

@@ -48,8 +48,8 @@ export function weekdaysInOrder(): number[] {
 }
 
 /** Monday is 1. */
-export function formatWeekday(day: number, length: 'short' | 'long' = 'short'): string {
+export function formatWeekday(day: number, length: 'narrow' | 'short' | 'long' = 'short'): string {
   return wall('2024-01-01')
     .add(day - 1, 'day')
-    .format(length === 'short' ? 'ddd' : 'dddd');
+    .format({ narrow: t('time.narrowWeekdayFormat'), short: 'ddd', long: 'dddd' }[length]);
 }

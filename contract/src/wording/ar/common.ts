@@ -69,6 +69,7 @@ export const time = {
   dayFormat: 'ddd D MMM',
   dayWithYearFormat: 'ddd D MMM YYYY',
   monthFormat: 'MMM YYYY',
+  narrowWeekdayFormat: 'dd',
   moment: '{{day}}، {{clock}}',
   between: '{{start}} – {{end}}',
   yesterday: 'أمس',

@@ -39,6 +39,7 @@ export const reservations = {
   findSpace: 'احجز مرفقًا',
   cancelled: 'ملغى',
   started: 'بدأ',
+  cancel: 'إلغاء',
   cancelNamed: 'إلغاء {{name}}، {{time}}',
   cancelTitle: 'هل تريد إلغاء هذا الحجز؟',
   cancelBody: '{{name}}، {{time}}. سيتمكن الجيران من حجز هذا الوقت.',

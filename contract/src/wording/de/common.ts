@@ -61,6 +61,7 @@ export const time = {
   dayFormat: 'dd D. MMM',
   dayWithYearFormat: 'dd D. MMM YYYY',
   monthFormat: 'MMM YYYY',
+  narrowWeekdayFormat: 'ddd',
   moment: '{{day}}, {{clock}}',
   between: '{{start}} – {{end}}',
   yesterday: 'Gestern',

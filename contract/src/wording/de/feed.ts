@@ -85,7 +85,7 @@ export const editor = {
 export const comments = {
   title: 'Kommentare',
   empty: 'Noch keine Kommentare. Mach den Anfang.',
-  field: 'Kommentar schreiben',
+  field: 'Kommentieren',
   send: 'Kommentar senden',
   one: 'Kommentar',
   replyTo: '{{name}} antworten',

@@ -221,7 +221,7 @@ export const loan = {
   alwaysAccept: '{{name}} immer annehmen',
   again: 'Erneut leihen',
   morePrice: 'Je weitere angefangene 24 Stunden kosten {{price}}.',
-  share: 'Mit meinem Gast teilen',
+  share: 'Mit Gast teilen',
   shareIntro: 'Du kannst auf Stellplatz {{label}} parken ({{estate}}).',
   shareWindowFormat: 'dd D. MMM, HH:mm',
   cancel: 'Leihe stornieren',

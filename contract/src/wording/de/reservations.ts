@@ -40,6 +40,7 @@ export const reservations = {
   findSpace: 'Raum buchen',
   cancelled: 'Storniert',
   started: 'Begonnen',
+  cancel: 'Stornieren',
   cancelNamed: '{{name}}, {{time}} stornieren',
   cancelTitle: 'Diese Buchung stornieren?',
   cancelBody: '{{name}}, {{time}}. Nachbarn können diese Zeit dann buchen.',

@@ -1,9 +1,53 @@
-import type { PreferenceName } from '../../api/notifications';
-import { headlines } from '../headlines';
-import { mailWording } from '../mail';
+import type { MailTopic, NotificationKind, PreferenceName } from '../../api/notifications';
 
-// The wording is the contract's, since mail uses it too.
-export const alerts = headlines;
+/** Each notification's headline, for the app and for mail. */
+export const alerts = {
+  post: '{{name}} posted',
+  mention: '{{name}} mentioned you',
+  building_mention: '{{name}} mentioned your building',
+  board_mention: '{{name}} mentioned the board',
+  reply: '{{name}} replied to you',
+  comment: '{{name}} commented on your post',
+  followed_comment: '{{name}} commented on a post that you follow',
+  event_changed: 'An event that you are going to has changed',
+  event_cancelled: 'An event that you are going to is cancelled',
+  posting_paused: 'An admin has paused your posting',
+  announcement: 'Important announcement',
+  message: 'Message from {{name}}',
+  parking_asked: '{{name}} asks for your spot',
+  parking_more_time: '{{name}} asks for more time',
+  parking_more_time_granted: '{{name}} gives you more time',
+  parking_more_time_booked: '{{name}} booked more time',
+  parking_more_time_declined: '{{name}} cannot give you more time',
+  parking_proposed: '{{name}} can lend you a spot for a price',
+  parking_shortened: '{{name}} shortened your loan',
+  parking_occupied: '{{name}} found your spot occupied',
+  parking_asked_weekly: '{{name}} asks for your spot every week',
+  parking_booked_weekly: '{{name}} booked your spot every week',
+  parking_weeks_cancelled: '{{name}} cancelled several weeks of the loan',
+  parking_spot_removed: '{{name}} removed the spot that you shared',
+  parking_co_owner: '{{name}} shares a spot with you',
+  parking_taken_off: '{{name}} no longer shares the spot with you',
+  parking_accepted: '{{name}} is lending you a spot',
+  parking_booked: '{{name}} booked your spot',
+  parking_declined: '{{name}} cannot lend you the spot',
+  parking_gone: 'The spot has gone to someone else. See what else is free',
+  parking_offer_fits: '{{name}} offers a spot when you need one',
+  parking_request_fits: '{{name}} needs a spot',
+  parking_cancelled: '{{name}} cancelled the loan',
+  parking_ended_early: '{{name}} has left your spot early',
+  parking_starts_soon: 'Your parking starts within an hour',
+  parking_ends_soon: 'Your parking ends within half an hour',
+  parking_weekly_ending: 'Your weekly offer runs out in 3 days',
+  parking_spot_released: 'An admin released your claim to a spot',
+  parking_thanks: '{{name}} says thank you',
+  booking_cancelled: 'An admin cancelled your booking',
+  bookings_cancelled: 'An admin cancelled your bookings',
+  vote_opened: 'A vote is open',
+  vote_closed: 'The results of a vote are in',
+  join_requested: 'Someone asks to join',
+  reported: '{{name}} made a report',
+} as const satisfies Record<NotificationKind, string>;
 
 export const inbox = {
   title: 'Notifications',
@@ -25,10 +69,22 @@ const appSwitches = {
   events: { label: 'Events', hint: 'Votes, cancelled bookings and, for admins, join requests and reports' },
 } as const satisfies Record<PreferenceName, { label: string; hint: string }>;
 
+const mailSwitches = {
+  all: { label: 'Send me mail', hint: 'When this is off, you get only the codes that you ask for' },
+  parking: { label: 'Parking', hint: 'Requests, answers and cancellations, within a minute' },
+  announcements: { label: 'Important announcements', hint: 'They always come in the app' },
+  mentions: { label: 'Mentions', hint: 'If still unread after 5 minutes' },
+  comments: { label: 'Comments', hint: 'Replies, and comments on posts that you follow, if still unread' },
+  messages: { label: 'Messages', hint: 'Who wrote to you directly, but never what they wrote' },
+  events: { label: 'Bookings and events', hint: 'When one of yours is cancelled or moved' },
+  admin: { label: 'Join requests and reports', hint: 'At most one mail an hour' },
+  weekly: { label: 'What you missed', hint: 'If you have not opened the app for a week' },
+} as const satisfies Record<MailTopic, { label: string; hint: string }>;
+
 export const switches = {
   channels: { app: 'In the app', mail: 'By mail' },
   app: appSwitches,
-  mail: mailWording.topics,
+  mail: mailSwitches,
   alwaysNotified: 'Important announcements always come in the app, whatever you switch off.',
   everyDevice: 'These switches hold on all your devices. The bell keeps its news whatever they say.',
   addAddress: 'Add an address',
@@ -38,4 +94,4 @@ export const switches = {
     'From 22:00 to 07:00 mail waits for the morning, except for important announcements, and parking or a booking that starts within 12 hours.',
 } as const;
 
-export const demoMails = { title: mailWording.demo.title, hint: 'What residents would get by mail' } as const;
+export const demoMails = { title: 'Mails of the demo', hint: 'What residents would get by mail' } as const;

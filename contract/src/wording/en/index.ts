@@ -1,6 +1,5 @@
 import { problems } from '../../problems';
 import { refusals, type RefusalCode } from '../../refusals';
-import { mailWording as mail } from '../mail';
 import { admin } from './admin';
 import { alerts, demoMails, inbox, switches } from './alerts';
 import { chat } from './chat';
@@ -12,6 +11,7 @@ import { comments, editor, feed, mentions, neighbour, photos, report } from './f
 import { consequences, forms } from './forms';
 import { greetings } from './greetings';
 import { devices, founding, join, signIn } from './joining';
+import { mail } from './mail';
 import { market } from './market';
 import { loan, offer, offerForm, parking, parkingRequest, spot } from './parking';
 import { places } from './places';

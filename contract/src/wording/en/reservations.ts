@@ -31,6 +31,7 @@ export const reservations = {
   findSpace: 'Book a space',
   cancelled: 'Cancelled',
   started: 'Started',
+  cancel: 'Cancel',
   cancelNamed: 'Cancel {{name}}, {{time}}',
   cancelTitle: 'Cancel this booking?',
   cancelBody: '{{name}}, {{time}}. Neighbours can then book that time.',

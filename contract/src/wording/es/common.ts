@@ -63,6 +63,7 @@ export const time = {
   dayFormat: 'ddd D MMM',
   dayWithYearFormat: 'ddd D MMM YYYY',
   monthFormat: 'MMM YYYY',
+  narrowWeekdayFormat: 'ddd',
   moment: '{{day}}, {{clock}}',
   between: '{{start}} – {{end}}',
   yesterday: 'Ayer',

@@ -39,6 +39,7 @@ export const reservations = {
   findSpace: 'Reservar un espacio',
   cancelled: 'Cancelada',
   started: 'Empezada',
+  cancel: 'Cancelar',
   cancelNamed: 'Cancelar {{name}}, {{time}}',
   cancelTitle: '¿Cancelar esta reserva?',
   cancelBody: '{{name}}, {{time}}. Los vecinos podrán reservar ese horario.',

@@ -33,23 +33,6 @@ export const mail = {
     join_requested: '{{quote}} demande à rejoindre {{estate}}',
     reported: '{{name}} a fait un signalement aux admins de la résidence {{estate}}',
   },
-  topics: {
-    all: { label: 'M’envoyer des e-mails', hint: 'Sinon, vous ne recevez que les codes demandés' },
-    parking: { label: 'Parking', hint: 'Demandes, réponses et annulations, dans la minute' },
-    announcements: { label: 'Communiqués importants', hint: 'Ils arrivent toujours dans l’appli' },
-    mentions: { label: 'Mentions', hint: 'Si elles sont non lues après 5 minutes' },
-    comments: {
-      label: 'Commentaires',
-      hint: 'Réponses et commentaires sur les publications suivies, s’ils sont non lus',
-    },
-    messages: { label: 'Messages', hint: 'Qui vous a écrit, mais jamais quoi' },
-    events: { label: 'Réservations et événements', hint: 'Quand l’un des vôtres est annulé ou déplacé' },
-    admin: { label: 'Demandes d’adhésion et signalements', hint: 'Un e-mail par heure au plus' },
-    weekly: {
-      label: 'Ce que vous avez manqué',
-      hint: 'Si vous n’avez pas ouvert l’appli depuis une semaine',
-    },
-  },
   message: '{{name}} vous a envoyé un message',
   several: '{{first}} (et {{count}} de plus)',
   andMore: 'Et {{count}} de plus.',

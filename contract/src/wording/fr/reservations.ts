@@ -39,6 +39,7 @@ export const reservations = {
   findSpace: 'Réserver un espace',
   cancelled: 'Annulée',
   started: 'Commencée',
+  cancel: 'Annuler',
   cancelNamed: 'Annuler {{name}}, {{time}}',
   cancelTitle: 'Annuler cette réservation ?',
   cancelBody: '{{name}}, {{time}}. Les voisins pourront réserver cet horaire.',

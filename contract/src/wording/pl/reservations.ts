@@ -39,6 +39,7 @@ export const reservations = {
   findSpace: 'Zarezerwuj obiekt',
   cancelled: 'Anulowana',
   started: 'Rozpoczęta',
+  cancel: 'Anuluj',
   cancelNamed: 'Anuluj: {{name}}, {{time}}',
   cancelTitle: 'Anulować tę rezerwację?',
   cancelBody: '{{name}}, {{time}}. Sąsiedzi będą mogli zarezerwować ten termin.',

@@ -1,4 +1,5 @@
-import { HOUR, MINUTE, type MailTopic, type mailWording, type NotificationKind } from '@estate/contract';
+import { HOUR, MINUTE, type MailTopic, type NotificationKind } from '@estate/contract';
+import type { mail } from '@estate/contract/src/wording/en/mail';
 import { addDays, type Zone } from '../../platform/zone';
 
 const BRIEFLY = 20_000;
@@ -32,9 +33,9 @@ const spot = { ...parking, quotes: 'name' } as const;
 const booking = { lane: 'prompt', topic: 'events', quotes: 'name' } as const;
 const comment = { lane: 'conversation', topic: 'comments', quotes: 'text' } as const;
 
-export type MailedKind = keyof typeof mailWording.subjects;
+export type MailedKind = keyof typeof mail.subjects;
 
-/** A kind with a subject in `mailWording` needs a rule. Null is never mailed, except as part of the weekly mail. */
+/** A kind with a subject in `mail.subjects` needs a rule. Null is never mailed, except as part of the weekly mail. */
 export const mailRules: { [Kind in NotificationKind]: Kind extends MailedKind ? MailRule : null } = {
   post: null,
   mention: { ...comment, topic: 'mentions' },

@@ -59,7 +59,7 @@ const stopAll = (t: TFunction, link: Unsubscription): string =>
 const ending = (t: TFunction): string => paragraph(t('mail.unsubscribing.stillComes')) + settingsLink(t);
 
 const listTopics = (t: TFunction, { topics }: Unsubscription): string =>
-  `<ul>${topics.map((topic) => `<li>${escapeHtml(t(`mail.topics.${topic}.label`))}</li>`).join('')}</ul>`;
+  `<ul>${topics.map((topic) => `<li>${escapeHtml(t(`switches.mail.${topic}.label`))}</li>`).join('')}</ul>`;
 
 async function offerChoices(ctx: Context, query: unknown, ofBrowser: Language): Promise<PageContent> {
   const link = await readLink(ctx, query);

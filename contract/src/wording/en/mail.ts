@@ -1,4 +1,4 @@
-import type { MailTopic, NotificationKind } from '../api/notifications';
+import type { NotificationKind } from '../../api/notifications';
 
 /** `quote` is a spot's label, a space's or an applicant's name, or the start of a post or comment. */
 const subjects = {
@@ -36,22 +36,9 @@ const subjects = {
   reported: '{{name}} made a report to the admins of {{estate}}',
 } as const satisfies Partial<Record<NotificationKind, string>>;
 
-const topics = {
-  all: { label: 'Send me mail', hint: 'When this is off, you get only the codes that you ask for' },
-  parking: { label: 'Parking', hint: 'Requests, answers and cancellations, within a minute' },
-  announcements: { label: 'Important announcements', hint: 'They always come in the app' },
-  mentions: { label: 'Mentions', hint: 'If still unread after 5 minutes' },
-  comments: { label: 'Comments', hint: 'Replies, and comments on posts that you follow, if still unread' },
-  messages: { label: 'Messages', hint: 'Who wrote to you directly, but never what they wrote' },
-  events: { label: 'Bookings and events', hint: 'When one of yours is cancelled or moved' },
-  admin: { label: 'Join requests and reports', hint: 'At most one mail an hour' },
-  weekly: { label: 'What you missed', hint: 'If you have not opened the app for a week' },
-} as const satisfies Record<MailTopic, { label: string; hint: string }>;
-
 /** Mail and its pages. */
-export const mailWording = {
+export const mail = {
   subjects,
-  topics,
   message: '{{name}} sent you a message',
   several: '{{first}} (and {{count}} more)',
   andMore: 'And {{count}} more.',
