@@ -86,7 +86,7 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
   );
   const segments = useSegments(text, mentions);
   function shown({ kind, text: written }: Segment): string {
-    const standIn = kind === 'mention' && STAND_INS[written];
+    const standIn = kind === 'mention' && STAND_INS[written as keyof typeof STAND_INS];
     return standIn ? `@${t(standIn)}` : written;
   }
   const folded = folds && !unfolded && isLong(text);
