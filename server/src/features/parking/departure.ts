@@ -3,6 +3,7 @@ import { DAY, limits } from '@estate/contract';
 import type { Context, EstateTx, MemberTx, Tx } from '../../platform/context';
 import { emitInboxChange } from '../../shared/notifications/notify';
 import { endLoansInBatches } from './loan-ending';
+import { selectUnendedLoans } from './loan-reads';
 import { dropProposals } from './request-answers';
 import { closeRequests } from './request-closing';
 import { selectOpenRequests } from './request-reads';
@@ -15,12 +16,9 @@ import { changeParking } from './transaction';
 export function leaveParking(ctx: EstateTx, userId: string): Promise<void> {
   return changeParking(ctx, async (tx) => {
     await closeRequests(tx, 'withdrawn', (eb) => eb('requesterId', '=', userId));
-    const borrowed = await tx.db
-      .selectFrom('loans')
+    const borrowed = await selectUnendedLoans(tx)
       .selectAll()
       .where('borrowerId', '=', userId)
-      .where('cancelled', '=', 0)
-      .where('to', '>', tx.now)
       .orderBy('from')
       .execute();
     await endLoansInBatches(tx, borrowed, userId);

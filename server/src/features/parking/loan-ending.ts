@@ -4,6 +4,7 @@ import { isActiveMember } from '../../platform/access/directory';
 import { batches, groupBy } from '../../platform/collections';
 import { enqueue, type Job } from '../../platform/jobs';
 import { markNoticesRead } from '../../shared/notifications/notify';
+import { selectUnendedLoans } from './loan-reads';
 import { scheduleReminders } from './loan-reminders';
 import { notifyOfLoan } from './notices';
 import { lendersOf, offerRow, selectOffersOf } from './offer-rows';
@@ -188,12 +189,9 @@ export const endLoansLater: Job<{ loanIds: string[]; actorId: string; isTold: bo
   kind: 'end-loans',
   run: (ctx, { loanIds, actorId, isTold }) =>
     changeParking(ctx, async (tx) => {
-      const loans = await tx.db
-        .selectFrom('loans')
+      const loans = await selectUnendedLoans(tx)
         .selectAll()
         .where('id', 'in', loanIds)
-        .where('cancelled', '=', 0)
-        .where('to', '>', tx.now)
         .orderBy('from')
         .execute();
       await endLoans(tx, loans, actorId, isTold);

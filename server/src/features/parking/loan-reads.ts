@@ -19,6 +19,11 @@ export function requireRunning(ctx: EstateContext, loan: LoanRow): void {
   if (statusOfLoan(ctx, loan) !== 'confirmed' || loan.from > ctx.now) throw new Refusal('loan_not_running');
 }
 
+/** Loans that are running or still to come. */
+export function selectUnendedLoans({ db, now }: EstateContext): SelectQueryBuilder<Tables, 'loans', object> {
+  return db.selectFrom('loans').where('cancelled', '=', 0).where('to', '>', now);
+}
+
 /** To anyone but its borrower and the spot's owners, a loan does not exist. */
 export function selectOwnLoans({
   db,
@@ -48,18 +53,9 @@ export async function borrowedLoan(ctx: MemberContext, id: string): Promise<Loan
 }
 
 /** Whether the caller and the other person have a loan of this offer that has not ended. */
-export async function isLentBetween(
-  { db, userId, now }: MemberContext,
-  offerId: string,
-  otherId: string,
-): Promise<boolean> {
-  const loans = db
-    .selectFrom('loans')
-    .select('id')
-    .where('offerId', '=', offerId)
-    .where('cancelled', '=', 0)
-    .where('to', '>', now);
-  return (await loans.where('borrowerId', 'in', [userId, otherId]).executeTakeFirst()) !== undefined;
+export async function isLentBetween(ctx: MemberContext, offerId: string, otherId: string): Promise<boolean> {
+  const loans = selectUnendedLoans(ctx).select('id').where('offerId', '=', offerId);
+  return (await loans.where('borrowerId', 'in', [ctx.userId, otherId]).executeTakeFirst()) !== undefined;
 }
 
 async function describeLoans(ctx: MemberContext, loans: LoanRow[]): Promise<Loan[]> {

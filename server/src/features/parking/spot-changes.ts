@@ -12,6 +12,7 @@ import { toFlag, type Flag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { nextVersion } from '../../platform/preconditions';
+import { selectUnendedLoans } from './loan-reads';
 import { getOwnSpot, ownerIdsOf, ownSpotRow, spotsOwnedBy } from './spot-reads';
 import type { SpotRow } from './tables';
 import { allThatIsLeft } from './time';
@@ -62,13 +63,10 @@ async function saveSpot(tx: ParkingTx, spot: SpotRow, seenVersion?: number): Pro
   await tx.db.updateTable('spots').set(columns).where('id', '=', id).execute();
   await inheritLoans(tx, spot);
   // Its offers show the details, and its loans the directions.
-  const loans = await tx.db
-    .selectFrom('loans')
+  const loans = await selectUnendedLoans(tx)
     .select('borrowerId')
     .distinct()
     .where('spotId', '=', id)
-    .where('cancelled', '=', 0)
-    .where('to', '>', tx.now)
     .execute();
   tx.changes.addPeople([...(await ownerIdsOf(tx, id)), ...loans.map(({ borrowerId }) => borrowerId)]);
   tx.changes.addTime(id, allThatIsLeft(tx));

@@ -7,6 +7,7 @@ import { emitInboxChange, retractNotices } from '../../shared/notifications/noti
 import { requireNoBlock } from '../../shared/people/blocks';
 import { blockedByHousehold } from './household-blocks';
 import { endLoans, forgetOwnersPhone } from './loan-ending';
+import { selectUnendedLoans } from './loan-reads';
 import { notifyParking, sourceOf, spotName } from './notices';
 import { selectOffersOf } from './offer-rows';
 import { dropProposals } from './request-answers';
@@ -87,7 +88,7 @@ export async function handOver(
   leaverId: string,
   heirId: string,
 ): Promise<void> {
-  const { db, now } = tx;
+  const { db } = tx;
   await db.deleteFrom('spotOwners').where('spotId', '=', spotId).where('userId', '=', leaverId).execute();
   await dropProposals(tx, (eb) => eb.and({ spotId, ownerId: leaverId }));
   await db.updateTable('spots').set({ ownerId: heirId }).where('id', '=', spotId).execute();
@@ -110,13 +111,10 @@ export async function handOver(
       .execute(),
   );
 
-  const loans = await db
-    .selectFrom('loans')
+  const loans = await selectUnendedLoans(tx)
     .selectAll()
     .where('offerId', 'in', offerIds)
     .where('ownerId', '=', leaverId)
-    .where('cancelled', '=', 0)
-    .where('to', '>', now)
     .execute();
   for (const loan of loans) {
     // No one borrows from themselves.

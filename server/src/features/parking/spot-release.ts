@@ -4,6 +4,7 @@ import { Refusal } from '../../platform/errors';
 import { retractNotices } from '../../shared/notifications/notify';
 import { hideBorrowers, noteConsequence } from './consequences';
 import { endLoansInBatches, forgetOwnersPhone } from './loan-ending';
+import { selectUnendedLoans } from './loan-reads';
 import { notifyParking, spotName } from './notices';
 import { selectOffersOf } from './offer-rows';
 import { dropProposals } from './request-answers';
@@ -27,12 +28,9 @@ export async function release(tx: ParkingTx, spotId: string, actorId: string): P
     .execute();
   for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
 
-  const loans = await db
-    .selectFrom('loans')
+  const loans = await selectUnendedLoans(tx)
     .selectAll()
     .where('offerId', 'in', offerIds)
-    .where('cancelled', '=', 0)
-    .where('to', '>', now)
     .orderBy('from')
     .execute();
   for (const loan of loans)

@@ -3,6 +3,7 @@ import type { Calendar } from './calendar';
 import { noteConsequence } from './consequences';
 import { offersHolding } from './fit';
 import { cancelLoans, shortenLoans } from './loan-ending';
+import { selectUnendedLoans } from './loan-reads';
 import { selectOffersOf } from './offer-rows';
 import { declineRequests } from './request-closing';
 import type { LoanRow, RequestRow } from './tables';
@@ -23,12 +24,9 @@ function whatRemains(loan: LoanRow, { offer, ofSpot }: Calendar, removed: Interv
 }
 
 async function takeBackLoans(tx: MemberParkingTx, calendar: Calendar, removed: Interval[]): Promise<void> {
-  const loans = await tx.db
-    .selectFrom('loans')
+  const loans = await selectUnendedLoans(tx)
     .selectAll()
     .where('offerId', 'in', selectOffersOf(tx.db, [calendar.offer.spotId]))
-    .where('cancelled', '=', 0)
-    .where('to', '>', tx.now)
     .orderBy('from')
     .execute();
   const cancelled: LoanRow[] = [];
