@@ -145,7 +145,7 @@ export const parkingRequest = {
   notePlaceholder: 'Wer kommt, oder welches Auto',
   openHint:
     'Alle Nachbarn sehen diese Anfrage. Wer einen Stellplatz hat, wird gefragt, die Passendsten zuerst.',
-  aimedHint: 'Nur {{name}} sieht diese Anfrage.',
+  aimedHint: 'Nur {{name}} und etwaige Miteigentümer sehen diese Anfrage.',
   instantHint: 'Der Stellplatz gehört dir, sobald du buchst.',
   send: 'Anfrage senden',
   sent: 'Anfrage gesendet',

@@ -140,7 +140,7 @@ export const parkingRequest = {
   note: 'Note (optional)',
   notePlaceholder: 'Who is coming, or what car',
   openHint: 'Every neighbour can see this request. Owners of spots are asked, the likeliest first.',
-  aimedHint: 'Only {{name}} sees this request.',
+  aimedHint: 'Only {{name}} and any co-owner see this request.',
   instantHint: 'The spot is yours as soon as you book.',
   send: 'Send request',
   sent: 'Request sent',

@@ -149,7 +149,7 @@ export const parkingRequest = {
   notePlaceholder: 'Quién viene, o con qué coche',
   openHint:
     'Todos los vecinos ven esta solicitud. Se pregunta a los propietarios de plazas, primero a los más probables.',
-  aimedHint: 'Solo {{name}} ve esta solicitud.',
+  aimedHint: 'Solo {{name}} y quien comparta la plaza ven esta solicitud.',
   instantHint: 'La plaza es tuya en cuanto reserves.',
   send: 'Enviar solicitud',
   sent: 'Solicitud enviada',

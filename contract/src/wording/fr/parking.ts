@@ -149,7 +149,7 @@ export const parkingRequest = {
   notePlaceholder: 'Qui vient, ou quelle voiture',
   openHint:
     'Tous les voisins voient cette demande. Les propriétaires de places sont sollicités, les plus probables d’abord.',
-  aimedHint: 'Cette demande n’est visible que par {{name}}.',
+  aimedHint: 'Cette demande n’est visible que par {{name}} et les personnes qui partagent la place.',
   instantHint: 'La place est à vous dès que vous réservez.',
   send: 'Envoyer la demande',
   sent: 'Demande envoyée',

@@ -156,7 +156,7 @@ export const parkingRequest = {
   notePlaceholder: 'Kto przyjeżdża lub jakim autem',
   openHint:
     'Tę prośbę widzą wszyscy sąsiedzi. Pytamy właścicieli miejsc, zaczynając od najlepiej pasujących.',
-  aimedHint: 'Tę prośbę widzi tylko {{name}}.',
+  aimedHint: 'Tę prośbę widzi tylko {{name}} oraz ewentualni współwłaściciele.',
   instantHint: 'Miejsce jest Twoje, gdy tylko zarezerwujesz.',
   send: 'Wyślij prośbę',
   sent: 'Prośba wysłana',
