@@ -6,7 +6,6 @@ import {
   type Sent,
   type Spot,
   type SpotDetails,
-  type Values,
 } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
