@@ -17,8 +17,10 @@ test('a chat that is ahead of a restored server loads afresh', async () => {
   act(() => editCached(transcriptKey(id), (transcript) => ({ ...transcript, messages: [kept, ...lost] })));
   await admin.post(`/conversations/${id}/messages`, { body: 'After the restore' });
   // Until the app has joined the chat, the message also comes as a banner, which shows sooner.
-  await waitFor(() => expect(screen.queryAllByText('After the backup').length).toBe(0));
-  expect(screen.getAllByTestId('bubble').at(0)).toHaveTextContent(/After the restore/);
+  await waitFor(() => {
+    expect(screen.getAllByTestId('bubble').at(0)).toHaveTextContent(/After the restore/);
+    expect(screen.queryAllByText('After the backup').length).toBe(0);
+  });
 });
 
 test('a chat that is far behind skips to its latest messages, with a way back to the rest', async () => {

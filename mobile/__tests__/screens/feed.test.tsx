@@ -16,7 +16,10 @@ test('rapid reactions render only their own card again, and go as one request', 
   // Every render of a card words its post's history once.
   const renders = jest.spyOn(format, 'formatWrittenAt');
   const card = within(screen.getAllByTestId('post')[1]);
-  for (const name of [/Love/, /Laugh/, /Like/]) fireEvent.press(card.getByRole('checkbox', { name }));
+  for (const name of [/Love/, /Laugh/, /Like/]) {
+    fireEvent.press(card.getByRole('button', { name: 'React' }));
+    fireEvent.press(card.getByRole('checkbox', { name }));
+  }
   await card.findByRole('checkbox', { name: 'Like, 1', checked: true });
   await waitFor(async () =>
     expect(await admin.get(`/posts/${posts[1].id}`)).toMatchObject({ myReaction: 'like', revision: 1 }),
