@@ -253,11 +253,11 @@ test('most routes were tried from a call that succeeds, so that bad input reache
   expect(succeeded.length / routes.length).toBeGreaterThan(0.75);
 });
 
-test('so was every route of parking and the feed, but the one that needs a finished loan', () => {
+test('so was every route of parking and the feed', () => {
   const core = routes
     .map(({ endpoint }) => `${endpoint.method} ${endpoint.path}`)
     .filter((title) => / \/(parking|posts|comments|pauses|tags)/.test(title));
-  expect(core.filter((title) => !succeeded.includes(title))).toEqual(['POST /parking/loans/:id/thanks']);
+  expect(core.filter((title) => !succeeded.includes(title))).toEqual([]);
 });
 
 test.each(events.map(({ name }) => name))('socket event %s', async (name) => {
