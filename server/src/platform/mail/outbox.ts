@@ -41,6 +41,7 @@ async function nextDue(ctx: Context): Promise<DeliveryRow | undefined> {
     .where('dueAt', '<=', ctx.now)
     .orderBy('priority')
     .orderBy('dueAt')
+    .orderBy('id')
     .limit(1)
     .executeTakeFirst();
   return next && next.priority <= (await allowedPriority(ctx)) ? next : undefined;
