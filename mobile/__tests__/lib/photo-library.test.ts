@@ -1,7 +1,12 @@
 import { shrinkPhoto } from '@/lib/device/photo-library';
 
 jest.mock('expo-image-manipulator', () => {
-  const image = { width: 800, height: 600, release() {}, saveAsync: async ({ format }) => ({ uri: `small.${format}` }) };
+  const image = {
+    width: 800,
+    height: 600,
+    release() {},
+    saveAsync: async ({ format }) => ({ uri: `small.${format}` }),
+  };
   return {
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
     ImageManipulator: { manipulate: () => ({ renderAsync: async () => image, release() {} }) },
