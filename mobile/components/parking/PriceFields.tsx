@@ -1,4 +1,3 @@
-import type { Values } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

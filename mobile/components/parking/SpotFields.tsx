@@ -1,4 +1,4 @@
-import { spotAccesses, type OwnSpot, type Values } from '@estate/contract';
+import { spotAccesses, type OwnSpot } from '@estate/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Controller, useController } from 'react-hook-form';

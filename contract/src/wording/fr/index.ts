@@ -11,13 +11,14 @@ import { greetings } from './greetings';
 import { devices, founding, join, signIn } from './joining';
 import { mail } from './mail';
 import { market } from './market';
-import { loan, offer, offerForm, parking, parkingRequest, spot } from './parking';
+import { loan, offer, offerForm, parking, parkingRequest } from './parking';
 import { places } from './places';
 import { problems } from './problems';
 import { profile } from './profile';
 import { refusals } from './refusals';
 import { reservations } from './reservations';
 import { services } from './services';
+import { spot } from './spots';
 import { firstSteps, poster } from './starting';
 import { votes } from './votes';
 
