@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { useResident } from '@/hooks/useMe';
-import { formatName, formatPrice } from '@/lib/i18n/format';
+import { formatName, formatAmount } from '@/lib/i18n/format';
 import { isLongerThanADay } from '@/lib/parking/offer-form';
 import { formatWindow } from '@/lib/time/format';
 import { askForSpot, type Wanted } from './ask-for-spot';
@@ -54,7 +54,7 @@ export function OfferCard({ offer, sought }: OfferCardProps): ReactNode {
             color="success"
             text={
               totalMinor
-                ? t('offer.fullMatchFor', { total: formatPrice(totalMinor, estate) })
+                ? t('offer.fullMatchFor', { total: formatAmount(totalMinor, estate) })
                 : t('offer.fullMatch')
             }
           />

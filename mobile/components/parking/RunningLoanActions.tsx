@@ -9,7 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useOpenChat } from '@/hooks/useChat';
 import { useResident } from '@/hooks/useMe';
 import { useParkingRequests } from '@/hooks/useParking';
-import { formatName, formatPrice } from '@/lib/i18n/format';
+import { formatName, formatAmount } from '@/lib/i18n/format';
 import { formatMoment } from '@/lib/time/format';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
 import { confirm } from '@/lib/utils/confirm';
@@ -57,7 +57,7 @@ function MoreTime({ loan }: { loan: Loan }): ReactNode {
     >
       {loan.pricePerDayMinor !== null && (
         <AppText kind="fact" color="second">
-          {t('loan.morePrice', { price: formatPrice(loan.pricePerDayMinor, estate) })}
+          {t('loan.morePrice', { price: formatAmount(loan.pricePerDayMinor, estate) })}
         </AppText>
       )}
     </EndPicker>

@@ -2,7 +2,7 @@ import { formatMoney, type Currency, type Person } from '@estate/contract';
 import { t } from 'i18next';
 import { currentLocale, isolate } from './locale';
 
-export const formatPrice = (minor: number, money: Currency): string =>
+export const formatAmount = (minor: number, money: Currency): string =>
   formatMoney(minor, money, currentLocale());
 
 export function formatNumber(value: number, minimumFractionDigits = 0): string {

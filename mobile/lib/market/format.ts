@@ -1,6 +1,6 @@
 import { type Currency } from '@estate/contract';
 import { t } from 'i18next';
-import { formatPrice } from '@/lib/i18n/format';
+import { formatAmount } from '@/lib/i18n/format';
 
 /** What the form offers. The API takes any other short text too. */
 export const listingCategories = [
@@ -21,5 +21,5 @@ export function formatCategory(category: string): string {
 }
 
 export function formatListingPrice(priceMinor: number, money: Currency): string {
-  return priceMinor === 0 ? t('common.free') : formatPrice(priceMinor, money);
+  return priceMinor === 0 ? t('common.free') : formatAmount(priceMinor, money);
 }

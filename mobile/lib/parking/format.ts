@@ -9,20 +9,20 @@ import {
   type WeeklyHours,
 } from '@estate/contract';
 import { t } from 'i18next';
-import { formatList, formatPrice } from '@/lib/i18n/format';
+import { formatList, formatAmount } from '@/lib/i18n/format';
 import { formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
 import { isAhead, toWallTime, wall } from '@/lib/time/wall-clock';
 
 export function formatDayPrice(pricePerDayMinor: number | null, money: Currency): string {
   return pricePerDayMinor === null
     ? t('common.free')
-    : t('offer.perDay', { price: formatPrice(pricePerDayMinor, money) });
+    : t('offer.perDay', { price: formatAmount(pricePerDayMinor, money) });
 }
 
 export function formatTotal(totalMinor: number, pricePerDayMinor: number, money: Currency): string {
   return t('offer.total', {
-    total: formatPrice(totalMinor, money),
-    price: formatPrice(pricePerDayMinor, money),
+    total: formatAmount(totalMinor, money),
+    price: formatAmount(pricePerDayMinor, money),
   });
 }
 
