@@ -1,7 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { afterCommit, type EstateTx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
-import { rooms } from '../../platform/realtime/realtime';
+import { emitToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { countsOf } from './describe-post';
 import type { PostRow } from './tables';
 
@@ -22,18 +21,15 @@ const findBlockers = precompiled((db, { postId, authorId }: { postId: string; au
 export function emitCounts(tx: EstateTx, change: 'reacted' | 'commented', post: PostRow): void {
   const { id, authorId } = post;
   afterCommit(tx, async (committed) => {
-    const { realtime } = committed.services;
-    const blockers = (await findBlockers(committed, { postId: id, authorId }))
-      .filter(({ blockerId }) => tx.estate.isActive(blockerId))
-      .map(({ blockerId }) => rooms.user(blockerId));
-    // Writing to thousands of sockets takes a while, so the caller's own reply goes first.
-    await setImmediate();
-    realtime.emit(
-      [rooms.estate(tx.estate.id)],
+    const { estate } = tx;
+    const blockers = await findBlockers(committed, { postId: id, authorId });
+    const blockerIds = blockers.map(({ blockerId }) => blockerId).filter(estate.isActive);
+    emitToEstate(
+      { ...committed, estate },
       'post',
-      { change, id, counts: countsOf(post, tx.estate) },
-      blockers,
+      { change, id, counts: countsOf(post, estate) },
+      blockerIds,
     );
-    realtime.emit(blockers, 'post', { change: 'responded', id });
+    emitToUsers(committed, blockerIds, 'post', { change: 'responded', id });
   });
 }

@@ -86,11 +86,12 @@ export function emitToEstate<Name extends keyof ServerEvents>(
   ctx: EstateContext,
   name: Name,
   payload: ServerEvents[Name],
+  exceptUserIds: readonly string[] = [],
 ): void {
   afterCommit(ctx, async () => {
     // Writing to thousands of sockets takes a while, so the caller's own reply goes first.
     await setImmediate();
-    ctx.services.realtime.emit([rooms.estate(ctx.estate.id)], name, payload);
+    ctx.services.realtime.emit([rooms.estate(ctx.estate.id)], name, payload, exceptUserIds.map(rooms.user));
   });
 }
 
