@@ -127,9 +127,7 @@ describe('limits', async () => {
   const estate = await server.foundEstate();
 
   test('200 people at one address can all join', async () => {
-    // Twenty at a time, since this is about the rate and not about how long PostgreSQL's pool lets a request wait.
-    const people = [];
-    while (people.length < 200) people.push(...(await times(20, () => estate.apply('Neighbour'))));
+    const people = await times(200, (at) => estate.apply(`Neighbour ${at}`));
     expect(new Set(people.map(({ membershipId }) => membershipId)).size).toBe(200);
   });
 
