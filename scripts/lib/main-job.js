@@ -55,7 +55,10 @@ export async function doMainJob(url) {
     mentions: [{ userId: borrower.id, start: 0, end: mention.length }],
   });
   assert.equal((await borrower.call('/posts')).items[0].id, post.id);
-  assert.equal((await borrower.call('/notifications')).items[0].kind, 'mention');
+  // The demo's own jobs also write to the inbox, at any moment after it starts.
+  /** @type {{ items: { kind: string, link: string }[] }} */
+  const inbox = await borrower.call('/notifications');
+  assert.equal(inbox.items.find(({ link }) => link.includes(post.id))?.kind, 'mention');
 
   const day = new Date(Date.now() + 200 * 86_400_000).toISOString().slice(0, 10);
   const hours = { from: `${day}T08:00`, to: `${day}T18:00` };
