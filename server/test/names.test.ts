@@ -18,7 +18,7 @@ test.each(['\u200b', '\u3164'])('a name, post or message of only %j is refused a
   });
 });
 
-test.each(['Former resident', 'former  RESIDENT.', 'Former res\u200bident'])(
+test.each(['Former resident', 'former  RESIDENT.', 'Former res\u200bident', 'byly mieszkaniec', 'ساكن سابق'])(
   'no one can be called %j',
   async (displayName) => {
     const refused = { displayName: { problem: 'reserved_name' } };

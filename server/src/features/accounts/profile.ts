@@ -7,6 +7,7 @@ import { rooms, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
 import { ownStanding } from '../memberships/joining';
+import { refuseReservedName } from '../../shared/people/reserved-names';
 import { setPhotos } from '../../shared/uploads/attachments';
 
 function describeEstate({ estate, now }: MemberContext): Estate {
@@ -41,6 +42,7 @@ export async function editMe(
   ctx: UserContext,
   { displayName, photoUrl, language, version: seen }: Received<typeof accountApi.editMe>,
 ): Promise<Me> {
+  if (displayName) refuseReservedName(displayName);
   await transact(ctx, async (tx) => {
     await lockSession(tx);
     const user = tx.db.updateTable('users').where('id', '=', tx.userId);

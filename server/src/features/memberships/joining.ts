@@ -13,6 +13,7 @@ import { createOnce } from '../../platform/create-once';
 import type { Tables } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
+import { refuseReservedName } from '../../shared/people/reserved-names';
 import { notifyOfRequest } from './admin-notices';
 import { emitMembershipChange, touchEveryDirectory } from './changes';
 
@@ -117,6 +118,7 @@ export async function startMembership(
   membership: NewMembership,
 ): Promise<void> {
   const { db, userId, now } = tx;
+  refuseReservedName(displayName);
   await lockSession(tx);
   await touchEveryDirectory(tx);
   // Updating the user before the check makes two joins at once take turns.
