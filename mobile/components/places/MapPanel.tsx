@@ -95,7 +95,7 @@ export function MapPanel({
 
 const styles = StyleSheet.create({
   cross: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  controls: { position: 'absolute', top: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', top: space.lg, end: space.lg, pointerEvents: 'box-none' },
   // High enough to leave Google's logo in view, as its terms ask.
   foot: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.xxl + space.sm },
 });
