@@ -43,4 +43,5 @@ export * from './rules/rich-text';
 export * from './rules/intervals';
 export * from './rules/text';
 export * from './rules/group-mentions';
+export * from './rules/stand-ins';
 export * from './rules/word-search';

@@ -62,7 +62,14 @@ describe.each(languages)('%s', (language) => {
 });
 
 test('every key is used', () => {
-  const source = ['mobile/app', 'mobile/components', 'mobile/hooks', 'mobile/lib', 'server/src']
+  const source = [
+    'mobile/app',
+    'mobile/components',
+    'mobile/hooks',
+    'mobile/lib',
+    'server/src',
+    'contract/src/rules',
+  ]
     .flatMap((folder) =>
       readdirSync(new URL(folder, ROOT), { recursive: true })
         .filter((file) => /\.tsx?$/.test(file))

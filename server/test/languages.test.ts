@@ -1,9 +1,10 @@
-import { languages } from '@estate/contract';
+import { HOUR, languages, moveRanges, translateStandIns } from '@estate/contract';
 import { expect, test } from 'vitest';
+import { translators } from '../src/platform/translation';
 import { linksIn, mailedEstate } from './support/mailed-estate';
 import { startMailServer } from './support/mail-server';
 import { ask, hours, offerSpot } from './support/parking';
-import { client } from './support/residents';
+import { client, rich } from './support/residents';
 import { afterThisFile, startServer } from './support/server';
 
 test("an account keeps its language, which is no edit of the profile and leaves the API's English alone", async () => {
@@ -32,6 +33,53 @@ test("each mail and its unsubscribe page is in its reader's language, on the est
   expect(subject).toContain('\u2068B-12\u2069');
   expect(subject).toContain('\u206610:00–14:00\u2069');
   expect(html).toContain('lang="ar" dir="rtl"');
+});
+
+const inGerman = (text, standIns) => translateStandIns(text, standIns, translators.de);
+
+/** Ends the text with a mention of the board. */
+const withBoard = ({ text, mentions }) => ({
+  text: `${text} @Board`,
+  mentions,
+  groupMentions: [{ group: 'board', start: text.length + 1, end: text.length + 7 }],
+});
+
+test('a preview keeps its English, and marks the names that are not a resident’s own words', async () => {
+  const { server, estate, after, add, anna, jiri } = await mailedEstate();
+  await anna.patch('/me', { language: 'de' });
+  const ola = await add('Ola');
+  const post = await anna.post('/posts', { text: 'Who has a ladder?' });
+  const pushes = await server.device(anna);
+  const comment = await jiri.post(`/posts/${post.id}/comments`, withBoard(rich`Typed @Board, ${ola}, drill`));
+  await anna.post('/reports', { kind: 'comment', itemId: comment.id });
+  expect((await pushes()).map(({ preview, standIns }) => inGerman(preview, standIns))).toEqual([
+    'Typed @Board, @Ola, drill @Beirat',
+  ]);
+  await ola.delete('/me');
+
+  const [found] = (await anna.get('/posts', { q: 'drill' })).items;
+  const [notice] = (await anna.get('/notifications')).items;
+  const [reported] = (await estate.admin.get('/admin/reports')).items;
+  const german = 'Typed @Board, @Ehemaliges Mitglied, drill @Beirat';
+  for (const { text, line, preview, standIns } of [found.latestComment, found.match, notice, reported]) {
+    expect(text ?? line ?? preview).toBe('Typed @Board, @Former resident, drill @Board');
+    expect(inGerman(text ?? line ?? preview, standIns)).toBe(german);
+  }
+  const [{ start, end }] = moveRanges(found.match.ranges, found.match.standIns, translators.de);
+  expect(german.slice(start, end)).toBe('drill');
+
+  await after(HOUR);
+  expect(anna.mails().map(({ text }) => text)).toEqual([expect.stringContaining(german)]);
+});
+
+test('a search line that cuts through such a name shows it whole', async () => {
+  const { add, anna } = await mailedEstate();
+  const ola = await add('Ola');
+  await anna.post('/posts', rich`Many thanks to ${ola} for the loan of that great drill`);
+  await ola.delete('/me');
+  const [{ match }] = (await anna.get('/posts', { q: 'drill' })).items;
+  expect(match.line).toBe('…resident for the loan of that great drill');
+  expect(inGerman(match.line, match.standIns)).toBe('…@Ehemaliges Mitglied for the loan of that great drill');
 });
 
 test('a sign-in code comes in the language that was asked for, or else in English', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { API_ROOT, endpoint } from '../endpoint';
 import { id, line, pageOf, paging, time, windowSchema } from '../fields';
-import { personSchema } from './people';
+import { personSchema, standInsSchema } from './people';
 
 export const preferenceNames = ['posts', 'comments', 'mentions', 'messages', 'parking', 'events'] as const;
 export type PreferenceName = (typeof preferenceNames)[number];
@@ -79,6 +79,7 @@ const pushSchema = z.object({
   actor: personSchema.nullable(),
   /** The start of the text concerned, or a spot's label. */
   preview: z.string(),
+  standIns: standInsSchema,
   /** The time that parking news is about. */
   window: windowSchema.nullable(),
   /** The path in the app that opens the item. */

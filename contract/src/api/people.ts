@@ -4,8 +4,7 @@ import { id, line, pageOf, paging, time } from '../fields';
 import { limits } from '../limits';
 import { asProblem } from '../problems';
 import { personNameKey } from '../rules/name-search';
-
-export const FORMER_RESIDENT = 'Former resident';
+import { FORMER_RESIDENT, standInKinds } from '../rules/stand-ins';
 
 /** No one may pass for a deleted account. */
 export const displayNameInput = line(1, limits.displayName).refine(
@@ -32,6 +31,12 @@ export const personSchema = z.object({
   board: z.boolean(),
 });
 export type Person = z.output<typeof personSchema>;
+
+/** Goes beside a text that has no `mentions`. */
+export const standInsSchema = z
+  .array(z.object({ kind: z.enum(standInKinds), start: z.int(), end: z.int() }))
+  .optional()
+  .describe('The mentions in the text whose English name an app may translate, in order');
 
 export const memberSchema = personSchema.extend({ buildingId: id.nullable(), joinedAt: time });
 export type Member = z.output<typeof memberSchema>;

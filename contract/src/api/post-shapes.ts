@@ -5,7 +5,7 @@ import { asProblem } from '../problems';
 import { joinMentions, type WrittenText } from '../rules/group-mentions';
 import { hasSoundRanges, splitAtMentions } from '../rules/rich-text';
 import { countCharacters } from '../rules/text';
-import { personSchema } from './people';
+import { personSchema, standInsSchema } from './people';
 import { photoSchema } from './uploads';
 import { version } from './writes';
 
@@ -67,7 +67,9 @@ const postCountsSchema = z.object({
   reactions: z.record(z.enum(reactionKinds), z.int()),
   goingCount: z.int(),
   /** `text` is its start, on one line. */
-  latestComment: z.object({ id, author: personSchema, text: z.string() }).nullable(),
+  latestComment: z
+    .object({ id, author: personSchema, text: z.string(), standIns: standInsSchema })
+    .nullable(),
 });
 export type PostCounts = z.output<typeof postCountsSchema>;
 
@@ -77,6 +79,7 @@ const matchSchema = z.object({
   author: personSchema,
   line: z.string(),
   ranges: z.array(z.object(range)),
+  standIns: standInsSchema,
 });
 export type PostMatch = z.output<typeof matchSchema>;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { id, pageOf, paging, paragraph, time } from '../fields';
 import { limits } from '../limits';
-import { personSchema } from './people';
+import { personSchema, standInsSchema } from './people';
 
 const reportableSchema = z.enum(['post', 'comment', 'listing']);
 export type ReportableKind = z.output<typeof reportableSchema>;
@@ -13,8 +13,10 @@ const reportedItemSchema = z.object({
   author: personSchema,
   /** The text as it was when it was first reported. */
   preview: z.string(),
+  standIns: standInsSchema,
   /** Today's text, where it has been edited since. */
   editedTo: z.string().nullable(),
+  editedStandIns: standInsSchema,
   link: z.string(),
   reports: z.array(z.object({ reporter: personSchema, reason: z.string(), createdAt: time })),
 });

@@ -3,10 +3,6 @@ import { inOrder, type Mention, type RichText } from './rich-text';
 /** The estate's admins, as a group. Any other group is a building's id. */
 export const BOARD = 'board';
 
-/** What stands after the `@` in a text, where a group has no name of its own. */
-export const BOARD_NAME = 'Board';
-export const FORMER_BUILDING = 'Former building';
-
 export interface GroupMention {
   group: string;
   start: number;

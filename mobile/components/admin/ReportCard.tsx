@@ -1,4 +1,4 @@
-import { reportApi, type ReportedItem } from '@estate/contract';
+import { reportApi, translateStandIns, type ReportedItem } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,10 +27,10 @@ export function ReportCard({ item }: { item: ReportedItem }): ReactNode {
       <Row>
         <PersonLine person={item.author} details={[t(`admin.reportedKinds.${item.kind}`)]} />
       </Row>
-      <AppText numberOfLines={6}>{item.preview}</AppText>
+      <AppText numberOfLines={6}>{translateStandIns(item.preview, item.standIns, t)}</AppText>
       {item.editedTo !== null && (
         <AppText kind="small" color="second" numberOfLines={6}>
-          {t('report.editedTo', { text: item.editedTo })}
+          {t('report.editedTo', { text: translateStandIns(item.editedTo, item.editedStandIns, t) })}
         </AppText>
       )}
       {item.reports.map(({ reporter, reason }) => (

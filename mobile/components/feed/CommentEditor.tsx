@@ -1,10 +1,11 @@
-import { commentApi, joinMentions, type PostComment } from '@estate/contract';
+import { commentApi, type PostComment } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { request } from '@/lib/api/http';
 import { commentEditSchema } from '@/lib/feed/comment-form';
+import { readWritten } from '@/lib/feed/format';
 import { confirmDiscarding } from '@/lib/forms/leaving';
 import { CommentBar } from './CommentBar';
 
@@ -21,7 +22,7 @@ export function CommentEditor({ comment, threadIds, onClose }: CommentEditorProp
   const form = useEditForm({
     schema: commentEditSchema,
     item: comment,
-    toValues: (stored) => joinMentions(stored),
+    toValues: (stored) => readWritten(stored),
     together: ['text', 'mentions', 'groupMentions'],
     describe: ({ text }) => [[t('comments.one'), text]],
     reload: () => request(commentApi.get, { id }),

@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
 import { usePostMark } from '@/hooks/usePosts';
 import { themed, useStyles } from '@/lib/theme';
+import { readWritten } from '@/lib/feed/format';
 import { formatMoment, formatWindow } from '@/lib/time/format';
 import { isAhead } from '@/lib/time/wall-clock';
 
@@ -57,7 +58,7 @@ export function EventPanel({ post, detail }: { post: Post; detail: boolean }): R
         <AddToCalendar
           compact
           id={id}
-          title={shorten(post.text.split('\n')[0] ?? '', 80)}
+          title={shorten(readWritten(post).text.split('\n')[0] ?? '', 80)}
           place={place}
           window={{ from: startsAt, to }}
           link={links.post(id)}

@@ -5,16 +5,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '@/components/ui/Strip';
 import { useImportantPosts } from '@/hooks/usePosts';
+import { readWritten } from '@/lib/feed/format';
 
 export function ImportantStrip(): ReactNode {
   const { t } = useTranslation();
-  return useImportantPosts().map(({ id, text }) => (
+  return useImportantPosts().map(({ id, ...post }) => (
     <Strip
       key={id}
       icon={Megaphone}
       accent="coral"
       lead={t('feed.important')}
-      text={text.replace(/\s+/g, ' ')}
+      text={readWritten(post).text.replace(/\s+/g, ' ')}
       onPress={() => router.push(links.post(id))}
     />
   ));

@@ -1,4 +1,4 @@
-import { links, type Post } from '@estate/contract';
+import { links, translateStandIns, type Post } from '@estate/contract';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, useState, type ReactNode } from 'react';
@@ -33,7 +33,7 @@ function LatestComment({ post: { id, latestComment } }: { post: Post }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles(sheets);
   if (!latestComment) return null;
-  const { author, text } = latestComment;
+  const { author, text, standIns } = latestComment;
   return (
     <Tappable
       testID="latest-comment"
@@ -43,7 +43,7 @@ function LatestComment({ post: { id, latestComment } }: { post: Post }): ReactNo
       <Avatar person={author} size={24} />
       <AppText kind="fact" color="second" numberOfLines={2} grow>
         <AppText kind="chip">{`${formatName(author)} `}</AppText>
-        {text || t('feed.photoComment')}
+        {translateStandIns(text, standIns, t) || t('feed.photoComment')}
       </AppText>
     </Tappable>
   );

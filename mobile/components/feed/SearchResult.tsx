@@ -1,4 +1,4 @@
-import { links, type Post, type PostMatch } from '@estate/contract';
+import { links, moveRanges, translateStandIns, type Post, type PostMatch } from '@estate/contract';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +9,16 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
+import { readWritten } from '@/lib/feed/format';
 import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 import { formatAge } from '@/lib/time/format';
 
-function MatchedLine({ match: { line, ranges } }: { match: PostMatch }): ReactNode {
+function MatchedLine({ match }: { match: PostMatch }): ReactNode {
+  const { t } = useTranslation();
   const { highlight } = useStyles(sheets);
+  const line = translateStandIns(match.line, match.standIns, t);
+  const ranges = moveRanges(match.ranges, match.standIns, t);
   return (
     <AppText>
       {ranges.map(({ start, end }, at) => (
@@ -55,7 +59,7 @@ export function SearchResult({ post, match }: { post: Post; match: PostMatch }):
       {commentId ? (
         <>
           <AppText color="second" numberOfLines={2}>
-            {post.text}
+            {readWritten(post).text}
           </AppText>
           <Column style={styles.comment}>
             <AppText kind="label">{formatName(author)}</AppText>

@@ -1,14 +1,10 @@
 import {
-  FORMER_RESIDENT,
   groupOf,
-  joinMentions,
   type WrittenText,
   segmentsOf,
   splitAtLinks,
   type RichText,
   type Segment,
-  BOARD_NAME,
-  FORMER_BUILDING,
 } from '@estate/contract';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
@@ -21,16 +17,10 @@ import { Column } from '@/components/ui/Flex';
 import { directionByLine } from '@/components/ui/line-direction';
 import { Tappable } from '@/components/ui/Tappable';
 import { usePhoneFinder } from '@/hooks/usePhoneFinder';
+import { readWritten } from '@/lib/feed/format';
 import { showTag } from '@/lib/stores/feed-filter.store';
 import { themed, useStyles } from '@/lib/theme';
 import { showFailure } from '@/lib/utils/toast';
-
-/** The names that the server puts in a text for those who have none of their own. */
-const STAND_INS = {
-  [`@${FORMER_RESIDENT}`]: 'common.formerResident',
-  [`@${FORMER_BUILDING}`]: 'mentions.formerBuilding',
-  [`@${BOARD_NAME}`]: 'neighbour.board',
-} as const;
 
 function follow(segment: Segment): void {
   if (segment.kind === 'mention') {
@@ -81,14 +71,10 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
   const styles = useStyles(sheets);
   const [unfolded, setUnfolded] = useState(false);
   const { text, mentions } = useMemo(
-    () => (typeof rich === 'string' ? { text: rich, mentions: undefined } : joinMentions(rich)),
+    () => (typeof rich === 'string' ? { text: rich, mentions: undefined } : readWritten(rich)),
     [rich],
   );
   const segments = useSegments(text, mentions);
-  function shown({ kind, text: written }: Segment): string {
-    const standIn = kind === 'mention' && STAND_INS[written as keyof typeof STAND_INS];
-    return standIn ? `@${t(standIn)}` : written;
-  }
   const folded = folds && !unfolded && isLong(text);
   return (
     <Column>
@@ -99,8 +85,8 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
         style={directionByLine}
       >
         {segments.map((segment, at) =>
-          segment.kind === 'plain' || segment.text === `@${FORMER_RESIDENT}` ? (
-            shown(segment)
+          segment.kind === 'plain' || segment.text === `@${t('common.formerResident')}` ? (
+            segment.text
           ) : (
             <Text
               key={at}
@@ -109,7 +95,7 @@ export function LinkedText({ rich, folds, selectable, onBrand }: LinkedTextProps
               onPress={() => follow(segment)}
               {...anchorProps(segment)}
             >
-              {shown(segment)}
+              {segment.text}
             </Text>
           ),
         )}

@@ -1,5 +1,4 @@
 import {
-  joinMentions,
   revisedPostInput,
   separateMentions,
   type Post,
@@ -11,6 +10,7 @@ import { z } from 'zod';
 import { asDraftPhoto, type DraftPhoto } from '@/lib/photos/form-photos';
 import { formatMoment } from '@/lib/time/format';
 import { toWallTime, wall, type WallTime } from '@/lib/time/wall-clock';
+import { readWritten } from './format';
 
 export interface PostValues extends RichText {
   category: PostCategory;
@@ -37,7 +37,7 @@ export const BLANK_POST: PostValues = {
 export function valuesOf(post: Post): PostValues {
   const { category, important, buildingIds, startsAt, endsAt, place, photos } = post;
   return {
-    ...joinMentions(post),
+    ...readWritten(post),
     ...{ category, important, buildingIds, place },
     startsAt: startsAt && toWallTime(wall(startsAt)),
     endsAt: endsAt && toWallTime(wall(endsAt)),

@@ -1,4 +1,4 @@
-import { preferenceOf, type Push } from '@estate/contract';
+import { preferenceOf, translateStandIns, type Push } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { formatWindow } from '@/lib/time/format';
@@ -10,8 +10,8 @@ export function formatHeadline({ kind, actor }: Push): string {
 }
 
 /** Parking news is about a spot, and carries its label. A request to all owners has none, and carries its note. */
-export function formatPreview({ kind, preview, window }: Push, now?: Dayjs): string {
+export function formatPreview({ kind, preview, standIns, window }: Push, now?: Dayjs): string {
   const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits';
-  const subject = isLabel ? t('offer.title', { label: preview }) : preview;
+  const subject = isLabel ? t('offer.title', { label: preview }) : translateStandIns(preview, standIns, t);
   return formatFacts([window && formatWindow(window, now), subject]);
 }

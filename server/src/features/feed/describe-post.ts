@@ -1,6 +1,6 @@
 import { separateMentions, type Photo, type Post, type PostCounts } from '@estate/contract';
 import type { EstateView } from '../../platform/access/directory';
-import { readText } from '../../shared/people/stored-text';
+import { readPlainText, readText } from '../../shared/people/stored-text';
 import type { LatestComment, PostRow } from './tables';
 
 type Row = Omit<PostRow, 'estateId'>;
@@ -15,7 +15,7 @@ export function describeLatest(
   return {
     id: latestId,
     author: estate.person(latestAuthorId),
-    text: readText(latestPreview ?? '', estate).text,
+    ...readPlainText(latestPreview ?? '', estate),
   };
 }
 

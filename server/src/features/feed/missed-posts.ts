@@ -1,3 +1,4 @@
+import { translateMentions } from '@estate/contract';
 import { idBoundary } from '../../platform/ids';
 import type { ReaderContext } from '../../platform/mail/news';
 import { previewOf, readText } from '../../shared/people/stored-text';
@@ -27,7 +28,7 @@ export async function missedPosts(
   const quoted = rows.map(({ authorId, body }) =>
     t('mail.weekly.post', {
       name: estate.person(authorId).displayName,
-      quote: readText(previewOf(body), estate).text,
+      quote: translateMentions(readText(previewOf(body), estate), t).text,
     }),
   );
   return rows[0] ? [t('mail.weekly.posts', { count: rows[0].count }), ...quoted] : [];

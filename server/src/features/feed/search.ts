@@ -1,10 +1,10 @@
 import {
   findTerms,
   joinMentions,
-  matchedLine,
   type Page,
   type Post,
   type PostMatch,
+  type RichText,
   type Term,
   type TextRange,
 } from '@estate/contract';
@@ -14,12 +14,13 @@ import { precompiled } from '../../platform/database/precompiled';
 import { toPage, wholePage } from '../../platform/paging';
 import { selectBlocked } from '../../shared/people/blocks';
 import { readText } from '../../shared/people/stored-text';
+import { describeLine } from './matched-line';
 import type { PostFilter } from './post-query';
 import { wordFilterOf } from './search-index';
 
 /** A post or a comment, with the places of each term in it. */
 interface Searched extends Pick<PostMatch, 'commentId' | 'author'> {
-  text: string;
+  rich: RichText;
   found: TextRange[][];
 }
 
@@ -39,11 +40,11 @@ const findComments = precompiled((db, { viewerId, ...postIds }: { viewerId: stri
 function matchOf(post: Searched, comments: Searched[], terms: Term[]): PostMatch | null {
   const thread = [post, ...comments];
   if (!terms.every((_, at) => thread.some(({ found }) => found[at]?.length))) return null;
-  const { commentId, author, text, found } = comments.reduce(
+  const { commentId, author, rich, found } = comments.reduce(
     (best, comment) => (termsIn(comment) > termsIn(best) ? comment : best),
     comments[0] ?? post,
   );
-  return { commentId, author, ...matchedLine(text, found.flat()) };
+  return { commentId, author, ...describeLine(rich, found.flat()) };
 }
 
 /** The index knows neither blocks nor the ends of long words, so what it finds is read to be sure. */
@@ -53,7 +54,7 @@ async function withMatches(ctx: MemberContext, posts: Post[], terms: Term[]): Pr
     own: {
       commentId: null,
       author: post.author,
-      text: post.text,
+      rich: joinMentions(post),
       found: findTerms(joinMentions(post), terms),
     },
   }));
@@ -67,7 +68,7 @@ async function withMatches(ctx: MemberContext, posts: Post[], terms: Term[]): Pr
       return {
         commentId: id,
         author: ctx.estate.person(authorId),
-        text: rich.text,
+        rich,
         found: findTerms(rich, terms),
       };
     });

@@ -16,7 +16,7 @@ import { found, invalidField } from '../../platform/errors';
 import type { Reportable } from '../../platform/feature';
 import { slicePage, type Paging } from '../../platform/paging';
 import { notify, retractNotices } from '../../shared/notifications/notify';
-import { readText, storeText } from '../../shared/people/stored-text';
+import { readPlainText, storeText } from '../../shared/people/stored-text';
 import { adminIdsOf, emitToAdmins } from '../memberships/changes';
 
 declare module '../../platform/database/tables' {
@@ -116,13 +116,17 @@ export async function listQueue(ctx: MemberContext, paging: Paging): Promise<Pag
     const { kind, content: reported } = found(reports[0]);
     const content = await reportable(ctx, kind).describe(ctx, id);
     if (!content) continue;
+    const first = readPlainText(reported ?? content.preview, estate);
+    const edited =
+      reported === null || reported === content.preview ? null : readPlainText(content.preview, estate);
     items.push({
       id,
       kind,
       author: estate.person(content.authorId),
-      preview: readText(reported ?? content.preview, estate).text,
-      editedTo:
-        reported === null || reported === content.preview ? null : readText(content.preview, estate).text,
+      preview: first.text,
+      standIns: first.standIns,
+      editedTo: edited?.text ?? null,
+      editedStandIns: edited?.standIns,
       link: content.link,
       reports: reports.map(({ reporterId, reason, createdAt }) => ({
         reporter: estate.person(reporterId),

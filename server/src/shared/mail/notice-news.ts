@@ -1,4 +1,4 @@
-import { DAY, keepOrder, shorten, type Interval } from '@estate/contract';
+import { DAY, keepOrder, shorten, translateMentions, type Interval } from '@estate/contract';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Tables } from '../../platform/database/tables';
@@ -42,7 +42,7 @@ function newsOf(reader: ReaderContext, row: Row): News[] {
   const rule = mailRules[kind];
   if (!rule || (to !== null && to <= reader.now && !rule.outlastsWindow)) return [];
 
-  const quote = rule.quotes ? readText(row.preview, reader.estate).text : '';
+  const quote = rule.quotes ? translateMentions(readText(row.preview, reader.estate), reader.t).text : '';
   const subject = reader.t(`mail.subjects.${kind as MailedKind}`, {
     name: nameOf(reader, row),
     estate: reader.estate.name,

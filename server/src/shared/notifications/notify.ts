@@ -13,7 +13,7 @@ import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { scheduleMail } from '../mail/news-mail';
-import { previewOf, readText } from '../people/stored-text';
+import { previewOf, readPlainText } from '../people/stored-text';
 import './tables';
 import { findTargets, type Audience } from './targets';
 
@@ -51,10 +51,12 @@ const AWAITING_ANSWER: NotificationKind[] = [
 ];
 
 export function describePush({ kind, actorId, preview, window, link }: NewPush, estate: EstateView): Push {
+  const { text, standIns } = readPlainText(preview, estate);
   return {
     kind,
     actor: actorId ? estate.person(actorId) : null,
-    preview: readText(preview, estate).text,
+    preview: text,
+    standIns,
     window: window ? estate.zone.formatWindow(window) : null,
     link,
   };
