@@ -49,31 +49,29 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
     .onStart(() => pins.onChoose(null));
 
   return (
-    <Direction
-      dir="ltr"
-      testID="plan"
-      style={styles.plan}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
-      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), longPress, tap)}>
-        <View
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-          // A browser would turn the end of a long press into a click on the form that it opened.
-          onTouchEnd={(touch) => touch.cancelable && touch.preventDefault()}
-        >
-          <PlanGrid size={size} through={project(estate, view)} square={scale.length} />
-        </View>
-      </GestureDetector>
-      <PlanPins
-        {...pins}
-        view={view}
-        size={size}
-        onCloser={(position) => {
-          onMove(position);
-          zoomBy(2);
-        }}
-      />
+    <View testID="plan" style={styles.plan} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <Direction dir="ltr" style={StyleSheet.absoluteFill}>
+        <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), longPress, tap)}>
+          <View
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+            // A browser would turn the end of a long press into a click on the form that it opened.
+            onTouchEnd={(touch) => touch.cancelable && touch.preventDefault()}
+          >
+            <PlanGrid size={size} through={project(estate, view)} square={scale.length} />
+          </View>
+        </GestureDetector>
+        <PlanPins
+          {...pins}
+          view={view}
+          size={size}
+          onCloser={(position) => {
+            onMove(position);
+            zoomBy(2);
+          }}
+        />
+        <ScaleBar {...scale} />
+      </Direction>
       <Column gap="sm" style={styles.zoom}>
         <RoundControl
           icon={Plus}
@@ -88,12 +86,11 @@ export function Plan({ centre, onMove, onLongPress, ...pins }: PlacesMapProps): 
           onPress={() => zoomBy(-1)}
         />
       </Column>
-      <ScaleBar {...scale} />
-    </Direction>
+    </View>
   );
 }
 
 const sheets = themed((palette) => ({
   plan: { flex: 1, overflow: 'hidden', backgroundColor: palette.sunken },
-  zoom: { position: 'absolute', top: space.lg, left: space.lg },
+  zoom: { position: 'absolute', top: space.lg, start: space.lg },
 }));
