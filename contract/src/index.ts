@@ -32,6 +32,7 @@ export * from './limits';
 export * from './links';
 export * from './problems';
 export * from './refusals';
+export * from './rules/clock';
 export * from './rules/join-code';
 export * from './rules/loan-reminders';
 export * from './rules/mention-editing';

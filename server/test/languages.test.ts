@@ -35,6 +35,14 @@ test("each mail and its unsubscribe page is in its reader's language, on the est
   expect(html).toContain('lang="ar" dir="rtl"');
 });
 
+test('a mail counts hours as its reader does', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  expect((await anna.patch('/me', { clock: '12h' })).user).toMatchObject({ language: 'en', clock: '12h' });
+  await ask(jiri, await offerSpot(anna, { spotLabel: 'B-12', ...hours(8, 20, 9) }), hours(10, 14, 9));
+  await after(20_000);
+  expect(anna.subjects()).toEqual(['Jiří asks for B-12, Wed 10:00\u00a0AM–2:00\u00a0PM']);
+});
+
 const inGerman = (text, standIns) => translateStandIns(text, standIns, translators.de);
 
 /** Ends the text with a mention of the board. */

@@ -4,6 +4,7 @@ import { id, line, pageOf, paging, time, verbatim } from '../fields';
 import { languageSchema } from '../languages';
 import { limits } from '../limits';
 import { departureInput, estateSchema, membershipEndingSchema, membershipSchema } from './memberships';
+import { clocks } from '../rules/clock';
 import { displayNameInput } from './people';
 import { photoUrl } from './uploads';
 import { version } from './writes';
@@ -39,7 +40,7 @@ export type SignedInDevice = z.output<typeof sessionSchema>;
 const userSchema = z.object({ id, displayName: z.string(), photoUrl: z.string().nullable() });
 
 const meSchema = z.object({
-  user: userSchema.extend({ version, language: languageSchema }),
+  user: userSchema.extend({ version, language: languageSchema, clock: z.enum(clocks) }),
   membership: membershipSchema.nullable(),
   ending: membershipEndingSchema.nullable(),
   estate: estateSchema.nullable(),
@@ -136,11 +137,12 @@ export const accountApi = {
     output: meSchema,
   }),
   editMe: endpoint('PATCH /me', 'user', {
-    summary: 'Change name, photo or the language of mail',
+    summary: 'Change name, photo, or the language and the clock of mail',
     input: z.object({
       displayName: displayNameInput.optional(),
       photoUrl: photoUrl.nullable().optional(),
       language: languageSchema.optional(),
+      clock: z.enum(clocks).optional(),
       version: version.optional(),
     }),
     output: meSchema,

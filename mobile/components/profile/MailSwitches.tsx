@@ -1,4 +1,4 @@
-import { emailApi, mailTopics, type MailTopic, type Preferences } from '@estate/contract';
+import { emailApi, mailTopics, type MailTopic, type Preferences, QUIET_HOURS } from '@estate/contract';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { ListGroup } from '@/components/ui/ListRow';
 import { useResource } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { PreferenceToggle } from './PreferenceToggle';
+import { formatClock } from '@/lib/time/format';
 
 /** Switches show only where a mail can come. Otherwise it says why none can. */
 export function MailSwitches({ switches }: { switches: Preferences['mail'] }): ReactNode {
@@ -51,7 +52,10 @@ export function MailSwitches({ switches }: { switches: Preferences['mail'] }): R
                   {t(mail === 'demo' ? 'switches.demoSendsNone' : 'switches.goesTo', { email })}
                 </AppText>
                 <AppText kind="small" color="second">
-                  {t('switches.quietHours')}
+                  {t('switches.quietHours', {
+                    from: formatClock(QUIET_HOURS.from),
+                    until: formatClock(QUIET_HOURS.until),
+                  })}
                 </AppText>
               </>
             )}

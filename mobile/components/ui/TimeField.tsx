@@ -3,7 +3,9 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Text } from 'react-native';
+import { deviceClock } from '@/lib/device/language';
 import { useIsDark, usePalette, useStyles } from '@/lib/theme';
+import { formatClock } from '@/lib/time/format';
 import { wall } from '@/lib/time/wall-clock';
 import { FieldFrame, fieldSheets } from './FieldFrame';
 import { Tappable } from './Tappable';
@@ -23,7 +25,7 @@ function askOnAndroid(
     mode,
     value,
     timeZoneName,
-    is24Hour: true,
+    is24Hour: deviceClock() === '24h',
     onValueChange: (_, picked) => askOnAndroid(later, picked, onPicked),
   });
 }
@@ -56,7 +58,7 @@ export function TimeField({ mode = 'datetime', value, onChange, ...frame }: Time
 
   const steps = mode === 'datetime' ? (['date', 'time'] as const) : [mode];
   const shown = steps
-    .map((step) => moment.format(t(step === 'date' ? 'time.dayFormat' : 'time.clockFormat')))
+    .map((step) => (step === 'date' ? moment.format(t('time.dayFormat')) : formatClock(value)))
     .join(t('common.listSeparator'));
   return (
     <FieldFrame {...frame}>

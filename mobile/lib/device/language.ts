@@ -1,4 +1,4 @@
-import { directionOf, type Language } from '@estate/contract';
+import { directionOf, type Clock, type Language } from '@estate/contract';
 import { getCalendars } from 'expo-localization';
 import { I18nManager } from 'react-native';
 
@@ -8,6 +8,8 @@ export function applyLanguage(language: Language): void {
   I18nManager.allowRTL(isRightToLeft);
   I18nManager.forceRTL(isRightToLeft);
 }
+
+export const deviceClock = (): Clock => (getCalendars()[0].uses24hourClock === false ? '12h' : '24h');
 
 /** Monday is 1, and Sunday 7. The library counts from Sunday. */
 export const firstWeekday = (): number => (getCalendars()[0].firstWeekday ?? 2) - 1 || 7;

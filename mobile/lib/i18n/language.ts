@@ -1,4 +1,5 @@
 import { languageOf, matchLanguage, type Language } from '@estate/contract';
+import { MONTH_FIRST_LOCALES, monthFirst } from '@estate/contract/src/wording/en/month-first';
 import dayjs from 'dayjs';
 import { reloadAppAsync } from 'expo';
 import i18next, { changeLanguage, t } from 'i18next';
@@ -7,7 +8,7 @@ import { applyLanguage } from '@/lib/device/language';
 import { deviceLanguageTags } from '@/lib/device/region';
 import { deviceStorage } from '@/lib/device/storage';
 import { ExplainedFailure } from './failures';
-import { currentLanguage } from './locale';
+import { currentLanguage, currentLocale } from './locale';
 
 export type LanguageChoice = Language | 'device';
 
@@ -43,6 +44,8 @@ export async function restoreLanguage(): Promise<void> {
     () => 'en' as const,
   );
   await changeLanguage(language);
+  if (MONTH_FIRST_LOCALES.test(currentLocale()))
+    i18next.addResourceBundle('en', 'translation', monthFirst, true, true);
   dayjs.locale(language);
   applyLanguage(language);
   useLanguageChoice.setState(choice);

@@ -10,7 +10,7 @@ import {
 } from '@estate/contract';
 import { t } from 'i18next';
 import { formatList, formatAmount } from '@/lib/i18n/format';
-import { formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
+import { formatClock, formatDay, formatMoment, formatWeekday, formatWindow } from '@/lib/time/format';
 import { isAhead, toWallTime, wall } from '@/lib/time/wall-clock';
 
 export function formatDayPrice(pricePerDayMinor: number | null, money: Currency): string {
@@ -36,7 +36,8 @@ const NAMED_DAYS = {
   '67': 'offer.weekends',
 } as const;
 
-export function formatWeekly({ days, start, end }: WeeklyHours): string {
+export function formatWeekly({ days, ...hours }: WeeklyHours): string {
+  const [start, end] = [formatClock(hours.start), formatClock(hours.end)];
   const [only] = days;
   if (only && days.length === 1)
     return t('offer.everyWeek', { day: formatWeekday(only, 'long'), start, end });
@@ -72,11 +73,9 @@ export const formatDate = (date: string): string => wall(date).format(t('time.da
 
 /** For someone who may read it on another day, so it has dates in place of "Tomorrow". */
 export function formatDatedWindow({ from, to }: TimeWindow): string {
-  const [start, end] = [from, to].map((each) => wall(each).format(t('loan.shareWindowFormat'))) as [
-    string,
-    string,
-  ];
-  return t('time.between', { start, end });
+  const dated = (time: string): string =>
+    t('time.moment', { day: formatDate(time), clock: formatClock(time) });
+  return t('time.between', { start: dated(from), end: dated(to) });
 }
 
 export function formatLoanForGuest(loan: Loan, { name, address, lat, lng }: Estate): string {

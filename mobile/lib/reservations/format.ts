@@ -1,7 +1,7 @@
 import type { ManagedSpace, Space } from '@estate/contract';
 import { t } from 'i18next';
 import { wall } from '@/lib/time/wall-clock';
-import { formatHours, formatWindow } from '@/lib/time/format';
+import { formatClock, formatHours, formatWindow } from '@/lib/time/format';
 import type { Run } from './picking';
 
 export function formatLength(totalMinutes: number): string {
@@ -20,7 +20,11 @@ export const formatRun = ({ start, end }: Run): string => formatWindow({ from: s
 
 export function formatTerms({ bookable, openFrom, openTo, slotMinutes }: Space): string {
   if (!bookable) return t('reservations.paused');
-  return t('reservations.terms', { from: openFrom, to: openTo, length: formatLength(slotMinutes) });
+  return t('reservations.terms', {
+    from: formatClock(openFrom),
+    to: formatClock(openTo),
+    length: formatLength(slotMinutes),
+  });
 }
 
 export function formatComingBookings({ comingBookings, bookedUntil }: ManagedSpace): string | null {

@@ -1,6 +1,7 @@
 import { spaceInput, type Space } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import { formatClock } from '@/lib/time/format';
 import { typedWholeNumber } from '@/lib/utils/form-schemas';
 
 const NEW_SPACE: Omit<Space, 'id' | 'version'> = {
@@ -43,8 +44,8 @@ export function describeSpace(values: SpaceValues): [string, string][] {
   return [
     [t('reservations.admin.name'), values.name],
     [t('reservations.admin.kind'), t(`reservations.kinds.${values.kind}`)],
-    [t('reservations.admin.opens'), values.openFrom],
-    [t('reservations.admin.closes'), values.openTo],
+    [t('reservations.admin.opens'), formatClock(values.openFrom)],
+    [t('reservations.admin.closes'), formatClock(values.openTo)],
     [t('reservations.admin.slotMinutes'), values.slotMinutes],
     [t('reservations.admin.maxHours'), values.maxHoursPerWeek],
     [t('reservations.admin.bookable'), t(values.bookable ? 'forms.on' : 'forms.off')],

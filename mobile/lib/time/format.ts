@@ -1,16 +1,28 @@
-import { DAY, HOUR, MINUTE, type TimeWindow } from '@estate/contract';
+import {
+  DAY,
+  formatTimeOfDay,
+  formatTimeSpan,
+  HOUR,
+  MINUTE,
+  type ClockReader,
+  type TimeWindow,
+} from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
-import { firstWeekday } from '@/lib/device/language';
-import { leftToRight } from '@/lib/i18n/locale';
+import { deviceClock, firstWeekday } from '@/lib/device/language';
+import { currentLanguage } from '@/lib/i18n/locale';
 import { wall, wallNowBeside } from './wall-clock';
 
 const NEAR_DAYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' } as const;
 
-export const formatClock = (time: string): string => wall(time).format(t('time.clockFormat'));
+const timeOfDay = (time: string): string => (time.includes('T') ? time.slice(11, 16) : time);
+const clockReader = (): ClockReader => ({ clock: deviceClock(), language: currentLanguage(), t });
+
+/** Takes a whole time, or a time of day such as `18:00`. */
+export const formatClock = (time: string): string => formatTimeOfDay(timeOfDay(time), clockReader());
 
 export const formatHours = ({ from, to }: TimeWindow): string =>
-  leftToRight(`${formatClock(from)}–${formatClock(to)}`);
+  formatTimeSpan(timeOfDay(from), timeOfDay(to), clockReader());
 
 export const formatMonth = (time: string): string => wall(time).format(t('time.monthFormat'));
 

@@ -21,6 +21,7 @@ import { lendingHabits } from './019-lending-habits';
 import { feedDepth } from './020-feed-depth';
 import { wordSearch } from './021-word-search';
 import { language } from './022-language';
+import { clock } from './023-clock';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -46,4 +47,5 @@ export const migrations: readonly Migration[] = [
   feedDepth,
   wordSearch,
   language,
+  clock,
 ];

@@ -65,7 +65,8 @@ export const tabs = {
 };
 
 export const time = {
-  clockFormat: 'HH:mm',
+  beforeNoon: '{{clock}}\u00a0ص',
+  afterNoon: '{{clock}}\u00a0م',
   dayFormat: 'ddd D MMM',
   dayWithYearFormat: 'ddd D MMM YYYY',
   monthFormat: 'MMM YYYY',

@@ -239,7 +239,6 @@ export const loan = {
   morePrice: 'تكلّف كل 24 ساعة إضافية أو جزء منها {{price}}.',
   share: 'مشاركة مع ضيفي',
   shareIntro: 'يمكنك ركن سيارتك في الموقف {{label}} في {{estate}}.',
-  shareWindowFormat: 'ddd D MMM، HH:mm',
   cancel: 'إلغاء الإعارة',
   cancelTitle: 'هل تريد إلغاء هذه الإعارة؟',
   cancelBody: 'سيصل إشعار إلى {{name}}، ويصبح الوقت متاحًا من جديد.',

@@ -91,7 +91,7 @@ export const switches = {
   demoSendsNone:
     'Die Demo sendet nichts an {{email}}. Ihre E-Mails stehen auf einer Seite, die im Profil verlinkt ist.',
   quietHours:
-    'Von 22:00 bis 07:00 warten E-Mails bis zum Morgen, außer bei wichtigen Mitteilungen und bei Parkzeiten oder Buchungen, die binnen 12 Stunden beginnen.',
+    'Von {{from}} bis {{until}} warten E-Mails bis zum Morgen, außer bei wichtigen Mitteilungen und bei Parkzeiten oder Buchungen, die binnen 12 Stunden beginnen.',
 };
 
 export const demoMails = { title: 'E-Mails der Demo', hint: 'Was Bewohner per E-Mail bekämen' };

@@ -57,7 +57,8 @@ export const tabs = {
 };
 
 export const time = {
-  clockFormat: 'HH:mm',
+  beforeNoon: '{{clock}}\u00a0AM',
+  afterNoon: '{{clock}}\u00a0PM',
   dayFormat: 'dd D. MMM',
   dayWithYearFormat: 'dd D. MMM YYYY',
   monthFormat: 'MMM YYYY',

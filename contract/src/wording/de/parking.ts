@@ -223,7 +223,6 @@ export const loan = {
   morePrice: 'Je weitere angefangene 24 Stunden kosten {{price}}.',
   share: 'Mit Gast teilen',
   shareIntro: 'Du kannst auf Stellplatz {{label}} parken ({{estate}}).',
-  shareWindowFormat: 'dd D. MMM, HH:mm',
   cancel: 'Leihe stornieren',
   cancelTitle: 'Diese Leihe stornieren?',
   cancelBody: '{{name}} wird benachrichtigt, und die Zeit ist wieder frei.',

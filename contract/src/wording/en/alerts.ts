@@ -91,7 +91,7 @@ export const switches = {
   goesTo: 'Mail goes to {{email}}, and only about what you have not read in the app.',
   demoSendsNone: 'The demo sends nothing to {{email}}. Its mails are on a page that Profile links to.',
   quietHours:
-    'From 22:00 to 07:00 mail waits for the morning, except for important announcements, and parking or a booking that starts within 12 hours.',
+    'From {{from}} to {{until}} mail waits for the morning, except for important announcements, and parking or a booking that starts within 12 hours.',
 } as const;
 
 export const demoMails = { title: 'Mails of the demo', hint: 'What residents would get by mail' } as const;

@@ -217,7 +217,6 @@ export const loan = {
   morePrice: 'Each further 24 hours that the loan starts costs {{price}}.',
   share: 'Share with my guest',
   shareIntro: 'You can park in spot {{label}} at {{estate}}.',
-  shareWindowFormat: 'ddd D MMM, HH:mm',
   cancel: 'Cancel loan',
   cancelTitle: 'Cancel this loan?',
   cancelBody: '{{name}} will be told, and the time is free again.',

@@ -91,7 +91,7 @@ export const switches = {
   goesTo: 'Los correos van a {{email}}, y solo sobre lo que no has leído en la app.',
   demoSendsNone: 'La demo no envía nada a {{email}}. Sus correos están en una página enlazada desde Perfil.',
   quietHours:
-    'De 22:00 a 07:00 el correo espera a la mañana, salvo los avisos importantes y el aparcamiento o las reservas que empiezan en 12 horas.',
+    'De {{from}} a {{until}} el correo espera a la mañana, salvo los avisos importantes y el aparcamiento o las reservas que empiezan en 12 horas.',
 };
 
 export const demoMails = { title: 'Correos de la demo', hint: 'Lo que los residentes recibirían por correo' };

@@ -59,7 +59,8 @@ export const tabs = {
 };
 
 export const time = {
-  clockFormat: 'HH:mm',
+  beforeNoon: '{{clock}}\u00a0a.\u00a0m.',
+  afterNoon: '{{clock}}\u00a0p.\u00a0m.',
   dayFormat: 'ddd D MMM',
   dayWithYearFormat: 'ddd D MMM YYYY',
   monthFormat: 'MMM YYYY',

@@ -229,7 +229,6 @@ export const loan = {
   morePrice: 'Cada nuevo periodo de 24 horas empezado cuesta {{price}}.',
   share: 'Compartir con mi invitado',
   shareIntro: 'Puedes aparcar en la plaza {{label}} de {{estate}}.',
-  shareWindowFormat: 'ddd D MMM, HH:mm',
   cancel: 'Cancelar préstamo',
   cancelTitle: '¿Cancelar este préstamo?',
   cancelBody: 'Se avisará a {{name}} y el horario quedará libre.',

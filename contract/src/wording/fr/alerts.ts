@@ -94,7 +94,7 @@ export const switches = {
   goesTo: 'Les e-mails vont à {{email}}, et seulement pour ce que vous n’avez pas lu dans l’appli.',
   demoSendsNone: 'La démo n’envoie rien à {{email}}. Ses e-mails sont sur une page accessible depuis Profil.',
   quietHours:
-    'De 22:00 à 07:00, les e-mails attendent le matin, sauf les communiqués importants et un stationnement ou une réservation qui commence d’ici 12 heures.',
+    'De {{from}} à {{until}}, les e-mails attendent le matin, sauf les communiqués importants et un stationnement ou une réservation qui commence d’ici 12 heures.',
 };
 
 export const demoMails = { title: 'E-mails de la démo', hint: 'Ce que les résidents recevraient par e-mail' };

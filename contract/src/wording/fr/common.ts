@@ -59,7 +59,8 @@ export const tabs = {
 };
 
 export const time = {
-  clockFormat: 'HH:mm',
+  beforeNoon: '{{clock}}\u00a0AM',
+  afterNoon: '{{clock}}\u00a0PM',
   dayFormat: 'ddd D MMM',
   dayWithYearFormat: 'ddd D MMM YYYY',
   monthFormat: 'MMM YYYY',

@@ -44,7 +44,6 @@ export const mail = {
   time: {
     soon: 'ccc',
     later: 'ccc d LLL',
-    clock: 'HH:mm',
     sameDay: '{{day}} {{hours}}',
     days: '{{firstDay}} {{from}} – {{lastDay}} {{to}}',
   },

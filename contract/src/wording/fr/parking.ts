@@ -229,7 +229,6 @@ export const loan = {
   morePrice: 'Chaque nouvelle tranche de 24 heures entamée coûte {{price}}.',
   share: 'Partager avec mon invité',
   shareIntro: 'Vous pouvez vous garer à la place {{label}} ({{estate}}).',
-  shareWindowFormat: 'ddd D MMM, HH:mm',
   cancel: 'Annuler le prêt',
   cancelTitle: 'Annuler ce prêt ?',
   cancelBody: '{{name}} recevra une notification, et l’horaire sera de nouveau libre.',

@@ -94,7 +94,7 @@ export const switches = {
   demoSendsNone:
     'Demo niczego nie wysyła na {{email}}. Jego e-maile są na stronie, do której prowadzi Profil.',
   quietHours:
-    'Od 22:00 do 07:00 e-maile czekają do rana, z wyjątkiem ważnych komunikatów oraz parkowania lub rezerwacji zaczynających się w ciągu 12 godzin.',
+    'Od {{from}} do {{until}} e-maile czekają do rana, z wyjątkiem ważnych komunikatów oraz parkowania lub rezerwacji zaczynających się w ciągu 12 godzin.',
 };
 
 export const demoMails = { title: 'E-maile wersji demo', hint: 'Co mieszkańcy dostaliby e-mailem' };

@@ -237,7 +237,6 @@ export const loan = {
   morePrice: 'Każde kolejne rozpoczęte 24 godziny kosztują {{price}}.',
   share: 'Wyślij gościowi',
   shareIntro: 'Możesz zaparkować na miejscu {{label}} ({{estate}}).',
-  shareWindowFormat: 'ddd D MMM, HH:mm',
   cancel: 'Anuluj użyczenie',
   cancelTitle: 'Anulować to użyczenie?',
   cancelBody: '{{name}} dostanie powiadomienie, a termin znów będzie wolny.',

@@ -30,7 +30,7 @@ export async function describeMe(ctx: UserContext): Promise<Me> {
   return {
     user: await ctx.db
       .selectFrom('users')
-      .select(['id', 'displayName', 'photoUrl', 'version', 'language'])
+      .select(['id', 'displayName', 'photoUrl', 'version', 'language', 'clock'])
       .where('id', '=', ctx.userId)
       .executeTakeFirstOrThrow(),
     ...(await ownStanding(ctx)),
@@ -40,15 +40,15 @@ export async function describeMe(ctx: UserContext): Promise<Me> {
 
 export async function editMe(
   ctx: UserContext,
-  { displayName, photoUrl, language, version: seen }: Received<typeof accountApi.editMe>,
+  { displayName, photoUrl, language, clock, version: seen }: Received<typeof accountApi.editMe>,
 ): Promise<Me> {
   if (displayName) refuseReservedName(displayName);
   await transact(ctx, async (tx) => {
     await lockSession(tx);
     const user = tx.db.updateTable('users').where('id', '=', tx.userId);
-    // No neighbour sees the language, and a profile form that is open elsewhere does not conflict with it.
-    if (language && displayName === undefined && photoUrl === undefined) {
-      await user.set({ language }).execute();
+    // No neighbour sees these two, and a profile form that is open elsewhere does not conflict with them.
+    if ((language || clock) && displayName === undefined && photoUrl === undefined) {
+      await user.set({ language, clock }).execute();
       return;
     }
     await touchEveryDirectory(tx);
@@ -57,7 +57,7 @@ export async function editMe(
       .set((eb) => ({ version: eb.ref('version') }))
       .returning('version')
       .executeTakeFirstOrThrow();
-    await user.set({ displayName, language, version: nextVersion(before, seen) }).execute();
+    await user.set({ displayName, language, clock, version: nextVersion(before, seen) }).execute();
     if (photoUrl !== undefined) {
       const [photo] = await setPhotos(requireMember(tx), tx.userId, photoUrl === null ? [] : [photoUrl]);
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();
@@ -80,7 +80,7 @@ export function deleteAccount(ctx: UserContext, input: Received<typeof accountAp
     await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
     await db
       .updateTable('users')
-      .set({ authSubject: null, email: null, language: 'en', displayName: '', photoUrl: null })
+      .set({ authSubject: null, email: null, language: 'en', clock: '24h', displayName: '', photoUrl: null })
       .where('id', '=', userId)
       .execute();
     afterCommit(tx, ({ services }) => services.realtime.io.in(rooms.user(userId)).disconnectSockets(true));

@@ -1,4 +1,4 @@
-import type { Language, MembershipEnding, MembershipStatus, Role } from '@estate/contract';
+import type { Clock, Language, MembershipEnding, MembershipStatus, Role } from '@estate/contract';
 import type { Generated, Kysely } from 'kysely';
 
 export type Flag = 0 | 1;
@@ -28,8 +28,9 @@ export interface Tables {
     authSubject: string | null;
     /** Confirmed by a code, and in lowercase. No other person ever sees it. */
     email?: string | null;
-    /** The language of their mail. */
+    /** The language of their mail, and how it counts hours. */
     language: Generated<Language>;
+    clock: Generated<Clock>;
     displayName: string;
     photoUrl: string | null;
     version: Generated<number>;

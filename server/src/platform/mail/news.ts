@@ -1,4 +1,4 @@
-import type { Language, MailTopic, Role } from '@estate/contract';
+import type { Clock, Language, MailTopic, Role } from '@estate/contract';
 import type { TFunction } from 'i18next';
 import type { EstateContext, Tx } from '../context';
 
@@ -7,6 +7,7 @@ export interface ReaderContext extends EstateContext {
   userId: string;
   role: Role;
   language: Language;
+  clock: Clock;
   t: TFunction;
 }
 

@@ -51,7 +51,17 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .leftJoin('mailStates', 'mailStates.userId', 'users.id')
-    .select(['estateId', 'role', 'joinedAt', 'email', 'language', 'secret', 'visitedAt', 'adminMailAt'])
+    .select([
+      'estateId',
+      'role',
+      'joinedAt',
+      'email',
+      'language',
+      'clock',
+      'secret',
+      'visitedAt',
+      'adminMailAt',
+    ])
     .where('memberships.userId', '=', userId)
     .where('status', '=', 'active')
     .executeTakeFirst();
@@ -66,6 +76,7 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
     ...rest,
     estate: { ...estate, person },
     language: row.language,
+    clock: row.clock,
     t,
     userId,
     role: row.role,

@@ -1,4 +1,11 @@
-import { DAY, keepOrder, shorten, translateMentions, type Interval } from '@estate/contract';
+import {
+  DAY,
+  formatTimeOfDay,
+  formatTimeSpan,
+  shorten,
+  translateMentions,
+  type Interval,
+} from '@estate/contract';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Tables } from '../../platform/database/tables';
@@ -14,19 +21,28 @@ const WEEKDAY_IS_CLEAR = 5 * DAY;
 const QUOTE_IN_SUBJECT = 70;
 
 /** `Sat 10:00–14:00`, on the estate's clock. */
-function formatWhen({ estate, now, language, t }: ReaderContext, { from, to }: Interval): string {
-  const format = (instant: number, pattern: 'soon' | 'later' | 'clock'): string =>
+function formatWhen(reader: ReaderContext, { from, to }: Interval): string {
+  const { estate, now, language, t } = reader;
+  const format = (instant: number, pattern: string): string =>
     DateTime.fromMillis(instant, {
       zone: estate.timeZone,
       locale: language,
       numberingSystem: 'latn',
-    }).toFormat(t(`mail.time.${pattern}`));
+    }).toFormat(pattern);
   const day = (instant: number): string =>
-    format(instant, instant > now - DAY && instant < now + WEEKDAY_IS_CLEAR ? 'soon' : 'later');
-  const [start, end] = [format(from, 'clock'), format(to, 'clock')];
+    format(
+      instant,
+      t(instant > now - DAY && instant < now + WEEKDAY_IS_CLEAR ? 'mail.time.soon' : 'mail.time.later'),
+    );
+  const [start, end] = [format(from, 'HH:mm'), format(to, 'HH:mm')];
   return estate.zone.dateAt(from) === estate.zone.dateAt(to - 1)
-    ? t('mail.time.sameDay', { day: day(from), hours: keepOrder(`${start}–${end}`, language) })
-    : t('mail.time.days', { firstDay: day(from), from: start, lastDay: day(to), to: end });
+    ? t('mail.time.sameDay', { day: day(from), hours: formatTimeSpan(start, end, reader) })
+    : t('mail.time.days', {
+        firstDay: day(from),
+        from: formatTimeOfDay(start, reader),
+        lastDay: day(to),
+        to: formatTimeOfDay(end, reader),
+      });
 }
 
 const nameOf = ({ estate }: ReaderContext, { actorId }: Row): string =>

@@ -1,6 +1,6 @@
-import { HOUR, MINUTE, type MailTopic, type NotificationKind } from '@estate/contract';
+import { HOUR, MINUTE, QUIET_HOURS, type MailTopic, type NotificationKind } from '@estate/contract';
 import type { mail } from '@estate/contract/src/wording/en/mail';
-import { addDays, type Zone } from '../../platform/zone';
+import { addDays, minutesOf, type Zone } from '../../platform/zone';
 
 const BRIEFLY = 20_000;
 
@@ -85,7 +85,7 @@ export const mailRules: { [Kind in NotificationKind]: Kind extends MailedKind ? 
   reported: { lane: 'admin', topic: 'admin' },
 };
 
-const [QUIET_FROM, QUIET_UNTIL] = [22 * 60, 7 * 60];
+const [QUIET_FROM, QUIET_UNTIL] = [minutesOf(QUIET_HOURS.from), minutesOf(QUIET_HOURS.until)];
 const NEAR_START = 12 * HOUR;
 
 /** The first moment from `instant` on at which mail may go. News of something that starts soon need not wait. */
