@@ -56,6 +56,7 @@ function findCandidates({ db, estate, now }: ParkingTx, request: RequestRow) {
     ])
     .where('estateId', '=', estate.id)
     .where('spotId', 'not in', selectOwnedSpots(db, request.requesterId))
+    .where('spotId', 'not in', selectOwnedSpots(db, request.backedOutId ?? ''))
     .where('userId', 'not in', db.selectFrom('unaskedOwners').select('userId'))
     .where('userId', 'not in', asks.select('userId').where('requestId', '=', request.id))
     .where((eb) => eb.not(eb.exists(lentThen.where('loans.spotId', '=', eb.ref('spots.id')))))
@@ -64,9 +65,9 @@ function findCandidates({ db, estate, now }: ParkingTx, request: RequestRow) {
 
 /** Those with an offer that fits, then those who have lent before, then the asker's building, then whoever has had the longest rest. */
 async function likeliestOwners(tx: ParkingTx, request: RequestRow): Promise<string[]> {
-  const except = (await blockedEitherWay(tx, request.requesterId)).add(request.backedOutId ?? '');
+  const blocked = await blockedEitherWay(tx, request.requesterId);
   const candidates = (await findCandidates(tx, request)).filter(
-    ({ userId, askedToday }) => !except.has(userId) && (askedToday ?? 0) < limits.asksPerDay,
+    ({ userId, askedToday }) => !blocked.has(userId) && (askedToday ?? 0) < limits.asksPerDay,
   );
   if (candidates.length === 0) return [];
 
