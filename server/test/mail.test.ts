@@ -47,6 +47,16 @@ describe('parking', () => {
     ]);
   });
 
+  test('someone who reads only mail hears that a spot is shared with them, and then left to them', async () => {
+    const { after, anna, jiri } = await mailedEstate();
+    const { id } = await anna.post('/parking/spots', { label: 'B-12' });
+    await anna.put(`/parking/spots/${id}/owners/${jiri.id}`);
+    await after(BRIEFLY);
+    await anna.delete(`/parking/spots/${id}/owners/${anna.id}`);
+    await after(BRIEFLY);
+    expect(jiri.subjects()).toEqual(['Anna shares B-12 with you', 'Anna is no longer an owner of B-12']);
+  });
+
   test('a time that is far off, or spans days, is spelt out', async () => {
     const { after, anna, jiri } = await mailedEstate();
     const window = { from: '2027-06-19T18:00', to: '2027-06-20T09:00' };

@@ -53,6 +53,44 @@ describe("a household's spot", () => {
   });
 
   test.each([
+    ['steps off it', () => anna.delete(`/parking/spots/${offer.spot.id}/owners/${anna.id}`)],
+    ['leaves the estate', () => anna.delete('/me/membership')],
+  ])('tells a co-owner who is left with it when the other %s', async (_, act) => {
+    await anna.put(olaAsOwner);
+    await act();
+    expect((await ola.get('/notifications')).items[0]).toMatchObject({
+      kind: 'parking_owner_left',
+      actor: { id: anna.id },
+    });
+    await ola.delete(`/parking/spots/${offer.spot.id}`);
+    expect(await inboxKinds(ola)).toEqual([]);
+  });
+
+  test('can be left by someone who never wanted it, and the owner is told', async () => {
+    await anna.put(olaAsOwner);
+    await ola.delete(olaAsOwner);
+    expect([await inboxKinds(ola), await inboxKinds(anna)]).toEqual([[], ['parking_owner_left']]);
+  });
+
+  test('is not asked for again after one of its owners has cancelled', async () => {
+    await anna.put(olaAsOwner);
+    const { id } = await ask(jan, null, hours(10, 14, 13));
+    const loan = await anna.post(`/parking/requests/${id}/lend`, { spotLabel: 'Anna-1' });
+    await ola.post(`/parking/loans/${loan.id}/cancel`);
+    expect(await requestNow(jan, id)).toMatchObject({ status: 'open', reached: 0 });
+  });
+
+  test("shows a co-owner's phone number as hers, and keeps it when another owner goes", async () => {
+    await anna.put(olaAsOwner);
+    const path = `/parking/loans/${(await lend(anna, offer, jan)).id}`;
+    await ola.patch(path, { phone: '601 234 567' });
+    const hers = { ownerPhone: '601 234 567', phoneOwner: { id: ola.id } };
+    expect(await jan.get(path)).toMatchObject({ ...hers, owner: { id: anna.id } });
+    await anna.delete('/me/membership');
+    expect(await jan.get(path)).toMatchObject(hers);
+  });
+
+  test.each([
     ['is taken off', () => anna.delete(olaAsOwner)],
     ['deletes her account', () => ola.delete('/me')],
     ['loses the spot while the guest is parked', () => anna.delete(`/parking/spots/${offer.spot.id}`)],
@@ -62,7 +100,7 @@ describe("a household's spot", () => {
     await ola.patch(path, { phone: '601 234 567' });
     await server.moveClock(saturdayAt('15:00'));
     await act();
-    expect(await jan.get(path)).toMatchObject({ status: 'confirmed', ownerPhone: null });
+    expect(await jan.get(path)).toMatchObject({ status: 'confirmed', ownerPhone: null, phoneOwner: null });
   });
 });
 

@@ -51,6 +51,7 @@ export const preferenceOf = {
   parking_spot_removed: 'parking',
   parking_co_owner: 'parking',
   parking_taken_off: 'parking',
+  parking_owner_left: 'parking',
   parking_accepted: 'parking',
   parking_booked: 'parking',
   parking_declined: 'parking',

@@ -169,6 +169,8 @@ export const loanSchema = windowSchema.extend({
   /** Each is sent only while the loan is confirmed. */
   ownerPhone: z.string().nullable(),
   borrowerPhone: z.string().nullable(),
+  /** Whose number `ownerPhone` is. Any of the spot's owners may give it. */
+  phoneOwner: personSchema.nullable(),
   pricePerDayMinor: z.int().nullable(),
   totalMinor: z.int().nullable(),
   anotherCar: z.boolean(),

@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Flex';
 import { Locked } from '@/components/ui/Locked';
 import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useResident } from '@/hooks/useMe';
 import { keyOf } from '@/lib/api/cache';
 import { request } from '@/lib/api/http';
 import { queryClient } from '@/lib/api/query-client';
@@ -21,6 +22,7 @@ interface LoanContactFormProps {
 
 function Fields({ loan, isBorrower, onReopen }: LoanContactFormProps & { onReopen(): void }): ReactNode {
   const { t } = useTranslation();
+  const { user } = useResident();
   const { id } = loan;
   const edit = useWrite(loanApi.edit, {
     refreshes: [loanApi.list],
@@ -29,9 +31,9 @@ function Fields({ loan, isBorrower, onReopen }: LoanContactFormProps & { onReope
   const form = useEditForm({
     schema: loanApi.edit.input.pick({ plate: true, phone: true }).required(),
     item: loan,
-    toValues: ({ plate, ownerPhone, borrowerPhone }) => ({
+    toValues: ({ plate, ownerPhone, phoneOwner, borrowerPhone }) => ({
       plate: (isBorrower && plate) || '',
-      phone: (isBorrower ? borrowerPhone : ownerPhone) ?? '',
+      phone: (isBorrower ? borrowerPhone : phoneOwner?.id === user.id && ownerPhone) || '',
     }),
     describe: ({ plate, phone }) => [
       [t('loan.plate'), plate],

@@ -22,6 +22,7 @@ import { feedDepth } from './020-feed-depth';
 import { wordSearch } from './021-word-search';
 import { language } from './022-language';
 import { clock } from './023-clock';
+import { phoneOwner } from './024-phone-owner';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -48,4 +49,5 @@ export const migrations: readonly Migration[] = [
   wordSearch,
   language,
   clock,
+  phoneOwner,
 ];

@@ -25,6 +25,7 @@ export const alerts = {
   parking_spot_removed: 'أُزيل موقفكما المشترك من جانب {{name}}',
   parking_co_owner: 'أصبحت شريكًا في موقف {{name}}',
   parking_taken_off: 'أُزيلت مشاركتك في الموقف من جانب {{name}}',
+  parking_owner_left: 'انتهت مشاركة {{name}} في ملكية موقفك',
   parking_accepted: 'موقف مُعار لك من {{name}}',
   parking_booked: 'حُجز موقفك باسم {{name}}',
   parking_declined: 'اعتذار من {{name}} عن إعارة الموقف',

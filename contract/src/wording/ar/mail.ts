@@ -21,6 +21,8 @@ export const mail = {
     parking_proposed: 'عرض من {{name}} لإعارتك الموقف {{quote}} بمقابل، {{when}}',
     parking_shortened: 'قُصّرت إعارة الموقف {{quote}} من جانب {{name}} لتصبح {{when}}',
     parking_occupied: 'بلاغ من {{name}} بأن الموقف {{quote}} مشغول، {{when}}',
+    parking_co_owner: 'أصبحت شريكًا في الموقف {{quote}} مع {{name}}',
+    parking_owner_left: 'انتهت مشاركة {{name}} في ملكية الموقف {{quote}}',
     parking_accepted: 'الموقف {{quote}} مُعار لك من {{name}}، {{when}}',
     parking_booked: 'حُجز الموقف {{quote}} باسم {{name}}، {{when}}',
     parking_declined: 'اعتذار من {{name}} عن إعارة الموقف، {{when}}',

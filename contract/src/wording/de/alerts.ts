@@ -25,6 +25,7 @@ export const alerts = {
   parking_spot_removed: '{{name}} hat euren gemeinsamen Stellplatz entfernt',
   parking_co_owner: '{{name}} teilt einen Stellplatz mit dir',
   parking_taken_off: '{{name}} teilt den Stellplatz nicht mehr mit dir',
+  parking_owner_left: '{{name}} nutzt deinen Stellplatz nicht mehr mit',
   parking_accepted: '{{name}} leiht dir einen Stellplatz',
   parking_booked: '{{name}} hat deinen Stellplatz gebucht',
   parking_declined: '{{name}} kann dir den Stellplatz nicht leihen',

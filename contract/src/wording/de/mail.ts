@@ -21,6 +21,8 @@ export const mail = {
     parking_proposed: '{{name}} kann dir {{quote}} gegen Geld leihen, {{when}}',
     parking_shortened: '{{name}} hat die Leihe von {{quote}} verkürzt auf {{when}}',
     parking_occupied: '{{name}} hat {{quote}} belegt vorgefunden, {{when}}',
+    parking_co_owner: '{{name}} teilt {{quote}} mit dir',
+    parking_owner_left: '{{name}} nutzt {{quote}} nicht mehr mit',
     parking_accepted: '{{name}} leiht dir {{quote}}, {{when}}',
     parking_booked: '{{name}} hat {{quote}} gebucht, {{when}}',
     parking_declined: '{{name}} kann dir den Stellplatz nicht leihen, {{when}}',

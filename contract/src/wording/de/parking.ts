@@ -211,6 +211,8 @@ export const loan = {
   phone: 'Telefonnummer',
   phoneOptional: 'Deine Telefonnummer (optional)',
   phoneHint: 'Die andere Seite sieht sie bis zum Ende der Leihe.',
+  twoSpots:
+    'Für einen Teil dieser Zeit hast du noch einen Stellplatz. Wenn einer reicht, sag den anderen ab, damit ihn jemand aus der Nachbarschaft nutzen kann.',
   everyWeek: 'Jede Woche',
   thisWeek: 'Die oben gezeigte Woche',
   skip: 'Auslassen',

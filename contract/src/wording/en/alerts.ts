@@ -28,6 +28,7 @@ export const alerts = {
   parking_spot_removed: '{{name}} removed the spot that you shared',
   parking_co_owner: '{{name}} shares a spot with you',
   parking_taken_off: '{{name}} no longer shares the spot with you',
+  parking_owner_left: '{{name}} is no longer an owner of your spot',
   parking_accepted: '{{name}} is lending you a spot',
   parking_booked: '{{name}} booked your spot',
   parking_declined: '{{name}} cannot lend you the spot',

@@ -23,6 +23,8 @@ const subjects = {
   parking_proposed: '{{name}} can lend you {{quote}} for a price, {{when}}',
   parking_shortened: '{{name}} shortened the loan of {{quote}} to {{when}}',
   parking_occupied: '{{name}} found {{quote}} occupied, {{when}}',
+  parking_co_owner: '{{name}} shares {{quote}} with you',
+  parking_owner_left: '{{name}} is no longer an owner of {{quote}}',
   parking_accepted: '{{name}} is lending you {{quote}}, {{when}}',
   parking_booked: '{{name}} booked {{quote}}, {{when}}',
   parking_declined: '{{name}} cannot lend you the spot, {{when}}',

@@ -205,6 +205,8 @@ export const loan = {
   phone: 'Phone number',
   phoneOptional: 'Your phone number (optional)',
   phoneHint: 'The other side sees it until the loan ends.',
+  twoSpots:
+    'You have another spot for some of this time. If one is enough, cancel the other, so that a neighbour can use it.',
   everyWeek: 'Every week',
   thisWeek: 'The week shown above',
   skip: 'Skip',

@@ -25,6 +25,7 @@ export const alerts = {
   parking_spot_removed: '{{name}} ha quitado la plaza compartida contigo',
   parking_co_owner: '{{name}} comparte una plaza contigo',
   parking_taken_off: '{{name}} ya no comparte la plaza contigo',
+  parking_owner_left: '{{name}} ya no es titular de tu plaza',
   parking_accepted: '{{name}} te presta una plaza',
   parking_booked: '{{name}} ha reservado tu plaza',
   parking_declined: '{{name}} no puede prestarte la plaza',

@@ -21,6 +21,8 @@ export const mail = {
     parking_proposed: '{{name}} puede prestarte la plaza {{quote}} por un precio, {{when}}',
     parking_shortened: '{{name}} ha acortado el préstamo de la plaza {{quote}}: {{when}}',
     parking_occupied: '{{name}} ha encontrado ocupada la plaza {{quote}}, {{when}}',
+    parking_co_owner: '{{name}} comparte contigo la plaza {{quote}}',
+    parking_owner_left: '{{name}} ya no es titular de la plaza {{quote}}',
     parking_accepted: '{{name}} te presta la plaza {{quote}}, {{when}}',
     parking_booked: '{{name}} ha reservado la plaza {{quote}}, {{when}}',
     parking_declined: '{{name}} no puede prestarte la plaza, {{when}}',

@@ -217,6 +217,8 @@ export const loan = {
   phone: 'Teléfono',
   phoneOptional: 'Tu teléfono (opcional)',
   phoneHint: 'La otra parte lo ve hasta que acaba el préstamo.',
+  twoSpots:
+    'Tienes otra plaza durante parte de este tiempo. Si te basta con una, cancela la otra para que pueda usarla un vecino.',
   everyWeek: 'Cada semana',
   thisWeek: 'La semana de arriba',
   skip: 'Saltar',

@@ -25,6 +25,7 @@ export const alerts = {
   parking_spot_removed: '{{name}} a retiré la place que vous partagiez',
   parking_co_owner: '{{name}} partage une place avec vous',
   parking_taken_off: '{{name}} ne partage plus la place avec vous',
+  parking_owner_left: '{{name}} n’est plus propriétaire de votre place',
   parking_accepted: '{{name}} vous prête une place',
   parking_booked: '{{name}} a réservé votre place',
   parking_declined: '{{name}} ne peut pas vous prêter la place',

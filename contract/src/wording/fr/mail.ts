@@ -21,6 +21,8 @@ export const mail = {
     parking_proposed: '{{name}} peut vous prêter la place {{quote}} contre paiement, {{when}}',
     parking_shortened: '{{name}} a raccourci le prêt de la place {{quote}} : {{when}}',
     parking_occupied: '{{name}} a trouvé la place {{quote}} occupée, {{when}}',
+    parking_co_owner: '{{name}} partage la place {{quote}} avec vous',
+    parking_owner_left: '{{name}} n’est plus propriétaire de la place {{quote}}',
     parking_accepted: '{{name}} vous prête la place {{quote}}, {{when}}',
     parking_booked: '{{name}} a réservé la place {{quote}}, {{when}}',
     parking_declined: '{{name}} ne peut pas vous prêter la place, {{when}}',

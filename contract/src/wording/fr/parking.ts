@@ -217,6 +217,8 @@ export const loan = {
   phone: 'Numéro de téléphone',
   phoneOptional: 'Votre numéro (facultatif)',
   phoneHint: 'L’autre personne le voit jusqu’à la fin du prêt.',
+  twoSpots:
+    'Vous avez une autre place pour une partie de ce temps. Si une seule suffit, annulez l’autre pour qu’un voisin en profite.',
   everyWeek: 'Chaque semaine',
   thisWeek: 'La semaine ci-dessus',
   skip: 'Sauter',

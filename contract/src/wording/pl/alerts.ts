@@ -25,6 +25,7 @@ export const alerts = {
   parking_spot_removed: '{{name}} usuwa Wasze wspólne miejsce',
   parking_co_owner: '{{name}} dzieli z Tobą miejsce',
   parking_taken_off: '{{name}} nie dzieli już z Tobą miejsca',
+  parking_owner_left: '{{name}} nie jest już właścicielem Twojego miejsca',
   parking_accepted: '{{name}} użycza Ci miejsca',
   parking_booked: '{{name}} rezerwuje Twoje miejsce',
   parking_declined: '{{name}} nie może użyczyć Ci miejsca',

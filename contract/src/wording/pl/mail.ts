@@ -21,6 +21,8 @@ export const mail = {
     parking_proposed: '{{name}} może użyczyć Ci miejsca {{quote}} za opłatą, {{when}}',
     parking_shortened: '{{name}} skraca użyczenie miejsca {{quote}}: {{when}}',
     parking_occupied: '{{name}} zgłasza, że miejsce {{quote}} jest zajęte, {{when}}',
+    parking_co_owner: '{{name}} dzieli z Tobą miejsce {{quote}}',
+    parking_owner_left: '{{name}} nie jest już właścicielem miejsca {{quote}}',
     parking_accepted: '{{name}} użycza Ci miejsca {{quote}}, {{when}}',
     parking_booked: '{{name}} rezerwuje miejsce {{quote}}, {{when}}',
     parking_declined: '{{name}} nie może użyczyć Ci miejsca, {{when}}',

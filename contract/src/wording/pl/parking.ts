@@ -225,6 +225,8 @@ export const loan = {
   phone: 'Numer telefonu',
   phoneOptional: 'Twój numer telefonu (opcjonalnie)',
   phoneHint: 'Druga strona widzi go do końca użyczenia.',
+  twoSpots:
+    'Na część tego czasu masz też inne miejsce. Jeśli jedno wystarczy, anuluj drugie, żeby mógł z niego skorzystać sąsiad.',
   everyWeek: 'Co tydzień',
   thisWeek: 'Tydzień pokazany wyżej',
   skip: 'Pomiń',

@@ -23,9 +23,9 @@ export function leaveParking(ctx: EstateTx, userId: string): Promise<void> {
       .execute();
     await endLoansInBatches(tx, borrowed, userId);
 
-    for (const { id } of await spotsOwnedBy(tx, userId)) {
-      const heirId = (await ownerIdsOf(tx, id)).find((ownerId) => ownerId !== userId);
-      await (heirId ? handOver(tx, id, userId, heirId) : release(tx, id, userId));
+    for (const spot of await spotsOwnedBy(tx, userId)) {
+      const heirId = (await ownerIdsOf(tx, spot.id)).find((ownerId) => ownerId !== userId);
+      await (heirId ? handOver(tx, spot, { leaverId: userId, heirId }) : release(tx, spot.id, userId));
     }
     for (const table of ['trustedBorrowers', 'unaskedOwners', 'askedOwners'] as const)
       await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
@@ -33,7 +33,7 @@ export function leaveParking(ctx: EstateTx, userId: string): Promise<void> {
     await tx.db
       .updateTable('loans')
       .set({ ownerPhone: null })
-      .where('ownerId', '=', userId)
+      .where((eb) => eb.and({ ownerId: userId, phoneOwnerId: userId }))
       .where('ownerPhone', 'is not', null)
       .execute();
   });

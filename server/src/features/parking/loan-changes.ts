@@ -61,8 +61,9 @@ export async function editLoan(
     if ((plate || phone) && statusOfLoan(tx, loan) !== 'confirmed') throw new Refusal('loan_over');
     const change: Partial<LoanRow> = {};
     if (plate !== undefined) change.plate = plate || null;
-    if (phone !== undefined)
-      change[tx.userId === loan.borrowerId ? 'borrowerPhone' : 'ownerPhone'] = phone || null;
+    if (phone !== undefined && tx.userId === loan.borrowerId) change.borrowerPhone = phone || null;
+    else if (phone !== undefined)
+      Object.assign(change, { ownerPhone: phone || null, phoneOwnerId: tx.userId });
     const loans = tx.db.updateTable('loans');
     await loans
       .set({ ...change, version: nextVersion(loan, version) })

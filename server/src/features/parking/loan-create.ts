@@ -90,7 +90,8 @@ async function startLoan(
     anotherCar: request.anotherCar,
     // Never more than the borrower agreed to, which for a request open to all is nothing.
     pricePerDayMinor: Math.min(priceOf(request), priceOf(fit)) || null,
-    ...{ cancelled: 0, thanked: 0, plate: null, ownerPhone: null, borrowerPhone: null, version: 1 },
+    ...{ cancelled: 0, thanked: 0, version: 1 },
+    ...{ plate: null, ownerPhone: null, phoneOwnerId: null, borrowerPhone: null },
   };
   await tx.db.insertInto('loans').values(loan).execute();
   for (const offer of fit.offers.filter(({ shared }) => !shared)) {

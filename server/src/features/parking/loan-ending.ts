@@ -25,13 +25,14 @@ export async function partiesTo(tx: ParkingTx, loan: LoanRow): Promise<string[]>
   return [loan.borrowerId, loan.ownerId, ...(await lendersOf(tx, await offerRow(tx, loan.offerId)))];
 }
 
-/** The number on the lenders' side may be any owner's, so it goes whenever someone stops owning the spot. */
-export async function forgetOwnersPhone(tx: ParkingTx, spotId: string): Promise<void> {
+/** For those who stop owning the spot. */
+export async function forgetOwnersPhone(tx: ParkingTx, spotId: string, leaverIds: string[]): Promise<void> {
   const loans = await tx.db
     .updateTable('loans')
     .set((eb) => ({ ownerPhone: null, version: eb('version', '+', 1) }))
     .where('offerId', 'in', selectOffersOf(tx.db, [spotId]))
     .where('ownerPhone', 'is not', null)
+    .where('phoneOwnerId', 'in', leaverIds)
     .returning('borrowerId')
     .execute();
   tx.changes.addPeople(loans.map(({ borrowerId }) => borrowerId));

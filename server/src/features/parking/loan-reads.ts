@@ -80,7 +80,8 @@ async function describeLoans(ctx: MemberContext, loans: LoanRow[]): Promise<Loan
     const spot = byLoan.get(loan.id) as (typeof rows)[number];
     const status = statusOfLoan(ctx, loan);
     const whileConfirmed = (secret: string | null): string | null => (status === 'confirmed' ? secret : null);
-    const { id, offerId, requestId, plate, pricePerDayMinor, version } = loan;
+    const { id, offerId, requestId, plate, phoneOwnerId, pricePerDayMinor, version } = loan;
+    const ownerPhone = whileConfirmed(loan.ownerPhone);
     return {
       id,
       offerId,
@@ -94,7 +95,8 @@ async function describeLoans(ctx: MemberContext, loans: LoanRow[]): Promise<Loan
       spot: describeSpot(spot),
       directions: whileConfirmed(spot.directions),
       plate,
-      ownerPhone: whileConfirmed(loan.ownerPhone),
+      ownerPhone,
+      phoneOwner: ownerPhone && phoneOwnerId ? estate.person(phoneOwnerId) : null,
       borrowerPhone: whileConfirmed(loan.borrowerPhone),
       pricePerDayMinor,
       totalMinor: totalPrice(pricePerDayMinor, loan),

@@ -69,7 +69,8 @@ export function addOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void
       eb('requesterId', '=', userId).and('offerId', 'in', selectOffersOf(tx.db, [spotId])),
     );
     await shutOutBlocked(tx, spot);
-    await retractNotices(tx, 'sourceId', sourceOf(spotId, 'parking_taken_off', userId));
+    for (const kind of ['parking_taken_off', 'parking_owner_left'] as const)
+      await retractNotices(tx, 'sourceId', sourceOf(spotId, kind, userId));
     await notifyParking(tx, [userId], {
       kind: 'parking_co_owner',
       id: spotId,
@@ -81,19 +82,26 @@ export function addOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void
   });
 }
 
-/** Takes one of several owners off a spot. What they have offered and lent passes to the longest-standing other. */
+interface Handover {
+  leaverId: string;
+  heirId: string;
+  /** Who takes the leaver off, where they do not go by themselves. */
+  byId?: string;
+}
+
+/** Takes one of several owners off a spot. What they have offered and lent passes to the heir, and the others are told. */
 export async function handOver(
   tx: ParkingTx,
-  spotId: string,
-  leaverId: string,
-  heirId: string,
+  spot: SpotRow,
+  { leaverId, heirId, byId }: Handover,
 ): Promise<void> {
   const { db } = tx;
+  const spotId = spot.id;
   await db.deleteFrom('spotOwners').where('spotId', '=', spotId).where('userId', '=', leaverId).execute();
   await dropProposals(tx, (eb) => eb.and({ spotId, ownerId: leaverId }));
   await db.updateTable('spots').set({ ownerId: heirId }).where('id', '=', spotId).execute();
   await retractNotices(tx, 'sourceId', sourceOf(spotId, 'parking_co_owner', leaverId));
-  await forgetOwnersPhone(tx, spotId);
+  await forgetOwnersPhone(tx, spotId, [leaverId]);
   // They could no longer open or answer these.
   const offerIds = selectOffersOf(db, [spotId]);
   const requestIds = db.selectFrom('parkingRequests').select('id').where('offerId', 'in', offerIds);
@@ -128,8 +136,21 @@ export async function handOver(
     .where('spotId', '=', spotId)
     .where('ownerId', '=', leaverId)
     .execute();
-  tx.changes.addPeople(await ownerIdsOf(tx, spotId));
+  const ownerIds = await ownerIdsOf(tx, spotId);
+  tx.changes.addPeople(ownerIds);
   tx.changes.addTime(spotId, allThatIsLeft(tx));
+  await notifyParking(
+    tx,
+    ownerIds.filter((userId) => userId !== byId),
+    {
+      kind: 'parking_owner_left',
+      id: spotId,
+      occasion: leaverId,
+      link: links.spot(spotId),
+      actorId: leaverId,
+      preview: spotName(spot),
+    },
+  );
 }
 
 export function removeOwner(ctx: MemberContext, input: SpotAndPerson): Promise<void> {
@@ -137,7 +158,7 @@ export function removeOwner(ctx: MemberContext, input: SpotAndPerson): Promise<v
     if (!ownerIds.includes(input.userId)) return;
     const heirId = ownerIds.find((ownerId) => ownerId !== input.userId);
     if (!heirId) throw new Refusal('last_owner');
-    await handOver(tx, spot.id, input.userId, heirId);
+    await handOver(tx, spot, { leaverId: input.userId, heirId, byId: tx.userId });
     await notifyParking(tx, [input.userId], {
       kind: 'parking_taken_off',
       id: spot.id,

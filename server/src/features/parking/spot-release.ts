@@ -26,7 +26,7 @@ export async function release(tx: ParkingTx, spotId: string, actorId: string): P
     .where('to', '>', now)
     .returning('id')
     .execute();
-  for (const { id } of withdrawn) await retractNotices(tx, 'itemId', id);
+  for (const { id } of [...withdrawn, { id: spotId }]) await retractNotices(tx, 'itemId', id);
 
   const loans = await selectUnendedLoans(tx)
     .selectAll()
@@ -40,7 +40,7 @@ export async function release(tx: ParkingTx, spotId: string, actorId: string): P
   await db.updateTable('spots').set({ released: 1 }).where('id', '=', spotId).execute();
   for (const table of ['spotOwners', 'trustedBorrowers'] as const)
     await db.deleteFrom(table).where('spotId', '=', spotId).execute();
-  await forgetOwnersPhone(tx, spotId);
+  await forgetOwnersPhone(tx, spotId, ownerIds);
   await dropProposals(tx, (eb) => eb('spotId', '=', spotId));
   await endLoansInBatches(
     tx,

@@ -61,7 +61,7 @@ export interface RequestRow extends Interval, WeeklyColumns {
   reached: number;
   /** When more owners are asked. A job for any other time is out of date. */
   nextWaveAt: number | null;
-  /** An owner who lent for it and then cancelled, and is not asked again. */
+  /** An owner whose loan for it was cancelled. No one is asked again for their spots. */
   backedOutId: string | null;
 }
 
@@ -78,6 +78,8 @@ export interface LoanRow extends Interval, Versioned {
   thanked: Flag;
   plate: string | null;
   ownerPhone: string | null;
+  /** Which of the spot's owners gave `ownerPhone`. */
+  phoneOwnerId: string | null;
   borrowerPhone: string | null;
   /** As agreed, whatever becomes of the offer's. */
   pricePerDayMinor: number | null;
