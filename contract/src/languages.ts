@@ -32,6 +32,6 @@ export const directionOf = (language: Language): 'ltr' | 'rtl' => (language === 
 export const isolateValue = (value: string, language: Language): string =>
   directionOf(language) === 'rtl' && value ? `\u200f\u2068${value}\u2069` : value;
 
-/** Keeps text such as `08:00–18:00` or a phone number left to right, in a language that runs the other way. */
+/** Keeps text such as `08:00–18:00` left to right, and whole at its dash, in a language that runs the other way. */
 export const keepOrder = (text: string, language: Language): string =>
-  directionOf(language) === 'rtl' ? `\u2066${text}\u2069` : text;
+  directionOf(language) === 'rtl' ? `\u2066${text.replace('–', '–\u2060')}\u2069` : text;

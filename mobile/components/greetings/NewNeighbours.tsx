@@ -37,6 +37,6 @@ export function NewNeighbours(): ReactNode {
 const styles = StyleSheet.create({
   // The cards scroll through the feed's gutters.
   list: { marginHorizontal: -space.lg },
-  title: { justifyContent: 'center', maxWidth: 76, marginEnd: space.sm },
+  title: { justifyContent: 'center', maxWidth: 64, marginEnd: space.sm },
   cards: { paddingStart: space.lg, paddingEnd: space.sm },
 });

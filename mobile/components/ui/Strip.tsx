@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { corners, space, type Accent } from '@/constants/theme';
-import { isolate } from '@/lib/i18n/locale';
+import { directionMark, isolate } from '@/lib/i18n/locale';
 import { usePalette } from '@/lib/theme';
 import { AppIcon, type IconShape } from './AppIcon';
 import { Tappable } from './Tappable';
@@ -22,6 +22,7 @@ interface StripProps {
 export function Strip({ icon, accent, text, lead, quiet, onPress }: StripProps): ReactNode {
   const palette = usePalette();
   const backgroundColor = quiet ? palette.card : palette[`${accent}Tint`];
+  const mark = directionMark(text);
   return (
     <Tappable
       onPress={onPress}
@@ -40,9 +41,13 @@ export function Strip({ icon, accent, text, lead, quiet, onPress }: StripProps):
       <AppIcon shape={icon} size={18} color={accent} />
       <AppText kind="fact" numberOfLines={2} grow>
         {lead ? (
-          <AppText kind="chip" color={accent} style={{ fontWeight: '700' }}>{`${isolate(lead)} `}</AppText>
+          <AppText
+            kind="chip"
+            color={accent}
+            style={{ fontWeight: '700' }}
+          >{`${mark}${isolate(lead)} ${mark}`}</AppText>
         ) : null}
-        {isolate(text)}
+        {text}
       </AppText>
       <AppIcon shape={ChevronRight} size={16} color={accent} />
     </Tappable>

@@ -17,7 +17,10 @@ export function formatName({
 }
 
 /** Separate facts on one line, such as a building and an age. Those that are missing are left out. */
-export const formatFacts = (facts: (string | false | null | undefined)[]): string =>
-  facts.flatMap((fact) => (fact ? isolate(fact) : [])).join(' · ');
+export function formatFacts(facts: (string | false | null | undefined)[]): string {
+  const given = facts.flatMap((fact) => fact || []);
+  // A lone fact keeps its own direction, or a long one would be cut at its start.
+  return (given.length > 1 ? given.map(isolate) : given).join(' · ');
+}
 
 export const formatList = (items: string[]): string => items.join(t('common.listSeparator'));

@@ -10,6 +10,12 @@ export const isRightToLeft = (): boolean => directionOf(currentLanguage()) === '
 /** For one part of a line whose parts may be in different scripts. */
 export const isolate = (text: string): string => isolateValue(text, currentLanguage());
 
+/** Starts a line that is mostly this text, so that it runs the text's way and is cut at the text's end. */
+export function directionMark(text: string): string {
+  if (!isRightToLeft()) return '';
+  return /^\P{L}*[\u0590-\u08ff\u200f]/u.test(text) ? '\u200f' : '\u200e';
+}
+
 /** For codes, phone numbers and spans of hours that stand outside a sentence. */
 export const leftToRight = (text: string): string => keepOrder(text, currentLanguage());
 

@@ -96,8 +96,8 @@ export const admin = {
   spots: 'مواقف السيارات',
   spotSearch: 'ابحث بالرقم أو الاسم',
   noSpots: 'لم يُعثر على مواقف',
-  release: 'تحرير',
-  releaseTitle: 'هل تريد تحرير {{label}} من {{name}}؟',
+  release: 'سحب',
+  releaseTitle: 'هل تريد سحب {{label}} من {{name}}؟',
   releaseBody: 'تُسحب عروضه وتُلغى إعاراته القادمة. ويمكن لأي شخص بعدها تسجيل الرقم.',
   server: {
     title: 'الخادم',

@@ -67,8 +67,8 @@ export const tabs = {
 export const time = {
   beforeNoon: '{{clock}}\u00a0ص',
   afterNoon: '{{clock}}\u00a0م',
-  dayFormat: 'ddd D MMM',
-  dayWithYearFormat: 'ddd D MMM YYYY',
+  dayFormat: 'dddd D MMM',
+  dayWithYearFormat: 'dddd D MMM YYYY',
   monthFormat: 'MMM YYYY',
   narrowWeekdayFormat: 'dd',
   moment: '{{day}}، {{clock}}',

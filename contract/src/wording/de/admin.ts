@@ -22,7 +22,7 @@ export const admin = {
   approveCount: '{{count}} aufnehmen',
   approveTitle_one: '{{count}} Person aufnehmen?',
   approveTitle_other: '{{count}} Personen aufnehmen?',
-  approveBody: 'Sie sehen die Pinnwand, die Mitglieder und alles, was Nachbarn teilen.',
+  approveBody: 'Wer aufgenommen ist, sieht die Pinnwand, die Mitglieder und alles, was Nachbarn teilen.',
   approved_one: '{{count}} Anfrage angenommen',
   approved_other: '{{count}} Anfragen angenommen',
   partlyApproved_one:

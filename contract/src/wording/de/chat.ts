@@ -46,7 +46,7 @@ export const chat = {
     creator: 'Hat die Gruppe gestartet',
     manager: 'Verwaltet die Gruppe',
     add: 'Personen hinzufügen',
-    addHint: 'Sie sehen Nachrichten ab jetzt, keine früheren.',
+    addHint: 'Wer dazukommt, sieht keine früheren Nachrichten.',
     addChosen: 'Zur Gruppe hinzufügen',
     remove: '{{name}} entfernen',
     removeTitle: '{{name}} entfernen?',

@@ -1,6 +1,6 @@
 export const greetings = {
   title: 'Neue Nachbarn',
-  sayHi: 'Hallo sagen',
+  sayHi: 'Sag Hallo',
   sayHiTo: '{{name}} Hallo sagen',
   saidHi: 'Begrüßt',
   saidHiTo: '{{name}} begrüßt',
