@@ -43,6 +43,7 @@ export * from './rules/position';
 export * from './rules/rich-text';
 export * from './rules/intervals';
 export * from './rules/text';
+export * from './rules/event-end';
 export * from './rules/group-mentions';
 export * from './rules/stand-ins';
 export * from './rules/word-search';

@@ -1,4 +1,4 @@
-import { HOUR, links, postApi, shorten, type Post } from '@estate/contract';
+import { endOfEvent, links, postApi, shorten, type Post } from '@estate/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -24,7 +24,7 @@ export function EventPanel({ post, detail }: { post: Post; detail: boolean }): R
   const { id, startsAt, endsAt, place, going, goingCount } = post;
   if (!startsAt) return place ? <Fact icon={MapPin} text={place} /> : null;
 
-  const to = endsAt ?? new Date(Date.parse(startsAt) + HOUR).toISOString();
+  const to = new Date(endOfEvent(Date.parse(startsAt), endsAt ? Date.parse(endsAt) : null)).toISOString();
   const isComing = isAhead(to);
   return (
     <Column gap="xs" style={styles.panel}>

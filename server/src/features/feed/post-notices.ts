@@ -1,4 +1,4 @@
-import { HOUR, links, type Interval } from '@estate/contract';
+import { endOfEvent, links, type Interval } from '@estate/contract';
 import type { MemberTx } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { enqueueFor } from '../../shared/notifications/fan-out';
@@ -71,7 +71,7 @@ export async function reannounce(
 }
 
 function windowOf({ startsAt, endsAt }: PostRow): Interval | undefined {
-  return startsAt === null ? undefined : { from: startsAt, to: endsAt ?? startsAt + HOUR };
+  return startsAt === null ? undefined : { from: startsAt, to: endOfEvent(startsAt, endsAt) };
 }
 
 /** Tells those who are going that a coming event has moved. With no `post`, it is being deleted. */
