@@ -300,9 +300,10 @@ describe('beside a provider', async () => {
 
 test('the operator moves an account whose mailbox is lost', async () => {
   const storage = await scratchStorage();
-  const { signIn, foundEstate } = await serveWithMail({ storage });
+  const { server, signIn, foundEstate } = await serveWithMail({ storage });
   const { admin, add } = await foundEstate();
   const ola = await add();
+  const lostPhone = await server.connect(ola);
   const move = (address) => runEstate(['move-account', ola.membershipId, address], storage).exited;
 
   expect(await move(admin.email)).toMatchObject({
@@ -311,6 +312,8 @@ test('the operator moves an account whose mailbox is lost', async () => {
   });
   expect((await move('Found@Example.org')).code).toBe(0);
   expect((await ola.try.get('/me')).status).toBe(401);
+  await server.settle();
+  await expect.poll(() => lostPhone.connected, { timeout: 15_000 }).toBe(false);
   expect((await signIn('found@example.org')).id).toBe(ola.id);
   expect((await signIn(ola.email)).id).not.toBe(ola.id);
 });

@@ -1,14 +1,16 @@
 import { emailAddress } from '@estate/contract';
+import { disconnectSessions } from '../features/accounts/devices';
 import type { Db } from '../platform/database/tables';
 import { OperatorError } from '../platform/errors';
+import { jobRow } from '../platform/jobs';
 import { withStoredData, type DataOptions } from './stored-data';
 
 /** Returns the member's name. */
 async function move(db: Db, membershipId: string, email: string): Promise<string> {
-  const { id, displayName } = await db
+  const { id, displayName, estateId } = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['users.id', 'displayName'])
+    .select(['users.id', 'displayName', 'estateId'])
     .where('memberships.id', '=', membershipId)
     .executeTakeFirstOrThrow(
       () => new OperatorError('No member or applicant has this id; "estate list <join-code>" shows them.'),
@@ -18,7 +20,12 @@ async function move(db: Db, membershipId: string, email: string): Promise<string
     throw new OperatorError(
       'Another account has this address; its owner can sign in and delete that account first.',
     );
-  await db.deleteFrom('sessions').where('userId', '=', id).execute();
+  const ended = await db.deleteFrom('sessions').where('userId', '=', id).returning('id').execute();
+  const sessionIds = ended.map((session) => session.id);
+  await db
+    .insertInto('jobs')
+    .values(jobRow(disconnectSessions, { sessionIds }, { estateId, now: Date.now(), runAt: 0 }))
+    .execute();
   await db.updateTable('users').set({ email }).where('id', '=', id).execute();
   return displayName;
 }

@@ -24,20 +24,22 @@ export interface Job<Payload> {
 
 const insertJob = insertion('jobs');
 
+/** A command inserts one of these, and the running server finds it at its next poll. */
+export function jobRow<Payload>(
+  { kind }: Job<Payload>,
+  payload: Payload,
+  { estateId, now, runAt }: { estateId: string; now: number; runAt: number },
+): Tables['jobs'] {
+  return { id: newId(now), estateId, kind, payload: JSON.stringify(payload), runAt, failures: 0 };
+}
+
 export async function enqueue<Payload>(
   tx: EstateTx,
   job: Job<Payload>,
   payload: Payload,
   runAt = tx.now,
 ): Promise<void> {
-  await insertJob(tx, {
-    id: newId(tx.now),
-    estateId: tx.estate.id,
-    kind: job.kind,
-    payload: JSON.stringify(payload),
-    runAt,
-    failures: 0,
-  });
+  await insertJob(tx, jobRow(job, payload, { estateId: tx.estate.id, now: tx.now, runAt }));
   if (runAt <= tx.now) afterCommit(tx, ({ services }) => services.jobs.runDue());
 }
 

@@ -1,6 +1,13 @@
 import type { accountApi, DeviceDescription, Received, Reply } from '@estate/contract';
 import { lastUseOf, openSession } from '../../platform/access/sessions';
-import { afterCommit, type MemberContext, type Tx, type UserContext } from '../../platform/context';
+import {
+  afterCommit,
+  type Context,
+  type MemberContext,
+  type Tx,
+  type UserContext,
+} from '../../platform/context';
+import type { Job } from '../../platform/jobs';
 import { idCursor, mapPage, toPage } from '../../platform/paging';
 import { emitToUsers, rooms } from '../../platform/realtime/realtime';
 
@@ -36,6 +43,20 @@ export function startSession(tx: Tx, userId: string, device?: DeviceDescription)
   return openSession(tx, userId, device);
 }
 
+function disconnect(ctx: Context, sessionId: string): void {
+  afterCommit(ctx, ({ services }) =>
+    services.realtime.io.in(rooms.session(sessionId)).disconnectSockets(true),
+  );
+}
+
+/** For sessions that a command has ended, since it cannot reach the server's sockets. */
+export const disconnectSessions: Job<{ sessionIds: string[] }> = {
+  kind: 'disconnect-sessions',
+  async run(tx, { sessionIds }) {
+    for (const id of sessionIds) disconnect(tx, id);
+  },
+};
+
 /** The session's push token and socket go with it. */
 export async function endSession(ctx: UserContext, id: string): Promise<boolean> {
   const ended = await ctx.db
@@ -44,7 +65,7 @@ export async function endSession(ctx: UserContext, id: string): Promise<boolean>
     .where('userId', '=', ctx.userId)
     .executeTakeFirst();
   if (ended.numDeletedRows === 0n) return false;
-  afterCommit(ctx, ({ services }) => services.realtime.io.in(rooms.session(id)).disconnectSockets(true));
+  disconnect(ctx, id);
   emitToUsers(ctx, [ctx.userId], 'changed', { topic: 'sessions' });
   return true;
 }

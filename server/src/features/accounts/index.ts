@@ -4,7 +4,7 @@ import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { openApiDocument } from '../../platform/http/openapi';
 import { route } from '../../platform/http/route';
-import { endSession, listSessions } from './devices';
+import { disconnectSessions, endSession, listSessions } from './devices';
 import {
   addressChangedMail,
   confirmEmail,
@@ -56,6 +56,7 @@ export const accounts: Feature = {
     route(accountApi.deleteMe, deleteAccount),
   ],
 
+  jobs: [disconnectSessions],
   mails: [codeMail, addressChangedMail],
   onErasure: eraseMailedCodes,
 
