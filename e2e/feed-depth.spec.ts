@@ -72,6 +72,27 @@ test('a follower sees what is new, in one row that reading the post reads', asyn
   await expect(cards(page, 'post').last()).not.toContainText('3 new');
 });
 
+test('a post that was never opened counts the comments since the last visit', async ({ open, estate }) => {
+  const [anna, ola] = [await estate.add('Anna'), await estate.add('Ola')];
+  const { id } = await anna.post('/posts', { text: 'Who knows a plumber?' });
+  const comment = (words) => anna.post(`/posts/${id}/comments`, { text: words });
+  await comment('Anyone?');
+  const page = await open(ola);
+  const remembered = () =>
+    page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('feedCommentCounts'))?.[1]);
+  await expect.poll(remembered).toBe(`{"${id}":1}`);
+  await expect(cards(page, 'post')).not.toContainText('new');
+
+  await page.goto('about:blank');
+  for (const words of ['Still dripping', 'Found one']) await comment(words);
+  await page.goto('/');
+  await expect(cards(page, 'post')).toContainText('2 new');
+  await cards(page, 'latest-comment').click();
+  await expect.poll(async () => (await ola.get(`/posts/${id}`)).newComments).toBe(0);
+  await tap(page, 'Back');
+  await expect(cards(page, 'post')).not.toContainText('new');
+});
+
 test('the @ button offers a building, whose mention outlasts an edit and leads to the directory', async ({
   open,
   estate,

@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { personalStorage } from '@/lib/session/personal-storage';
 import { useResident } from './useMe';
+import { useCommentCountMemory } from './useNewComments';
 
 const KEY = 'feedSeenUpTo';
 
 /** The first of these posts that was already there at the last visit, if neighbours have posted since. Ids sort by time. */
 export function useLastVisit(posts: Post[]): string | undefined {
   const { user } = useResident();
+  useCommentCountMemory(posts);
   const [seenUpTo, setSeenUpTo] = useState<string>();
   useEffect(() => {
     const beginVisit = async (): Promise<void> => setSeenUpTo((await personalStorage.getItem(KEY)) ?? '');

@@ -15,6 +15,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
+import { useNewComments } from '@/hooks/useNewComments';
 import { formatWrittenAt } from '@/lib/feed/format';
 import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
@@ -55,7 +56,8 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
   const styles = useStyles(sheets);
   useClock();
   const [showReactors, setShowReactors] = useState(false);
-  const { commentCount, newComments } = post;
+  const { commentCount } = post;
+  const newComments = useNewComments(post);
   const hasReactions = Object.values(post.reactions).some(Boolean);
   const open = (): void => router.push(links.post(post.id));
 
