@@ -1,4 +1,4 @@
-import type { TimeWindow } from '@estate/contract';
+import type { Offer, TimeWindow } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
@@ -14,22 +14,22 @@ const MOST_SHOWN = 3;
 
 interface AlternativesProps {
   need: TimeWindow & { anotherCar: boolean };
-  /** The spot that fell through. */
-  exceptLabel?: string | null;
+  /** Whether an offer is of the spot that fell through. Its label cannot tell, since garages share labels. */
+  fellThrough(offer: Offer): boolean;
   /** False where the neighbours have been asked already. */
   offersToAsk?: boolean;
 }
 
 export function Alternatives({
   need: { from, to, anotherCar },
-  exceptLabel,
+  fellThrough,
   offersToAsk = true,
 }: AlternativesProps): ReactNode {
   const { t } = useTranslation();
   useClock();
   const { items, query } = useOffers({ from, to });
   const others = items
-    .filter(({ spotLabel, match }) => spotLabel !== exceptLabel || match === 'partial')
+    .filter((offer) => !fellThrough(offer) || offer.match === 'partial')
     .slice(0, MOST_SHOWN);
   return (
     <Section title={t('parking.alternatives')}>

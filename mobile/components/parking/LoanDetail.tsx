@@ -27,6 +27,7 @@ import { Alternatives } from './Alternatives';
 import { LoanBar } from './LoanBar';
 import { LoanContactForm } from './LoanContactForm';
 import { LoanTag } from './LoanRows';
+import { OverlappingLoans } from './OverlappingLoans';
 import { RunningLoanActions } from './RunningLoanActions';
 import { SpotFacts } from './SpotFacts';
 import { StandingLoan } from './StandingLoan';
@@ -73,6 +74,14 @@ function LoanSummary({
   );
 }
 
+/** An owner also sees the number that a co-owner has given. */
+function othersPhones(loan: Loan, userId: string): { person: Person; number: string }[] {
+  return [
+    { person: loan.borrower, number: loan.borrowerPhone },
+    { person: loan.phoneOwner, number: loan.ownerPhone },
+  ].flatMap(({ person, number }) => (person && number && person.id !== userId ? { person, number } : []));
+}
+
 export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
   const { t } = useTranslation();
   useClock();
@@ -81,7 +90,6 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
   const { id, status, spot, weekly, plate } = loan;
   const isBorrower = loan.borrower.id === user.id;
   const other = isBorrower ? loan.owner : loan.borrower;
-  const theirPhone = isBorrower ? loan.ownerPhone : loan.borrowerPhone;
   const isConfirmed = status === 'confirmed';
   const hasStarted = !isAhead(loan.from);
 
@@ -95,6 +103,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
     <>
       <ScrollBody>
         <LoanSummary loan={loan} other={other} isBorrower={isBorrower} />
+        {isConfirmed && isBorrower && !loan.anotherCar && <OverlappingLoans loan={loan} />}
         {isConfirmed && (
           <Section title={t('loan.directions')}>
             <AppText color={loan.directions ? 'main' : 'faint'} selectable>
@@ -103,14 +112,15 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
           </Section>
         )}
         <ListGroup>
-          {theirPhone !== null && (
+          {othersPhones(loan, user.id).map(({ person, number }) => (
             <ListRow
+              key={person.id}
               icon={Phone}
-              label={leftToRight(theirPhone)}
-              detail={formatName(other)}
-              onPress={() => Linking.openURL(`tel:${theirPhone.replace(/[^\d+]/g, '')}`)}
+              label={leftToRight(number)}
+              detail={formatName(person)}
+              onPress={() => Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`)}
             />
-          )}
+          ))}
           {plate !== null && !(isBorrower && isConfirmed) && (
             <ListRow icon={Car} label={leftToRight(plate)} detail={t('loan.plate')} />
           )}
@@ -141,7 +151,7 @@ export function LoanDetail({ loan }: { loan: Loan }): ReactNode {
           </Row>
         )}
         {status === 'cancelled' && isBorrower && isAhead(loan.to) && (
-          <Alternatives need={loan} exceptLabel={loan.spotLabel} />
+          <Alternatives need={loan} fellThrough={(offer) => offer.spot.id === spot.id} />
         )}
       </ScrollBody>
       <LoanBar loan={loan} other={other} isBorrower={isBorrower} />

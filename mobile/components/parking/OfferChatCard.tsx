@@ -19,15 +19,15 @@ import { RequestAnswer } from './RequestAnswer';
 export function OfferChatCard({ offerId, partnerId }: { offerId: string; partnerId?: string }): ReactNode {
   const { t } = useTranslation();
   useClock();
-  const { estate } = useResident();
+  const { user, estate } = useResident();
   const { card, divider } = usePalette();
   const offer = useOffer(offerId).data;
   const request = useParkingRequests({ box: 'received', offerId }).items.find(
     ({ requester }) => requester.id === partnerId,
   );
   const loan = useLoans({ offerId }).items.find(
-    ({ status, owner, borrower }) =>
-      status === 'confirmed' && [owner.id, borrower.id].includes(partnerId ?? ''),
+    // A borrower may be talking to any of the spot's owners.
+    ({ status, borrower }) => status === 'confirmed' && [user.id, partnerId].includes(borrower.id),
   );
   if (!offer) return null;
 

@@ -99,7 +99,11 @@ export function RequestDetail({ request }: { request: ParkingRequest }): ReactNo
         )}
         {isMine && isOpen && <EmailPrompt reason="parking" />}
         {needsAnother && (
-          <Alternatives need={request} exceptLabel={request.spotLabel} offersToAsk={owner !== null} />
+          <Alternatives
+            need={request}
+            fellThrough={(offer) => offer.spotLabel === request.spotLabel && offer.owner.id === owner?.id}
+            offersToAsk={owner !== null}
+          />
         )}
         {isOpen && (isMine || (isAdmin && !owner)) && (
           <ActionButton

@@ -102,7 +102,8 @@ export function RequestForm({ offer, wanted, anotherCar: forAnotherCar }: Reques
     schema: requestFormSchema(offer),
     blank: requestValues(wanted ?? suggestions?.[0] ?? presetWindow('tomorrow', now), forAnotherCar, offer),
     draftKey: `parking-request:${offer?.id ?? 'all'}`,
-    restore: (values) => ({ ...values, ...wanted }),
+    // What the person has just come to ask for outranks an abandoned draft.
+    restore: (values) => ({ ...values, ...wanted, anotherCar: values.anotherCar || forAnotherCar }),
     async send(input, sending) {
       const sent = await ask.send({ ...input, pricePerDayMinor: shownPrice.current }, sending);
       setLoanId(sent.loanId);

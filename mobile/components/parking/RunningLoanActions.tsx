@@ -121,7 +121,12 @@ export function RunningLoanActions({ loan }: { loan: Loan }): ReactNode {
           />
         )}
       </Column>
-      {isOccupied && <Alternatives need={{ ...loan, anotherCar: true }} exceptLabel={loan.spotLabel} />}
+      {isOccupied && (
+        <Alternatives
+          need={{ ...loan, anotherCar: true }}
+          fellThrough={({ spot }) => spot.id === loan.spot.id}
+        />
+      )}
     </>
   );
 }
