@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { postTexts } from '../server/test/support/residents';
+import { dateIn, postTexts } from '../server/test/support/residents';
 import { agree, button, cards, expect, field, openTab, tap, test, text } from './support/app';
 import { holdBack, loseReply } from './support/slow-network';
 
@@ -138,6 +138,10 @@ test('a draft in the first stored format opens with its photo, and an abandoned 
   const state = {
     post: { values: { ...values, text: 'From before', photos }, clientId: 'a' },
     [`post:${id}`]: { values: { ...values, text: 'Abandoned', photos: [] }, clientId: 'b' },
+    'offer:undefined': {
+      values: { spotLabel: 'B-12', from: `${dateIn(1)}T08:00`, to: `${dateIn(5)}T08:00`, shared: false },
+      clientId: 'c',
+    },
   };
   await expect(cards(page, 'post')).toBeVisible();
   await page.evaluate(
@@ -150,6 +154,8 @@ test('a draft in the first stored format opens with its photo, and an abandoned 
   await tap(page, 'Post');
   await expect(cards(page, 'post')).toContainText(['From before', 'Stored']);
   expect(await photoCounts(admin)).toEqual([1, 0]);
+  await page.goto('/parking/new-offer');
+  await expect(page.getByRole('radio', { name: /^One neighbour/ })).toBeChecked();
 });
 
 test('a photo picker that never answers holds up nothing else', async ({ open, estate }) => {

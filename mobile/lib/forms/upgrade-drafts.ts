@@ -23,7 +23,12 @@ export async function upgradeDrafts(stored: unknown): Promise<Record<string, Dra
   for (const [key, { values }] of Object.entries(stored as Record<string, { values: object }>)) {
     if (EDIT_KEY.test(key)) continue;
     const photos = await Promise.all(photosIn(values).map(moveToFile));
-    drafts[renamed(key)] = { values: 'photos' in values ? { ...values, photos } : values, attempt: null };
+    const added = {
+      ...('photos' in values && { photos }),
+      // An offer had one answer to who may borrow it, however long it was.
+      ...('shared' in values && { severalNeighbours: values.shared }),
+    };
+    drafts[renamed(key)] = { values: { ...values, ...added }, attempt: null };
   }
   return drafts;
 }
