@@ -10,7 +10,9 @@ import {
   type ParkingRequest,
   type Sent,
 } from '@estate/contract';
+import { useEffect } from 'react';
 import { findListed } from '@/lib/api/query-client';
+import { lacksComingLoans } from '@/lib/parking/coming-loans';
 import { usePages, useResource, type Paged, type Resource } from './useApi';
 
 /** Offers expire and loans start with no event to say so. */
@@ -55,7 +57,14 @@ export function useParkingRequest(id: string): Resource<typeof parkingRequestApi
 
 /** All of one's own loans, or those of one offer or one standing loan. */
 export function useLoans(of?: { offerId: string } | { requestId: string }): Paged<Loan> {
-  return usePages(loanApi.list, of ? { ...of, limit: limits.largestPage } : {}, WITH_THE_CLOCK);
+  const loans = usePages(loanApi.list, of ? { ...of, limit: limits.largestPage } : {}, WITH_THE_CLOCK);
+  const { data, isFetching, isError, fetchNextPage } = loans.query;
+  useEffect(() => {
+    // Several screens may ask at once, and they share one request.
+    if (data && !isFetching && !isError && lacksComingLoans(data.pages))
+      void fetchNextPage({ cancelRefetch: false });
+  }, [data, isFetching, isError, fetchNextPage]);
+  return loans;
 }
 
 export function useLoan(id: string): Resource<typeof loanApi.get> {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { act, cleanupAsync, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { setItemAsync } from 'expo-secure-store';
 import { queryClient } from '@/lib/api/query-client';
 import { isSocketOpen } from '@/lib/api/socket';
 import '@/lib/device/start-up';
@@ -95,6 +96,35 @@ test("more time moves the reminder of a loan's end", async () => {
   await waitFor(() => expect(schedule()).toEqual(ending(0)));
   await ola.post(`/parking/loans/${loan.id}/extend`, { to: at('16:00') });
   await waitFor(() => expect(schedule()).toEqual(ending(2 * HOUR)));
+});
+
+test('a loan behind many weeks of standing loans still gets its reminders, open or closed', async () => {
+  const days = [1, 2, 3, 4, 5, 6, 7];
+  const month = { from: `${dateIn(1)}T00:00`, to: `${dateIn(26)}T00:00` };
+  const weekly = { ...month, weekly: { days, start: '08:00', end: '17:00' } };
+  const own = await ola.post('/parking/offers', { spotLabel: 'C-1', instant: true, ...weekly });
+  await admin.post('/parking/requests', { offerId: own.id, ...weekly });
+  const borrowOn = async (day) =>
+    borrow(await offerSpot({ from: `${dateIn(day)}T08:00`, to: `${dateIn(day)}T20:00` }));
+  await borrowOn(30);
+  await openAndSettle(ola);
+  await waitFor(() => expect(schedule()).toHaveLength(2));
+
+  await closeApp();
+  await borrowOn(31);
+  await phone.runTask();
+  expect(schedule()).toHaveLength(4);
+});
+
+test('a session that the first release stored can be read by the check while the phone is locked', async () => {
+  await setItemAsync('session', JSON.stringify({ token: ola.token, userId: ola.id, estateId: estate.id }));
+  await launch();
+  await waitFor(async () => expect(await personalStorage.getItem('phoneAlerts')).toContain('newestId'));
+  await closeApp();
+  await admin.post('/posts', rich`Look, ${ola}`);
+  phone.isLocked = true;
+  await phone.runTask();
+  expect(titles()).toEqual(['Marta Lis mentioned you']);
 });
 
 test('a closed app raises what is new, wanted and unread, once, and counts it on the icon', async () => {

@@ -45,12 +45,22 @@ jest.mock('../../../node_modules/expo-linking/build/ExpoLinking', () => ({
   addListener: () => ({ remove() {} }),
 }));
 
+// As in the library's Swift, writing over an item keeps the protection that it was made with.
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
+  const slot = (name, { keychainService = 'app' } = {}) => `${keychainService} ${name}`;
   return {
-    getItemAsync: async (name) => secrets.get(name) ?? null,
-    setItemAsync: async (name, value) => void secrets.set(name, value),
-    deleteItemAsync: async (name) => void secrets.delete(name),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+    async getItemAsync(name, options) {
+      const item = secrets.get(slot(name, options));
+      if (item && !item.keychainAccessible && require('./phone').phone.isLocked)
+        throw new Error('User interaction is not allowed');
+      return item?.value ?? null;
+    },
+    async setItemAsync(name, value, options) {
+      secrets.set(slot(name, options), { ...(secrets.get(slot(name, options)) ?? options), value });
+    },
+    deleteItemAsync: async (name, options) => void secrets.delete(slot(name, options)),
   };
 });
 

@@ -8,6 +8,7 @@ export const phone = {
     Object.assign(phone, {
       permission: 'blocked',
       prompts: 0,
+      isLocked: false,
       channels: new Set(),
       scheduled: new Map(),
       shown: [],

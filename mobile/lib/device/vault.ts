@@ -1,11 +1,26 @@
 import * as SecureStore from 'expo-secure-store';
 
-// The check for news runs while an iPhone is locked, when the keychain by default gives nothing.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+/**
+ * The check for news runs while an iPhone is locked, when the keychain by default gives nothing. Writing over an
+ * item leaves that default in force, so what the first release stored moves to a service of its own.
+ */
+const OPTIONS = {
+  keychainService: 'after-first-unlock',
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 /** Secrets, in the keychain or the keystore. */
 export const vault = {
-  read: (name: string): Promise<string | null> => SecureStore.getItemAsync(name),
-  write: (name: string, value: string): Promise<void> => SecureStore.setItemAsync(name, value, OPTIONS),
-  erase: (name: string): Promise<void> => SecureStore.deleteItemAsync(name),
+  read: async (name: string): Promise<string | null> =>
+    (await SecureStore.getItemAsync(name, OPTIONS)) ?? SecureStore.getItemAsync(name),
+
+  async write(name: string, value: string): Promise<void> {
+    await SecureStore.setItemAsync(name, value, OPTIONS);
+    await SecureStore.deleteItemAsync(name);
+  },
+
+  async erase(name: string): Promise<void> {
+    await SecureStore.deleteItemAsync(name);
+    await SecureStore.deleteItemAsync(name, OPTIONS);
+  },
 };
