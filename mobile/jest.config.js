@@ -3,10 +3,16 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const inPackage = (name, file) => require.resolve(`../node_modules/${name}/${file}`);
 
+const SOURCE = '\\.[jt]sx?$';
+
 function on(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform[SOURCE];
+  // Jest cannot run `import()`, by which a language is loaded.
+  const plugins = [require.resolve('@babel/plugin-transform-dynamic-import')];
   return {
     ...preset,
+    transform: { ...preset.transform, [SOURCE]: [babel, { ...options, plugins }] },
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-modules.tsx'],
     // The tests talk to a real server, so they need Node's builds of the network libraries, and real time.

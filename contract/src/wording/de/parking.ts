@@ -73,7 +73,7 @@ export const offer = {
   monthFormat: 'MMMM YYYY',
   earlierMonth: 'Voriger Monat',
   laterMonth: 'Nächster Monat',
-  legend: { available: 'Frei', partlyLent: 'Teils verliehen', lent: 'Verliehen' },
+  legend: { available: 'Frei', partlyLent: 'Teils frei', lent: 'Verliehen' },
   dayStates: {
     available: '{{day}}: frei',
     partlyLent: '{{day}}: teils verliehen',
