@@ -161,12 +161,13 @@ describe('mentions, replies and messages', () => {
     await anna.put(`${path}/going`, { going: true });
     await jiri.post(`${path}/comments`, { text: 'Bring a chair' });
     await after(5 * MINUTE);
-    await jiri.patch(path, { place: 'The lawn' });
+    await jiri.patch(path, { startsAt: '2027-06-09T19:00' });
     await after(5 * MINUTE);
     expect(anna.subjects()).toEqual([
       'Jiří commented on a post that you follow: Bring a chair',
       'An event has changed: Garden party',
     ]);
+    expect(anna.mails()[1].text).toContain('“Garden party”\nWed 19:00–20:00');
   });
 
   test('what is deleted, blocked, or said in a group is not mailed', async () => {

@@ -59,22 +59,21 @@ function newsOf(reader: ReaderContext, row: Row): News[] {
   if (!rule || (to !== null && to <= reader.now && !rule.outlastsWindow)) return [];
 
   const quote = rule.quotes ? translateMentions(readText(row.preview, reader.estate), reader.t).text : '';
+  const when = from !== null && to !== null ? formatWhen(reader, { from, to }) : '';
   const subject = reader.t(`mail.subjects.${kind as MailedKind}`, {
     name: nameOf(reader, row),
     estate: reader.estate.name,
     quote: shorten(quote, QUOTE_IN_SUBJECT),
-    when: from !== null && to !== null ? formatWhen(reader, { from, to }) : '',
+    when,
   });
+  const lines = [formatHeadline(reader, { ...row, kind }), quote && reader.t('mail.quoted', { quote }), when];
   return [
     {
       topic: rule.topic,
       at: createdAt,
       link,
       subject,
-      paragraph:
-        rule.quotes === 'text'
-          ? `${formatHeadline(reader, { ...row, kind })}\n${reader.t('mail.quoted', { quote })}`
-          : subject,
+      paragraph: rule.quotes === 'text' ? lines.filter(Boolean).join('\n') : subject,
       startsAt: rule.lane === 'prompt' ? (from ?? undefined) : undefined,
       // By id, so that a row which has been renewed since is still owed its mail.
       markMailed: ({ db }) =>
