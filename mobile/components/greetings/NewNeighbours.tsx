@@ -1,16 +1,20 @@
 import { greetingApi } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
 import { NewcomerCard } from './NewcomerCard';
 
+/** Room for the title's longest word, at the usual text size. */
+const TITLE_WIDTH = 64;
+
 /** Hides when there is no one to greet. */
 export function NewNeighbours(): ReactNode {
   const { t } = useTranslation();
   const { items, query } = usePages(greetingApi.newcomers, {});
+  const { fontScale } = useWindowDimensions();
   if (items.length === 0) return null;
   return (
     <FlatList
@@ -22,7 +26,7 @@ export function NewNeighbours(): ReactNode {
           {t('greetings.title')}
         </AppText>
       }
-      ListHeaderComponentStyle={styles.title}
+      ListHeaderComponentStyle={[styles.title, { maxWidth: TITLE_WIDTH * fontScale }]}
       renderItem={({ item }) => <NewcomerCard newcomer={item} />}
       onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
       initialNumToRender={3}
@@ -37,6 +41,6 @@ export function NewNeighbours(): ReactNode {
 const styles = StyleSheet.create({
   // The cards scroll through the feed's gutters.
   list: { marginHorizontal: -space.lg },
-  title: { justifyContent: 'center', maxWidth: 64, marginEnd: space.sm },
+  title: { justifyContent: 'center', marginEnd: space.sm },
   cards: { paddingStart: space.lg, paddingEnd: space.sm },
 });
