@@ -8,7 +8,7 @@ const jpeg = () =>
     .jpeg()
     .toBuffer();
 
-async function addPhotos(page, count) {
+async function pickPhotos(page, count) {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, /Add photos/);
   const buffer = await jpeg();
@@ -18,6 +18,10 @@ async function addPhotos(page, count) {
     Array.from({ length: count }, (_, at) => ({ name: `${at}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
   await expect(button(page, `Remove photo ${count}`)).toBeVisible();
+}
+
+async function addPhotos(page, count) {
+  await pickPhotos(page, count);
   await expect(page.getByLabel('Preparing a photo')).toHaveCount(0);
 }
 
@@ -124,6 +128,29 @@ test('a restored draft says so, and a photo whose file has gone affects only its
   await tap(page, 'Remove photo 1');
   await tap(page, 'Post');
   await expect.poll(() => photoCounts(estate.admin)).toEqual([1]);
+});
+
+test('photos that were still being shrunk at a reload are in the draft', async ({ open, estate }) => {
+  const page = await open(estate.admin);
+  const storedFiles = () =>
+    page.evaluate(async () => {
+      const opening = indexedDB.open('draft-photos');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const listing = opening.result.transaction('files').objectStore('files').getAllKeys();
+      await new Promise((resolve) => (listing.onsuccess = resolve));
+      return listing.result.map((name) => (name.endsWith('-original') ? 'original' : 'shrunk'));
+    });
+  await write(page, 'Interrupted');
+  // Until the reload, no picture is ever encoded.
+  await page.evaluate(() => void (HTMLCanvasElement.prototype.toBlob = () => {}));
+  await pickPhotos(page, 2);
+  await expect.poll(storedFiles).toEqual(['original', 'original']);
+
+  await page.reload();
+  await expect(page.locator('img[src^="blob:"]')).toHaveCount(2);
+  expect(await storedFiles()).toEqual(['shrunk', 'shrunk']);
+  await tap(page, 'Post');
+  await expect.poll(() => photoCounts(estate.admin)).toEqual([2]);
 });
 
 test('a draft in the first stored format opens with its photo, and an abandoned edit does not', async ({

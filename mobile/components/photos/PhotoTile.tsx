@@ -8,7 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { corners, space } from '@/constants/theme';
-import { findPhoto, usePhotoStatuses } from '@/lib/photos/draft-photos';
+import { restorePhoto } from '@/lib/photos/add-photo';
+import { usePhotoStatuses } from '@/lib/photos/draft-photos';
 import type { DraftPhoto } from '@/lib/photos/form-photos';
 import { themed, usePalette, useStyles } from '@/lib/theme';
 
@@ -26,7 +27,7 @@ function LocalPhoto({ photo: { key }, number, onRetry }: PhotoTileProps): ReactN
   const styles = useStyles(sheets);
   const { brand } = usePalette();
   const { step = 'preparing', uri, progress = 0 } = usePhotoStatuses((all) => all[key]) ?? {};
-  useEffect(() => void findPhoto(key), [key]);
+  useEffect(() => void restorePhoto(key), [key]);
 
   if (step === 'preparing')
     return (

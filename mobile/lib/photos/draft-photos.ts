@@ -3,9 +3,7 @@ import type { Photo } from '@estate/contract';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { photoFiles } from '@/lib/device/photo-files';
-import { shrinkPhoto } from '@/lib/device/photo-library';
 import { ExplainedFailure } from '@/lib/i18n/failures';
-import { withTimeLimit } from '@/lib/utils/time-limit';
 import type { DraftPhoto } from './form-photos';
 import { uploadFile } from './upload';
 
@@ -19,8 +17,6 @@ export interface PhotoStatus {
 
 export const usePhotoStatuses = create<Record<string, PhotoStatus>>(() => ({}));
 
-const SHRINK_TIMEOUT = 60_000;
-
 const files = new Map<string, Promise<string>>();
 const uploads = new Map<string, { result: Promise<Photo>; stop: AbortController }>();
 
@@ -29,7 +25,7 @@ function note(key: string, change: Partial<PhotoStatus>): void {
     usePhotoStatuses.setState((all) => ({ [key]: { step: 'preparing', ...all[key], ...change } }));
 }
 
-function followFile(key: string, finding: Promise<string>): Promise<string> {
+export function followFile(key: string, finding: Promise<string>): Promise<string> {
   files.set(key, finding);
   finding.then(
     (uri) => note(key, { step: 'ready', uri }),
@@ -38,23 +34,9 @@ function followFile(key: string, finding: Promise<string>): Promise<string> {
   return finding;
 }
 
-/** The address of a photo's file. It fails where the file has gone. */
-export function findPhoto(key: string): Promise<string> {
-  return files.get(key) ?? followFile(key, photoFiles.find(key));
-}
-
-let lastShrink: Promise<unknown> = Promise.resolve();
-
-/** Shrinks a picked photo into a file that lasts. They take turns, since each needs tens of megabytes. */
-export function addPhoto(key: string, pickedUri: string): Promise<string> {
-  const shrinking = lastShrink.then(() =>
-    withTimeLimit(shrinkPhoto(pickedUri), SHRINK_TIMEOUT, new Error('The photo was not shrunk in time')),
-  );
-  lastShrink = shrinking.catch(() => {}).then(() => photoFiles.dropPicked(pickedUri));
-  return followFile(
-    key,
-    shrinking.then((uri) => photoFiles.keep(key, uri)),
-  );
+/** The address of a photo's file. It fails where the file has gone, unless `remake` makes it again. */
+export function findPhoto(key: string, remake?: () => Promise<string>): Promise<string> {
+  return files.get(key) ?? followFile(key, photoFiles.find(key).catch(remake));
 }
 
 async function upload(key: string, signal: AbortSignal): Promise<Photo> {
@@ -107,6 +89,7 @@ export function forgetPhoto(key: string): void {
 
 /** Removes the files that a closed app, a sign-out or another person left behind. */
 export async function forgetPhotosExcept(wanted: DraftPhoto[]): Promise<void> {
-  for (const key of await photoFiles.list())
-    if (!wanted.some((photo) => photo.key === key)) await photoFiles.drop(key);
+  // An original's name starts with its photo's key.
+  for (const name of await photoFiles.list())
+    if (!wanted.some(({ key }) => name.startsWith(key))) await photoFiles.drop(name);
 }
