@@ -19,7 +19,9 @@ export type Term = Pick<Word, 'folded' | 'unspaced'>;
 const UNSPACED =
   '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\uff66-\\uff9f';
 const LETTER = '[\\p{L}\\p{M}\\p{N}]';
-const WORD = new RegExp(`((?:(?=${LETTER})[${UNSPACED}])+)|(?:(?![${UNSPACED}])${LETTER})+`, 'gu');
+// `[a-z]+` adds nothing to what is matched, and halves the time.
+const WORD = new RegExp(`(?:[a-z]+|(?![${UNSPACED}])${LETTER})+|(?:(?=[${UNSPACED}])${LETTER})+`, 'gu');
+const STARTS_UNSPACED = new RegExp(`^[${UNSPACED}]`);
 const TAG = /#[\p{L}\p{N}_][\p{L}\p{M}\p{N}_]*/gu;
 
 // Hebrew and Arabic vowel marks are accents here. Folding can also leave punctuation, as `⑴` does.
@@ -29,18 +31,24 @@ function foldWord(word: string): string {
   return /^[\w#]+$/.test(word) ? word.toLowerCase() : fold(word).replace(NOT_SEARCHED, '').normalize('NFC');
 }
 
-function findAll(pattern: RegExp, text: string): Word[] {
+type WordTest = (written: string) => boolean;
+
+function findAll(pattern: RegExp, text: string, isWanted: WordTest = () => true): Word[] {
   const words: Word[] = [];
-  for (const { 0: written, 1: run, index: start } of text.matchAll(pattern)) {
-    const folded = foldWord(written);
-    if (folded) words.push({ folded, unspaced: run !== undefined, start, end: start + written.length });
+  let end = 0;
+  // `match` is several times as fast as `matchAll`, and a search reads hundreds of words.
+  for (const written of text.match(pattern) ?? []) {
+    const start = text.indexOf(written, end);
+    end = start + written.length;
+    const folded = isWanted(written) && foldWord(written);
+    if (folded) words.push({ folded, unspaced: STARTS_UNSPACED.test(written), start, end });
   }
   return words;
 }
 
 /** A tag counts twice: with its `#`, and as plain words. */
-function wordsIn(text: string): Word[] {
-  return text.includes('#') ? [...findAll(WORD, text), ...findAll(TAG, text)] : findAll(WORD, text);
+function wordsIn(text: string, isWanted?: WordTest): Word[] {
+  return findAll(WORD, text, isWanted).concat(findAll(TAG, text, isWanted));
 }
 
 /** Whatever is not a letter, a digit or a tag only separates words, so nothing typed is query syntax. */
@@ -87,8 +95,13 @@ export function findTerms({ text, mentions }: RichText, terms: Term[]): TextRang
     (rest, { start, end }) => rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end),
     text,
   );
-  const words = wordsIn(ownWords);
-  return terms.map((term) => words.flatMap((word) => rangeOf(word, term) ?? []));
+  // Folding is the costly part, and it can only change the case of a first letter that is plain already.
+  const initials = terms.map(({ folded }) => folded.charAt(0));
+  const words = wordsIn(
+    ownWords,
+    (written) => written.charCodeAt(0) > 0x7f || initials.includes(written.charAt(0).toLowerCase()),
+  );
+  return terms.map((term) => words.map((word) => rangeOf(word, term)).filter((range) => range !== null));
 }
 
 export interface MatchedLine {

@@ -16,6 +16,9 @@ const postgresIndex = `
 create index posts_by_word on "postWords" using gin (array_to_tsvector(string_to_array(words, ' ')));
 `;
 
+/** Reading newest first, FTS5 decodes a whole page to skip to a post in it. Its usual pages are 16 times as large. */
+const INDEX_PAGE_BYTES = 256;
+
 // FTS5 finds rows by number. "postWords" cannot hold that number, since archives move between the engines.
 const add = `insert into index_words (rowid, words) select number, new.words from index_posts where "postId" = new."postId";`;
 const remove = `insert into index_words (index_words, rowid, words) select 'delete', number, old.words from index_posts where "postId" = old."postId";`;
@@ -23,6 +26,7 @@ const sqliteIndex = `
 create table index_posts (number integer primary key, "postId" text not null unique);
 create virtual table index_words using fts5(words, content = '', detail = none, columnsize = 0,
   prefix = '1 2 3 4 5 6 7', tokenize = "ascii tokenchars '#_'");
+insert into index_words (index_words, rank) values ('pgsz', ${INDEX_PAGE_BYTES});
 create trigger words_added after insert on "postWords" begin
   insert into index_posts ("postId") values (new."postId"); ${add} end;
 create trigger words_changed after update on "postWords" begin ${remove} ${add} end;

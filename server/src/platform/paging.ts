@@ -36,9 +36,14 @@ export function mapPage<Row, Item>({ items, nextCursor }: Page<Row>, view: (row:
   return { items: items.map(view), nextCursor };
 }
 
+const startOf = (cursor: string | undefined): number => Number(cursorParts(cursor, 'number')[0] ?? 0);
+
+/** How much of a list `slicePage` needs: up to the page's end, and one to spare. */
+export const countToSlice = ({ cursor, limit }: Paging): number => startOf(cursor) + limit + 1;
+
 /** Pages a list that was ranked in memory. */
 export function slicePage<Item>(all: readonly Item[], { cursor, limit }: Paging): Page<Item> {
-  const start = Number(cursorParts(cursor, 'number')[0] ?? 0);
+  const start = startOf(cursor);
   return {
     items: all.slice(start, start + limit),
     nextCursor: start + limit < all.length ? String(start + limit) : null,

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { EstateView } from '../../platform/access/directory';
 import { keepEncoded } from '../../platform/http/json';
 
-const MOST_CHARACTERS = 4_000_000;
+const MOST_CHARACTERS = 8_000_000;
 const CHARACTERS_BESIDE_THE_TEXT = 1200;
 
 /** What `describePost` gives stays the same until the post's revision or a name changes. */

@@ -105,11 +105,15 @@ export function calendarsOfSpot(ctx: EstateContext, spotId: string, within: Inte
   return loadCalendars(ctx, standingDuring(ctx, within).where('spotId', '=', spotId), within);
 }
 
-/** The estate's offers that can still be asked for some of this time. */
-export function calendarsDuring(ctx: EstateContext, window: Interval): Promise<Calendar[]> {
-  return loadCalendars(
-    ctx,
-    standingDuring(ctx, window).where('estateId', '=', ctx.estate.id).where('takenById', 'is', null),
-    window,
-  );
+/** Offers that can still be asked for some of this time. */
+export function selectOpenOffers(ctx: EstateContext, window: Interval): OfferQuery {
+  return standingDuring(ctx, window).where('takenById', 'is', null);
+}
+
+/** The open offers of these spots, or else of the whole estate. */
+export async function calendarsDuring(ctx: EstateContext, window: Interval, spotIds?: string[]): Promise<Calendar[]> {
+  if (spotIds?.length === 0) return [];
+  const open = selectOpenOffers(ctx, window);
+  const query = spotIds ? open.where('spotId', 'in', spotIds) : open.where('estateId', '=', ctx.estate.id);
+  return loadCalendars(ctx, query, window);
 }

@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { Refusal } from '../../platform/errors';
-import { slicePage, wholePage } from '../../platform/paging';
+import { countToSlice, slicePage, wholePage } from '../../platform/paging';
 import { calendarOf, calendarsOf, type Calendar } from './calendar';
 import { isFit, isLent } from './fit';
 import { hiddenOfferTest } from './household-blocks';
@@ -190,7 +190,8 @@ export async function listOffers(
   const sought = soughtWindow(ctx, input);
   const standing = await standingOf(ctx);
   if (sought && !input.mine) {
-    const { items, nextCursor } = slicePage(await searchOffers(ctx, sought, standing.owned), input);
+    const matches = await searchOffers(ctx, sought, standing.owned, countToSlice(input));
+    const { items, nextCursor } = slicePage(matches, input);
     return {
       items: await describeOffers(
         ctx,

@@ -1,9 +1,11 @@
 import { covers, freeTime, totalLength, type Interval, type Offer } from '@estate/contract';
+import { sql } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
-import { calendarsDuring, type Calendar } from './calendar';
+import { calendarsDuring, selectOpenOffers, type Calendar } from './calendar';
 import { fitOf, isFit, priceOf, type Fit } from './fit';
 import { hiddenOfferTest } from './household-blocks';
+import type { OfferRow } from './tables';
 import { SHORTEST_LOAN } from './time';
 
 /** How well an offer serves a time that someone needs. */
@@ -63,18 +65,57 @@ function addsNothing(match: Match, ofItsSpot: Match[]): boolean {
     );
 }
 
-/** It leaves out the caller's own spots, and those that a block hides. */
+function rank(matches: Match[]): Match[] {
+  const sorted = matches.filter(({ match }) => match !== 'none').sort(bestFirst);
+  const bySpot = groupBy(sorted, ({ calendar }) => calendar.offer.spotId);
+  return sorted.filter((match) => !addsNothing(match, bySpot.get(match.calendar.offer.spotId) ?? []));
+}
+
+type Candidate = Pick<OfferRow, 'id' | 'spotId'>;
+
+/** In the order that `bestFirst` would give them if each were a full match at its own price, as none can beat. */
+function findCandidates(ctx: MemberContext, sought: Interval): Promise<Candidate[]> {
+  return selectOpenOffers(ctx, sought)
+    .where('estateId', '=', ctx.estate.id)
+    .select(['id', 'spotId'])
+    .orderBy((eb) => eb.fn.coalesce('pricePerDayMinor', sql.lit(0)))
+    .orderBy('instant', 'desc')
+    .orderBy('id')
+    .execute();
+}
+
+function beatsTheRest({ fit, calendar: { offer } }: Match, considered: Candidate[]): boolean {
+  return fit !== undefined && priceOf(fit) === priceOf(offer) && considered.some(({ id }) => id === offer.id);
+}
+
+const LARGEST_BATCH = 1000;
+
+/**
+ * The best `count` matches, without the caller's own spots and those that a block hides. Spots are read in
+ * growing batches, until no offer that is left could come before the last match.
+ */
 export async function searchOffers(
   ctx: MemberContext,
   sought: Interval,
   ownSpotIds: Set<string>,
+  count: number,
 ): Promise<Match[]> {
   const isHidden = await hiddenOfferTest(ctx);
-  const matches = (await calendarsDuring(ctx, sought))
-    .filter(({ offer }) => !isHidden(offer) && !ownSpotIds.has(offer.spotId))
-    .map((calendar) => listedMatchOf(calendar, sought))
-    .filter(({ match }) => match !== 'none')
-    .sort(bestFirst);
-  const bySpot = groupBy(matches, ({ calendar }) => calendar.offer.spotId);
-  return matches.filter((match) => !addsNothing(match, bySpot.get(match.calendar.offer.spotId) ?? []));
+  const candidates = await findCandidates(ctx, sought);
+  const passedSpotIds = new Set(ownSpotIds);
+  const matches: Match[] = [];
+  let reached = 0;
+  for (let size = 3 * count; ; size *= 3) {
+    const batch = candidates.slice(reached, reached + Math.min(size, LARGEST_BATCH));
+    reached += batch.length;
+    const spotIds = batch.map(({ spotId }) => spotId).filter((id) => !passedSpotIds.has(id));
+    for (const id of spotIds) passedSpotIds.add(id);
+    for (const calendar of await calendarsDuring(ctx, sought, spotIds))
+      if (!isHidden(calendar.offer)) matches.push(listedMatchOf(calendar, sought));
+
+    const best = rank(matches).slice(0, count);
+    const last = best[count - 1];
+    if (reached === candidates.length || (last && beatsTheRest(last, candidates.slice(0, reached))))
+      return best;
+  }
 }

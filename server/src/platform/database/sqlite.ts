@@ -1,5 +1,6 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { compileFunction } from 'node:vm';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -73,21 +74,20 @@ async function describeTables(tx: Db): Promise<TableShape[]> {
   }));
 }
 
-/** better-sqlite3 is slow to build row objects, so it returns arrays and they are built here. */
+/**
+ * better-sqlite3 is slow to build row objects, and so is one loop that serves every shape of row. So each
+ * statement gets an object literal of its own. The names come from our own SQL, and are quoted.
+ */
+function rowBuilder(columns: Database.ColumnDefinition[]): (values: unknown[]) => object {
+  const fields = columns.map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`);
+  return compileFunction(`return { ${fields.join(', ')} }`, ['values']) as (values: unknown[]) => object;
+}
+
 function prepare(database: Database.Database, text: string): SqliteStatement {
   // SQLite plans a statement anew each time a bare parameter is bound as its limit.
   const statement = database.prepare<unknown[], unknown[]>(text.replaceAll(' limit ?', ' limit +?'));
   if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  statement.raw();
-
-  function toRow(values: unknown[]): object {
-    const row = { ...blank };
-    for (let at = 0; at < names.length; at++) row[names[at] as string] = values[at];
-    return row;
-  }
-
+  const toRow = rowBuilder(statement.raw().columns());
   return {
     reader: true,
     run: (parameters) => statement.run(parameters),
