@@ -9,19 +9,27 @@ function hashText(text: string, start: number): number {
   return hash ^ (hash >>> 16);
 }
 
-/** Each part's hash starts from its place, so parts can be summed in any order. */
-function hashValue(value: unknown, place: number): number {
-  if (typeof value === 'string') return hashText(value, place);
-  if (typeof value !== 'object' || value === null) return hashText(String(value), ~place);
-  let sum = place;
+const SEED = 0x811c9dc5;
+
+/** A frozen object, such as a member in the server's directory, is hashed once. */
+const frozenHashes = new WeakMap<object, number>();
+
+/** Each part is mixed with its key, so parts can be summed in any order. */
+function hashValue(value: unknown): number {
+  if (typeof value === 'string') return hashText(value, SEED);
+  if (typeof value !== 'object' || value === null) return hashText(String(value), ~SEED);
+  const known = frozenHashes.get(value);
+  if (known !== undefined) return known;
+  let sum = SEED;
   for (const [key, part] of Object.entries(value))
-    if (part !== undefined) sum = (sum + hashValue(part, hashText(key, place))) | 0;
+    if (part !== undefined) sum = (sum + hashText(key, hashValue(part))) | 0;
+  if (Object.isFrozen(value)) frozenHashes.set(value, sum);
   return sum;
 }
 
 /** Tells JSON values apart, whatever the order of their keys. It keeps no secret. */
 export function fingerprintOf(value: unknown): string {
-  return String(hashValue(value, 0x811c9dc5) >>> 0);
+  return String(hashValue(value) >>> 0);
 }
 
 /** Changes whenever what these endpoints return changes shape, so that no one has to remember a version. */

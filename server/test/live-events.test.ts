@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { fingerprintOf } from '@estate/contract';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { SendQueue } from '../src/platform/realtime/send-queue';
 import { Turns } from '../src/platform/realtime/turns';
 import { startServer } from './support/server';
 
@@ -80,3 +83,21 @@ test('apps that connect together take turns, and one that keeps reconnecting del
   expect(['a', 'b', 'b', 'b', 'c'].map((userId) => turns.waitFor(userId, 1000))).toEqual([0, 20, 20, 20, 40]);
   expect(turns.waitFor('c', 5000)).toBe(0);
 });
+
+test('each socket gets each of its events once and in order, however many others are told', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(fc.nat(400), fc.boolean()), { maxLength: 12 }), async (events) => {
+      const queue = new SendQueue();
+      const [owed, sent] = [[], []];
+      for (const [at, [sockets, pauses]] of events.entries()) {
+        const ids = Array.from({ length: sockets }, (_, id) => `${id} ${at}`);
+        owed.push(...ids);
+        // To Socket.IO, an empty batch would mean everyone.
+        queue.add(ids, (batch) => sent.push(...(batch.length > 0 ? batch : ['everyone'])));
+        if (pauses) await setImmediate();
+      }
+      for (let round = 0; round < 100; round++) await setImmediate();
+      expect(sent).toEqual(owed);
+    }),
+    { seed: 1, numRuns: 30 },
+  ));

@@ -36,7 +36,7 @@ test.each([1, 2])('small pages of a search follow the ranking of all its offers 
   for (const window of [hours(9, 18), hours(13, 15), hours(18, 22)]) {
     const whole = await jan.get('/parking/offers', { ...window, limit: 50 });
     const paged = [];
-    for (let cursor; cursor !== null; ) {
+    for (let cursor; cursor !== null;) {
       const page = await jan.get('/parking/offers', { ...window, limit: 1, ...(cursor && { cursor }) });
       paged.push(...page.items);
       cursor = page.nextCursor;

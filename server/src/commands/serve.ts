@@ -10,6 +10,7 @@ import { explainOpening } from '../platform/database/engine';
 import { OperatorError } from '../platform/errors';
 import { publicUrlOf, readSettings, type Settings } from '../platform/settings';
 import { startNightlyBackups } from './nightly-backups';
+import { warmUp } from './warm-up';
 
 interface ServeOptions {
   demo?: boolean;
@@ -69,6 +70,7 @@ export async function serve({ demo, inMemory }: ServeOptions): Promise<void> {
   try {
     if (demo) await (await import('../samples')).addSampleEstate(app.services);
     await app.services.jobs.start();
+    await warmUp(app.services).catch((err: unknown) => app.services.log.error({ err }, 'warm-up failed'));
     await listen(app);
   } catch (error) {
     await app.close();

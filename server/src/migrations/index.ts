@@ -23,6 +23,7 @@ import { wordSearch } from './021-word-search';
 import { language } from './022-language';
 import { clock } from './023-clock';
 import { phoneOwner } from './024-phone-owner';
+import { estateLockCount } from './025-estate-lock-count';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -50,4 +51,5 @@ export const migrations: readonly Migration[] = [
   language,
   clock,
   phoneOwner,
+  estateLockCount,
 ];

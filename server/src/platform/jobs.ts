@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR, MINUTE } from '@estate/contract';
+import pLimit from 'p-limit';
 import { inEstate } from './access/directory';
 import {
   afterCommit,
@@ -162,5 +163,7 @@ async function sweep(tx: Tx): Promise<void> {
     .insertInto('jobs')
     .values({ ...SWEEP, runAt: tx.now + HOUR })
     .execute();
-  for (const feature of tx.services.features) afterCommit(tx, (ctx) => feature.sweep?.(ctx));
+  const inTurn = pLimit(1);
+  for (const feature of tx.services.features)
+    afterCommit(tx, (ctx) => inTurn(() => yieldToRequests().then(() => feature.sweep?.(ctx))));
 }

@@ -44,7 +44,7 @@ async function requireGroups(tx: MemberTx, groups: string[]): Promise<void> {
   if (!buildingIds.every((id) => tx.estate.buildings.has(id)))
     throw invalidField('text', { problem: 'building_gone' });
   if (tx.role === 'admin' || buildingIds.length === 0) return;
-  if (buildingIds.some((id) => id !== tx.estate.standing(tx.userId)?.buildingId))
+  if (buildingIds.some((id) => id !== tx.estate.standings.get(tx.userId)?.buildingId))
     throw new Refusal('not_your_building');
   await spendBuildingMention(tx);
 }

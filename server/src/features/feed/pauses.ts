@@ -11,7 +11,7 @@ import { adminIdsOf } from '../memberships/changes';
 const sourceOf = (userId: string): string => `${userId} paused`;
 
 function pauseOf({ estate, now }: MemberContext, userId: string): PostingStanding['pause'] {
-  const { pausedUntil, pauseReason } = found(estate.standing(userId));
+  const { pausedUntil, pauseReason } = found(estate.standings.get(userId));
   if (!pausedUntil || pausedUntil <= now || estate.person(userId).board) return null;
   return { until: estate.zone.format(pausedUntil), reason: pauseReason ?? '' };
 }

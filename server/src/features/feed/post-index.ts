@@ -12,7 +12,7 @@ const insertBuilding = insertion('postBuildings');
 
 /** The buildings that a post is for or mentions. One that is for none in particular belongs to its author's. */
 function buildingsOf({ estate }: MemberTx, { authorId, buildingIds, body }: PostRow): Set<string> {
-  const own = buildingIds || (estate.standing(authorId)?.buildingId ?? '');
+  const own = buildingIds || (estate.standings.get(authorId)?.buildingId ?? '');
   return new Set([...listIn(own), ...groupsIn(body).filter((group) => group !== BOARD)]);
 }
 

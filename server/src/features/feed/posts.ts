@@ -56,7 +56,7 @@ async function pageOfPosts(ctx: MemberContext, filter: PostFilter): Promise<Page
 }
 
 const buildingOf = ({ estate, userId }: MemberContext): string =>
-  estate.standing(userId)?.buildingId ?? NO_BUILDING;
+  estate.standings.get(userId)?.buildingId ?? NO_BUILDING;
 
 export function listPosts(ctx: MemberContext, input: Received<typeof postApi.list>): Promise<Page<Post>> {
   const { category, authorId, q, tag, mentionsMe, myBuilding, saved } = input;

@@ -5,28 +5,25 @@ import { blockedEitherWay } from '../../shared/people/blocks';
 import { describeGreeting } from './greeting';
 
 /** Being greeted does not change anyone's place, so no card moves under a thumb. */
-async function rankNewcomers(ctx: MemberContext): Promise<Member[]> {
+async function rankNewcomers(ctx: MemberContext): Promise<string[]> {
   const { userId, estate, now } = ctx;
   const blocked = await blockedEitherWay(ctx, userId);
-  const myBuildingId = estate.members.find(({ id }) => id === userId)?.buildingId;
-  return estate.members
-    .map((member) => ({
-      member,
-      age: now - Date.parse(member.joinedAt),
-      distance: member.buildingId === myBuildingId ? 0 : 1,
-    }))
-    .filter(({ age }) => age < limits.newNeighbourDays * DAY)
-    .sort((a, b) => a.distance - b.distance || a.age - b.age)
-    .map(({ member }) => member)
-    .filter(({ id }) => id !== userId && !blocked.has(id));
+  const since = now - limits.newNeighbourDays * DAY;
+  const myBuildingId = estate.standings.get(userId)?.buildingId;
+  const newcomers: { id: string; joinedAt: number; distance: number }[] = [];
+  for (const [id, { joinedAt, buildingId }] of estate.standings)
+    if (joinedAt > since && id !== userId && !blocked.has(id))
+      newcomers.push({ id, joinedAt, distance: buildingId === myBuildingId ? 0 : 1 });
+  return newcomers
+    .sort((a, b) => a.distance - b.distance || b.joinedAt - a.joinedAt || (a.id < b.id ? -1 : 1))
+    .map(({ id }) => id);
 }
 
 async function greetingsWith(
   { db, userId, estate }: MemberContext,
-  people: Member[],
+  ids: string[],
 ): Promise<Map<string, Greeting>> {
-  if (people.length === 0) return new Map();
-  const ids = people.map(({ id }) => id);
+  if (ids.length === 0) return new Map();
   const rows = await db
     .selectFrom('greetings')
     .selectAll()
@@ -46,5 +43,8 @@ async function greetingsWith(
 export async function listNewcomers(ctx: MemberContext, paging: Paging): Promise<Page<Newcomer>> {
   const page = slicePage(await rankNewcomers(ctx), paging);
   const greetings = await greetingsWith(ctx, page.items);
-  return mapPage(page, (member) => ({ ...member, greeting: greetings.get(member.id) ?? null }));
+  return mapPage(page, (id) => ({
+    ...(ctx.estate.member(id) as Member),
+    greeting: greetings.get(id) ?? null,
+  }));
 }

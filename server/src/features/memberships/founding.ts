@@ -39,6 +39,7 @@ async function establish(tx: UserTx, id: string, input: Received<CreateEstate>):
       contacts: '',
       version: 1,
       directoryStamp: newId(now),
+      lockCount: 0,
       createdAt: now,
     })
     .execute();

@@ -1,4 +1,4 @@
-import { peopleApi, type Member } from '@estate/contract';
+import { peopleApi } from '@estate/contract';
 import { inEstate } from '../../platform/access/directory';
 import { afterCommit, type Context, type Tx } from '../../platform/context';
 import { emitChangeToEstate, emitToEstate } from '../../platform/realtime/realtime';
@@ -37,12 +37,11 @@ export function emitPeopleChange(
   // They are read after the commit, so that the later of two changes is the one that apps keep.
   afterCommit(tx, async (committed) => {
     const ctx = await inEstate(committed, estateId);
-    const memberOf = (userId: string): Member | undefined =>
-      ctx.estate.members.find(({ id }) => id === userId);
+    const { member, person } = ctx.estate;
     const addsToLists = change === 'joined' && (await areStrangers(ctx, estateId, userIds));
     emitToEstate(ctx, 'people', {
-      changed: addsToLists ? [] : userIds.map((userId) => memberOf(userId) ?? ctx.estate.person(userId)),
-      joined: addsToLists ? userIds.flatMap((userId) => memberOf(userId) ?? []) : [],
+      changed: addsToLists ? [] : userIds.map((userId) => member(userId) ?? person(userId)),
+      joined: addsToLists ? userIds.flatMap((userId) => member(userId) ?? []) : [],
     });
     // The event is enough to correct every list but the one that is paged by name.
     const isCarried = addsToLists || change === 'edited';

@@ -111,7 +111,11 @@ export function selectOpenOffers(ctx: EstateContext, window: Interval): OfferQue
 }
 
 /** The open offers of these spots, or else of the whole estate. */
-export async function calendarsDuring(ctx: EstateContext, window: Interval, spotIds?: string[]): Promise<Calendar[]> {
+export async function calendarsDuring(
+  ctx: EstateContext,
+  window: Interval,
+  spotIds?: string[],
+): Promise<Calendar[]> {
   if (spotIds?.length === 0) return [];
   const open = selectOpenOffers(ctx, window);
   const query = spotIds ? open.where('spotId', 'in', spotIds) : open.where('estateId', '=', ctx.estate.id);

@@ -77,11 +77,11 @@ async function likeliestOwners(tx: ParkingTx, request: RequestRow): Promise<stri
       .filter((calendar) => isFit(fitOf(calendar, wanted)))
       .map(({ offer }) => offer.spotId),
   );
-  const buildingOf = new Map(tx.estate.members.map(({ id, buildingId }) => [id, buildingId]));
+  const buildingOf = (userId: string): unknown => tx.estate.standings.get(userId)?.buildingId;
   const likelihood = ({ spotId, userId, hasLent }: (typeof candidates)[number]): number =>
     4 * Number(fitting.has(spotId)) +
     2 * Number(hasLent) +
-    Number(buildingOf.get(userId) === buildingOf.get(request.requesterId));
+    Number(buildingOf(userId) === buildingOf(request.requesterId));
   candidates.sort((a, b) => likelihood(b) - likelihood(a) || (a.lastAskedAt ?? 0) - (b.lastAskedAt ?? 0));
   return [...new Set(candidates.map(({ userId }) => userId))];
 }

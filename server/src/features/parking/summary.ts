@@ -3,14 +3,14 @@ import { setImmediate } from 'node:timers/promises';
 import { covers, freeTime, type ParkingSummary } from '@estate/contract';
 import { groupBy } from '../../platform/collections';
 import { afterCommit, type EstateContext, type MemberContext } from '../../platform/context';
-import { readTogether } from '../../platform/read-together';
 import { rooms } from '../../platform/realtime/realtime';
 import { blockedEitherWay } from '../../shared/people/blocks';
 import { calendarsDuring } from './calendar';
 import { calendarsAskedBy, goneBecause, selectOpenRequests } from './request-reads';
+import { sharedRead } from './shared-read';
 import { present, SHORTEST_LOAN } from './time';
 
-const readEstate = readTogether(async (ctx) => {
+const readEstate = sharedRead(async (ctx) => {
   const soon = { from: present(ctx), to: present(ctx) + SHORTEST_LOAN };
   const freeNow = (await calendarsDuring(ctx, soon))
     .filter(({ offered, lent }) => covers(freeTime(offered, lent, soon), soon))

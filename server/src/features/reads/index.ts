@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { fingerprintOf, paramNames, readApi, type Read } from '@estate/contract';
+import pLimit from 'p-limit';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
@@ -22,15 +23,20 @@ async function hasChanged(ctx: Context, call: Call, { path, input, fingerprint }
   }
 }
 
+/**
+ * After a restart hundreds of apps check at once, and SQLite answers without yielding. So one of their reads
+ * starts in each round of the event loop, and everyone else's requests come in between.
+ */
+const inTurn = pLimit(1);
+
 /** Lets an app that has been away learn in one request what it must fetch again. */
 export const reads: Feature = {
   routes: [
     route(readApi.check, async (ctx, input, call) => {
       const changed: boolean[] = [];
       for (const read of input.reads) {
+        await inTurn(setImmediate);
         changed.push(await hasChanged(ctx, call, read));
-        // SQLite answers without yielding, so other people's requests would wait for the whole list.
-        await setImmediate();
       }
       return { changed };
     }),

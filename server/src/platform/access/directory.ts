@@ -5,17 +5,20 @@ import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import { Zone } from '../zone';
 
-type Standing = Pick<Tables['memberships'], 'buildingId' | 'pausedUntil' | 'pauseReason'>;
+type Standing = Pick<Tables['memberships'], 'buildingId' | 'pausedUntil' | 'pauseReason'> & {
+  joinedAt: number;
+};
 
 /** An estate and everyone who has lived in it. Stored rows name people by id, and get their names here. */
-export interface EstateView extends Readonly<Tables['estates']> {
+export interface EstateView extends Readonly<Omit<Tables['estates'], 'lockCount'>> {
   zone: Zone;
-  /** Active members, by name. */
-  members: readonly Member[];
   /** Building names, by id. */
   buildings: ReadonlyMap<string, string>;
-  /** What the estate does not show of an active member. */
-  standing(userId: string): Standing | undefined;
+  /** The active members, by id. */
+  standings: ReadonlyMap<string, Standing>;
+  member(userId: string): Member | undefined;
+  /** They are sorted when first asked for, since everyone waits while a directory is read. */
+  membersByName(): readonly Member[];
   /** Anyone unknown, as after deleting their account, is "Former resident". */
   person(userId: string): Person;
   isActive(userId: string): boolean;
@@ -31,14 +34,12 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
   const rows = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .leftJoin('buildings', 'buildings.id', 'memberships.buildingId')
     .select([
       'users.id',
       'displayName',
       'photoUrl',
       'status',
       'buildingId',
-      'buildings.name as buildingName',
       'joinedAt',
       'nameOnLeaving',
       'role',
@@ -49,50 +50,56 @@ async function loadEstate(db: Db, estateId: string): Promise<EstateView> {
     .where('joinedAt', 'is not', null)
     .$narrowType<{ joinedAt: number }>()
     .execute();
-  const buildings = await db
+  const buildingRows = await db
     .selectFrom('buildings')
     .select(['id', 'name'])
     .where('estateId', '=', estateId)
     .execute();
 
-  const standings = new Map<string, Standing>();
+  const buildings = new Map(buildingRows.map(({ id, name }) => [id, name]));
   const zone = Zone.named(estate.timeZone);
+  const standings = new Map<string, Standing>();
   const people = new Map<string, Person>();
-  const sortable: { key: string; member: Member }[] = [];
   for (const row of rows) {
-    const { id, displayName, photoUrl, status, buildingId, buildingName, joinedAt, nameOnLeaving } = row;
-    const person =
-      status === 'active'
-        ? {
-            id,
-            displayName,
-            photoUrl,
-            buildingName,
-            active: true,
-            deleted: false,
-            board: row.role === 'admin',
-          }
-        : departed(id, nameOnLeaving ?? displayName);
-    people.set(id, person);
-    if (person.active) {
-      standings.set(id, { buildingId, pausedUntil: row.pausedUntil, pauseReason: row.pauseReason });
-      sortable.push({
-        key: `${fold(displayName)} ${id}`,
-        member: { ...person, buildingId, joinedAt: zone.format(joinedAt) },
-      });
+    const { id, displayName, photoUrl, buildingId, joinedAt, pausedUntil, pauseReason } = row;
+    if (row.status !== 'active') {
+      people.set(id, departed(id, row.nameOnLeaving ?? displayName));
+      continue;
     }
+    const [buildingName, board] = [buildings.get(buildingId ?? '') ?? null, row.role === 'admin'];
+    people.set(id, { id, displayName, photoUrl, buildingName, active: true, deleted: false, board });
+    standings.set(id, { buildingId, joinedAt, pausedUntil, pauseReason });
   }
 
+  function member(userId: string): Member | undefined {
+    const [person, standing] = [people.get(userId), standings.get(userId)];
+    if (!person || !standing) return undefined;
+    return Object.freeze({
+      buildingId: standing.buildingId,
+      joinedAt: zone.format(standing.joinedAt),
+      ...person,
+    });
+  }
+
+  let byName: Member[] | undefined;
   return {
     ...estate,
     zone,
-    members: sortable.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ member }) => member),
-    buildings: new Map(buildings.map(({ id, name }) => [id, name])),
-    standing: (userId) => standings.get(userId),
+    standings,
+    member,
+    membersByName: () => (byName ??= sortByName([...standings.keys()].flatMap((id) => member(id) ?? []))),
+    buildings,
     person: (userId) => people.get(userId) ?? { ...departed(userId, FORMER_RESIDENT), deleted: true },
     isActive: (userId) => people.get(userId)?.active ?? false,
     hasLivedHere: (userId) => people.has(userId),
   };
+}
+
+function sortByName(members: Member[]): Member[] {
+  return members
+    .map((member) => ({ key: `${fold(member.displayName)} ${member.id}`, member }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ member }) => member);
 }
 
 function departed(id: string, displayName: string): Person {
@@ -105,7 +112,7 @@ const MOST_CACHED_PEOPLE = 100_000;
 export class Directories {
   private readonly views = new LRUCache<string, EstateView>({
     maxSize: MOST_CACHED_PEOPLE,
-    sizeCalculation: (view) => view.members.length + 1,
+    sizeCalculation: (view) => view.standings.size + 1,
   });
 
   private readonly loading = new Map<string, Promise<EstateView>>();
@@ -159,7 +166,7 @@ export async function touchDirectory(
 export async function lockEstate({ db, estate }: EstateTx): Promise<void> {
   await db
     .updateTable('estates')
-    .set((eb) => ({ name: eb.ref('name') }))
+    .set((eb) => ({ lockCount: eb('lockCount', '+', 1) }))
     .where('id', '=', estate.id)
     .execute();
 }

@@ -59,6 +59,8 @@ export interface Tables {
     contacts: string;
     /** Replaced whenever something that the directory holds changes. */
     directoryStamp: string;
+    /** How often `lockEstate` has been called. What that lock guards stays the same while this does. */
+    lockCount: number;
     createdAt: number;
   };
   phases: Versioned & { id: string; estateId: string; name: string; description: string };

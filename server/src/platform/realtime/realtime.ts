@@ -3,6 +3,7 @@ import { limits, type ChangeEvent, type ServerEvents } from '@estate/contract';
 import { Server } from 'socket.io';
 import type { EstateView } from '../access/directory';
 import { afterCommit, type Context, type EstateContext } from '../context';
+import { SendQueue } from './send-queue';
 
 export const rooms = {
   session: (sessionId: string): string => `session:${sessionId}`,
@@ -20,13 +21,14 @@ export class Realtime {
     cors: { origin: '*' },
   });
 
+  private readonly sendQueue = new SendQueue();
   private hasPeers = false;
 
   /** Call once the server has an adapter that reaches other processes. */
   relayToPeers(): void {
     this.hasPeers = true;
     this.io.on('relay', (to: string[], name: string, payload: unknown, except: string[]) =>
-      this.io.local.to(to).except(except).emit(name, payload),
+      this.emitHere(to, name, payload, except),
     );
     this.io.on('usersIn', (room: string, answer: (userIds: string[]) => void) =>
       answer(this.localUsersIn(room)),
@@ -40,9 +42,8 @@ export class Realtime {
     payload: ServerEvents[Name],
     except: string[] = [],
   ): void {
-    // To Socket.IO, no rooms means everyone.
     if (to.length === 0) return;
-    this.io.local.to(to).except(except).emit<string>(name, payload);
+    this.emitHere(to, name, payload, except);
     if (this.hasPeers) this.io.serverSideEmit('relay', to, name, payload, except);
   }
 
@@ -67,9 +68,19 @@ export class Realtime {
     return here.concat(...elsewhere);
   }
 
+  private emitHere(to: string[], name: string, payload: unknown, except: string[]): void {
+    const socketIds = this.localSocketsIn(to);
+    for (const id of this.localSocketsIn(except)) socketIds.delete(id);
+    this.sendQueue.add([...socketIds], (batch) => this.io.local.to(batch).emit(name, payload));
+  }
+
+  private localSocketsIn(names: string[]): Set<string> {
+    return new Set(names.flatMap((room) => [...(this.io.sockets.adapter.rooms.get(room) ?? [])]));
+  }
+
   private localUsersIn(room: string): string[] {
-    const { adapter, sockets } = this.io.sockets;
-    return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id)?.data.userId ?? []);
+    const { sockets } = this.io.sockets;
+    return [...this.localSocketsIn([room])].flatMap((id) => sockets.get(id)?.data.userId ?? []);
   }
 }
 
@@ -100,8 +111,8 @@ const LONGEST_SPREAD = 10_000;
 const MOST_AT_ONCE = 20;
 
 /** The milliseconds over which the estate's apps spread a fetch that all of them make. */
-export function spreadOf({ members }: EstateView): number {
-  return members.length > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, members.length * SPREAD_PER_MEMBER) : 0;
+export function spreadOf({ standings: { size } }: EstateView): number {
+  return size > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, size * SPREAD_PER_MEMBER) : 0;
 }
 
 /** Tells the whole estate what to fetch again. The more members it has, the longer their apps take turns. */

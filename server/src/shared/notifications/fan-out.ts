@@ -22,6 +22,6 @@ export function enqueueForEveryone<Payload extends object>(
   payload: Payload,
   exceptId?: string,
 ): Promise<void> {
-  const audience = tx.estate.members.map(({ id }) => id).filter((id) => id !== exceptId);
+  const audience = [...tx.estate.standings.keys()].filter((id) => id !== exceptId);
   return enqueueFor(tx, audience, job, payload);
 }

@@ -8,10 +8,10 @@ import { checkOwnName } from './namesakes';
 
 export const people: Feature = {
   routes: [
-    route(peopleApi.list, async ({ estate }, paging) => slicePage(estate.members, paging)),
+    route(peopleApi.list, async ({ estate }, paging) => slicePage(estate.membersByName(), paging)),
     route(peopleApi.everyone, async (ctx) => {
       const blocked = new Set(await blockedBy(ctx));
-      return wholePage(ctx.estate.members.filter(({ id }) => !blocked.has(id)));
+      return wholePage(ctx.estate.membersByName().filter(({ id }) => !blocked.has(id)));
     }),
     route(peopleApi.namesake, checkOwnName),
     route(peopleApi.card, async (ctx, { id }) => {

@@ -12,7 +12,7 @@ export async function checkOwnName(ctx: UserContext): Promise<Reply<typeof peopl
     .where('status', 'in', ['pending', 'active'])
     .executeTakeFirst();
   if (!own) return { nameInUse: false };
-  const { members } = (await inEstate(ctx, own.estateId)).estate;
+  const members = (await inEstate(ctx, own.estateId)).estate.membersByName();
   const key = personNameKey(own.displayName);
   return {
     nameInUse: members.some(({ id, displayName }) => id !== ctx.userId && personNameKey(displayName) === key),

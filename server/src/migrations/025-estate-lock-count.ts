@@ -1,0 +1,3 @@
+export const estateLockCount = `
+alter table estates add column "lockCount" bigint not null default 0;
+`;
