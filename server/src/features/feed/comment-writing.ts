@@ -119,9 +119,9 @@ export function editComment(
     const comment = { ...before, ...edit };
     await tx.db.updateTable('comments').set(edit).where('id', '=', comment.id).execute();
     await reindexThread(tx, post);
-    await notifyOfEdit(tx, post, comment, text);
     await followByMention(tx, post.id, text.newlyMentioned);
     await unfollowUnmentioned(tx, post.id, text.noLongerMentioned);
+    await notifyOfEdit(tx, post, comment, text);
     await recount(tx, post, 0, await findLatestComment(tx, post.id));
     return describeOne(tx, comment);
   });

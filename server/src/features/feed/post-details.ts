@@ -12,7 +12,7 @@ export type Details = Pick<
   'category' | 'important' | 'pinnedUntil' | 'buildingIds' | 'startsAt' | 'endsAt' | 'place'
 >;
 
-type Input = Pick<Received<typeof postApi.edit>, Exclude<keyof Details, 'pinnedUntil'>>;
+type SentDetails = Pick<Received<typeof postApi.edit>, Exclude<keyof Details, 'pinnedUntil'>>;
 
 const NONE: Details = {
   category: 'general',
@@ -47,7 +47,7 @@ function pinnedUntilOf(details: Details, before: Details, now: number): number |
 }
 
 /** What is left out stays as it was, unless the category changes, which drops what the new one cannot have. */
-export function checkDetails(ctx: MemberContext, input: Input, before = NONE): Details {
+export function checkDetails(ctx: MemberContext, input: SentDetails, before = NONE): Details {
   const { estate, now } = ctx;
   const category = input.category ?? before.category;
   const keepsEnd = (category === 'announcement' || Boolean(input.startsAt)) && (before.endsAt ?? 0) > now;

@@ -2,13 +2,13 @@ import { endOfEvent, links, type Interval } from '@estate/contract';
 import type { MemberTx } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { enqueueFor } from '../../shared/notifications/fan-out';
+import { notify, push, retractNotices, reviseNotices } from '../../shared/notifications/notify';
 import {
-  notify,
-  push,
-  retractNotices,
-  reviseNotices,
-  withdrawNotices,
-} from '../../shared/notifications/notify';
+  calmMentions,
+  forgetWithdrawn,
+  holdersOf,
+  relabelNotices,
+} from '../../shared/notifications/relabelling';
 import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
 import { audienceOf, isInAudience, membersOf } from './audience';
 import { findPost } from './post-access';
@@ -59,14 +59,28 @@ export async function reannounce(
   tx: MemberTx,
   before: PostRow,
   post: PostRow,
-  newlyMentioned: string[],
+  noLongerMentioned: string[],
 ): Promise<void> {
   const sourceId = announcementSource(post.id);
+  // An urgent mention stands in for the announcement's own alert.
+  const urgentIds = before.important || post.important ? await holdersOf(tx, post.id, 'urgent') : [];
+  const toldIds = urgentIds.filter((userId) => post.important && isInAudience(tx.estate, post, userId));
+  await calmMentions(
+    tx,
+    post.id,
+    urgentIds.filter((userId) => !toldIds.includes(userId)),
+  );
   if (!post.important) return before.important ? retractNotices(tx, 'sourceId', sourceId) : undefined;
+
   await reviseNotices(tx, sourceId, post.body);
-  if (before.important && before.buildingIds === post.buildingIds) return;
-  await withdrawNotices(tx, sourceId, ['announcement'], new Set(audienceOf(tx.estate, post)));
-  const toldIds = before.important ? mentionedIn(post.body) : newlyMentioned;
+  if (before.important && before.buildingIds === post.buildingIds) {
+    if ((post.pinnedUntil ?? 0) > tx.now)
+      await enqueueFor(tx, noLongerMentioned, announcePost, { postId: post.id });
+    return;
+  }
+  const audience = new Map(audienceOf(tx.estate, post).map((userId) => [userId, 'announcement'] as const));
+  await relabelNotices(tx, sourceId, ['announcement'], audience);
+  await forgetWithdrawn(tx, sourceId);
   await enqueue(tx, spreadPost, { postId: post.id, byId: tx.userId, toldIds });
 }
 
@@ -89,5 +103,9 @@ export async function notifyGoing(tx: MemberTx, before: PostRow, post?: PostRow)
   const about = post
     ? noticeOf(post)
     : { ...noticeOf(before), preview: before.place, link: links.feed, threadId: undefined };
-  await notify(tx, goingIds, { ...about, kind, sourceId, window: now ?? was });
+  const notice = { ...about, kind, sourceId, window: now ?? was } as const;
+  await notify(tx, goingIds, notice);
+  // Where an admin has acted, it is news to the author too.
+  if (goingIds.includes(before.authorId))
+    await notify(tx, [before.authorId], { ...notice, actorId: null, blockable: false });
 }

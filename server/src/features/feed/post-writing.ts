@@ -107,7 +107,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
       .executeTakeFirstOrThrow();
     await reindexPost(tx, post);
     await notifyOfEdit(tx, post, post, text);
-    await reannounce(tx, before, post, text.newlyMentioned);
+    await reannounce(tx, before, post, text.noLongerMentioned);
     await notifyGoing(tx, before, post);
     emitToEstate(tx, 'post', { change: 'edited', id });
   });

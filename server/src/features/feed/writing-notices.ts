@@ -2,13 +2,8 @@ import { BOARD, links, type NotificationKind } from '@estate/contract';
 import type { EstateTx } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
 import { enqueueFor } from '../../shared/notifications/fan-out';
-import {
-  notify,
-  renewNotices,
-  reviseNotices,
-  withdrawNotices,
-  type NewNotice,
-} from '../../shared/notifications/notify';
+import { notify, reviseNotices, type NewNotice } from '../../shared/notifications/notify';
+import { holdersOf, relabelNotices, renewNotices } from '../../shared/notifications/relabelling';
 import { withoutBlockersOf } from '../../shared/people/blocks';
 import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
 import { isInAudience, membersOf } from './audience';
@@ -53,6 +48,9 @@ function isAlerted(tx: EstateTx, post: PostRow, writing: Writing, userId: string
   return writing.id === post.id && post.important === 1 && isInAudience(tx.estate, post, userId);
 }
 
+const kindOfGroup = (group: string): NotificationKind =>
+  group === BOARD ? 'board_mention' : 'building_mention';
+
 export const mentionGroup: Job<{ postId: string; writingId: string; group: string; userIds: string[] }> = {
   kind: 'mention-group',
   async run(tx, { postId, writingId, group, userIds }) {
@@ -64,9 +62,15 @@ export const mentionGroup: Job<{ postId: string; writingId: string; group: strin
     const readerIds = userIds.filter(
       (userId) => !mutedIds.has(userId) && !isAlerted(tx, post, writing, userId),
     );
-    await notifyOf(tx, post, writing, readerIds, {
-      kind: group === BOARD ? 'board_mention' : 'building_mention',
-    });
+    const kind = kindOfGroup(group);
+    const withdrawnIds = await holdersOf(tx, writingId, 'withdrawn');
+    await renewNotices(
+      tx,
+      writingId,
+      withdrawnIds.filter((userId) => readerIds.includes(userId)),
+      kind,
+    );
+    await notifyOf(tx, post, writing, readerIds, { kind });
   },
 };
 
@@ -89,6 +93,24 @@ export async function notifyMentioned(
     });
 }
 
+/** What a text now is to each person whom it concerns. A later reason outranks an earlier one. */
+async function kindsFor(
+  tx: EstateTx,
+  post: PostRow,
+  { id, body }: Writing,
+): Promise<Map<string, NotificationKind>> {
+  const { followerIds, mutedIds } = await findFollowers(tx, post);
+  const kinds = new Map<string, NotificationKind>();
+  if (id !== post.id)
+    for (const userId of followerIds)
+      kinds.set(userId, userId === post.authorId ? 'comment' : 'followed_comment');
+  for (const group of groupsIn(body).toReversed())
+    for (const userId of membersOf(tx.estate, [group]))
+      if (!mutedIds.has(userId)) kinds.set(userId, kindOfGroup(group));
+  for (const userId of mentionedIn(body)) kinds.set(userId, 'mention');
+  return kinds;
+}
+
 /** Makes every inbox agree with an edited text. */
 export async function notifyOfEdit(
   tx: EstateTx,
@@ -97,12 +119,11 @@ export async function notifyOfEdit(
   text: CheckedText,
 ): Promise<void> {
   const { id, body } = writing;
-  await withdrawNotices(tx, id, ['mention'], new Set(mentionedIn(body)));
-  await withdrawNotices(
+  await relabelNotices(
     tx,
     id,
-    ['building_mention', 'board_mention'],
-    new Set(membersOf(tx.estate, groupsIn(body))),
+    ['mention', 'building_mention', 'board_mention'],
+    await kindsFor(tx, post, writing),
   );
   await renewNotices(tx, id, text.newlyMentioned, 'mention');
   await reviseNotices(tx, id, body);

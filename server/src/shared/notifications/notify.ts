@@ -155,44 +155,6 @@ export async function reviseNotices(tx: Tx, sourceId: string, stored: string): P
   );
 }
 
-/** Those who already have a notice of this source get it back on top, unread and of this kind, with no second alert. */
-export async function renewNotices(
-  tx: Tx,
-  sourceId: string,
-  userIds: string[],
-  kind: NotificationKind,
-): Promise<void> {
-  for (const userId of userIds)
-    await tx.db
-      .updateTable('notifications')
-      .set({ kind, id: newId(tx.now), createdAt: tx.now, read: 0, withdrawn: 0 })
-      .where((eb) => eb.and({ sourceId, userId }))
-      .execute();
-}
-
-/** Hides a source's notices of these kinds, but for those of the people whom they still concern. */
-export async function withdrawNotices(
-  tx: Tx,
-  sourceId: string,
-  kinds: NotificationKind[],
-  keptIds: ReadonlySet<string>,
-): Promise<void> {
-  const rows = await tx.db
-    .selectFrom('notifications')
-    .select(['id', 'userId'])
-    .where((eb) => eb.and({ sourceId, withdrawn: 0 }))
-    .where('kind', 'in', kinds)
-    .execute();
-  const withdrawn = rows.filter(({ userId }) => !keptIds.has(userId));
-  for (const batch of batches(withdrawn.map(({ id }) => id)))
-    await tx.db
-      .updateTable('notifications')
-      .set({ withdrawn: 1, read: 1 })
-      .where('id', 'in', batch)
-      .execute();
-  emitInboxChange(tx, withdrawn);
-}
-
 export async function retractNotices(tx: Tx, by: 'sourceId' | 'itemId', id: string): Promise<void> {
   emitInboxChange(
     tx,
