@@ -47,7 +47,7 @@ describe('a standing loan', () => {
 
     const { requestId } = await lend(anna, offer, jan, TUESDAYS);
     const weeks = await loansOf(jan);
-    expect([dates(weeks), await inboxKinds(jan)]).toEqual([[8, 22, 29], ['parking_accepted']]);
+    expect([dates(weeks), await inboxKinds(jan)]).toEqual([[8, 22, 29], ['parking_accepted_weekly']]);
     await jan.post(`/parking/loans/${weeks[0].id}/cancel`);
     expect(await requestNow(jan, requestId)).toMatchObject({ status: 'fulfilled', loanId: weeks[1].id });
     await anna.post(`/parking/loans/${weeks[1].id}/cancel`, { following: true });
@@ -210,9 +210,10 @@ describe("a household's spot", () => {
     const request = await ask(jan, offer);
     expect([request.reached, await inboxKinds(ola)]).toEqual([2, ['parking_co_owner', 'parking_asked']]);
     const { body: loan } = await tryAccept(ola, offer, request);
-    expect([(await anna.get('/notifications/unread')).count, (await loansOf(ola))[0].id]).toEqual([
-      0,
-      loan.id,
+    expect((await loansOf(ola))[0].id).toBe(loan.id);
+    expect((await anna.get('/notifications')).items).toMatchObject([
+      { kind: 'parking_booked', read: false },
+      { kind: 'parking_asked', read: true },
     ]);
     expect((await offerSpot(ola, { spotLabel: 'anna 1', ...hours(8, 20, 13) })).spot.id).toBe(offer.spot.id);
     expect(await ola.try.post('/parking/requests', { offerId: offer.id })).toEqual(refusal(409, 'own_spot'));

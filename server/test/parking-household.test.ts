@@ -117,6 +117,14 @@ describe('a standing loan', () => {
     expect([(await requestNow(jan, other.id)).status, await inboxKinds(ola)]).toEqual(['withdrawn', []]);
   });
 
+  test('still awaits its answer when its first weeks have passed', async () => {
+    await ask(jan, offer, TUESDAYS);
+    for (const day of ['09', '16']) await server.moveClock(`2027-06-${day}T09:00:00+02:00`);
+    expect((await anna.get('/notifications')).items).toMatchObject([
+      { awaitsAnswer: true, window: { from: '2027-06-22T09:00:00+02:00' } },
+    ]);
+  });
+
   test('takes a plate and a phone number once for all its weeks', async () => {
     const { id } = await lend(anna, offer, jan, TUESDAYS);
     await jan.patch(`/parking/loans/${id}`, { plate: 'wx 1', phone: '601 234 567' });
@@ -133,7 +141,7 @@ describe('a standing loan', () => {
     await anna.delete('/me/membership');
     await server.moveClock(0);
     expect([await inboxKinds(jan), await loansOf(jan)]).toEqual([
-      ['parking_accepted', 'parking_shortened', 'parking_weeks_cancelled'],
+      ['parking_accepted_weekly', 'parking_shortened', 'parking_weeks_cancelled'],
       [],
     ]);
   });

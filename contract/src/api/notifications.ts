@@ -53,6 +53,7 @@ export const preferenceOf = {
   parking_taken_off: 'parking',
   parking_owner_left: 'parking',
   parking_accepted: 'parking',
+  parking_accepted_weekly: 'parking',
   parking_booked: 'parking',
   parking_declined: 'parking',
   parking_gone: 'parking',

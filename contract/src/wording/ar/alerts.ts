@@ -27,6 +27,7 @@ export const alerts = {
   parking_taken_off: 'أُزيلت مشاركتك في الموقف من جانب {{name}}',
   parking_owner_left: 'انتهت مشاركة {{name}} في ملكية موقفك',
   parking_accepted: 'موقف مُعار لك من {{name}}',
+  parking_accepted_weekly: 'موقف مُعار لك أسبوعيًا من {{name}}',
   parking_booked: 'حُجز موقفك باسم {{name}}',
   parking_declined: 'اعتذار من {{name}} عن إعارة الموقف',
   parking_gone: 'ذهب الموقف إلى شخص آخر. انظر المواقف الشاغرة الأخرى',

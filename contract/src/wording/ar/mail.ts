@@ -24,6 +24,7 @@ export const mail = {
     parking_co_owner: 'أصبحت شريكًا في الموقف {{quote}} مع {{name}}',
     parking_owner_left: 'انتهت مشاركة {{name}} في ملكية الموقف {{quote}}',
     parking_accepted: 'الموقف {{quote}} مُعار لك من {{name}}، {{when}}',
+    parking_accepted_weekly: 'الموقف {{quote}} مُعار لك أسبوعيًا من {{name}}، بدءًا من {{when}}',
     parking_booked: 'حُجز الموقف {{quote}} باسم {{name}}، {{when}}',
     parking_declined: 'اعتذار من {{name}} عن إعارة الموقف، {{when}}',
     parking_gone: 'لم يعد الموقف {{quote}} متاحًا، {{when}}',

@@ -27,6 +27,7 @@ export const alerts = {
   parking_taken_off: '{{name}} teilt den Stellplatz nicht mehr mit dir',
   parking_owner_left: '{{name}} nutzt deinen Stellplatz nicht mehr mit',
   parking_accepted: '{{name}} leiht dir einen Stellplatz',
+  parking_accepted_weekly: '{{name}} leiht dir wöchentlich einen Stellplatz',
   parking_booked: '{{name}} hat deinen Stellplatz gebucht',
   parking_declined: '{{name}} kann dir den Stellplatz nicht leihen',
   parking_gone: 'Der Stellplatz ging an jemand anderen. Sieh nach, was sonst frei ist',

@@ -24,6 +24,7 @@ export const mail = {
     parking_co_owner: '{{name}} teilt {{quote}} mit dir',
     parking_owner_left: '{{name}} nutzt {{quote}} nicht mehr mit',
     parking_accepted: '{{name}} leiht dir {{quote}}, {{when}}',
+    parking_accepted_weekly: '{{name}} leiht dir {{quote}} wöchentlich, ab {{when}}',
     parking_booked: '{{name}} hat {{quote}} gebucht, {{when}}',
     parking_declined: '{{name}} kann dir den Stellplatz nicht leihen, {{when}}',
     parking_gone: '{{quote}} ist nicht mehr frei, {{when}}',

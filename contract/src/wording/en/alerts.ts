@@ -30,6 +30,7 @@ export const alerts = {
   parking_taken_off: '{{name}} no longer shares the spot with you',
   parking_owner_left: '{{name}} is no longer an owner of your spot',
   parking_accepted: '{{name}} is lending you a spot',
+  parking_accepted_weekly: '{{name}} is lending you a spot every week',
   parking_booked: '{{name}} booked your spot',
   parking_declined: '{{name}} cannot lend you the spot',
   parking_gone: 'The spot has gone to someone else. See what else is free',

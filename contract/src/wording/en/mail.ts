@@ -26,6 +26,7 @@ const subjects = {
   parking_co_owner: '{{name}} shares {{quote}} with you',
   parking_owner_left: '{{name}} is no longer an owner of {{quote}}',
   parking_accepted: '{{name}} is lending you {{quote}}, {{when}}',
+  parking_accepted_weekly: '{{name}} is lending you {{quote}} every week, from {{when}}',
   parking_booked: '{{name}} booked {{quote}}, {{when}}',
   parking_declined: '{{name}} cannot lend you the spot, {{when}}',
   parking_gone: '{{quote}} is no longer available, {{when}}',

@@ -27,6 +27,7 @@ export const alerts = {
   parking_taken_off: '{{name}} ya no comparte la plaza contigo',
   parking_owner_left: '{{name}} ya no es titular de tu plaza',
   parking_accepted: '{{name}} te presta una plaza',
+  parking_accepted_weekly: '{{name}} te presta una plaza cada semana',
   parking_booked: '{{name}} ha reservado tu plaza',
   parking_declined: '{{name}} no puede prestarte la plaza',
   parking_gone: 'La plaza ha sido para otra persona. Mira qué más hay libre',

@@ -24,6 +24,7 @@ export const mail = {
     parking_co_owner: '{{name}} comparte contigo la plaza {{quote}}',
     parking_owner_left: '{{name}} ya no es titular de la plaza {{quote}}',
     parking_accepted: '{{name}} te presta la plaza {{quote}}, {{when}}',
+    parking_accepted_weekly: '{{name}} te presta la plaza {{quote}} cada semana, desde el {{when}}',
     parking_booked: '{{name}} ha reservado la plaza {{quote}}, {{when}}',
     parking_declined: '{{name}} no puede prestarte la plaza, {{when}}',
     parking_gone: 'La plaza {{quote}} ya no está disponible, {{when}}',

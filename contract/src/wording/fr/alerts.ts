@@ -27,6 +27,7 @@ export const alerts = {
   parking_taken_off: '{{name}} ne partage plus la place avec vous',
   parking_owner_left: '{{name}} n’est plus propriétaire de votre place',
   parking_accepted: '{{name}} vous prête une place',
+  parking_accepted_weekly: '{{name}} vous prête une place chaque semaine',
   parking_booked: '{{name}} a réservé votre place',
   parking_declined: '{{name}} ne peut pas vous prêter la place',
   parking_gone: 'La place est allée à quelqu’un d’autre. Voyez les autres places libres',

@@ -24,6 +24,7 @@ export const mail = {
     parking_co_owner: '{{name}} partage la place {{quote}} avec vous',
     parking_owner_left: '{{name}} n’est plus propriétaire de la place {{quote}}',
     parking_accepted: '{{name}} vous prête la place {{quote}}, {{when}}',
+    parking_accepted_weekly: '{{name}} vous prête la place {{quote}} chaque semaine, dès {{when}}',
     parking_booked: '{{name}} a réservé la place {{quote}}, {{when}}',
     parking_declined: '{{name}} ne peut pas vous prêter la place, {{when}}',
     parking_gone: 'La place {{quote}} n’est plus disponible, {{when}}',

@@ -27,6 +27,7 @@ export const alerts = {
   parking_taken_off: '{{name}} nie dzieli już z Tobą miejsca',
   parking_owner_left: '{{name}} nie jest już właścicielem Twojego miejsca',
   parking_accepted: '{{name}} użycza Ci miejsca',
+  parking_accepted_weekly: '{{name}} użycza Ci miejsca co tydzień',
   parking_booked: '{{name}} rezerwuje Twoje miejsce',
   parking_declined: '{{name}} nie może użyczyć Ci miejsca',
   parking_gone: 'Miejsce dostał ktoś inny. Zobacz, co jeszcze jest wolne',

@@ -24,6 +24,7 @@ export const mail = {
     parking_co_owner: '{{name}} dzieli z Tobą miejsce {{quote}}',
     parking_owner_left: '{{name}} nie jest już właścicielem miejsca {{quote}}',
     parking_accepted: '{{name}} użycza Ci miejsca {{quote}}, {{when}}',
+    parking_accepted_weekly: '{{name}} użycza Ci miejsca {{quote}} co tydzień, początek: {{when}}',
     parking_booked: '{{name}} rezerwuje miejsce {{quote}}, {{when}}',
     parking_declined: '{{name}} nie może użyczyć Ci miejsca, {{when}}',
     parking_gone: 'Miejsce {{quote}} nie jest już dostępne, {{when}}',

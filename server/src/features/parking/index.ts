@@ -19,6 +19,7 @@ import { declineRequest, withdrawRequest } from './request-closing';
 import { askForMore, createRequest } from './request-create';
 import { getRequest, listRequests } from './request-reads';
 import { askMoreOwners } from './request-waves';
+import { askForNextWeek } from './request-weeks';
 import { editSpot, registerSpot } from './spot-changes';
 import { addOwner, distrust, removeOwner, trust } from './spot-people';
 import { getOwnSpot, listClaims, listOwnSpots } from './spot-reads';
@@ -74,7 +75,7 @@ export const parking: Feature = {
     route(loanApi.thank, (ctx, { id }) => thankOwner(ctx, id)),
   ],
 
-  jobs: [remindOfLoan, remindOfWeeklyEnd, renewWeeklyOffer, askMoreOwners, endLoansLater],
+  jobs: [remindOfLoan, remindOfWeeklyEnd, renewWeeklyOffer, askMoreOwners, askForNextWeek, endLoansLater],
 
   chatSubjects: {
     parkingOffer: {

@@ -6,7 +6,7 @@ import { nextVersion } from '../../platform/preconditions';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { cancelLoans, endRunningLoan, noteLoan, partiesTo } from './loan-ending';
 import { getLoan, ownLoan, requireRunning, statusOfLoan } from './loan-reads';
-import { notifyOfLoan } from './notices';
+import { notifyOfLoan, notifyOfOccupiedSpot } from './notices';
 import type { LoanRow } from './tables';
 import { actOnParking, type MemberParkingTx } from './transaction';
 
@@ -89,7 +89,7 @@ export async function reportOccupied(ctx: MemberContext, id: string): Promise<vo
   await changeLoan(ctx, id, async (tx, loan) => {
     requireOwner(tx, loan.borrowerId);
     requireRunning(tx, loan);
-    await notifyOfLoan(tx, loan, 'parking_occupied', tx.userId);
+    await notifyOfOccupiedSpot(tx, loan);
   });
 }
 

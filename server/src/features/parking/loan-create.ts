@@ -19,7 +19,7 @@ import { timesWanted } from './time';
 import { actOnParking, type MemberParkingTx } from './transaction';
 
 const LOAN_KINDS = { accepted: 'parking_accepted', booked: 'parking_booked' } as const;
-const WEEKLY_KINDS = { accepted: 'parking_accepted', booked: 'parking_booked_weekly' } as const;
+const WEEKLY_KINDS = { accepted: 'parking_accepted_weekly', booked: 'parking_booked_weekly' } as const;
 const MORE_TIME_KINDS = {
   accepted: 'parking_more_time_granted',
   booked: 'parking_more_time_booked',
@@ -142,13 +142,14 @@ export async function fulfil(
   }
   await withdrawNeedlessRequests(tx, request.requesterId);
   await noteLoan(tx, first);
-  const isBooked = tx.userId === request.requesterId;
   const kinds = request.extendsLoanId
     ? MORE_TIME_KINDS
     : request.weeklyDays === null
       ? LOAN_KINDS
       : WEEKLY_KINDS;
-  await notifyOfLoan(tx, first, kinds[isBooked ? 'booked' : 'accepted'], tx.userId);
+  if (tx.userId !== request.requesterId) await notifyOfLoan(tx, first, kinds.accepted, tx.userId);
+  // The rest of the household must not come home to a stranger's car.
+  await notifyOfLoan(tx, first, kinds.booked, request.requesterId, tx.userId);
   return first.id;
 }
 

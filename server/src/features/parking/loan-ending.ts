@@ -6,7 +6,7 @@ import { enqueue, type Job } from '../../platform/jobs';
 import { markNoticesRead } from '../../shared/notifications/notify';
 import { selectUnendedLoans } from './loan-reads';
 import { scheduleReminders } from './loan-reminders';
-import { notifyOfLoan } from './notices';
+import { notifyOfLoan, passNewsToNextWeek } from './notices';
 import { lendersOf, offerRow, selectOffersOf } from './offer-rows';
 import { closeRequests } from './request-closing';
 import { hasSpotTest } from './request-fit';
@@ -80,6 +80,7 @@ async function followLoan(tx: ParkingTx, loan: LoanRow, actorId: string): Promis
 
   for (const request of requests) {
     const week = request.weeklyDays === null ? undefined : await standing.executeTakeFirst();
+    if (week && loan.cancelled) await passNewsToNextWeek(tx, loan, week.id);
     if (week) await updateRequest(tx, request.id, { loanId: week.id });
     else if (!loan.cancelled && loan.to > loan.from && overlaps(loan, request))
       await updateRequest(tx, request.id, {
@@ -104,9 +105,9 @@ async function saveLoan(
 ): Promise<LoanRow> {
   const loan = { ...before, ...change };
   await tx.db.updateTable('loans').set(change).where('id', '=', loan.id).execute();
+  await followLoan(tx, loan, actorId);
   // What was said of its earlier times needs no one's attention now.
   await markNoticesRead(tx, 'itemId', loan.id);
-  await followLoan(tx, loan, actorId);
   await noteLoan(tx, loan);
   tx.changes.addTime(loan.spotId, before);
   return loan;

@@ -1,6 +1,6 @@
-import { links, type Interval, type NotificationKind } from '@estate/contract';
+import { links, MINUTE, type Interval, type NotificationKind } from '@estate/contract';
 import type { EstateContext, EstateTx } from '../../platform/context';
-import { notify } from '../../shared/notifications/notify';
+import { emitInboxChange, notify } from '../../shared/notifications/notify';
 import { storeText } from '../../shared/people/stored-text';
 import { lendersOf, offerRow } from './offer-rows';
 import { spotRow } from './spot-reads';
@@ -54,6 +54,7 @@ export async function nameOfSpot(ctx: EstateContext, spotId: string): Promise<st
 /** Who hears each kind of news of a loan. Whoever acted never does. */
 const LOAN_AUDIENCES = {
   parking_accepted: 'borrower',
+  parking_accepted_weekly: 'borrower',
   parking_more_time_granted: 'borrower',
   parking_shortened: 'borrower',
   parking_starts_soon: 'borrower',
@@ -68,19 +69,20 @@ const LOAN_AUDIENCES = {
   parking_weeks_cancelled: 'both',
 } as const satisfies Partial<Record<ParkingKind, string>>;
 
-/** Blocks do not silence a loan that exists. */
+/** Blocks do not silence a loan that exists. `exceptId` is someone who knows already. */
 export async function notifyOfLoan(
   tx: EstateTx,
   loan: LoanRow,
   kind: keyof typeof LOAN_AUDIENCES,
   actorId: string | null,
+  exceptId?: string,
 ): Promise<void> {
   const { spotId } = await offerRow(tx, loan.offerId);
   const audience = LOAN_AUDIENCES[kind];
   const userIds = [
     ...(audience === 'lenders' ? [] : [loan.borrowerId]),
     ...(audience === 'borrower' ? [] : await lendersOf(tx, { spotId, ownerId: loan.ownerId })),
-  ];
+  ].filter((userId) => userId !== exceptId);
   await notifyParking(tx, userIds, {
     kind,
     id: loan.id,
@@ -90,4 +92,30 @@ export async function notifyOfLoan(
     window: loan,
     occasion: kind === 'parking_shortened' ? `${loan.from} ${loan.to}` : loan.to,
   });
+}
+
+const OCCUPIED_AGAIN_AFTER = 15 * MINUTE;
+
+/** A later report takes the place of an earlier one, and alerts the owners again. */
+export async function notifyOfOccupiedSpot(tx: EstateTx, loan: LoanRow): Promise<void> {
+  await tx.db
+    .deleteFrom('notifications')
+    .where((eb) => eb.and({ itemId: loan.id, kind: 'parking_occupied' }))
+    .where('createdAt', '<=', tx.now - OCCUPIED_AGAIN_AFTER)
+    .execute();
+  await notifyOfLoan(tx, loan, 'parking_occupied', loan.borrowerId);
+}
+
+/** Unread news of a new standing loan names its first week. If that is cancelled, it passes to the next. */
+export async function passNewsToNextWeek(tx: EstateTx, cancelled: LoanRow, nextId: string): Promise<void> {
+  const next = tx.db.selectFrom('loans').select(['from', 'to']).where('id', '=', nextId);
+  const moved = await tx.db
+    .updateTable('notifications')
+    .set({ itemId: nextId, link: links.loan(nextId), ...(await next.executeTakeFirstOrThrow()) })
+    .where('itemId', '=', cancelled.id)
+    .where('kind', 'in', ['parking_accepted_weekly', 'parking_booked_weekly'])
+    .where('read', '=', 0)
+    .returning('userId')
+    .execute();
+  emitInboxChange(tx, moved);
 }

@@ -30,6 +30,7 @@ import { closeRequests, noteRequest } from './request-closing';
 import { hasSpotTest, lendableTimes } from './request-fit';
 import { getRequest, selectOpenRequests } from './request-reads';
 import { askNextOwners } from './request-waves';
+import { scheduleNextWeek } from './request-weeks';
 import { spotRow, trustedIdsOf } from './spot-reads';
 import type { OfferRow, RequestRow } from './tables';
 import { allThatIsLeft, checkWindow, fromNow, readWindow, SHORTEST_LOAN, timesWanted } from './time';
@@ -97,6 +98,7 @@ async function passToOwners(
     preview: await nameOfSpot(tx, offer.spotId),
     window: timesWanted(tx, request)[0],
   });
+  await scheduleNextWeek(tx, request);
 }
 
 const isTrusted = async (tx: MemberParkingTx, { spotId }: OfferRow): Promise<boolean> =>

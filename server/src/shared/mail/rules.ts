@@ -66,6 +66,7 @@ export const mailRules: { [Kind in NotificationKind]: Kind extends MailedKind ? 
   parking_owner_left: spot,
   parking_taken_off: null,
   parking_accepted: spot,
+  parking_accepted_weekly: spot,
   parking_booked: spot,
   parking_declined: parking,
   parking_gone: spot,
