@@ -10,9 +10,13 @@ import { useSession } from '@/lib/stores/session.store';
 
 const firstSegment = (path: string): string => path.split(/[/?#]/)[1] ?? '';
 
+const mayOpen = (path: string, status?: string, role?: string): boolean =>
+  status === 'active' && (firstSegment(path) !== 'admin' || role === 'admin');
+
 /**
  * Carries a link through signing in. The root's guards drop a screen that someone may not see, so it is
  * stored when they arrive signed out or their session turns out to have ended, and opened once they are in.
+ * The same goes for someone who was approved or made an admin since this device last heard.
  * `waysIn` names the screens that are not worth coming back to.
  */
 export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
@@ -22,16 +26,16 @@ export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
   const isRestored = session !== undefined;
   const me = useMe().data;
   const status = session ? me?.membership?.status : undefined;
+  const role = me?.membership?.role;
 
   function keep(path: string): void {
     if (!['', ...waysIn].includes(firstSegment(path))) void wantedScreen.write(path);
   }
 
   const receive = useEffectEvent((opened: string) => {
-    if (session) return;
     const path = pathOfLink(opened);
-    if (firstSegment(path) === PROVIDER_RETURN) void finishProviderSignIn(opened);
-    else keep(path);
+    if (!session && firstSegment(path) === PROVIDER_RETURN) void finishProviderSignIn(opened);
+    else if (!session || (me && !mayOpen(path, status, role))) keep(path);
   });
   useEffect(() => void (isRestored && link && receive(link)), [isRestored, link]);
 
@@ -42,11 +46,11 @@ export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
     if (status === 'pending' || status === 'active') void forgetInvitation();
     if (status !== 'active') return;
     void wantedScreen.read().then(async (path) => {
-      if (!path) return;
+      if (!path || !mayOpen(path, status, role)) return;
       router.replace(path);
       await wantedScreen.erase();
     });
-  }, [status]);
+  }, [status, role]);
 
   return null;
 }

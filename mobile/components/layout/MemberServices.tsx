@@ -1,7 +1,8 @@
 import { notificationApi } from '@estate/contract';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { NewsReader } from '@/components/notifications/NewsReader';
 import { useAlertsWhileAway } from '@/hooks/useAlertsWhileAway';
 import { useUnreadMessages } from '@/hooks/useChat';
 import { useDevice, useUnreadNotifications, useVisitReports } from '@/hooks/useNotifications';
@@ -34,7 +35,7 @@ function useIsPermitted(): boolean {
 }
 
 /** What runs for a member whichever screen is open. */
-export function MemberServices(): null {
+export function MemberServices(): ReactNode {
   const session = useSession((state) => state.session);
   const isPermitted = useIsPermitted();
   const preferences = useDevice().data?.prefs;
@@ -47,5 +48,5 @@ export function MemberServices(): null {
   // An iPhone shows no count until it has permission.
   useEffect(() => void (session && showUnreadCount(session, unread)), [session, unread, isPermitted]);
   useEffect(() => pushGateway.onOpen(openAboveList), []);
-  return null;
+  return <NewsReader />;
 }
