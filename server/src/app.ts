@@ -102,7 +102,7 @@ export async function buildApp(settings: Settings, parts: Parts = {}): Promise<A
     services.outbox.stop();
     await http.close();
     await services.background.idle();
-    await realtime.io.close();
+    await realtime.close();
     await engine.close();
   }
 

@@ -11,7 +11,7 @@ import {
   type Services,
   type Tx,
 } from './context';
-import { insertion } from './database/precompiled';
+import { insertion, runInserts } from './database/precompiled';
 import type { Tables } from './database/tables';
 import { keepIdsAscending, newId } from './ids';
 import { SharedPass } from './shared-pass';
@@ -23,7 +23,7 @@ export interface Job<Payload> {
   run(tx: EstateTx, payload: Payload): Promise<void>;
 }
 
-const insertJob = insertion('jobs');
+const jobInsert = insertion('jobs');
 
 /** A command inserts one of these, and the running server finds it at its next poll. */
 export function jobRow<Payload>(
@@ -40,7 +40,7 @@ export async function enqueue<Payload>(
   payload: Payload,
   runAt = tx.now,
 ): Promise<void> {
-  await insertJob(tx, jobRow(job, payload, { estateId: tx.estate.id, now: tx.now, runAt }));
+  await runInserts(tx, [jobInsert(tx, jobRow(job, payload, { estateId: tx.estate.id, now: tx.now, runAt }))]);
   if (runAt <= tx.now) afterCommit(tx, ({ services }) => services.jobs.runDue());
 }
 

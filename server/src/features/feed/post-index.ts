@@ -1,14 +1,17 @@
 import { BOARD } from '@estate/contract';
+import type { CompiledQuery } from 'kysely';
 import type { MemberTx } from '../../platform/context';
-import { insertion } from '../../platform/database/precompiled';
+import { insertion, runInserts } from '../../platform/database/precompiled';
 import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
 import { listIn } from './describe-post';
-import { indexNewPost, reindexThread } from './search-index';
+import { reindexThread, wordsOf } from './search-index';
 import type { PostRow } from './tables';
 import { indexTags, unindexTags } from './tags';
 
-const insertMention = insertion('postMentions');
-const insertBuilding = insertion('postBuildings');
+const postInsert = insertion('posts');
+const wordsInsert = insertion('postWords');
+const mentionInsert = insertion('postMentions');
+const buildingInsert = insertion('postBuildings');
 
 /** The buildings that a post is for or mentions. One that is for none in particular belongs to its author's. */
 function buildingsOf({ estate }: MemberTx, { authorId, buildingIds, body }: PostRow): Set<string> {
@@ -16,23 +19,29 @@ function buildingsOf({ estate }: MemberTx, { authorId, buildingIds, body }: Post
   return new Set([...listIn(own), ...groupsIn(body).filter((group) => group !== BOARD)]);
 }
 
-async function addToLists(tx: MemberTx, post: PostRow): Promise<void> {
+function listInserts(tx: MemberTx, post: PostRow): CompiledQuery[] {
   const { id: postId, estateId } = post;
-  await indexTags(tx, postId, post.hashtags);
-  for (const userId of mentionedIn(post.body)) await insertMention(tx, { estateId, userId, postId });
-  for (const buildingId of buildingsOf(tx, post)) await insertBuilding(tx, { buildingId, postId });
+  return [
+    ...mentionedIn(post.body).map((userId) => mentionInsert(tx, { estateId, userId, postId })),
+    ...[...buildingsOf(tx, post)].map((buildingId) => buildingInsert(tx, { buildingId, postId })),
+  ];
 }
 
-/** Makes the Feed's chips and search find a new post. */
-export async function indexPost(tx: MemberTx, post: PostRow): Promise<void> {
-  await addToLists(tx, post);
-  await indexNewPost(tx, post);
+/** Stores a new post with all that lets the Feed's chips and search find it. */
+export async function insertIndexedPost(tx: MemberTx, post: PostRow): Promise<void> {
+  await runInserts(tx, [
+    postInsert(tx, post),
+    wordsInsert(tx, { postId: post.id, words: wordsOf([post]) }),
+    ...listInserts(tx, post),
+  ]);
+  await indexTags(tx, post.id, post.hashtags);
 }
 
 export async function reindexPost(tx: MemberTx, post: PostRow): Promise<void> {
   await unindexTags(tx, post.id);
   for (const table of ['postMentions', 'postBuildings'] as const)
     await tx.db.deleteFrom(table).where('postId', '=', post.id).execute();
-  await addToLists(tx, post);
+  await indexTags(tx, post.id, post.hashtags);
+  await runInserts(tx, listInserts(tx, post));
   await reindexThread(tx, post);
 }

@@ -2,7 +2,6 @@ import { isResolvable, type Post, type postApi, type Received } from '@estate/co
 import { requireAdmin, requireOwner, requireOwnerOrAdmin } from '../../platform/access/sessions';
 import { transact, type MemberContext, type MemberTx } from '../../platform/context';
 import { createOnce } from '../../platform/create-once';
-import { insertion } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 import { enqueue } from '../../platform/jobs';
@@ -16,14 +15,12 @@ import { checkText, unchangedText } from './mentions';
 import { requireUnpaused } from './pauses';
 import { lockPost } from './post-access';
 import { checkDetails } from './post-details';
-import { indexPost, reindexPost } from './post-index';
+import { insertIndexedPost, reindexPost } from './post-index';
 import { notifyGoing, reannounce, spreadPost } from './post-notices';
 import { getPost } from './posts';
 import type { PostRow } from './tables';
 import { hashtagsIn, unindexTags } from './tags';
 import { notifyMentioned, notifyOfEdit } from './writing-notices';
-
-const insertPost = insertion('posts');
 
 const UNTOUCHED = {
   ...({ resolved: 0, closedBy: null, revision: 0, editedAt: null, editedByAdmin: 0, version: 1 } as const),
@@ -49,8 +46,7 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
       ...details,
       ...UNTOUCHED,
     };
-    await insertPost(tx, post);
-    await indexPost(tx, post);
+    await insertIndexedPost(tx, post);
     await notifyMentioned(tx, post, post, text);
     await enqueue(tx, spreadPost, { postId: id, byId: tx.userId, toldIds: text.newlyMentioned });
     emitToEstate(tx, 'post', { change: 'created', id });

@@ -1,7 +1,6 @@
 import { countCharacters, indexKeysOf, KEY_LENGTH, keyPrefixesOf, limits, type Term } from '@estate/contract';
 import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context, Tx } from '../../platform/context';
-import { insertion } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { withoutMentions } from '../../shared/people/stored-text';
 import { listIn } from './describe-post';
@@ -13,12 +12,6 @@ type Writing = Pick<WritingRow, 'body'>;
 export function wordsOf(writings: Writing[], known: string[] = []): string {
   const keys = new Set([...known, ...writings.flatMap(({ body }) => indexKeysOf(withoutMentions(body)))]);
   return [...keys].slice(0, limits.indexedWords).join(' ');
-}
-
-const insertWords = insertion('postWords');
-
-export function indexNewPost(tx: Tx, post: PostRow): Promise<unknown> {
-  return insertWords(tx, { postId: post.id, words: wordsOf([post]) });
 }
 
 async function storeWords({ db }: Tx, postId: string, words: string): Promise<void> {

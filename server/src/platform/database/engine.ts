@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import type { CompiledQuery, SelectQueryBuilder } from 'kysely';
 import type { Server } from 'socket.io';
 import { OperatorError } from '../errors';
 import type { Settings } from '../settings';
@@ -19,6 +19,8 @@ export interface Engine {
   db: Db;
   /** Settles once `work` is on disk, or has been undone. */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** In as few round trips as it can. A row comes after those that it refers to. */
+  runInserts(tx: Db, inserts: CompiledQuery[]): Promise<void>;
   /** Runs first in the migrating transaction, and makes other processes wait. */
   prepareMigration(tx: Db): Promise<void>;
   /** Keeps a copy of the database as it is at this version, where the engine can. */

@@ -1,4 +1,5 @@
 import {
+  CompiledQuery,
   Kysely,
   PostgresDialect,
   sql,
@@ -7,9 +8,10 @@ import {
   type SelectQueryBuilder,
 } from 'kysely';
 import pg from 'pg';
+import { batches } from '../collections';
 import type { AnyTables, Engine, TableShape } from './engine';
 import { shareEventsThrough } from './postgres-events';
-import { statementNames } from './precompiled';
+import { nameStatement, statementNames } from './precompiled';
 import type { Db, Tables } from './tables';
 
 const MIGRATION_LOCK = 4_000_001;
@@ -59,6 +61,24 @@ async function* stream<Row>(tx: Db, query: SelectQueryBuilder<AnyTables, string,
   await sql`close reading`.execute(tx);
 }
 
+/** Each mix of tables stays prepared, and this keeps the mixes few. */
+const INSERTS_PER_STATEMENT = 6;
+
+async function runInserts(tx: Db, inserts: CompiledQuery[]): Promise<void> {
+  for (const batch of batches(inserts, INSERTS_PER_STATEMENT)) {
+    let count = 0;
+    const parts = batch.map(
+      (insert, at) => `row${at} as (${insert.sql.replace(/\$\d+/g, () => `$${++count}`)})`,
+    );
+    const statement = CompiledQuery.raw(
+      `with ${parts.join(', ')} select`,
+      batch.flatMap(({ parameters }) => parameters),
+    );
+    nameStatement(statement);
+    await tx.executeQuery(statement);
+  }
+}
+
 /** A named statement is parsed once for each connection. Only the few precompiled ones have a name. */
 function preparing(pool: pg.Pool): PostgresPool {
   return {
@@ -90,6 +110,7 @@ export function openPostgres(connectionString: string, onFault: (error: Error) =
     name: 'postgres',
     db,
     transaction: (work) => db.transaction().execute(work),
+    runInserts,
     prepareMigration,
     describeTables,
     sizeInBytes: async () =>

@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import type { Context } from '../context';
+import type { Context, Tx } from '../context';
 import type { Db, Tables } from './tables';
 
 class Slot {
@@ -12,14 +12,15 @@ const PROBES = [0, 1, false, true, ''];
 /** A name for the SQL of each precompiled query. */
 export const statementNames = new Map<string, string>();
 
-/**
- * For the hottest queries, where building the SQL costs as much as running it. `build` runs once for each
- * combination of arguments that are defined, and gets a placeholder for each. It may test an argument for
- * undefined, and otherwise only pass it on. A query that would differ for a real value, such as 0, is refused.
- */
-export function precompiled<Args extends object, Row>(
-  build: (db: Db, args: Args) => Compilable<Row>,
-): (ctx: Context, args: Args) => Promise<Row[]> {
+export function nameStatement({ sql }: CompiledQuery): void {
+  if (!statementNames.has(sql)) statementNames.set(sql, `s${statementNames.size}`);
+}
+
+type Build<Args, Row> = (db: Db, args: Args) => Compilable<Row>;
+
+function compiledOnce<Args extends object, Row>(
+  build: Build<Args, Row>,
+): (ctx: Context, args: Args) => CompiledQuery<Row> {
   const variants = new Map<string, CompiledQuery<Row>>();
 
   function compile(db: Db, names: string[]): CompiledQuery<Row> {
@@ -32,25 +33,43 @@ export function precompiled<Args extends object, Row>(
       if (sql !== query.sql || parameters.some((value, at) => value !== expected[at]))
         throw new Error(`A precompiled query may compare its arguments with undefined only: ${query.sql}`);
     }
-    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
+    nameStatement(query);
     return query;
   }
 
-  return async ({ db, guard, services }, args) => {
-    if (!db.isTransaction) guard.check();
+  return ({ db, services }, args) => {
     const values = args as Record<string, unknown>;
     let key: string = services.engine.name;
     for (const name in values) if (values[name] !== undefined) key += ` ${name}`;
     let query = variants.get(key);
     if (!query) variants.set(key, (query = compile(db, key.split(' ').slice(1))));
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return { ...query, parameters };
   };
 }
 
-/** A precompiled insert of one row. */
+/**
+ * For the hottest queries, where building the SQL costs as much as running it. `build` runs once for each
+ * combination of arguments that are defined, and gets a placeholder for each. It may test an argument for
+ * undefined, and otherwise only pass it on. A query that would differ for a real value, such as 0, is refused.
+ */
+export function precompiled<Args extends object, Row>(
+  build: Build<Args, Row>,
+): (ctx: Context, args: Args) => Promise<Row[]> {
+  const queryFor = compiledOnce(build);
+  return async (ctx, args) => {
+    if (!ctx.db.isTransaction) ctx.guard.check();
+    return (await ctx.db.executeQuery(queryFor(ctx, args))).rows;
+  };
+}
+
+/** A precompiled insert of one row, for `runInserts`. */
 export function insertion<Table extends keyof Tables>(
   table: Table,
-): (ctx: Context, row: Tables[Table]) => Promise<unknown> {
-  return precompiled((db, row: Tables[Table]) => db.insertInto(table).values(row as never));
+): (ctx: Context, row: Tables[Table]) => CompiledQuery {
+  return compiledOnce((db, row: Tables[Table]) => db.insertInto(table).values(row as never));
+}
+
+export function runInserts({ db, services }: Tx, inserts: CompiledQuery[]): Promise<void> {
+  return services.engine.runInserts(db, inserts);
 }

@@ -123,6 +123,9 @@ export function openSqlite(file: string): Engine {
     name: 'sqlite',
     db,
     transaction: groupCommits(db),
+    async runInserts(tx, inserts) {
+      for (const insert of inserts) await tx.executeQuery(insert);
+    },
     prepareMigration: async () => {},
     keepCopy: database.memory ? undefined : (version) => keepCopy(file, version),
     describeTables,

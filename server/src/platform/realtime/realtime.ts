@@ -14,6 +14,11 @@ export const rooms = {
   watching: (conversationId: string): string => `watching:${conversationId}`,
 };
 
+type Relayed = [to: string[], name: string, payload: unknown, except: string[]];
+
+/** Each message to the other processes is a query, so events wait this long to share one. */
+const RELAY_MILLISECONDS = 10;
+
 export class Realtime {
   readonly io = new Server({
     serveClient: false,
@@ -22,14 +27,15 @@ export class Realtime {
   });
 
   private readonly sendQueue = new SendQueue();
+  private readonly toRelay: Relayed[] = [];
   private hasPeers = false;
 
   /** Call once the server has an adapter that reaches other processes. */
   relayToPeers(): void {
     this.hasPeers = true;
-    this.io.on('relay', (to: string[], name: string, payload: unknown, except: string[]) =>
-      this.emitHere(to, name, payload, except),
-    );
+    this.io.on('relay', (events: string) => {
+      for (const event of JSON.parse(events) as Relayed[]) this.emitHere(...event);
+    });
     this.io.on('usersIn', (room: string, answer: (userIds: string[]) => void) =>
       answer(this.localUsersIn(room)),
     );
@@ -44,7 +50,8 @@ export class Realtime {
   ): void {
     if (to.length === 0) return;
     this.emitHere(to, name, payload, except);
-    if (this.hasPeers) this.io.serverSideEmit('relay', to, name, payload, except);
+    if (this.hasPeers && this.toRelay.push([to, name, payload, except]) === 1)
+      setTimeout(() => this.relayNow(), RELAY_MILLISECONDS);
   }
 
   /** Takes the sockets of some rooms into another, or out of it: at once here, and then on every process. */
@@ -66,6 +73,16 @@ export class Realtime {
       ),
     );
     return here.concat(...elsewhere);
+  }
+
+  close(): Promise<void> {
+    this.relayNow();
+    return this.io.close();
+  }
+
+  /** They go as one string, since the adapter is slow to encode thousands of rooms' names. */
+  private relayNow(): void {
+    if (this.toRelay.length > 0) this.io.serverSideEmit('relay', JSON.stringify(this.toRelay.splice(0)));
   }
 
   private emitHere(to: string[], name: string, payload: unknown, except: string[]): void {
