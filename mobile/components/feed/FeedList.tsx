@@ -70,7 +70,7 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
         testID="feed"
         paged={feed}
         onRefresh={feed.showNews}
-        initialNumToRender={5}
+        initialNumToRender={3}
         maintainVisibleContentPosition={STEADY}
         header={
           <Column style={styles.header}>

@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportAction } from '@/components/shared/report-action';
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuDots, MenuSheet } from '@/components/ui/MenuButton';
 import { useResident } from '@/hooks/useMe';
 import { usePostMark, useRemovePost } from '@/hooks/usePosts';
 import { urlOf } from '@/lib/api/server-address';
@@ -19,7 +19,12 @@ import { shareText } from '@/lib/device/share';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 
-export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?(): void }): ReactNode {
+interface PostMenuProps {
+  post: Post;
+  onDeleted?(): void;
+}
+
+function PostActions({ post, onDeleted, onClose }: PostMenuProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { user, isAdmin } = useResident();
   const resolve = usePostMark(postApi.resolve);
@@ -47,7 +52,8 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?(): void }
   }
 
   return (
-    <MenuButton
+    <MenuSheet
+      onClose={onClose}
       title={t('feed.post')}
       actions={[
         {
@@ -90,4 +96,9 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?(): void }
       ]}
     />
   );
+}
+
+/** Every card has one, so its five writes are set up only when it is opened. */
+export function PostMenu(menu: PostMenuProps): ReactNode {
+  return <MenuDots sheet={(close) => <PostActions {...menu} onClose={close} />} />;
 }

@@ -13,28 +13,42 @@ export interface MenuProps {
   actions: (MenuAction | false)[];
 }
 
-/** Three dots that open a sheet of actions. */
-export function MenuButton({ title, actions, label }: MenuProps & { label?: string }): ReactNode {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const offered = actions.filter((action) => action !== false);
-  if (offered.length === 0) return null;
-
+export function MenuSheet({ title, actions, onClose }: MenuProps & { onClose(): void }): ReactNode {
   function choose({ onPress }: MenuAction): void {
-    setOpen(false);
+    onClose();
     onPress();
   }
 
   return (
+    <Sheet title={title} onClose={onClose}>
+      {actions.map(
+        (action) =>
+          action && <ListRow key={action.label} {...action} trailing={null} onPress={() => choose(action)} />,
+      )}
+    </Sheet>
+  );
+}
+
+/** Three dots. Their sheet is rendered only while it is open. */
+export function MenuDots({
+  label,
+  sheet,
+}: {
+  label?: string;
+  sheet(close: () => void): ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
     <>
       <IconButton icon={Ellipsis} label={label ?? t('common.more')} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          {offered.map((action) => (
-            <ListRow key={action.label} {...action} trailing={null} onPress={() => choose(action)} />
-          ))}
-        </Sheet>
-      )}
+      {open && sheet(() => setOpen(false))}
     </>
   );
+}
+
+/** Three dots that open a sheet of actions. */
+export function MenuButton({ label, ...menu }: MenuProps & { label?: string }): ReactNode {
+  if (!menu.actions.some(Boolean)) return null;
+  return <MenuDots label={label} sheet={(close) => <MenuSheet {...menu} onClose={close} />} />;
 }
