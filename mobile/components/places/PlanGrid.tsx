@@ -1,13 +1,12 @@
 import type { PlanPoint } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { formatDistance } from '@/lib/places/format';
-import { themed, usePalette, useStyles } from '@/lib/theme';
+import { themed, useStyles } from '@/lib/theme';
 
 export interface PlanSize {
   width: number;
@@ -22,19 +21,21 @@ interface PlanGridProps {
 }
 
 export function PlanGrid({ size: { width, height }, through, square }: PlanGridProps): ReactNode {
+  const styles = useStyles(sheets);
   const lines = (extent: number, offset: number): number[] =>
     Array.from(
       { length: Math.ceil(extent / square) + 1 },
       (_, at) => ((extent / 2 + offset) % square) + at * square,
     );
-  const path = [
-    ...lines(width, through.x).map((x) => `M${x} 0V${height}`),
-    ...lines(height, through.y).map((y) => `M0 ${y}H${width}`),
-  ];
   return (
-    <Svg aria-hidden width={width} height={height} style={{ pointerEvents: 'none' }}>
-      <Path d={path.join('')} stroke={usePalette().divider} />
-    </Svg>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.grid]}>
+      {lines(width, through.x).map((left, at) => (
+        <View key={at} style={[styles.line, { left, width: 1, height }]} />
+      ))}
+      {lines(height, through.y).map((top, at) => (
+        <View key={at} style={[styles.line, { top, width, height: 1 }]} />
+      ))}
+    </View>
   );
 }
 
@@ -53,6 +54,8 @@ export function ScaleBar({ metres, length }: { metres: number; length: number })
 }
 
 const sheets = themed((palette) => ({
+  grid: { overflow: 'hidden', pointerEvents: 'none' },
+  line: { position: 'absolute', backgroundColor: palette.divider },
   scale: { position: 'absolute', left: space.lg, bottom: space.md, pointerEvents: 'none' },
   bar: { height: space.sm, borderWidth: 2, borderTopWidth: 0, borderColor: palette.second },
 }));

@@ -32,3 +32,6 @@ export function firstWeekday(): number {
   const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(browserLocale());
   return locale.getWeekInfo?.().firstDay ?? 1;
 }
+
+/** The most wanted first. */
+export const deviceLanguageTags = (): string[] => [...navigator.languages];

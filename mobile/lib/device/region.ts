@@ -4,6 +4,3 @@ import { getCalendars, getLocales } from 'expo-localization';
 export function deviceRegion(): { timeZone: string; currency: string } {
   return { timeZone: getCalendars()[0].timeZone ?? '', currency: getLocales()[0].currencyCode ?? 'EUR' };
 }
-
-/** The most wanted first. */
-export const deviceLanguageTags = (): string[] => getLocales().map(({ languageTag }) => languageTag);

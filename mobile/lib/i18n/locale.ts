@@ -1,7 +1,7 @@
 // The language is settled once, before the first screen. Choosing another starts the app again.
 import { directionOf, isolateValue, keepOrder, languageOf, type Language } from '@estate/contract';
 import i18next from 'i18next';
-import { deviceLanguageTags } from '@/lib/device/region';
+import { deviceLanguageTags } from '@/lib/device/language';
 
 export const currentLanguage = (): Language => i18next.language as Language;
 

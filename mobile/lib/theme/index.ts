@@ -12,15 +12,20 @@ export function usePalette(): ThemeColors {
   return useIsDark() ? darkColors : lightColors;
 }
 
-type Themed<Styles> = Record<'light' | 'dark', Styles>;
+type Themed<Styles> = (palette: ThemeColors) => Styles;
 
-/** Builds a style sheet once for each palette. Read it with `useStyles`. */
+/** Builds a style sheet once for each palette, when it is first needed. Read it with `useStyles`. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: ThemeColors) => Styles,
 ): Themed<Styles> {
-  return { light: StyleSheet.create(build(lightColors)), dark: StyleSheet.create(build(darkColors)) };
+  const sheets = new Map<ThemeColors, Styles>();
+  return (palette) => {
+    const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
+    sheets.set(palette, sheet);
+    return sheet;
+  };
 }
 
 export function useStyles<Styles>(sheets: Themed<Styles>): Styles {
-  return sheets[useIsDark() ? 'dark' : 'light'];
+  return sheets(usePalette());
 }
