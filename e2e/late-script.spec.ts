@@ -35,3 +35,20 @@ test('the other screens are downloaded without being asked for, and then open of
   await tap(page, 'New post');
   await expect(field(page, 'Post text')).toBeVisible();
 });
+
+test('while the script loads, an outline shows and the Feed is asked for, and later news still arrives', async ({
+  open,
+  estate,
+}) => {
+  await estate.admin.post('/posts', { text: 'Before the script' });
+  const page = await open(await estate.add('Ola'), '/manifest.webmanifest');
+  const script = new Promise((resolve) => page.route(/\/entry-\w+\.js$/, resolve));
+  await Promise.all([page.waitForResponse('**/api/v1/posts'), page.goto('/', { waitUntil: 'commit' })]);
+  await expect(page.locator('#splash')).toBeVisible();
+
+  await estate.admin.post('/posts', { text: 'During the script' });
+  await (await script).continue();
+  await expect(cards(page, 'post').last()).toContainText('Before the script');
+  await expect(page.locator('#splash')).toHaveCount(0);
+  await expect(button(page, 'New posts').or(text(page, 'During the script'))).toBeVisible();
+});

@@ -3,18 +3,20 @@ import '@/lib/i18n';
 import '@/lib/device/browser-exit';
 import { SplashScreen, Stack, useSitemap, type ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkKeeper } from '@/components/auth/LinkKeeper';
 import { AppShell } from '@/components/layout/AppShell';
 import { MemberServices } from '@/components/layout/MemberServices';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { hideSplash } from '@/components/layout/splash';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { useAccountLanguage } from '@/hooks/useAccountLanguage';
+import { cacheFirstReplies } from '@/hooks/useHighlights';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ResidentContext, useLastResident, useMe } from '@/hooks/useMe';
-import { useRevocation } from '@/hooks/useSignIn';
+import { useRevocation } from '@/hooks/useRevocation';
 import { restoreSession } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/stores/session.store';
 
@@ -83,17 +85,29 @@ function GuardedStack({ signedIn }: { signedIn: boolean }): ReactNode {
 
 export default function RootNavigator(): ReactNode {
   const session = useSession((state) => state.session);
-  useEffect(() => void restoreSession().finally(SplashScreen.hide), []);
+  // After a store's update, unlike this one, React would run the effects that fetch and connect before it paints.
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    void restoreSession()
+      .then(cacheFirstReplies)
+      .finally(() => setRestored(true));
+  }, []);
+  useLayoutEffect(() => void (isRestored && hideSplash()), [isRestored]);
   return (
     <AppShell>
-      {session !== undefined && <GuardedStack signedIn={session !== null} />}
-      <LinkKeeper waysIn={WAYS_IN} />
+      {isRestored && session !== undefined && (
+        <>
+          <GuardedStack signedIn={session !== null} />
+          <LinkKeeper waysIn={WAYS_IN} />
+        </>
+      )}
     </AppShell>
   );
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  useEffect(hideSplash, []);
   return (
     <AppShell>
       <EmptyView

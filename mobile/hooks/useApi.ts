@@ -4,7 +4,9 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
@@ -38,6 +40,10 @@ function queryOptions({ keepPrevious, transient, ...rest }: ReadOptions): object
 
 export type Resource<E extends Endpoint> = UseQueryResult<Reply<E>>;
 
+export function resourceQuery<E extends Endpoint>(endpoint: E, input: Sent<E>): UseQueryOptions<Reply<E>> {
+  return { queryKey: keyOf(endpoint, input), queryFn: ({ signal }) => request(endpoint, input, { signal }) };
+}
+
 /** `seed` gives a copy from a list, to show until the real one arrives. */
 export function useResource<E extends Endpoint>(
   endpoint: E,
@@ -45,8 +51,7 @@ export function useResource<E extends Endpoint>(
   { seed, ...options }: ReadOptions & { seed?: () => Reply<E> | undefined } = {},
 ): Resource<E> {
   return useQuery<Reply<E>>({
-    queryKey: keyOf(endpoint, input),
-    queryFn: ({ signal }) => request(endpoint, input, { signal }),
+    ...resourceQuery(endpoint, input),
     ...(seed && { initialData: seed, initialDataUpdatedAt: 0 }),
     ...queryOptions(options),
   });
@@ -59,19 +64,25 @@ export interface Paged<Item> {
 
 type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : never;
 
-export function usePages<E extends Endpoint>(
+export function pagesQuery<E extends Endpoint>(
   endpoint: E,
   input: Sent<E>,
-  options: ReadOptions = {},
-): Paged<ItemOf<E>> {
-  const query = useInfiniteQuery<Page<ItemOf<E>>, Error, Pages<ItemOf<E>>, unknown[], string | undefined>({
+): UseInfiniteQueryOptions<Page<ItemOf<E>>, Error, Pages<ItemOf<E>>, unknown[], string | undefined> {
+  return {
     queryKey: keyOf(endpoint, input, 'pages'),
     queryFn: ({ pageParam, signal }) =>
       request(endpoint, { ...input, cursor: pageParam }, { signal }) as Promise<Page<ItemOf<E>>>,
     initialPageParam: undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    ...queryOptions(options),
-  });
+  };
+}
+
+export function usePages<E extends Endpoint>(
+  endpoint: E,
+  input: Sent<E>,
+  options: ReadOptions = {},
+): Paged<ItemOf<E>> {
+  const query = useInfiniteQuery({ ...pagesQuery(endpoint, input), ...queryOptions(options) });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { items, query };
 }

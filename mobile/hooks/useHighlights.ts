@@ -1,6 +1,9 @@
-import { greetingApi, postApi } from '@estate/contract';
+import { greetingApi, offerApi, postApi } from '@estate/contract';
 import { useState } from 'react';
-import { usePages, type Paged } from './useApi';
+import { queryClient } from '@/lib/api/query-client';
+import { firstReplies } from '@/lib/device/first-replies';
+import { pagesQuery, resourceQuery, usePages, type Paged } from './useApi';
+import { meQuery } from './useMe';
 import { useParkingSummary } from './useParking';
 
 /**
@@ -16,4 +19,13 @@ export function useWaitsForHighlights(posts: Paged<unknown>['query']): boolean {
   const [waits, setWaits] = useState(posts.data === undefined);
   if (waits && above.every(({ data, isFetched }) => data !== undefined || isFetched)) setWaits(false);
   return waits;
+}
+
+/** Puts what public/first-requests.js asked for into the cache, so that the Feed's first frame has its posts. */
+export function cacheFirstReplies(): void {
+  if (!firstReplies.wereAsked()) return;
+  void queryClient.prefetchQuery(meQuery);
+  void queryClient.prefetchQuery(resourceQuery(offerApi.summary, {}));
+  for (const list of [postApi.list, postApi.important, greetingApi.newcomers])
+    void queryClient.prefetchInfiniteQuery(pagesQuery(list, {}));
 }

@@ -12,15 +12,19 @@ import { useClock } from './useClock';
 /** The socket announces an approval. This is for when it cannot connect. */
 const WAITING_POLL = 15_000;
 
+export const meQuery = {
+  queryKey: keyOf(accountApi.me, {}),
+  async queryFn(): Promise<Me> {
+    const me = await request(accountApi.me, {});
+    await followEstate(me);
+    return me;
+  },
+};
+
 export function useMe(): UseQueryResult<Me> {
   const signedIn = useSession(({ session }) => Boolean(session));
   return useQuery({
-    queryKey: keyOf(accountApi.me, {}),
-    async queryFn() {
-      const me = await request(accountApi.me, {});
-      await followEstate(me);
-      return me;
-    },
+    ...meQuery,
     enabled: signedIn,
     refetchInterval: ({ state }) => (state.data?.membership?.status === 'pending' ? WAITING_POLL : false),
   });

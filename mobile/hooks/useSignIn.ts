@@ -1,10 +1,7 @@
 import { accountApi } from '@estate/contract';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { appPlatform } from '@/lib/device/provider-sign-in';
 import { endSession } from '@/lib/session/lifecycle';
-import { revokeLeftover } from '@/lib/session/revocation';
-import { useConnection } from '@/lib/stores/connection.store';
 import { useDrafts } from '@/lib/stores/drafts.store';
 import { useOutbox } from '@/lib/stores/outbox.store';
 import { useSession } from '@/lib/stores/session.store';
@@ -20,20 +17,6 @@ export function useInvitingEstate(): string | undefined {
   const code = useSession(({ invitation }) => invitation) ?? '';
   const { data } = useResource(accountApi.invitation, { code }, { enabled: code !== '', transient: true });
   return data?.estateName;
-}
-
-const REVOCATION_RETRY = 10_000;
-
-/** Revokes a token that was signed out of while offline, as soon as the server answers. */
-export function useRevocation(): void {
-  const { hasNetwork, serverAnswers } = useConnection();
-  useEffect(() => {
-    if (!hasNetwork) return;
-    void revokeLeftover();
-    if (serverAnswers) return;
-    const timer = setInterval(() => void revokeLeftover(), REVOCATION_RETRY);
-    return () => clearInterval(timer);
-  }, [hasNetwork, serverAnswers]);
 }
 
 /** Asks first where signing out would lose something that was typed. */

@@ -83,7 +83,13 @@ async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     // The QR decoder's WebAssembly is left out, since joining needs the network anyway.
-    globPatterns: ['index.html', 'favicon.ico', 'manifest.webmanifest', '{_expo,assets}/**'],
+    globPatterns: [
+      'index.html',
+      'first-requests.js',
+      'favicon.ico',
+      'manifest.webmanifest',
+      '{_expo,assets}/**',
+    ],
     // A browser keeps only the languages that it has used.
     globIgnores: ['**/catalogue-*'],
     runtimeCaching: [

@@ -1,7 +1,8 @@
 import { act, cleanupAsync, configure, getMockContext, renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/query-client';
 import { closeForms } from '@/lib/forms/open-forms';
-import { endSession, startSession } from '@/lib/session/lifecycle';
+import { endSession } from '@/lib/session/lifecycle';
+import { startSession } from '@/lib/session/signing-in';
 import { closePersonalStorage } from '@/lib/session/personal-storage';
 import { useConnection } from '@/lib/stores/connection.store';
 import { useDrafts } from '@/lib/stores/drafts.store';

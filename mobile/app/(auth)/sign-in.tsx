@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ServerChooser } from '@/components/auth/ServerChooser';
@@ -12,6 +12,8 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
 import { ASKS_FOR_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
+import { useProviderAnswer } from '@/lib/session/opened-links';
+import { finishProviderSignIn } from '@/lib/session/signing-in';
 import { themed, useStyles } from '@/lib/theme';
 
 export default function SignInRoute(): ReactNode {
@@ -20,6 +22,13 @@ export default function SignInRoute(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const server = useServer(({ url }) => url);
   const [isChoosing, setChoosing] = useState(lacksServer);
+  const answer = useProviderAnswer();
+  useEffect(() => {
+    if (!answer) return;
+    useProviderAnswer.setState(null);
+    void finishProviderSignIn(answer);
+  }, [answer]);
+
   return (
     <AboveKeyboard spare={0}>
       <FieldScroller bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>

@@ -3,9 +3,13 @@ import { router, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { onSessionExpired } from '@/lib/api/http';
-import { PROVIDER_RETURN } from '@/lib/device/provider-sign-in';
-import { forgetInvitation, pathOfLink, wantedScreen } from '@/lib/session/opened-links';
-import { finishProviderSignIn } from '@/lib/session/signing-in';
+import {
+  forgetInvitation,
+  pathOfLink,
+  PROVIDER_RETURN,
+  useProviderAnswer,
+  wantedScreen,
+} from '@/lib/session/opened-links';
 import { useSession } from '@/lib/stores/session.store';
 
 const firstSegment = (path: string): string => path.split(/[/?#]/)[1] ?? '';
@@ -23,7 +27,6 @@ export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
   const link = useLinkingURL();
   const onScreen = useUnstableGlobalHref();
   const session = useSession((state) => state.session);
-  const isRestored = session !== undefined;
   const me = useMe().data;
   const status = session ? me?.membership?.status : undefined;
   const role = me?.membership?.role;
@@ -34,10 +37,10 @@ export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
 
   const receive = useEffectEvent((opened: string) => {
     const path = pathOfLink(opened);
-    if (!session && firstSegment(path) === PROVIDER_RETURN) void finishProviderSignIn(opened);
+    if (!session && firstSegment(path) === PROVIDER_RETURN) useProviderAnswer.setState(opened);
     else if (!session || (me && !mayOpen(path, status, role))) keep(path);
   });
-  useEffect(() => void (isRestored && link && receive(link)), [isRestored, link]);
+  useEffect(() => void (link && receive(link)), [link]);
 
   const keepScreen = useEffectEvent(() => keep(onScreen));
   useEffect(() => onSessionExpired(() => keepScreen()), []);

@@ -11,6 +11,7 @@ import {
   type Sent,
 } from '@estate/contract';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { firstReplies } from '@/lib/device/first-replies';
 import { noteServerAnswer, useConnection } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 import { serverUrl } from './server-address';
@@ -66,6 +67,10 @@ export async function request<E extends Endpoint>(
   if (!useConnection.getState().hasNetwork) throw new ApiFailure('offline');
   const { token = useSession.getState().session?.token, headers, ...config } = extras;
   const { path, rest } = fillPath(endpoint, input);
+  const isPlainRead = endpoint.method === 'GET' && Object.values(rest).every((value) => value === undefined);
+  const askedEarly = isPlainRead && firstReplies.take(path, token);
+  const earlyReply = askedEarly && (await askedEarly);
+  if (earlyReply) return earlyReply as Reply<E>;
   try {
     const { data } = await http.request<Reply<E>>({
       method: endpoint.method,

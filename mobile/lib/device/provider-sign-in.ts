@@ -5,11 +5,10 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { ApiFailure, request } from '@/lib/api/http';
 import { keptValue } from '@/lib/session/kept-value';
+import { PROVIDER_RETURN } from '@/lib/session/opened-links';
 import { randomId } from './random-id';
 
 export const appPlatform = Platform.OS as AppPlatform;
-
-export const PROVIDER_RETURN = 'signed-in';
 
 /** Stored, since a browser leaves the page and Android may kill the app while the provider's page is open. */
 export const pendingSignIn = keptValue<{

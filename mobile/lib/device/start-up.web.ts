@@ -3,6 +3,7 @@ import { queryClient } from '@/lib/api/query-client';
 import { onServerEvent } from '@/lib/api/socket';
 import { lateScreens } from '@/lib/scripts/late-screens';
 import { useWebApp } from '@/lib/stores/web-app.store';
+import { firstReplies } from './first-replies';
 
 function watchInstallation(): void {
   // Only Apple's browsers have `standalone`, and they have no prompt. A Mac has no touch screen.
@@ -50,6 +51,8 @@ function keepAppOffline(workers: ServiceWorkerContainer): void {
 }
 
 watchInstallation();
+// Each connection checks what is on screen. A reply that was taken after that could be out of date unnoticed.
+onServerEvent('connect', firstReplies.forget);
 void feedDrawn().then(lateScreens.load);
 onServerEvent('connect', lateScreens.retry);
 addEventListener('online', lateScreens.retry);

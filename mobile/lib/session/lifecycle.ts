@@ -3,7 +3,6 @@ import { onSessionExpired, request } from '@/lib/api/http';
 import { forgetStoredCache, restoreCache, storeCacheNow } from '@/lib/api/persistence';
 import { keyOf, queryClient } from '@/lib/api/query-client';
 import { ASKS_FOR_SERVER, BUILT_IN_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
-import { describeDevice } from '@/lib/device/description';
 import { forgetSeenPhotos } from '@/lib/device/image-cache';
 import { vault } from '@/lib/device/vault';
 import { closeForms } from '@/lib/forms/open-forms';
@@ -62,10 +61,6 @@ export async function restoreSession(): Promise<void> {
   if (stored) await open(stored);
   await restoreInvitation();
   useSession.setState({ session: stored });
-}
-
-export async function startSession(idToken: string, nonce?: string): Promise<void> {
-  await adoptSession(await request(accountApi.signIn, { idToken, nonce, device: describeDevice() }));
 }
 
 export async function adoptSession({ token, user }: Reply<typeof accountApi.signIn>): Promise<void> {

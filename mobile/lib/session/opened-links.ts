@@ -1,8 +1,15 @@
+import { create } from 'zustand';
 import { useSession } from '@/lib/stores/session.store';
 import { keptValue } from './kept-value';
 
 /** The members' screen that someone opened before they could see it. */
 export const wantedScreen = keptValue<string>('wanted-screen');
+
+/** The route to which a sign-in provider sends people back. */
+export const PROVIDER_RETURN = 'signed-in';
+
+/** The link that a provider answered with, until Sign in is on screen to take it. */
+export const useProviderAnswer = create<string | null>(() => null);
 
 const invitation = keptValue<string>('invitation');
 

@@ -1,13 +1,18 @@
-import type { ProviderOptions } from '@estate/contract';
+import { accountApi, type ProviderOptions } from '@estate/contract';
 import { create } from 'zustand';
+import { request } from '@/lib/api/http';
+import { describeDevice } from '@/lib/device/description';
 import { redeemProviderAnswer, visitProvider } from '@/lib/device/provider-sign-in';
-import { startSession } from './lifecycle';
+import { adoptSession } from './lifecycle';
 
-/** A store, since the provider's answer may arrive before Sign in is on screen. */
 export const useSigningIn = create<{ isBusy: boolean; failure: unknown }>(() => ({
   isBusy: false,
   failure: null,
 }));
+
+export async function startSession(idToken: string, nonce?: string): Promise<void> {
+  await adoptSession(await request(accountApi.signIn, { idToken, nonce, device: describeDevice() }));
+}
 
 async function attempt(work: () => Promise<void>): Promise<void> {
   useSigningIn.setState({ isBusy: true, failure: null });

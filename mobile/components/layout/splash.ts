@@ -1,0 +1,3 @@
+import { SplashScreen } from 'expo-router';
+
+export const hideSplash = (): void => SplashScreen.hide();
