@@ -1,4 +1,4 @@
-import { pauseApi } from '@estate/contract';
+import { pauseApi, type Person } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,11 @@ import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useNeighbour } from '@/hooks/useMembers';
 
-export default function PauseRoute(): ReactNode {
+const cardOf = (id: string): string => `/neighbour/${id}`;
+
+function PauseForm({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const card = `/neighbour/${id}`;
+  const { id } = person;
   const pause = useWrite(pauseApi.set);
   const form = useCreateForm({
     schema: pauseApi.set.input,
@@ -27,19 +28,25 @@ export default function PauseRoute(): ReactNode {
     send: async ({ reason }, sending) => void (await pause.send({ id, reason }, sending)),
   });
   return (
-    <StackScreen title={t('neighbour.pause')} list={card}>
+    <>
       <FormBody form={form}>
-        <Loaded query={useNeighbour(id)}>
-          {(person) => (
-            <Row>
-              <PersonLine person={person} opensCard={false} />
-            </Row>
-          )}
-        </Loaded>
+        <Row>
+          <PersonLine person={person} opensCard={false} />
+        </Row>
         <AppText color="second">{t('neighbour.pauseBody')}</AppText>
         <FormText control={form.control} name="reason" label={t('neighbour.pauseReason')} multiline />
       </FormBody>
-      <FormBar form={form} label={t('neighbour.pauseAction')} onSaved={() => goBack(card)} />
+      <FormBar form={form} label={t('neighbour.pauseAction')} onSaved={() => goBack(cardOf(id))} />
+    </>
+  );
+}
+
+export default function PauseRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <StackScreen title={t('neighbour.pause')} list={cardOf(id)}>
+      <Loaded query={useNeighbour(id)}>{(person) => <PauseForm person={person} />}</Loaded>
     </StackScreen>
   );
 }
