@@ -4,9 +4,9 @@ import { t } from 'i18next';
 import { formatWindow } from '@/lib/time/format';
 import { formatName, formatFacts } from './format';
 
-/** A notification's headline, the same in the inbox and in a push. */
+/** A notification's headline, the same in the inbox and in a push. A newer server may send a kind that this app lacks. */
 export function formatHeadline({ kind, actor }: Push): string {
-  return t(`alerts.${kind}`, { name: actor ? formatName(actor) : '' });
+  return t(`alerts.${kind}`, { name: actor ? formatName(actor) : '', defaultValue: t('inbox.title') });
 }
 
 /** Parking news is about a spot, and carries its label. A request to all owners has none, and carries its note. */
