@@ -1,8 +1,70 @@
 // Owners and borrowers who hear of their parking only by mail.
 import { DAY, HOUR, MINUTE } from '@estate/contract';
 import { expect, test } from 'vitest';
-import { mailedEstate } from './support/mailed-estate';
+import { linksIn, mailedEstate, ORIGIN } from './support/mailed-estate';
 import { ask, hours, lend, offerSpot, saturdayAt } from './support/parking';
+
+const BRIEFLY = 20_000;
+
+test('a request and its answer are mailed after 20 seconds, once, though a socket is open', async () => {
+  const { server, after, anna, jiri } = await mailedEstate();
+  await server.connect(anna);
+  const offer = await offerSpot(anna, { spotLabel: 'B-12', ...hours(8, 20, 9) });
+  const request = await ask(jiri, offer, hours(10, 14, 9));
+  await after(BRIEFLY - 1);
+  expect(anna.subjects()).toEqual([]);
+  await after(1);
+  expect(anna.subjects()).toEqual(['Jiří asks for B-12, Wed 10:00–14:00']);
+  expect(linksIn(anna.mails()[0])[0]).toBe(`${ORIGIN}/parking/request/${request.id}`);
+  expect(anna.mails()[0].html).not.toMatch(/<img|url\(/);
+
+  await anna.post(`/parking/offers/${offer.id}/accept`, { requestId: request.id });
+  await after(HOUR);
+  expect(jiri.subjects()).toEqual(['Anna is lending you B-12, Wed 10:00–14:00']);
+  expect(anna.mails()).toHaveLength(1);
+});
+
+test('a loan that is cancelled before its mail goes is mailed only as cancelled', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  const loan = await lend(anna, await offerSpot(anna, hours(8, 20, 9)), jiri, hours(10, 14, 9));
+  await anna.post(`/parking/loans/${loan.id}/cancel`);
+  await after(BRIEFLY);
+  expect([anna.subjects(), jiri.subjects()]).toEqual([
+    [],
+    ['Anna cancelled the loan of Anna-1, Wed 10:00–14:00'],
+  ]);
+});
+
+test('someone who reads only mail hears that a spot is shared with them, and then left to them', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  const { id } = await anna.post('/parking/spots', { label: 'B-12' });
+  await anna.put(`/parking/spots/${id}/owners/${jiri.id}`);
+  await after(BRIEFLY);
+  await anna.delete(`/parking/spots/${id}/owners/${anna.id}`);
+  await after(BRIEFLY);
+  expect(jiri.subjects()).toEqual(['Anna shares B-12 with you', 'Anna is no longer an owner of B-12']);
+});
+
+test('a time that is far off, or spans days, is spelt out', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  const window = { from: '2027-06-19T18:00', to: '2027-06-20T09:00' };
+  await ask(jiri, await offerSpot(anna, window), window);
+  await after(BRIEFLY);
+  expect(anna.subjects()).toEqual(['Jiří asks for Anna-1, Sat 19 Jun 18:00 – Sun 20 Jun 09:00']);
+});
+
+test.each([
+  ['read', ({ anna }) => anna.post('/notifications/read')],
+  ['withdrawn', ({ jiri }, { id }) => jiri.delete(`/parking/requests/${id}`)],
+  ['switched off', ({ anna }) => anna.patch('/preferences', { mail: { parking: false } })],
+  ['left behind', ({ anna }) => anna.delete('/me/membership')],
+  ['over by the time it could go', ({ server }) => server.moveClock(6 * DAY)],
+])('a request that is %s is not mailed', async (_name, act) => {
+  const world = await mailedEstate();
+  await act(world, await ask(world.jiri, await offerSpot(world.anna)));
+  await world.after(BRIEFLY);
+  expect(world.anna.subjects()).toEqual([]);
+});
 
 test('a co-owner hears when the other lends their spot', async () => {
   const { after, add, anna, jiri } = await mailedEstate();
