@@ -74,6 +74,17 @@ test('the language of a first visit is there offline, and no other is kept', asy
   await expect(page.getByRole('tab', { name: 'Giełda' })).toBeVisible();
 });
 
+test('a new version brings the language that the last one kept', async ({ open }) => {
+  const page = await open(undefined, '/kept-languages.js', { serviceWorkers: 'allow' });
+  await page.evaluate(async () => {
+    await (await caches.open('languages')).put('/catalogue-pl-older.js', new Response(''));
+    await navigator.serviceWorker.register('/sw.js');
+  });
+  const kept = () =>
+    page.evaluate(async () => (await (await caches.open('languages')).keys()).map(({ url }) => url));
+  await expect.poll(kept, { timeout: 30_000 }).toEqual([expect.stringMatching(/catalogue-pl-\w{32}\.js$/)]);
+});
+
 test('a German price is read and shown as Germans write it', async ({ estate, open }) => {
   const anna = await estate.add('Anna Berg');
   const { id } = await sell(anna, { priceMinor: 8550, category: 'sport' });

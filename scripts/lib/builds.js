@@ -1,4 +1,5 @@
 import {
+  appendFileSync,
   copyFileSync,
   mkdirSync,
   readdirSync,
@@ -107,7 +108,7 @@ async function writeServiceWorker(folder) {
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
-    importScripts: ['/notification-taps.js'],
+    importScripts: ['/notification-taps.js', '/kept-languages.js'],
     inlineWorkboxRuntime: true,
     mode: 'production',
     sourcemap: false,
@@ -115,6 +116,11 @@ async function writeServiceWorker(folder) {
   });
   // Each warning is of a file that would be missing offline.
   if (warnings.length > 0) stop(warnings.join('\n'));
+
+  const catalogues = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /catalogue-.*\.js$/.test(name))
+    .map((name) => `/${name.replaceAll(path.sep, '/')}`);
+  appendFileSync(path.join(folder, 'sw.js'), `\nself.CATALOGUES = ${JSON.stringify(catalogues)};\n`);
 }
 
 export function buildWebApp() {
