@@ -105,6 +105,8 @@ export function openSqlite(file: string): Engine {
   database.pragma('foreign_keys = ON');
   // Busy pages are then copied from the log once in 32 MB of writes, not once in 4.
   database.pragma('wal_autocheckpoint = 8000');
+  // The system caches the file too, and the driver's own 16 MB are no faster than 4.
+  database.pragma('cache_size = -4000');
 
   const statements = new LRUCache<string, SqliteStatement>({
     // A statement with a long list of parameters is large, and seldom comes twice.
