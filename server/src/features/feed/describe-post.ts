@@ -70,5 +70,7 @@ export function describePost(row: Row, photos: Photo[], estate: EstateView): Pos
     editedAt: format(row.editedAt),
     editedByAdmin: row.editedByAdmin === 1,
     version: row.version,
+    // A search fills this in, and copying an object is slow where it gains a key.
+    match: undefined,
   };
 }

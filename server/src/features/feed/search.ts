@@ -44,7 +44,8 @@ function matchOf(post: Searched, comments: Searched[], terms: Term[]): PostMatch
     (best, comment) => (termsIn(comment) > termsIn(best) ? comment : best),
     comments[0] ?? post,
   );
-  return { commentId, author, ...describeLine(rich, found.flat()) };
+  const { line, ranges, standIns } = describeLine(rich, found.flat());
+  return { commentId, author, line, ranges, standIns };
 }
 
 /** The index knows neither blocks nor the ends of long words, so what it finds is read to be sure. */

@@ -5,7 +5,6 @@
 import { API_ROOT, type MailTopic, type Person } from '@estate/contract';
 import { inEstate } from '../../platform/access/directory';
 import { transact, type Context, type Tx } from '../../platform/context';
-import { precompiled } from '../../platform/database/precompiled';
 import { queueMail, type ComposedMail, type MailKind } from '../../platform/mail/deliveries';
 import type { ReaderContext } from '../../platform/mail/news';
 import { publicUrlOf } from '../../platform/settings';
@@ -89,22 +88,15 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
   };
 }
 
-const findAddress = precompiled((db, { userId }: { userId: string }) =>
-  db.selectFrom('users').select('id').where('id', '=', userId).where('email', 'is not', null),
-);
-
 /** Those of these people whom mail can reach. */
 export async function withAddress(tx: Tx, userIds: string[]): Promise<string[]> {
-  const [userId, ...others] = userIds;
-  if (!userId || !tx.services.outbox.transport) return [];
-  const rows = await (others.length === 0
-    ? findAddress(tx, { userId })
-    : tx.db
-        .selectFrom('users')
-        .select('id')
-        .where('id', 'in', userIds)
-        .where('email', 'is not', null)
-        .execute());
+  if (userIds.length === 0 || !tx.services.outbox.transport) return [];
+  const rows = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('email', 'is not', null)
+    .execute();
   return rows.map(({ id }) => id);
 }
 

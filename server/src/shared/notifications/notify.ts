@@ -8,8 +8,7 @@ import {
   type EstateTx,
   type Tx,
 } from '../../platform/context';
-import { precompiled } from '../../platform/database/precompiled';
-import { toFlag, type Db, type Tables } from '../../platform/database/tables';
+import { toFlag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { scheduleMail } from '../mail/news-mail';
@@ -90,17 +89,6 @@ export function emitInboxChange(ctx: Context, rows: { userId: string }[]): void 
   );
 }
 
-type Row = Tables['notifications'];
-
-const insertAll = (db: Db, rows: Row[]) =>
-  db
-    .insertInto('notifications')
-    .values(rows)
-    .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
-    .returning('userId');
-
-const insertOne = precompiled((db, row: Row) => insertAll(db, [row]));
-
 /** Writes to each person's inbox in this transaction, then pushes and mails. Never to the actor, and never twice. */
 export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
   const { kind, actorId, link, sourceId, itemId } = notice;
@@ -133,9 +121,12 @@ export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: Ne
     read: 0 as const,
   }));
   for (const batch of batches(rows)) {
-    const told = await (batch.length === 1
-      ? insertOne(tx, batch[0] as Row)
-      : insertAll(tx.db, batch).execute());
+    const told = await tx.db
+      .insertInto('notifications')
+      .values(batch)
+      .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
+      .returning('userId')
+      .execute();
     emitInboxChange(tx, told);
     const toldIds = told.map(({ userId }) => userId);
     push(tx, { only: toldIds }, notice);

@@ -1,8 +1,6 @@
 import type { PreferenceName } from '@estate/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { precompiled } from '../../platform/database/precompiled';
-import type { Db } from '../../platform/database/tables';
 import type { PushTarget } from '../../platform/push';
 
 export type Audience = { only: readonly string[] } | { except: readonly string[] };
@@ -15,19 +13,19 @@ interface PushRules {
   blockable: boolean;
 }
 
-interface DeviceFilter {
-  estateId: string;
-  preference?: PreferenceName;
-  actorId?: string;
-  blockedId?: string;
-}
-
-function devices(db: Db, { estateId, actorId, preference, blockedId }: DeviceFilter) {
+/** The devices that want this push: never the actor's, nor those of people who have blocked them. */
+export function findTargets(
+  { db }: Context,
+  audience: Audience,
+  { estateId, preference, actorId, blockable }: PushRules,
+): Promise<PushTarget[]> {
   let query = db
     .selectFrom('devices')
     .select(['pushToken', 'platform', 'sessionId'])
     .where('estateId', '=', estateId);
-  if (preference !== undefined)
+  if ('only' in audience) query = query.where('userId', 'in', audience.only);
+  else if (audience.except.length > 0) query = query.where('userId', 'not in', audience.except);
+  if (preference)
     query = query.where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -39,39 +37,12 @@ function devices(db: Db, { estateId, actorId, preference, blockedId }: DeviceFil
         ),
       ),
     );
-  if (actorId !== undefined) query = query.where('userId', '<>', actorId);
-  if (blockedId !== undefined)
+  if (actorId) query = query.where('userId', '<>', actorId);
+  if (actorId && blockable)
     query = query.where(
       'userId',
       'not in',
-      db.selectFrom('blocks').select('blockerId').where('blockedId', '=', blockedId),
+      db.selectFrom('blocks').select('blockerId').where('blockedId', '=', actorId),
     );
-  return query;
-}
-
-const devicesOfOne = precompiled((db, filter: DeviceFilter & { userId: string }) =>
-  devices(db, filter).where('userId', '=', filter.userId),
-);
-
-/** The devices that want this push: never the actor's, nor those of people who have blocked them. */
-export function findTargets(
-  ctx: Context,
-  audience: Audience,
-  { estateId, preference, actorId, blockable }: PushRules,
-): Promise<PushTarget[]> {
-  const filter = {
-    estateId,
-    ...(preference && { preference }),
-    ...(actorId && { actorId, blockedId: blockable ? actorId : undefined }),
-  };
-  if ('except' in audience) {
-    const everyone = devices(ctx.db, filter);
-    return (
-      audience.except.length > 0 ? everyone.where('userId', 'not in', audience.except) : everyone
-    ).execute();
-  }
-  const [userId = '', ...others] = audience.only;
-  return others.length > 0
-    ? devices(ctx.db, filter).where('userId', 'in', audience.only).execute()
-    : devicesOfOne(ctx, { ...filter, userId });
+  return query.execute();
 }
