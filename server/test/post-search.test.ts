@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { everything, postTexts, rich } from './support/residents';
-import { refusal, startServer } from './support/server';
+import { onPostgres, refusal, startServer } from './support/server';
 
 const server = await startServer();
 let estate, anna, ola, jan;
@@ -127,3 +128,20 @@ test('it follows edits, deletions and blocks, and knows no one by name', async (
   await anna.post('/posts', { text: 'Something else' });
   expect(await counts('steps', 'something')).toEqual([0, 1]);
 });
+
+test.runIf(onPostgres)(
+  "PostgreSQL plans each search anew, and keeps the plan of the Feed's page",
+  async () => {
+    const own = await startServer();
+    const { admin } = await own.foundEstate();
+    await postTexts(admin);
+    await search('plumber', admin);
+    await own.settle();
+
+    // Each connection has its own statements, and queries that are sent together take one each.
+    const list = () => sql`select statement from pg_prepared_statements`.execute(own.services.engine.db);
+    const prepared = JSON.stringify(await Promise.all(Array.from({ length: 10 }, list)));
+    expect(prepared).toContain('myReaction');
+    expect(prepared).not.toContain('tsquery');
+  },
+);

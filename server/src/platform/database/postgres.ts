@@ -79,13 +79,19 @@ async function runInserts(tx: Db, inserts: CompiledQuery[]): Promise<void> {
   }
 }
 
-/** A named statement is parsed once for each connection. Only the few precompiled ones have a name. */
+/**
+ * A named statement is parsed once for each connection, and soon keeps one plan. Only the few precompiled ones
+ * have a name. A search has none: with a common word's plan, a rare word would be looked for in every post.
+ */
+const nameOf = (text: string): string | undefined =>
+  text.includes(' @@ ') ? undefined : statementNames.get(text);
+
 function preparing(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): unknown =>
-        client.query({ name: statementNames.get(text), text, values });
+        client.query({ name: nameOf(text), text, values });
       return { query, release: client.release } as PostgresPoolClient;
     },
     end: () => pool.end(),
