@@ -68,7 +68,7 @@ function standingDuring({ db }: EstateContext, { from, to }: Interval): OfferQue
 /** A calendar for each of these offers, in their order, whatever their state. */
 export async function calendarsOf(
   ctx: EstateContext,
-  offers: OfferRow[],
+  offers: Pick<OfferRow, 'id' | 'spotId'>[],
   within: Interval,
 ): Promise<Calendar[]> {
   if (offers.length === 0) return [];

@@ -30,16 +30,12 @@ export function selectOwnLoans({
   estate,
   userId,
 }: MemberContext): SelectQueryBuilder<Tables, 'loans', object> {
-  return db
-    .selectFrom('loans')
-    .where('estateId', '=', estate.id)
-    .where((eb) =>
-      eb.or([
-        eb('borrowerId', '=', userId),
-        eb('ownerId', '=', userId),
-        eb('offerId', 'in', selectOwnOffers(db, userId)),
-      ]),
-    );
+  const ids = db.selectFrom('loans').select('id');
+  // With one `or` of all three, PostgreSQL would read every loan.
+  const ownIds = ids
+    .where((eb) => eb('borrowerId', '=', userId).or('ownerId', '=', userId))
+    .unionAll(ids.where('offerId', 'in', selectOwnOffers(db, userId)));
+  return db.selectFrom('loans').where('estateId', '=', estate.id).where('id', 'in', ownIds);
 }
 
 export async function ownLoan(ctx: MemberContext, id: string): Promise<LoanRow> {

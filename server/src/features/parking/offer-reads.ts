@@ -156,31 +156,30 @@ export async function getOffer(
   return described as Offer;
 }
 
+/** Only a page's offers are read whole. */
+const LISTED = ['id', 'spotId', 'ownerId', 'from', 'to', 'weeklyDays'] as const;
+type Listed = Pick<OfferRow, (typeof LISTED)[number]>;
+
 /**
  * Soonest first, and newest first among those that have begun. Taken ones come last.
  * One made for a single loan was never published, so only its owners' own lists have it.
  */
-async function currentOffers(ctx: MemberContext, { owned }: Standing, mine: boolean): Promise<OfferRow[]> {
+async function currentOffers(ctx: MemberContext, { owned }: Standing, mine: boolean): Promise<Listed[]> {
   if (mine && owned.size === 0) return [];
   const current = ctx.db
     .selectFrom('offers')
-    .selectAll()
+    .select(LISTED)
     .where('estateId', '=', ctx.estate.id)
     .where('withdrawn', '=', 0)
-    .where('to', '>', ctx.now);
+    .where('to', '>', ctx.now)
+    .orderBy((eb) => eb('takenById', 'is not', null))
+    .orderBy((eb) => eb.case().when('from', '>', ctx.now).then(eb.ref('from')).else(0).end())
+    .orderBy('id', 'desc');
   const offers = await (
     mine ? current.where('spotId', 'in', [...owned]) : current.where('forOneLoan', '=', 0)
   ).execute();
   const isHidden = await hiddenOfferTest(ctx);
-  const taken = (offer: OfferRow): number => Number(offer.takenById !== null);
-  return offers
-    .filter((offer) => owned.has(offer.spotId) || !isHidden(offer))
-    .sort(
-      (a, b) =>
-        taken(a) - taken(b) ||
-        Math.max(a.from, ctx.now) - Math.max(b.from, ctx.now) ||
-        (a.id < b.id ? 1 : -1),
-    );
+  return offers.filter((offer) => owned.has(offer.spotId) || !isHidden(offer));
 }
 
 export async function listOffers(
@@ -204,7 +203,7 @@ export async function listOffers(
 
   const { items, nextCursor } = slicePage(await currentOffers(ctx, standing, input.mine ?? false), input);
   // A card shows one week of a weekly offer.
-  const partOf = (offer: OfferRow): Interval => {
+  const partOf = (offer: Listed): Interval => {
     const { from, to } = fromNow(ctx, offer);
     return sought ?? { from, to: offer.weeklyDays === null ? to : from + 7 * DAY };
   };
