@@ -146,3 +146,11 @@ test('a refused mention names who has left, and a post has at most 50 hashtags',
     refusal(400, 'invalid', { fields: { text: 'Use at most 50 hashtags' } }),
   );
 });
+
+test('a new post is answered as its author will read it, and so is its repeat', async () => {
+  const photoUrls = [await uploadPhoto(anna), await uploadPhoto(anna)].reverse();
+  const sent = { ...PARTY, ...rich`Come, ${ola} #party`, photoUrls, clientId: 'party' };
+  const created = await anna.post('/posts', sent);
+  expect(created).toEqual(await anna.get(`/posts/${created.id}`));
+  expect(await anna.post('/posts', sent)).toEqual(created);
+});

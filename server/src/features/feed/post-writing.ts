@@ -10,6 +10,7 @@ import { emitToEstate } from '../../platform/realtime/realtime';
 import { retractNotices } from '../../shared/notifications/notify';
 import { discardPhotosOf, discardWhere, photosOf, setPhotos } from '../../shared/uploads/attachments';
 import { dropReports } from '../reports/queue';
+import { describePost } from './describe-post';
 import { asLatest } from './latest-comment';
 import { checkText, unchangedText } from './mentions';
 import { requireUnpaused } from './pauses';
@@ -18,6 +19,7 @@ import { checkDetails } from './post-details';
 import { insertIndexedPost, reindexPost } from './post-index';
 import { notifyGoing, reannounce, spreadPost } from './post-notices';
 import { getPost } from './posts';
+import { asSeenByAuthor } from './reader-view';
 import type { PostRow } from './tables';
 import { hashtagsIn, unindexTags } from './tags';
 import { notifyMentioned, notifyOfEdit } from './writing-notices';
@@ -30,6 +32,7 @@ const UNTOUCHED = {
 
 export async function createPost(ctx: MemberContext, input: Received<typeof postApi.create>): Promise<Post> {
   const { photoUrls } = input;
+  let created: Post | undefined;
   const postId = await createOnce(ctx, 'post', input.clientId, async (tx, id) => {
     requireUnpaused(tx);
     const details = checkDetails(tx, input);
@@ -50,8 +53,9 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
     await notifyMentioned(tx, post, post, text);
     await enqueue(tx, spreadPost, { postId: id, byId: tx.userId, toldIds: text.newlyMentioned });
     emitToEstate(tx, 'post', { change: 'created', id });
+    created = asSeenByAuthor(describePost(post, photos, tx.estate));
   });
-  return getPost(ctx, postId);
+  return created?.id === postId ? created : getPost(ctx, postId);
 }
 
 /** Returns how many photos the post now has, or null if they are the same as before. */

@@ -20,6 +20,9 @@ function withOwnState(post: Post, view: ViewRow, userId: string): Post {
   return { ...post, myReaction, following, saved: view.saved === 1, going: view.going === 1, newComments };
 }
 
+/** For a post that has just been written, which spares reading it back. */
+export const asSeenByAuthor = (post: Post): Post => ({ ...post, following: true, newComments: 0 });
+
 async function countNewComments(
   { db, userId }: MemberContext,
   postIds: string[],
