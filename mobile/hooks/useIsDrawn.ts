@@ -1,4 +1,9 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
+import { afterPaint } from '@/lib/utils/after-paint';
 
 /** False until the component has been drawn once. What need not be in its first frame can wait for this. */
-export const useIsDrawn = (): boolean => useDeferredValue(true, false);
+export function useIsDrawn(): boolean {
+  const [isDrawn, setDrawn] = useState(false);
+  useEffect(() => afterPaint(() => setDrawn(true)), []);
+  return isDrawn;
+}

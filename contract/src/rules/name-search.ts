@@ -6,6 +6,8 @@ export interface NameEntry<Named> {
   words: string[];
   /** For each word, the other ways in which people start to type it. */
   spellings: string[][];
+  /** Every spelling, each after a space. One look at this rules most names out. */
+  starts: string;
 }
 
 const APOSTROPHES = /['’ʼ`´]/g;
@@ -46,7 +48,7 @@ export function indexNames<Named extends { displayName: string }>(
     const words = written.map(plainly);
     // A word may run on into the next ones, as `vanderberg` does.
     const spellings = written.map((word, at) => [words.slice(at).join(''), ...respell(word)]);
-    return { item, words, spellings };
+    return { item, words, spellings, starts: ` ${spellings.flat().join(' ')}` };
   });
 }
 
@@ -72,10 +74,11 @@ export function searchNames<Named>(
   const prefixes = splitWords(typed)
     .map(plainly)
     .sort((a, b) => b.length - a.length);
+  const longest = ` ${prefixes[0] ?? ''}`;
   const found: Named[] = [];
   for (const entry of index) {
     if (found.length >= most) break;
-    if (matchesAll(entry, prefixes)) found.push(entry.item);
+    if (entry.starts.includes(longest) && matchesAll(entry, prefixes)) found.push(entry.item);
   }
   return found;
 }

@@ -1,5 +1,5 @@
 import type { Message } from '@estate/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkedText } from '@/components/mentions/LinkedText';
@@ -50,14 +50,22 @@ function CentredLine({ text }: { text: string }): ReactNode {
 
 interface SentMessageProps {
   message: Message;
+  /** As they are now. The message holds the name that they had when it was loaded. */
+  author: Message['author'];
   previous: Message | undefined;
   mine: boolean;
   inGroup: boolean;
 }
 
-export function SentMessage({ message, previous, mine, inGroup }: SentMessageProps): ReactNode {
+export const SentMessage = memo(function SentMessage({
+  message,
+  author,
+  previous,
+  mine,
+  inGroup,
+}: SentMessageProps): ReactNode {
   useClock();
-  const { sentAt, author } = message;
+  const { sentAt } = message;
   const opensDay = previous?.sentAt.slice(0, 10) !== sentAt.slice(0, 10);
   const showsSender = inGroup && !mine && (opensDay || previous.system || previous.authorId !== author.id);
   return (
@@ -75,7 +83,7 @@ export function SentMessage({ message, previous, mine, inGroup }: SentMessagePro
       )}
     </Column>
   );
-}
+});
 
 export function PendingMessage({ message }: { message: UnsentMessage }): ReactNode {
   const { t } = useTranslation();

@@ -71,12 +71,6 @@ export function ChatHistory({
     setLeftEndAt(null);
   }
 
-  // A loaded message holds the name that its author had then.
-  const current = (message: Message): Message => ({
-    ...message,
-    author: people.get(message.authorId) ?? message.author,
-  });
-
   return (
     <Column grow>
       <FlatList
@@ -88,7 +82,8 @@ export function ChatHistory({
         renderItem={({ item, index }) =>
           'seq' in item ? (
             <SentMessage
-              message={current(item)}
+              message={item}
+              author={people.get(item.authorId) ?? item.author}
               previous={newestFirst[index + 1] as Message | undefined}
               mine={item.authorId === user.id}
               inGroup={kind === 'group'}

@@ -2,7 +2,7 @@ import { limits, postCategories, tagKey } from '@estate/contract';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Building2 from 'lucide-react-native/icons/building-2';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ChipStrip, ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -20,7 +20,7 @@ const SWITCHES = [
 ] as const;
 
 /** The search box and the chips. They head the list, and scroll away with it. */
-export function FeedFilters(): ReactNode {
+export const FeedFilters = memo(function FeedFilters(): ReactNode {
   const { t } = useTranslation();
   const { chips, typed } = useFeedFilter();
   // Not ended by a blur, which would take the suggestions away just before a click lands on one.
@@ -95,7 +95,7 @@ export function FeedFilters(): ReactNode {
       </ChipStrip>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The chips scroll through the list's gutters.

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ChipStrip, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Tappable } from '@/components/ui/Tappable';
 import { floatingShadow, space } from '@/constants/theme';
+import { useIsDrawn } from '@/hooks/useIsDrawn';
 import type { MentionEditor } from '@/hooks/useMentionEditor';
 import { themed, useStyles } from '@/lib/theme';
 
@@ -18,16 +19,46 @@ const Suggestion = memo(function Suggestion({ member, note }: { member: Member; 
   return <PersonLine person={member} size={32} opensCard={false} oneLine details={[note ?? null]} />;
 });
 
+function Suggestions({ editor }: { editor: MentionEditor }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(sheets);
+  const { suggestions, namesakes, activeIndex, pick } = editor;
+  // The keystroke that opens the list waits neither for the rows that are out of view, nor for a scroll.
+  const isDrawn = useIsDrawn();
+  const rows = isDrawn ? suggestions : suggestions.slice(0, Math.ceil(ROWS_SHOWN));
+  const list = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isDrawn) list.current?.scrollTo({ y: Math.max(0, activeIndex - 1) * ROW_HEIGHT, animated: false });
+  }, [isDrawn, activeIndex]);
+
+  return (
+    <ScrollView
+      ref={list}
+      role="menu"
+      aria-label={t('mentions.suggestions')}
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+    >
+      {rows.map((member, at) => (
+        // Keyed by place, so that a keystroke updates the rows and builds none.
+        <Tappable
+          key={at}
+          role="menuitem"
+          style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
+          onPress={() => pick(member)}
+        >
+          <Suggestion member={member} note={namesakes.get(member.id)} />
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
 /** Goes just above the sticky bar, and so above the keyboard. */
 export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  const { suggestions, groups, namesakes, lacksMembers, activeIndex, pick } = editor;
-  const list = useRef<ScrollView>(null);
-  useEffect(
-    () => list.current?.scrollTo({ y: Math.max(0, activeIndex - 1) * ROW_HEIGHT, animated: false }),
-    [activeIndex],
-  );
+  const { suggestions, groups, lacksMembers, pick } = editor;
 
   if (lacksMembers) {
     return (
@@ -51,27 +82,7 @@ export function MentionPicker({ editor }: { editor: MentionEditor }): ReactNode 
           ))}
         </ChipStrip>
       )}
-      {suggestions.length > 0 && (
-        <ScrollView
-          ref={list}
-          role="menu"
-          aria-label={t('mentions.suggestions')}
-          keyboardShouldPersistTaps="always"
-          style={styles.list}
-        >
-          {suggestions.map((member, at) => (
-            // Keyed by place, so that a keystroke updates the rows and builds none.
-            <Tappable
-              key={at}
-              role="menuitem"
-              style={[styles.row, Platform.OS === 'web' && at === activeIndex && styles.active]}
-              onPress={() => pick(member)}
-            >
-              <Suggestion member={member} note={namesakes.get(member.id)} />
-            </Tappable>
-          ))}
-        </ScrollView>
-      )}
+      {suggestions.length > 0 && <Suggestions editor={editor} />}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/Flex';
+import { Locked } from '@/components/ui/Locked';
 import { Strip } from '@/components/ui/Strip';
 import { useWrite } from '@/hooks/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -68,7 +69,14 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
   const offers = useOffers({ ...sought });
   const hasNoSpot = useOwnSpots().data?.items.length === 0;
   // The tap is answered with the screen's frame, and the rest is drawn while the offers are on their way.
-  if (!useIsDrawn()) return <ScrollBody>{top}</ScrollBody>;
+  // `top` is mounted again then, so it takes no press before.
+  if (!useIsDrawn()) {
+    return (
+      <ScrollBody>
+        <Locked value>{top}</Locked>
+      </ScrollBody>
+    );
+  }
 
   function choose(next: TimeWindow | null, byHand = false): void {
     setPicking(byHand);

@@ -37,7 +37,7 @@ export function PhotoCarousel({ photos, large }: PhotoCarouselProps): ReactNode 
 
   return (
     <View style={[styles.frame, { height: large ? 288 : 210 }]}>
-      <Pager pages={pages} index={index} onIndex={setIndex} />
+      {count > 1 ? <Pager pages={pages} index={index} onIndex={setIndex} /> : pages}
       {count > 1 && (
         <View aria-hidden style={styles.position}>
           {large ? (

@@ -3,6 +3,7 @@ import { queryClient } from '@/lib/api/query-client';
 import { onServerEvent } from '@/lib/api/socket';
 import { lateScreens } from '@/lib/scripts/late-screens';
 import { useWebApp } from '@/lib/stores/web-app.store';
+import { afterPaint } from '@/lib/utils/after-paint';
 import { firstReplies } from './first-replies';
 
 function watchInstallation(): void {
@@ -29,7 +30,7 @@ function feedDrawn(): Promise<void> {
       if (query.queryKey[1] !== postApi.list.path || !query.isActive() || query.state.status === 'pending')
         return;
       stop();
-      requestAnimationFrame(() => setTimeout(resolve));
+      afterPaint(resolve);
     });
   });
 }
