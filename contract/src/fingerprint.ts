@@ -34,9 +34,22 @@ export function fingerprintOf(value: unknown): string {
 
 /** Changes whenever what these endpoints return changes shape, so that no one has to remember a version. */
 export function fingerprintOfReplies(endpoints: Endpoint[]): string {
-  const shapes = JSON.stringify(
-    endpoints.filter(({ method }) => method === 'GET').map(({ path, output }) => [path, output]),
-    (key, value: unknown) => (key === 'checks' ? undefined : value instanceof z.ZodType ? value.def : value),
+  // The app waits for this as it starts, and many replies share their parts.
+  const known = new Map<z.ZodType, string>();
+
+  function shapeOf(schema: z.ZodType): string {
+    const shape =
+      known.get(schema) ??
+      fingerprintOf(
+        JSON.stringify(schema.def, (key, value: unknown) =>
+          key === 'checks' ? undefined : value instanceof z.ZodType ? shapeOf(value) : value,
+        ),
+      );
+    known.set(schema, shape);
+    return shape;
+  }
+
+  return fingerprintOf(
+    endpoints.filter(({ method }) => method === 'GET').map(({ path, output }) => [path, shapeOf(output)]),
   );
-  return fingerprintOf(shapes);
 }

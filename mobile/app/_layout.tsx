@@ -87,7 +87,7 @@ export default function RootNavigator(): ReactNode {
   const session = useSession((state) => state.session);
   // After a store's update, unlike this one, React would run the effects that fetch and connect before it paints.
   const [isRestored, setRestored] = useState(false);
-  useEffect(() => {
+  useLayoutEffect(() => {
     void restoreSession()
       .then(cacheFirstReplies)
       .finally(() => setRestored(true));

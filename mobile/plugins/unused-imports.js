@@ -63,10 +63,13 @@ const IN_A_BROWSER = [
   // Only the router imports all of react-native-web. Other code imports each part by itself, and still gets these.
   [
     'react-native-web/dist/index',
-    `Button CheckBox Clipboard ImageBackground KeyboardAvoidingView LayoutAnimation Picker ProgressBar SectionList
+    `Button CheckBox Clipboard Image ImageBackground KeyboardAvoidingView LayoutAnimation Picker ProgressBar SectionList
      Switch Touchable TouchableHighlight TouchableOpacity TouchableWithoutFeedback Vibration`.split(/\s+/),
   ],
-  ['react-native-web/dist/vendor/react-native/Animated/Animated.js', ['AnimatedSectionList']],
+  [
+    'react-native-web/dist/vendor/react-native/Animated/Animated.js',
+    ['AnimatedImage', 'AnimatedSectionList'],
+  ],
 ];
 
 /**

@@ -59,7 +59,7 @@
         height: 16px;
         margin: 12px 0;
         border-radius: 4px;
-        background: light-dark(#e7e7ec, #2a2e38);
+        background: #8c8ca433;
       }
       #splash p:first-child {
         width: 45%;

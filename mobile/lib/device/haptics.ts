@@ -1,9 +1,8 @@
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
 
 /** A phone with no vibration motor rejects these, which is no reason to fail a save. */
 function play(feedback: () => Promise<void>): void {
-  if (Platform.OS !== 'web') feedback().catch(() => {});
+  feedback().catch(() => {});
 }
 
 export const haptics = {

@@ -1,0 +1,3 @@
+const nothing = (): void => {};
+
+export const haptics = { choice: nothing, success: nothing, failure: nothing };
