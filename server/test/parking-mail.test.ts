@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE } from '@estate/contract';
 import { expect, test } from 'vitest';
 import { linksIn, mailedEstate, ORIGIN } from './support/mailed-estate';
 import { ask, hours, lend, offerSpot, saturdayAt } from './support/parking';
+import { inboxKinds } from './support/server';
 
 const BRIEFLY = 20_000;
 
@@ -104,4 +105,49 @@ test('a standing loan is still news in the morning, though its first week was sk
     'Jiří booked Anna-1 every week, from Fri 18 Jun 09:00–12:00',
     'Jiří cancelled the loan of Anna-1, Fri 09:00–12:00',
   ]);
+});
+
+test("a spot's owners hear once that an admin withdrew their offer, and not of their own withdrawal", async () => {
+  const { after, estate, anna, jiri } = await mailedEstate();
+  const [removed, own] = [await offerSpot(anna, hours(8, 20, 9)), await offerSpot(anna)];
+  await anna.put(`/parking/spots/${own.spot.id}/owners/${jiri.id}`);
+  await jiri.post('/notifications/read');
+  await anna.delete(`/parking/offers/${own.id}`);
+  for (const { id } of [removed, removed, own]) await estate.admin.delete(`/parking/offers/${id}`);
+  await after(BRIEFLY);
+  for (const owner of [anna, jiri])
+    expect(owner.subjects()).toEqual(['An admin withdrew your offer of Anna-1, Wed 08:00–20:00']);
+  expect((await anna.get('/notifications')).items).toMatchObject([
+    { kind: 'parking_offer_removed', link: `/parking/offer/${removed.id}` },
+  ]);
+  expect((await anna.get(`/parking/offers/${removed.id}`)).status).toBe('withdrawn');
+});
+
+test('an asker hears that an admin withdrew their request, and not of their own withdrawal', async () => {
+  const { after, estate, jiri } = await mailedEstate();
+  const [removed, own] = [await ask(jiri, null, hours(10, 14, 9)), await ask(jiri, null)];
+  await jiri.delete(`/parking/requests/${own.id}`);
+  await estate.admin.delete(`/parking/requests/${removed.id}`);
+  await after(BRIEFLY);
+  expect(jiri.subjects()).toEqual(['An admin withdrew your request for a spot, Wed 10:00–14:00']);
+  expect((await jiri.get('/notifications')).items).toMatchObject([
+    { kind: 'parking_request_removed', link: `/parking/request/${removed.id}` },
+  ]);
+});
+
+test('an owner hears of each price that is declined, until she proposes another', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  const { id } = await ask(jiri, null, hours(10, 14, 9));
+  async function proposeAndDrop(pricePerDayMinor, dropper) {
+    const terms = { spotLabel: 'B-12', pricePerDayMinor };
+    const { proposals } = await anna.post(`/parking/requests/${id}/proposals`, terms);
+    await dropper.delete(`/parking/proposals/${proposals[0].id}`);
+    await after(BRIEFLY);
+    return inboxKinds(anna);
+  }
+  expect(await proposeAndDrop(500, jiri)).toEqual(['parking_price_declined']);
+  expect(await proposeAndDrop(400, jiri)).toEqual(['parking_price_declined']);
+  expect(await proposeAndDrop(300, anna)).toEqual([]);
+  expect(anna.subjects()).toEqual(Array(2).fill('Jiří declined your price for B-12, Wed 10:00–14:00'));
+  expect(jiri.subjects()).toEqual([]);
 });

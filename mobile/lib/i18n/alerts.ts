@@ -9,9 +9,9 @@ export function formatHeadline({ kind, actor }: Push): string {
   return t(`alerts.${kind}`, { name: actor ? formatName(actor) : '', defaultValue: t('inbox.title') });
 }
 
-/** Parking news is about a spot, and carries its label. A request to all owners has none, and carries its note. */
+/** Parking news is about a spot, and carries its label. A request to all owners has none, and may carry its note. */
 export function formatPreview({ kind, preview, standIns, window }: Push, now?: Dayjs): string {
-  const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits';
+  const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits' && preview !== '';
   const subject = isLabel ? t('offer.title', { label: preview }) : translateStandIns(preview, standIns, t);
   return formatFacts([window && formatWindow(window, now), subject]);
 }

@@ -1,4 +1,13 @@
-import { dateInput, DAY, freeTime, limits, type Offer, type offerApi, type Received } from '@estate/contract';
+import {
+  dateInput,
+  DAY,
+  freeTime,
+  limits,
+  links,
+  type Offer,
+  type offerApi,
+  type Received,
+} from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
 import { toFlag } from '../../platform/database/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
@@ -6,6 +15,7 @@ import { nextVersion } from '../../platform/preconditions';
 import { retractNotices } from '../../shared/notifications/notify';
 import { calendarOf } from './calendar';
 import { hideBorrowers } from './consequences';
+import { nameOfSpot, notifyParking } from './notices';
 import { getOffer } from './offer-reads';
 import { lendersOf, offerRow, ownOfferRow } from './offer-rows';
 import { layOutWeeks } from './offer-weeks';
@@ -42,6 +52,17 @@ async function withdraw(tx: MemberParkingTx, offer: OfferRow): Promise<void> {
   await retractNotices(tx, 'itemId', offer.id);
 }
 
+async function notifyOfRemoval(tx: MemberParkingTx, offer: OfferRow): Promise<void> {
+  await notifyParking(tx, await lendersOf(tx, offer), {
+    kind: 'parking_offer_removed',
+    id: offer.id,
+    link: links.offer(offer.id),
+    actorId: tx.userId,
+    preview: await nameOfSpot(tx, offer.spotId),
+    window: offer,
+  });
+}
+
 export function withdrawOffer(
   ctx: MemberContext,
   { id, agreement }: Received<typeof offerApi.withdraw>,
@@ -52,8 +73,11 @@ export function withdrawOffer(
       const offer = await offerRow(tx, id);
       const isOwner = (await lendersOf(tx, offer)).includes(tx.userId);
       if (!isOwner && tx.role !== 'admin') throw new Refusal('not_yours');
-      if (!offer.withdrawn) await changeOffer(tx, offer, () => withdraw(tx, offer));
-      if (!isOwner) hideBorrowers(tx);
+      if (offer.withdrawn) return;
+      await changeOffer(tx, offer, () => withdraw(tx, offer));
+      if (isOwner) return;
+      hideBorrowers(tx);
+      await notifyOfRemoval(tx, offer);
     },
     agreement,
   );

@@ -19,7 +19,7 @@ import { calendarsOfSpot } from './calendar';
 import { fitOf, isFit } from './fit';
 import { fulfil, requireFulfillable } from './loan-create';
 import { getLoan } from './loan-reads';
-import { notifyParking, sourceOf, spotName } from './notices';
+import { nameOfSpot, notifyParking, sourceOf, spotName } from './notices';
 import { insertOffer } from './offer-create';
 import { getRequest, requestRow } from './request-reads';
 import { claimSpot } from './spot-changes';
@@ -112,6 +112,7 @@ export async function propose(
       throw new Refusal('already_taken');
 
     await dropProposals(tx, (eb) => eb.and({ requestId, ownerId: tx.userId }));
+    await retractNotices(tx, 'sourceId', sourceOf(requestId, 'parking_price_declined', tx.userId));
     const id = newId(tx.now);
     await tx.db
       .insertInto('proposals')
@@ -161,7 +162,17 @@ export async function acceptProposal(ctx: MemberContext, id: string): Promise<Lo
 
 export function dropProposal(ctx: MemberContext, id: string): Promise<void> {
   return actOnParking(ctx, async (tx) => {
-    await ownProposal(tx, id);
+    const { request, ownerId, spotId } = await ownProposal(tx, id);
     await dropProposals(tx, (eb) => eb('id', '=', id));
+    if (ownerId === tx.userId) return;
+    await notifyParking(tx, [ownerId], {
+      kind: 'parking_price_declined',
+      id: request.id,
+      occasion: ownerId,
+      link: links.parkingRequest(request.id),
+      actorId: tx.userId,
+      preview: await nameOfSpot(tx, spotId),
+      window: request,
+    });
   });
 }

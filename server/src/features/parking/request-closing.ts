@@ -74,6 +74,15 @@ export function withdrawRequest(ctx: MemberContext, id: string): Promise<void> {
     if (request.requesterId !== tx.userId && !mayModerate) throw new Refusal('not_yours');
     requireOpen(tx, request);
     await closeRequests(tx, 'withdrawn', (eb) => eb('id', '=', id));
+    if (request.requesterId === tx.userId) return;
+    await notifyParking(tx, [request.requesterId], {
+      kind: 'parking_request_removed',
+      id,
+      link: links.parkingRequest(id),
+      actorId: tx.userId,
+      preview: '',
+      window: request,
+    });
   });
 }
 
