@@ -1,5 +1,6 @@
 import { dateIn } from '../server/test/support/residents';
 import { agree, button, cards, choose, expect, field, openTab, tap, test, text } from './support/app';
+import { loseReply } from './support/slow-network';
 
 const hoursFromNow = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 const saturday = [3, 4, 5, 6, 7, 8, 9].map(dateIn).find((date) => new Date(date).getUTCDay() === 6);
@@ -253,4 +254,18 @@ test("taking time back names the spot's other offer and its loans, and Back drop
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await anna.get(`/parking/offers/${first.id}`)).status).toBe('open');
+});
+
+test('an Accept whose reply is lost is not called a failure', async ({ open, estate }) => {
+  const [anna, jan] = [await estate.add('Anna'), await estate.add('Jan')];
+  const window = { from: hoursFromNow(24), to: hoursFromNow(28) };
+  const offer = await anna.post('/parking/offers', { spotLabel: 'B-12', ...window });
+  const request = await jan.post('/parking/requests', { offerId: offer.id, ...window });
+  const page = await open(anna, `/parking/request/${request.id}`);
+  await loseReply(page, 'POST', `/parking/offers/${offer.id}/accept`);
+  await Promise.all([
+    text(page, 'No answer from the server. Check whether it worked').waitFor(),
+    tap(page, 'Accept'),
+  ]);
+  await expect(text(page, 'Fulfilled')).toBeVisible();
 });

@@ -206,6 +206,7 @@ test('offline, a listed place still opens, and a rating says that it was not sen
   await tap(page, 'Linden Clinic, Clinic');
   await settled(page);
   await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
   await cards(page, 'place').click();
   await choose(page, '5 stars');
   await expect(text(page, "You're offline")).toBeVisible();

@@ -93,6 +93,7 @@ test('a toggle that could not be saved moves back', async ({ estate, open }) => 
   const page = await open(estate.admin, '/account/notifications');
   await expect(toggle(page, 'Parking')).toBeChecked();
   await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
   await toggle(page, 'Parking').click();
   await expect(text(page, "You're offline")).toBeVisible();
   await expect(toggle(page, 'Parking')).toBeChecked();

@@ -31,6 +31,13 @@ export class ApiFailure extends Error {
   }
 }
 
+/** A write that got no answer on a device with a network. The server may have carried it out. */
+export class UnansweredWrite extends ApiFailure {
+  constructor() {
+    super('offline');
+  }
+}
+
 export function hasCode(error: unknown, code: ApiFailure['code']): boolean {
   return error instanceof ApiFailure && error.code === code;
 }
@@ -86,6 +93,8 @@ export async function request<E extends Endpoint>(
     // An answer with no code is a proxy's, speaking for a server that is down.
     const body = error.response?.data;
     noteServerAnswer(Boolean(body?.code));
-    throw body?.code ? failureOf(body, token) : new ApiFailure('offline');
+    if (body?.code) throw failureOf(body, token);
+    const isInDoubt = endpoint.method !== 'GET' && useConnection.getState().hasNetwork;
+    throw isInDoubt ? new UnansweredWrite() : new ApiFailure('offline');
   }
 }

@@ -1,5 +1,7 @@
+import { t } from 'i18next';
 import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { UnansweredWrite } from '@/lib/api/http';
 import { haptics } from '@/lib/device/haptics';
 import { Declined, formatFailure } from '@/lib/i18n/failures';
 import { useSession } from '@/lib/stores/session.store';
@@ -44,7 +46,8 @@ export function showProblem(text: string): void {
 
 /** Saying no to a question is no failure, and shows nothing. */
 export function showFailure(error: unknown): void {
-  if (!(error instanceof Declined)) showProblem(formatFailure(error));
+  if (error instanceof UnansweredWrite) showProblem(t('common.unanswered'));
+  else if (!(error instanceof Declined)) showProblem(formatFailure(error));
 }
 
 /** News from someone else comes from the top, as the phone's own notifications do. */

@@ -22,6 +22,7 @@ export const common = {
   labelled: '{{label}}: {{text}}',
   offline: 'غير متصل',
   backOnline: 'عاد الاتصال. أعد المحاولة',
+  unanswered: 'لم يصل رد من الخادم. تحقق من نجاح العملية',
   notSaved: 'غير محفوظ على هذا الجهاز',
   offlineEmpty: 'سيُحمَّل عند عودة الاتصال.',
   loadFailed: 'تعذّر التحميل',

@@ -22,6 +22,7 @@ export const common = {
   labelled: '{{label}}: {{text}}',
   offline: 'Offline',
   backOnline: 'Die Verbindung ist wieder da. Versuch es erneut',
+  unanswered: 'Keine Antwort vom Server. Prüf, ob es geklappt hat',
   notSaved: 'Nicht auf diesem Gerät gespeichert',
   offlineEmpty: 'Es lädt, sobald die Verbindung wieder da ist.',
   loadFailed: 'Das ließ sich nicht laden',

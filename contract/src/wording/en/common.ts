@@ -23,6 +23,7 @@ export const common = {
   labelled: '{{label}}: {{text}}',
   offline: 'Offline',
   backOnline: 'The connection is back. Try again',
+  unanswered: 'No answer from the server. Check whether it worked',
   notSaved: 'Not saved on this device',
   offlineEmpty: 'It will load when the connection is back.',
   loadFailed: 'This could not be loaded',

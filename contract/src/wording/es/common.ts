@@ -22,6 +22,7 @@ export const common = {
   labelled: '{{label}}: {{text}}',
   offline: 'Sin conexión',
   backOnline: 'Ha vuelto la conexión. Inténtalo de nuevo',
+  unanswered: 'El servidor no ha respondido. Comprueba si ha funcionado',
   notSaved: 'No está guardado en este dispositivo',
   offlineEmpty: 'Se cargará cuando vuelva la conexión.',
   loadFailed: 'No se ha podido cargar',

@@ -22,6 +22,7 @@ export const common = {
   labelled: '{{label}} : {{text}}',
   offline: 'Hors ligne',
   backOnline: 'La connexion est revenue. Réessayez',
+  unanswered: 'Pas de réponse du serveur. Vérifiez si cela a fonctionné',
   notSaved: 'Non enregistré sur cet appareil',
   offlineEmpty: 'Le contenu se chargera au retour de la connexion.',
   loadFailed: 'Chargement impossible',

@@ -22,6 +22,7 @@ export const common = {
   labelled: '{{label}}: {{text}}',
   offline: 'Offline',
   backOnline: 'Połączenie wróciło. Spróbuj ponownie',
+  unanswered: 'Brak odpowiedzi serwera. Sprawdź, czy się udało',
   notSaved: 'Nie zapisano na tym urządzeniu',
   offlineEmpty: 'Wczyta się, gdy wróci połączenie.',
   loadFailed: 'Nie udało się wczytać',
