@@ -1,74 +1,9 @@
-import { DAY, HOUR, limits, MINUTE, rates } from '@estate/contract';
+import { DAY, MINUTE } from '@estate/contract';
 import { describe, expect, test } from 'vitest';
-import { issueSetupCode } from '../src/features/memberships/setup-codes';
 import { runEstate } from './support/command';
-import { startMailServer } from './support/mail-server';
+import { box, newAddress, other, serveWithMail, times, WRONG } from './support/mailed-codes';
 import { startQuirkyProvider } from './support/quirky-provider';
-import { client, ESTATE } from './support/residents';
 import { afterThisFile, refusal, scratchStorage, startServer, statusCounts } from './support/server';
-
-const WRONG = refusal(401, 'mailed_code_wrong');
-const box = await startMailServer();
-afterThisFile(box.close);
-
-let made = 0;
-const newAddress = () => `person${++made}@example.org`;
-const other = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
-const times = (count, work) => Promise.all(Array.from({ length: count }, (_, at) => work(at)));
-
-async function serveWithMail({ env, ...options } = {}) {
-  const server = await startServer({
-    mode: 'real',
-    env: { ...box.env, TRUST_PROXY: 'loopback', ...env },
-    ...options,
-  });
-
-  /** Someone who is signed out, on the network with this number. */
-  function caller(network = 1) {
-    const anyone = client(server.url);
-    anyone.headers['x-forwarded-for'] = `10.0.0.${network}`;
-    return anyone;
-  }
-
-  async function codeAt(email) {
-    await server.services.outbox.sendDue();
-    return /^\d+/.exec(box.to(email).findLast(({ subject }) => /^\d/.test(subject))?.subject)?.[0];
-  }
-
-  async function ask(email, { network, attempt } = {}) {
-    expect((await caller(network).try.post('/auth/email', { email, attempt })).status).toBe(204);
-    return codeAt(email);
-  }
-
-  const redeem = (email, code, { network, attempt } = {}) =>
-    caller(network).try.post('/auth/email/session', { email, code, attempt });
-
-  async function signIn(email = newAddress(), from = {}) {
-    const { token, user } = (await redeem(email, await ask(email, from), from)).body;
-    return { ...client(server.url, token), id: user.id, email };
-  }
-
-  async function confirm(person, email) {
-    await person.post('/me/email/code', { email });
-    return person.try.put('/me/email', { email, code: await codeAt(email) });
-  }
-
-  async function foundEstate() {
-    const admin = await signIn();
-    const setupCode = await issueSetupCode(server.services.engine.db, server.now());
-    const { joinCode: code } = await admin.post('/estates', { ...ESTATE, setupCode });
-    const [{ id: buildingId }] = (await admin.get(`/join/${code}`)).buildings;
-    async function add(email) {
-      const person = await signIn(email);
-      const { id } = await person.post('/join', { code, buildingId, displayName: `Ola ${made}`, unit: '2' });
-      await admin.post('/admin/memberships/approve', { ids: [id] });
-      return { ...person, membershipId: id };
-    }
-    return { admin, add };
-  }
-
-  return { server, caller, codeAt, ask, redeem, signIn, confirm, foundEstate };
-}
 
 describe('with mail and no provider', async () => {
   const { server, caller, codeAt, ask, redeem, signIn, confirm, foundEstate } = await serveWithMail();
@@ -177,75 +112,6 @@ describe('with mail and no provider', async () => {
     await ola.delete('/me');
     expect(JSON.stringify(await server.dump())).not.toContain(ola.email);
     expect((await (await add(ola.email)).try.post(`/votes/${vote.id}/ballot`, ballot)).status).toBe(409);
-  });
-});
-
-describe('allowances', async () => {
-  const { server, caller, ask, redeem, signIn, foundEstate } = await serveWithMail({
-    env: { RATE_LIMITS: 'on' },
-  });
-  const estate = await foundEstate();
-  const unused = async () => (await server.dump()).mailedCodes.length;
-  const flood = (count, emailOf, networkOf) =>
-    times(count, (at) => caller(networkOf(at)).try.post('/auth/email', { email: emailOf(at) }));
-
-  test("one caller's flood gets five codes, and leaves the owner theirs", async () => {
-    const email = newAddress();
-    expect(
-      statusCounts(
-        await flood(
-          12,
-          () => email,
-          () => 2,
-        ),
-      ),
-    ).toEqual({ 204: 12 });
-    await server.services.outbox.sendDue();
-    expect(box.to(email)).toHaveLength(limits.codesPerAskerHourly);
-    expect((await signIn(email, { network: 3 })).id).toBeDefined();
-  });
-
-  test('a flood from many networks ends in a long code, which no guess kills', async () => {
-    const ola = await estate.add();
-    expect(
-      statusCounts(
-        await flood(
-          30,
-          () => ola.email,
-          (at) => 10 + at,
-        ),
-      ),
-    ).toEqual({ 204: 30 });
-    const app = { network: 4, attempt: 'a secret of this phone' };
-    const code = await ask(ola.email, app);
-    expect(code).toMatch(/^\d{12}$/);
-    expect(box.to(ola.email).filter(({ subject }) => /^\d/.test(subject))).toHaveLength(
-      1 + limits.codesPerAddressDaily + 1,
-    );
-    await times(10, () => redeem(ola.email, '000000000000', { network: 10 }));
-    expect((await redeem(ola.email, code, app)).body.user.id).toBe(ola.id);
-  });
-
-  test('mail to strangers is bounded for each caller and in all, and members still get theirs', async () => {
-    const ola = await estate.add();
-    await server.moveClock(HOUR);
-    const before = await unused();
-    await flood(35, newAddress, () => 5);
-    expect((await unused()) - before).toBe(limits.strangerCodesPerAskerHourly);
-    expect(statusCounts(await flood(80, newAddress, (at) => 50 + at))).toEqual({ 204: 80 });
-    expect((await unused()) - before).toBe(limits.strangerCodesHourly);
-    expect((await signIn(ola.email, { network: 5 })).id).toBe(ola.id);
-  }, 60_000);
-
-  test("a caller's wrong guesses are bounded across addresses", async () => {
-    const { count } = rates.mailedCodeGuess;
-    const replies = await times(count + 2, () => redeem(newAddress(), '123456', { network: 6 }));
-    expect(statusCounts(replies)).toEqual({ 401: count, 429: 2 });
-  });
-
-  test('an account that leaves its codes unused is told to wait', async () => {
-    const replies = await times(6, () => estate.admin.try.post('/me/email/code', { email: newAddress() }));
-    expect(statusCounts(replies)).toEqual({ 204: 5, 429: 1 });
   });
 });
 

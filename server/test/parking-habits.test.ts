@@ -1,4 +1,3 @@
-import { DAY } from '@estate/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   ask,
@@ -12,6 +11,7 @@ import {
   requestNow,
   saturdayAt,
   tryAccept,
+  WEEKDAYS,
 } from './support/parking';
 import { inboxKinds, refusal, startServer } from './support/server';
 
@@ -19,18 +19,12 @@ const server = await startServer();
 let estate, anna, jan, ola;
 beforeEach(async () => void ({ estate, anna, jan, ola } = await neighbours(server)));
 
-const WEEKDAYS = {
-  from: '2027-06-07T00:00',
-  to: '2027-07-10T00:00',
-  weekly: { days: [1, 2, 3, 4, 5], start: '08:00', end: '17:00' },
-};
 const TUESDAYS = {
   from: '2027-06-08T09:00',
   to: '2027-06-29T12:00',
   weekly: { days: [2], start: '09:00', end: '12:00' },
 };
 const dates = (loans) => loans.map(({ from }) => Number(from.slice(8, 10)));
-const edit = (offer, changes) => anna.try.patch(`/parking/offers/${offer.id}`, changes);
 
 describe('a standing loan', () => {
   test('says first which weeks are not free, needs one approval, and can skip or end', async () => {
@@ -85,85 +79,6 @@ test('a trusted neighbour books at once, until that ends or there is a block', a
   await anna.put(path);
   await jan.put(`/blocks/${anna.id}`);
   expect((await anna.get('/parking/spots')).items[0].trusted).toEqual([]);
-});
-
-describe('changing an offer', () => {
-  test('names the loans that it touches, and is asked again when they change', async () => {
-    const offer = await offerSpot(anna, { ...WEEKDAYS, instant: true });
-    await ask(jan, offer, hours(8, 12, 8));
-    const change = { weekly: { ...WEEKDAYS.weekly, start: '10:00' } };
-    const question = await edit(offer, { ...change, agreement: 'ask' });
-    expect(question.body).toMatchObject({
-      code: 'not_agreed',
-      consequences: [{ effect: 'loan_shortened', person: { id: jan.id } }],
-    });
-    expect(clocks(await loansOf(jan))).toEqual(['08:00-12:00']);
-
-    await ask(ola, offer, hours(8, 10, 9));
-    const again = await edit(offer, { ...change, agreement: question.body.agreement });
-    expect(again.body.consequences.map(({ effect }) => effect)).toEqual(['loan_shortened', 'loan_cancelled']);
-    await edit(offer, { ...change, agreement: again.body.agreement });
-    expect([clocks(await loansOf(jan)), await loansOf(ola)]).toEqual([['10:00-12:00'], []]);
-    expect(await edit(offer, { instant: false, version: offer.version })).toEqual(
-      refusal(409, 'edit_conflict'),
-    );
-  });
-
-  test('removing its spot names the loans first, and to an admin only their times', async () => {
-    const offer = await offerSpot(anna);
-    await lend(anna, offer, jan);
-    const ask = async (person) =>
-      (await person.try.delete(`/parking/spots/${offer.spot.id}?agreement=ask`)).body.consequences;
-    expect([await ask(anna), await ask(estate.admin)]).toMatchObject([
-      [{ effect: 'loan_cancelled', person: { id: jan.id } }],
-      [{ person: null }],
-    ]);
-    expect(await loansOf(jan)).toHaveLength(1);
-  });
-
-  test('can end it now, with a running loan staying', async () => {
-    const [running, unstarted] = [
-      await offerSpot(anna, { shared: true }),
-      await offerSpot(anna, hours(8, 20, 13)),
-    ];
-    await lend(anna, running, jan, hours(8, 12));
-    await server.moveClock(saturdayAt('09:00'));
-    const end = ({ id }, input) => anna.post(`/parking/offers/${id}/shorten`, input);
-    expect([await end(running, { to: '2027-06-12T08:59' }), await end(unstarted)]).toMatchObject([
-      { status: 'expired' },
-      { status: 'withdrawn' },
-    ]);
-    expect(clocks(await loansOf(jan))).toEqual(['08:00-12:00']);
-  });
-
-  test('continues a weekly offer as one row, which keeps its skipped days', async () => {
-    const offer = await offerSpot(anna, WEEKDAYS);
-    await anna.put(`/parking/offers/${offer.id}/days/2027-07-05`);
-    await server.moveClock('2027-07-01T09:00+02:00');
-    expect((await edit(offer, { to: '2027-09-25T00:00' })).status).toBe(200);
-    const days = (await anna.get(`/parking/offers/${offer.id}/days`)).items;
-    expect([days.at(-1).date, days.filter(({ skipped }) => skipped).map(({ date }) => date)]).toEqual([
-      '2027-09-24',
-      ['2027-07-05'],
-    ]);
-    expect((await jan.get('/parking/offers')).items).toHaveLength(1);
-  });
-
-  test('one that renews itself stays within 90 days, until it is stopped', async () => {
-    const offer = await offerSpot(anna, { ...WEEKDAYS, renews: true });
-    for (let month = 0; month < 5; month++) {
-      await server.moveClock(30 * DAY);
-      const { from, to, status } = await offerNow(anna, offer);
-      expect([
-        status,
-        Date.parse(to) - Date.parse(from) <= 90 * DAY,
-        Date.parse(to) - server.now() > 55 * DAY,
-      ]).toEqual(['open', true, true]);
-    }
-    const { body } = await edit(offer, { renews: false });
-    await server.moveClock(40 * DAY);
-    expect([(await offerNow(anna, offer)).to, await inboxKinds(anna)]).toEqual([body.to, []]);
-  });
 });
 
 describe('offers of one spot that adjoin', () => {

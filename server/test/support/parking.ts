@@ -7,6 +7,12 @@ export function hours(from, to, day = 12) {
   return { from: time(from), to: time(to) };
 }
 
+export const WEEKDAYS = {
+  from: '2027-06-07T00:00',
+  to: '2027-07-10T00:00',
+  weekly: { days: [1, 2, 3, 4, 5], start: '08:00', end: '17:00' },
+};
+
 export const offerSpot = (owner, terms = {}) =>
   owner.post('/parking/offers', { spotLabel: `${owner.name}-1`, ...hours(8, 20), ...terms });
 
