@@ -32,7 +32,7 @@ export async function sampleVotes(
 
   stage.rewind({ days: 2 });
   const election = await marta.call(voteApi.create, {
-    title: 'Two rows on the estate board',
+    title: 'Two seats on the estate board',
     kind: 'election',
     options: [ola, soren, lucja, tomas].map(({ displayName }) => displayName),
     maxChoices: 2,
