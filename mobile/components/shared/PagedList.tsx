@@ -25,7 +25,7 @@ type PassedOn =
 interface PagedListProps<Item> extends Pick<FlatListProps<Item>, PassedOn> {
   paged: Paged<Item>;
   renderItem(item: Item): ReactNode;
-  /** Usually a `EmptyView`. */
+  /** Usually an `EmptyView`. */
   empty: ReactNode;
   header?: ReactNode;
   /** For rows that run from edge to edge, in place of cards. */

@@ -14,7 +14,7 @@ export interface ListRowProps {
   label: string;
   detail?: string | null;
   icon?: IconShape;
-  /** In place of a icon, such as an avatar. */
+  /** In place of an icon, such as an avatar. */
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
