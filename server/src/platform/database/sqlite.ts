@@ -107,6 +107,8 @@ export function openSqlite(file: string): Engine {
   database.pragma('wal_autocheckpoint = 8000');
   // The system caches the file too, and the driver's own 16 MB are no faster than 4.
   database.pragma('cache_size = -4000');
+  // What a savepoint would undo otherwise goes to a temporary file.
+  database.pragma('temp_store = memory');
 
   const statements = new LRUCache<string, SqliteStatement>({
     // A statement with a long list of parameters is large, and seldom comes twice.
