@@ -7,7 +7,8 @@ import type {
 } from '@estate/contract';
 import { Manager } from 'socket.io-client';
 import type { z } from 'zod';
-import { SOCKET_OPTIONS, type SocketEvents } from '@/lib/live/live-app';
+import type { SocketEvents } from '@/lib/live/live-app';
+import { SOCKET_OPTIONS, spreadReconnections } from '@/lib/live/reconnection';
 import { noteServerAnswer } from '@/lib/stores/connection.store';
 import { useSession } from '@/lib/stores/session.store';
 import { ApiFailure, failureOf } from './http';
@@ -20,6 +21,7 @@ const currentToken = (): string | undefined => useSession.getState().session?.to
 
 const manager = new Manager({ ...SOCKET_OPTIONS, autoConnect: false });
 const socket = manager.socket('/', { auth: (send) => send({ token: currentToken() }) });
+spreadReconnections(socket);
 
 let wanted = false;
 

@@ -11,13 +11,6 @@ export const afterRealTime: After = (milliseconds, work) => {
   return () => clearTimeout(timer);
 };
 
-export const SOCKET_OPTIONS = {
-  // With no polling, several server processes need no sticky sessions.
-  transports: ['websocket'],
-  reconnectionDelay: 500,
-  reconnectionDelayMax: 10_000,
-};
-
 /**
  * All that this folder needs of an app. Nothing here imports the app's own client, its socket or React
  * Native, so the tests and the benchmark can run hundreds of apps in one process.
