@@ -11,9 +11,9 @@ import {
   type Sent,
 } from '@estate/contract';
 import { useEffect } from 'react';
-import { findListed } from '@/lib/api/query-client';
+import { findListed, queryClient } from '@/lib/api/query-client';
 import { lacksComingLoans } from '@/lib/parking/coming-loans';
-import { usePages, useResource, type Paged, type Resource } from './useApi';
+import { pagesQuery, resourceQuery, usePages, useResource, type Paged, type Resource } from './useApi';
 
 /** Offers expire and loans start with no event to say so. */
 const WITH_THE_CLOCK = { refetchInterval: MINUTE };
@@ -25,6 +25,12 @@ export function useParkingSummary(): Resource<typeof offerApi.summary> {
 
 export function useOffers(filter: Sent<typeof offerApi.list>): Paged<Offer> {
   return usePages(offerApi.list, filter, { ...WITH_THE_CLOCK, transient: filter.from !== undefined });
+}
+
+/** Fetches what Parking opens with, while someone is a tap away from it. */
+export function prefetchParking(): void {
+  void queryClient.prefetchInfiniteQuery({ ...pagesQuery(offerApi.list, {}), pages: 1 });
+  void queryClient.prefetchQuery(resourceQuery(spotApi.mine, {}));
 }
 
 export function useOffer(id: string | undefined): Resource<typeof offerApi.get> {

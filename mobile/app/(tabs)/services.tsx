@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Car from 'lucide-react-native/icons/car';
@@ -10,11 +10,12 @@ import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
 import { IconDisc } from '@/components/ui/Avatar';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { useParkingSummary } from '@/hooks/useParking';
+import { prefetchParking, useParkingSummary } from '@/hooks/useParking';
 
 export default function ServicesRoute(): ReactNode {
   const { t } = useTranslation();
   const waitingForMe = useParkingSummary().data?.waitingForMe;
+  useFocusEffect(prefetchParking);
   return (
     <ScreenFrame header={<TabHeader title={t('tabs.services')} />}>
       <ScrollBody>

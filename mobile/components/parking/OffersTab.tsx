@@ -5,7 +5,6 @@ import Car from 'lucide-react-native/icons/car';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -13,11 +12,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/Flex';
-import { Locked } from '@/components/ui/Locked';
 import { Strip } from '@/components/ui/Strip';
 import { useWrite } from '@/hooks/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useIsDrawn } from '@/hooks/useIsDrawn';
 import { useEstateNow } from '@/hooks/useMe';
 import { useOffers, useOwnSpots } from '@/hooks/useParking';
 import { presetWindow, problemWith } from '@/lib/parking/presets';
@@ -68,15 +65,6 @@ export function OffersTab({ top, window, onWindow }: OffersTabProps): ReactNode 
   const sought = typed && !problemWith(typed, now) ? typed : undefined;
   const offers = useOffers({ ...sought });
   const hasNoSpot = useOwnSpots().data?.items.length === 0;
-  // The tap is answered with the screen's frame, and the rest is drawn while the offers are on their way.
-  // `top` is mounted again then, so it takes no press before.
-  if (!useIsDrawn()) {
-    return (
-      <ScrollBody>
-        <Locked value>{top}</Locked>
-      </ScrollBody>
-    );
-  }
 
   function choose(next: TimeWindow | null, byHand = false): void {
     setPicking(byHand);
