@@ -12,8 +12,11 @@ create table "postWords" (
 );
 `;
 
+// The stated cost keeps the planner from reading post after post for a rare word. A function in SQL would lose it.
 const postgresIndex = `
-create index posts_by_word on "postWords" using gin (array_to_tsvector(string_to_array(words, ' ')));
+create or replace function word_vector(words text) returns tsvector language plpgsql immutable cost 1000
+  as $$ begin return array_to_tsvector(string_to_array(words, ' ')); end $$;
+create index posts_by_word on "postWords" using gin (word_vector(words));
 `;
 
 /** Reading newest first, FTS5 decodes a whole page to skip to a post in it. Its usual pages are 16 times as large. */

@@ -62,7 +62,7 @@ export function selectPostsWith(
   { fts5, tsquery, before }: WordFilter & { before?: string },
 ): { posts: SelectQueryBuilder<Tables, 'posts', object>; order?: string } {
   if (tsquery !== undefined) {
-    const having = sql`select "postId" from "postWords" where array_to_tsvector(string_to_array(words, ' ')) @@ ${tsquery}::tsquery`;
+    const having = sql`select "postId" from "postWords" where word_vector(words) @@ ${tsquery}::tsquery`;
     return { posts: db.selectFrom('posts').where(sql<boolean>`posts.id in (${having})`) };
   }
   if (fts5 === undefined) return { posts: db.selectFrom('posts') };
