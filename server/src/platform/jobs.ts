@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR, MINUTE } from '@estate/contract';
+import type { CompiledQuery } from 'kysely';
 import pLimit from 'p-limit';
 import { inEstate } from './access/directory';
 import {
@@ -23,7 +24,7 @@ export interface Job<Payload> {
   run(tx: EstateTx, payload: Payload): Promise<void>;
 }
 
-const jobInsert = insertion('jobs');
+const rowInsert = insertion('jobs');
 
 /** A command inserts one of these, and the running server finds it at its next poll. */
 export function jobRow<Payload>(
@@ -34,14 +35,24 @@ export function jobRow<Payload>(
   return { id: newId(now), estateId, kind, payload: JSON.stringify(payload), runAt, failures: 0 };
 }
 
-export async function enqueue<Payload>(
+/** For a caller that stores the job together with other rows. */
+export function jobInsert<Payload>(
+  tx: EstateTx,
+  job: Job<Payload>,
+  payload: Payload,
+  runAt = tx.now,
+): CompiledQuery {
+  if (runAt <= tx.now) afterCommit(tx, ({ services }) => services.jobs.runDue());
+  return rowInsert(tx, jobRow(job, payload, { estateId: tx.estate.id, now: tx.now, runAt }));
+}
+
+export function enqueue<Payload>(
   tx: EstateTx,
   job: Job<Payload>,
   payload: Payload,
   runAt = tx.now,
 ): Promise<void> {
-  await runInserts(tx, [jobInsert(tx, jobRow(job, payload, { estateId: tx.estate.id, now: tx.now, runAt }))]);
-  if (runAt <= tx.now) afterCommit(tx, ({ services }) => services.jobs.runDue());
+  return runInserts(tx, [jobInsert(tx, job, payload, runAt)]);
 }
 
 const POLL_MILLISECONDS = 5000;

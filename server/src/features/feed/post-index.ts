@@ -28,11 +28,16 @@ function listInserts(tx: MemberTx, post: PostRow): CompiledQuery[] {
 }
 
 /** Stores a new post with all that lets the Feed's chips and search find it. */
-export async function insertIndexedPost(tx: MemberTx, post: PostRow): Promise<void> {
+export async function insertIndexedPost(
+  tx: MemberTx,
+  post: PostRow,
+  alongWith: CompiledQuery,
+): Promise<void> {
   await runInserts(tx, [
     postInsert(tx, post),
     wordsInsert(tx, { postId: post.id, words: wordsOf([post]) }),
     ...listInserts(tx, post),
+    alongWith,
   ]);
   await indexTags(tx, post.id, post.hashtags);
 }

@@ -4,7 +4,7 @@ import { transact, type MemberContext, type MemberTx } from '../../platform/cont
 import { createOnce } from '../../platform/create-once';
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
-import { enqueue } from '../../platform/jobs';
+import { jobInsert } from '../../platform/jobs';
 import { nextVersion } from '../../platform/preconditions';
 import { emitToEstate } from '../../platform/realtime/realtime';
 import { retractNotices } from '../../shared/notifications/notify';
@@ -49,9 +49,13 @@ export async function createPost(ctx: MemberContext, input: Received<typeof post
       ...details,
       ...UNTOUCHED,
     };
-    await insertIndexedPost(tx, post);
+    const spreading = jobInsert(tx, spreadPost, {
+      postId: id,
+      byId: tx.userId,
+      toldIds: text.newlyMentioned,
+    });
+    await insertIndexedPost(tx, post, spreading);
     await notifyMentioned(tx, post, post, text);
-    await enqueue(tx, spreadPost, { postId: id, byId: tx.userId, toldIds: text.newlyMentioned });
     emitToEstate(tx, 'post', { change: 'created', id });
     created = asSeenByAuthor(describePost(post, photos, tx.estate));
   });

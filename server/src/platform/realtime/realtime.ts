@@ -51,7 +51,7 @@ export class Realtime {
     if (to.length === 0) return;
     this.emitHere(to, name, payload, except);
     if (this.hasPeers && this.toRelay.push([to, name, payload, except]) === 1)
-      setTimeout(() => this.relayNow(), RELAY_MILLISECONDS);
+      setTimeout(() => void this.relayNow(), RELAY_MILLISECONDS);
   }
 
   /** Takes the sockets of some rooms into another, or out of it: at once here, and then on every process. */
@@ -75,14 +75,19 @@ export class Realtime {
     return here.concat(...elsewhere);
   }
 
-  close(): Promise<void> {
-    this.relayNow();
-    return this.io.close();
+  async close(): Promise<void> {
+    await this.relayNow();
+    await this.io.close();
   }
 
-  /** They go as one string, since the adapter is slow to encode thousands of rooms' names. */
-  private relayNow(): void {
-    if (this.toRelay.length > 0) this.io.serverSideEmit('relay', JSON.stringify(this.toRelay.splice(0)));
+  /**
+   * A push can name thousands of rooms and is only a banner, so it goes only once another process has been heard.
+   * The events go as one string, which the adapter encodes much faster.
+   */
+  private async relayNow(): Promise<void> {
+    const isAlone = (await this.io.sockets.adapter.serverCount()) === 1;
+    const events = this.toRelay.splice(0).filter(([, name]) => !isAlone || name !== 'push');
+    if (events.length > 0) this.io.serverSideEmit('relay', JSON.stringify(events));
   }
 
   private emitHere(to: string[], name: string, payload: unknown, except: string[]): void {
