@@ -62,6 +62,15 @@ describe('a precompiled query', () => {
     await expect(query(newContext(server.services), { real: false })).rejects.toThrow('with undefined only');
   });
 
+  test('is refused where it asks about two arguments together', async () => {
+    const query = precompiled((db, { name, all }) =>
+      selectMeta(db).$if(Boolean(name && !all), (narrowed) => narrowed.where('name', '=', name)),
+    );
+    await expect(query(newContext(server.services), { name: 'mode', all: false })).rejects.toThrow(
+      'with undefined only',
+    );
+  });
+
   test('may ask whether an argument is given', async () => {
     const query = onlyIf((name) => name !== undefined);
     const ctx = newContext(server.services);

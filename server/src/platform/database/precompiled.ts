@@ -24,14 +24,15 @@ function compiledOnce<Args extends object, Row>(
   const variants = new Map<string, CompiledQuery<Row>>();
 
   function compile(db: Db, names: string[]): CompiledQuery<Row> {
-    const buildWith = (valueOf: (name: string) => unknown): CompiledQuery<Row> =>
-      build(db, Object.fromEntries(names.map((name) => [name, valueOf(name)])) as Args).compile();
-    const query = buildWith((name) => new Slot(name));
-    for (const probe of PROBES) {
-      const { sql, parameters } = buildWith(() => probe);
-      const expected = query.parameters.map((value) => (value instanceof Slot ? probe : value));
-      if (sql !== query.sql || parameters.some((value, at) => value !== expected[at]))
-        throw new Error(`A precompiled query may compare its arguments with undefined only: ${query.sql}`);
+    const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
+    const query = build(db, slots as Args).compile();
+    for (const [name, slot] of Object.entries(slots)) {
+      for (const probe of PROBES) {
+        const { sql, parameters } = build(db, { ...slots, [name]: probe } as Args).compile();
+        const expected = query.parameters.map((value) => (value === slot ? probe : value));
+        if (sql !== query.sql || parameters.some((value, at) => value !== expected[at]))
+          throw new Error(`A precompiled query may compare ${name} with undefined only: ${query.sql}`);
+      }
     }
     nameStatement(query);
     return query;
