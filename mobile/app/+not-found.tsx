@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { useHome } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 
 export default function NotFoundRoute(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import '@/lib/device/browser-exit';
 import { SplashScreen, Stack, useSitemap, type ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkKeeper } from '@/components/auth/LinkKeeper';
 import { AppShell } from '@/components/layout/AppShell';
 import { MemberServices } from '@/components/layout/MemberServices';
@@ -17,6 +16,7 @@ import { cacheFirstReplies } from '@/hooks/useHighlights';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { ResidentContext, useLastResident, useMe } from '@/hooks/useMe';
 import { useRevocation } from '@/hooks/useRevocation';
+import { useTranslation } from '@/lib/i18n';
 import { restoreSession } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/stores/session.store';
 

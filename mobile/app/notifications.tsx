@@ -2,7 +2,6 @@ import { notificationApi } from '@estate/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { AlertsOffer } from '@/components/notifications/AlertsOffer';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
@@ -11,6 +10,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePages, useWrite } from '@/hooks/useApi';
 import { useUnreadNotifications } from '@/hooks/useNotifications';
+import { useTranslation } from '@/lib/i18n';
 
 export default function NotificationsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { useTranslation } from '@/lib/i18n';
 
 export default function PhotosRoute(): ReactNode {
   const { t } = useTranslation();

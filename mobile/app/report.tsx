@@ -1,7 +1,6 @@
 import { reportApi, type ReportableKind } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -10,6 +9,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { useTranslation } from '@/lib/i18n';
 import { showToast } from '@/lib/utils/toast';
 
 export default function ReportRoute(): ReactNode {

@@ -1,7 +1,6 @@
 import { membershipApi } from '@estate/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmailPrompt } from '@/components/auth/EmailPrompt';
 import { NameInUse } from '@/components/join/NameInUse';
 import { OutsiderHeader } from '@/components/join/OutsiderHeader';
@@ -10,6 +9,7 @@ import { EmptyView } from '@/components/shared/EmptyView';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useWrite } from '@/hooks/useApi';
 import { useMe } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 export default function WaitingRoute(): ReactNode {

@@ -1,8 +1,8 @@
 import { bookingApi } from '@estate/contract';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useTranslation } from '@/lib/i18n';
 import { formatRun } from '@/lib/reservations/format';
 import type { Run } from '@/lib/reservations/picking';
 import { showToast } from '@/lib/utils/toast';

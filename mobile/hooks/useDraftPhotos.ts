@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { choosePhotos } from '@/lib/device/photo-library';
 import { randomId } from '@/lib/device/random-id';
+import { useTranslation } from '@/lib/i18n';
 import { addPhoto } from '@/lib/photos/add-photo';
 import { forgetPhoto, uploadPhoto } from '@/lib/photos/draft-photos';
 import type { DraftPhoto } from '@/lib/photos/form-photos';

@@ -11,10 +11,10 @@ import {
   type Selection,
 } from '@estate/contract';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
 import { groupsFor, type MentionGroup } from '@/lib/feed/mention-groups';
+import { useTranslation } from '@/lib/i18n';
 import { showProblem } from '@/lib/utils/toast';
 import { useResident } from './useMe';
 import { useMemberSearch } from './useMembers';

@@ -1,8 +1,8 @@
 import { metresBetween, placeApi, type Place, type Position } from '@estate/contract';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 import { editCached, findListed, keyOf } from '@/lib/api/query-client';
 import { currentPosition } from '@/lib/device/location';
+import { useTranslation } from '@/lib/i18n';
 import { showProblem } from '@/lib/utils/toast';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
 import { useResident } from './useMe';

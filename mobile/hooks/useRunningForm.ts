@@ -8,7 +8,6 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -17,6 +16,7 @@ import { haptics } from '@/lib/device/haptics';
 import { FormRunner, type FormPorts } from '@/lib/forms/form-runner';
 import { hasChanges, isBusy, type FormState, type Phase } from '@/lib/forms/form-state';
 import { findOpenForm, showForm } from '@/lib/forms/open-forms';
+import { useTranslation } from '@/lib/i18n';
 import { Declined, formatFailure, formatFieldProblem, formatIssue } from '@/lib/i18n/failures';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { unshownError } from './useField';

@@ -1,6 +1,6 @@
 import { accountApi } from '@estate/contract';
-import { useTranslation } from 'react-i18next';
 import { appPlatform } from '@/lib/device/provider-sign-in';
+import { useTranslation } from '@/lib/i18n';
 import { endSession } from '@/lib/session/lifecycle';
 import { useDrafts } from '@/lib/stores/drafts.store';
 import { useOutbox } from '@/lib/stores/outbox.store';

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ServerChooser } from '@/components/auth/ServerChooser';
 import { ServerName } from '@/components/auth/ServerName';
@@ -12,6 +11,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
 import { ASKS_FOR_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
+import { useTranslation } from '@/lib/i18n';
 import { useProviderAnswer } from '@/lib/session/opened-links';
 import { finishProviderSignIn } from '@/lib/session/signing-in';
 import { themed, useStyles } from '@/lib/theme';

@@ -5,12 +5,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WebAppOffers } from '@/components/install/WebAppOffers';
 import { AboveTabBar } from '@/components/layout/ScreenFrame';
 import { TabBar, type Tab } from '@/components/layout/TabBar';
 import { useAdminWaiting } from '@/hooks/useAdmin';
 import { useUnreadMessages } from '@/hooks/useChat';
+import { useTranslation } from '@/lib/i18n';
 
 export default function TabsNavigator(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FirstSteps } from '@/components/admin/FirstSteps';
 import { FeedList } from '@/components/feed/FeedList';
 import { ImportantStrip } from '@/components/feed/ImportantStrip';
@@ -12,6 +11,7 @@ import { BellButton } from '@/components/notifications/BellButton';
 import { ParkingStrip } from '@/components/parking/ParkingStrip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 
 export default function FeedRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ListingGrid } from '@/components/market/ListingGrid';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { useTranslation } from '@/lib/i18n';
 
 export default function MarketRoute(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -10,6 +9,7 @@ import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { useConversations } from '@/hooks/useChat';
+import { useTranslation } from '@/lib/i18n';
 
 const startChat = (): void => router.push('/chat/new');
 

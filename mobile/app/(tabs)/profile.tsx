@@ -7,7 +7,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InstallRow } from '@/components/install/InstallRow';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
@@ -20,6 +19,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { AppText } from '@/components/ui/AppText';
 import { useAdminWaiting } from '@/hooks/useAdmin';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { useAppearance } from '@/lib/stores/appearance.store';
 
 export default function ProfileRoute(): ReactNode {

@@ -5,12 +5,12 @@ import Car from 'lucide-react-native/icons/car';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
 import { ScreenFrame, ScrollBody } from '@/components/layout/ScreenFrame';
 import { IconDisc } from '@/components/ui/Avatar';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { prefetchParking, useParkingSummary } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 
 export default function ServicesRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { peopleApi } from '@estate/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BlockedNeighbour } from '@/components/profile/BlockedNeighbour';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { usePages } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 
 export default function BlockedRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { accountApi, type Me } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
@@ -13,6 +12,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMe } from '@/hooks/useMe';
 import { request } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { asDraftPhoto, draftPhotosSchema } from '@/lib/photos/form-photos';
 import { showToast } from '@/lib/utils/toast';
 

@@ -2,7 +2,6 @@ import { emailApi } from '@estate/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmAddress } from '@/components/auth/ConfirmAddress';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -11,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useResource, useWrite } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 export default function EmailRoute(): ReactNode {

@@ -1,7 +1,6 @@
 import { notificationApi, preferenceNames } from '@estate/contract';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { AlertsStatus } from '@/components/notifications/AlertsOffer';
@@ -13,6 +12,7 @@ import { Callout } from '@/components/ui/Callout';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Segments } from '@/components/ui/Segments';
 import { useResource } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 
 const CHANNELS = ['app', 'mail'] as const;
 

@@ -2,13 +2,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { IconDisc } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Flex';
 import type { IconShape } from '@/components/ui/AppIcon';
 import { OptionCard } from '@/components/ui/OptionCard';
+import { useTranslation } from '@/lib/i18n';
 import { useAppearance, type AppearanceChoice } from '@/lib/stores/appearance.store';
 
 const THEMES: { choice: AppearanceChoice; icon: IconShape }[] = [

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BuildingForm, NewBuildingsForm } from '@/components/estate/BuildingForms';
 import { Removed } from '@/components/estate/Removed';
 import { StructureEditor } from '@/components/estate/StructureEditor';
+import { useTranslation } from '@/lib/i18n';
 
 export default function BuildingRoute(): ReactNode {
   const { t } = useTranslation();

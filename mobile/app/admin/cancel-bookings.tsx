@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { CancelBookingsForm } from '@/components/reservations/CancelBookingsForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useSpace } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 
 export default function CancelBookingsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AdministrationForm } from '@/components/estate/AdministrationForm';
 import { StructureEditor } from '@/components/estate/StructureEditor';
+import { useTranslation } from '@/lib/i18n';
 
 export default function ContactsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetailsForm } from '@/components/estate/DetailsForm';
 import { StructureEditor } from '@/components/estate/StructureEditor';
+import { useTranslation } from '@/lib/i18n';
 
 export default function EstateDetailsRoute(): ReactNode {
   const { t } = useTranslation();

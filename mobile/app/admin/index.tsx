@@ -9,12 +9,12 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerStatusCard, ServerWarning } from '@/components/admin/ServerStatus';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useAdminWaiting } from '@/hooks/useAdmin';
+import { useTranslation } from '@/lib/i18n';
 
 const open = (path: string) => (): void => router.push(path);
 

@@ -1,7 +1,6 @@
 import { groupCode, membershipApi } from '@estate/contract';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
@@ -16,6 +15,7 @@ import { useResident } from '@/hooks/useMe';
 import { printPage } from '@/lib/device/print';
 import { shareText } from '@/lib/device/share';
 import { drawPoster } from '@/lib/estate/poster';
+import { useTranslation } from '@/lib/i18n';
 import { leftToRight } from '@/lib/i18n/locale';
 import { usePalette } from '@/lib/theme';
 import { confirm } from '@/lib/utils/confirm';

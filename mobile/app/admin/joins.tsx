@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Rejections } from '@/components/admin/Rejections';
 import { WaitingRequests } from '@/components/admin/WaitingRequests';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Column } from '@/components/ui/Flex';
 import { Segments } from '@/components/ui/Segments';
 import { useAdminWaiting } from '@/hooks/useAdmin';
+import { useTranslation } from '@/lib/i18n';
 
 export default function JoinsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { membershipApi } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberHomeForm } from '@/components/admin/MemberHomeForm';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { useResource } from '@/hooks/useApi';
 import { useStructure } from '@/hooks/useStructure';
+import { useTranslation } from '@/lib/i18n';
 
 export default function MemberHomeRoute(): ReactNode {
   const { t } = useTranslation();

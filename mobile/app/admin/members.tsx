@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberCard } from '@/components/admin/MemberCard';
 import { MembershipList } from '@/components/admin/MembershipList';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { useMembershipSearch } from '@/hooks/useMemberships';
+import { useTranslation } from '@/lib/i18n';
 
 export default function MembersRoute(): ReactNode {
   const { t } = useTranslation();

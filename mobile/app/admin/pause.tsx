@@ -1,7 +1,6 @@
 import { pauseApi, type Person } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -14,6 +13,7 @@ import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useNeighbour } from '@/hooks/useMembers';
+import { useTranslation } from '@/lib/i18n';
 
 const cardOf = (id: string): string => `/neighbour/${id}`;
 

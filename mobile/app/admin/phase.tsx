@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NewPhaseForm, PhaseForm } from '@/components/estate/PhaseForms';
 import { Removed } from '@/components/estate/Removed';
 import { StructureEditor } from '@/components/estate/StructureEditor';
+import { useTranslation } from '@/lib/i18n';
 
 export default function PhaseRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { reportApi } from '@estate/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportCard } from '@/components/admin/ReportCard';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { usePages } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 
 export default function ReportsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { NewSpaceForm, SpaceForm } from '@/components/reservations/SpaceForms';
 import { useSpace } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 
 function ExistingSpace({ id }: { id: string }): ReactNode {
   return <LoadedForEditing query={useSpace(id)}>{(space) => <SpaceForm space={space} />}</LoadedForEditing>;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { SpaceRow } from '@/components/reservations/SpaceRow';
@@ -9,6 +8,7 @@ import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useManagedSpaces } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 import { formatComingBookings } from '@/lib/reservations/format';
 
 export default function ManagedSpacesRoute(): ReactNode {

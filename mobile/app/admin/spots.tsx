@@ -1,7 +1,6 @@
 import { spotApi } from '@estate/contract';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
@@ -10,6 +9,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { usePages, useWrite } from '@/hooks/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useTranslation } from '@/lib/i18n';
 import { formatSpotLabel } from '@/lib/parking/format';
 
 export default function SpotClaimsRoute(): ReactNode {

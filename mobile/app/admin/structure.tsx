@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StructureMenu } from '@/components/estate/StructureMenu';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { useStructure } from '@/hooks/useStructure';
+import { useTranslation } from '@/lib/i18n';
 
 export default function StructureRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { NewVoteForm, VoteForm } from '@/components/votes/VoteForms';
 import { useVote } from '@/hooks/useVotes';
+import { useTranslation } from '@/lib/i18n';
 
 export default function VoteEditorRoute(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import type { ConversationDetail } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChatBody } from '@/components/chat/ChatBody';
 import { LoadedChat } from '@/components/chat/LoadedChat';
 import { PeopleButton } from '@/components/chat/PeopleButton';
@@ -16,6 +15,7 @@ import { useResident } from '@/hooks/useMe';
 import { hasCode } from '@/lib/api/http';
 import { endsWithLeaving } from '@/lib/chat/transcript';
 import { titleOf } from '@/lib/chat/format';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 function Subject({ listingId, parkingOfferId, subject, partner }: ConversationDetail): ReactNode {

@@ -2,7 +2,6 @@ import { links } from '@estate/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PeoplePicker } from '@/components/chat/PeoplePicker';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
@@ -12,6 +11,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useOpenChat } from '@/hooks/useChat';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { BLANK_CHAT, newChatForm, restoreNewChat } from '@/lib/chat/forms';
+import { useTranslation } from '@/lib/i18n';
 
 /** A group's name has a step of its own, so that the list of people keeps its room above the keyboard. */
 export default function NewChatRoute(): ReactNode {

@@ -2,7 +2,6 @@ import { membershipApi } from '@estate/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { AboutEstateStep, FounderStep } from '@/components/join/EstateSteps';
@@ -14,6 +13,7 @@ import { useMe } from '@/hooks/useMe';
 import { refresh } from '@/lib/api/query-client';
 import { deviceRegion } from '@/lib/device/region';
 import { newEstateSchema } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 import { showBanner } from '@/lib/utils/toast';
 
 const FIRST_STEP = ['name', 'position', 'timeZone', 'currency'] as const;

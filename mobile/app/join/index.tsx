@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FindEstate, type FoundEstate } from '@/components/join/FindEstate';
 import { JoinForm } from '@/components/join/JoinForm';
 import { OutsiderHeader } from '@/components/join/OutsiderHeader';
 import { StackHeader } from '@/components/layout/Headers';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useTranslation } from '@/lib/i18n';
 
 export default function JoinRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListingDetail } from '@/components/market/ListingDetail';
 import { ListingMenu } from '@/components/market/ListingMenu';
 import { Loaded } from '@/components/shared/Loaded';
 import { useListing } from '@/hooks/useListings';
 import { hasCode } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 
 export default function ListingRoute(): ReactNode {
   const { t } = useTranslation();

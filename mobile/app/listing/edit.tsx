@@ -1,7 +1,6 @@
 import { links, listingApi, type Listing } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -10,6 +9,7 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { useListing, useListingWrite } from '@/hooks/useListings';
 import { useResident } from '@/hooks/useMe';
 import { request } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { describeListing, listingFormSchema, listingValues } from '@/lib/market/listing-form';
 
 function EditListing({ listing }: { listing: Listing }): ReactNode {

@@ -1,12 +1,12 @@
 import { links, listingApi } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListingEditor } from '@/components/market/ListingEditor';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useListingWrite } from '@/hooks/useListings';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { BLANK_LISTING, listingFormSchema } from '@/lib/market/listing-form';
 
 export default function NewListingRoute(): ReactNode {

@@ -1,7 +1,6 @@
 import { postApi } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NeighbourCard } from '@/components/feed/NeighbourCard';
 import { PostCard } from '@/components/feed/PostCard';
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -10,6 +9,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { AppText } from '@/components/ui/AppText';
 import { usePages } from '@/hooks/useApi';
 import { useNeighbour } from '@/hooks/useMembers';
+import { useTranslation } from '@/lib/i18n';
 
 export default function NeighbourRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { peopleApi } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Directory } from '@/components/feed/Directory';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { useResource } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 
 /** With `group`, that building or the board comes first. */
 export default function DirectoryRoute(): ReactNode {

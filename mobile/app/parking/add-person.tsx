@@ -1,7 +1,6 @@
 import { links, spotApi, type Member } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/layout/Headers';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -12,6 +11,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useWrite } from '@/hooks/useApi';
 import { useMemberSearch } from '@/hooks/useMembers';
 import { useOwnSpot } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 const MOST_SHOWN = 20;

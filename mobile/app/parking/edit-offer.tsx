@@ -1,7 +1,6 @@
 import { links, offerApi, type Offer } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
@@ -14,6 +13,7 @@ import { useResident } from '@/hooks/useMe';
 import { useOffer } from '@/hooks/useParking';
 import { request } from '@/lib/api/http';
 import { withAgreement } from '@/lib/forms/agreement';
+import { useTranslation } from '@/lib/i18n';
 import { describeTerms, offerEditSchema, termsValues } from '@/lib/parking/offer-form';
 
 function EditOffer({ offer }: { offer: Offer }): ReactNode {

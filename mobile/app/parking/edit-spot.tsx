@@ -1,7 +1,6 @@
 import { links, spotApi, type OwnSpot } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
@@ -12,6 +11,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useOwnSpot } from '@/hooks/useParking';
 import { request } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { describeSpotValues, spotEditSchema, spotValues } from '@/lib/parking/spot-form';
 
 function EditSpot({ spot }: { spot: OwnSpot }): ReactNode {

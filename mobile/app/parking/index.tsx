@@ -1,7 +1,6 @@
 import { links, type TimeWindow } from '@estate/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { askForSpot } from '@/components/parking/ask-for-spot';
@@ -12,6 +11,7 @@ import { Row } from '@/components/ui/Flex';
 import { Segments } from '@/components/ui/Segments';
 import { useEstateNow } from '@/hooks/useMe';
 import { useParkingSummary } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { presetWindow } from '@/lib/parking/presets';
 
 export default function ParkingRoute(): ReactNode {

@@ -4,7 +4,6 @@ import Car from 'lucide-react-native/icons/car';
 import Plus from 'lucide-react-native/icons/plus';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { AlertsOffer } from '@/components/notifications/AlertsOffer';
@@ -17,6 +16,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useClock } from '@/hooks/useClock';
 import { useLoans, useOffers, useOwnSpots, useParkingRequests } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import {
   formatOfferTime,
   formatRequestTarget,

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { OfferForm } from '@/components/parking/OfferForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOffer, useOwnSpots } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 
 /** `after` names an offer to make again, and `spotId` the spot to start with. */
 export default function NewOfferRoute(): ReactNode {

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import type { Wanted } from '@/components/parking/ask-for-spot';
 import { RequestForm } from '@/components/parking/RequestForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOffer } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { windowInLink } from '@/lib/parking/presets';
 
 export default function NewRequestRoute(): ReactNode {

@@ -1,7 +1,6 @@
 import { limits, links, spotApi } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -9,6 +8,7 @@ import { SpotChooser } from '@/components/parking/SpotFields';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { useTranslation } from '@/lib/i18n';
 import { newSpotSchema, spotChoice } from '@/lib/parking/spot-form';
 
 export default function NewSpotRoute(): ReactNode {

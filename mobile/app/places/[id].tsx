@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { PlaceDetail } from '@/components/places/PlaceDetail';
 import { Loaded } from '@/components/shared/Loaded';
 import { usePlace } from '@/hooks/usePlaces';
+import { useTranslation } from '@/lib/i18n';
 
 export default function PlaceRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { placeApi, type Place } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -10,6 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
 import { usePlace } from '@/hooks/usePlaces';
 import { request } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { describePlace, placeFormSchema, placeValues } from '@/lib/places/form';
 
 function EditPlace({ place }: { place: Place }): ReactNode {

@@ -5,7 +5,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { FloatingPill } from '@/components/places/FloatingControls';
 import { MapPanel } from '@/components/places/MapPanel';
@@ -16,6 +15,7 @@ import { Loaded } from '@/components/shared/Loaded';
 import { PagedList } from '@/components/shared/PagedList';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMapCentre, usePlaces } from '@/hooks/usePlaces';
+import { useTranslation } from '@/lib/i18n';
 
 export default function PlacesRoute(): ReactNode {
   const { t } = useTranslation();

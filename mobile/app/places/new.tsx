@@ -1,11 +1,11 @@
 import { placeApi } from '@estate/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { PlaceForm } from '@/components/places/PlaceForm';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { useTranslation } from '@/lib/i18n';
 import { placeFormSchema } from '@/lib/places/form';
 
 export default function NewPlaceRoute(): ReactNode {

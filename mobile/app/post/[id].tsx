@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PostThread } from '@/components/feed/PostThread';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { usePost } from '@/hooks/usePosts';
+import { useTranslation } from '@/lib/i18n';
 
 export default function PostRoute(): ReactNode {
   const { t } = useTranslation();

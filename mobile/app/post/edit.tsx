@@ -1,7 +1,6 @@
 import { links, postApi, type Post } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PostEditor } from '@/components/feed/PostEditor';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
@@ -11,6 +10,7 @@ import { useResident } from '@/hooks/useMe';
 import { useEditPost, usePost } from '@/hooks/usePosts';
 import { request } from '@/lib/api/http';
 import { describePost, postFormSchema, valuesOf } from '@/lib/feed/post-form';
+import { useTranslation } from '@/lib/i18n';
 
 function EditPost({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();

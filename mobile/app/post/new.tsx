@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PostEditor } from '@/components/feed/PostEditor';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useCreatePost } from '@/hooks/usePosts';
 import { BLANK_POST, postFormSchema } from '@/lib/feed/post-form';
+import { useTranslation } from '@/lib/i18n';
 import { showOwnPost } from '@/lib/stores/feed-filter.store';
 
 function openFeed(): void {

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { SpaceRow } from '@/components/reservations/SpaceRow';
@@ -10,6 +9,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useResident } from '@/hooks/useMe';
 import { useSpaces } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 
 export default function ReservationsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BookingRow } from '@/components/reservations/BookingRow';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { Segments } from '@/components/ui/Segments';
 import { useBookings } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 
 const TABS = ['coming', 'past'] as const;
 

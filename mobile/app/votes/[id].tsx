@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Loaded } from '@/components/shared/Loaded';
 import { VoteDetail } from '@/components/votes/VoteDetail';
 import { VoteMenu } from '@/components/votes/VoteMenu';
 import { useResident } from '@/hooks/useMe';
 import { useVote } from '@/hooks/useVotes';
+import { useTranslation } from '@/lib/i18n';
 
 export default function VoteRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { voteApi } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { VoteList } from '@/components/votes/VoteList';
 import { usePages } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 
 export default function VotesRoute(): ReactNode {
   const { t } = useTranslation();

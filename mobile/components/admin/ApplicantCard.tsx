@@ -1,11 +1,11 @@
 import type { AdminMembership } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { useClock } from '@/hooks/useClock';
+import { useTranslation } from '@/lib/i18n';
 import { formatList } from '@/lib/i18n/format';
 import { formatAge, formatDay } from '@/lib/time/format';
 

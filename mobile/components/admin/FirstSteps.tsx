@@ -6,7 +6,6 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -16,6 +15,7 @@ import { useResource } from '@/hooks/useApi';
 import { useDismissal } from '@/hooks/useDismissal';
 import { useResident } from '@/hooks/useMe';
 import { refresh } from '@/lib/api/query-client';
+import { useTranslation } from '@/lib/i18n';
 
 const STEPS = {
   invite: { icon: QrCode, screen: '/admin/join-code' },

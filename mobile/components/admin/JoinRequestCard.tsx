@@ -2,10 +2,10 @@ import type { AdminMembership } from '@estate/contract';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDecision } from '@/hooks/useMemberships';
+import { useTranslation } from '@/lib/i18n';
 import { showFailure, showProblem } from '@/lib/utils/toast';
 import { ApplicantCard } from './ApplicantCard';
 

@@ -5,7 +5,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
@@ -13,6 +12,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 export function MemberCard({ member }: { member: AdminMembership }): ReactNode {

@@ -1,6 +1,5 @@
 import { membershipApi, type AdminMembership, type Building } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { BuildingField, UnitField } from '@/components/join/ResidentFields';
@@ -10,6 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
 import { request } from '@/lib/api/http';
 import { joinSchema } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 
 const schema = joinSchema.pick({ buildingId: true, unit: true });
 

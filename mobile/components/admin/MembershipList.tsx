@@ -1,11 +1,11 @@
 import type { AdminMembership } from '@estate/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyView, type EmptyViewProps } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import type { MembershipSearch } from '@/hooks/useMemberships';
+import { useTranslation } from '@/lib/i18n';
 
 interface MembershipListProps {
   people: MembershipSearch;

@@ -1,10 +1,10 @@
 import { membershipApi, type AdminMembership } from '@estate/contract';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useWrite } from '@/hooks/useApi';
 import { useMembershipSearch } from '@/hooks/useMemberships';
+import { useTranslation } from '@/lib/i18n';
 import { showToast } from '@/lib/utils/toast';
 import { ApplicantCard } from './ApplicantCard';
 import { MembershipList } from './MembershipList';

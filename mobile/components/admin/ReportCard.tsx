@@ -1,7 +1,6 @@
 import { reportApi, translateStandIns, type ReportedItem } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { confirm } from '@/lib/utils/confirm';
 

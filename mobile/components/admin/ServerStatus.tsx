@@ -4,12 +4,12 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Mail from 'lucide-react-native/icons/mail';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { Callout } from '@/components/ui/Callout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useResource, type Resource } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
+import { useTranslation } from '@/lib/i18n';
 import { formatAge } from '@/lib/time/format';
 
 function useServerStatus(): Resource<typeof serverStatusApi.get> {

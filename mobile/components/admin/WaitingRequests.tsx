@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
 import { useDecision, useMembershipSearch, useRequestSelection } from '@/hooks/useMemberships';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 import { showFailure, showProblem, showToast } from '@/lib/utils/toast';
 import { JoinRequestCard } from './JoinRequestCard';

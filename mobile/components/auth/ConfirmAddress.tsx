@@ -1,9 +1,9 @@
 import { emailApi, type OwnEmail } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
 import { useWrite } from '@/hooks/useApi';
 import { request } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { showToast } from '@/lib/utils/toast';
 import { MailedCodeSteps } from './MailedCodeSteps';
 

@@ -1,12 +1,12 @@
 import { emailApi } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { useResource } from '@/hooks/useApi';
 import { useDismissal } from '@/hooks/useDismissal';
+import { useTranslation } from '@/lib/i18n';
 import { ConfirmAddress } from './ConfirmAddress';
 
 /**

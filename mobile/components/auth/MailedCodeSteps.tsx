@@ -1,6 +1,5 @@
 import { emailAddress, limits, mailedCode, MINUTE } from '@estate/contract';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -8,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { randomId } from '@/lib/device/random-id';
+import { useTranslation } from '@/lib/i18n';
 import { keptValue } from '@/lib/session/kept-value';
 import { showFailure, showToast } from '@/lib/utils/toast';
 import { ShortForm } from './ShortForm';

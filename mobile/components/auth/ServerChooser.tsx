@@ -1,6 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { CodeScanner } from '@/components/join/CodeScanner';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -8,6 +7,7 @@ import { IconDisc } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { useTranslation } from '@/lib/i18n';
 import { chooseServer, serverForm } from '@/lib/session/server-choice';
 import { ShortForm } from './ShortForm';
 import { SignInHeading } from './SignInHeading';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { useServer } from '@/lib/api/server-address';
+import { useTranslation } from '@/lib/i18n';
 
 export function ServerName(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { emailApi, providerOptionsSchema, type SignInOptions } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,12 +9,14 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { hasCode, request } from '@/lib/api/http';
 import { describeDevice } from '@/lib/device/description';
 import { ProviderRefusal } from '@/lib/device/provider-sign-in';
+import { useTranslation } from '@/lib/i18n';
+import { currentLanguage } from '@/lib/i18n/locale';
 import { adoptSession } from '@/lib/session/lifecycle';
 import { signInAsSample, signInWithProvider, useSigningIn } from '@/lib/session/signing-in';
 import { MailedCodeSteps } from './MailedCodeSteps';
 
 export function SignInChoices({ options }: { options: SignInOptions }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { isBusy, failure } = useSigningIn();
   const provider = providerOptionsSchema.safeParse(options).data;
   return (
@@ -58,7 +59,7 @@ export function SignInChoices({ options }: { options: SignInOptions }): ReactNod
           purpose="signIn"
           label={t(provider || options.mode === 'demo' ? 'email.orByMail' : 'email.address')}
           hint={t('email.signInHint')}
-          mailCode={(asked) => request(emailApi.mailSignInCode, { ...asked, language: i18n.language })}
+          mailCode={(asked) => request(emailApi.mailSignInCode, { ...asked, language: currentLanguage() })}
           redeem={(answer) =>
             request(emailApi.signIn, { ...answer, device: describeDevice() }).then(adoptSession)
           }

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import mark from '@/assets/mark.png';
 import { AppText } from '@/components/ui/AppText';
 import { brandGradient } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 
 export function SignInHero(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { useInvitingEstate, useSignInOptions } from '@/hooks/useSignIn';
+import { useTranslation } from '@/lib/i18n';
 import { formatFailure } from '@/lib/i18n/failures';
 import { SignInChoices } from './SignInChoices';
 import { SignInHeading } from './SignInHeading';

@@ -1,6 +1,5 @@
 import type { Message } from '@estate/contract';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkedText } from '@/components/mentions/LinkedText';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,6 +9,7 @@ import { corners, space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { deliver } from '@/lib/chat/sending';
 import { formatMessage } from '@/lib/chat/format';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { themed, useStyles } from '@/lib/theme';

@@ -1,10 +1,10 @@
 import { peopleApi, type ConversationDetail, type Person } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { useBlockWrite } from '@/hooks/useMembers';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { MessageComposer } from './MessageComposer';
 import { ChatHistory } from './ChatHistory';

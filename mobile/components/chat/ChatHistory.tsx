@@ -3,7 +3,6 @@ import { useIsFocused } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
@@ -13,6 +12,7 @@ import { space } from '@/constants/theme';
 import { useOlderMessages, useReading, useTranscript } from '@/hooks/useChat';
 import { useResident } from '@/hooks/useMe';
 import { lastSeqOf } from '@/lib/chat/transcript';
+import { useTranslation } from '@/lib/i18n';
 import { useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { PendingMessage, SentMessage } from './Bubbles';
 

@@ -2,12 +2,12 @@ import { links, type Conversation } from '@estate/contract';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '@/components/ui/Avatar';
 import { InboxRow } from '@/components/ui/InboxRow';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { titleOf, formatPreview, formatSubject } from '@/lib/chat/format';
+import { useTranslation } from '@/lib/i18n';
 import { useOutbox } from '@/lib/stores/outbox.store';
 import { formatAge } from '@/lib/time/format';
 

@@ -2,7 +2,6 @@ import { fold, groupApi, type ConversationDetail, type Person } from '@estate/co
 import { router } from 'expo-router';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { PersonLine } from '@/components/shared/PersonLine';
@@ -14,6 +13,7 @@ import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
 import { titleOf } from '@/lib/chat/format';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 interface GroupProps {

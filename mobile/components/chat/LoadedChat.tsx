@@ -1,10 +1,10 @@
 import type { ConversationDetail } from '@estate/contract';
 import Users from 'lucide-react-native/icons/users';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
 import { hasCode } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 
 /** A direct chat is never deleted, so a conversation that is gone is a group that goes on without the reader. */
 export function LoadedChat(props: ComponentProps<typeof Loaded<ConversationDetail>>): ReactNode {

@@ -1,7 +1,6 @@
 import { limits, messageInput } from '@estate/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { RestoredDraft } from '@/components/forms/DraftNotice';
 import { StickyBar } from '@/components/layout/ScreenFrame';
@@ -14,6 +13,7 @@ import { useCreateForm } from '@/hooks/useCreateForm';
 import { useField } from '@/hooks/useField';
 import { withoutSentMessage } from '@/lib/chat/forms';
 import { sendMessage } from '@/lib/chat/sending';
+import { useTranslation } from '@/lib/i18n';
 
 export function MessageComposer({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useTranslation();

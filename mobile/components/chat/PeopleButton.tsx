@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openNeighbour } from '@/components/shared/PersonLine';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 
 /** Leads from a chat to who is in it. */

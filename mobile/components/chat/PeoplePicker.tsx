@@ -6,7 +6,6 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView } from 'react-native';
 import { RestoredDraft } from '@/components/forms/DraftNotice';
 import type { Bound } from '@/components/forms/Fields';
@@ -26,6 +25,7 @@ import { useField } from '@/hooks/useField';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import { isOpen } from '@/lib/forms/form-state';
 import { useMemberSearch } from '@/hooks/useMembers';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 interface PersonChoiceProps {

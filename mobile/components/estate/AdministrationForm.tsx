@@ -1,12 +1,12 @@
 import { structureApi, type EstateOverview } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { useEditForm } from '@/hooks/useEditForm';
 import { fetchStructure, useStructureWrite } from '@/hooks/useStructure';
 import { contactsSchema } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 import { leaveEditor } from './StructureEditor';
 
 export function AdministrationForm({ overview }: { overview: EstateOverview }): ReactNode {

@@ -1,7 +1,6 @@
 import { buildingFields, structureApi, type Building, type Phase } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, type Bound } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -10,6 +9,7 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { fetchPart, usePhases, useStructureWrite } from '@/hooks/useStructure';
 import { phaseNameOf } from '@/lib/estate/format';
 import { newBuildingsSchema } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 import { BuildingNamesField } from './BuildingNamesField';
 import { leaveEditor, RemoveButton } from './StructureEditor';
 

@@ -1,12 +1,12 @@
 import { splitAtCommas, splitNames } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormText, type Bound } from '@/components/forms/Fields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
+import { useTranslation } from '@/lib/i18n';
 
 interface BuildingNamesFieldProps<Values extends FieldValues> extends Bound<Values> {
   label: string;

@@ -1,6 +1,5 @@
 import { formatPosition, structureApi, type EstateOverview } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -8,6 +7,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
 import { fetchStructure } from '@/hooks/useStructure';
 import { detailsSchema } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 import { leaveEditor } from './StructureEditor';
 
 export function DetailsForm({ overview }: { overview: EstateOverview }): ReactNode {

@@ -4,7 +4,6 @@ import House from 'lucide-react-native/icons/building';
 import Layers from 'lucide-react-native/icons/layers';
 import BallotBox from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Column } from '@/components/ui/Flex';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -13,6 +12,7 @@ import { LinkedText } from '@/components/mentions/LinkedText';
 import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
 import { phaseNameOf } from '@/lib/estate/format';
+import { useTranslation } from '@/lib/i18n';
 
 export function EstateFacts({ overview }: { overview: EstateOverview }): ReactNode {
   const { t } = useTranslation();

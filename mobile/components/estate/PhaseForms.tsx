@@ -1,6 +1,5 @@
 import { phaseFields, structureApi, type Phase } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
@@ -9,6 +8,7 @@ import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEditForm } from '@/hooks/useEditForm';
 import type { FormControl } from '@/hooks/useField';
 import { fetchPart, useStructureWrite } from '@/hooks/useStructure';
+import { useTranslation } from '@/lib/i18n';
 import { leaveEditor, RemoveButton } from './StructureEditor';
 
 function PhaseFields({ control }: { control: FormControl<z.input<typeof phaseFields>> }): ReactNode {

@@ -1,12 +1,12 @@
 import type { EstateOverview, structureApi } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import { useStructure, useStructureWrite } from '@/hooks/useStructure';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 const LIST = '/admin/structure';

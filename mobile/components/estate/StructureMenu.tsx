@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { phaseNameOf } from '@/lib/estate/format';
+import { useTranslation } from '@/lib/i18n';
 
 const open = (path: string) => (): void => router.push(path);
 

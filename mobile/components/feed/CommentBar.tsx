@@ -3,7 +3,6 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RestoredDraft } from '@/components/forms/DraftNotice';
 import { FormLifecycle } from '@/components/forms/FormLifecycle';
 import { SendingStatus } from '@/components/forms/SendingStatus';
@@ -21,6 +20,7 @@ import type { FormControl } from '@/hooks/useField';
 import { useRichField } from '@/hooks/useRichField';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import { isOpen } from '@/lib/forms/form-state';
+import { useTranslation } from '@/lib/i18n';
 
 interface CommentBarProps<Values extends RichText> {
   form: FormStatus & { control: FormControl<Values> };

@@ -1,12 +1,12 @@
 import { commentApi, type PostComment } from '@estate/contract';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PhotoTile } from '@/components/photos/PhotoTile';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { BLANK_COMMENT, commentFormSchema, withoutSentComment } from '@/lib/feed/comment-form';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { CommentBar } from './CommentBar';
 

@@ -1,12 +1,12 @@
 import { commentApi, type PostComment } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useCommentWrite } from '@/hooks/usePosts';
 import { request } from '@/lib/api/http';
 import { commentEditSchema } from '@/lib/feed/comment-form';
 import { readWritten } from '@/lib/feed/format';
 import { confirmDiscarding } from '@/lib/forms/leaving';
+import { useTranslation } from '@/lib/i18n';
 import { CommentBar } from './CommentBar';
 
 interface CommentEditorProps {

@@ -1,7 +1,6 @@
 import { BOARD, indexNames, searchNames, type Member } from '@estate/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PersonLine } from '@/components/shared/PersonLine';
@@ -10,6 +9,7 @@ import { Row } from '@/components/ui/Flex';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 
 interface Group {
   key: string;

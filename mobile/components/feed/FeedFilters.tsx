@@ -3,7 +3,6 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Building2 from 'lucide-react-native/icons/building-2';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ChipStrip, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
@@ -11,6 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useTagSuggestions } from '@/hooks/usePosts';
+import { useTranslation } from '@/lib/i18n';
 import { showTag, useFeedFilter, type FeedChips } from '@/lib/stores/feed-filter.store';
 
 const SWITCHES = [

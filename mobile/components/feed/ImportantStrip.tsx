@@ -2,10 +2,10 @@ import { links } from '@estate/contract';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Strip } from '@/components/ui/Strip';
 import { useImportantPosts } from '@/hooks/usePosts';
 import { readWritten } from '@/lib/feed/format';
+import { useTranslation } from '@/lib/i18n';
 
 export function ImportantStrip(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { pauseApi } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatMoment } from '@/lib/time/format';
 import { isAhead } from '@/lib/time/wall-clock';
 

@@ -1,13 +1,13 @@
 import type { Dayjs } from 'dayjs';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, FormTime, FormToggle } from '@/components/forms/Fields';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import type { FormControl } from '@/hooks/useField';
 import { useEstateNow } from '@/hooks/useMe';
 import { useStructure } from '@/hooks/useStructure';
 import type { PostValues } from '@/lib/feed/post-form';
+import { useTranslation } from '@/lib/i18n';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
 
 interface Fields {

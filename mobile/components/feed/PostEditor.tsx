@@ -1,7 +1,6 @@
 import { limits, postCategories } from '@estate/contract';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -18,6 +17,7 @@ import { useResident } from '@/hooks/useMe';
 import { useRichField } from '@/hooks/useRichField';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import type { PostValues } from '@/lib/feed/post-form';
+import { useTranslation } from '@/lib/i18n';
 import { PauseNote } from './PauseNote';
 import { AnnouncementFields, EventFields } from './PostDetailFields';
 

@@ -9,13 +9,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { reportAction } from '@/components/shared/report-action';
 import { MenuDots, MenuSheet } from '@/components/ui/MenuButton';
 import { useResident } from '@/hooks/useMe';
 import { usePostMark, useRemovePost } from '@/hooks/usePosts';
 import { urlOf } from '@/lib/api/server-address';
 import { shareText } from '@/lib/device/share';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 

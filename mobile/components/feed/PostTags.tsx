@@ -1,11 +1,11 @@
 import type { Post, PostCategory } from '@estate/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import type { Accent } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { formatList } from '@/lib/i18n/format';
 import { formatMoment } from '@/lib/time/format';
 

@@ -1,7 +1,6 @@
 import { postApi, reactionKinds, type Post, type ReactionKind } from '@estate/contract';
 import SmilePlus from 'lucide-react-native/icons/smile-plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -15,6 +14,7 @@ import { corners, space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
 import { haptics } from '@/lib/device/haptics';
 import { toggleReaction } from '@/lib/feed/reactions';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 

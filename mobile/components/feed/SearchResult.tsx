@@ -1,7 +1,6 @@
 import { links, moveRanges, translateStandIns, type Post, type PostMatch } from '@estate/contract';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { readWritten } from '@/lib/feed/format';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { themed, useStyles } from '@/lib/theme';
 import { formatAge } from '@/lib/time/format';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Callout } from '@/components/ui/Callout';
 import { Locked } from '@/components/ui/Locked';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import { isOpen } from '@/lib/forms/form-state';
+import { useTranslation } from '@/lib/i18n';
 import { DiscardDraft, RestoredDraft } from './DraftNotice';
 
 /** A form's fields, which are locked while it is being sent, with what there is to say about its draft. */

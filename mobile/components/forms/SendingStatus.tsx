@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Column, Row } from '@/components/ui/Flex';
 import type { FormStatus } from '@/hooks/useRunningForm';
+import { useTranslation } from '@/lib/i18n';
 
 function Conflict({ form: { theirChanges = [], settleConflict } }: { form: FormStatus }): ReactNode {
   const { t } = useTranslation();

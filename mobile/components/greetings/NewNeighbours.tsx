@@ -1,10 +1,10 @@
 import { greetingApi } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 import { NewcomerCard } from './NewcomerCard';
 
 /** Room for the title's longest word, at the usual text size. */

@@ -2,7 +2,6 @@ import { links, type Newcomer } from '@estate/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -12,6 +11,7 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space, TOUCH_TARGET } from '@/constants/theme';
 import { useGreet } from '@/hooks/useGreetings';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 /** Disabled, but not faded as other buttons are, since it tells what has happened. */

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/lib/i18n';
 import { useInstall } from './useInstall';
 
 /** For someone who put the offer off. */

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { noteAnswer, useAnsweredOffers } from '@/lib/stores/answered-offers.store';
 import { useWebApp } from '@/lib/stores/web-app.store';
 import { themed, useStyles } from '@/lib/theme';

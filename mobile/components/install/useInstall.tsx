@@ -2,9 +2,9 @@ import House from 'lucide-react-native/icons/house';
 import Share from 'lucide-react-native/icons/share';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useTranslation } from '@/lib/i18n';
 import { noteAnswer } from '@/lib/stores/answered-offers.store';
 import { useWebApp } from '@/lib/stores/web-app.store';
 

@@ -2,7 +2,6 @@ import { formatPosition, splitNames } from '@estate/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { BuildingNamesField } from '@/components/estate/BuildingNamesField';
 import { FormChips, FormText } from '@/components/forms/Fields';
 import { StepHeading } from '@/components/layout/StepHeading';
@@ -12,6 +11,7 @@ import type { FormControl } from '@/hooks/useField';
 import { useSignInOptions } from '@/hooks/useSignIn';
 import { currentPosition } from '@/lib/device/location';
 import type { EstateValues } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 import { showProblem } from '@/lib/utils/toast';
 import { NameField, UnitField } from './ResidentFields';
 

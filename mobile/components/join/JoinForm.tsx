@@ -1,6 +1,5 @@
 import { membershipApi } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { StepHeading } from '@/components/layout/StepHeading';
@@ -9,6 +8,7 @@ import { useCreateForm } from '@/hooks/useCreateForm';
 import { useMe } from '@/hooks/useMe';
 import { refresh } from '@/lib/api/query-client';
 import { joinSchema } from '@/lib/estate/forms';
+import { useTranslation } from '@/lib/i18n';
 import type { FoundEstate } from './FindEstate';
 import { BuildingField, NameField, UnitField } from './ResidentFields';
 

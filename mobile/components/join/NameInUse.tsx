@@ -1,6 +1,5 @@
 import { accountApi, peopleApi, type Me } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { FormLifecycle } from '@/components/forms/FormLifecycle';
 import { SendingStatus } from '@/components/forms/SendingStatus';
@@ -10,6 +9,7 @@ import { Locked } from '@/components/ui/Locked';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { isOpen } from '@/lib/forms/form-state';
+import { useTranslation } from '@/lib/i18n';
 import { showToast } from '@/lib/utils/toast';
 
 const schema = accountApi.editMe.input.pick({ displayName: true }).required();

@@ -1,11 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/layout/Headers';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useDeleteAccount } from '@/hooks/useAccount';
 import { useSignOut } from '@/hooks/useSignIn';
+import { useTranslation } from '@/lib/i18n';
 import { showFailure } from '@/lib/utils/toast';
 
 /** The header of someone who has no estate yet, and so no Profile. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, type Bound } from '@/components/forms/Fields';
+import { useTranslation } from '@/lib/i18n';
 
 export function NameField<Values extends FieldValues>(bound: Bound<Values>): ReactNode {
   const { t } = useTranslation();

@@ -9,12 +9,12 @@ import { ToastHost } from '@/components/shared/ToastHost';
 import { Direction } from '@/components/ui/Direction';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { queryClient } from '@/lib/api/query-client';
+import { TranslationProvider } from '@/lib/i18n';
 import { currentLanguage } from '@/lib/i18n/locale';
-import { themed, useIsDark, usePalette, useStyles } from '@/lib/theme';
+import { PaletteProvider, themed, useIsDark, usePalette, useStyles } from '@/lib/theme';
 import { PlatformRoot } from './PlatformRoot';
 
-/** What every screen stands in: the providers, the centred column, and the toasts and dialogs above it. */
-export function AppShell({ children }: { children: ReactNode }): ReactNode {
+function ThemedShell({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles(sheets);
   const dark = useIsDark();
   const palette = usePalette();
@@ -33,21 +33,32 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   }, [dark, palette]);
 
   return (
-    <QueryClientProvider client={queryClient}>
-      <NavigationTheme value={navigationTheme}>
-        <Direction dir={directionOf(currentLanguage())} style={styles.root}>
-          <PlatformRoot>
-            <View style={styles.window}>
-              <View style={styles.column}>
-                {children}
-                <ToastHost />
-              </View>
+    <NavigationTheme value={navigationTheme}>
+      <Direction dir={directionOf(currentLanguage())} style={styles.root}>
+        <PlatformRoot>
+          <View style={styles.window}>
+            <View style={styles.column}>
+              {children}
+              <ToastHost />
             </View>
-            <ConfirmHost />
-            <StatusBar style={dark ? 'light' : 'dark'} />
-          </PlatformRoot>
-        </Direction>
-      </NavigationTheme>
+          </View>
+          <ConfirmHost />
+          <StatusBar style={dark ? 'light' : 'dark'} />
+        </PlatformRoot>
+      </Direction>
+    </NavigationTheme>
+  );
+}
+
+/** What every screen stands in: the providers, the centred column, and the toasts and dialogs above it. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <TranslationProvider>
+        <PaletteProvider>
+          <ThemedShell>{children}</ThemedShell>
+        </PaletteProvider>
+      </TranslationProvider>
     </QueryClientProvider>
   );
 }

@@ -1,12 +1,12 @@
 import { router, useFocusEffect, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { AppText } from '@/components/ui/AppText';
 import { space, TOUCH_TARGET } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 /** With no history, as after a link or a reload, Back leads to the screen's list. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 interface StepHeadingProps {

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon, type IconShape } from '@/components/ui/AppIcon';
 import { CountPill } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 export interface Tab {

@@ -2,9 +2,9 @@ import { links } from '@estate/contract';
 import { router } from 'expo-router';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Strip } from '@/components/ui/Strip';
 import { useListing } from '@/hooks/useListings';
+import { useTranslation } from '@/lib/i18n';
 
 /** Tops a chat about a listing, and says when it is no longer to be had. */
 export function ListingChatCard({ listingId, title }: { listingId: string; title: string }): ReactNode {

@@ -1,12 +1,12 @@
 import { limits } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, FormToggle } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { useResident } from '@/hooks/useMe';
 import type { RunningForm } from '@/hooks/useRunningForm';
+import { useTranslation } from '@/lib/i18n';
 import { listingCategories, formatCategory } from '@/lib/market/format';
 import type { ListingFields, ListingValues } from '@/lib/market/listing-form';
 

@@ -2,13 +2,13 @@ import { listingStatuses, type ListingStatus } from '@estate/contract';
 import { router } from 'expo-router';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { ChipGroup, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { space } from '@/constants/theme';
 import { useListings } from '@/hooks/useListings';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 import { ListingTile, TILE_MARGIN } from './ListingTile';
 

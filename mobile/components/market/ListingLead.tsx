@@ -1,10 +1,10 @@
 import type { Listing } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { AppText } from '@/components/ui/AppText';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatListingPrice } from '@/lib/market/format';
 
 // Any larger, and a price would break between its digits.

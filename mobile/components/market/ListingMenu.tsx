@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/layout/Headers';
 import { reportAction } from '@/components/shared/report-action';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 import { showToast } from '@/lib/utils/toast';
 

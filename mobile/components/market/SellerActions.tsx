@@ -1,11 +1,11 @@
 import { listingApi, type Listing } from '@estate/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Row } from '@/components/ui/Flex';
 import { useListingWrite } from '@/hooks/useListings';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
 /** The statuses that a listing can move to from its own. */

@@ -9,7 +9,6 @@ import {
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Text, type TextProps } from 'react-native';
 import { openNeighbour } from '@/components/shared/PersonLine';
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +17,7 @@ import { directionByLine } from '@/components/ui/line-direction';
 import { Tappable } from '@/components/ui/Tappable';
 import { usePhoneFinder } from '@/hooks/usePhoneFinder';
 import { readWritten } from '@/lib/feed/format';
+import { useTranslation } from '@/lib/i18n';
 import { showTag } from '@/lib/stores/feed-filter.store';
 import { themed, useStyles } from '@/lib/theme';
 import { showFailure } from '@/lib/utils/toast';

@@ -1,8 +1,8 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MentionEditor } from '@/hooks/useMentionEditor';
+import { useTranslation } from '@/lib/i18n';
 
 export function MentionButton({ editor }: { editor: MentionEditor }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { Member } from '@estate/contract';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { floatingShadow, space } from '@/constants/theme';
 import { useIsDrawn } from '@/hooks/useIsDrawn';
 import type { MentionEditor } from '@/hooks/useMentionEditor';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 const ROW_HEIGHT = 52;

@@ -1,11 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Column, Row } from '@/components/ui/Flex';
+import { useTranslation } from '@/lib/i18n';
 import { noteAnswer, useAnsweredOffers } from '@/lib/stores/answered-offers.store';
 import { askPermission, useNotificationPermission } from '@/lib/stores/permission.store';
 

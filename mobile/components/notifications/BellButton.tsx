@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUnreadNotifications } from '@/hooks/useNotifications';
+import { useTranslation } from '@/lib/i18n';
 
 export function BellButton(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { Offer, TimeWindow } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
 import { useClock } from '@/hooks/useClock';
 import { useOffers } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { askForSpot } from './ask-for-spot';
 import { OfferCard } from './OfferCard';
 

@@ -1,7 +1,6 @@
 import { offerApi, type Offer, type TimeWindow } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -10,6 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { useLoans, useParkingRequests } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { windowToAskOn } from '@/lib/parking/days';
 import { isLongerThanADay } from '@/lib/parking/offer-form';
 import { formatWindow } from '@/lib/time/format';

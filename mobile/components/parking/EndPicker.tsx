@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { TimeField } from '@/components/ui/TimeField';
+import { useTranslation } from '@/lib/i18n';
 
 interface EndPickerProps {
   label: string;

@@ -2,7 +2,6 @@ import { links, parkingRequestApi, type OwnSpot, type ParkingRequest } from '@es
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { PersonLine } from '@/components/shared/PersonLine';
@@ -13,6 +12,7 @@ import { useClock } from '@/hooks/useClock';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { lendFormSchema, priceValues } from '@/lib/parking/price-field';
 import { restoreSpotChoice, spotChoice } from '@/lib/parking/spot-form';

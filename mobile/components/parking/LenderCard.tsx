@@ -2,12 +2,12 @@ import { limits, spotApi } from '@estate/contract';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useWrite } from '@/hooks/useApi';
 import { useLender } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 
 /** What lending has come to, with no ranking, and an owner's choice whether to be asked. */
 export function LenderCard({ hasSpot }: { hasSpot: boolean }): ReactNode {

@@ -1,7 +1,6 @@
 import { loanApi, type Loan, type Person } from '@estate/contract';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ContactButton } from '@/components/shared/ContactButton';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,6 +9,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useEstateNow, useResident } from '@/hooks/useMe';
 import { useOffer } from '@/hooks/useParking';
 import { shareText } from '@/lib/device/share';
+import { useTranslation } from '@/lib/i18n';
 import { formatLoanForGuest } from '@/lib/parking/format';
 import { sameTimeAgain } from '@/lib/parking/request-form';
 import { wall } from '@/lib/time/wall-clock';

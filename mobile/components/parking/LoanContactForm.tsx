@@ -1,6 +1,5 @@
 import { loanApi, type Loan } from '@estate/contract';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms/Fields';
 import { FormLifecycle } from '@/components/forms/FormLifecycle';
 import { SendingStatus } from '@/components/forms/SendingStatus';
@@ -14,6 +13,7 @@ import { keyOf } from '@/lib/api/cache';
 import { request } from '@/lib/api/http';
 import { queryClient } from '@/lib/api/query-client';
 import { isOpen } from '@/lib/forms/form-state';
+import { useTranslation } from '@/lib/i18n';
 
 interface LoanContactFormProps {
   loan: Loan;

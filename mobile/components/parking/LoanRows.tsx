@@ -1,12 +1,12 @@
 import { links, type Loan } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatFacts, formatName } from '@/lib/i18n/format';
 import { formatSpotLabel } from '@/lib/parking/format';
 import { formatWindow } from '@/lib/time/format';

@@ -1,10 +1,10 @@
 import type { Offer } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatDayPrice, formatOfferTime, formatSpotLabel } from '@/lib/parking/format';
 
 /** The spot and when it is available, with the price as a tag. The tag is green only while it can be had. */

@@ -1,8 +1,8 @@
 import { overlaps, type Interval, type Loan } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
 import { useLoans } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { LoanRows } from './LoanRows';
 
 const timeOf = ({ from, to }: Loan): Interval => ({ from: Date.parse(from), to: Date.parse(to) });

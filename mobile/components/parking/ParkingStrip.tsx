@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import { Children, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Strip } from '@/components/ui/Strip';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { useParkingSummary } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { formatWindow } from '@/lib/time/format';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '@/components/forms/Fields';
 import type { FormControl } from '@/hooks/useField';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import type { PriceValues } from '@/lib/parking/price-field';
 
 export function PriceFields<Values extends PriceValues>(props: {

@@ -1,7 +1,6 @@
 import { links, parkingRequestApi, type Proposal } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatSpotLabel, formatTotal } from '@/lib/parking/format';
 import { SpotFacts } from './SpotFacts';
 

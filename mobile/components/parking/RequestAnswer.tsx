@@ -1,11 +1,11 @@
 import { offerApi, parkingRequestApi, type ParkingRequest } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContactButton } from '@/components/shared/ContactButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/Flex';
 import { useWrite } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { showToast } from '@/lib/utils/toast';
 

@@ -2,7 +2,6 @@ import { links, type ParkingRequest } from '@estate/contract';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import { Tag } from '@/components/ui/Tag';
 import { space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatDates, formatRequestTarget, formatRequestTime } from '@/lib/parking/format';
 import { RequestAnswer } from './RequestAnswer';
 

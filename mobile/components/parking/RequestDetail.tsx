@@ -2,7 +2,6 @@ import { links, parkingRequestApi, type ParkingRequest } from '@estate/contract'
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmailPrompt } from '@/components/auth/EmailPrompt';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { ContactButton } from '@/components/shared/ContactButton';
@@ -17,6 +16,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { formatDates, formatDayPrice, formatRequestTarget, formatRequestTime } from '@/lib/parking/format';
 import { isAhead } from '@/lib/time/wall-clock';

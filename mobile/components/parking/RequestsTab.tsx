@@ -1,9 +1,9 @@
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { PagedList } from '@/components/shared/PagedList';
 import { useParkingRequests } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { RequestCard } from './RequestCard';
 
 /** Requests for one's own spot, which wait for an answer, stand above those that are open to all. */

@@ -1,6 +1,5 @@
 import { chatApi, loanApi, type Loan } from '@estate/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
@@ -9,6 +8,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useOpenChat } from '@/hooks/useChat';
 import { useResident } from '@/hooks/useMe';
 import { useParkingRequests } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { formatName, formatAmount } from '@/lib/i18n/format';
 import { formatMoment } from '@/lib/time/format';
 import { toWallTime, wall } from '@/lib/time/wall-clock';

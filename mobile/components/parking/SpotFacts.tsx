@@ -6,10 +6,10 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/ui/Fact';
 import { Row } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { formatNumber } from '@/lib/i18n/format';
 
 export const SPOT_FEATURES = [

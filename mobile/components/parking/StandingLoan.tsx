@@ -1,10 +1,10 @@
 import { loanApi, type Loan } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useWrite } from '@/hooks/useApi';
 import { useLoans } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { formatDay, formatWindow } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
 

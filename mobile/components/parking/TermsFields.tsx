@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormTime, FormToggle } from '@/components/forms/Fields';
 import { Column, Row } from '@/components/ui/Flex';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import type { FormControl } from '@/hooks/useField';
+import { useTranslation } from '@/lib/i18n';
 import { isLongerThanADay, type TermsValues } from '@/lib/parking/offer-form';
 import { formatWeekday, weekdaysInOrder } from '@/lib/time/format';
 import { PriceFields } from './PriceFields';

@@ -1,9 +1,9 @@
 import { spotApi, type Person } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useWrite } from '@/hooks/useApi';
 import { useOwnSpots } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 
 /** For a spot's owners. It shows nothing once the spot is no longer theirs. */

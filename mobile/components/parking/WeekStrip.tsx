@@ -1,9 +1,9 @@
 import type { Offer } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { useEstateNow } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { firstDayOf, stateOfDay } from '@/lib/parking/days';
 import { formatWeekday } from '@/lib/time/format';
 import { DayCell } from './DayCell';

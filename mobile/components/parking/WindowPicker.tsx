@@ -2,13 +2,13 @@ import type { TimeWindow } from '@estate/contract';
 import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
 import { TimeField } from '@/components/ui/TimeField';
 import type { FormControl } from '@/hooks/useField';
 import { useEstateNow } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatFieldProblem } from '@/lib/i18n/failures';
 import {
   lengthNames,

@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Direction } from '@/components/ui/Direction';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/lib/i18n';
 import { isRightToLeft } from '@/lib/i18n/locale';
 
 interface PagerProps {

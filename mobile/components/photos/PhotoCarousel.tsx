@@ -1,12 +1,12 @@
 import type { Photo } from '@estate/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 import { Pager } from './Pager';
 

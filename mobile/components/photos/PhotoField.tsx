@@ -1,7 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Bound } from '@/components/forms/Fields';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { corners } from '@/constants/theme';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useField } from '@/hooks/useField';
+import { useTranslation } from '@/lib/i18n';
 import type { DraftPhoto } from '@/lib/photos/form-photos';
 import { themed, useStyles } from '@/lib/theme';
 import { PhotoTile, TILE_SIDE } from './PhotoTile';

@@ -1,10 +1,10 @@
 import { API_ROOT } from '@estate/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Flex';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
 import { Pager } from './Pager';
 import { Zoomable, ZoomRoot } from './Zoomable';

@@ -1,11 +1,11 @@
 import { placeCategories } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import type { FormControl } from '@/hooks/useField';
 import type { FormStatus } from '@/hooks/useRunningForm';
+import { useTranslation } from '@/lib/i18n';
 import type { PlaceValues } from '@/lib/places/form';
 
 interface PlaceFormProps {

@@ -2,13 +2,13 @@ import { distanceScale, project, unproject, type PlanPoint } from '@estate/contr
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Direction } from '@/components/ui/Direction';
 import { Column } from '@/components/ui/Flex';
 import { space } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 import { RoundControl } from './FloatingControls';
 import { FIRST_ZOOM, type PlacesMapProps } from './map-props';

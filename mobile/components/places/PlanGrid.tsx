@@ -1,10 +1,10 @@
 import type { PlanPoint } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { formatDistance } from '@/lib/places/format';
 import { themed, useStyles } from '@/lib/theme';
 

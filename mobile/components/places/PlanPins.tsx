@@ -8,7 +8,6 @@ import {
 } from '@estate/contract';
 import House from 'lucide-react-native/icons/house';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +16,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { corners, TOUCH_TARGET } from '@/constants/theme';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { formatList } from '@/lib/i18n/format';
 import { formatPin, formatRating } from '@/lib/places/format';
 import { themed, useStyles } from '@/lib/theme';

@@ -3,11 +3,11 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useDeleteAccount, useLeaveEstate } from '@/hooks/useAccount';
 import { useSignOut } from '@/hooks/useSignIn';
 import { hasCode } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 import { showFailure } from '@/lib/utils/toast';
 

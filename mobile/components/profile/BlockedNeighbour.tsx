@@ -1,11 +1,11 @@
 import { peopleApi, type Person } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { useBlockWrite } from '@/hooks/useMembers';
+import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 
 export function BlockedNeighbour({ person }: { person: Person }): ReactNode {

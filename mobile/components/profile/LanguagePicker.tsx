@@ -1,12 +1,12 @@
 import { languageNames, languages } from '@estate/contract';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Sheet } from '@/components/ui/Sheet';
+import { useTranslation } from '@/lib/i18n';
 import { chooseLanguage, useLanguageChoice } from '@/lib/i18n/language';
 import { currentLanguage } from '@/lib/i18n/locale';
 import { showFailure } from '@/lib/utils/toast';

@@ -2,7 +2,6 @@ import { emailApi, mailTopics, type MailTopic, type Preferences, QUIET_HOURS } f
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import { Callout } from '@/components/ui/Callout';
 import { ListGroup } from '@/components/ui/ListRow';
 import { useResource } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { PreferenceToggle } from './PreferenceToggle';
 import { formatClock } from '@/lib/time/format';
 

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Bound } from '@/components/forms/Fields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Avatar } from '@/components/ui/Avatar';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { corners } from '@/constants/theme';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
 import { useResident } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { usePhotoStatuses } from '@/lib/photos/draft-photos';
 import type { DraftPhoto } from '@/lib/photos/form-photos';
 

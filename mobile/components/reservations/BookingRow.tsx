@@ -1,6 +1,5 @@
 import { bookingApi, type Booking } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddToCalendar } from '@/components/shared/AddToCalendar';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -12,6 +11,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { AFTER_BOOKING } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 import { formatClocks, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
 import { formatDay } from '@/lib/time/format';

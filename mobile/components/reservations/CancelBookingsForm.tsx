@@ -1,6 +1,5 @@
 import { spaceApi, type Space } from '@estate/contract';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTime } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -12,6 +11,7 @@ import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEstateNow } from '@/hooks/useMe';
 import { AFTER_MANAGING } from '@/hooks/useReservations';
 import { withAgreement } from '@/lib/forms/agreement';
+import { useTranslation } from '@/lib/i18n';
 import { toWallTime } from '@/lib/time/wall-clock';
 import { showToast } from '@/lib/utils/toast';
 

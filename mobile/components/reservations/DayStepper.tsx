@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { TIME_FORMATS } from '@/components/ui/time-field';
 import { TimeField } from '@/components/ui/TimeField';
 import { AppText } from '@/components/ui/AppText';
 import { useEstateNow } from '@/hooks/useMe';
+import { useTranslation } from '@/lib/i18n';
 import { wall } from '@/lib/time/wall-clock';
 import { formatDay } from '@/lib/time/format';
 

@@ -1,11 +1,11 @@
 import type { Slot } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space, type TextColor } from '@/constants/theme';
 import { haptics } from '@/lib/device/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { isInRun, type Run } from '@/lib/reservations/picking';
 import { formatClocks } from '@/lib/reservations/format';
 import { themed, useStyles } from '@/lib/theme';

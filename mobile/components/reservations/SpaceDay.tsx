@@ -1,7 +1,6 @@
 import { limits, MINUTE, minutesPastMidnight, type Space } from '@estate/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { EmptyView } from '@/components/shared/EmptyView';
@@ -13,6 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useBookingForm } from '@/hooks/useBookingForm';
 import { useEstateNow } from '@/hooks/useMe';
 import { useSlots } from '@/hooks/useReservations';
+import { useTranslation } from '@/lib/i18n';
 import { isOnOffer, pickSlot, type Run } from '@/lib/reservations/picking';
 import { formatLength, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';

@@ -1,7 +1,6 @@
 import { spaceApi, spaceKinds, type Space } from '@estate/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, FormTime, FormToggle } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -15,6 +14,7 @@ import type { FormControl } from '@/hooks/useField';
 import { AFTER_MANAGING, useManagedSpaces } from '@/hooks/useReservations';
 import { request } from '@/lib/api/http';
 import { withAgreement } from '@/lib/forms/agreement';
+import { useTranslation } from '@/lib/i18n';
 import { formatComingBookings } from '@/lib/reservations/format';
 import { describeSpace, spaceFormSchema, spaceValues, type SpaceValues } from '@/lib/reservations/space-form';
 

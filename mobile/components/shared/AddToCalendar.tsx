@@ -1,10 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { urlOf } from '@/lib/api/server-address';
 import type { CalendarEvent } from '@/lib/calendar/ics';
 import { addToCalendar } from '@/lib/device/calendar';
+import { useTranslation } from '@/lib/i18n';
 import { showProblem } from '@/lib/utils/toast';
 
 interface AddToCalendarProps extends Omit<CalendarEvent, 'url'> {

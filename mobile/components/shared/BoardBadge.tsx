@@ -1,7 +1,7 @@
 import type { Person } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui/Tag';
+import { useTranslation } from '@/lib/i18n';
 
 export function BoardBadge({ person }: { person: Pick<Person, 'board'> }): ReactNode {
   const { t } = useTranslation();

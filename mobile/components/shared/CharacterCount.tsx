@@ -1,8 +1,8 @@
 import { countCharacters } from '@estate/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { alignText } from '@/components/ui/Direction';
+import { useTranslation } from '@/lib/i18n';
 
 const SHOWN_FROM = 0.9;
 

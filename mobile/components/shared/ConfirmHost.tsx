@@ -1,12 +1,12 @@
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Overlay } from '@/components/ui/Overlay';
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/lib/i18n';
 import { useOpenQuestion } from '@/lib/utils/confirm';
 
 export function ConfirmHost(): ReactNode {

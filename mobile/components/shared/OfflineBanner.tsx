@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Flex';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
+import { useTranslation } from '@/lib/i18n';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
 import { usePalette } from '@/lib/theme';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   FlatList,
@@ -11,6 +10,7 @@ import {
 import { ActionButton } from '@/components/ui/ActionButton';
 import { space } from '@/constants/theme';
 import type { Paged } from '@/hooks/useApi';
+import { useTranslation } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
 import { Loaded } from './Loaded';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { corners, space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
 
 const LINE_WIDTHS = ['45%', '100%', '70%'] as const;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typeScale, type TextColor } from '@/constants/theme';
 import { isRightToLeft } from '@/lib/i18n/locale';
-import { usePalette } from '@/lib/theme';
+import { styleFor, usePalette } from '@/lib/theme';
 import { alignText } from './Direction';
 
 export type TextKind = keyof typeof typeScale;
@@ -31,15 +31,24 @@ export function AppText({
       role={HEADINGS.includes(kind) ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
       style={[
-        typeScale[kind],
-        { color: value, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+        ofKind(kind),
+        inColor(value),
         // Spacing would break the joins between Arabic letters.
         isRightToLeft() && [alignText('start'), { letterSpacing: 0 }],
-        centred && { textAlign: 'center' },
-        grow && { flex: 1 },
+        centred && styles.centred,
+        grow && styles.grow,
         style,
       ]}
       {...text}
     />
   );
 }
+
+const ofKind = styleFor((kind: TextKind) => ({
+  ...typeScale[kind],
+  flexShrink: 1,
+  minWidth: 0,
+  maxWidth: '100%',
+}));
+const inColor = styleFor((color: string) => ({ color }));
+const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });

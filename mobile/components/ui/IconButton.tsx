@@ -37,9 +37,11 @@ export function IconButton({
       <View style={[styles.disc, styles[look]]}>
         <AppIcon shape={icon} size={size} color={COLORS[look]} />
       </View>
-      <View style={styles.count}>
-        <CountPill count={count} />
-      </View>
+      {count > 0 && (
+        <View style={styles.count}>
+          <CountPill count={count} />
+        </View>
+      )}
     </Tappable>
   );
 }

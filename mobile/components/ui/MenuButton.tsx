@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { IconButton } from './IconButton';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { corners, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { themed, usePalette, useStyles } from '@/lib/theme';
 import { AppIcon } from './AppIcon';
 import { alignInput } from './Direction';

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { AppText } from './AppText';

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Text } from 'react-native';
 import { deviceClock } from '@/lib/device/language';
+import { useTranslation } from '@/lib/i18n';
 import { useIsDark, usePalette, useStyles } from '@/lib/theme';
 import { formatClock } from '@/lib/time/format';
 import { wall } from '@/lib/time/wall-clock';

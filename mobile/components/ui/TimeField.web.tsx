@@ -1,6 +1,6 @@
 import { use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { corners, typeScale } from '@/constants/theme';
+import { useTranslation } from '@/lib/i18n';
 import { useIsDark, usePalette } from '@/lib/theme';
 import { wall } from '@/lib/time/wall-clock';
 import { formatClock } from '@/lib/time/format';

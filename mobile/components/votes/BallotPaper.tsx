@@ -5,7 +5,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
@@ -14,6 +13,7 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { Section } from '@/components/ui/Section';
 import { useVoteWrite } from '@/hooks/useVotes';
 import { haptics } from '@/lib/device/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 import { VoteSummary } from './VoteSummary';
 

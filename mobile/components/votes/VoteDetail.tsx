@@ -1,11 +1,11 @@
 import type { Vote } from '@estate/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { Callout } from '@/components/ui/Callout';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/lib/i18n';
 import { BallotPaper } from './BallotPaper';
 import { ResultBars } from './ResultBars';
 import { VoteSummary } from './VoteSummary';

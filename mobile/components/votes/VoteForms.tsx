@@ -1,7 +1,6 @@
 import { voteApi, voteKinds, type Vote } from '@estate/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, FormTime, FormToggle } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
@@ -13,6 +12,7 @@ import { useEstateNow, useResident } from '@/hooks/useMe';
 import type { FormStatus } from '@/hooks/useRunningForm';
 import { useVoteWrite } from '@/hooks/useVotes';
 import { request } from '@/lib/api/http';
+import { useTranslation } from '@/lib/i18n';
 import { confirmOpening, describeVote, voteFormSchema, voteValues, type VoteValues } from '@/lib/votes/form';
 
 function VoteEditor({ form }: { form: FormStatus & { control: FormControl<VoteValues> } }): ReactNode {

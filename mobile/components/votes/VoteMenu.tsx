@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/layout/Headers';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { useVoteWrite } from '@/hooks/useVotes';
+import { useTranslation } from '@/lib/i18n';
 
 /** What an admin can do with a vote. */
 export function VoteMenu({ vote: { id, title, status } }: { vote: Vote }): ReactNode {

@@ -3,13 +3,13 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import { AppText } from '@/components/ui/AppText';
 import type { Accent } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
+import { useTranslation } from '@/lib/i18n';
 import { formatMoment } from '@/lib/time/format';
 
 const ACCENTS: Partial<Record<VoteStatus, Accent>> = { draft: 'warning', open: 'success' };

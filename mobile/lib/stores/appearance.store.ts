@@ -8,7 +8,6 @@ export type AppearanceChoice = 'system' | 'light' | 'dark';
 
 interface AppearanceState {
   choice: AppearanceChoice;
-  /** Kept here, so that one listener serves every piece of text on screen. */
   isSystemDark: boolean;
 }
 

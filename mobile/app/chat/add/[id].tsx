@@ -1,7 +1,6 @@
 import { groupApi, links } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeoplePicker } from '@/components/chat/PeoplePicker';
 import { FormBar } from '@/components/forms/FormBar';
 import { goBack } from '@/components/layout/Headers';
@@ -10,6 +9,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { useWrite } from '@/hooks/useApi';
 import { useGroup } from '@/hooks/useChat';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { useTranslation } from '@/lib/i18n';
 
 export default function AddToGroupRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { links } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GroupMembers } from '@/components/chat/GroupMembers';
 import { LoadedChat } from '@/components/chat/LoadedChat';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { useGroup } from '@/hooks/useChat';
+import { useTranslation } from '@/lib/i18n';
 
 export default function GroupMembersRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { LendForm } from '@/components/parking/LendForm';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOwnSpots, useParkingRequest } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 
 export default function LendRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { links } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { LoanDetail } from '@/components/parking/LoanDetail';
 import { Loaded } from '@/components/shared/Loaded';
 import { useLoan } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 
 export default function LoanRoute(): ReactNode {
   const { t } = useTranslation();

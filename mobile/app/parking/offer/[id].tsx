@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { OfferDetail } from '@/components/parking/OfferDetail';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOffer } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 import { windowInLink } from '@/lib/parking/presets';
 
 export default function OfferRoute(): ReactNode {

@@ -1,11 +1,11 @@
 import { links } from '@estate/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { SpotDetail } from '@/components/parking/SpotDetail';
 import { Loaded } from '@/components/shared/Loaded';
 import { useOwnSpot } from '@/hooks/useParking';
+import { useTranslation } from '@/lib/i18n';
 
 export default function SpotRoute(): ReactNode {
   const { t } = useTranslation();
