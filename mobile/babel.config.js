@@ -1,6 +1,6 @@
-const isContract = (file = '') => /contract.src.api/.test(file);
+const holdsSchemas = (file = '') => /contract.src.(?!wording|rules)/.test(file);
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  overrides: [{ test: isContract, plugins: [require.resolve('./plugins/without-api-docs')] }],
+  overrides: [{ test: holdsSchemas, plugins: [require.resolve('./plugins/lazy-schemas')] }],
 };

@@ -44,12 +44,25 @@ export function endpoint<
   },
 ): Endpoint<Path, Scope, Input, Output> {
   const [method, path] = route.split(' ');
-  return { input: noInput, output: z.void(), ...details, method, path, access } as Endpoint<
-    Path,
-    Scope,
-    Input,
-    Output
-  >;
+  const { summary, example, rate, photo } = details;
+  let input: z.ZodType | undefined;
+  let output: z.ZodType | undefined;
+  return {
+    method,
+    path,
+    access,
+    summary,
+    example,
+    rate,
+    photo,
+    // In the app, a schema is built by reading it.
+    get input() {
+      return (input ??= details.input ?? noInput);
+    },
+    get output() {
+      return (output ??= details.output ?? z.void());
+    },
+  } as Endpoint<Path, Scope, Input, Output>;
 }
 
 type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`

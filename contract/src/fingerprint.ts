@@ -1,6 +1,3 @@
-import { z } from 'zod';
-import type { Endpoint } from './endpoint';
-
 /** FNV-1a, then mixed well. Without the mixing, two small changes can cancel out in a sum. */
 function hashText(text: string, start: number): number {
   let hash = start;
@@ -30,26 +27,4 @@ function hashValue(value: unknown): number {
 /** Tells JSON values apart, whatever the order of their keys. It keeps no secret. */
 export function fingerprintOf(value: unknown): string {
   return String(hashValue(value) >>> 0);
-}
-
-/** Changes whenever what these endpoints return changes shape, so that no one has to remember a version. */
-export function fingerprintOfReplies(endpoints: Endpoint[]): string {
-  // The app waits for this as it starts, and many replies share their parts.
-  const known = new Map<z.ZodType, string>();
-
-  function shapeOf(schema: z.ZodType): string {
-    const shape =
-      known.get(schema) ??
-      fingerprintOf(
-        JSON.stringify(schema.def, (key, value: unknown) =>
-          key === 'checks' ? undefined : value instanceof z.ZodType ? shapeOf(value) : value,
-        ),
-      );
-    known.set(schema, shape);
-    return shape;
-  }
-
-  return fingerprintOf(
-    endpoints.filter(({ method }) => method === 'GET').map(({ path, output }) => [path, shapeOf(output)]),
-  );
 }

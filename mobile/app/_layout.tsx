@@ -1,5 +1,4 @@
 import '@/lib/validation';
-import '@/lib/i18n';
 import '@/lib/device/browser-exit';
 import { SplashScreen, Stack, useSitemap, type ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

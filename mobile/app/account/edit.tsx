@@ -13,7 +13,8 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { useMe } from '@/hooks/useMe';
 import { request } from '@/lib/api/http';
 import { useTranslation } from '@/lib/i18n';
-import { asDraftPhoto, draftPhotosSchema } from '@/lib/photos/form-photos';
+import { asDraftPhoto } from '@/lib/photos/form-photos';
+import { draftPhotosSchema } from '@/lib/utils/form-schemas';
 import { showToast } from '@/lib/utils/toast';
 
 const schema = z

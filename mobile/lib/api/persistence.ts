@@ -1,4 +1,4 @@
-import { accountApi, endpoints, fingerprintOfReplies, loanApi, postApi } from '@estate/contract';
+import { accountApi, chatApi, endpoints, loanApi, postApi } from '@estate/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
@@ -6,6 +6,7 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import type { Transcript } from '@/lib/chat/transcript';
 import { personalStorage } from '@/lib/session/personal-storage';
 import { hasCode } from './http';
 import { queryClient, type Pages } from './query-client';
@@ -62,12 +63,19 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-const buster = fingerprintOfReplies(endpoints);
+/** metro.config.js sets it. */
+const buster = process.env.EXPO_PUBLIC_CONTRACT_HASH ?? '';
 
-function stillFits({ queryKey: [, path, shape], state: { data } }: StoredQuery): boolean {
-  const output = endpoints.find((each) => each.method === 'GET' && each.path === path)?.output;
-  const replies = shape === 'pages' ? (data as Pages<unknown>).pages : [data];
-  return replies.every((reply) => output?.safeParse(reply).success);
+function repliesIn({ queryKey: [, path, shape], state: { data } }: StoredQuery): unknown[] {
+  if (shape === 'pages') return (data as Pages<unknown>).pages;
+  if (path !== chatApi.messages.path) return [data];
+  const { messages, olderCursor } = data as Transcript;
+  return [{ items: messages, nextCursor: olderCursor }];
+}
+
+function stillFits(query: StoredQuery): boolean {
+  const output = endpoints.find(({ method, path }) => method === 'GET' && path === query.queryKey[1])?.output;
+  return repliesIn(query).every((reply) => output?.safeParse(reply).success);
 }
 
 /** A new version of the app may first start with no signal, so it keeps each reply that it can still read. */

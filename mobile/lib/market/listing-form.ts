@@ -9,8 +9,8 @@ import {
 import { t } from 'i18next';
 import { z } from 'zod';
 import { currentLocale } from '@/lib/i18n/locale';
-import { asDraftPhoto, draftPhotosSchema, type DraftPhoto } from '@/lib/photos/form-photos';
-import { failField } from '@/lib/utils/form-schemas';
+import { asDraftPhoto, type DraftPhoto } from '@/lib/photos/form-photos';
+import { draftPhotosSchema, failField } from '@/lib/utils/form-schemas';
 import { formatCategory } from './format';
 
 export interface ListingValues extends Pick<Listing, 'title' | 'description' | 'category' | 'negotiable'> {

@@ -1,13 +1,10 @@
 import type { Photo } from '@estate/contract';
-import { z } from 'zod';
 
 /** A photo in a form: one that the server has already, or else a file on this device that its key names. */
 export interface DraftPhoto {
   key: string;
   uploaded?: Photo;
 }
-
-export const draftPhotosSchema = z.array(z.custom<DraftPhoto>());
 
 export const asDraftPhoto = (uploaded: Photo): DraftPhoto => ({ key: uploaded.url, uploaded });
 

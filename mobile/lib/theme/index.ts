@@ -41,6 +41,8 @@ export function useStyles<Styles>(sheets: Themed<Styles>): Styles {
 }
 
 /** One registered style for each value of a prop. A browser would work out an inline style on every render. */
-export function styleFor<Value>(build: (value: Value) => TextStyle): (value: Value) => TextStyle {
+export function styleFor<Value, Style extends TextStyle>(
+  build: (value: Value) => Style,
+): (value: Value) => Style {
   return onceEach((value) => StyleSheet.create({ style: build(value) }).style);
 }

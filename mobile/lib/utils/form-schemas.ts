@@ -1,5 +1,6 @@
 import { parsePosition, type FieldProblem } from '@estate/contract';
 import { z } from 'zod';
+import type { DraftPhoto } from '@/lib/photos/form-photos';
 
 /** Marks one field as wrong, from inside a transform that turns typed values into a request. */
 export function failField(ctx: z.RefinementCtx, path: string[], problem: FieldProblem): never {
@@ -17,3 +18,5 @@ export const typedWholeNumber = z
 export const typedPosition = z
   .string()
   .transform((typed, ctx) => parsePosition(typed) ?? failField(ctx, [], { problem: 'bad_position' }));
+
+export const draftPhotosSchema = z.array(z.custom<DraftPhoto>());
