@@ -15,13 +15,13 @@ async function keep(cache: Cache, uri: string, photo: Blob): Promise<void> {
   for (const oldest of (await cache.keys()).slice(0, -MOST_KEPT)) await cache.delete(oldest);
 }
 
-async function loadPhoto(uri: string, token: string): Promise<Blob> {
+async function loadPhoto(uri: string, token: string, signal: AbortSignal): Promise<Blob> {
   // Opened before the request, so a photo that arrives after signing out goes into the erased cache.
   const cache = await storage?.open(CACHE).catch(() => undefined);
   const kept = await cache?.match(uri);
   if (kept) return kept.blob();
   const headers = { Authorization: `Bearer ${token}` };
-  const response = await fetch(uri, { headers, cache: cache ? 'no-store' : 'default' });
+  const response = await fetch(uri, { headers, signal, priority: 'low', cache: cache ? 'no-store' : 'default' });
   if (!response.ok) throw new Error(`The photo's request was answered with ${response.status}`);
   const photo = await response.blob();
   // A full disk is no reason to hide the photo.
@@ -33,18 +33,20 @@ export function useCachedPhoto(uri: string, token: string, onFailure: () => void
   const [loaded, setLoaded] = useState<{ from: string; source: ImageSource }>();
   const fail = useEffectEvent(onFailure);
   useEffect(() => {
-    let isWanted = true;
+    // Photos that were scrolled past would hold up those on screen, and the next page.
+    const leaving = new AbortController();
+    const { signal } = leaving;
     let address = '';
-    loadPhoto(uri, token).then(
+    loadPhoto(uri, token, signal).then(
       (photo) => {
-        if (!isWanted) return;
+        if (signal.aborted) return;
         address = URL.createObjectURL(photo);
         setLoaded({ from: uri, source: { uri: address } });
       },
-      () => isWanted && fail(),
+      () => signal.aborted || fail(),
     );
     return () => {
-      isWanted = false;
+      leaving.abort();
       URL.revokeObjectURL(address);
     };
   }, [uri, token]);
