@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
 import { request } from '@/lib/api/http';
-import { keyOf, refresh, type Pages } from '@/lib/api/query-client';
+import { keyOf, queryClient, refresh, type Pages } from '@/lib/api/query-client';
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
 import { withAgreement, type AgreementQuestion } from '@/lib/forms/agreement';
@@ -82,7 +82,11 @@ export function usePages<E extends Endpoint>(
   input: Sent<E>,
   options: ReadOptions = {},
 ): Paged<ItemOf<E>> {
-  const query = useInfiniteQuery({ ...pagesQuery(endpoint, input), ...queryOptions(options) });
+  const read = { ...pagesQuery(endpoint, input), ...queryOptions(options) };
+  // The hook would ask only after the render, which on a slow phone takes as long as the reply.
+  if (options.enabled !== false && !queryClient.getQueryState(read.queryKey))
+    void queryClient.prefetchInfiniteQuery(read);
+  const query = useInfiniteQuery(read);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { items, query };
 }

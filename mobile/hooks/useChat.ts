@@ -1,5 +1,11 @@
 import { chatApi, type Conversation, type ConversationDetail } from '@estate/contract';
-import { useMutation, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  usePrefetchQuery,
+  useQueries,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { request } from '@/lib/api/http';
 import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
@@ -58,7 +64,9 @@ export function useOpenChat(): Write<typeof chatApi.open> {
 }
 
 export function useTranscript(id: string): UseQueryResult<Transcript> {
-  return useQuery({ queryKey: transcriptKey(id), queryFn: () => catchUp(id), staleTime: 0 });
+  const read = { queryKey: transcriptKey(id), queryFn: () => catchUp(id), staleTime: 0 };
+  usePrefetchQuery(read);
+  return useQuery(read);
 }
 
 /** Offline, the banner already says why nothing older comes, so a failure shows nothing more. */

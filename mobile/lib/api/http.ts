@@ -42,7 +42,8 @@ export function hasCode(error: unknown, code: ApiFailure['code']): boolean {
   return error instanceof ApiFailure && error.code === code;
 }
 
-const http = create({ timeout: 15_000 });
+// The app has no cookies, and looking for one would hold each request back until the page is idle.
+const http = create({ timeout: 15_000, withXSRFToken: false });
 
 const expiryHandlers = new Set<() => void>();
 
