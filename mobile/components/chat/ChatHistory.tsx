@@ -107,7 +107,8 @@ export function ChatHistory({
         scrollEventThrottle={50}
         onEndReached={older.load}
         maintainVisibleContentPosition={KEEP_PLACE}
-        initialNumToRender={20}
+        initialNumToRender={14}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ padding: space.lg }}
       />

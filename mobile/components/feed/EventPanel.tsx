@@ -9,6 +9,7 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { corners, space } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { usePostMark } from '@/hooks/usePosts';
 import { useTranslation } from '@/lib/i18n';
 import { themed, useStyles } from '@/lib/theme';
@@ -20,6 +21,7 @@ import { isAhead } from '@/lib/time/wall-clock';
 export function EventPanel({ post, detail }: { post: Post; detail: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
+  useClock();
   const go = usePostMark(postApi.go);
   const { id, startsAt, endsAt, place, going, goingCount } = post;
   if (!startsAt) return place ? <Fact icon={MapPin} text={place} /> : null;

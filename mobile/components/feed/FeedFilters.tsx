@@ -2,7 +2,7 @@ import { limits, postCategories, tagKey } from '@estate/contract';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Building2 from 'lucide-react-native/icons/building-2';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ChipStrip, ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column } from '@/components/ui/Flex';
@@ -19,6 +19,50 @@ const SWITCHES = [
   ['saved', Bookmark],
 ] as const;
 
+/** Typing in the box leaves these as they are. */
+const FilterChips = memo(function FilterChips({
+  chips,
+  onChosen,
+}: {
+  chips: FeedChips;
+  onChosen(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  function choose(next: FeedChips): void {
+    useFeedFilter.setState({ chips: next });
+    onChosen();
+  }
+
+  return (
+    <ChipStrip label={t('feed.filters')}>
+      <ChoiceChip
+        label={t('feed.all')}
+        chosen={!Object.values(chips).some(Boolean)}
+        onPress={() => choose({})}
+      />
+      {SWITCHES.map(([name, icon]) => (
+        <ChoiceChip
+          key={name}
+          role="checkbox"
+          icon={icon}
+          label={t(`feed.${name}`)}
+          chosen={chips[name]}
+          onPress={() => choose({ ...chips, [name]: chips[name] ? undefined : true })}
+        />
+      ))}
+      {postCategories.map((each) => (
+        <ChoiceChip
+          key={each}
+          label={t(`feed.categories.${each}`)}
+          chosen={each === chips.category}
+          onPress={() => choose({ ...chips, category: each === chips.category ? undefined : each })}
+        />
+      ))}
+    </ChipStrip>
+  );
+});
+
 /** The search box and the chips. They head the list, and scroll away with it. */
 export const FeedFilters = memo(function FeedFilters(): ReactNode {
   const { t } = useTranslation();
@@ -30,15 +74,10 @@ export const FeedFilters = memo(function FeedFilters(): ReactNode {
     (each) => tagKey(each) !== prefix,
   );
 
-  function stopSearching(): void {
+  const stopSearching = useCallback(() => {
     setSearching(false);
     Keyboard.dismiss();
-  }
-
-  function choose(next: FeedChips): void {
-    useFeedFilter.setState({ chips: next });
-    stopSearching();
-  }
+  }, []);
 
   return (
     <Column style={styles.frame}>
@@ -68,31 +107,7 @@ export const FeedFilters = memo(function FeedFilters(): ReactNode {
           ))}
         </ChipStrip>
       )}
-      <ChipStrip label={t('feed.filters')}>
-        <ChoiceChip
-          label={t('feed.all')}
-          chosen={!Object.values(chips).some(Boolean)}
-          onPress={() => choose({})}
-        />
-        {SWITCHES.map(([name, icon]) => (
-          <ChoiceChip
-            key={name}
-            role="checkbox"
-            icon={icon}
-            label={t(`feed.${name}`)}
-            chosen={chips[name]}
-            onPress={() => choose({ ...chips, [name]: chips[name] ? undefined : true })}
-          />
-        ))}
-        {postCategories.map((each) => (
-          <ChoiceChip
-            key={each}
-            label={t(`feed.categories.${each}`)}
-            chosen={each === chips.category}
-            onPress={() => choose({ ...chips, category: each === chips.category ? undefined : each })}
-          />
-        ))}
-      </ChipStrip>
+      <FilterChips chips={chips} onChosen={stopSearching} />
     </Column>
   );
 });

@@ -71,6 +71,8 @@ export function FeedList({ highlights }: { highlights: ReactNode }): ReactNode {
         paged={feed}
         onRefresh={feed.showNews}
         initialNumToRender={3}
+        // A card takes a frame to build on a slow phone, and a tap waits for the batch.
+        maxToRenderPerBatch={2}
         maintainVisibleContentPosition={STEADY}
         header={
           <Column style={styles.header}>

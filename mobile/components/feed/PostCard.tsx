@@ -30,6 +30,11 @@ interface PostCardProps {
   detail?: { onDeleted(): void };
 }
 
+function Byline({ post }: { post: Post }): ReactNode {
+  useClock();
+  return <PersonLine person={post.author} details={formatWrittenAt(post)} />;
+}
+
 function LatestComment({ post: { id, latestComment } }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
@@ -54,7 +59,6 @@ function LatestComment({ post: { id, latestComment } }: { post: Post }): ReactNo
 export const PostCard = memo(function PostCard({ post, detail }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(sheets);
-  useClock();
   const [showReactors, setShowReactors] = useState(false);
   const { commentCount } = post;
   const newComments = useNewComments(post);
@@ -66,7 +70,7 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps):
       <Card flush holdsControls onPress={detail ? undefined : open} testID="post">
         <Column gap="sm" style={[styles.top, post.photos.length > 0 && styles.abovePhotos]}>
           <Row style={styles.byline}>
-            <PersonLine person={post.author} details={formatWrittenAt(post)} />
+            <Byline post={post} />
             <PostMenu post={post} onDeleted={detail?.onDeleted} />
           </Row>
           <PostTags post={post} />

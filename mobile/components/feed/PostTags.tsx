@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Tag } from '@/components/ui/Tag';
 import type { Accent } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 import { useTranslation } from '@/lib/i18n';
 import { formatList } from '@/lib/i18n/format';
 import { formatMoment } from '@/lib/time/format';
@@ -18,6 +19,7 @@ const ACCENTS: Record<Exclude<PostCategory, 'general'>, Accent> = {
 
 export function PostTags({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
+  useClock();
   const { category, important, resolved, buildingNames, endsAt } = post;
   if (category === 'general') return null;
   return (

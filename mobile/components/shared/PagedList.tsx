@@ -19,6 +19,7 @@ type PassedOn =
   | 'columnWrapperStyle'
   | 'onScrollToIndexFailed'
   | 'initialNumToRender'
+  | 'maxToRenderPerBatch'
   | 'maintainVisibleContentPosition'
   | 'testID';
 

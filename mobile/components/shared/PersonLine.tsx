@@ -35,7 +35,7 @@ export function PersonLine({
       <Avatar person={person} size={size} />
       <Column grow>
         <Row gap="xs">
-          <AppText kind="label" numberOfLines={oneLine ? 1 : undefined} style={{ flexShrink: 1 }}>
+          <AppText kind="label" numberOfLines={oneLine ? 1 : undefined}>
             {formatName(person)}
           </AppText>
           <BoardBadge person={person} />

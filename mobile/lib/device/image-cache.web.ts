@@ -21,7 +21,12 @@ async function loadPhoto(uri: string, token: string, signal: AbortSignal): Promi
   const kept = await cache?.match(uri);
   if (kept) return kept.blob();
   const headers = { Authorization: `Bearer ${token}` };
-  const response = await fetch(uri, { headers, signal, priority: 'low', cache: cache ? 'no-store' : 'default' });
+  const response = await fetch(uri, {
+    headers,
+    signal,
+    priority: 'low',
+    cache: cache ? 'no-store' : 'default',
+  });
   if (!response.ok) throw new Error(`The photo's request was answered with ${response.status}`);
   const photo = await response.blob();
   // A full disk is no reason to hide the photo.

@@ -20,12 +20,12 @@ export function presetWindow(name: PresetName, now: Dayjs): TimeWindow {
   const saturday = today.add(now.day() === 0 && now.hour() < NIGHT ? -1 : SATURDAY - now.day(), 'day');
 
   const [from, to] = {
-    now: [start, start.add(3, 'hour')],
-    inTwoHours: [start.add(2, 'hour'), start.add(5, 'hour')],
-    tonight: [evening, evening.add(1, 'day').hour(MORNING)],
-    tomorrow: [today.add(1, 'day').hour(MORNING), today.add(1, 'day').hour(NIGHT)],
-    weekend: [saturday.hour(MORNING), saturday.add(1, 'day').hour(NIGHT)],
-  }[name] as [Dayjs, Dayjs];
+    now: () => [start, start.add(3, 'hour')],
+    inTwoHours: () => [start.add(2, 'hour'), start.add(5, 'hour')],
+    tonight: () => [evening, evening.add(1, 'day').hour(MORNING)],
+    tomorrow: () => [today.add(1, 'day').hour(MORNING), today.add(1, 'day').hour(NIGHT)],
+    weekend: () => [saturday.hour(MORNING), saturday.add(1, 'day').hour(NIGHT)],
+  }[name]() as [Dayjs, Dayjs];
   return { from: toWallTime(from.isBefore(start) ? start : from), to: toWallTime(to) };
 }
 
