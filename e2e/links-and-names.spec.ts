@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { button, expect, field, settled, tap, test, text } from './support/app';
+import { button, expect, field, stored, tap, test, text } from './support/app';
 
 const NOTE =
   'See „menu.example.com/pizza“, write to board@example.org or ring +48 601 234 567 or 020 7946 0958. ' +
@@ -97,17 +97,11 @@ test('with no server, the picker has the last known members, or says that it has
   estate,
 }) => {
   const page = await open(await estate.add('Ola'), '/post/new');
-  // The cache is stored a moment after it changes, so the first restart may come too soon.
-  await expect(async () => {
-    await page.unrouteAll();
-    await page.reload();
-    await settled(page);
-    await page.route('**/api/v1/**', (route) => route.abort());
-    await page.reload();
-    await field(page, 'Post text').clear();
-    await field(page, 'Post text').pressSequentially('@mar');
-    await expect(page.getByRole('menuitem')).toHaveText(/Marta Lis/, { timeout: 3000 });
-  }).toPass();
+  await expect.poll(() => stored(page)).toContain('/members/all');
+  await page.route('**/api/v1/**', (route) => route.abort());
+  await page.reload();
+  await field(page, 'Post text').pressSequentially('@mar');
+  await expect(page.getByRole('menuitem')).toHaveText(/Marta Lis/);
 
   const fresh = await open(estate.admin, '/profile');
   await fresh.route('**/members/all', (route) => route.abort());

@@ -1,6 +1,6 @@
 import { startMailServer } from '../server/test/support/mail-server';
 import { client, ESTATE, signIn } from '../server/test/support/residents';
-import { button, expect, field, openTab, serve, tap, test, text } from './support/app';
+import { button, expect, field, openTab, serve, stored, tap, test, text } from './support/app';
 
 const hoursFromNow = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 const toggle = (page, name) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
@@ -64,7 +64,7 @@ test('a spot is lent by mail between two closed apps, and its directions open wi
     const his = await open(jiri, lent.links[0], { serviceWorkers: 'allow' });
     await expect(text(his, spot.directions)).toBeVisible();
     await his.waitForFunction(() => navigator.serviceWorker.controller);
-    await expect.poll(() => his.evaluate(() => JSON.stringify(localStorage))).toContain(spot.directions);
+    await expect.poll(() => stored(his)).toContain(spot.directions);
 
     await hers.goto(asked.links[1]);
     await tap(hers, 'Stop mail of this kind');

@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 import {
-  test as base,
   button,
   cards,
   choose,
@@ -8,7 +7,9 @@ import {
   field,
   openTab,
   settled,
+  stored,
   tap,
+  test as base,
   text,
 } from './support/app';
 import { gateBefore } from './support/gate';
@@ -25,7 +26,6 @@ const jpeg = () =>
   sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 const loadedPhotos = (page) =>
   page
     .locator('img[src^="blob:"]')

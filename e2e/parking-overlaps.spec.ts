@@ -1,6 +1,6 @@
 // Where one person's parking meets another's, or their own.
 import { dateIn } from '../server/test/support/residents';
-import { agree, button, cards, expect, field, tap, test, text } from './support/app';
+import { agree, button, cards, expect, field, stored, tap, test, text } from './support/app';
 
 const on = (from, to) => ({ from: `${dateIn(3)}T${from}`, to: `${dateIn(3)}T${to}` });
 const offerSpot = (owner, spotLabel, terms = {}) =>
@@ -57,7 +57,7 @@ test('a cancelled loan offers the same label in another garage, and an old draft
 
   const page = await open(jan, '/parking/new-request');
   await field(page, 'Note (optional)').fill('A van');
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('A van');
+  await expect.poll(() => stored(page)).toContain('A van');
   await page.goto(`/parking/loan/${id}`);
   await expect(cards(page, 'offer')).toContainText([/South/]);
   await tap(page, 'Ask all neighbours');

@@ -3,7 +3,19 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 import { dateIn, foundEstate, rich } from '../server/test/support/residents';
-import { button, cards, expect, field, openTab, serve, settled, tap, test, text } from './support/app';
+import {
+  button,
+  cards,
+  expect,
+  field,
+  openTab,
+  serve,
+  settled,
+  stored,
+  tap,
+  test,
+  text,
+} from './support/app';
 
 const WITH_WORKER = { serviceWorkers: 'allow' };
 const HOURS = { openFrom: '16:00', openTo: '22:00', slotMinutes: 60, maxHoursPerWeek: 2 };
@@ -69,7 +81,7 @@ test('after one visit, a new tab opens with no server, and signing out erases th
     await tap(first, /^Reservations/);
     await tap(first, 'My bookings');
     await expect
-      .poll(() => first.evaluate(() => JSON.stringify(localStorage)))
+      .poll(() => stored(first))
       .toMatch(new RegExp(`(?=.*Third bay)(?=.*With a photo)(?=.*${booking.id})`));
     // What the server answers itself is left to it.
     const refusal = await first.goto('/api/v1/me');
@@ -142,11 +154,16 @@ test('a new version that first starts offline keeps the replies that it can stil
 }) => {
   await estate.admin.post('/posts', { text: 'Loaded earlier' });
   await estate.admin.post('/admin/spaces', { name: 'Gym', kind: 'gym', ...HOURS });
-  const page = await open(estate.admin);
+  const chat = await estate.admin.post('/conversations', { memberIds: [(await estate.add('Ola')).id] });
+  await estate.admin.post(`/conversations/${chat.id}/messages`, { body: 'The gate code is 1234' });
+  const page = await open(estate.admin, `/chat/${chat.id}`);
+  await expect(cards(page, 'bubble')).toHaveCount(1);
+  await tap(page, 'Back');
+  await openTab(page, 'Feed');
   await expect(cards(page, 'post')).toHaveCount(1);
   await openTab(page, 'Services');
   await tap(page, /^Reservations/);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('slotMinutes');
+  await expect.poll(() => stored(page)).toContain('slotMinutes');
 
   // As an older version would have stored it, with another name for one field of a space.
   await page.addInitScript(() => {
@@ -160,6 +177,8 @@ test('a new version that first starts offline keeps the replies that it can stil
   await openTab(page, 'Services');
   await tap(page, /^Reservations/);
   await expect(text(page, 'Not saved on this device')).toBeVisible();
+  await page.goto(`/chat/${chat.id}`);
+  await expect(cards(page, 'bubble')).toContainText('The gate code is 1234');
 });
 
 test('a tab in the background raises a notification that opens its item, and counts in its title', async ({

@@ -102,3 +102,5 @@ export async function settled(page, loading = 'Loading') {
     before = await fetched();
   }
 }
+
+export const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
