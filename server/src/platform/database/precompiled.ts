@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { PostgresAdapter, sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Context, Tx } from '../context';
 import type { Db, Tables } from './tables';
 
@@ -62,6 +62,20 @@ export function precompiled<Args extends object, Row>(
     if (!ctx.db.isTransaction) ctx.guard.check();
     return (await ctx.db.executeQuery(queryFor(ctx, args))).rows;
   };
+}
+
+const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** `in` for a precompiled query, whose SQL cannot depend on a list's length. The list of strings comes as JSON. */
+export function isAmong(db: Db, column: string, list: string): RawBuilder<boolean> {
+  return isPostgres(db)
+    ? sql`${sql.ref(column)} = any(array(select json_array_elements_text(${list}::json)))`
+    : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+}
+
+/** A JSON object of strings as rows of `key` and `value`, so that a precompiled insert can add any number of rows. */
+export function entriesOf(db: Db, object: string): RawBuilder<unknown> {
+  return isPostgres(db) ? sql`json_each_text(${object}::json)` : sql`json_each(${object})`;
 }
 
 /** A precompiled insert of one row, for `runInserts`. */

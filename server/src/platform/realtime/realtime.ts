@@ -97,7 +97,10 @@ export class Realtime {
   }
 
   private localSocketsIn(names: string[]): Set<string> {
-    return new Set(names.flatMap((room) => [...(this.io.sockets.adapter.rooms.get(room) ?? [])]));
+    const open = this.io.sockets.adapter.rooms;
+    const socketIds = new Set<string>();
+    for (const room of names) open.get(room)?.forEach((id) => socketIds.add(id));
+    return socketIds;
   }
 
   private localUsersIn(room: string): string[] {

@@ -5,6 +5,7 @@
 import { API_ROOT, type MailTopic, type Person } from '@estate/contract';
 import { inEstate } from '../../platform/access/directory';
 import { transact, type Context, type Tx } from '../../platform/context';
+import { isAmong, precompiled } from '../../platform/database/precompiled';
 import { queueMail, type ComposedMail, type MailKind } from '../../platform/mail/deliveries';
 import type { ReaderContext } from '../../platform/mail/news';
 import { publicUrlOf } from '../../platform/settings';
@@ -88,15 +89,18 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
   };
 }
 
+const findAddressed = precompiled((db, { ids }: { ids: string }) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where(isAmong(db, 'id', ids))
+    .where('email', 'is not', null),
+);
+
 /** Those of these people whom mail can reach. */
 export async function withAddress(tx: Tx, userIds: string[]): Promise<string[]> {
   if (userIds.length === 0 || !tx.services.outbox.transport) return [];
-  const rows = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .where('email', 'is not', null)
-    .execute();
+  const rows = await findAddressed(tx, { ids: JSON.stringify(userIds) });
   return rows.map(({ id }) => id);
 }
 

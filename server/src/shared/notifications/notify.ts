@@ -1,4 +1,5 @@
 import { preferenceOf, type NotificationKind, type Push, type Interval } from '@estate/contract';
+import { sql, type Insertable } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
 import {
@@ -8,7 +9,8 @@ import {
   type EstateTx,
   type Tx,
 } from '../../platform/context';
-import { toFlag } from '../../platform/database/tables';
+import { entriesOf, precompiled } from '../../platform/database/precompiled';
+import { toFlag, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { scheduleMail } from '../mail/news-mail';
@@ -89,6 +91,20 @@ export function emitInboxChange(ctx: Context, rows: { userId: string }[]): void 
   );
 }
 
+type SharedColumns = Omit<Insertable<Tables['notifications']>, 'id' | 'userId'>;
+
+const insertNotices = precompiled((db, { idsByUser, ...shared }: SharedColumns & { idsByUser: string }) =>
+  db
+    .insertInto('notifications')
+    .columns(['userId', 'id', ...(Object.keys(shared) as (keyof Tables['notifications'])[])])
+    // Without a `where`, SQLite would read the `on` as a join's.
+    .expression(
+      sql`select key, value, ${sql.join(Object.values(shared))} from ${entriesOf(db, idsByUser)} where true`,
+    )
+    .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
+    .returning('userId'),
+);
+
 /** Writes to each person's inbox in this transaction, then pushes and mails. Never to the actor, and never twice. */
 export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
   const { kind, actorId, link, sourceId, itemId } = notice;
@@ -110,23 +126,13 @@ export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: Ne
     preview: previewOf(notice.preview),
     from: notice.window?.from ?? null,
     to: notice.window?.to ?? null,
+    blockable: toFlag(notice.blockable ?? false),
+    read: 0 as const,
   };
 
-  const blockable = toFlag(notice.blockable ?? false);
-  const rows = recipients.map((userId) => ({
-    ...shared,
-    id: newId(tx.now),
-    userId,
-    blockable,
-    read: 0 as const,
-  }));
-  for (const batch of batches(rows)) {
-    const told = await tx.db
-      .insertInto('notifications')
-      .values(batch)
-      .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
-      .returning('userId')
-      .execute();
+  for (const batch of batches(recipients)) {
+    const idsByUser = JSON.stringify(Object.fromEntries(batch.map((userId) => [userId, newId(tx.now)])));
+    const told = await insertNotices(tx, { ...shared, idsByUser });
     emitInboxChange(tx, told);
     const toldIds = told.map(({ userId }) => userId);
     push(tx, { only: toldIds }, notice);
