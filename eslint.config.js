@@ -36,6 +36,10 @@ const ON_PHONES = [
     allowTypeImports: true,
     message: 'Import each icon singly, from lucide-react-native/icons.',
   },
+  {
+    regex: '^react-i18next$',
+    message: "Import useTranslation from @/lib/i18n, which calls the library's costly hook once.",
+  },
   upwards('^node:|/server/', 'mobile → contract ← server'),
 ];
 const appLayer = (files, above, ...more) =>

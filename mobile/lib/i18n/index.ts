@@ -2,6 +2,7 @@ import '@/lib/device/plural-rules';
 import { en } from '@estate/contract/src/wording/en';
 import { t, use as install, type TFunction } from 'i18next';
 import { createContext, createElement, use, type ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- This is the one place that uses it.
 import { initReactI18next, useTranslation as useI18next } from 'react-i18next';
 import { isolate } from './locale';
 
