@@ -1,4 +1,4 @@
-// A Babel plugin. The app starts with no need of any schema, and building them all was a fifth of its start.
+// A Babel plugin. The app starts with no need of any schema, and building them all would add a fifth.
 // So each constant of the contract that calls something, and each endpoint's input and output, is built when first read.
 module.exports = ({ template, types }) => {
   const once = template.expression('((built) => () => (built ??= %%value%%))()');
