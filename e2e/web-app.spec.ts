@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
+import { contractHash } from '../mobile/plugins/contract-hash';
 import { dateIn, foundEstate, rich } from '../server/test/support/residents';
 import {
   button,
@@ -164,6 +165,8 @@ test('a new version that first starts offline keeps the replies that it can stil
   await openTab(page, 'Services');
   await tap(page, /^Reservations/);
   await expect.poll(() => stored(page)).toContain('slotMinutes');
+  // Without this mark, the next version could not tell that another one stored the replies.
+  expect(await stored(page)).toContain(contractHash());
 
   // As an older version would have stored it, with another name for one field of a space.
   await page.addInitScript(() => {
