@@ -83,6 +83,11 @@ export function hasBody({ method }: Endpoint): boolean {
   return method !== 'GET' && method !== 'DELETE';
 }
 
+/** Whether `POST /reads/check` can run it again: a signed-in caller's read of JSON. */
+export function isCheckable({ method, access, photo }: Endpoint): boolean {
+  return method === 'GET' && access !== 'public' && !photo;
+}
+
 export function paramNames({ path }: Endpoint): string[] {
   return Array.from(path.matchAll(/:(\w+)/g), (match) => match[1] as string);
 }

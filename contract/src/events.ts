@@ -35,7 +35,7 @@ export type PostEvent =
 /** What the endpoints of this topic return has changed. */
 export interface ChangeEvent {
   topic: Topic;
-  /** Only these endpoints of the topic. */
+  /** Only these endpoints of the topic. Without them the app checks all that it holds, so name them for what is frequent. */
   paths?: EndpointPath[];
   /** Many have been told, so each client should fetch at a random moment within this many milliseconds. */
   spread?: number;

@@ -4,7 +4,7 @@ export const limits = {
   socketMessageBytes: 64 * 1024,
   pageSize: 20,
   largestPage: 100,
-  checkedReads: 50,
+  checkedReads: 100,
   displayName: 60,
   unit: 20,
   estateName: 80,
@@ -99,6 +99,7 @@ export const rates = {
   mailedCodeGuess: { count: 60, seconds: 600 },
   codeGuess: { count: 10, seconds: 600 },
   write: { count: 300, seconds: 60 },
+  readCheck: { count: 600, seconds: 60 },
   message: { count: 120, seconds: 60 },
   upload: { count: 200, seconds: 3600 },
 } as const;

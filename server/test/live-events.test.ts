@@ -26,6 +26,27 @@ test('one request says which earlier replies have changed', async () => {
   expect(await changesFor(ola, reads)).toEqual([true, false, true, false]);
 });
 
+test('it brings the new replies, and follows a list from each page to the next', async () => {
+  const { admin } = await server.foundEstate();
+  const posts = [];
+  for (const text of ['One', 'Two', 'Three']) posts.push(await admin.post('/posts', { text }));
+  const pages = async () => {
+    const first = await admin.get('/posts', { limit: 2 });
+    return [first, first.nextCursor && (await admin.get('/posts', { limit: 2, cursor: first.nextCursor }))];
+  };
+  const reads = (await pages()).map((page, at) => ({
+    ...held('/posts', page, { limit: '2' }),
+    continues: at > 0,
+  }));
+  const check = () => admin.post('/reads/check', { reads, withReplies: true });
+  expect(await check()).toEqual({ changed: [false, false], replies: [null, null] });
+
+  const { id } = await admin.post('/posts', { text: 'Four' });
+  expect(await check()).toEqual({ changed: [true, true], replies: await pages() });
+  for (const gone of [id, posts[0].id]) await admin.delete(`/posts/${gone}`);
+  expect(await check()).toEqual({ changed: [true, true], replies: [(await pages())[0], null] });
+});
+
 test('the check confirms nothing that its caller may not read, and runs no write', async () => {
   const { admin, add, apply } = await server.foundEstate();
   const [ola, waiting] = [await add('Ola'), await apply('Jan')];

@@ -44,7 +44,7 @@ export type Conversation = z.output<typeof conversationSchema>;
 export const conversationDetailSchema = conversationSchema.extend({
   memberIds: z.array(id),
   members: z.array(personSchema),
-  /** Those who have left the group, so that what they wrote can follow a rename. */
+  /** Those who have left the group. */
   formerMembers: z.array(personSchema),
   /** Who may remove others from a group: its creator or, while they are not in it, its longest-standing member. */
   managerId: id.nullable(),

@@ -36,12 +36,16 @@ export async function requireShownPost(ctx: MemberContext, id: string): Promise<
   return found((await selectPost(ctx, { id, estateId: ctx.estate.id, blockerId: blockerIn(ctx) }))[0]);
 }
 
-/** Every change to a post or to what belongs to it starts here, so they take turns. */
-export async function lockPost(tx: MemberTx, id: string, { evenIfHidden = false } = {}): Promise<PostRow> {
+/** Every change to a post or to what belongs to it starts here, so they take turns. One that `isPrivate` to its caller leaves the revision as it is. */
+export async function lockPost(
+  tx: MemberTx,
+  id: string,
+  { evenIfHidden = false, isPrivate = false } = {},
+): Promise<PostRow> {
   const blockerId = evenIfHidden ? undefined : blockerIn(tx);
   const post = tx.db
     .updateTable('posts')
-    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .set((eb) => ({ revision: eb('revision', '+', isPrivate ? 0 : 1) }))
     .where('id', '=', id)
     .where('estateId', '=', tx.estate.id);
   return found(

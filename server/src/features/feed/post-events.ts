@@ -1,4 +1,5 @@
-import { afterCommit, type EstateTx } from '../../platform/context';
+import { postApi } from '@estate/contract';
+import { afterCommit, type EstateTx, type Tx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { emitToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { countsOf } from './describe-post';
@@ -32,4 +33,11 @@ export function emitCounts(tx: EstateTx, change: 'reacted' | 'commented', post: 
     );
     emitToUsers(committed, blockerIds, 'post', { change: 'responded', id });
   });
+}
+
+const OWN_VIEWS = [postApi.list.path, postApi.important.path, postApi.get.path];
+
+/** Tells these readers' apps that what is their own in a post has changed, such as a reaction or following it. */
+export function emitOwnView(tx: Tx, userIds: string[]): void {
+  emitToUsers(tx, userIds, 'changed', { topic: 'posts', paths: OWN_VIEWS });
 }

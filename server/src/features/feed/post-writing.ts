@@ -9,7 +9,7 @@ import { nextVersion } from '../../platform/preconditions';
 import { emitToEstate } from '../../platform/realtime/realtime';
 import { retractNotices } from '../../shared/notifications/notify';
 import { discardPhotosOf, discardWhere, photosOf, setPhotos } from '../../shared/uploads/attachments';
-import { dropReports } from '../reports/queue';
+import { dropReports, emitIfReported } from '../reports/queue';
 import { describePost } from './describe-post';
 import { asLatest } from './latest-comment';
 import { checkText, unchangedText } from './mentions';
@@ -113,6 +113,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
     await notifyOfEdit(tx, post, post, text);
     await reannounce(tx, before, post, text.noLongerMentioned);
     await notifyGoing(tx, before, post);
+    await emitIfReported(tx, id);
     emitToEstate(tx, 'post', { change: 'edited', id });
   });
   return getPost(ctx, id);

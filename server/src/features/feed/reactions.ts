@@ -3,7 +3,7 @@ import { transact, type MemberContext } from '../../platform/context';
 import { idCursor, mapPage, toPage } from '../../platform/paging';
 import { selectBlocked } from '../../shared/people/blocks';
 import { lockPost, requireShownPost } from './post-access';
-import { emitCounts } from './post-events';
+import { emitCounts, emitOwnView } from './post-events';
 import { getPost } from './posts';
 
 export async function setReaction(
@@ -28,6 +28,7 @@ export async function setReaction(
     }
     await db.updateTable('posts').set(counts).where('id', '=', postId).execute();
     emitCounts(tx, 'reacted', { ...post, ...counts });
+    emitOwnView(tx, [userId]);
   });
   return getPost(ctx, postId);
 }

@@ -15,7 +15,7 @@ import { emitToUsers } from '../../platform/realtime/realtime';
 import { readOwnNotices } from '../../shared/notifications/inbox';
 import { mentionedIn } from '../../shared/people/stored-text';
 import { lockPost, requireShownPost } from './post-access';
-import { emitCounts } from './post-events';
+import { emitCounts, emitOwnView } from './post-events';
 import { getPost } from './posts';
 import type { PostRow, ReaderRow } from './tables';
 
@@ -37,7 +37,7 @@ async function changeOwnState(
 ): Promise<Post> {
   await transact(ctx, async (tx) => {
     await lockMembership(tx);
-    await change(tx, await lockPost(tx, id));
+    await change(tx, await lockPost(tx, id, { isPrivate: true }));
     emitToUsers(tx, [tx.userId], 'post', { change: 'edited', id });
   });
   return getPost(ctx, id);
@@ -93,7 +93,7 @@ export function markPostRead(
     const { latestId } = await requireShownPost(tx, id);
     const newest = latestId ?? id;
     const readUpTo = upTo < id ? id : upTo > newest ? newest : upTo;
-    await tx.db
+    const marked = await tx.db
       .insertInto('postReaders')
       .values({ userId: tx.userId, postId: id, readUpTo })
       .onConflict((conflict) =>
@@ -102,7 +102,9 @@ export function markPostRead(
           .doUpdateSet({ readUpTo })
           .where((eb) => eb('postReaders.readUpTo', 'is', null).or('postReaders.readUpTo', '<', readUpTo)),
       )
-      .execute();
+      .returning('userId')
+      .executeTakeFirst();
+    if (marked) emitOwnView(tx, [tx.userId]);
     // A notice's source is a comment's id, or starts with the post's.
     await readOwnNotices(tx, (eb) =>
       eb('threadId', '=', id).and(eb('sourceId', '<=', readUpTo).or('sourceId', 'like', `${id}%`)),
@@ -126,9 +128,10 @@ export async function findFollowers(
 }
 
 /** Being mentioned in a comment follows the post, but undoes no mute. */
-export async function followByMention({ db }: Tx, postId: string, userIds: string[]): Promise<void> {
+export async function followByMention(tx: Tx, postId: string, userIds: string[]): Promise<void> {
   if (userIds.length === 0) return;
-  await db
+  emitOwnView(tx, userIds);
+  await tx.db
     .insertInto('postReaders')
     .values(userIds.map((userId) => ({ userId, postId, interest: 'mentioned' })))
     .onConflict((conflict) =>
@@ -141,7 +144,9 @@ export async function followByMention({ db }: Tx, postId: string, userIds: strin
 }
 
 /** For those whose mention has been edited away or deleted, unless another comment has one. */
-export async function unfollowUnmentioned({ db }: Tx, postId: string, userIds: string[]): Promise<void> {
+export async function unfollowUnmentioned(tx: Tx, postId: string, userIds: string[]): Promise<void> {
+  const { db } = tx;
+  emitOwnView(tx, userIds);
   for (const userId of userIds) {
     const mentioning = db
       .selectFrom('comments')

@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/errors';
 import { nextVersion } from '../../platform/preconditions';
 import { emitChangeToEstate } from '../../platform/realtime/realtime';
 import { retitleChats } from '../chat/subjects';
-import { dropReports } from '../reports/queue';
+import { dropReports, emitIfReported } from '../reports/queue';
 import { discardWhere, setPhotos } from '../../shared/uploads/attachments';
 import { getListing, lockListing } from './listings';
 import type { ListingRow } from './tables';
@@ -64,6 +64,7 @@ export function editListing(
       .where('id', '=', id)
       .execute();
     if (fields.title && fields.title !== before.title) await retitleChats(tx, [id], fields.title);
+    await emitIfReported(tx, id);
     refreshMarket(tx);
     return getListing(tx, id);
   });

@@ -9,6 +9,7 @@ import { transact, type EstateContext, type EstateTx, type MemberContext } from 
 import { Refusal } from '../../platform/errors';
 import { requireAgreement } from '../../platform/preconditions';
 import { emitChangeToEstate, emitToUsers } from '../../platform/realtime/realtime';
+import { adminIdsOf } from '../memberships/changes';
 import { reviseSpotNews } from './spot-news';
 import { emitSummaries } from './summary';
 import { SHORTEST_LOAN } from './time';
@@ -35,12 +36,23 @@ class Changes {
 export type ParkingTx = EstateTx & { changes: Changes };
 export type MemberParkingTx = MemberContext & ParkingTx;
 
-const OFFER_PATHS: EndpointPath[] = ['/parking/offers', '/parking/offers/:id', '/parking/offers/:id/weeks'];
+const OFFER_PATHS: EndpointPath[] = [
+  '/parking/offers',
+  '/parking/offers/:id',
+  '/parking/offers/:id/weeks',
+  '/parking/lender',
+];
 const REQUEST_PATHS: EndpointPath[] = ['/parking/requests', '/parking/requests/:id'];
 
-function emitChanges(tx: ParkingTx): void {
+async function emitChanges(tx: ParkingTx): Promise<void> {
   const { people, times, openRequests } = tx.changes;
   emitToUsers(tx, [...people], 'changed', { topic: 'parking' });
+  // The admins' list of claims shows every spot, and whose it is.
+  if (people.size > 0)
+    emitToUsers(tx, await adminIdsOf(tx, tx.estate.id), 'changed', {
+      topic: 'parking',
+      paths: ['/parking/claims'],
+    });
   const paths = [...(times.size > 0 ? OFFER_PATHS : []), ...(openRequests ? REQUEST_PATHS : [])];
   if (paths.length > 0) emitChangeToEstate(tx, { topic: 'parking', paths });
   const isSoon = [...times.values()].flat().some(({ from }) => from < tx.now + SHORTEST_LOAN);
@@ -57,7 +69,7 @@ export function changeParking<Ctx extends EstateContext, Result>(
     const tx = { ...outer, changes: new Changes() };
     const result = await work(tx);
     for (const spotId of tx.changes.times.keys()) await reviseSpotNews(tx, spotId);
-    emitChanges(tx);
+    await emitChanges(tx);
     return result;
   });
 }

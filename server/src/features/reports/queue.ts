@@ -83,6 +83,17 @@ export function report(
   });
 }
 
+/** Call when an item is edited, since the queue shows what a reported one says now. */
+export async function emitIfReported(tx: EstateTx, itemId: string): Promise<void> {
+  const reported = await tx.db
+    .selectFrom('reports')
+    .select('itemId')
+    .where('estateId', '=', tx.estate.id)
+    .where('itemId', '=', itemId)
+    .executeTakeFirst();
+  if (reported) await emitToAdmins(tx, tx.estate.id);
+}
+
 /** Call when an item is deleted. It also drops the reports of what the item contained. */
 export async function dropReports(tx: EstateTx, itemId: string): Promise<void> {
   const dropped = await tx.db

@@ -1,11 +1,11 @@
 import {
   fold,
   limits,
+  spaceApi,
   type ManagedSpace,
   type Page,
   type Received,
   type Space,
-  type spaceApi,
 } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
 import { type EstateContext, type EstateTx, type MemberContext } from '../../platform/context';
@@ -33,6 +33,7 @@ function describeSpace({ estateId: _estateId, removed: _removed, ...row }: Space
 
 export function emitSpaceChange(tx: EstateTx): void {
   emitChangeToEstate(tx, { topic: 'spaces' });
+  emitChangeToEstate(tx, { topic: 'admin', paths: [spaceApi.manage.path] });
 }
 
 export async function getSpace({ db, estate }: EstateContext, id: string): Promise<Space> {

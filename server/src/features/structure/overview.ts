@@ -1,7 +1,7 @@
 import type { Building, EstateOverview, Phase } from '@estate/contract';
 import { touchDirectory } from '../../platform/access/directory';
 import { transact, type EstateContext, type EstateTx } from '../../platform/context';
-import { emitChangeToEstate } from '../../platform/realtime/realtime';
+import { emitChangeToEstate, emitToUsers } from '../../platform/realtime/realtime';
 
 export function phasesOf({ db, estate }: EstateContext): Promise<Phase[]> {
   return db
@@ -27,6 +27,22 @@ export async function describeStructure(ctx: EstateContext): Promise<EstateOverv
   return { id, name, address, lat, lng, phases, buildings, contacts, version };
 }
 
+/** They do not hear the estate's events, and their request names the estate and a building. */
+async function emitToApplicants(tx: EstateTx): Promise<void> {
+  const applicants = await tx.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('estateId', '=', tx.estate.id)
+    .where('status', 'in', ['pending', 'rejected'])
+    .execute();
+  emitToUsers(
+    tx,
+    applicants.map(({ userId }) => userId),
+    'changed',
+    { topic: 'me' },
+  );
+}
+
 /** Changes to the structure take turns, so what `change` reads stays true until it commits. */
 export function changeStructure<Result>(
   ctx: EstateContext,
@@ -35,6 +51,7 @@ export function changeStructure<Result>(
   return transact(ctx, async (tx) => {
     await touchDirectory(tx, tx.estate.id);
     emitChangeToEstate(tx, { topic: 'estate' });
+    await emitToApplicants(tx);
     return change(tx);
   });
 }
