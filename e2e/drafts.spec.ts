@@ -1,29 +1,7 @@
-import sharp from 'sharp';
 import { dateIn, postTexts } from '../server/test/support/residents';
 import { agree, button, cards, expect, field, openTab, tap, test, text } from './support/app';
+import { addPhotos, jpeg, pickPhotos } from './support/photos';
 import { holdBack, loseReply } from './support/slow-network';
-
-const jpeg = () =>
-  sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-
-async function pickPhotos(page, count) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, /Add photos/);
-  const buffer = await jpeg();
-  await (
-    await chooser
-  ).setFiles(
-    Array.from({ length: count }, (_, at) => ({ name: `${at}.jpg`, mimeType: 'image/jpeg', buffer })),
-  );
-  await expect(button(page, `Remove photo ${count}`)).toBeVisible();
-}
-
-async function addPhotos(page, count) {
-  await pickPhotos(page, count);
-  await expect(page.getByLabel('Preparing a photo')).toHaveCount(0);
-}
 
 async function write(page, words, photos = 0) {
   await tap(page, 'New post');
@@ -114,11 +92,11 @@ test('a restored draft says so, and a photo whose file has gone affects only its
   await expect(page.locator('img[src^="blob:"]')).toHaveCount(2);
 
   await page.evaluate(async () => {
-    const [, drafts] = Object.entries(localStorage).find(([key]) => key.endsWith('drafts'));
+    const [, draft] = Object.entries(localStorage).find(([key]) => key.endsWith(':draft:post'));
     const opening = indexedDB.open('draft-photos');
     await new Promise((resolve) => (opening.onsuccess = resolve));
     const deleting = opening.result.transaction('files', 'readwrite');
-    deleting.objectStore('files').delete(JSON.parse(drafts).state.post.values.photos[0].key);
+    deleting.objectStore('files').delete(JSON.parse(draft).values.photos[0].key);
     await new Promise((resolve) => (deleting.oncomplete = resolve));
   });
   await page.reload();

@@ -68,7 +68,7 @@ test("a neighbour's new name, and then their deletion, show at once", async ({ e
   await expect(cards(feed, 'post')).toContainText(['Thanks @Anna Nowak and @Ola!', 'Anna Nowak']);
   await expect(chat.getByRole('heading', { name: 'Anna Nowak' })).toBeVisible();
   await settled(feed);
-  expect(requests.flat()).toEqual([]);
+  expect(requests).toEqual([['POST /reads/check'], ['POST /reads/check']]);
 
   await anna.delete('/me');
   await expect(cards(feed, 'post')).toContainText(['Thanks @Former resident and @Ola!', 'Former resident']);

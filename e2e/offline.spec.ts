@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {
   button,
   cards,
@@ -13,6 +12,7 @@ import {
   text,
 } from './support/app';
 import { gateBefore } from './support/gate';
+import { jpeg } from './support/photos';
 
 const test = base.extend({
   async gate({ server }, use) {
@@ -22,10 +22,6 @@ const test = base.extend({
   },
 });
 
-const jpeg = () =>
-  sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
 const loadedPhotos = (page) =>
   page
     .locator('img[src^="blob:"]')
@@ -92,7 +88,7 @@ test('with the server down, a restart shows the posts, photos and loans from bef
     await expect(text(page, 'Offline')).toBeVisible();
     await expect(cards(page, 'post')).toContainText('With a photo');
     await expect.poll(() => loadedPhotos(page)).toBe(1);
-    await page.waitForTimeout(1200);
+    await settled(page);
   }
   await openTab(page, 'Services');
   await tap(page, /^Parking/);
@@ -178,7 +174,7 @@ test('on a slow first load, the posts wait for what stands above them', async ({
   const page = await open(estate.admin, '/services');
   const held = [];
   await page.route('**/api/v1/posts/important*', (route) => void held.push(route));
-  await Promise.all([page.waitForResponse(/\/posts\?limit=1/), openTab(page, 'Feed')]);
+  await Promise.all([page.waitForResponse(/\/posts(\?|$)/), openTab(page, 'Feed')]);
   await expect(cards(page, 'post')).toHaveCount(0);
   await page.unrouteAll();
   await Promise.allSettled(held.map((route) => route.continue()));

@@ -170,9 +170,10 @@ test('a new version that first starts offline keeps the replies that it can stil
 
   // As an older version would have stored it, with another name for one field of a space.
   await page.addInitScript(() => {
-    const key = Object.keys(localStorage).find((each) => each.endsWith(':cache'));
-    const older = JSON.parse(localStorage[key].replaceAll('slotMinutes', 'slotLength'));
-    localStorage[key] = JSON.stringify({ ...older, buster: 'older' });
+    for (const key of Object.keys(localStorage).filter((each) => each.includes(':reply:'))) {
+      const older = JSON.parse(localStorage[key].replaceAll('slotMinutes', 'slotLength'));
+      localStorage[key] = JSON.stringify({ ...older, contract: 'older' });
+    }
   });
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/');

@@ -30,7 +30,7 @@ export function useLeaveEstate(): Exit {
 }
 
 export function useDeleteAccount(): Exit {
-  const erase = useWrite(accountApi.deleteMe, { refreshes: [] });
+  const erase = useWrite(accountApi.deleteMe);
   return async () => {
     if (!(await confirm({ ...t('profile.delete', { returnObjects: true }), destructive: true }))) return;
     await depart(erase.send);

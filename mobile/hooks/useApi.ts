@@ -1,4 +1,4 @@
-import { topicOf, type Endpoint, type Page, type Reply, type Sent, type Topic } from '@estate/contract';
+import { type Endpoint, type Page, type Reply, type Sent } from '@estate/contract';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
 import { request } from '@/lib/api/http';
-import { keyOf, queryClient, refresh, type Pages } from '@/lib/api/query-client';
+import { checkSoon, keyOf, queryClient, type Pages } from '@/lib/api/query-client';
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
 import { withAgreement, type AgreementQuestion } from '@/lib/forms/agreement';
@@ -102,15 +102,11 @@ export interface Write<E extends Endpoint> {
 }
 
 interface WriteOptions<E extends Endpoint> {
-  /** What is fetched again afterwards. By default, the endpoint's own topic. */
-  refreshes?: readonly (Topic | Endpoint)[];
+  /** For showing the reply at once. All that the app holds is checked after every write anyway. */
   onDone?(reply: Reply<E>, input: Sent<E>): void;
 }
 
-export function useWrite<E extends Endpoint>(
-  endpoint: E,
-  { refreshes = [topicOf(endpoint)], onDone }: WriteOptions<E> = {},
-): Write<E> {
+export function useWrite<E extends Endpoint>(endpoint: E, { onDone }: WriteOptions<E> = {}): Write<E> {
   // The same input keeps its client id until it succeeds, so a retry or a double tap creates nothing twice.
   const attempt = useRef<{ input: string; clientId: string }>(null);
 
@@ -127,7 +123,7 @@ export function useWrite<E extends Endpoint>(
       onDone?.(reply, input);
     },
     // After a refusal too, since that often means that the screen was out of date.
-    onSettled: () => refreshes.forEach((what) => void refresh(what)),
+    onSettled: () => checkSoon(),
   });
 
   const send: Write<E>['send'] = (input, { signal } = {}) => mutateAsync({ input, signal });

@@ -8,7 +8,6 @@ import type { Run } from '@/lib/reservations/picking';
 import { showToast } from '@/lib/utils/toast';
 import { useWrite } from './useApi';
 import { useCreateForm } from './useCreateForm';
-import { AFTER_BOOKING } from './useReservations';
 import type { FormStatus } from './useRunningForm';
 
 const pickSchema = z
@@ -26,7 +25,7 @@ interface BookingForm {
 /** The slots that someone has picked, as a form that stays open for the next booking. */
 export function useBookingForm(spaceId: string): BookingForm {
   const { t } = useTranslation();
-  const create = useWrite(bookingApi.create, AFTER_BOOKING);
+  const create = useWrite(bookingApi.create);
   const lastSent = useRef('');
   const form = useCreateForm({
     schema: pickSchema,

@@ -9,9 +9,10 @@ import {
 import { useEffect } from 'react';
 import { request } from '@/lib/api/http';
 import { findListed, keyOf, queryClient } from '@/lib/api/query-client';
+import type { Transcript } from '@/lib/api/reply-shapes';
 import { askServer, onServerEvent } from '@/lib/api/socket';
-import { catchUp, loadOlder, transcriptKey, type Transcript } from '@/lib/chat/transcript';
-import { useOutbox } from '@/lib/stores/outbox.store';
+import { catchUp, loadOlder, transcriptKey } from '@/lib/chat/transcript';
+import { useUnsent } from '@/lib/stores/outbox.store';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
 import { useReadingOnline } from './useReadingOnline';
 
@@ -23,7 +24,7 @@ export function useUnreadMessages(): number {
 /** Chats with an unsent message come first, also those that the loaded pages lack, such as one just started. */
 export function useConversations(): Paged<Conversation> {
   const { items, query } = usePages(chatApi.list, {});
-  const waitingIds = new Set(useOutbox(({ unsent }) => unsent).map(({ conversationId }) => conversationId));
+  const waitingIds = new Set(useUnsent().map(({ conversationId }) => conversationId));
   const unlisted = useQueries({
     queries: [...waitingIds]
       .filter((id) => !items.some((listed) => listed.id === id))
@@ -57,7 +58,6 @@ export function useGroup(id: string): Pick<Resource<typeof chatApi.get>, 'data' 
 
 export function useOpenChat(): Write<typeof chatApi.open> {
   return useWrite(chatApi.open, {
-    refreshes: [chatApi.list],
     onDone: (conversation) =>
       queryClient.setQueryData(keyOf(chatApi.get, { id: conversation.id }), conversation),
   });

@@ -5,7 +5,7 @@ import { request } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { openForm, type Draft, type FormRules } from '@/lib/forms/form-state';
 import { needsChecking, photoUrlsIn, prepareToSend } from '@/lib/forms/sending';
-import { useDrafts } from '@/lib/stores/drafts.store';
+import { drafts } from '@/lib/stores/drafts.store';
 import { copyOf, useRunningForm, type RunningForm } from './useRunningForm';
 
 interface CreateFormOptions<Values extends FieldValues, Output> extends Pick<
@@ -42,7 +42,7 @@ export function useCreateForm<Values extends FieldValues, Output>({
     schema,
     draftKey,
     open() {
-      const draft = draftKey ? (useDrafts.getState()[draftKey] as Draft<Values> | undefined) : undefined;
+      const draft = draftKey ? (drafts.useAll.getState()[draftKey] as Draft<Values> | undefined) : undefined;
       return openForm(
         { values: copyOf(blank) },
         draft && { ...draft, values: copyOf(restore({ ...blank, ...draft.values })) },

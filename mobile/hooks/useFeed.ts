@@ -1,9 +1,9 @@
 import { postApi, type Post } from '@estate/contract';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { hasCode } from '@/lib/api/http';
 import { keyOf, queryClient, type Pages } from '@/lib/api/query-client';
 import { searchStoredPosts, type PostQuery } from '@/lib/feed/stored-search';
-import { usePages, useResource, type Paged } from './useApi';
+import { usePages, type Paged } from './useApi';
 import { useResident } from './useMe';
 
 const NO_PAGES: Pages<Post> = { pages: [], pageParams: [] };
@@ -22,14 +22,11 @@ export function useFeed(filter: PostQuery): Feed {
   const { user, membership } = useResident();
   const filterKey = JSON.stringify(filter);
   const { items, query } = usePages(postApi.list, filter, { transient: Boolean(filter.q) });
-  const newest =
-    useResource(postApi.list, { ...filter, limit: 1 }, { transient: true, enabled: query.isSuccess }).data
-      ?.items[0]?.id ?? '';
 
   const [seen, setSeen] = useState<{ filterKey: string; upTo: string } | null>(null);
   const isLoaded = query.isSuccess && !query.isFetching;
   const ownNewest = items.find(({ author }) => author.id === user.id)?.id ?? '';
-  const top = items[0]?.id;
+  const top = items[0]?.id ?? '';
   if (isLoaded && top && (seen?.filterKey !== filterKey || ownNewest > seen.upTo))
     setSeen({ filterKey, upTo: top });
   const ceiling = seen?.filterKey === filterKey ? seen.upTo : null;
@@ -39,12 +36,7 @@ export function useFeed(filter: PostQuery): Feed {
   );
 
   // With nothing on screen there is nothing to move, so news shows at once.
-  const { refetch } = query;
-  const isBlank = query.isSuccess && shown.length === 0;
-  if (isBlank && ceiling !== null) setSeen(null);
-  useEffect(() => {
-    if (isBlank && newest) void refetch();
-  }, [isBlank, newest, refetch]);
+  if (query.isSuccess && shown.length === 0 && ceiling !== null) setSeen(null);
 
   async function showNews(): Promise<void> {
     // Only the first page is fetched again, however far down the reader has been.
@@ -55,7 +47,7 @@ export function useFeed(filter: PostQuery): Feed {
         pages: before.pages.slice(0, 1),
         pageParams: before.pageParams.slice(0, 1),
       });
-    if ((await refetch()).isSuccess) setSeen(null);
+    if ((await query.refetch()).isSuccess) setSeen(null);
     else if (before) queryClient.setQueryData(queryKey, before);
   }
 
@@ -64,5 +56,5 @@ export function useFeed(filter: PostQuery): Feed {
     const answered = { ...query, data: NO_PAGES } as unknown as Feed['query'];
     return { items: stored, query: answered, showNews, hasNews: false };
   }
-  return { items: shown, query, showNews, hasNews: ceiling !== null && newest > ceiling };
+  return { items: shown, query, showNews, hasNews: ceiling !== null && top > ceiling };
 }

@@ -1,10 +1,9 @@
-import { chatApi, greetingApi, type Newcomer } from '@estate/contract';
+import { greetingApi, type Newcomer } from '@estate/contract';
 import { editLists } from '@/lib/api/query-client';
 import { useWrite, type Write } from './useApi';
 
 export function useGreet(): Write<typeof greetingApi.greet> {
   return useWrite(greetingApi.greet, {
-    refreshes: [greetingApi.newcomers, chatApi.list],
     onDone: (greeting, { id }) =>
       editLists<Newcomer>(greetingApi.newcomers, (newcomers) =>
         newcomers.map((newcomer) => (newcomer.id === id ? { ...newcomer, greeting } : newcomer)),

@@ -1,9 +1,8 @@
-import { greetingApi, offerApi, postApi } from '@estate/contract';
+import { accountApi, greetingApi, offerApi, postApi } from '@estate/contract';
 import { useState } from 'react';
 import { queryClient } from '@/lib/api/query-client';
 import { firstReplies } from '@/lib/device/first-replies';
 import { pagesQuery, resourceQuery, usePages, type Paged } from './useApi';
-import { meQuery } from './useMe';
 import { useParkingSummary } from './useParking';
 
 /**
@@ -24,7 +23,7 @@ export function useWaitsForHighlights(posts: Paged<unknown>['query']): boolean {
 /** Puts what public/first-requests.js asked for into the cache, so that the Feed's first frame has its posts. */
 export function cacheFirstReplies(): void {
   if (!firstReplies.wereAsked()) return;
-  void queryClient.prefetchQuery(meQuery);
+  void queryClient.prefetchQuery(resourceQuery(accountApi.me, {}));
   void queryClient.prefetchQuery(resourceQuery(offerApi.summary, {}));
   for (const list of [postApi.list, postApi.important, greetingApi.newcomers])
     void queryClient.prefetchInfiniteQuery(pagesQuery(list, {}));

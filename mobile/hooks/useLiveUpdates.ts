@@ -1,10 +1,10 @@
+import { chatApi } from '@estate/contract';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { request } from '@/lib/api/http';
-import { cache } from '@/lib/api/query-client';
+import { cache, checkSoon, keyOf } from '@/lib/api/query-client';
 import { keepSocketOpen, onServerEvent, reconnectNow } from '@/lib/api/socket';
-import { receiveMessage } from '@/lib/chat/transcript';
+import { dropSent } from '@/lib/chat/transcript';
 import { watchNetwork } from '@/lib/device/network';
 import { isReacting } from '@/lib/feed/reactions';
 import { followServer, probeUntilAnswered } from '@/lib/live/follow-server';
@@ -30,7 +30,7 @@ function watchDevice(): (() => void)[] {
 function watchServer(): (() => void)[] {
   const { resume, stop } = followServer({
     cache,
-    request,
+    checkSoon,
     after: afterRealTime,
     onEvent: onServerEvent,
     isReacting,
@@ -39,7 +39,12 @@ function watchServer(): (() => void)[] {
     stop,
     onReturn(reconnectNow),
     onReturn(resume),
-    onServerEvent('message:new', receiveMessage),
+    onServerEvent('message:new', (message) => dropSent([message])),
+    // An open chat does not wait for this app's turn to catch up.
+    onServerEvent(
+      'connect',
+      () => void cache.client.invalidateQueries({ queryKey: keyOf(chatApi.messages) }),
+    ),
     keepSocketOpen(),
   ];
 }

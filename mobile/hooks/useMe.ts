@@ -2,29 +2,18 @@ import { accountApi, type Estate, type Me, type Membership } from '@estate/contr
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Dayjs } from 'dayjs';
 import { createContext, use, useMemo, useState } from 'react';
-import { request } from '@/lib/api/http';
-import { keyOf } from '@/lib/api/query-client';
-import { followEstate } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/stores/session.store';
 import { wallNow } from '@/lib/time/wall-clock';
+import { resourceQuery } from './useApi';
 import { useClock } from './useClock';
 
 /** The socket announces an approval. This is for when it cannot connect. */
 const WAITING_POLL = 15_000;
 
-export const meQuery = {
-  queryKey: keyOf(accountApi.me, {}),
-  async queryFn(): Promise<Me> {
-    const me = await request(accountApi.me, {});
-    await followEstate(me);
-    return me;
-  },
-};
-
 export function useMe(): UseQueryResult<Me> {
   const signedIn = useSession(({ session }) => Boolean(session));
   return useQuery({
-    ...meQuery,
+    ...resourceQuery(accountApi.me, {}),
     enabled: signedIn,
     refetchInterval: ({ state }) => (state.data?.membership?.status === 'pending' ? WAITING_POLL : false),
   });

@@ -2,7 +2,7 @@ import { indexNames, peopleApi, searchNames, type Member, type NameEntry } from 
 import { useMemo } from 'react';
 import { rankMembers } from '@/lib/feed/member-ranking';
 import { describeNamesakes } from '@/lib/feed/namesakes';
-import { useResource, useWrite, type Resource, type Write } from './useApi';
+import { useResource, type Resource } from './useApi';
 import { useResident } from './useMe';
 
 export interface MemberSearch {
@@ -43,8 +43,4 @@ export function useMemberSearch(threadIds: readonly string[] = []): MemberSearch
 
 export function useNeighbour(id: string): Resource<typeof peopleApi.card> {
   return useResource(peopleApi.card, { id });
-}
-
-export function useBlockWrite<E extends (typeof peopleApi)['block' | 'unblock']>(endpoint: E): Write<E> {
-  return useWrite(endpoint, { refreshes: ['blocks', 'posts', 'members', 'conversations'] });
 }

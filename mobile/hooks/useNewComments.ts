@@ -13,11 +13,21 @@ const MOST_REMEMBERED = 200;
 /** How many comments each post had at the last visit, or else when this visit first showed it. Null until they are read. */
 const useEarlier = create<{ counts: Counts | null }>(() => ({ counts: null }));
 
+const readCounts = async (): Promise<Counts> =>
+  JSON.parse((await personalStorage.getItem(KEY)) ?? '{}') as Counts;
+
+/** Adds to what is stored, which another tab may have added to. */
+async function storeCounts(counts: Counts): Promise<void> {
+  // Ids sort by time, so the newest posts are kept.
+  const kept = Object.entries({ ...(await readCounts()), ...counts }).sort(([a], [b]) => (a < b ? 1 : -1));
+  await personalStorage.setItem(KEY, JSON.stringify(Object.fromEntries(kept.slice(0, MOST_REMEMBERED))));
+}
+
 /** Call it with the posts that the Feed lists. */
 export function useCommentCountMemory(posts: Post[]): void {
   useEffect(() => {
     async function beginVisit(): Promise<void> {
-      useEarlier.setState({ counts: JSON.parse((await personalStorage.getItem(KEY)) ?? '{}') as Counts });
+      useEarlier.setState({ counts: await readCounts() });
     }
     void beginVisit();
     const listener = AppState.addEventListener('change', (state) =>
@@ -35,9 +45,7 @@ export function useCommentCountMemory(posts: Post[]): void {
     if (!isVisiting || !earlier || posts.length === 0) return;
     const now = Object.fromEntries(posts.map(({ id, commentCount }) => [id, commentCount]));
     useEarlier.setState({ counts: { ...now, ...earlier } });
-    // Ids sort by time, so the newest posts are kept.
-    const kept = Object.entries({ ...earlier, ...now }).sort(([a], [b]) => (a < b ? 1 : -1));
-    void personalStorage.setItem(KEY, JSON.stringify(Object.fromEntries(kept.slice(0, MOST_REMEMBERED))));
+    void storeCounts(now);
   }, [posts, isVisiting]);
 }
 

@@ -1,12 +1,11 @@
 import {
   HOUR,
   notificationApi,
-  type Device,
   type MailTopic,
   type PreferenceName,
   type Preferences,
 } from '@estate/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { request } from '@/lib/api/http';
@@ -18,12 +17,9 @@ export function useUnreadNotifications(): number {
   return useResource(notificationApi.unread, {}).data?.count ?? 0;
 }
 
-export function useDevice(): UseQueryResult<Device> {
-  return useQuery({
-    queryKey: keyOf(notificationApi.putDevice, {}),
-    queryFn: registerDevice,
-    staleTime: Infinity,
-  });
+/** Registers this device for pushes, once a start. A try that fails is repeated with the next check. */
+export function useDeviceRegistration(): void {
+  useQuery({ queryKey: keyOf(notificationApi.putDevice, {}), queryFn: registerDevice, staleTime: Infinity });
 }
 
 export interface Preference {
@@ -38,8 +34,6 @@ export function usePreference({ channel, name, isOn }: Preference): {
   onChange(value: boolean): unknown;
 } {
   const save = useWrite(notificationApi.setPreferences, {
-    // What this device raises by itself follows the switches that come with its registration.
-    refreshes: channel === 'app' ? [notificationApi.putDevice] : [],
     // Only this switch, since the replies to two may arrive in either order.
     onDone: (_reply, changes) =>
       editCached<Preferences>(keyOf(notificationApi.preferences), (before) => ({

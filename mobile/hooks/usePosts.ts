@@ -1,6 +1,5 @@
 import { commentApi, limits, postApi, type Post, type PostComment } from '@estate/contract';
 import { useEffect } from 'react';
-import { keyOf, queryClient } from '@/lib/api/query-client';
 import { cachedPost, dropPost, replacePost } from '@/lib/feed/post-cache';
 import { isAhead } from '@/lib/time/wall-clock';
 import { usePages, useResource, useWrite, type Paged, type Resource, type Write } from './useApi';
@@ -26,30 +25,19 @@ export function usePost(id: string): Resource<typeof postApi.get> {
   return useResource(postApi.get, { id }, { seed: () => cachedPost(id) });
 }
 
-export function useCreatePost(): Write<typeof postApi.create> {
-  return useWrite(postApi.create, { refreshes: ['posts', 'tags'] });
-}
-
 export function useEditPost(): Write<typeof postApi.edit> {
-  return useWrite(postApi.edit, { refreshes: ['posts', 'tags'], onDone: replacePost });
+  return useWrite(postApi.edit, { onDone: replacePost });
 }
 
 /** A write that sets one mark on a post, and answers with the post. */
 export function usePostMark<E extends (typeof postApi)['resolve' | 'close' | 'follow' | 'save' | 'go']>(
   endpoint: E,
 ): Write<E> {
-  return useWrite(endpoint, {
-    refreshes: [],
-    onDone(post) {
-      replacePost(post as Post);
-      if (endpoint === postApi.save)
-        void queryClient.invalidateQueries({ queryKey: keyOf(postApi.list, { saved: true }, 'pages') });
-    },
-  });
+  return useWrite(endpoint, { onDone: (post) => replacePost(post as Post) });
 }
 
 export function useRemovePost(): Write<typeof postApi.remove> {
-  return useWrite(postApi.remove, { refreshes: ['tags'], onDone: (_, { id }) => dropPost(id) });
+  return useWrite(postApi.remove, { onDone: (_, { id }) => dropPost(id) });
 }
 
 /** Keeps loading pages until `soughtId` is among them. */
@@ -61,10 +49,4 @@ export function useComments(postId: string, soughtId: string | undefined): Paged
     if (isMissing && hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [isMissing, hasNextPage, isFetching, isError, fetchNextPage]);
   return comments;
-}
-
-export function useCommentWrite<E extends (typeof commentApi)['create' | 'edit' | 'remove']>(
-  endpoint: E,
-): Write<E> {
-  return useWrite(endpoint, { refreshes: [commentApi.list, postApi.get] });
 }

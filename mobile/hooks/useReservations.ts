@@ -2,9 +2,6 @@ import { bookingApi, MINUTE, spaceApi, type Booking, type ManagedSpace, type Spa
 import { findListed } from '@/lib/api/query-client';
 import { usePages, useResource, type Paged, type Resource } from './useApi';
 
-export const AFTER_BOOKING = { refreshes: ['spaces', 'bookings'] } as const;
-export const AFTER_MANAGING = { refreshes: ['spaces', 'bookings', spaceApi.manage] } as const;
-
 export function useSpaces(): Paged<Space> {
   return usePages(spaceApi.list, {});
 }
@@ -22,7 +19,6 @@ export function useBookings(when: 'coming' | 'past'): Paged<Booking> {
   return usePages(bookingApi.list, { when }, { refetchInterval: MINUTE });
 }
 
-/** A neighbour's booking changes the counts, and is not announced to this list. */
 export function useManagedSpaces(): Paged<ManagedSpace> {
-  return usePages(spaceApi.manage, {}, { staleTime: 0 });
+  return usePages(spaceApi.manage, {});
 }

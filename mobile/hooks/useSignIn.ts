@@ -2,8 +2,8 @@ import { accountApi } from '@estate/contract';
 import { appPlatform } from '@/lib/device/provider-sign-in';
 import { useTranslation } from '@/lib/i18n';
 import { endSession } from '@/lib/session/lifecycle';
-import { useDrafts } from '@/lib/stores/drafts.store';
-import { useOutbox } from '@/lib/stores/outbox.store';
+import { drafts } from '@/lib/stores/drafts.store';
+import { outbox } from '@/lib/stores/outbox.store';
 import { useSession } from '@/lib/stores/session.store';
 import { confirm } from '@/lib/utils/confirm';
 import { useResource, type Resource } from './useApi';
@@ -23,7 +23,7 @@ export function useInvitingEstate(): string | undefined {
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   return async () => {
-    const hasUnsent = Object.keys(useDrafts.getState()).length > 0 || useOutbox.getState().unsent.length > 0;
+    const hasUnsent = [drafts, outbox].some(({ useAll }) => Object.keys(useAll.getState()).length > 0);
     const question = {
       title: t('profile.signOutTitle'),
       body: t('profile.signOutBody'),

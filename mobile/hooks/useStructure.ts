@@ -1,6 +1,6 @@
-import { structureApi, type Endpoint, type EstateOverview, type Phase } from '@estate/contract';
+import { structureApi, type EstateOverview, type Phase } from '@estate/contract';
 import { ApiFailure, request } from '@/lib/api/http';
-import { useResource, useWrite, type Resource, type Write } from './useApi';
+import { useResource, type Resource } from './useApi';
 
 export function useStructure(): Resource<typeof structureApi.overview> {
   return useResource(structureApi.overview, {});
@@ -8,10 +8,6 @@ export function useStructure(): Resource<typeof structureApi.overview> {
 
 export function usePhases(): Phase[] {
   return useStructure().data?.phases ?? [];
-}
-
-export function useStructureWrite<E extends Endpoint>(endpoint: E): Write<E> {
-  return useWrite(endpoint, { refreshes: [structureApi.overview] });
 }
 
 export const fetchStructure = (): Promise<EstateOverview> => request(structureApi.overview, {});

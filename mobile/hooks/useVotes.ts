@@ -11,7 +11,6 @@ type VoteChange = (typeof voteApi)['create' | 'patch' | 'remove' | 'castBallot']
 
 export function useVoteWrite<E extends VoteChange>(endpoint: E): Write<E> {
   return useWrite(endpoint, {
-    refreshes: ['votes', voteApi.listAll],
     // The ballot is gone as soon as it is cast, however long the refetch takes.
     onDone(vote) {
       if (vote) editCached(keyOf(voteApi.get, { id: vote.id }), () => vote);

@@ -1,11 +1,9 @@
 import { act, cleanupAsync, configure, getMockContext, renderRouter } from 'expo-router/testing-library';
-import { queryClient } from '@/lib/api/query-client';
+import { queryClient, storedReplies } from '@/lib/api/query-client';
 import { closeForms } from '@/lib/forms/open-forms';
 import { endSession } from '@/lib/session/lifecycle';
 import { startSession } from '@/lib/session/signing-in';
-import { closePersonalStorage } from '@/lib/session/personal-storage';
 import { useConnection } from '@/lib/stores/connection.store';
-import { useDrafts } from '@/lib/stores/drafts.store';
 import { useSession } from '@/lib/stores/session.store';
 
 export const SERVER = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -38,9 +36,9 @@ afterEach(async () => {
 export async function launch(initialUrl = '/') {
   await cleanupAsync();
   closeForms();
-  closePersonalStorage();
+  await storedReplies.writeNow();
+  storedReplies.close();
   queryClient.clear();
-  useDrafts.setState({}, true);
   useConnection.setState({ hasNetwork: true });
   useSession.setState({ session: undefined });
   const app = renderRouter('./app', { initialUrl });

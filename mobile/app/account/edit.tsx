@@ -31,7 +31,7 @@ function valuesOf({ displayName, photoUrl: url }: Me['user']): z.input<typeof sc
 
 function NameAndPhotoForm({ user }: Pick<Me, 'user'>): ReactNode {
   const { t } = useTranslation();
-  const edit = useWrite(accountApi.editMe, { refreshes: ['me', 'posts'] });
+  const edit = useWrite(accountApi.editMe);
   const form = useEditForm({
     schema,
     item: user,

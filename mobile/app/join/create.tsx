@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useMe } from '@/hooks/useMe';
-import { refresh } from '@/lib/api/query-client';
+import { checkSoon } from '@/lib/api/query-client';
 import { deviceRegion } from '@/lib/device/region';
 import { newEstateSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
@@ -22,7 +22,6 @@ export default function CreateEstateRoute(): ReactNode {
   const { t } = useTranslation();
   const displayName = useMe().data?.user.displayName ?? '';
   const create = useWrite(membershipApi.createEstate, {
-    refreshes: ['me'],
     onDone: () =>
       showBanner(t('founding.done'), t('founding.doneDetail'), () => router.push('/admin/join-code')),
   });
@@ -72,7 +71,7 @@ export default function CreateEstateRoute(): ReactNode {
         form={form}
         label={t(isLastStep ? 'founding.action' : 'common.continue')}
         onNext={isLastStep ? undefined : goOn}
-        onSaved={() => refresh('me')}
+        onSaved={() => checkSoon()}
       />
     </ScreenFrame>
   );

@@ -1,9 +1,10 @@
+import { postApi } from '@estate/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PostEditor } from '@/components/feed/PostEditor';
 import { StackScreen } from '@/components/layout/StackScreen';
+import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
-import { useCreatePost } from '@/hooks/usePosts';
 import { BLANK_POST, postFormSchema } from '@/lib/feed/post-form';
 import { useTranslation } from '@/lib/i18n';
 import { showOwnPost } from '@/lib/stores/feed-filter.store';
@@ -17,7 +18,7 @@ function openFeed(): void {
 export default function NewPostRoute(): ReactNode {
   const { t } = useTranslation();
   const { announce } = useLocalSearchParams<{ announce?: string }>();
-  const create = useCreatePost();
+  const create = useWrite(postApi.create);
   const form = useCreateForm({
     kind: 'post',
     schema: postFormSchema,

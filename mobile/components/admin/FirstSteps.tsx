@@ -1,11 +1,11 @@
 import { accountApi } from '@estate/contract';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -14,7 +14,6 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useResource } from '@/hooks/useApi';
 import { useDismissal } from '@/hooks/useDismissal';
 import { useResident } from '@/hooks/useMe';
-import { refresh } from '@/lib/api/query-client';
 import { useTranslation } from '@/lib/i18n';
 
 const STEPS = {
@@ -30,7 +29,6 @@ export function FirstSteps(): ReactNode {
   const enabled = useResident().isAdmin && isShown;
   const steps = useResource(accountApi.firstSteps, {}, { enabled }).data?.steps ?? [];
   const hasWork = enabled && steps.some(({ done }) => !done);
-  useFocusEffect(useCallback(() => void (hasWork && refresh(accountApi.firstSteps)), [hasWork]));
 
   if (!hasWork) return null;
   return (

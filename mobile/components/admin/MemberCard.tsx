@@ -18,7 +18,7 @@ import { confirm } from '@/lib/utils/confirm';
 export function MemberCard({ member }: { member: AdminMembership }): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
-  const setRole = useWrite(membershipApi.setRole, { refreshes: ['admin', 'me'] });
+  const setRole = useWrite(membershipApi.setRole);
   const remove = useWrite(membershipApi.remove);
   const { id, userId, unit, displayName: name } = member;
   const isAdmin = member.role === 'admin';

@@ -5,6 +5,7 @@ import { useMe } from '@/hooks/useMe';
 import { onSessionExpired } from '@/lib/api/http';
 import {
   forgetInvitation,
+  interruptedScreen,
   pathOfLink,
   PROVIDER_RETURN,
   useProviderAnswer,
@@ -29,31 +30,36 @@ export function LinkKeeper({ waysIn }: { waysIn: string[] }): null {
   const session = useSession((state) => state.session);
   const me = useMe().data;
   const status = session ? me?.membership?.status : undefined;
+  const userId = session?.userId;
   const role = me?.membership?.role;
 
-  function keep(path: string): void {
-    if (!['', ...waysIn].includes(firstSegment(path))) void wantedScreen.write(path);
-  }
+  const isWorthKeeping = (path: string): boolean => !['', ...waysIn].includes(firstSegment(path));
 
   const receive = useEffectEvent((opened: string) => {
     const path = pathOfLink(opened);
     if (!session && firstSegment(path) === PROVIDER_RETURN) useProviderAnswer.setState(opened);
-    else if (!session || (me && !mayOpen(path, status, role))) keep(path);
+    else if (isWorthKeeping(path) && (!session || (me && !mayOpen(path, status, role))))
+      void wantedScreen.write(path);
   });
   useEffect(() => void (link && receive(link)), [link]);
 
-  const keepScreen = useEffectEvent(() => keep(onScreen));
+  const keepScreen = useEffectEvent(() => {
+    if (session && isWorthKeeping(onScreen))
+      void interruptedScreen.write({ userId: session.userId, path: onScreen });
+  });
   useEffect(() => onSessionExpired(() => keepScreen()), []);
 
   useEffect(() => {
     if (status === 'pending' || status === 'active') void forgetInvitation();
-    if (status !== 'active') return;
-    void wantedScreen.read().then(async (path) => {
+    if (status !== 'active' || useSession.getState().isFromOtherTab) return;
+    void Promise.all([wantedScreen.read(), interruptedScreen.read()]).then(async ([wanted, interrupted]) => {
+      const path = wanted ?? (interrupted?.userId === userId ? interrupted?.path : undefined);
+      if (interrupted) await interruptedScreen.erase();
       if (!path || !mayOpen(path, status, role)) return;
       router.replace(path);
       await wantedScreen.erase();
     });
-  }, [status, role]);
+  }, [status, role, userId]);
 
   return null;
 }

@@ -11,7 +11,7 @@ import { deliver } from '@/lib/chat/sending';
 import { formatMessage } from '@/lib/chat/format';
 import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
-import { dropUnsent, useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
+import { outbox, useSending, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { themed, useStyles } from '@/lib/theme';
 import { formatClock, formatDay } from '@/lib/time/format';
 import { confirm } from '@/lib/utils/confirm';
@@ -50,8 +50,6 @@ function CentredLine({ text }: { text: string }): ReactNode {
 
 interface SentMessageProps {
   message: Message;
-  /** As they are now. The message holds the name that they had when it was loaded. */
-  author: Message['author'];
   previous: Message | undefined;
   mine: boolean;
   inGroup: boolean;
@@ -59,13 +57,12 @@ interface SentMessageProps {
 
 export const SentMessage = memo(function SentMessage({
   message,
-  author,
   previous,
   mine,
   inGroup,
 }: SentMessageProps): ReactNode {
   useClock();
-  const { sentAt } = message;
+  const { sentAt, author } = message;
   const opensDay = previous?.sentAt.slice(0, 10) !== sentAt.slice(0, 10);
   const showsSender = inGroup && !mine && (opensDay || previous.system || previous.authorId !== author.id);
   return (
@@ -87,11 +84,11 @@ export const SentMessage = memo(function SentMessage({
 
 export function PendingMessage({ message }: { message: UnsentMessage }): ReactNode {
   const { t } = useTranslation();
-  const isSending = useOutbox(({ sending }) => sending.includes(message.clientId));
+  const isSending = useSending((ids) => ids.includes(message.clientId));
 
   async function askAndDelete(): Promise<void> {
     if (await confirm({ title: t('chat.deleteTitle'), action: t('common.delete'), destructive: true }))
-      dropUnsent(message.clientId);
+      outbox.drop(message.clientId);
   }
 
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StickyBar } from '@/components/layout/ScreenFrame';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { useBlockWrite } from '@/hooks/useMembers';
+import { useWrite } from '@/hooks/useApi';
 import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { MessageComposer } from './MessageComposer';
@@ -17,7 +17,7 @@ interface ChatBodyProps {
 
 function BlockedNotice({ partner }: { partner: Person }): ReactNode {
   const { t } = useTranslation();
-  const unblock = useBlockWrite(peopleApi.unblock);
+  const unblock = useWrite(peopleApi.unblock);
   return (
     <StickyBar>
       <Callout text={t('chat.partnerBlocked', { name: formatName(partner) })} />

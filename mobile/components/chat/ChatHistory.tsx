@@ -2,7 +2,7 @@ import type { ConversationDetail, Message } from '@estate/contract';
 import { useIsFocused } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { Loaded } from '@/components/shared/Loaded';
@@ -13,7 +13,7 @@ import { useOlderMessages, useReading, useTranscript } from '@/hooks/useChat';
 import { useResident } from '@/hooks/useMe';
 import { lastSeqOf } from '@/lib/chat/transcript';
 import { useTranslation } from '@/lib/i18n';
-import { useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
+import { useUnsent, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { PendingMessage, SentMessage } from './Bubbles';
 
 /** How far from the newest message a reader still counts as being at the end. */
@@ -22,7 +22,7 @@ const NEAR_END = 80;
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 export function ChatHistory({
-  conversation: { id, kind, members, formerMembers },
+  conversation: { id, kind },
   hasLeft,
 }: {
   conversation: ConversationDetail;
@@ -31,7 +31,7 @@ export function ChatHistory({
   const { t } = useTranslation();
   const { user } = useResident();
   const transcript = useTranscript(id);
-  const unsent = useOutbox((outbox) => outbox.unsent).filter(({ conversationId }) => conversationId === id);
+  const unsent = useUnsent().filter(({ conversationId }) => conversationId === id);
   const messages = transcript.data?.messages ?? [];
   const lastSeq = lastSeqOf(transcript.data);
   // What arrives after the reader has scrolled away from the end stays unread until they return.
@@ -42,10 +42,6 @@ export function ChatHistory({
   );
   useReading(id, useIsFocused(), seenSeq);
   const older = useOlderMessages(id);
-  const people = useMemo(
-    () => new Map([...members, ...formerMembers].map((person) => [person.id, person])),
-    [members, formerMembers],
-  );
 
   const list = useRef<FlatList<Message | UnsentMessage>>(null);
   const justWritten = unsent[unsent.length - 1]?.clientId;
@@ -83,7 +79,6 @@ export function ChatHistory({
           'seq' in item ? (
             <SentMessage
               message={item}
-              author={people.get(item.authorId) ?? item.author}
               previous={newestFirst[index + 1] as Message | undefined}
               mine={item.authorId === user.id}
               inGroup={kind === 'group'}

@@ -8,7 +8,7 @@ import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
 import { titleOf, formatPreview, formatSubject } from '@/lib/chat/format';
 import { useTranslation } from '@/lib/i18n';
-import { useOutbox } from '@/lib/stores/outbox.store';
+import { useSending, useUnsent } from '@/lib/stores/outbox.store';
 import { formatAge } from '@/lib/time/format';
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
@@ -16,8 +16,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   useClock();
   const { user } = useResident();
   const { id, partner, lastMessage, unreadCount: count } = conversation;
-  const failed = useOutbox(({ unsent, sending }) =>
-    unsent.find(({ conversationId, clientId }) => conversationId === id && !sending.includes(clientId)),
+  const sending = useSending();
+  const failed = useUnsent().find(
+    ({ conversationId, clientId }) => conversationId === id && !sending.includes(clientId),
   );
   return (
     <InboxRow

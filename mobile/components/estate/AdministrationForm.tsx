@@ -3,15 +3,16 @@ import type { ReactNode } from 'react';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
+import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
-import { fetchStructure, useStructureWrite } from '@/hooks/useStructure';
+import { fetchStructure } from '@/hooks/useStructure';
 import { contactsSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
 import { leaveEditor } from './StructureEditor';
 
 export function AdministrationForm({ overview }: { overview: EstateOverview }): ReactNode {
   const { t } = useTranslation();
-  const edit = useStructureWrite(structureApi.editEstate);
+  const edit = useWrite(structureApi.editEstate);
   const form = useEditForm({
     schema: contactsSchema,
     item: overview,

@@ -12,7 +12,7 @@ import { leaveEditor } from './StructureEditor';
 
 export function DetailsForm({ overview }: { overview: EstateOverview }): ReactNode {
   const { t } = useTranslation();
-  const edit = useWrite(structureApi.editEstate, { refreshes: ['estate', 'me', 'places'] });
+  const edit = useWrite(structureApi.editEstate);
   const form = useEditForm({
     schema: detailsSchema,
     item: overview,

@@ -4,10 +4,11 @@ import type { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
+import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEditForm } from '@/hooks/useEditForm';
 import type { FormControl } from '@/hooks/useField';
-import { fetchPart, useStructureWrite } from '@/hooks/useStructure';
+import { fetchPart } from '@/hooks/useStructure';
 import { useTranslation } from '@/lib/i18n';
 import { leaveEditor, RemoveButton } from './StructureEditor';
 
@@ -28,7 +29,7 @@ export function NewPhaseForm(): ReactNode {
     blank: { name: '', description: '' },
     draftKey: 'phase:new',
     kind: 'phase',
-    send: useStructureWrite(structureApi.addPhase).send,
+    send: useWrite(structureApi.addPhase).send,
   });
   return (
     <>
@@ -42,7 +43,7 @@ export function NewPhaseForm(): ReactNode {
 
 export function PhaseForm({ phase }: { phase: Phase }): ReactNode {
   const { t } = useTranslation();
-  const edit = useStructureWrite(structureApi.patchPhase);
+  const edit = useWrite(structureApi.patchPhase);
   const { id } = phase;
   const form = useEditForm({
     schema: phaseFields,

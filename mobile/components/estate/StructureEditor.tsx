@@ -4,8 +4,9 @@ import { LoadedForEditing } from '@/components/forms/LoadedForEditing';
 import { goBack } from '@/components/layout/Headers';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { useWrite } from '@/hooks/useApi';
 import type { FormStatus } from '@/hooks/useRunningForm';
-import { useStructure, useStructureWrite } from '@/hooks/useStructure';
+import { useStructure } from '@/hooks/useStructure';
 import { useTranslation } from '@/lib/i18n';
 import { confirm } from '@/lib/utils/confirm';
 
@@ -37,7 +38,7 @@ interface RemoveButtonProps {
 
 export function RemoveButton({ form, endpoint, item: { id, name }, label }: RemoveButtonProps): ReactNode {
   const { t } = useTranslation();
-  const remove = useStructureWrite(endpoint);
+  const remove = useWrite(endpoint);
 
   async function askAndRemove(): Promise<void> {
     const question = {

@@ -2,9 +2,9 @@ import { commentApi, type PostComment } from '@estate/contract';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PhotoTile } from '@/components/photos/PhotoTile';
+import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useDraftPhotos } from '@/hooks/useDraftPhotos';
-import { useCommentWrite } from '@/hooks/usePosts';
 import { BLANK_COMMENT, commentFormSchema, withoutSentComment } from '@/lib/feed/comment-form';
 import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
@@ -25,7 +25,7 @@ interface CommentComposerProps {
 
 export function CommentComposer({ ref, postId, closed, threadIds, onSent }: CommentComposerProps): ReactNode {
   const { t } = useTranslation();
-  const create = useCommentWrite(commentApi.create);
+  const create = useWrite(commentApi.create);
   const form = useCreateForm({
     kind: 'comment',
     schema: commentFormSchema,

@@ -1,7 +1,7 @@
 import { commentApi, type PostComment } from '@estate/contract';
 import type { ReactNode } from 'react';
+import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
-import { useCommentWrite } from '@/hooks/usePosts';
 import { request } from '@/lib/api/http';
 import { commentEditSchema } from '@/lib/feed/comment-form';
 import { readWritten } from '@/lib/feed/format';
@@ -17,7 +17,7 @@ interface CommentEditorProps {
 
 export function CommentEditor({ comment, threadIds, onClose }: CommentEditorProps): ReactNode {
   const { t } = useTranslation();
-  const edit = useCommentWrite(commentApi.edit);
+  const edit = useWrite(commentApi.edit);
   const { id } = comment;
   const form = useEditForm({
     schema: commentEditSchema,

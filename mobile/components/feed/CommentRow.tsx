@@ -16,9 +16,9 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { corners, space } from '@/constants/theme';
+import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
-import { useCommentWrite } from '@/hooks/usePosts';
 import { formatWrittenAt } from '@/lib/feed/format';
 import { useTranslation } from '@/lib/i18n';
 import { formatName, formatFacts } from '@/lib/i18n/format';
@@ -38,7 +38,7 @@ export function CommentRow({ comment, highlighted, onReply, onEdit }: CommentRow
   useClock();
   const styles = useStyles(sheets);
   const { user, isAdmin } = useResident();
-  const remove = useCommentWrite(commentApi.remove);
+  const remove = useWrite(commentApi.remove);
   const { id, author } = comment;
 
   if (!author) {

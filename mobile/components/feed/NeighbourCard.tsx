@@ -10,8 +10,8 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { AppText } from '@/components/ui/AppText';
+import { useWrite } from '@/hooks/useApi';
 import { useResident } from '@/hooks/useMe';
-import { useBlockWrite } from '@/hooks/useMembers';
 import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 import { confirm } from '@/lib/utils/confirm';
@@ -20,8 +20,8 @@ import { PauseNote } from './PauseNote';
 export function NeighbourCard({ person }: { person: Reply<typeof peopleApi.card> }): ReactNode {
   const { t } = useTranslation();
   const { user, isAdmin } = useResident();
-  const block = useBlockWrite(peopleApi.block);
-  const unblock = useBlockWrite(peopleApi.unblock);
+  const block = useWrite(peopleApi.block);
+  const unblock = useWrite(peopleApi.unblock);
   const { id, blocked, active } = person;
   const name = formatName(person);
 

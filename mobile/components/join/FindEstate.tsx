@@ -26,7 +26,7 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
   const { membership, ending } = useMe().data ?? {};
   const options = useSignInOptions().data;
   const invitation = useSession((state) => state.invitation);
-  const lookUp = useWrite(membershipApi.lookUpCode, { refreshes: [] });
+  const lookUp = useWrite(membershipApi.lookUpCode);
   const [camera, setCamera] = useState<'off' | 'on' | 'unavailable'>('off');
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();

@@ -6,7 +6,7 @@ import { StepHeading } from '@/components/layout/StepHeading';
 import { useResource, useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useMe } from '@/hooks/useMe';
-import { refresh } from '@/lib/api/query-client';
+import { checkSoon } from '@/lib/api/query-client';
 import { joinSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
 import type { FoundEstate } from './FindEstate';
@@ -18,7 +18,7 @@ export function JoinForm({ estate: { code, ...found } }: { estate: FoundEstate }
   // No event reaches someone outside the estate, so the buildings are fetched again after each try.
   const { estateName, buildings } =
     useResource(membershipApi.lookUpCode, { code }, { transient: true, staleTime: 0 }).data ?? found;
-  const join = useWrite(membershipApi.join, { refreshes: ['me', membershipApi.lookUpCode] });
+  const join = useWrite(membershipApi.join);
   const onlyId = found.buildings.length === 1 ? (found.buildings[0]?.id ?? '') : '';
   const form = useCreateForm({
     kind: 'membership',
@@ -39,7 +39,7 @@ export function JoinForm({ estate: { code, ...found } }: { estate: FoundEstate }
         <BuildingField control={control} name="buildingId" buildings={buildings} />
         <UnitField control={control} name="unit" />
       </FormBody>
-      <FormBar form={form} label={t('join.ask')} onSaved={() => refresh('me')} />
+      <FormBar form={form} label={t('join.ask')} onSaved={() => checkSoon()} />
     </>
   );
 }

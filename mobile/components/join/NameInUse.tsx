@@ -16,7 +16,7 @@ const schema = accountApi.editMe.input.pick({ displayName: true }).required();
 
 function LongerName({ displayName }: { displayName: string }): ReactNode {
   const { t } = useTranslation();
-  const edit = useWrite(accountApi.editMe, { refreshes: ['me'] });
+  const edit = useWrite(accountApi.editMe);
   const form = useCreateForm({
     schema,
     blank: { displayName },

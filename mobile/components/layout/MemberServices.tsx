@@ -4,8 +4,9 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { NewsReader } from '@/components/notifications/NewsReader';
 import { useAlertsWhileAway } from '@/hooks/useAlertsWhileAway';
+import { useResource } from '@/hooks/useApi';
 import { useUnreadMessages } from '@/hooks/useChat';
-import { useDevice, useUnreadNotifications, useVisitReports } from '@/hooks/useNotifications';
+import { useDeviceRegistration, useUnreadNotifications, useVisitReports } from '@/hooks/useNotifications';
 import { useLoans } from '@/hooks/useParking';
 import { request } from '@/lib/api/http';
 import { pushGateway } from '@/lib/device/push-gateway';
@@ -38,11 +39,12 @@ function useIsPermitted(): boolean {
 export function MemberServices(): ReactNode {
   const session = useSession((state) => state.session);
   const isPermitted = useIsPermitted();
-  const preferences = useDevice().data?.prefs;
+  const preferences = useResource(notificationApi.preferences, {}).data?.app;
   // Loans are needed in a garage, with no signal, by someone who may never have opened their list.
   const loans = useLoans();
   const unread = useUnreadNotifications() + useUnreadMessages();
 
+  useDeviceRegistration();
   useVisitReports();
   useAlertsWhileAway(isPermitted ? session : null, preferences, loans);
   // An iPhone shows no count until it has permission.

@@ -25,7 +25,6 @@ function Fields({ loan, isBorrower, onReopen }: LoanContactFormProps & { onReope
   const { user } = useResident();
   const { id } = loan;
   const edit = useWrite(loanApi.edit, {
-    refreshes: [loanApi.list],
     onDone: (saved) => queryClient.setQueryData(keyOf(loanApi.get, { id }), saved),
   });
   const form = useEditForm({

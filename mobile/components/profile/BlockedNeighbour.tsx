@@ -4,13 +4,13 @@ import { PersonLine } from '@/components/shared/PersonLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { useBlockWrite } from '@/hooks/useMembers';
+import { useWrite } from '@/hooks/useApi';
 import { useTranslation } from '@/lib/i18n';
 import { formatName } from '@/lib/i18n/format';
 
 export function BlockedNeighbour({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
-  const unblock = useBlockWrite(peopleApi.unblock);
+  const unblock = useWrite(peopleApi.unblock);
   return (
     <Card>
       <Row>

@@ -10,7 +10,6 @@ import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useResident } from '@/hooks/useMe';
-import { AFTER_BOOKING } from '@/hooks/useReservations';
 import { useTranslation } from '@/lib/i18n';
 import { formatClocks, formatRun } from '@/lib/reservations/format';
 import { isAhead } from '@/lib/time/wall-clock';
@@ -20,7 +19,7 @@ import { SpaceDisc } from './SpaceDisc';
 
 function Standing({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
-  const cancel = useWrite(bookingApi.cancel, AFTER_BOOKING);
+  const cancel = useWrite(bookingApi.cancel);
   const named = { name: booking.spaceName, time: formatRun(booking) };
 
   async function askAndCancel(): Promise<void> {

@@ -9,7 +9,6 @@ import { Callout } from '@/components/ui/Callout';
 import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEstateNow } from '@/hooks/useMe';
-import { AFTER_MANAGING } from '@/hooks/useReservations';
 import { withAgreement } from '@/lib/forms/agreement';
 import { useTranslation } from '@/lib/i18n';
 import { toWallTime } from '@/lib/time/wall-clock';
@@ -20,7 +19,7 @@ const timesSchema = spaceApi.cancelBookings.input.pick({ from: true, to: true })
 export function CancelBookingsForm({ space: { id, name, bookable } }: { space: Space }): ReactNode {
   const { t } = useTranslation();
   const now = useEstateNow();
-  const cancel = useWrite(spaceApi.cancelBookings, AFTER_MANAGING);
+  const cancel = useWrite(spaceApi.cancelBookings);
   const cancelled = useRef(0);
   const form = useCreateForm({
     schema: timesSchema,

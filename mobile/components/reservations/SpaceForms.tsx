@@ -11,7 +11,7 @@ import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEditForm } from '@/hooks/useEditForm';
 import type { FormControl } from '@/hooks/useField';
-import { AFTER_MANAGING, useManagedSpaces } from '@/hooks/useReservations';
+import { useManagedSpaces } from '@/hooks/useReservations';
 import { request } from '@/lib/api/http';
 import { withAgreement } from '@/lib/forms/agreement';
 import { useTranslation } from '@/lib/i18n';
@@ -80,7 +80,7 @@ export function NewSpaceForm(): ReactNode {
     blank: spaceValues(),
     draftKey: 'space:new',
     kind: 'space',
-    send: useWrite(spaceApi.create, AFTER_MANAGING).send,
+    send: useWrite(spaceApi.create).send,
   });
   return (
     <>
@@ -94,8 +94,8 @@ export function NewSpaceForm(): ReactNode {
 
 export function SpaceForm({ space }: { space: Space }): ReactNode {
   const { t } = useTranslation();
-  const edit = useWrite(spaceApi.edit, AFTER_MANAGING);
-  const remove = useWrite(spaceApi.remove, AFTER_MANAGING);
+  const edit = useWrite(spaceApi.edit);
+  const remove = useWrite(spaceApi.remove);
   const { id, name } = space;
   const form = useEditForm({
     schema: spaceFormSchema,

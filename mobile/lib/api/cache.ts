@@ -1,5 +1,5 @@
-import { topicOf, type Endpoint, type Page, type Topic } from '@estate/contract';
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { topicOf, type Endpoint, type Page } from '@estate/contract';
+import type { InfiniteData, Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>;
 
@@ -10,6 +10,11 @@ export function keyOf(endpoint: Endpoint, input?: object, shape: 'one' | 'pages'
 
 /** Matches every cached list of the endpoint. */
 export const listsOf = (endpoint: Endpoint): unknown[] => [...keyOf(endpoint), 'pages'];
+
+/** Matches every cached reply of these endpoints. */
+export const underPaths = (paths: string[]): QueryFilters => ({
+  predicate: ({ queryKey }) => paths.includes(queryKey[1] as string),
+});
 
 export const itemsOf = <Item>(data: Pages<Item> | undefined): Item[] =>
   data?.pages.flatMap(({ items }) => items) ?? [];
@@ -26,9 +31,8 @@ export class ReplyCache {
 
   find = (queryKey: unknown[] = []): Query[] => this.client.getQueryCache().findAll({ queryKey });
 
-  /** Refetches a topic, or one endpoint, where it is on screen, and marks the rest stale. */
-  refresh = (what: Topic | Endpoint): Promise<void> =>
-    this.client.invalidateQueries({ queryKey: typeof what === 'string' ? [what] : keyOf(what) });
+  /** False once the query has been dropped, as on signing out. */
+  holds = (query: Query): boolean => this.client.getQueryCache().get(query.queryHash) === query;
 
   /** Rewrites the items of every cached list of an endpoint. Items returned as they are keep their identity. */
   editLists = <Item>(endpoint: Endpoint, edit: (items: Item[]) => Item[]): void =>

@@ -1,6 +1,11 @@
+import { accountApi } from '@estate/contract';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { ReplyCache } from './cache';
-import { ApiFailure, hasCode } from './http';
+import { afterRealTime } from '@/lib/live/live-app';
+import { ReplyChecker } from '@/lib/live/reply-checker';
+import { personalShelf } from '@/lib/session/personal-storage';
+import { keyOf, ReplyCache } from './cache';
+import { ApiFailure, hasCode, request } from './http';
+import { StoredReplies } from './stored-replies';
 
 export { keyOf, type Pages } from './cache';
 
@@ -8,15 +13,16 @@ export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     // The caller's standing has changed, and the root navigator follows it.
     onError(error) {
-      if (hasCode(error, 'not_member') || hasCode(error, 'admins_only')) void refresh('me');
+      if (hasCode(error, 'not_member') || hasCode(error, 'admins_only'))
+        void queryClient.invalidateQueries({ queryKey: keyOf(accountApi.me) });
     },
   }),
   defaultOptions: {
     queries: {
-      // `request` knows when it is offline, and the socket's return refreshes what is on screen.
+      // `request` knows when it is offline, and the socket's return checks what is held.
       networkMode: 'always',
       staleTime: 30_000,
-      // What may be read offline must not be collected. `persistence.ts` bounds what is stored.
+      // What may be read offline must not be collected. Each check bounds what is kept.
       gcTime: Infinity,
       retry: (failures, error) =>
         failures < 1 && error instanceof ApiFailure && error.code === 'server_fault',
@@ -27,4 +33,16 @@ export const queryClient: QueryClient = new QueryClient({
 });
 
 export const cache: ReplyCache = new ReplyCache(queryClient);
-export const { refresh, editLists, editCached, findListed } = cache;
+export const { editLists, editCached, findListed } = cache;
+
+export const checker: ReplyChecker = new ReplyChecker({ cache, request, after: afterRealTime });
+export const { checkSoon } = checker;
+
+export const storedReplies: StoredReplies = new StoredReplies({
+  cache,
+  shelf: personalShelf('reply'),
+  after: afterRealTime,
+  // metro.config.js sets it.
+  contract: process.env.EXPO_PUBLIC_CONTRACT_HASH ?? '',
+  isRefusal: (error) => error instanceof ApiFailure && !error.isPassing,
+});

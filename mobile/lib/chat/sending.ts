@@ -1,11 +1,12 @@
 import { chatApi, type Message } from '@estate/contract';
 import { hasCode, request } from '@/lib/api/http';
+import { cache, checkSoon } from '@/lib/api/query-client';
 import { askServer, isSocketOpen } from '@/lib/api/socket';
 import { randomId } from '@/lib/device/random-id';
+import { addToTranscript } from '@/lib/live/chat-events';
 import { useConnection } from '@/lib/stores/connection.store';
-import { useOutbox, type UnsentMessage } from '@/lib/stores/outbox.store';
+import { nextPlace, outbox, useSending, type UnsentMessage } from '@/lib/stores/outbox.store';
 import { showFailure } from '@/lib/utils/toast';
-import { receiveMessage } from './transcript';
 
 /** HTTP may work while the socket is dead or waits out its backoff. The client id keeps a repeat from being stored twice. */
 async function transmit({ conversationId, body, clientId }: UnsentMessage): Promise<Message> {
@@ -35,19 +36,20 @@ function transmitInTurn(message: UnsentMessage): Promise<Message> {
 /** A message that fails stays in the outbox until its writer retries or deletes it. */
 export async function deliver(message: UnsentMessage): Promise<void> {
   const { clientId } = message;
-  useOutbox.setState(({ sending }) => ({ sending: [...sending, clientId] }));
+  useSending.setState((ids) => [...ids, clientId], true);
   try {
-    receiveMessage(await transmitInTurn(message));
+    addToTranscript({ cache, checkSoon }, await transmitInTurn(message));
+    outbox.drop(clientId);
   } catch (error) {
     // Offline, the banner and the message's own Retry say it all.
     if (!hasCode(error, 'offline')) showFailure(error);
   } finally {
-    useOutbox.setState(({ sending }) => ({ sending: sending.filter((each) => each !== clientId) }));
+    useSending.setState((ids) => ids.filter((each) => each !== clientId), true);
   }
 }
 
 export function sendMessage(conversationId: string, body: string): Promise<void> {
-  const message = { conversationId, body, clientId: randomId() };
-  useOutbox.setState(({ unsent }) => ({ unsent: [...unsent, message] }));
+  const message = { conversationId, body, clientId: randomId(), place: nextPlace() };
+  outbox.save(message.clientId, message);
   return deliver(message);
 }

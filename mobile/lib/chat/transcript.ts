@@ -1,14 +1,8 @@
 import { chatApi, limits, type Message } from '@estate/contract';
 import { request } from '@/lib/api/http';
 import { editCached, keyOf, queryClient } from '@/lib/api/query-client';
-import { dropUnsent, useOutbox } from '@/lib/stores/outbox.store';
-import { useSession } from '@/lib/stores/session.store';
-
-/** The part of a conversation that has been loaded: in order, with no gaps. */
-export interface Transcript {
-  messages: Message[];
-  olderCursor: string | null;
-}
+import type { Transcript } from '@/lib/api/reply-shapes';
+import { outbox } from '@/lib/stores/outbox.store';
 
 const PAGE = 50;
 
@@ -32,10 +26,8 @@ function merge(...lists: Message[][]): Message[] {
 }
 
 /** A message whose acknowledgement was lost is no longer unsent once it comes back. */
-function matchEchoes(messages: Message[]): void {
-  for (const { clientId } of useOutbox.getState().unsent) {
-    if (messages.some((message) => message.clientId === clientId)) dropUnsent(clientId);
-  }
+export function dropSent(messages: Message[]): void {
+  for (const { clientId } of messages) if (clientId) outbox.drop(clientId);
 }
 
 /** What came after the last message known. Nothing where that is over a page, or the copy cannot be trusted. */
@@ -52,12 +44,13 @@ export async function catchUp(id: string): Promise<Transcript> {
   const missed = last && (await loadMissed(id, last));
   const known = cached(id);
   if (missed && known) {
-    matchEchoes(missed);
-    return { ...known, messages: merge(known.messages, missed) };
+    const messages = merge(known.messages, missed);
+    dropSent(messages);
+    return { ...known, messages };
   }
 
   const { items, nextCursor } = await request(chatApi.messages, { id, limit: PAGE });
-  matchEchoes(items);
+  dropSent(items);
   // An empty chat's first message may have come over the socket in the meantime.
   const early = last ? [] : (cached(id)?.messages ?? []);
   return { messages: merge(items, early), olderCursor: nextCursor };
@@ -73,20 +66,4 @@ export async function loadOlder(id: string): Promise<void> {
     messages: merge(items, messages),
     olderCursor: nextCursor,
   }));
-}
-
-/** Takes the next message as it is. Any other new one means that the copy is out of step. */
-export function receiveMessage(message: Message): void {
-  const queryKey = transcriptKey(message.conversationId);
-  const transcript = cached(message.conversationId);
-  if (message.event === 'joined' && message.authorId === useSession.getState().session?.userId) {
-    // Someone who is added again may not read what they had from before.
-    void queryClient.resetQueries({ queryKey });
-  } else if (transcript && message.seq === lastSeqOf(transcript) + 1) {
-    editCached<Transcript>(queryKey, () => ({ ...transcript, messages: [...transcript.messages, message] }));
-  } else if (!transcript?.messages.some(({ id }) => id === message.id)) {
-    // A first load that is under way may have been answered before this message was stored.
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
-  }
-  matchEchoes([message]);
 }

@@ -23,4 +23,7 @@ export const vault = {
     await SecureStore.deleteItemAsync(name);
     await SecureStore.deleteItemAsync(name, OPTIONS);
   },
+
+  /** Only a browser has other tabs that could change a secret. */
+  onChange(_name: string, _handler: () => void): void {},
 };

@@ -1,5 +1,6 @@
 import { postApi, type Post, type ReactionKind } from '@estate/contract';
 import { request } from '@/lib/api/http';
+import { checker } from '@/lib/api/query-client';
 import { showFailure } from '@/lib/utils/toast';
 import { patchPost } from './post-cache';
 
@@ -44,5 +45,5 @@ export function toggleReaction({ id, myReaction }: Post, kind: ReactionKind): vo
   const next = (settling ? wanted.get(id) : myReaction) === kind ? null : kind;
   wanted.set(id, next);
   patchPost(id, (post) => withReaction(post, next));
-  if (!settling) void settle(id, myReaction);
+  if (!settling) checker.waitFor(settle(id, myReaction));
 }

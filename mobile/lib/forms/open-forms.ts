@@ -1,13 +1,14 @@
 // The forms that are on screen or still sending. It ties each to its draft, its photos and the connection.
+import { dequal } from 'dequal';
 import { t } from 'i18next';
 import { hasCode } from '@/lib/api/http';
 import { forgetPhoto, forgetUpload } from '@/lib/photos/draft-photos';
 import { photosIn } from '@/lib/photos/form-photos';
 import { isOffline, useConnection } from '@/lib/stores/connection.store';
-import { dropDraft, saveDraft } from '@/lib/stores/drafts.store';
+import { drafts } from '@/lib/stores/drafts.store';
 import { showProblem, showToast } from '@/lib/utils/toast';
 import type { FormRunner } from './form-runner';
-import { hasChanges, isBusy, type FormState } from './form-state';
+import { hasChanges, isBusy, isOpen, openForm, type Draft, type FormState } from './form-state';
 
 interface OpenForm {
   draftKey: string | undefined;
@@ -19,6 +20,8 @@ type AnyRunner = FormRunner<object>;
 type AnyState = FormState<object>;
 
 const forms = new Map<AnyRunner, OpenForm>();
+/** The state that a form last took from another tab, which has stored it already. */
+let takenFromOtherTab: AnyState | undefined;
 
 /** The form that is already writing this draft, as when its screen was left during a send. */
 export function findOpenForm<Values extends object>(draftKey: string): FormRunner<Values> | undefined {
@@ -27,10 +30,17 @@ export function findOpenForm<Values extends object>(draftKey: string): FormRunne
   return runner as FormRunner<Values> | undefined;
 }
 
-function keepDraft(draftKey: string, state: AnyState): void {
+function draftOf(state: AnyState): Draft | undefined {
   const { values, attempt } = state;
-  if (hasChanges(state) || attempt) saveDraft(draftKey, { values, attempt });
-  else dropDraft(draftKey);
+  return hasChanges(state) || attempt ? { values, attempt } : undefined;
+}
+
+function keepDraft(draftKey: string, state: AnyState, before: AnyState): void {
+  // What was typed in another tab during a send outlasts that send.
+  if (isBusy(before.phase) && !dequal(drafts.useAll.getState()[draftKey], draftOf(before))) return;
+  const draft = draftOf(state);
+  if (draft) drafts.save(draftKey, draft);
+  else drafts.drop(draftKey);
 }
 
 function tidyPhotos(state: AnyState, before: AnyState): void {
@@ -57,7 +67,7 @@ function closeIfIdle(runner: AnyRunner, form: OpenForm): void {
 
 function follow(runner: AnyRunner, draftKey: string | undefined): OpenForm {
   const stopFollowing = runner.store.subscribe((state, before) => {
-    if (draftKey) keepDraft(draftKey, state);
+    if (draftKey && state !== takenFromOtherTab) keepDraft(draftKey, state, before);
     tidyPhotos(state, before);
     if (form.screens === 0 && draftKey) reportUnseen(state, before);
     closeIfIdle(runner, form);
@@ -91,4 +101,12 @@ export function closeForms(): void {
 
 useConnection.subscribe((now, before) => {
   if (isOffline(before) && !isOffline(now)) for (const runner of forms.keys()) void runner.check();
+});
+
+// A form that is open in two tabs shows one draft, so that neither writes over the other, and it is sent once.
+drafts.onChangeElsewhere((draftKey, draft) => {
+  const runner = findOpenForm(draftKey);
+  if (!runner || !isOpen(runner.state.phase)) return;
+  takenFromOtherTab = openForm(runner.state.base, draft as Draft<object> | undefined);
+  runner.store.setState(takenFromOtherTab, true);
 });

@@ -1,5 +1,6 @@
 import { chatApi, type Conversation, type Message, type Reply, type ServerEvents } from '@estate/contract';
 import { editPages, itemsOf, keyOf, listsOf, type Pages } from '../api/cache';
+import type { Transcript } from '../api/reply-shapes';
 import type { LiveApp } from './live-app';
 
 type Update = ServerEvents['conversation:update'];
@@ -38,20 +39,32 @@ function isOlder(update: Update, latest: Update): boolean {
     : update.lastSeq < latest.lastSeq;
 }
 
-/** Keeps the list of conversations and the unread badge current. Returns the functions that stop it. */
-export function followChatEvents({ cache, onEvent, refreshSoon }: LiveApp): (() => void)[] {
+/** Takes the next message as it is. Any other new one means that the copy is out of step. */
+export function addToTranscript(
+  { cache, checkSoon }: Pick<LiveApp, 'cache' | 'checkSoon'>,
+  message: Message,
+): void {
+  const queryKey = keyOf(chatApi.messages, { id: message.conversationId });
+  const { messages } = cache.client.getQueryData<Transcript>(queryKey) ?? {};
+  if (messages && message.seq === (messages.at(-1)?.seq ?? 0) + 1)
+    cache.editCached<Transcript>(queryKey, (held) => ({ ...held, messages: [...messages, message] }));
+  else if (!messages?.some(({ id }) => id === message.id)) checkSoon({ queryKey });
+}
+
+/** Keeps the chats, their list and the unread badge current. Returns the functions that stop it. */
+export function followChatEvents(app: LiveApp): (() => void)[] {
+  const { cache, onEvent, checkSoon } = app;
   const latestUpdates = new Map<string, Update>();
 
   function followMessage(message: Message): void {
+    addToTranscript(app, message);
     cache.applyEvent<Pages<Conversation>>(listsOf(chatApi.list), (data) => withLastMessage(data, message));
     const detail = keyOf(chatApi.get, { id: message.conversationId });
     cache.applyEvent<Conversation>(detail, (one) =>
       isNews(message, one) ? { ...one, lastMessage: message } : one,
     );
-    if (!message.system) return;
     // Someone has joined or left, and it may be the reader.
-    refreshSoon(detail);
-    refreshSoon(keyOf(chatApi.list));
+    if (message.system) checkSoon({ queryKey: ['conversations'] });
   }
 
   function followUpdate(update: Update): void {
@@ -64,7 +77,7 @@ export function followChatEvents({ cache, onEvent, refreshSoon }: LiveApp): (() 
       editPages(data, (items) => items.map((item) => (item.id === id ? { ...item, unreadCount } : item))),
     );
     cache.applyEvent<Conversation>(keyOf(chatApi.get, { id }), (one) => ({ ...one, unreadCount }));
-    if (!cache.findListed(chatApi.list, id)) refreshSoon(keyOf(chatApi.list));
+    if (!cache.findListed(chatApi.list, id)) checkSoon({ queryKey: keyOf(chatApi.list) });
   }
 
   return [

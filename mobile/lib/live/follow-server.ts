@@ -1,19 +1,25 @@
-// Keeps a cache in step with the server, in as few requests as it can:
-// - An event that carries what changed is written into the cache.
-// - One that only names it leads to a fetch of what is on screen, merged and spread.
-// - Events are lost while the socket is closed, so each connection asks once what has changed.
-import { accountApi, offerApi } from '@estate/contract';
-import { keyOf, type ReplyCache } from '../api/cache';
-import { catchUp } from './catch-up';
+// Keeps a cache in step with the server:
+// - What is frequent, a message or a count, comes in its event and is written into the cache.
+// - After any other event the app checks all that it holds, unless it is known to touch less.
+// - Events are lost while the socket is closed, so each connection checks everything too.
+import { accountApi, offerApi, type ChangeEvent, type Topic } from '@estate/contract';
+import type { QueryFilters } from '@tanstack/react-query';
+import { keyOf, underPaths, type ReplyCache } from '../api/cache';
 import { followChatEvents } from './chat-events';
-import type { AppParts, LiveApp } from './live-app';
-import { followPeopleEvent } from './people-events';
+import type { LiveApp } from './live-app';
 import { followPostEvent } from './post-events';
-import { mergeRefreshes } from './refresh-soon';
 
 const PROBE_INTERVAL = 3000;
 /** How long the socket gets to open and be given its turn, before the app catches up without it. */
 const SOCKET_GRACE = 2000;
+
+/** These change many times a day for a whole estate, and the server sends another event for whatever else shows them. */
+const SELF_CONTAINED: Topic[] = ['notifications', 'listings', 'places', 'spaces'];
+
+function touchedBy({ topic, paths }: ChangeEvent): QueryFilters {
+  if (paths) return underPaths(paths);
+  return SELF_CONTAINED.includes(topic) ? { queryKey: [topic] } : {};
+}
 
 export interface Following {
   /** Call it when the server answers again after a silence. */
@@ -21,9 +27,10 @@ export interface Following {
   stop(): void;
 }
 
-export function followServer(parts: AppParts): Following {
-  const { cache, onEvent, after } = parts;
-  const app: LiveApp = { ...parts, refreshSoon: mergeRefreshes(parts), spread: 0 };
+export function followServer(app: LiveApp): Following {
+  const { cache, checkSoon, onEvent, after } = app;
+  /** The milliseconds over which the estate's apps spread a request that all of them make. */
+  let estateSpread = 0;
   let isWelcomed = false;
   let cancelTurn: (() => void) | undefined;
 
@@ -32,23 +39,20 @@ export function followServer(parts: AppParts): Following {
     cancelTurn?.();
     cancelTurn = after(wait, () => {
       cancelTurn = undefined;
-      void catchUp(app);
+      checkSoon();
     });
   }
 
   const stops = [
     onEvent('welcome', ({ wait, spread }) => {
       isWelcomed = true;
-      app.spread = spread;
+      estateSpread = spread;
       catchUpIn(wait);
     }),
     onEvent('disconnect', () => (isWelcomed = false)),
-    onEvent('changed', ({ topic, paths, spread }) => {
-      for (const queryKey of paths?.map((path) => [topic, path]) ?? [[topic]])
-        app.refreshSoon(queryKey, spread);
-    }),
-    onEvent('post', (event) => followPostEvent(app, event)),
-    onEvent('people', (event) => followPeopleEvent(app, event)),
+    onEvent('changed', (change) => checkSoon(touchedBy(change), change.spread)),
+    onEvent('people', () => checkSoon({}, estateSpread)),
+    onEvent('post', (event) => followPostEvent(app, event, estateSpread)),
     onEvent('parking:summary', (summary) => cache.applyEvent(keyOf(offerApi.summary), () => summary)),
     ...followChatEvents(app),
   ];

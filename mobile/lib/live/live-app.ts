@@ -1,5 +1,6 @@
-import type { Endpoint, Reply, Sent, ServerEvents } from '@estate/contract';
+import type { ServerEvents } from '@estate/contract';
 import type { ReplyCache } from '../api/cache';
+import type { ReplyChecker } from './reply-checker';
 
 export type SocketEvents = ServerEvents & { connect: undefined; disconnect: string };
 
@@ -15,10 +16,10 @@ export const afterRealTime: After = (milliseconds, work) => {
  * All that this folder needs of an app. Nothing here imports the app's own client, its socket or React
  * Native, so the tests and the benchmark can run hundreds of apps in one process.
  */
-export interface AppParts {
+export interface LiveApp {
   cache: ReplyCache;
+  checkSoon: ReplyChecker['checkSoon'];
   after: After;
-  request<E extends Endpoint>(endpoint: E, input: Sent<E>): Promise<Reply<E>>;
   /** Returns the function that stops listening. */
   onEvent<Name extends keyof SocketEvents>(
     name: Name,
@@ -26,11 +27,4 @@ export interface AppParts {
   ): () => void;
   /** Whether this post has a tap on its way, so that its counts must not jump back meanwhile. */
   isReacting(postId: string): boolean;
-}
-
-export interface LiveApp extends AppParts {
-  /** Fetches again what is on screen under a key, at a random moment within `spread` milliseconds. */
-  refreshSoon(queryKey: unknown[], spread?: number): void;
-  /** The milliseconds over which the estate's apps spread a fetch that all of them make. */
-  spread: number;
 }

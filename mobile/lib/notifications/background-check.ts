@@ -1,7 +1,6 @@
 import { chatApi, loanApi, notificationApi, type Loan } from '@estate/contract';
 import { hasCode, request } from '@/lib/api/http';
-import { storeCacheNow } from '@/lib/api/persistence';
-import { keyOf, queryClient, type Pages } from '@/lib/api/query-client';
+import { keyOf, queryClient, storedReplies, type Pages } from '@/lib/api/query-client';
 import { registerDevice } from '@/lib/device/push-gateway';
 import { lacksComingLoans } from '@/lib/parking/coming-loans';
 import { restoreSession } from '@/lib/session/lifecycle';
@@ -36,7 +35,7 @@ async function catchUp(session: Session): Promise<void> {
   );
   // Android takes down every notification at a count of 0, so the count goes before the news.
   await showUnreadCount(session, notices.count + messages.count);
-  await Promise.all([lookForNews(session, prefs), storeCacheNow()]);
+  await Promise.all([lookForNews(session, prefs), storedReplies.writeNow()]);
 }
 
 /** What the system runs now and then, whether the app is in the background or closed. */

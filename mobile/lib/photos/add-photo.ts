@@ -1,4 +1,5 @@
 // A picked photo is kept as it is until it has been shrunk, so that a reload meanwhile does not lose it.
+import { otherTabs } from '@/lib/device/other-tabs';
 import { photoFiles } from '@/lib/device/photo-files';
 import { shrinkPhoto } from '@/lib/device/photo-library';
 import { withTimeLimit } from '@/lib/utils/time-limit';
@@ -27,8 +28,11 @@ export function addPhoto(key: string, pickedUri: string): Promise<string> {
   // The ending stays, since it tells whether the picture may be transparent.
   const name = `${key}-original${/\.\w+$/.exec(pickedUri)?.[0] ?? ''}`;
   // With no room for the original, there may still be room for the shrunk one.
-  const keeping = photoFiles.keep(name, pickedUri).catch(() => pickedUri);
-  return followFile(key, shrinkOriginal(key, name, keeping));
+  const keep = (): Promise<string> => photoFiles.keep(name, pickedUri).catch(() => pickedUri);
+  return followFile(
+    key,
+    otherTabs.takeTurn(key, () => shrinkOriginal(key, name, keep())),
+  );
 }
 
 /** Finds a draft's photo, and shrinks it if that was cut short. */

@@ -2,6 +2,7 @@
 import type { Photo } from '@estate/contract';
 import { t } from 'i18next';
 import { create } from 'zustand';
+import { otherTabs } from '@/lib/device/other-tabs';
 import { photoFiles } from '@/lib/device/photo-files';
 import { ExplainedFailure } from '@/lib/i18n/failures';
 import type { DraftPhoto } from './form-photos';
@@ -36,7 +37,14 @@ export function followFile(key: string, finding: Promise<string>): Promise<strin
 
 /** The address of a photo's file. It fails where the file has gone, unless `remake` makes it again. */
 export function findPhoto(key: string, remake?: () => Promise<string>): Promise<string> {
-  return files.get(key) ?? followFile(key, photoFiles.find(key).catch(remake));
+  // Another tab may still be shrinking it.
+  return (
+    files.get(key) ??
+    followFile(
+      key,
+      otherTabs.takeTurn(key, () => photoFiles.find(key).catch(remake)),
+    )
+  );
 }
 
 async function upload(key: string, signal: AbortSignal): Promise<Photo> {

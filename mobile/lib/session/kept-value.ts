@@ -7,7 +7,13 @@ interface KeptValue<Value> {
   erase(): Promise<void>;
 }
 
-const NAMES = ['pending-sign-in', 'mailed-code', 'wanted-screen', 'invitation'] as const;
+const NAMES = [
+  'pending-sign-in',
+  'mailed-code',
+  'wanted-screen',
+  'interrupted-screen',
+  'invitation',
+] as const;
 
 /** A step of signing in, kept through a reload or a restart until it is `lifetime` milliseconds old. */
 export function keptValue<Value>(name: (typeof NAMES)[number], lifetime = DAY): KeptValue<Value> {

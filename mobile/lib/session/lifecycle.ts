@@ -1,7 +1,6 @@
 import { accountApi, type Me, type Reply } from '@estate/contract';
 import { onSessionExpired, request } from '@/lib/api/http';
-import { forgetStoredCache, restoreCache, storeCacheNow } from '@/lib/api/persistence';
-import { keyOf, queryClient } from '@/lib/api/query-client';
+import { keyOf, queryClient, storedReplies } from '@/lib/api/query-client';
 import { ASKS_FOR_SERVER, BUILT_IN_SERVER, lacksServer, useServer } from '@/lib/api/server-address';
 import { forgetSeenPhotos } from '@/lib/device/image-cache';
 import { vault } from '@/lib/device/vault';
@@ -10,14 +9,15 @@ import { restoreLanguage } from '@/lib/i18n/language';
 import { clearAlerts } from '@/lib/notifications/phone-alerts';
 import { forgetPhotosExcept } from '@/lib/photos/draft-photos';
 import { photosIn } from '@/lib/photos/form-photos';
-import { useDrafts } from '@/lib/stores/drafts.store';
+import { drafts } from '@/lib/stores/drafts.store';
 import { resetFeedFilter } from '@/lib/stores/feed-filter.store';
-import { useOutbox } from '@/lib/stores/outbox.store';
+import { outbox } from '@/lib/stores/outbox.store';
 import { useSession, type Session } from '@/lib/stores/session.store';
 import { forgetKeptValues } from './kept-value';
 import { restoreInvitation } from './opened-links';
 import { closePersonalStorage, eraseOtherPersonalData, openPersonalStorage } from './personal-storage';
 import { forgetLeftover, queueRevocation, revokeLeftover } from './revocation';
+import { upgradeStorage } from './upgrade-storage';
 
 interface StoredSession extends Session {
   estateId: string | null;
@@ -28,20 +28,27 @@ const SERVER = 'server';
 
 let current: StoredSession | null = null;
 
-function clearStores(): void {
+/** Drafts and unsent messages stay on the device, for the same person signing in again. */
+function closeStores(): Promise<void> {
   closeForms();
-  closePersonalStorage();
-  useDrafts.setState({}, true);
-  useOutbox.setState({ unsent: [], sending: [] });
+  for (const store of [storedReplies, drafts, outbox]) store.close();
   resetFeedFilter();
+  return closePersonalStorage();
 }
 
-async function open(session: StoredSession): Promise<void> {
+async function openStores(session: StoredSession): Promise<void> {
   current = session;
-  await vault.write(SESSION, JSON.stringify(session));
-  await openPersonalStorage(session.userId, session.estateId);
-  await Promise.all([restoreCache(), useDrafts.persist.rehydrate(), useOutbox.persist.rehydrate()]);
-  void forgetPhotosExcept(Object.values(useDrafts.getState()).flatMap(({ values }) => photosIn(values)));
+  openPersonalStorage(session.userId, session.estateId);
+  await Promise.all([eraseOtherPersonalData(), upgradeStorage()]);
+  await Promise.all([storedReplies.open(), drafts.load(), outbox.load()]);
+  void forgetPhotosExcept(Object.values(drafts.useAll.getState()).flatMap(({ values }) => photosIn(values)));
+}
+
+const storeSession = (session: StoredSession): Promise<void> => vault.write(SESSION, JSON.stringify(session));
+
+async function readSession(): Promise<StoredSession | null> {
+  // A keystore that cannot be read, as after a restore to another phone, means signing in again.
+  return JSON.parse((await vault.read(SESSION).catch(() => null)) ?? 'null') as StoredSession | null;
 }
 
 async function restoreServer(): Promise<void> {
@@ -56,9 +63,8 @@ async function restoreServer(): Promise<void> {
 export async function restoreSession(): Promise<void> {
   await Promise.all([restoreServer(), restoreLanguage()]);
   if (lacksServer()) return useSession.setState({ session: null });
-  // A keystore that cannot be read, as after a restore to another phone, means signing in again.
-  const stored = JSON.parse((await vault.read(SESSION).catch(() => null)) ?? 'null') as StoredSession | null;
-  if (stored) await open(stored);
+  const stored = await readSession();
+  if (stored) await openStores(stored);
   await restoreInvitation();
   useSession.setState({ session: stored });
 }
@@ -66,35 +72,62 @@ export async function restoreSession(): Promise<void> {
 export async function adoptSession({ token, user }: Reply<typeof accountApi.signIn>): Promise<void> {
   const me = await request(accountApi.me, {}, { token });
   await forgetSeenPhotos();
-  await open({ token, userId: user.id, estateId: me.estate?.id ?? null });
+  const session = { token, userId: user.id, estateId: me.estate?.id ?? null };
+  await storeSession(session);
+  await openStores(session);
   queryClient.setQueryData(keyOf(accountApi.me, {}), me);
-  await storeCacheNow();
-  useSession.setState({ session: current });
+  await storedReplies.writeNow();
+  useSession.setState({ session, isFromOtherTab: false });
 }
 
 /** What was kept for one estate goes when its member leaves it or joins another. */
-export async function followEstate(me: Me): Promise<void> {
-  const estateId = me.estate?.id ?? null;
-  if (current?.userId !== me.user.id || current.estateId === estateId) return;
-  clearStores();
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
-  await Promise.all([open({ ...current, estateId }), forgetSeenPhotos(), clearAlerts()]);
+async function changeEstate(session: StoredSession): Promise<void> {
+  const closing = closeStores();
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] !== accountApi.me.path });
+  await Promise.all([closing, storeSession(session), openStores(session), forgetSeenPhotos(), clearAlerts()]);
 }
 
-/** Drafts and unsent messages stay on the device, for the same person signing in again. */
+queryClient.getQueryCache().subscribe(({ type, query: { queryKey, state } }) => {
+  if (type !== 'updated' || queryKey[1] !== accountApi.me.path || !state.data) return;
+  const { user, estate } = state.data as Me;
+  const estateId = estate?.id ?? null;
+  if (current?.userId === user.id && current.estateId !== estateId)
+    void changeEstate({ ...current, estateId });
+});
+
 async function closeSession(): Promise<void> {
   current = null;
-  const forgetting = forgetStoredCache();
-  clearStores();
+  const closing = closeStores();
   useSession.setState({ session: null });
   queryClient.clear();
-  await Promise.all([forgetting, vault.erase(SESSION), forgetSeenPhotos(), clearAlerts()]);
+  await Promise.all([closing, forgetSeenPhotos(), clearAlerts()]);
 }
 
-onSessionExpired(() => void closeSession());
+/** The stored session goes first, which tells other tabs to stop writing. */
+async function forgetSession(): Promise<void> {
+  await Promise.all([vault.erase(SESSION), closeSession()]);
+}
+
+onSessionExpired(() => void forgetSession());
+
+/** All tabs share one session, so one that signs in or out takes the others along, also with no signal. */
+async function followOtherTab(): Promise<void> {
+  const stored = await readSession();
+  if (stored && stored.token === current?.token) {
+    if (stored.estateId !== current.estateId)
+      await queryClient.invalidateQueries({ queryKey: keyOf(accountApi.me) });
+    return;
+  }
+  if (current) await closeSession();
+  if (!stored) return;
+  await openStores(stored);
+  useSession.setState({ session: stored, isFromOtherTab: true });
+}
+
+vault.onChange(SESSION, () => void followOtherTab());
 
 async function eraseEverything(): Promise<void> {
-  await closeSession();
+  await forgetSession();
   await Promise.all([eraseOtherPersonalData(), forgetPhotosExcept([])]);
   useSession.setState({ invitation: null });
   await forgetKeptValues();

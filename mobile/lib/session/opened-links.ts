@@ -5,6 +5,9 @@ import { keptValue } from './kept-value';
 /** The members' screen that someone opened before they could see it. */
 export const wantedScreen = keptValue<string>('wanted-screen');
 
+/** Where someone was when their session ended. Whoever else signs in starts at their own Feed. */
+export const interruptedScreen = keptValue<{ userId: string; path: string }>('interrupted-screen');
+
 /** The route to which a sign-in provider sends people back. */
 export const PROVIDER_RETURN = 'signed-in';
 

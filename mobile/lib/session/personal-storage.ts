@@ -1,5 +1,6 @@
-import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
+import { otherTabs } from '@/lib/device/other-tabs';
 import { deviceStorage } from '@/lib/device/storage';
+import type { Shelf } from './shelf';
 
 const PREFIX = 'personal:';
 
@@ -15,28 +16,42 @@ export const personalStorage = {
     void (owner && (await deviceStorage.removeItem(`${owner}${name}`))),
 };
 
-/** Options for a store that is kept for one user and estate. */
-export function personalPersistence<State>(name: string): {
-  name: string;
-  storage: PersistStorage<State> | undefined;
-  skipHydration: true;
-} {
-  return { name, storage: createJSONStorage<State>(() => personalStorage), skipHydration: true };
+async function keysUnder(start: string): Promise<string[]> {
+  return (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(start));
 }
 
-export function closePersonalStorage(): void {
+export type ShelfName = 'draft' | 'unsent' | 'reply';
+
+export function personalShelf<Item>(kind: ShelfName): Shelf<Item> {
+  const start = (): string => `${owner}${kind}:`;
+  return {
+    async readAll() {
+      const prefix = start();
+      const entries = await deviceStorage.multiGet(await keysUnder(prefix));
+      return entries.flatMap(([key, json]) => (json ? [[key.slice(prefix.length), JSON.parse(json)]] : []));
+    },
+    write: (name, json) => personalStorage.setItem(`${kind}:${name}`, json),
+    remove: (name) => personalStorage.removeItem(`${kind}:${name}`),
+    onChange: (handler) =>
+      otherTabs.onWrite((key, json) => {
+        if (key.startsWith(start())) handler(key.slice(start().length), json ? JSON.parse(json) : undefined);
+      }),
+  };
+}
+
+export function openPersonalStorage(userId: string, estateId: string | null): void {
+  owner = `${PREFIX}${userId}:${estateId}:`;
+}
+
+/** Erases the server's replies. What the person has written stays. */
+export async function closePersonalStorage(): Promise<void> {
+  const closed = owner;
   owner = null;
+  if (closed) await deviceStorage.multiRemove(await keysUnder(`${closed}reply:`));
 }
 
 /** Erases everyone's data, except that of whoever has it open. */
 export async function eraseOtherPersonalData(): Promise<void> {
-  const keys = await deviceStorage.getAllKeys();
-  await deviceStorage.multiRemove(
-    keys.filter((key) => key.startsWith(PREFIX) && !(owner && key.startsWith(owner))),
-  );
-}
-
-export async function openPersonalStorage(userId: string, estateId: string | null): Promise<void> {
-  owner = `${PREFIX}${userId}:${estateId}:`;
-  await eraseOtherPersonalData();
+  const keys = await keysUnder(PREFIX);
+  await deviceStorage.multiRemove(keys.filter((key) => !(owner && key.startsWith(owner))));
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceStorage } from '@/lib/device/storage';
+import { followOtherTabs } from './follow-tabs';
 
 type DeviceOffer = 'install' | 'notifications';
 
@@ -8,6 +9,8 @@ type DeviceOffer = 'install' | 'notifications';
 export const useAnsweredOffers = create<Partial<Record<DeviceOffer, true>>>()(
   persist(() => ({}), { name: 'answeredOffers', storage: createJSONStorage(() => deviceStorage) }),
 );
+
+followOtherTabs(useAnsweredOffers);
 
 export function noteAnswer(offer: DeviceOffer): void {
   useAnsweredOffers.setState({ [offer]: true });

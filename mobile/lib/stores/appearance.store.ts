@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { forceColourScheme } from '@/lib/device/colour-scheme';
 import { deviceStorage } from '@/lib/device/storage';
+import { followOtherTabs } from './follow-tabs';
 
 export type AppearanceChoice = 'system' | 'light' | 'dark';
 
@@ -24,6 +25,7 @@ export const useAppearance = create<AppearanceState>()(
   }),
 );
 
+followOtherTabs(useAppearance);
 Appearance.addChangeListener(() => useAppearance.setState(readSystem()));
 
 useAppearance.subscribe(({ choice }, before) => {

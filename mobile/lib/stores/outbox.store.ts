@@ -1,26 +1,25 @@
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { personalPersistence } from '@/lib/session/personal-storage';
+import { useShallow } from 'zustand/react/shallow';
+import { shelvedStore, type ShelvedStore } from './shelved-store';
 
 export interface UnsentMessage {
   clientId: string;
   conversationId: string;
   body: string;
+  /** Rises in the order of writing. */
+  place: number;
 }
 
-interface OutboxState {
-  unsent: UnsentMessage[];
-  /** The client ids on their way now. After a restart there are none, so all offer a retry. */
-  sending: string[];
+/** By client id, with which the server stores a message once, whichever tabs send it. */
+export const outbox: ShelvedStore<UnsentMessage> = shelvedStore('unsent');
+
+/** The client ids on their way from this tab. After a restart there are none, so all offer a retry. */
+export const useSending = create<string[]>(() => []);
+
+export function useUnsent(): UnsentMessage[] {
+  return outbox.useAll(useShallow((all) => Object.values(all).sort((a, b) => a.place - b.place)));
 }
 
-export const useOutbox = create<OutboxState>()(
-  persist((): OutboxState => ({ unsent: [], sending: [] }), {
-    ...personalPersistence('outbox'),
-    partialize: ({ unsent }) => ({ unsent, sending: [] }),
-  }),
-);
-
-export function dropUnsent(clientId: string): void {
-  useOutbox.setState(({ unsent }) => ({ unsent: unsent.filter((message) => message.clientId !== clientId) }));
+export function nextPlace(): number {
+  return Math.max(0, ...Object.values(outbox.useAll.getState()).map(({ place }) => place)) + 1;
 }

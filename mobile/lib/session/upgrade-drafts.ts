@@ -1,6 +1,6 @@
 import { photoFiles } from '@/lib/device/photo-files';
+import type { Draft } from '@/lib/forms/form-state';
 import { photosIn, type DraftPhoto } from '@/lib/photos/form-photos';
-import type { Draft } from './form-state';
 
 const EDIT_KEY =
   /^(profile|contacts|(chat:add|post|listing|plate|spot|building|phase|space|vote):(?!new$).*)$/;
