@@ -24,6 +24,7 @@ import { language } from './022-language';
 import { clock } from './023-clock';
 import { phoneOwner } from './024-phone-owner';
 import { estateLockCount } from './025-estate-lock-count';
+import { indexRemovals } from './026-index-removals';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -52,4 +53,5 @@ export const migrations: readonly Migration[] = [
   clock,
   phoneOwner,
   estateLockCount,
+  indexRemovals,
 ];

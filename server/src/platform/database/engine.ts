@@ -13,6 +13,16 @@ export interface TableShape {
 
 export type AnyTables = Record<string, Record<string, unknown>>;
 
+/** Clears what deleted rows leave behind in the database's files. */
+export interface Scrubber {
+  /** Drops removed words from the search index, in short steps. After an abort, the next call starts again. */
+  purgeIndex(signal: AbortSignal): Promise<void>;
+  /** Empties the write-ahead log, which holds pages as they were. It does nothing while a backup reads them. */
+  emptyLog(): Promise<void>;
+  /** Writes the file anew from its live rows. No other query runs meanwhile. */
+  rewrite(): Promise<void>;
+}
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   name: 'sqlite' | 'postgres';
@@ -25,6 +35,8 @@ export interface Engine {
   prepareMigration(tx: Db): Promise<void>;
   /** Keeps a copy of the database as it is at this version, where the engine can. */
   keepCopy?(version: number): void;
+  /** For a database whose files are ours to clear. */
+  scrubber?: Scrubber;
   describeTables(tx: Db): Promise<TableShape[]>;
   sizeInBytes(): Promise<number>;
   /** Reads a result that may not fit in memory. */

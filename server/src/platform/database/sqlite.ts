@@ -17,6 +17,7 @@ import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../errors';
 import type { Engine, TableShape } from './engine';
 import { groupCommits } from './group-commit';
+import { sqliteScrubber } from './sqlite-scrubber';
 import type { Db, Tables } from './tables';
 
 class ImmediateDriver extends SqliteDriver {
@@ -103,6 +104,8 @@ export function openSqlite(file: string): Engine {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Deleted rows and freed pages are overwritten with zeros.
+  database.pragma('secure_delete = ON');
   // Busy pages are then copied from the log once in 32 MB of writes, not once in 4.
   database.pragma('wal_autocheckpoint = 8000');
   // The system caches the file too, and the driver's own 16 MB are no faster than 4.
@@ -132,6 +135,7 @@ export function openSqlite(file: string): Engine {
     },
     prepareMigration: async () => {},
     keepCopy: database.memory ? undefined : (version) => keepCopy(file, version),
+    scrubber: database.memory ? undefined : sqliteScrubber(database, db),
     describeTables,
     sizeInBytes: async () =>
       Number(database.pragma('page_count', { simple: true })) *
