@@ -41,6 +41,11 @@ program
   .action(async (archive, options) => (await import('./commands/backup')).backUp(archive, options));
 
 program
+  .command('nightly-backup', { hidden: true })
+  .option('--demo', OF_THE_DEMO)
+  .action(async (options) => (await import('./commands/backup')).backUpForServer(options));
+
+program
   .command('restore')
   .description('load an archive into an empty SQLite or PostgreSQL database')
   .argument('<archive>', 'a file that backup wrote')

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { smtpError, startMailServer } from './support/mail-server';
-import { run, scratchFolder, serveDemo } from './support/processes';
+import { eventually, run, scratchFolder, serveDemo } from './support/processes';
 import { startProvider } from './support/provider';
 import { afterThisFile, scratchStorage } from './support/server';
 
@@ -28,17 +28,17 @@ async function mailServer(options) {
 
 test('beside a sound server nothing fails, and a mail is sent only on request', async () => {
   const box = await mailServer();
-  const env = { ...(await scratchStorage()), ...box.env };
-  const { url } = await serveDemo(env);
-  const settings = { ...env, PUBLIC_URL: url, BACKUPS_KEPT: '3' };
-  await run(['backup'], settings).exited;
+  const env = { ...(await scratchStorage()), ...box.env, BACKUPS_KEPT: '3', LOG_LEVEL: 'info' };
+  const { url, output } = await serveDemo(env);
+  const settings = { ...env, PUBLIC_URL: url };
+  await eventually(output).toContain('backup made');
 
   expect(await check(settings, '--demo', '--mail-to', 'chair@estate.example')).toEqual({
     code: 0,
     'Data folder': line('ok'),
     Disk: line('ok'),
     Database: line('ok'),
-    Backups: line('ok', 'The last is from'),
+    Backups: line('ok', 'The last nightly one is from'),
     'Sign-in': line('note'),
     Address: line('note', 'answers, but only on this machine'),
     Mail: line('ok', 'took a test'),

@@ -7,7 +7,7 @@ import { afterThisFile, startServer } from './support/server';
 test('admins see a nearly full disk, and that there are no backups and no mail', async () => {
   const { admin } = await (await startServer({ env: { DISK_RESERVE_MB: '1000000000' } })).foundEstate();
   expect(await admin.get('/admin/server')).toEqual({
-    backups: { state: 'off', lastAt: null },
+    backups: { state: 'off', lastAt: null, reason: null },
     disk: 'nearly_full',
     mail: 'off',
   });

@@ -1,4 +1,5 @@
 import { MINUTE, serverStatusApi, type ServerStatus } from '@estate/contract';
+import type { ParseKeys } from 'i18next';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Mail from 'lucide-react-native/icons/mail';
@@ -16,6 +17,12 @@ function useServerStatus(): Resource<typeof serverStatusApi.get> {
   return useResource(serverStatusApi.get, {}, { refetchInterval: MINUTE });
 }
 
+function backupWording({ state, reason }: ServerStatus['backups']): ParseKeys {
+  return state === 'failing'
+    ? `admin.server.backupFaults.${reason ?? 'other'}`
+    : `admin.server.backupStates.${state}`;
+}
+
 /** What is broken, for the top of the console. It shows nothing while all is well. */
 export function ServerWarning(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +31,7 @@ export function ServerWarning(): ReactNode {
   const { backups, disk, mail } = data;
   const problems = [
     disk === 'nearly_full' && t(`admin.server.diskStates.${disk}`),
-    ['overdue', 'failing'].includes(backups.state) && t(`admin.server.backupStates.${backups.state}`),
+    ['overdue', 'failing'].includes(backups.state) && t(backupWording(backups)),
     mail === 'failing' && t(`admin.server.mailStates.${mail}`),
   ].filter(Boolean);
   if (problems.length === 0) return null;
@@ -32,7 +39,8 @@ export function ServerWarning(): ReactNode {
   return <Callout accent="warning" icon={TriangleAlert} text={text} />;
 }
 
-function StatusRows({ backups: { state, lastAt }, disk, mail }: ServerStatus): ReactNode {
+function StatusRows({ backups, disk, mail }: ServerStatus): ReactNode {
+  const { lastAt } = backups;
   const { t } = useTranslation();
   useClock();
   return (
@@ -40,7 +48,7 @@ function StatusRows({ backups: { state, lastAt }, disk, mail }: ServerStatus): R
       <ListRow
         icon={DatabaseBackup}
         label={lastAt ? t('admin.server.lastBackup', { age: formatAge(lastAt) }) : t('admin.server.backups')}
-        detail={t(`admin.server.backupStates.${state}`)}
+        detail={t(backupWording(backups))}
       />
       <ListRow
         icon={HardDrive}

@@ -10,6 +10,7 @@ import { explainOpening } from '../platform/database/engine';
 import { OperatorError } from '../platform/errors';
 import { publicUrlOf, readSettings, type Settings } from '../platform/settings';
 import { startNightlyBackups } from './nightly-backups';
+import { startScrubbing } from './scrubbing';
 import { warmUp } from './warm-up';
 
 interface ServeOptions {
@@ -17,7 +18,8 @@ interface ServeOptions {
   inMemory?: boolean;
 }
 
-// The build puts this module in dist/server, and the web app in dist/web.
+// The build puts this module in dist/server, the command in dist/estate.js, and the web app in dist/web.
+const ESTATE_COMMAND = path.join(import.meta.dirname, '..', 'estate.js');
 const BUNDLED_WEB_APP = path.join(import.meta.dirname, '..', 'web');
 
 async function listen({ http, services: { settings } }: App): Promise<void> {
@@ -67,19 +69,23 @@ export async function serve({ demo, inMemory }: ServeOptions): Promise<void> {
   const releaseDataFolder = inMemory ? undefined : await takeDataFolder(settings);
   const engine = inMemory ? (await import('../platform/database/sqlite')).openSqlite(':memory:') : undefined;
   const app = await buildApp(settings, { engine });
+  let stopScrubbing: (() => void) | undefined;
   try {
     if (demo) await (await import('../samples')).addSampleEstate(app.services);
+    stopScrubbing = await startScrubbing(app.services);
     await app.services.jobs.start();
     await warmUp(app.services).catch((err: unknown) => app.services.log.error({ err }, 'warm-up failed'));
     await listen(app);
   } catch (error) {
+    stopScrubbing?.();
     await app.close();
     throw error;
   }
 
-  const stopBackups = inMemory ? undefined : startNightlyBackups(app.services);
+  const stopBackups = inMemory ? undefined : startNightlyBackups(app.services, ESTATE_COMMAND);
   async function close(): Promise<void> {
     stopBackups?.();
+    stopScrubbing?.();
     await app.close();
     releaseDataFolder?.();
   }

@@ -95,13 +95,21 @@ export const admin = {
   server: {
     title: 'Server',
     backups: 'Sicherungen',
-    lastBackup: 'Letzte Sicherung: {{age}}',
+    lastBackup: 'Letzte nächtliche Sicherung: {{age}}',
     backupStates: {
       off: 'Nächtliche Sicherungen sind ausgeschaltet.',
       waiting: 'Die erste wurde noch nicht erstellt.',
       fine: 'Jede Nacht wird eine erstellt. Bewahre auch eine Kopie auf einem anderen Rechner auf.',
       overdue: 'Die Sicherung der letzten Nacht fehlt.',
-      failing: 'Die letzte Sicherung ist fehlgeschlagen.',
+    },
+    backupFaults: {
+      no_room:
+        'Die nächtliche Sicherung ist fehlgeschlagen. Der Speicher für Sicherungen hat zu wenig Platz.',
+      no_access:
+        'Die nächtliche Sicherung ist fehlgeschlagen. Der Server darf auf eine nötige Datei oder einen Ordner nicht zugreifen.',
+      photos_lost:
+        'Die nächtliche Sicherung ist fehlgeschlagen. Auf dem Speicher fehlen einige Fotos. Alles andere wurde gesichert.',
+      other: 'Die nächtliche Sicherung ist fehlgeschlagen. Der Grund steht im Protokoll des Servers.',
     },
     disk: 'Speicher',
     diskStates: {

@@ -92,13 +92,18 @@ export const admin = {
   server: {
     title: 'Server',
     backups: 'Backups',
-    lastBackup: 'Last backup: {{age}}',
+    lastBackup: 'Last nightly backup: {{age}}',
     backupStates: {
       off: 'Nightly backups are switched off.',
       waiting: 'The first one has not been made yet.',
       fine: 'One is made every night. Keep a copy on another machine too.',
       overdue: "Last night's backup is missing.",
-      failing: 'The latest backup failed.',
+    },
+    backupFaults: {
+      no_room: 'The nightly backup failed. The disk for backups has too little room.',
+      no_access: 'The nightly backup failed. The server may not use a file or folder that it needs.',
+      photos_lost: 'The nightly backup failed. Some photos are missing from the disk. All else was saved.',
+      other: "The nightly backup failed. The server's log says why.",
     },
     disk: 'Disk',
     diskStates: {

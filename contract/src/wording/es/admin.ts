@@ -97,13 +97,20 @@ export const admin = {
   server: {
     title: 'Servidor',
     backups: 'Copias de seguridad',
-    lastBackup: 'Última copia: {{age}}',
+    lastBackup: 'Última copia nocturna: {{age}}',
     backupStates: {
       off: 'Las copias nocturnas están desactivadas.',
       waiting: 'Aún no se ha hecho la primera.',
       fine: 'Se hace una cada noche. Guarda también una copia en otro equipo.',
       overdue: 'Falta la copia de anoche.',
-      failing: 'La última copia ha fallado.',
+    },
+    backupFaults: {
+      no_room: 'La copia nocturna ha fallado. El disco de las copias no tiene espacio suficiente.',
+      no_access:
+        'La copia nocturna ha fallado. El servidor no tiene acceso a un archivo o una carpeta que necesita.',
+      photos_lost:
+        'La copia nocturna ha fallado. Faltan algunas fotos en el disco. Todo lo demás se ha guardado.',
+      other: 'La copia nocturna ha fallado. El registro del servidor indica el motivo.',
     },
     disk: 'Disco',
     diskStates: {

@@ -98,13 +98,20 @@ export const admin = {
   server: {
     title: 'Serveur',
     backups: 'Sauvegardes',
-    lastBackup: 'Dernière sauvegarde : {{age}}',
+    lastBackup: 'Dernière sauvegarde nocturne : {{age}}',
     backupStates: {
       off: 'Les sauvegardes nocturnes sont désactivées.',
       waiting: 'La première n’a pas encore été faite.',
       fine: 'Il en est fait une chaque nuit. Gardez aussi une copie sur une autre machine.',
       overdue: 'La sauvegarde de cette nuit manque.',
-      failing: 'La dernière sauvegarde a échoué.',
+    },
+    backupFaults: {
+      no_room: 'La sauvegarde nocturne a échoué. Le disque des sauvegardes manque de place.',
+      no_access:
+        'La sauvegarde nocturne a échoué. Le serveur n’a pas accès à un fichier ou à un dossier dont il a besoin.',
+      photos_lost:
+        'La sauvegarde nocturne a échoué. Des photos manquent sur le disque. Tout le reste a été sauvegardé.',
+      other: 'La sauvegarde nocturne a échoué. Le journal du serveur en donne la raison.',
     },
     disk: 'Disque',
     diskStates: {

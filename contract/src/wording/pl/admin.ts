@@ -101,13 +101,18 @@ export const admin = {
   server: {
     title: 'Serwer',
     backups: 'Kopie zapasowe',
-    lastBackup: 'Ostatnia kopia: {{age}}',
+    lastBackup: 'Ostatnia nocna kopia: {{age}}',
     backupStates: {
       off: 'Nocne kopie zapasowe są wyłączone.',
       waiting: 'Pierwsza jeszcze nie powstała.',
       fine: 'Powstaje co noc. Trzymaj kopię także na innym komputerze.',
       overdue: 'Brakuje kopii z ostatniej nocy.',
-      failing: 'Ostatnia kopia się nie udała.',
+    },
+    backupFaults: {
+      no_room: 'Nocna kopia się nie udała. Na dysku na kopie jest za mało miejsca.',
+      no_access: 'Nocna kopia się nie udała. Serwer nie ma dostępu do potrzebnego pliku lub folderu.',
+      photos_lost: 'Nocna kopia się nie udała. Na dysku brakuje niektórych zdjęć. Całą resztę zapisano.',
+      other: 'Nocna kopia się nie udała. Przyczynę podaje dziennik serwera.',
     },
     disk: 'Dysk',
     diskStates: {

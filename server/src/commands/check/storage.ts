@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { migrations } from '../../migrations';
-import { backupHealth } from '../../platform/archive/backup-folder';
+import { backupHealth } from '../../platform/archive/nightly-record';
 import { exposedFiles } from '../../platform/data-folder';
 import { placeOf } from '../../platform/database/engine';
 import { readMeta, requireMode } from '../../platform/database/migrate';
@@ -70,14 +70,21 @@ export async function checkBackups(settings: Settings): Promise<Finding> {
   if (reason)
     return fail(`Cannot write in ${backupDir} (${reason}); give it to this user, or set BACKUP_DIR.`);
 
-  const noneYet = ok(`They will be made in ${backupDir}, once there is an estate.`);
+  const noneYet = ok(`The server makes the first in ${backupDir} soon after there is an estate.`);
   return withDataOf(settings, async (engine) => {
+    const { state, lastAt, failure } = await backupHealth(engine.db, settings, Date.now());
+    if (failure)
+      return fail(
+        `The nightly one failed: ${failure.detail.replace(/\.$/, '')}. Mend that, then restart the server to try again at once.`,
+      );
     await requireRoomForBackup(engine, settings);
-    const { state, lastAt } = await backupHealth(engine.db, settings, Date.now());
-    if (state === 'failing') return fail('The latest one failed; run "estate backup" to see why.');
-    if (lastAt === null) return noneYet;
-    const last = `The last is from ${new Date(lastAt).toUTCString()}`;
-    if (state === 'overdue') return fail(`${last}; run "estate backup", and keep the server running.`);
+    if (state === 'waiting') return noneYet;
+    const last =
+      lastAt === null
+        ? `There is no nightly one in ${backupDir}`
+        : `The last nightly one is from ${new Date(lastAt).toUTCString()}`;
+    if (state === 'overdue')
+      return fail(`${last}; start the server with these settings, and keep it running.`);
     return ok(`${last}. Copy ${backupDir} to another machine too.`);
   }).catch(whileEmpty(noneYet));
 }

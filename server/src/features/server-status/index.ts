@@ -1,5 +1,5 @@
 import { serverStatusApi, type ServerStatus } from '@estate/contract';
-import { backupHealth } from '../../platform/archive/backup-folder';
+import { backupHealth } from '../../platform/archive/nightly-record';
 import type { Context, MemberContext } from '../../platform/context';
 import { isDiskNearlyFull } from '../../platform/disk';
 import type { Feature } from '../../platform/feature';
@@ -16,9 +16,13 @@ async function mailState({ db, services }: Context): Promise<ServerStatus['mail'
 /** One server may hold many estates, so an admin learns no path, size or address. */
 async function describeServer(ctx: MemberContext): Promise<ServerStatus> {
   const { settings } = ctx.services;
-  const { state, lastAt } = await backupHealth(ctx.db, settings, ctx.now);
+  const { state, lastAt, failure } = await backupHealth(ctx.db, settings, ctx.now);
   return {
-    backups: { state, lastAt: lastAt === null ? null : ctx.estate.zone.format(lastAt) },
+    backups: {
+      state,
+      lastAt: lastAt === null ? null : ctx.estate.zone.format(lastAt),
+      reason: failure?.fault ?? null,
+    },
     disk: (await isDiskNearlyFull(settings)) ? 'nearly_full' : 'fine',
     mail: await mailState(ctx),
   };

@@ -16,6 +16,8 @@ export const manifestSchema = z.object({
   /** How many migrations the database had had. */
   version: z.int().min(1),
   createdAt: z.string(),
+  /** Its place in the order in which the archives in BACKUP_DIR were made. Unlike a date, it needs no clock. */
+  sequence: z.int().optional(),
   /** By table. */
   rowCounts: z.record(z.string(), z.int()),
   photoFileCount: z.int(),

@@ -44,6 +44,21 @@ export async function inspectArchive(archive: string): Promise<Manifest> {
   return manifest;
 }
 
+/** Reads no further than the manifest, which is the first file. */
+export async function readManifest(archive: string): Promise<Manifest> {
+  const chunks: Buffer[] = [];
+  const enough = new AbortController();
+  const parser = new Parser({
+    strict: true,
+    filter: (name) => name === MANIFEST,
+    onReadEntry: (entry) => entry.on('data', (chunk) => chunks.push(chunk)).on('end', () => enough.abort()),
+  });
+  await pipeline(createReadStream(archive), createGunzip(), parser, { signal: enough.signal }).catch(
+    (error: unknown) => enough.signal.aborted || Promise.reject(error),
+  );
+  return manifestSchema.parse(JSON.parse(String(Buffer.concat(chunks))));
+}
+
 function parentsFirst(tables: TableShape[]): string[] {
   const parentsOf = new Map(tables.map(({ name, parents }) => [name, parents]));
   const seen = new Set<string>();

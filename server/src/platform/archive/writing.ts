@@ -48,6 +48,7 @@ class Staging {
   constructor(
     private readonly source: Source,
     private readonly folder: string,
+    private readonly sequence: number | undefined,
   ) {}
 
   /**
@@ -74,6 +75,7 @@ class Staging {
       mode: await readMeta(tx, 'mode'),
       version: Number(await readMeta(tx, 'version')),
       createdAt: new Date().toISOString(),
+      sequence: this.sequence,
       rowCounts: await this.writeTables(tx),
       photoFileCount: photoFiles.length,
     });
@@ -110,11 +112,11 @@ class Staging {
 }
 
 /** Reads from a snapshot, so no writer waits. The archive appears under its name only once it is whole. */
-export async function writeArchive(source: Source, archive: string): Promise<Written> {
+export async function writeArchive(source: Source, archive: string, sequence?: number): Promise<Written> {
   const folder = await mkdtemp(`${archive}.partial-`);
   try {
     for (const part of [TABLES, PHOTOS]) await mkdir(path.join(folder, part));
-    const staging = new Staging(source, folder);
+    const staging = new Staging(source, folder, sequence);
     const snapshot = source.engine.db
       .transaction()
       .setIsolationLevel('repeatable read')
