@@ -19,8 +19,10 @@ const WORDS = { post: 'αqzxjwk', comment: 'βqzxjwv', edit: 'γqzxjwy', name: '
 
 /** Which of the words are in the database or its log. */
 async function wordsIn(DATA_DIR, words = WORDS) {
-  const files = (await readdir(DATA_DIR)).filter((name) => /^estate\.sqlite(-wal)?$/.test(name));
-  const bytes = Buffer.concat(await Promise.all(files.map((name) => readFile(path.join(DATA_DIR, name)))));
+  const file = path.join(DATA_DIR, 'estate.sqlite');
+  // The log is read first, since its pages may move to the database meanwhile.
+  const log = existsSync(`${file}-wal`) ? [await readFile(`${file}-wal`)] : [];
+  const bytes = Buffer.concat([...log, await readFile(file)]);
   // The index may have dropped the first letter's first byte.
   return Object.keys(words).filter((name) => bytes.includes(Buffer.from(words[name]).subarray(1)));
 }

@@ -9,8 +9,8 @@ import { SharedPass } from '../platform/shared-pass';
 import { lastNight } from './last-night';
 
 const SCRUB_EVERY = 10_000;
-/** After a purge, the index rests for this many times as long, so that a large one takes little of the server's time. */
-const REST_PER_PURGE = 50;
+/** The next purge waits this long for each step of the last, so that a large index takes little of the server's time. */
+const REST_PER_STEP = 1000;
 const LAST_PURGE_MILLISECONDS = 5000;
 
 /** Once for each night, also across restarts. A failure, such as a full disk, waits for the next night or start. */
@@ -42,10 +42,9 @@ export async function startScrubbing(services: Services): Promise<(() => void) |
   let isStopping = false;
   const passes = new SharedPass(async () => {
     try {
-      const startedAt = performance.now();
-      if (isStopping || startedAt >= restUntil) {
-        await scrubber.purgeIndex(cutOff.signal);
-        restUntil = startedAt + (performance.now() - startedAt) * REST_PER_PURGE;
+      if (isStopping || performance.now() >= restUntil) {
+        const steps = await scrubber.purgeIndex(cutOff.signal);
+        restUntil = performance.now() + steps * REST_PER_STEP;
       }
       if (!isStopping) await rewriteIfDue();
     } finally {

@@ -15,8 +15,11 @@ export type AnyTables = Record<string, Record<string, unknown>>;
 
 /** Clears what deleted rows leave behind in the database's files. */
 export interface Scrubber {
-  /** Drops removed words from the search index, in short steps. After an abort, the next call starts again. */
-  purgeIndex(signal: AbortSignal): Promise<void>;
+  /**
+   * Drops removed words from the search index in short steps, and returns how many it took. After an abort, the
+   * next call starts again.
+   */
+  purgeIndex(signal: AbortSignal): Promise<number>;
   /** Empties the write-ahead log, which holds pages as they were. It does nothing while a backup reads them. */
   emptyLog(): Promise<void>;
   /** Writes the file anew from its live rows. No other query runs meanwhile. */

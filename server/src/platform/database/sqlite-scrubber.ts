@@ -31,14 +31,17 @@ export function sqliteScrubber(database: Database.Database, db: Db): Scrubber {
     // FTS5's own secure-delete would make each comment ten times as slow, since it replaces its thread's words.
     async purgeIndex(signal) {
       const latest = await inTurn(() => numberFrom('select coalesce(max(number), 0) from index_removals'));
-      if (latest === 0) return;
-      let pages = -INDEX_PAGES_PER_STEP;
-      while (await inTurn(() => mergeIsUnfinished(pages))) {
-        pages = INDEX_PAGES_PER_STEP;
+      if (latest === 0) return 0;
+      let steps = 1;
+      while (
+        await inTurn(() => mergeIsUnfinished(steps === 1 ? -INDEX_PAGES_PER_STEP : INDEX_PAGES_PER_STEP))
+      ) {
         await yieldToRequests();
-        if (signal.aborted) return;
+        if (signal.aborted) return steps;
+        steps++;
       }
       await inTurn(() => database.prepare('delete from index_removals where number <= ?').run(latest));
+      return steps;
     },
     // Waiting for a backup's read to end would stop the whole server.
     emptyLog: () => inTurn(() => withPragma('busy_timeout', 0, 'pragma wal_checkpoint(truncate)')),
