@@ -21,10 +21,14 @@ export function FormLifecycle({ form, onSaved }: FormLifecycleProps): null {
     void confirmDiscarding(form).then((agreed) => agreed && navigation.dispatch(data.action));
   });
   const mayLeave = useEffectEvent(() => confirmDiscarding(form));
-  useEffect(
-    () => (wouldLose && isFocused ? guardBrowserExit(() => mayLeave()) : undefined),
-    [wouldLose, isFocused],
-  );
+  const isInFront = useEffectEvent(() => isFocused);
+  useEffect(() => {
+    if (!wouldLose) return;
+    return guardBrowserExit(
+      () => mayLeave(),
+      () => isInFront(),
+    );
+  }, [wouldLose]);
 
   const reported = useRef(form.savedId);
   const report = useEffectEvent(onSaved);
