@@ -82,6 +82,22 @@ test('a pick that is no longer on offer gives way to the next tap', async ({ est
   await expect(field(page, '17:00–18:00, Yours')).toBeVisible();
 });
 
+test('a refusal goes when the holder of the slot cancels', async ({ estate, open }) => {
+  const gym = await addGym(estate, 60);
+  const page = await openDay(open, await estate.add('Jan'), gym);
+  await pick(page, '18:00–19:00');
+  const booking = await estate.admin.post('/bookings', { spaceId: gym.id, start: `${DATE}T18:00` });
+  await expect(field(page, '18:00–19:00, Taken')).toBeVisible();
+  await tap(page, 'Book');
+  await expect(text(page, 'Slot just taken')).toBeVisible();
+
+  await estate.admin.post(`/bookings/${booking.id}/cancel`);
+  await expect(field(page, '18:00–19:00, Free')).toBeVisible();
+  await expect(text(page, 'Slot just taken')).toBeHidden();
+  await tap(page, 'Book');
+  await expect(field(page, '18:00–19:00, Yours')).toBeVisible();
+});
+
 test('a day that has passed leads to today', async ({ estate, open }) => {
   const page = await openDay(open, estate.admin, await addGym(estate, 60));
   await field(page, 'Day').fill(dateIn(-3));
@@ -161,6 +177,44 @@ test('an admin cancels bookings by time, is asked again after a new one, and the
   const holder = await open(anna, '/notifications');
   await text(holder, /An admin cancelled your bookings/).click();
   await expect(text(holder, 'Cancelled')).toHaveCount(2);
+});
+
+test('Edit space keeps its changes through a visit to Cancel bookings, and still asks on leaving', async ({
+  estate,
+  open,
+}) => {
+  const { id: spaceId } = await addGym(estate, 60);
+  await estate.admin.post('/bookings', { spaceId, start: `${DATE}T17:00` });
+  const page = await open(estate.admin, '/admin/spaces');
+  await tap(page, /^Gym/);
+  await choose(page, 'Take new bookings', 'switch');
+  const browserBack = () => page.evaluate(() => history.back());
+
+  async function backPastChanges() {
+    await field(page, 'Until').fill(`${DATE}T23:00`);
+    await browserBack();
+    await agree(page, 'Discard');
+  }
+  async function cancelThem() {
+    await field(page, 'Until').fill(`${DATE}T23:00`);
+    await tap(page, 'Review bookings');
+    await agree(page, 'Cancel bookings');
+  }
+  for (const comeBack of [() => tap(page, 'Back'), browserBack, backPastChanges, cancelThem]) {
+    await tap(page, 'Cancel bookings');
+    await expect(page).toHaveURL(/cancel-bookings/);
+    await comeBack();
+    await expect(page).toHaveURL(/admin\/space\?/);
+    await expect(page.getByRole('switch', { name: 'Take new bookings' })).not.toBeChecked();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await browserBack();
+  await agree(page, 'Keep editing');
+  await expect(page).toHaveURL(/admin\/space\?/);
+  await browserBack();
+  await agree(page, 'Discard');
+  await expect(button(page, 'Add a space')).toBeVisible();
 });
 
 test('a booking whose reply is lost is booked', async ({ estate, open }) => {

@@ -1,7 +1,8 @@
-import { bookingApi } from '@estate/contract';
-import { useRef } from 'react';
+import { bookingApi, reservationRefusals } from '@estate/contract';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
+import { ApiFailure } from '@/lib/api/http';
 import { useTranslation } from '@/lib/i18n';
 import { formatRun } from '@/lib/reservations/format';
 import type { Run } from '@/lib/reservations/picking';
@@ -19,6 +20,8 @@ const pickSchema = z
 interface BookingForm {
   form: FormStatus;
   run: Run | null;
+  /** When the last send was refused for a reason that the day's slots can show. */
+  refusedAt: number | null;
   pick(run: Run | null): void;
   reportBooked(): void;
 }
@@ -28,6 +31,7 @@ export function useBookingForm(spaceId: string): BookingForm {
   const { t } = useTranslation();
   const create = useWrite(bookingApi.create, AFTER_BOOKING);
   const lastSent = useRef('');
+  const [refusedAt, setRefusedAt] = useState<number | null>(null);
   const form = useCreateForm({
     schema: pickSchema,
     blank: { run: null },
@@ -35,13 +39,24 @@ export function useBookingForm(spaceId: string): BookingForm {
     withoutSent: (_sent, now) => now,
     send(wanted, sending) {
       lastSent.current = formatRun(wanted);
-      return create.send({ ...wanted, spaceId }, sending);
+      return create.send({ ...wanted, spaceId }, sending).catch((error: unknown) => {
+        if (error instanceof ApiFailure && error.code in reservationRefusals) setRefusedAt(Date.now());
+        throw error;
+      });
     },
   });
   const { field } = useController({ control: form.control, name: 'run' });
   return {
     // A pick is a tap or two, so leaving it behind needs no question.
-    form: { ...form, hasChanges: false },
+    form: {
+      ...form,
+      hasChanges: false,
+      submit() {
+        setRefusedAt(null);
+        return form.submit();
+      },
+    },
+    refusedAt,
     run: field.value,
     pick: field.onChange,
     reportBooked: () => showToast(t('reservations.booked'), { detail: lastSent.current }),

@@ -29,13 +29,16 @@ export function SpaceDay({ space }: { space: Space }): ReactNode {
   const firstDay = now.subtract(minutesPastMidnight(space), 'minute').format(TIME_FORMATS.date);
   const lastDay = stepDate(today, limits.bookingDaysAhead);
   const [date, setDate] = useState(firstDay);
-  const { form, run, pick, reportBooked } = useBookingForm(space.id);
+  const { form: sent, refusedAt, run, pick, reportBooked } = useBookingForm(space.id);
   const day = useSlots(space.id, date);
   const slots = day.data?.items.filter(({ start }) => isAhead(start)) ?? [];
   const nothingToBook = date > lastDay || (day.data !== undefined && slots.length === 0);
   // A pick that is no longer on offer stays as it was made, and the server says why it cannot be booked.
   const isOffered = run !== null && isOnOffer(slots, run);
   const isOverHours = isOffered && minutesIn(run) > (day.data?.minutesLeft ?? 0);
+  // A refusal goes once newer slots show that its reason has, as when the holder cancels.
+  const isBookableAgain = refusedAt !== null && day.dataUpdatedAt > refusedAt && isOffered && !isOverHours;
+  const form = isBookableAgain ? { ...sent, failure: null } : sent;
 
   function showDay(next: string): void {
     setDate(next);
