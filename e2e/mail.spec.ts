@@ -1,6 +1,7 @@
 import { startMailServer } from '../server/test/support/mail-server';
 import { client, ESTATE, signIn } from '../server/test/support/residents';
 import { button, expect, field, openTab, serve, stored, tap, test, text } from './support/app';
+import { holdBack, loseReply } from './support/slow-network';
 
 const hoursFromNow = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 const toggle = (page, name) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
@@ -82,6 +83,43 @@ test('a spot is lent by mail between two closed apps, and its directions open wi
     await expect(text(garage, spot.directions)).toBeVisible();
   } finally {
     await (stopping ?? server.close());
+    await box.close();
+  }
+});
+
+test('a confirmed address asks for no code, whether the reply or the news of it comes first', async ({
+  open,
+}) => {
+  const box = await startMailServer();
+  const server = await serve([], box.env);
+  try {
+    const { jiri } = await mailedEstate(server, box);
+    const page = await open(jiri, '/account/email');
+    async function confirmAddress(email) {
+      await field(page, 'New address').fill(email);
+      const { code } = await nextMail(box, email, /\d{6}/, () => tap(page, 'Send me a code'));
+      await field(page, 'Code').fill(code);
+      await tap(page, 'Confirm address');
+    }
+    async function expectDone(email) {
+      await expect(text(page, email)).toBeVisible();
+      await expect(field(page, 'New address')).toHaveValue('');
+      await expect(field(page, 'Code')).toBeHidden();
+    }
+
+    await loseReply(page, 'PUT', '/me/email');
+    await confirmAddress('second@example.org');
+    await expectDone('second@example.org');
+    await page.reload();
+    await expectDone('second@example.org');
+
+    await holdBack(page, 'GET', '/me/email');
+    for (const email of ['third@example.org', 'third@example.org']) {
+      await confirmAddress(email);
+      await expectDone(email);
+    }
+  } finally {
+    await server.close();
     await box.close();
   }
 });

@@ -46,11 +46,7 @@ export default function EmailRoute(): ReactNode {
             ) : (
               own.mail !== 'off' && <AppText color="second">{t('email.why')}</AppText>
             )}
-            {own.mail === 'off' ? (
-              <Callout text={t('email.off')} />
-            ) : (
-              <ConfirmAddress key={own.email} own={own} />
-            )}
+            {own.mail === 'off' ? <Callout text={t('email.off')} /> : <ConfirmAddress own={own} />}
           </ScrollBody>
         )}
       </Loaded>

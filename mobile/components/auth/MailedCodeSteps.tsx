@@ -19,7 +19,10 @@ interface Asked {
 }
 
 /** A phone may close the app while its owner looks in their mailbox. */
-const awaited = keptValue<Asked & { purpose: string }>('mailed-code', limits.mailedCodeMinutes * MINUTE);
+const awaited = keptValue<Asked & { purpose: string; replaces?: string }>(
+  'mailed-code',
+  limits.mailedCodeMinutes * MINUTE,
+);
 
 const addressForm = z.object({ email: emailAddress });
 const codeForm = z.object({ code: mailedCode });
@@ -76,33 +79,50 @@ function CodeStep({ action, send }: { action: string; send(code: string): Promis
 
 interface MailedCodeStepsProps extends Pick<AddressStepProps, 'label' | 'hint'> {
   purpose: 'signIn' | 'confirm';
+  /** The person's present address. Once that has changed, a code that was asked for earlier is done with. */
+  replaces?: string;
   mailCode(asked: Asked): Promise<unknown>;
   redeem(answer: Asked & { code: string }): Promise<unknown>;
 }
 
 /** Asks for an address, and then for the code that was mailed to it. */
-export function MailedCodeSteps({ purpose, mailCode, redeem, ...field }: MailedCodeStepsProps): ReactNode {
+export function MailedCodeSteps({
+  purpose,
+  replaces,
+  mailCode,
+  redeem,
+  ...field
+}: MailedCodeStepsProps): ReactNode {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Asked>();
   const [step, setStep] = useState<'restoring' | 'address' | 'code'>('restoring');
   useEffect(() => {
     void awaited.read().then((kept) => {
-      if (kept?.purpose === purpose) setAsked({ email: kept.email, attempt: kept.attempt });
-      setStep(kept?.purpose === purpose ? 'code' : 'address');
+      const isAwaited = kept?.purpose === purpose && kept.replaces === replaces;
+      if (isAwaited) setAsked({ email: kept.email, attempt: kept.attempt });
+      setStep(isAwaited ? 'code' : 'address');
     });
-  }, [purpose]);
+  }, [purpose, replaces]);
 
   async function ask(email: string): Promise<void> {
     // The secret stays the same, so that a slow first mail still works after a second is asked for.
     const next = { email, attempt: asked?.attempt ?? randomId() };
     setAsked(next);
     await mailCode(next);
-    await awaited.write({ ...next, purpose });
+    await awaited.write({ ...next, purpose, replaces });
     setStep('code');
   }
 
   async function changeAddress(): Promise<void> {
     await awaited.erase();
+    setStep('address');
+  }
+
+  async function finish(): Promise<void> {
+    await awaited.erase();
+    // Signing in leaves the screen, and a confirmation stays on it.
+    if (purpose === 'signIn') return;
+    setAsked(undefined);
     setStep('address');
   }
 
@@ -113,7 +133,7 @@ export function MailedCodeSteps({ purpose, mailCode, redeem, ...field }: MailedC
       <AppText aria-live="polite">{t('email.codeSent', { email: asked.email })}</AppText>
       <CodeStep
         action={t(`email.redeem.${purpose}`)}
-        send={(code) => redeem({ ...asked, code }).then(awaited.erase)}
+        send={(code) => redeem({ ...asked, code }).then(finish)}
       />
       <Row wrap>
         <ActionButton
