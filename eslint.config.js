@@ -133,6 +133,20 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/{app,components,hooks,lib}/**'],
+    // Its table of languages is also read as the app starts, when the page cannot yet be out of date.
+    ignores: ['mobile/lib/i18n/language.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportExpression:not(CallExpression[callee.name=/^(downloadScript|lateModule)$/] *)',
+          message: 'Load it with downloadScript or lateModule, which offer Reload after an upgrade.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/*.js', 'mobile/plugins/*', 'mobile/__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

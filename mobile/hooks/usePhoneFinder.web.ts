@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { downloadScript } from '@/lib/scripts/download';
 import type { PhoneFinder } from './usePhoneFinder';
 
 const useLoaded = create<{ finder?: PhoneFinder }>(() => ({}));
@@ -9,7 +10,7 @@ export function usePhoneFinder(needed: boolean): PhoneFinder | undefined {
   const finder = useLoaded((loaded) => (needed ? loaded.finder : undefined));
   useEffect(() => {
     if (!needed || finder) return;
-    import('@/lib/device/phone-numbers').then(
+    downloadScript(() => import('@/lib/device/phone-numbers')).then(
       ({ splitAtPhoneNumbers }) => useLoaded.setState({ finder: splitAtPhoneNumbers }),
       () => {},
     );

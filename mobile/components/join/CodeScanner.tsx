@@ -3,7 +3,9 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { corners } from '@/constants/theme';
 import { prepareQrDecoder } from '@/lib/device/qr-decoder';
+import { OutdatedApp } from '@/lib/i18n/failures';
 import { usePalette } from '@/lib/theme';
+import { showFailure } from '@/lib/utils/toast';
 
 interface CodeScannerProps {
   /** Called many times a second while a code is in view. */
@@ -21,7 +23,10 @@ export function CodeScanner({ onScan, onUnavailable }: CodeScannerProps): ReactN
   useEffect(() => {
     Promise.all([askPermission(), prepareQrDecoder()]).then(
       ([{ granted }]) => (granted ? setReady(true) : giveUp()),
-      () => giveUp(),
+      (error: unknown) => {
+        if (error instanceof OutdatedApp) showFailure(error);
+        giveUp();
+      },
     );
   }, [askPermission]);
 

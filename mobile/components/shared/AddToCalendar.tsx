@@ -5,7 +5,8 @@ import { urlOf } from '@/lib/api/server-address';
 import type { CalendarEvent } from '@/lib/calendar/ics';
 import { addToCalendar } from '@/lib/device/calendar';
 import { useTranslation } from '@/lib/i18n';
-import { showProblem } from '@/lib/utils/toast';
+import { OutdatedApp } from '@/lib/i18n/failures';
+import { showFailure, showProblem } from '@/lib/utils/toast';
 
 interface AddToCalendarProps extends Omit<CalendarEvent, 'url'> {
   /** The path in the app that opens the item. */
@@ -18,7 +19,9 @@ interface AddToCalendarProps extends Omit<CalendarEvent, 'url'> {
 export function AddToCalendar({ link, compact, ...event }: AddToCalendarProps): ReactNode {
   const { t } = useTranslation();
   const add = (): Promise<void> =>
-    addToCalendar({ ...event, url: urlOf(link) }).catch(() => showProblem(t('common.noCalendar')));
+    addToCalendar({ ...event, url: urlOf(link) }).catch((error: unknown) =>
+      error instanceof OutdatedApp ? showFailure(error) : showProblem(t('common.noCalendar')),
+    );
   return (
     <ActionButton
       compact={compact}

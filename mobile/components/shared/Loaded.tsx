@@ -1,10 +1,11 @@
+import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { hasCode } from '@/lib/api/http';
 import { useTranslation } from '@/lib/i18n';
-import { formatFailure } from '@/lib/i18n/failures';
+import { formatFailure, OutdatedApp } from '@/lib/i18n/failures';
 import { EmptyView } from './EmptyView';
 import { Placeholder } from './Placeholder';
 
@@ -23,7 +24,10 @@ interface LoadedProps<Data> {
 
 function LoadFailure({ error, refetch }: Loadable<unknown>): ReactNode {
   const { t } = useTranslation();
-  const action = { label: t('common.retry'), onPress: refetch };
+  const action =
+    error instanceof OutdatedApp
+      ? { label: t('install.reload'), onPress: () => reloadAppAsync() }
+      : { label: t('common.retry'), onPress: refetch };
   if (hasCode(error, 'not_found'))
     return <EmptyView icon={SearchX} title={formatFailure(error)} body={t('common.gone')} />;
   if (hasCode(error, 'offline'))

@@ -6,6 +6,9 @@ import { ApiFailure } from '@/lib/api/http';
 /** A failure on the device whose message is already meant for the person. */
 export class ExplainedFailure extends Error {}
 
+/** A part of the web app cannot be loaded, because a newer version has replaced the one that is running. */
+export class OutdatedApp extends ExplainedFailure {}
+
 /** The person answered a question with no. There is nothing to report. */
 export class Declined extends Error {}
 

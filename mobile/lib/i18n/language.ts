@@ -6,7 +6,8 @@ import i18next, { changeLanguage, t } from 'i18next';
 import { create } from 'zustand';
 import { applyLanguage, deviceLanguageTags } from '@/lib/device/language';
 import { deviceStorage } from '@/lib/device/storage';
-import { ExplainedFailure } from './failures';
+import { downloadScript } from '@/lib/scripts/download';
+import { ExplainedFailure, OutdatedApp } from './failures';
 import { currentLanguage, currentLocale } from './locale';
 
 export type LanguageChoice = Language | 'device';
@@ -53,8 +54,8 @@ export async function restoreLanguage(): Promise<void> {
 /** Starts the app again, since a phone turns its navigation round only then. */
 export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
   const language = languageFor(choice);
-  await loadCatalogue(language).catch(() => {
-    throw new ExplainedFailure(t('language.notLoaded'));
+  await downloadScript(() => loadCatalogue(language)).catch((error: unknown) => {
+    throw error instanceof OutdatedApp ? error : new ExplainedFailure(t('language.notLoaded'));
   });
   await deviceStorage.setItem(STORED, choice);
   useLanguageChoice.setState(choice);

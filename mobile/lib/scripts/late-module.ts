@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { ApiFailure } from '@/lib/api/http';
+import { OutdatedApp } from '@/lib/i18n/failures';
+import { downloadScript } from './download';
 
 interface Download<Module> {
   data: Module | undefined;
@@ -27,9 +29,9 @@ export function lateModule<Module>(download: () => Promise<Module>): LateModule<
     if (useDownload.getState().data) return;
     useDownload.setState({ error: null });
     useDownload.setState(
-      await download().then(
+      await downloadScript(download).then(
         (data) => ({ data }),
-        () => ({ error: new ApiFailure('offline') }),
+        (error: unknown) => ({ error: error instanceof OutdatedApp ? error : new ApiFailure('offline') }),
       ),
     );
   }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 interface WebAppState {
   /** The browser's own prompt, or `by-hand` on an iPhone. Null where the app is installed, or cannot be. */
   installer: (() => Promise<unknown>) | 'by-hand' | null;
-  /** A newer version has been downloaded, and a reload would start it. */
+  /** The server or the service worker has a newer version, and a reload would start it. */
   isOutdated: boolean;
 }
 

@@ -1,10 +1,12 @@
+import { reloadAppAsync } from 'expo';
 import { t } from 'i18next';
 import { Keyboard } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { UnansweredWrite } from '@/lib/api/http';
 import { haptics } from '@/lib/device/haptics';
-import { Declined, formatFailure } from '@/lib/i18n/failures';
+import { Declined, formatFailure, OutdatedApp } from '@/lib/i18n/failures';
 import { useSession } from '@/lib/stores/session.store';
+import { confirm } from './confirm';
 
 // The library moves a toast that is showing when an offset changes, and not when only its position does.
 const AT_TOP = { position: 'top', bottomOffset: 0 } as const;
@@ -44,9 +46,15 @@ export function showProblem(text: string): void {
   showOutcome({ type: 'problem', text1: text, visibilityTime: 3500 });
 }
 
+async function offerReload({ message: body }: OutdatedApp): Promise<void> {
+  if (await confirm({ title: t('install.newVersion'), body, action: t('install.reload') }))
+    await reloadAppAsync();
+}
+
 /** Saying no to a question is no failure, and shows nothing. */
 export function showFailure(error: unknown): void {
-  if (error instanceof UnansweredWrite) showProblem(t('common.unanswered'));
+  if (error instanceof OutdatedApp) void offerReload(error);
+  else if (error instanceof UnansweredWrite) showProblem(t('common.unanswered'));
   else if (!(error instanceof Declined)) showProblem(formatFailure(error));
 }
 

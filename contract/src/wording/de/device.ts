@@ -32,4 +32,5 @@ export const install = {
   open: 'Öffne Estate vom Startbildschirm und melde dich noch einmal an.',
   newVersion: 'Eine neue Version ist bereit',
   reload: 'Neu laden',
+  reloadFirst: 'Lade die App neu, um das zu nutzen. Deine Entwürfe bleiben erhalten.',
 };

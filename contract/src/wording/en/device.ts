@@ -29,4 +29,5 @@ export const install = {
   open: 'Open Estate from your home screen, and sign in once more.',
   newVersion: 'A new version is ready',
   reload: 'Reload',
+  reloadFirst: 'Reload the app to use this. Your drafts are kept.',
 } as const;

@@ -33,4 +33,5 @@ export const install = {
   open: 'Abre Estate desde la pantalla de inicio e inicia sesión otra vez.',
   newVersion: 'Hay una nueva versión',
   reload: 'Recargar',
+  reloadFirst: 'Recarga la app para usar esto. Tus borradores se conservan.',
 };

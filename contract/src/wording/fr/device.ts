@@ -33,4 +33,5 @@ export const install = {
   open: 'Ouvrez Estate depuis l’écran d’accueil et reconnectez-vous.',
   newVersion: 'Une nouvelle version est prête',
   reload: 'Recharger',
+  reloadFirst: 'Rechargez l’application pour continuer. Vos brouillons sont conservés.',
 };

@@ -31,4 +31,5 @@ export const install = {
   open: 'Otwórz Estate z ekranu głównego i zaloguj się jeszcze raz.',
   newVersion: 'Nowa wersja jest gotowa',
   reload: 'Odśwież',
+  reloadFirst: 'Odśwież aplikację, aby z tego skorzystać. Wersje robocze zostaną zachowane.',
 };
