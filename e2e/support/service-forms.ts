@@ -3,14 +3,23 @@ import { dateIn } from '../../server/test/support/residents';
 import { tap } from './app';
 
 /** A row for a form that an admin reaches by tapping these buttons, and whose field is `key` in the API. */
-function adminForm({ name, label = 'Name', key = 'name', alsoSends = [], save = 'Save', taps, add }) {
+function adminForm({
+  name,
+  label = 'Name',
+  key = 'name',
+  alsoSends = [],
+  save = 'Save',
+  taps,
+  add,
+  others = [],
+}) {
   return {
     name,
     label,
     save,
     sends: [key, ...alsoSends],
     async make({ admin }) {
-      const { path, start = '/admin/structure', read } = await add(admin);
+      const { path, start = '/admin/structure', read, patch } = await add(admin);
       return {
         person: admin,
         start,
@@ -19,6 +28,8 @@ function adminForm({ name, label = 'Name', key = 'name', alsoSends = [], save = 
         },
         read: async () => (await read())[key],
         change: (text) => admin.patch(path, { [key]: text }),
+        patch: patch ?? ((changes) => admin.patch(path, changes)),
+        others,
       };
     },
   };
@@ -42,6 +53,10 @@ export const SERVICE_FORMS = [
     name: 'the estate',
     taps: ['Edit name, address and position'],
     add: estateWith({ name: 'Stored' }),
+    others: [
+      [{ address: 'Lipowa 1' }, 'Street address (optional) Lipowa 1'],
+      [{ lat: 50.5, lng: 19.5 }, /^Position\s+50.5\d*, 19.5\d*$/],
+    ],
   }),
   adminForm({
     name: 'the contacts',
@@ -56,14 +71,19 @@ export const SERVICE_FORMS = [
     add: partOfEstate('phases', (admin) =>
       admin.post('/admin/phases', { name: 'Stored', description: 'Old' }),
     ),
+    others: [[{ description: '' }, 'Description (optional) (nothing)']],
   }),
   adminForm({
     name: 'a building',
     taps: ['Stored'],
-    add: partOfEstate(
-      'buildings',
-      async (admin) => (await admin.post('/admin/buildings', { names: ['Stored'] })).items[0],
-    ),
+    async add(admin) {
+      const addBuilding = async () => (await admin.post('/admin/buildings', { names: ['Stored'] })).items[0];
+      const building = await partOfEstate('buildings', addBuilding)(admin);
+      const moveTo = async (phase) =>
+        admin.patch(building.path, { phaseId: (await admin.post('/admin/phases', phase)).id });
+      return { ...building, patch: moveTo };
+    },
+    others: [[{ name: 'Riverside' }, 'Phase Riverside']],
   }),
   adminForm({
     name: 'a space',
@@ -74,6 +94,14 @@ export const SERVICE_FORMS = [
       const { id } = await admin.post('/admin/spaces', { name: 'Stored', ...terms });
       return { path: `/admin/spaces/${id}`, start: '/admin/spaces', read: () => admin.get(`/spaces/${id}`) };
     },
+    others: [
+      [{ kind: 'playground' }, 'Kind Playground'],
+      [{ openFrom: '09:00' }, 'Opens 09:00'],
+      [{ openTo: '21:00' }, 'Closes 21:00'],
+      [{ slotMinutes: 30 }, 'Slot length in minutes 30'],
+      [{ maxHoursPerWeek: 5 }, 'Hours a week for each resident 5'],
+      [{ bookable: false }, 'Take new bookings Off'],
+    ],
   }),
   adminForm({
     name: 'a place',
@@ -88,6 +116,10 @@ export const SERVICE_FORMS = [
       const path = `/places/${id}`;
       return { path, start: path, read: () => admin.get(path) };
     },
+    others: [
+      [{ category: 'clinic' }, 'Category Clinic'],
+      [{ lat: 52.21, lng: 21.01 }, /^Position\s+52.21\d*, 21.01\d*$/],
+    ],
   }),
   adminForm({
     name: 'a vote',
@@ -105,5 +137,12 @@ export const SERVICE_FORMS = [
       });
       return { path: `/admin/votes/${id}`, start: `/votes/${id}`, read: () => admin.get(`/votes/${id}`) };
     },
+    others: [
+      [{ kind: 'poll' }, 'Kind Poll'],
+      [{ options: ['Ada', 'Bo', 'Cy'] }, 'Options Ada Bo Cy'],
+      [{ maxChoices: 2 }, 'Choices per member 2'],
+      [{ opensAt: `${dateIn(3)}T09:00` }, /^Opens\s.*09:00$/],
+      [{ closesAt: `${dateIn(5)}T19:00` }, /^Closes\s.*19:00$/],
+    ],
   }),
 ];

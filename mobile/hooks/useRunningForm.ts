@@ -13,6 +13,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { ApiFailure, hasCode } from '@/lib/api/http';
 import { haptics } from '@/lib/device/haptics';
+import type { FieldLine } from '@/lib/forms/differences';
 import { FormRunner, type FormPorts } from '@/lib/forms/form-runner';
 import { hasChanges, isBusy, type FormState, type Phase } from '@/lib/forms/form-state';
 import { findOpenForm, showForm } from '@/lib/forms/open-forms';
@@ -31,7 +32,7 @@ export interface FormStatus extends Pick<FormState<object>, 'notice' | 'savedId'
   /** Why the last submit failed, in words. */
   failure: string | null;
   /** In a conflict: what someone else has stored, where it differs from what the form opened on. */
-  theirChanges?: [label: string, text: string][];
+  theirChanges?: FieldLine[];
   submit(): Promise<void>;
   cancel(): Promise<void>;
   discard(): Promise<void>;

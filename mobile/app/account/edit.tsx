@@ -36,10 +36,12 @@ function NameAndPhotoForm({ user }: Pick<Me, 'user'>): ReactNode {
     schema,
     item: user,
     toValues: valuesOf,
-    describe: ({ displayName, photos }) => [
-      [t('profile.name'), displayName],
-      [t('photos.label'), t('photos.count', { count: photos.length })],
-    ],
+    // A profile has one photo, so the person's own replaces the other.
+    together: ['photos'],
+    describe: ({ displayName, photos }) => ({
+      photos: [t('photos.label'), photos],
+      displayName: [t('profile.name'), displayName],
+    }),
     reload: async () => (await request(accountApi.me, {})).user,
     save: (changes, { photoUrls, signal }) =>
       edit.send({ ...changes, photoUrl: photoUrls && (photoUrls[0] ?? null) }, { signal }),

@@ -26,7 +26,8 @@ function EditOffer({ offer }: { offer: Offer }): ReactNode {
     schema: offerEditSchema(estate),
     item: offer,
     toValues: (stored) => termsValues(stored, estate),
-    describe: describeTerms,
+    together: ['free', 'pricePerDayMinor'],
+    describe: (values) => describeTerms(values, estate),
     reload: () => request(offerApi.get, { id }),
     save: (changes, sending) =>
       withAgreement(question, (agreement) => edit.send({ ...changes, agreement, id }, sending)),

@@ -8,6 +8,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useResident } from '@/hooks/useMe';
 import { useEditPost, usePost } from '@/hooks/usePosts';
+import { useStructure } from '@/hooks/useStructure';
 import { request } from '@/lib/api/http';
 import { describePost, postFormSchema, valuesOf } from '@/lib/feed/post-form';
 import { useTranslation } from '@/lib/i18n';
@@ -16,14 +17,15 @@ function EditPost({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
   const edit = useEditPost();
+  const structure = useStructure();
   const { id } = post;
   const form = useEditForm({
     schema: postFormSchema,
     item: post,
     toValues: valuesOf,
     together: ['text', 'mentions', 'groupMentions'],
-    describe: describePost,
-    reload: () => request(postApi.get, { id }),
+    describe: (values) => describePost(values, structure.data?.buildings ?? []),
+    reload: () => request(postApi.get, { id }).finally(structure.refetch),
     save: (changes, { photoUrls, signal }) => edit.send({ ...changes, photoUrls, id }, { signal }),
   });
   return (

@@ -7,6 +7,7 @@ import { goBack } from '@/components/layout/Headers';
 import { AppText } from '@/components/ui/AppText';
 import { useWrite } from '@/hooks/useApi';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useStructure } from '@/hooks/useStructure';
 import { request } from '@/lib/api/http';
 import { joinSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
@@ -21,16 +22,17 @@ interface MemberHomeFormProps {
 export function MemberHomeForm({ member, buildings }: MemberHomeFormProps): ReactNode {
   const { t } = useTranslation();
   const edit = useWrite(membershipApi.edit);
+  const structure = useStructure();
   const { id } = member;
   const form = useEditForm({
     schema,
     item: member,
     toValues: ({ buildingId, unit }) => ({ buildingId: buildingId ?? '', unit }),
-    describe: ({ buildingId, unit }) => [
-      [t('join.building'), buildings.find((building) => building.id === buildingId)?.name ?? ''],
-      [t('join.unit'), unit],
-    ],
-    reload: () => request(membershipApi.get, { id }),
+    describe: ({ buildingId, unit }) => ({
+      buildingId: [t('join.building'), buildings.find((building) => building.id === buildingId)?.name ?? ''],
+      unit: [t('join.unit'), unit],
+    }),
+    reload: () => request(membershipApi.get, { id }).finally(structure.refetch),
     save: (changes, { signal }) => edit.send({ ...changes, id }, { signal }),
   });
   return (

@@ -16,7 +16,7 @@ export function AdministrationForm({ overview }: { overview: EstateOverview }): 
     schema: contactsSchema,
     item: overview,
     toValues: ({ contacts }) => ({ contacts }),
-    describe: ({ contacts }) => [[t('estate.contacts'), contacts]],
+    describe: ({ contacts }) => ({ contacts: [t('estate.contacts'), contacts] }),
     reload: fetchStructure,
     save: edit.send,
   });

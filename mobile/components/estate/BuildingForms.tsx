@@ -6,7 +6,7 @@ import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEditForm } from '@/hooks/useEditForm';
-import { fetchPart, usePhases, useStructureWrite } from '@/hooks/useStructure';
+import { fetchPart, usePhases, useStructure, useStructureWrite } from '@/hooks/useStructure';
 import { phaseNameOf } from '@/lib/estate/format';
 import { newBuildingsSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
@@ -67,17 +67,18 @@ export function NewBuildingsForm(): ReactNode {
 export function BuildingForm({ building }: { building: Building }): ReactNode {
   const { t } = useTranslation();
   const phases = usePhases();
+  const structure = useStructure();
   const edit = useStructureWrite(structureApi.patchBuilding);
   const { id } = building;
   const form = useEditForm({
     schema: buildingFields,
     item: building,
     toValues: ({ name, phaseId }) => ({ name, phaseId }),
-    describe: (values) => [
-      [t('estate.name'), values.name],
-      [t('estate.phase'), phaseNameOf(values, phases) ?? t('estate.noPhase')],
-    ],
-    reload: () => fetchPart(({ buildings }) => buildings, id),
+    describe: (values) => ({
+      name: [t('estate.name'), values.name],
+      phaseId: [t('estate.phase'), phaseNameOf(values, phases) ?? t('estate.noPhase')],
+    }),
+    reload: () => fetchPart(({ buildings }) => buildings, id).finally(structure.refetch),
     save: (changes, sending) => edit.send({ ...changes, id }, sending),
   });
   return (

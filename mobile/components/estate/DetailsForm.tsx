@@ -17,11 +17,11 @@ export function DetailsForm({ overview }: { overview: EstateOverview }): ReactNo
     schema: detailsSchema,
     item: overview,
     toValues: ({ name, address, ...position }) => ({ name, address, position: formatPosition(position) }),
-    describe: ({ name, address, position }) => [
-      [t('estate.name'), name],
-      [t('estate.address'), address],
-      [t('estate.position'), position],
-    ],
+    describe: ({ name, address, position }) => ({
+      name: [t('estate.name'), name],
+      address: [t('estate.address'), address],
+      position: [t('estate.position'), position],
+    }),
     reload: fetchStructure,
     save: edit.send,
   });

@@ -48,10 +48,10 @@ export function PhaseForm({ phase }: { phase: Phase }): ReactNode {
     schema: phaseFields,
     item: phase,
     toValues: ({ name, description }) => ({ name, description }),
-    describe: ({ name, description }) => [
-      [t('estate.name'), name],
-      [t('estate.description'), description],
-    ],
+    describe: ({ name, description }) => ({
+      name: [t('estate.name'), name],
+      description: [t('estate.description'), description],
+    }),
     reload: () => fetchPart(({ phases }) => phases, id),
     save: (changes, sending) => edit.send({ ...changes, id }, sending),
   });

@@ -84,7 +84,7 @@ export function CommentBar<Values extends RichText>({
               look="filled"
               size={22}
               label={t('comments.send')}
-              disabled={(!value.text.trim() && !photo?.tile) || form.busy}
+              disabled={(!value.text.trim() && !photo?.tile) || form.busy || form.phase === 'conflict'}
               onPress={form.submit}
             />
           </Row>

@@ -24,7 +24,7 @@ export function CommentEditor({ comment, threadIds, onClose }: CommentEditorProp
     item: comment,
     toValues: (stored) => readWritten(stored),
     together: ['text', 'mentions', 'groupMentions'],
-    describe: ({ text }) => [[t('comments.one'), text]],
+    describe: (rich) => ({ text: [t('comments.one'), rich], mentions: [t('comments.one'), rich] }),
     reload: () => request(commentApi.get, { id }),
     save: ({ text = '', ...changes }, sending) => edit.send({ ...changes, text, id }, sending),
   });

@@ -1,5 +1,6 @@
 import { loanApi, type Loan } from '@estate/contract';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
 import { FormLifecycle } from '@/components/forms/FormLifecycle';
 import { SendingStatus } from '@/components/forms/SendingStatus';
@@ -14,6 +15,15 @@ import { request } from '@/lib/api/http';
 import { queryClient } from '@/lib/api/query-client';
 import { isOpen } from '@/lib/forms/form-state';
 import { useTranslation } from '@/lib/i18n';
+import { formatFacts, formatName } from '@/lib/i18n/format';
+import { leftToRight } from '@/lib/i18n/locale';
+
+/** The owners of a spot share one number on a loan, so saving one's own replaces a co-owner's. */
+const schema = loanApi.edit.input
+  .pick({ plate: true, phone: true })
+  .required()
+  .extend({ coOwnerPhone: z.string() })
+  .transform(({ plate, phone }) => ({ plate, phone }));
 
 interface LoanContactFormProps {
   loan: Loan;
@@ -29,16 +39,21 @@ function Fields({ loan, isBorrower, onReopen }: LoanContactFormProps & { onReope
     onDone: (saved) => queryClient.setQueryData(keyOf(loanApi.get, { id }), saved),
   });
   const form = useEditForm({
-    schema: loanApi.edit.input.pick({ plate: true, phone: true }).required(),
+    schema,
     item: loan,
     toValues: ({ plate, ownerPhone, phoneOwner, borrowerPhone }) => ({
       plate: (isBorrower && plate) || '',
       phone: (isBorrower ? borrowerPhone : phoneOwner?.id === user.id && ownerPhone) || '',
+      coOwnerPhone:
+        !isBorrower && ownerPhone && phoneOwner && phoneOwner.id !== user.id
+          ? formatFacts([formatName(phoneOwner), leftToRight(ownerPhone)])
+          : '',
     }),
-    describe: ({ plate, phone }) => [
-      [t('loan.plate'), plate],
-      [t('loan.phone'), phone],
-    ],
+    describe: ({ plate, phone, coOwnerPhone }) => ({
+      plate: [t('loan.plate'), plate],
+      phone: [t('loan.phoneOptional'), phone && leftToRight(phone)],
+      coOwnerPhone: [t('loan.phone'), coOwnerPhone],
+    }),
     reload: () => request(loanApi.get, { id }),
     save: (changes, sending) => edit.send({ ...changes, id }, sending),
   });

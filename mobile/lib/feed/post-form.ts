@@ -1,15 +1,20 @@
 import {
+  limits,
   revisedPostInput,
   separateMentions,
+  type Building,
   type Post,
   type PostCategory,
   type RichText,
 } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLine, FieldLines } from '@/lib/forms/differences';
+import { formatList } from '@/lib/i18n/format';
 import { asDraftPhoto, type DraftPhoto } from '@/lib/photos/form-photos';
 import { formatMoment } from '@/lib/time/format';
 import { toWallTime, wall, type WallTime } from '@/lib/time/wall-clock';
+import { failField } from '@/lib/utils/form-schemas';
 import { readWritten } from './format';
 
 export interface PostValues extends RichText {
@@ -45,26 +50,30 @@ export function valuesOf(post: Post): PostValues {
   };
 }
 
-export function describePost(values: PostValues): [string, string][] {
-  const { text, category, important, buildingIds, startsAt, endsAt, place, photos } = values;
-  const when = (time: WallTime | null): string => (time ? formatMoment(time) : t('forms.off'));
-  return [
-    [t('editor.text'), text],
-    [t('editor.category'), t(`feed.categories.${category}`)],
-    [t('editor.important'), t(important ? 'forms.on' : 'forms.off')],
-    [t('editor.buildings'), String(buildingIds.length)],
-    [t('editor.startsAt'), when(startsAt)],
-    [t('editor.endsAt'), when(endsAt)],
-    [t('editor.place'), place],
-    [t('photos.label'), t('photos.count', { count: photos.length })],
-  ];
+export function describePost(values: PostValues, buildings: Building[]): FieldLines<PostValues> {
+  const { text, mentions, category, important, buildingIds, startsAt, endsAt, place, photos } = values;
+  const written: FieldLine = [t('editor.text'), { text, mentions }];
+  const names = buildings.filter(({ id }) => buildingIds.includes(id)).map(({ name }) => name);
+  return {
+    text: written,
+    mentions: written,
+    photos: [t('photos.label'), photos],
+    category: [t('editor.category'), t(`feed.categories.${category}`)],
+    important: [t('editor.important'), important],
+    buildingIds: [t('editor.buildings'), buildingIds.length > 0 ? formatList(names) : t('forms.wholeEstate')],
+    startsAt: [t('editor.startsAt'), startsAt !== null && formatMoment(startsAt)],
+    endsAt: [t('editor.endsAt'), endsAt !== null && formatMoment(endsAt)],
+    place: [t('editor.place'), place],
+  };
 }
 
 /** The form keeps what was typed under another category, and sends only what is on screen. */
 export const postFormSchema = z
   .custom<PostValues>()
-  .transform((values): z.input<typeof revisedPostInput> => {
-    const { category } = values;
+  .transform((values, ctx): z.input<typeof revisedPostInput> => {
+    const { category, photos } = values;
+    if (photos.length > limits.postPhotos)
+      return failField(ctx, ['photos'], { problem: 'too_many', limit: limits.postPhotos });
     const [isAnnouncement, isEvent] = [category === 'announcement', category === 'event'];
     const startsAt = isEvent ? values.startsAt : null;
     return {

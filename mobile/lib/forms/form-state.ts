@@ -62,11 +62,14 @@ export type FormEvent<Values> =
   | { type: 'refused' | 'unreachable'; failure: unknown }
   | { type: 'answered'; clientId: string; outcome: Outcome<Values> };
 
+/** The two sides of a conflict, and what both started from. */
+export type Versions<Values> = Record<'base' | 'mine' | 'theirs', Values>;
+
 export interface FormRules<Values> {
   /** Makes the form a composer, which takes typing while it sends. Gives what remains once `sent` is stored. */
   withoutSent?(sent: Values, now: Values): Values;
-  /** Fields that only make sense together, such as a text and the mentions in it. */
-  together?: (keyof Values)[];
+  /** An edit's values once its owner keeps their changes in a conflict. */
+  merge?(versions: Versions<Values>): Values;
 }
 
 export function openForm<Values>(base: Base<Values>, draft?: Draft<Values>): FormState<Values> {
@@ -82,7 +85,7 @@ export function hasChanges<Values>({ phase, values, base }: FormState<Values>): 
   return phase !== 'saved' && !dequal(values, base.values);
 }
 
-/** The fields of `after` that differ from `before`. */
+/** The fields of `after` that differ from `before`. If one of `together` does, they all count. */
 export function changedFields<Values extends object>(
   before: Values,
   after: Values,
@@ -167,10 +170,10 @@ export function nextState<Values extends object>(
     case 'tookTheirs':
       return theirs ? openForm(theirs) : state;
     case 'keptMine':
-      if (!theirs) return state;
+      if (!theirs || !rules.merge) return state;
       return {
         ...openForm(theirs),
-        values: { ...theirs.values, ...changedFields(base.values, state.values, rules.together) },
+        values: rules.merge({ base: base.values, mine: state.values, theirs: theirs.values }),
       };
   }
 }

@@ -1,4 +1,5 @@
 import {
+  limits,
   listingApi,
   parsePrice,
   typedPrice,
@@ -8,6 +9,7 @@ import {
 } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLines } from '@/lib/forms/differences';
 import { currentLocale } from '@/lib/i18n/locale';
 import { asDraftPhoto, type DraftPhoto } from '@/lib/photos/form-photos';
 import { draftPhotosSchema, failField } from '@/lib/utils/form-schemas';
@@ -40,22 +42,22 @@ export function listingValues(listing: Listing, money: Currency): ListingValues 
   };
 }
 
-export function describeListing(values: ListingValues, { currency }: Currency): [string, string][] {
-  return [
-    [t('photos.label'), t('photos.count', { count: values.photos.length })],
-    [t('market.title'), values.title],
-    [t('market.price', { currency }), values.priceMinor],
-    [t('market.negotiable'), t(values.negotiable ? 'forms.on' : 'forms.off')],
-    [t('market.category'), formatCategory(values.category)],
-    [t('market.description'), values.description],
-  ];
+export function describeListing(values: ListingValues, { currency }: Currency): FieldLines<ListingValues> {
+  return {
+    photos: [t('photos.label'), values.photos],
+    title: [t('market.title'), values.title],
+    priceMinor: [t('market.price', { currency }), values.priceMinor],
+    negotiable: [t('market.negotiable'), values.negotiable],
+    category: [t('market.category'), formatCategory(values.category)],
+    description: [t('market.description'), values.description],
+  };
 }
 
 export type ListingFields = Omit<Received<typeof listingApi.create>, 'photoUrls'>;
 
 export function listingFormSchema(money: Currency): z.ZodType<ListingFields, ListingValues> {
   const fields = listingApi.create.input.omit({ photoUrls: true }).extend({
-    photos: draftPhotosSchema.min(1),
+    photos: draftPhotosSchema.min(1).max(limits.listingPhotos),
     priceMinor: z.string().transform((typed, ctx) => {
       const price = parsePrice(typed, money, currentLocale());
       return 'minor' in price ? price.minor : failField(ctx, [], price);

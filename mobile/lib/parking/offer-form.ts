@@ -11,6 +11,7 @@ import {
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLine, FieldLines } from '@/lib/forms/differences';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
 import { failField } from '@/lib/utils/form-schemas';
 import { formatDate, formatDatedWindow, formatWeekly } from './format';
@@ -117,15 +118,26 @@ export function offerValues(spots: OwnSpot[], now: Dayjs, money: Currency, befor
   };
 }
 
-export function describeTerms(values: TermsValues): [string, string][] {
+export function describeTerms(values: TermsValues, { currency }: Currency): FieldLines<TermsValues> {
   const { repeats, weekly, firstDay, lastDay, free, pricePerDayMinor } = values;
-  const onOrOff = (value: boolean): string => t(value ? 'forms.on' : 'forms.off');
   const dates = t('time.between', { start: formatDate(firstDay), end: formatDate(lastDay) });
-  return [
-    [t('offerForm.when'), repeats ? `${formatWeekly(weekly)}\n${dates}` : formatDatedWindow(values)],
-    [t('offerForm.cost'), free ? t('common.free') : pricePerDayMinor],
-    [t('offerForm.instant'), onOrOff(values.instant)],
-    [t('offerForm.shared'), onOrOff(values.shared)],
-    [t('offerForm.renews'), onOrOff(values.renews)],
+  const when: FieldLine = [
+    t('offerForm.when'),
+    repeats ? `${formatWeekly(weekly)}\n${dates}` : formatDatedWindow(values),
   ];
+  const who: FieldLine = isLongerThanADay(values)
+    ? [t('offerForm.whoBorrows'), t(values.severalNeighbours ? 'offerForm.several' : 'offerForm.one')]
+    : [t('offerForm.shared'), values.shared];
+  const price: FieldLine = free
+    ? [t('offerForm.cost'), t('common.free')]
+    : [t('offerForm.price', { currency }), pricePerDayMinor];
+  return {
+    ...{ repeats: when, from: when, to: when, weekly: when, firstDay: when, lastDay: when },
+    renews: [t('offerForm.renews'), values.renews],
+    shared: who,
+    severalNeighbours: who,
+    instant: [t('offerForm.instant'), values.instant],
+    free: price,
+    pricePerDayMinor: price,
+  };
 }

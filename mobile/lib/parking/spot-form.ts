@@ -9,6 +9,7 @@ import {
 } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLines } from '@/lib/forms/differences';
 import { changedFields } from '@/lib/forms/form-state';
 import { formatNumber } from '@/lib/i18n/format';
 import { failField } from '@/lib/utils/form-schemas';
@@ -44,19 +45,19 @@ export const spotEditSchema = z
   .pipe(z.object({ spot: spotDetailsInput }))
   .transform(({ spot }) => spot);
 
-export function describeSpotValues({ spot }: { spot: SpotValues }): [string, string][] {
-  const features = (['covered', 'charger', 'accessible'] as const).map((name): [string, string] => [
-    t(`spot.${name}`),
-    t(spot[name] ? 'forms.on' : 'forms.off'),
-  ]);
-  return [
-    [t('spot.garage'), spot.garage],
-    [t('spot.location'), spot.location],
-    [t('spot.access'), spot.access ? t(`spot.accesses.${spot.access}`) : ''],
-    ...features,
-    [t('spot.heightLimit'), spot.height],
-    [t('spot.directions'), spot.directions],
-  ];
+export function describeSpotValues({ spot }: { spot: SpotValues }): FieldLines<{ spot: SpotValues }> {
+  return {
+    spot: {
+      garage: [t('spot.garage'), spot.garage],
+      location: [t('spot.location'), spot.location],
+      access: [t('spot.access'), spot.access ? t(`spot.accesses.${spot.access}`) : ''],
+      covered: [t('spot.covered'), spot.covered],
+      charger: [t('spot.charger'), spot.charger],
+      accessible: [t('spot.accessible'), spot.accessible],
+      height: [t('spot.heightLimit'), spot.height],
+      directions: [t('spot.directions'), spot.directions],
+    },
+  };
 }
 
 export interface SpotChoice {

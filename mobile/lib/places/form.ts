@@ -1,6 +1,7 @@
 import { formatPosition, placeApi, type Place } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLines } from '@/lib/forms/differences';
 import { typedPosition } from '@/lib/utils/form-schemas';
 
 const { name, category } = placeApi.create.input.shape;
@@ -20,10 +21,10 @@ export function placeValues(place: Place): PlaceValues {
   return { name: place.name, category: place.category, position: formatPosition(place) };
 }
 
-export function describePlace(values: PlaceValues): [string, string][] {
-  return [
-    [t('places.name'), values.name],
-    [t('places.category'), t(`places.categories.${category.parse(values.category)}`)],
-    [t('places.position'), values.position],
-  ];
+export function describePlace(values: PlaceValues): FieldLines<PlaceValues> {
+  return {
+    name: [t('places.name'), values.name],
+    category: [t('places.category'), t(`places.categories.${category.parse(values.category)}`)],
+    position: [t('places.position'), values.position],
+  };
 }

@@ -1,6 +1,7 @@
 import { spaceInput, type Space } from '@estate/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLines } from '@/lib/forms/differences';
 import { formatClock } from '@/lib/time/format';
 import { typedWholeNumber } from '@/lib/utils/form-schemas';
 
@@ -40,14 +41,14 @@ export const spaceFormSchema = z
 
 export type SpaceValues = z.input<typeof spaceFormSchema>;
 
-export function describeSpace(values: SpaceValues): [string, string][] {
-  return [
-    [t('reservations.admin.name'), values.name],
-    [t('reservations.admin.kind'), t(`reservations.kinds.${values.kind}`)],
-    [t('reservations.admin.opens'), formatClock(values.openFrom)],
-    [t('reservations.admin.closes'), formatClock(values.openTo)],
-    [t('reservations.admin.slotMinutes'), values.slotMinutes],
-    [t('reservations.admin.maxHours'), values.maxHoursPerWeek],
-    [t('reservations.admin.bookable'), t(values.bookable ? 'forms.on' : 'forms.off')],
-  ];
+export function describeSpace(values: SpaceValues): FieldLines<SpaceValues> {
+  return {
+    name: [t('reservations.admin.name'), values.name],
+    kind: [t('reservations.admin.kind'), t(`reservations.kinds.${values.kind}`)],
+    openFrom: [t('reservations.admin.opens'), formatClock(values.openFrom)],
+    openTo: [t('reservations.admin.closes'), formatClock(values.openTo)],
+    slotMinutes: [t('reservations.admin.slotMinutes'), values.slotMinutes],
+    maxHoursPerWeek: [t('reservations.admin.maxHours'), values.maxHoursPerWeek],
+    bookable: [t('reservations.admin.bookable'), Boolean(values.bookable)],
+  };
 }

@@ -9,6 +9,7 @@ import {
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { z } from 'zod';
+import type { FieldLines } from '@/lib/forms/differences';
 import { Declined } from '@/lib/i18n/failures';
 import { formatMoment } from '@/lib/time/format';
 import { toWallTime, wall, wallNow } from '@/lib/time/wall-clock';
@@ -81,13 +82,14 @@ export function voteValues(now: Dayjs, vote?: Vote): VoteValues {
   };
 }
 
-export function describeVote(values: VoteValues, now: Dayjs): [string, string][] {
-  return [
-    [t('votes.form.title'), values.title],
-    [t('votes.form.kind'), t(`votes.kinds.${values.kind}`)],
-    [t('votes.form.options'), values.options],
-    [t('votes.form.maxChoices'), values.maxChoices],
-    [t('votes.form.opensAt'), formatMoment(values.opensAt, now)],
-    [t('votes.form.closesAt'), formatMoment(values.closesAt, now)],
-  ];
+export function describeVote(values: VoteValues, now: Dayjs): FieldLines<VoteValues> {
+  return {
+    title: [t('votes.form.title'), values.title],
+    kind: [t('votes.form.kind'), t(`votes.kinds.${values.kind}`)],
+    options: [t('votes.form.options'), values.options],
+    maxChoices: [t('votes.form.maxChoices'), values.maxChoices],
+    opensNow: [t('votes.form.opensNow'), values.opensNow],
+    opensAt: [t('votes.form.opensAt'), formatMoment(values.opensAt, now)],
+    closesAt: [t('votes.form.closesAt'), formatMoment(values.closesAt, now)],
+  };
 }

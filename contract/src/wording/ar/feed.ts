@@ -131,12 +131,6 @@ export const photos = {
   unreadable: 'تعذّرت قراءة ملف كصورة. احفظه بصيغة JPEG وأعد المحاولة',
   missing: 'لم تعد على هذا الجهاز',
   missingOnSend: 'لم تعد إحدى الصور على هذا الجهاز. أزلها، وأضفها من جديد إن شئت',
-  count_zero: '{{count}} صورة',
-  count_one: 'صورة واحدة',
-  count_two: 'صورتان',
-  count_few: '{{count}} صور',
-  count_many: '{{count}} صورة',
-  count_other: '{{count}} صورة',
   previous: 'الصورة السابقة',
   next: 'الصورة التالية',
 };

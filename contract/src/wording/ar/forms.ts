@@ -17,6 +17,10 @@ export const forms = {
   nothing: '(لا شيء)',
   on: 'مفعّل',
   off: 'متوقف',
+  changedFields: 'ما تغيّر: {{labels}}',
+  mentions: 'الإشارات: {{names}}',
+  mentionsNobody: 'لا إشارة إلى أحد',
+  wholeEstate: 'المجمّع كله',
   keepMine: 'الاحتفاظ بتعديلاتي',
   takeTheirs: 'اعتماد النسخة الأخرى',
 };

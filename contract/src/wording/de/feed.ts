@@ -132,8 +132,6 @@ export const photos = {
   unreadable: 'Eine Datei ließ sich nicht als Bild lesen. Speichere sie als JPEG und versuch es erneut',
   missing: 'Nicht mehr auf diesem Gerät',
   missingOnSend: 'Ein Foto ist nicht mehr auf diesem Gerät. Entferne es und füge es bei Bedarf neu hinzu',
-  count_one: '{{count}} Foto',
-  count_other: '{{count}} Fotos',
   previous: 'Voriges Foto',
   next: 'Nächstes Foto',
 };

@@ -18,6 +18,10 @@ export const forms = {
   nothing: '(nichts)',
   on: 'An',
   off: 'Aus',
+  changedFields: 'Geändert: {{labels}}',
+  mentions: 'Erwähnt: {{names}}',
+  mentionsNobody: 'Erwähnt niemanden',
+  wholeEstate: 'Die ganze Wohnanlage',
   keepMine: 'Meine Änderungen behalten',
   takeTheirs: 'Andere Fassung nehmen',
 };

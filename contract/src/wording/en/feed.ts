@@ -120,8 +120,6 @@ export const photos = {
   unreadable: 'A file could not be read as a picture. Save it as JPEG and try again',
   missing: 'No longer on this device',
   missingOnSend: 'A photo is no longer on this device. Remove it, and add it again if you wish',
-  count_one: '{{count}} photo',
-  count_other: '{{count}} photos',
   previous: 'Previous photo',
   next: 'Next photo',
 } as const;

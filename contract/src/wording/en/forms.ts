@@ -17,6 +17,10 @@ export const forms = {
   nothing: '(nothing)',
   on: 'On',
   off: 'Off',
+  changedFields: 'Changed: {{labels}}',
+  mentions: 'Mentions: {{names}}',
+  mentionsNobody: 'Mentions no one',
+  wholeEstate: 'The whole estate',
   keepMine: 'Keep my changes',
   takeTheirs: 'Use theirs',
 } as const;

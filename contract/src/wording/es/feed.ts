@@ -135,9 +135,6 @@ export const photos = {
   unreadable: 'Un archivo no se ha podido leer como imagen. Guárdalo como JPEG y vuelve a intentarlo',
   missing: 'Ya no está en este dispositivo',
   missingOnSend: 'Una foto ya no está en este dispositivo. Quítala y, si quieres, añádela de nuevo',
-  count_one: '{{count}} foto',
-  count_many: '{{count}} fotos',
-  count_other: '{{count}} fotos',
   previous: 'Foto anterior',
   next: 'Foto siguiente',
 };

@@ -17,6 +17,10 @@ export const forms = {
   nothing: '(nada)',
   on: 'Activado',
   off: 'Desactivado',
+  changedFields: 'Cambios: {{labels}}',
+  mentions: 'Menciones: {{names}}',
+  mentionsNobody: 'No menciona a nadie',
+  wholeEstate: 'Toda la urbanización',
   keepMine: 'Mantener mis cambios',
   takeTheirs: 'Usar los suyos',
 };

@@ -133,9 +133,6 @@ export const photos = {
   unreadable: 'Un fichier n’a pas pu être lu comme image. Enregistrez-le en JPEG et réessayez',
   missing: 'N’est plus sur cet appareil',
   missingOnSend: 'Une photo n’est plus sur cet appareil. Retirez-la, et rajoutez-la si vous le souhaitez',
-  count_one: '{{count}} photo',
-  count_many: '{{count}} photos',
-  count_other: '{{count}} photos',
   previous: 'Photo précédente',
   next: 'Photo suivante',
 };

@@ -18,6 +18,10 @@ export const forms = {
   nothing: '(rien)',
   on: 'Activé',
   off: 'Désactivé',
+  changedFields: 'Modifications : {{labels}}',
+  mentions: 'Mentions : {{names}}',
+  mentionsNobody: 'Ne mentionne personne',
+  wholeEstate: 'Toute la résidence',
   keepMine: 'Garder mes modifications',
   takeTheirs: 'Prendre l’autre version',
 };

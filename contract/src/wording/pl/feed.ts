@@ -140,10 +140,6 @@ export const photos = {
   unreadable: 'Nie udało się odczytać pliku jako obrazu. Zapisz go jako JPEG i spróbuj ponownie',
   missing: 'Nie ma go już na urządzeniu',
   missingOnSend: 'Jednego zdjęcia nie ma już na urządzeniu. Usuń je i w razie potrzeby dodaj ponownie',
-  count_one: '{{count}} zdjęcie',
-  count_few: '{{count}} zdjęcia',
-  count_many: '{{count}} zdjęć',
-  count_other: '{{count}} zdjęcia',
   previous: 'Poprzednie zdjęcie',
   next: 'Następne zdjęcie',
 };

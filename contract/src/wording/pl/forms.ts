@@ -17,6 +17,10 @@ export const forms = {
   nothing: '(nic)',
   on: 'Włączone',
   off: 'Wyłączone',
+  changedFields: 'Zmieniono: {{labels}}',
+  mentions: 'Wzmianki: {{names}}',
+  mentionsNobody: 'Bez wzmianek',
+  wholeEstate: 'Całe osiedle',
   keepMine: 'Zachowaj moje zmiany',
   takeTheirs: 'Użyj tamtej wersji',
 };
