@@ -4,10 +4,9 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { FormChips, FormText, type Bound } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
-import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEditForm } from '@/hooks/useEditForm';
-import { fetchPart, usePhases } from '@/hooks/useStructure';
+import { fetchPart, usePhases, useStructure, useStructureWrite } from '@/hooks/useStructure';
 import { phaseNameOf } from '@/lib/estate/format';
 import { newBuildingsSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
@@ -40,7 +39,7 @@ function PhaseChips<Values extends FieldValues>(bound: Bound<Values>): ReactNode
 export function NewBuildingsForm(): ReactNode {
   const { t } = useTranslation();
   const phases = usePhases();
-  const add = useWrite(structureApi.addBuildings);
+  const add = useStructureWrite(structureApi.addBuildings);
   const form = useCreateForm({
     schema: newBuildingsSchema,
     blank: { names: '', phaseId: null },
@@ -68,17 +67,18 @@ export function NewBuildingsForm(): ReactNode {
 export function BuildingForm({ building }: { building: Building }): ReactNode {
   const { t } = useTranslation();
   const phases = usePhases();
-  const edit = useWrite(structureApi.patchBuilding);
+  const structure = useStructure();
+  const edit = useStructureWrite(structureApi.patchBuilding);
   const { id } = building;
   const form = useEditForm({
     schema: buildingFields,
     item: building,
     toValues: ({ name, phaseId }) => ({ name, phaseId }),
-    describe: (values) => [
-      [t('estate.name'), values.name],
-      [t('estate.phase'), phaseNameOf(values, phases) ?? t('estate.noPhase')],
-    ],
-    reload: () => fetchPart(({ buildings }) => buildings, id),
+    describe: (values) => ({
+      name: [t('estate.name'), values.name],
+      phaseId: [t('estate.phase'), phaseNameOf(values, phases) ?? t('estate.noPhase')],
+    }),
+    reload: () => fetchPart(({ buildings }) => buildings, id).finally(structure.refetch),
     save: (changes, sending) => edit.send({ ...changes, id }, sending),
   });
   return (
