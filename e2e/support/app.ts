@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { runEstate } from '../../server/test/support/command';
 import { foundEstate } from '../../server/test/support/residents';
+import { trackPendingWork } from './pending-work';
 
 export { expect };
 
@@ -36,6 +37,7 @@ export async function storeSession(context, person) {
     userId: person.id,
     estateId: (await person.get('/me')).estate?.id ?? null,
   };
+  await context.addInitScript(trackPendingWork);
   await context.addInitScript((stored) => {
     if (location.protocol === 'about:') return;
     if (!localStorage.getItem('seeded')) localStorage.setItem('vault:session', stored);
@@ -65,6 +67,7 @@ export const test = base.extend({
     await use(async (person, route = '/', options = {}) => {
       const context = await browser.newContext({ ...PHONE, baseURL: person?.url ?? server.url, ...options });
       contexts.push(context);
+      await context.addInitScript(trackPendingWork);
       if (person) await storeSession(context, person);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.stack));
@@ -93,14 +96,13 @@ export const choose = (scope, name, role = 'radio') =>
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const agree = (page, action) => tap(page.getByRole('dialog'), action);
 
-/** Waits until the screen has loaded all that it will. Playwright's own idle state can pass while the app is still starting. */
-export async function settled(page, loading = 'Loading') {
+/**
+ * Waits until the screen has loaded all that it will. Playwright's own idle state can pass while the app is still
+ * starting. The page must come from `open`, or from a context that `storeSession` has prepared.
+ */
+export async function settled(page) {
   await page.getByRole('heading').first().waitFor();
-  const fetched = () => page.evaluate(() => performance.getEntriesByType('resource').length);
-  for (let before = -1; before !== (await fetched()); await page.waitForTimeout(500)) {
-    await page.getByRole('progressbar', { name: loading }).first().waitFor({ state: 'hidden' });
-    before = await fetched();
-  }
+  await page.evaluate(() => globalThis.untilIdle());
 }
 
 export const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
