@@ -222,11 +222,41 @@ test('scrolling through 1,000 posts keeps the mounted rows bounded', async ({ op
   for (let number = 1; number <= 1000; number++)
     await estate.admin.post('/posts', { text: `Post ${number}` });
   const page = await open(estate.admin);
-  let mostMounted = 0;
+  await expect(text(page, 'Post 1000')).toBeVisible();
+  const mounted = await cards(page, 'feed').evaluateHandle((list) => {
+    const rows = { most: 0 };
+    const count = () =>
+      (rows.most = Math.max(rows.most, list.querySelectorAll('[data-testid="post"]').length));
+    new MutationObserver(count).observe(list, { childList: true, subtree: true });
+    return rows;
+  });
+  while (!(await text(page, 'Post 1').isVisible()))
+    await cards(page, 'feed').evaluate(async (list) => {
+      list.scrollBy(0, 2500);
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    });
+  const { most } = await mounted.jsonValue();
+  expect(most).toBeGreaterThan(5);
+  expect(most).toBeLessThan(80);
+});
+
+// A list that is wrong about where its rows are can lose its place, and then mounts every row from the first.
+test('the list knows where its rows are after a highlight has pushed them down', async ({ open, estate }) => {
+  const { admin } = estate;
+  for (let number = 1; number <= 80; number++) await admin.post('/posts', { text: `Post ${number}` });
+  const ola = await estate.add('Ola');
+  await ola.post('/parking/spots', { label: 'A-1' });
+  const page = await open(ola);
+  await settled(page);
+  await admin.post('/parking/requests', { from: `${dateIn(2)}T10:00`, to: `${dateIn(2)}T12:00` });
+  await expect(button(page, /Marta Lis needs a spot/)).toBeVisible();
+
   while (!(await text(page, 'Post 1').isVisible())) {
-    await page.getByTestId('feed').evaluate((list) => list.scrollBy(0, 2500));
-    await page.waitForTimeout(50);
-    mostMounted = Math.max(mostMounted, await page.getByTestId('post').count());
+    await cards(page, 'feed').evaluate((list) => list.scrollBy(0, 2500));
+    await settled(page);
   }
-  expect(mostMounted).toBeLessThan(80);
+  await expect(text(page, 'Post 70')).toHaveCount(0);
+  const topOf = async (number) => (await text(page, `Post ${number}`).boundingBox()).y;
+  const rowHeight = (await topOf(1)) - (await topOf(2));
+  expect((await topOf(1)) - (await topOf(80))).toBeCloseTo(79 * rowHeight, 0);
 });

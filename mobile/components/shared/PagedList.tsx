@@ -13,6 +13,7 @@ import type { Paged } from '@/hooks/useApi';
 import { useTranslation } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
 import { Loaded } from './Loaded';
+import { useRowPlaces } from './row-places';
 
 type PassedOn =
   | 'numColumns'
@@ -51,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
   const { brand, card } = usePalette();
   const { items, query } = paged;
   const [pulling, setPulling] = useState(false);
+  const places = useRowPlaces(items, list.numColumns ?? 1);
 
   function pull(): void {
     setPulling(true);
@@ -71,13 +73,24 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       data={items}
       keyExtractor={idOf}
-      // A margin inside the row, not a gap, which the list would not count when it unmounts rows.
+      // Padding inside the row, not a gap, which the list would not count when it unmounts rows.
       renderItem={({ item }) => (
-        <View style={[!flush && styles.spaced, Boolean(list.numColumns) && styles.tile]}>
+        <View
+          onLayout={places.onRowLayout?.(item.id)}
+          style={[!flush && styles.spaced, Boolean(list.numColumns) && styles.tile]}
+        >
           {renderItem(item)}
         </View>
       )}
-      ListHeaderComponent={header ? <View style={!flush && styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        header ? (
+          <View onLayout={places.onHeaderLayout} style={!flush && styles.header}>
+            {header}
+          </View>
+        ) : null
+      }
+      // A list that scrolls to a row must hear that the row is unmeasured, and not be sent to a guess.
+      getItemLayout={list.onScrollToIndexFailed ? undefined : places.getItemLayout}
       ListEmptyComponent={
         <Loaded query={query} inset={flush ?? false}>
           {() => empty}
@@ -106,8 +119,8 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   cards: { padding: space.lg, paddingBottom: space.xs },
-  header: { gap: space.md, marginBottom: space.md },
-  spaced: { marginBottom: space.md },
+  header: { gap: space.md, paddingBottom: space.md },
+  spaced: { paddingBottom: space.md },
   tile: { flex: 1, maxWidth: '50%' },
   more: { padding: space.lg },
 });
