@@ -2,10 +2,13 @@ import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library'
 import { queryClient } from '@/lib/api/query-client';
 import { isSocketOpen } from '@/lib/api/socket';
 import * as format from '@/lib/feed/format';
+import * as ticker from '@/lib/time/ticker';
 import { foundEstate } from '../../../server/test/support/residents';
 import { openAs, SERVER } from '../support/app';
 
 test('rapid reactions render only their own card again, and go as one request', async () => {
+  // When the minute turns, every card rightly renders again.
+  jest.spyOn(ticker, 'currentMinute').mockReturnValue(ticker.currentMinute());
   const { admin } = await foundEstate(SERVER);
   const posts = [];
   for (const text of ['One', 'Two', 'Three']) posts.push(await admin.post('/posts', { text }));
