@@ -4,6 +4,7 @@ import { de } from '../contract/src/wording/de';
 import { dateIn, rich } from '../server/test/support/residents';
 import { button, cards, choose, expect, field, tap, test, text } from './support/app';
 import { sell } from './support/market';
+import { keepPicture } from './support/pictures';
 
 const catalogues = (page) =>
   page.evaluate(() =>
@@ -171,10 +172,7 @@ for (const { locale, words, entry, forGuest } of [
     forGuest: /^يمكنك ركن سيارتك في الموقف B-12 في Test Court\.\n.*، 12:00 م – .*، 8:30 م\n/,
   },
 ]) {
-  test(`a guest's text, a calendar entry and the poster are in ${locale}`, async ({
-    estate,
-    open,
-  }, testInfo) => {
+  test(`a guest's text, a calendar entry and the poster are in ${locale}`, async ({ estate, open }) => {
     const { anna, loan } = await loanOfB12(estate);
     const permissions = ['clipboard-read', 'clipboard-write'];
     const page = await open(anna, `/parking/loan/${loan.id}`, { locale, permissions });
@@ -199,7 +197,7 @@ for (const { locale, words, entry, forGuest } of [
     await admin.emulateMedia({ media: 'print' });
     const { scan, ask, enter } = words.poster;
     await expect(admin.locator('.poster').getByRole('listitem')).toHaveText([scan, ask, enter]);
-    await admin.screenshot({ path: testInfo.outputPath('poster.png') });
+    await keepPicture(admin, 'poster');
   });
 }
 
