@@ -1,19 +1,28 @@
 import { defineConfig } from '@playwright/test';
 
+// `npm test` finds or installs the browsers, and names them here.
+const { CHROMIUM, HEADLESS_SHELL = CHROMIUM } = process.env;
+
+// The headless shell shows no notifications.
+const NEEDS_WHOLE_BROWSER = 'web-app.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
   forbidOnly: true,
-  // A test that needs its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     actionTimeout: 15_000,
     // A worker would download the whole app in every context. The tests that need one allow it.
     serviceWorkers: 'block',
-    // `npm test` finds or installs a Chromium, and names it here.
-    launchOptions: { executablePath: process.env.CHROMIUM },
   },
+  projects: [
+    { name: 'whole', testMatch: NEEDS_WHOLE_BROWSER, use: { launchOptions: { executablePath: CHROMIUM } } },
+    {
+      name: 'shell',
+      testIgnore: NEEDS_WHOLE_BROWSER,
+      use: { launchOptions: { executablePath: HEADLESS_SHELL } },
+    },
+  ],
 });

@@ -1,7 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
 const server = (name, env) => ({
-  test: { name, env, include: ['server/test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+  test: {
+    name,
+    env,
+    isolate: false,
+    setupFiles: 'vitest.setup.js',
+    include: ['server/test/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
 });
 
 // `npm test` sets TEST_POSTGRES_URL to a scratch cluster where PostgreSQL is installed.

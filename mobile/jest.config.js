@@ -40,5 +40,4 @@ module.exports = {
   globalSetup: '<rootDir>/__tests__/support/start-server.js',
   globalTeardown: '<rootDir>/__tests__/support/stop-server.js',
   testTimeout: 120_000,
-  maxWorkers: 2,
 };
