@@ -30,6 +30,12 @@ export async function serve(args = ['--demo'], env = {}) {
   };
 }
 
+async function prepare(context) {
+  await context.addInitScript(trackPendingWork);
+  // The headless shell has a `connection` that never reports a change. Safari and Firefox have none.
+  await context.addInitScript(() => 'chrome' in globalThis || delete Navigator.prototype.connection);
+}
+
 /** Stores a session as signing in would, unless the app has since stored or removed its own. */
 export async function storeSession(context, person) {
   const session = {
@@ -37,7 +43,7 @@ export async function storeSession(context, person) {
     userId: person.id,
     estateId: (await person.get('/me')).estate?.id ?? null,
   };
-  await context.addInitScript(trackPendingWork);
+  await prepare(context);
   await context.addInitScript((stored) => {
     if (location.protocol === 'about:') return;
     if (!localStorage.getItem('seeded')) localStorage.setItem('vault:session', stored);
@@ -67,7 +73,7 @@ export const test = base.extend({
     await use(async (person, route = '/', options = {}) => {
       const context = await browser.newContext({ ...PHONE, baseURL: person?.url ?? server.url, ...options });
       contexts.push(context);
-      await context.addInitScript(trackPendingWork);
+      await prepare(context);
       if (person) await storeSession(context, person);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.stack));
