@@ -4,9 +4,10 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { FormChips, FormText, type Bound } from '@/components/forms/Fields';
 import { FormBar } from '@/components/forms/FormBar';
 import { FormBody } from '@/components/forms/FormBody';
+import { useWrite } from '@/hooks/useApi';
 import { useCreateForm } from '@/hooks/useCreateForm';
 import { useEditForm } from '@/hooks/useEditForm';
-import { fetchPart, usePhases, useStructure, useStructureWrite } from '@/hooks/useStructure';
+import { fetchPart, usePhases, useStructure } from '@/hooks/useStructure';
 import { phaseNameOf } from '@/lib/estate/format';
 import { newBuildingsSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
@@ -39,7 +40,7 @@ function PhaseChips<Values extends FieldValues>(bound: Bound<Values>): ReactNode
 export function NewBuildingsForm(): ReactNode {
   const { t } = useTranslation();
   const phases = usePhases();
-  const add = useStructureWrite(structureApi.addBuildings);
+  const add = useWrite(structureApi.addBuildings);
   const form = useCreateForm({
     schema: newBuildingsSchema,
     blank: { names: '', phaseId: null },
@@ -68,7 +69,7 @@ export function BuildingForm({ building }: { building: Building }): ReactNode {
   const { t } = useTranslation();
   const phases = usePhases();
   const structure = useStructure();
-  const edit = useStructureWrite(structureApi.patchBuilding);
+  const edit = useWrite(structureApi.patchBuilding);
   const { id } = building;
   const form = useEditForm({
     schema: buildingFields,
