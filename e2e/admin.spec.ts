@@ -26,7 +26,7 @@ test('an admin approves more than a page of requests at once, leaving one out', 
     estate.apply('Late Lena'),
     page.waitForResponse(
       async (reply) =>
-        reply.url().includes('cursor=') && (await reply.text().catch(() => '')).includes('Late Lena'),
+        reply.url().endsWith('/reads/check') && (await reply.text().catch(() => '')).includes('Late Lena'),
     ),
   ]);
   await tap(page, 'Approve 120');

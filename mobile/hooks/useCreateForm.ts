@@ -2,6 +2,7 @@ import { writeApi, type CreateKind } from '@estate/contract';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { request } from '@/lib/api/http';
+import { otherTabs } from '@/lib/device/other-tabs';
 import { randomId } from '@/lib/device/random-id';
 import { openForm, type Draft, type FormRules } from '@/lib/forms/form-state';
 import { needsChecking, photoUrlsIn, prepareToSend } from '@/lib/forms/sending';
@@ -54,14 +55,15 @@ export function useCreateForm<Values extends FieldValues, Output>({
       prepare: async (values) => kind && prepareToSend(values),
       needsChecking: (failure) => kind !== undefined && needsChecking(failure),
       async send({ clientId, values }, _base, signal) {
-        const stored = await send(
-          { ...schema.parse(values), clientId },
-          { photoUrls: photoUrlsIn(values), signal },
+        const stored = await otherTabs.takeTurn(clientId, () =>
+          send({ ...schema.parse(values), clientId }, { photoUrls: photoUrlsIn(values), signal }),
         );
         return stored?.id ?? clientId;
       },
       async findOut({ clientId }) {
-        const id = kind && (await request(writeApi.settle, { kind, clientId })).id;
+        // Asking would cancel a send that another tab still has under way.
+        const id =
+          kind && (await otherTabs.takeTurn(clientId, () => request(writeApi.settle, { kind, clientId }))).id;
         return id ? { is: 'stored', id } : { is: 'notStored' };
       },
     },

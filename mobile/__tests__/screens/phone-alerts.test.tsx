@@ -2,11 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { act, cleanupAsync, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { setItemAsync } from 'expo-secure-store';
-import { queryClient } from '@/lib/api/query-client';
+import { queryClient, storedReplies } from '@/lib/api/query-client';
 import { isSocketOpen } from '@/lib/api/socket';
 import '@/lib/device/start-up';
 import { endSession } from '@/lib/session/lifecycle';
-import { closePersonalStorage, personalStorage } from '@/lib/session/personal-storage';
+import { personalShelf, personalStorage } from '@/lib/session/personal-storage';
 import { useAnsweredOffers } from '@/lib/stores/answered-offers.store';
 import { useConnection } from '@/lib/stores/connection.store';
 import { useNotificationPermission } from '@/lib/stores/permission.store';
@@ -52,7 +52,7 @@ async function openAndSettle(person, path = '/') {
 /** Leaves only what is stored, as when the system has ended the app. */
 async function closeApp() {
   await cleanupAsync();
-  closePersonalStorage();
+  storedReplies.close();
   queryClient.clear();
   useSession.setState({ session: undefined });
   phone.become('background');
@@ -183,7 +183,7 @@ test('a loan made while the app is closed gets its reminders, and its directions
   const loan = await borrow(await offerSpot({ from: at('10:00'), to: at('14:00') }));
   await phone.runTask();
   expect(schedule()).toHaveLength(2);
-  expect(await personalStorage.getItem('cache')).toContain('Third bay on the left');
+  expect(JSON.stringify(await personalShelf('reply').readAll())).toContain('Third bay on the left');
 
   await admin.post(`/parking/loans/${loan.id}/cancel`);
   await phone.runTask();

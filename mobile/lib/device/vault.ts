@@ -11,8 +11,13 @@ const OPTIONS = {
 
 /** Secrets, in the keychain or the keystore. */
 export const vault = {
-  read: async (name: string): Promise<string | null> =>
-    (await SecureStore.getItemAsync(name, OPTIONS)) ?? SecureStore.getItemAsync(name),
+  async read(name: string): Promise<string | null> {
+    const value = await SecureStore.getItemAsync(name, OPTIONS);
+    if (value !== null) return value;
+    const unmoved = await SecureStore.getItemAsync(name);
+    if (unmoved !== null) await vault.write(name, unmoved);
+    return unmoved;
+  },
 
   async write(name: string, value: string): Promise<void> {
     await SecureStore.setItemAsync(name, value, OPTIONS);

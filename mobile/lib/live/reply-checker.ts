@@ -164,7 +164,7 @@ export class ReplyChecker {
     if (!this.app.cache.holds(query)) return;
     // The answer may be older than what has been written since.
     if (query.state.dataUpdateCount !== updates || isFetching(query)) {
-      if (changed.includes(true)) this.checkSoon(only(query));
+      if (changed.includes(true) || query.state.error) this.checkSoon(only(query));
       return;
     }
     const current = held.map(({ reply }, at) => (changed[at] ? replies[at] : reply));
