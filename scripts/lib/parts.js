@@ -14,6 +14,7 @@ import { EXPO_ENV, inRoot, run, stop } from './shell.js';
  * @property {RegExp} [takes] The files that a filter can choose from.
  * @property {(() => Promise<void>)[]} [needs]
  * @property {boolean} [onlyIfNamed]
+ * @property {boolean} [usesOneCore]
  * @property {(asked: Asked) => unknown} run
  */
 
@@ -42,6 +43,7 @@ export const parts = {
   },
 
   lint: {
+    usesOneCore: true,
     takes: /./,
     run({ files }) {
       run('prettier', ['--check', '--log-level', 'warn', '--cache', '--ignore-unknown', ...orAll(files)]);
@@ -51,6 +53,7 @@ export const parts = {
   },
 
   types: {
+    usesOneCore: true,
     takes: new RegExp(
       Object.values(PROJECTS)
         .map(({ source }) => source)
@@ -63,6 +66,7 @@ export const parts = {
   },
 
   installs: {
+    usesOneCore: true,
     onlyIfNamed: true,
     // Packing would otherwise build them, while other parts use them.
     needs: [buildServer, buildWebApp],

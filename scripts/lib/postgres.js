@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, statfsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
+const IN_MEMORY = '/dev/shm';
 
 function findPrograms() {
   const debian = existsSync(DEBIAN_FOLDER) ? readdirSync(DEBIAN_FOLDER).sort().reverse() : [];
@@ -26,6 +27,13 @@ async function freePort() {
   return port;
 }
 
+/** The tests make some 200 databases, whose files take minutes to write to a busy disk and to remove. */
+function hasRoomInMemory() {
+  if (!existsSync(IN_MEMORY)) return false;
+  const { bavail, bsize } = statfsSync(IN_MEMORY);
+  return bavail * bsize > 6 * 2 ** 30;
+}
+
 /** PostgreSQL will not run as root. */
 function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined;
@@ -42,7 +50,9 @@ export async function startScratchCluster({ durable = false } = {}) {
   const programs = findPrograms();
   if (!programs) return undefined;
 
-  const folder = mkdtempSync(path.join(tmpdir(), 'estate-postgres-'));
+  const folder = mkdtempSync(
+    path.join(!durable && hasRoomInMemory() ? IN_MEMORY : tmpdir(), 'estate-postgres-'),
+  );
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   /** @type {(program: string, ...args: string[]) => unknown} */
