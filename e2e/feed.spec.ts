@@ -260,3 +260,19 @@ test('the list knows where its rows are after a highlight has pushed them down',
   const rowHeight = (await topOf(1)) - (await topOf(2));
   expect((await topOf(1)) - (await topOf(80))).toBeCloseTo(79 * rowHeight, 0);
 });
+
+test('each jump to the end loads the next page, on a slow phone too', async ({ open, estate }) => {
+  for (let number = 1; number <= 200; number++) await estate.admin.post('/posts', { text: `Post ${number}` });
+  const page = await open(estate.admin);
+  await settled(page);
+  await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 2 });
+  const height = () => cards(page, 'feed').evaluate((list) => list.scrollHeight);
+
+  for (let jump = 0; jump < 6; jump++) {
+    const before = await cards(page, 'feed').evaluate((list) => {
+      list.scrollTop = list.scrollHeight;
+      return list.scrollHeight;
+    });
+    await expect.poll(height).toBeGreaterThan(before + 1000);
+  }
+});

@@ -52,7 +52,7 @@ export function PagedList<Item extends { id: string }>({
   const { brand, card } = usePalette();
   const { items, query } = paged;
   const [pulling, setPulling] = useState(false);
-  const places = useRowPlaces(items, list.numColumns ?? 1);
+  const places = useRowPlaces(items, list.numColumns ?? 1, loadMore);
 
   function pull(): void {
     setPulling(true);

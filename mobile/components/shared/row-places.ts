@@ -7,6 +7,10 @@ export interface RowPlaces<Item> {
 }
 
 /** A phone tells the list when a row moves, so the list needs no help to know where its rows are. */
-export function useRowPlaces<Item extends { id: string }>(_items: Item[], _columns: number): RowPlaces<Item> {
+export function useRowPlaces<Item extends { id: string }>(
+  _items: Item[],
+  _columns: number,
+  _onEndReached: () => void,
+): RowPlaces<Item> {
   return {};
 }

@@ -2,12 +2,14 @@
 // the list has noted no longer join up. If the screen's edge falls in a gap, it mounts every row from the first.
 // So here a row's place is always the sum of the heights above it.
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 import type { RowPlaces } from './row-places';
 
 const FIRST_GUESS = 150;
 
 type Row = { id: string };
+/** A browser adds the distance from the top of the window. */
+type Layout = LayoutRectangle & { top?: number };
 
 function createRowPlaces() {
   const heights = new Map<string, number>();
@@ -27,17 +29,22 @@ function createRowPlaces() {
   }
 
   const measuring =
-    (note: (height: number) => void) =>
+    (note: (layout: Layout) => void) =>
     ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
       // Everything on a screen that is hidden behind another measures nothing.
       if (layout.width === 0) return;
-      note(layout.height);
+      note(layout);
       summed = undefined;
     };
 
-  return (items: Row[], columns: number): RowPlaces<Row> => ({
-    onHeaderLayout: measuring((height) => (headerHeight = height)),
-    onRowLayout: (id) => measuring((height) => heights.set(id, (latestHeight = height))),
+  return (items: Row[], columns: number, onEndReached: () => void): RowPlaces<Row> => ({
+    onHeaderLayout: measuring(({ height }) => (headerHeight = height)),
+    onRowLayout: (id) =>
+      measuring(({ height, top = Infinity }) => {
+        heights.set(id, (latestHeight = height));
+        // The list looks for its end only when it scrolls or resizes. A jump gets there before the last row is drawn.
+        if (id === items.at(-1)?.id && top < 2 * innerHeight) onEndReached();
+      }),
     getItemLayout(_, index) {
       if (summed?.items !== items) summed = { items, tops: sum(items, columns) };
       const [offset = 0, end = offset] = summed.tops.slice(index, index + 2);
@@ -46,7 +53,11 @@ function createRowPlaces() {
   });
 }
 
-export function useRowPlaces<Item extends Row>(items: Item[], columns: number): RowPlaces<Item> {
+export function useRowPlaces<Item extends Row>(
+  items: Item[],
+  columns: number,
+  onEndReached: () => void,
+): RowPlaces<Item> {
   const [placesOf] = useState(createRowPlaces);
-  return placesOf(items, columns);
+  return placesOf(items, columns, onEndReached);
 }
