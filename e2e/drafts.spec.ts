@@ -1,5 +1,5 @@
 import { dateIn, postTexts } from '../server/test/support/residents';
-import { agree, button, cards, expect, field, openTab, tap, test, text } from './support/app';
+import { agree, button, cards, expect, field, openTab, settled, tap, test, text } from './support/app';
 import { addPhotos, jpeg, pickPhotos } from './support/photos';
 import { holdBack, loseReply } from './support/slow-network';
 
@@ -223,6 +223,6 @@ test('a thread opened at a comment stays put when an earlier one gets a reply', 
   await text(page, 'A long thread').scrollIntoViewIfNeeded();
   await admin.post(`/posts/${id}/comments`, { text: 'A late reply', parentId: comments[0].id });
   await expect(text(page, 'A late reply')).toBeVisible();
-  await page.waitForTimeout(500);
+  await settled(page);
   await expect(text(page, 'A long thread')).toBeInViewport();
 });

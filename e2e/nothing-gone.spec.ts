@@ -79,6 +79,25 @@ test('the name of someone who deleted their account while the app was closed goe
   await expect(text(page, 'Former resident joined')).toBeVisible();
 });
 
+test('a post that was deleted while it was open stays gone when the signal goes', async ({
+  open,
+  estate,
+}) => {
+  const { id } = await estate.admin.post('/posts', { text: 'Said in anger' });
+  const page = await open(await estate.add('Ola'), `/post/${id}`);
+  await expect.poll(() => stored(page)).toContain('Said in anger');
+  await estate.admin.delete(`/posts/${id}`);
+  await expect(text(page, 'This is no longer here')).toBeVisible();
+
+  await page.route('**/api/**', (route) => route.abort());
+  const failed = page.waitForEvent('requestfailed', (request) => request.url().endsWith(id));
+  await estate.admin.patch('/me', { displayName: 'Marta Nowak' });
+  await failed;
+  await settled(page);
+  await expect(text(page, 'This is no longer here')).toBeVisible();
+  expect(await stored(page)).not.toContain('Said in anger');
+});
+
 test('a rename leaves a mention of the board whole', async ({ open, estate }) => {
   const anna = await estate.add('Anna');
   const written = rich`${anna} asks what @Board thinks`;

@@ -15,6 +15,7 @@ import { checkSoon, keyOf, queryClient, type Pages } from '@/lib/api/query-clien
 import { randomId } from '@/lib/device/random-id';
 import { haptics } from '@/lib/device/haptics';
 import { withAgreement, type AgreementQuestion } from '@/lib/forms/agreement';
+import { useSession } from '@/lib/stores/session.store';
 import { showFailure } from '@/lib/utils/toast';
 
 interface ReadOptions {
@@ -106,6 +107,8 @@ interface WriteOptions<E extends Endpoint> {
   onDone?(reply: Reply<E>, input: Sent<E>): void;
 }
 
+const currentUserId = (): string | undefined => useSession.getState().session?.userId;
+
 export function useWrite<E extends Endpoint>(endpoint: E, { onDone }: WriteOptions<E> = {}): Write<E> {
   // The same input keeps its client id until it succeeds, so a retry or a double tap creates nothing twice.
   const attempt = useRef<{ input: string; clientId: string }>(null);
@@ -117,10 +120,12 @@ export function useWrite<E extends Endpoint>(endpoint: E, { onDone }: WriteOptio
         attempt.current = { input: JSON.stringify(input), clientId: randomId() };
       return request(endpoint, { clientId: attempt.current.clientId, ...input }, { signal });
     },
-    onSuccess(reply, { input }) {
+    onMutate: currentUserId,
+    onSuccess(reply, { input }, writerId) {
       attempt.current = null;
       haptics.success();
-      onDone?.(reply, input);
+      // A reply that comes after signing out must not reach the next person's cache.
+      if (writerId === currentUserId()) onDone?.(reply, input);
     },
     // After a refusal too, since that often means that the screen was out of date.
     onSettled: () => checkSoon(),

@@ -64,6 +64,7 @@ export function useRunningForm<Values extends FieldValues, Output>({
   ports,
 }: RunningFormOptions<Values, Output>): RunningForm<Values, Output> {
   const { t } = useTranslation();
+  const [reopen] = useState(() => open);
   const [runner] = useState(
     () => (draftKey && findOpenForm<Values>(draftKey)) || new FormRunner(open(), ports),
   );
@@ -103,11 +104,11 @@ export function useRunningForm<Values extends FieldValues, Output>({
         },
       }),
       runner.store.subscribe((now, before) => now.values !== before.values && showValues()),
-      showForm(runner, draftKey),
+      showForm(runner, draftKey, reopen),
     ];
     showValues();
     return () => stops.forEach((stop) => stop());
-  }, [runner, draftKey, subscribe, getValues, getFieldState, trigger, reset]);
+  }, [runner, draftKey, reopen, subscribe, getValues, getFieldState, trigger, reset]);
 
   useEffect(() => {
     if (failure && !(failure instanceof Declined)) haptics.failure();

@@ -54,8 +54,9 @@ describe.skipIf(onPostgres)('after any write', () => {
       for (const app of apps) app.close();
       return server.close();
     });
-    async function open() {
-      for (const [person, held] of replies) apps.push(...(await openApps(server, person, held, after)));
+    async function open(options) {
+      for (const [person, held] of replies)
+        apps.push(...(await openApps(server, person, held, after, options)));
       await pass();
     }
     return { server, apps, open, pass };
@@ -113,7 +114,8 @@ describe.skipIf(onPostgres)('after any write', () => {
     '%s leaves nothing stale in open apps',
     async (_, endpoint) => {
       const { server, apps, open, pass } = await startCopy();
-      await open();
+      // What they hold was fetched from this very copy.
+      await open({ catchesUp: false });
       for (const plan of plansFor(titleOf(endpoint))) {
         await write(server, endpoint, plan);
         await pass();

@@ -1,5 +1,6 @@
 // The app's own code for correcting and storing replies, at its edges, against the real server.
 import { accountApi, chatApi, limits, postApi } from '@estate/contract';
+import { QueryObserver } from '@tanstack/query-core';
 import { expect, onTestFinished, test } from 'vitest';
 import { keyOf } from '../../mobile/lib/api/cache';
 import { appClock } from './support/app-clock';
@@ -78,7 +79,7 @@ test('what one request has no room for is dropped, oldest first, and never the f
   expect(stored()).not.toContain('"tag1"');
 });
 
-test('what a failed check was about goes with the next', async () => {
+test('a check that fails is tried again', async () => {
   const { admin } = await server.foundEstate();
   const post = await admin.post('/posts', { text: 'Soon gone' });
   const { app, pass, stored } = await openWith(admin, [
@@ -88,13 +89,31 @@ test('what a failed check was about goes with the next', async () => {
   const { token } = app;
   app.token = 'refused for a while';
   await admin.delete(`/posts/${post.id}`);
-  await pass();
+  await pass(0);
   expect(stored()).toContain('Soon gone');
 
   app.token = token;
-  server.services.realtime.io.emit('changed', { topic: 'me', paths: ['/me'] });
   await pass();
   expect(stored()).not.toContain('Soon gone');
+});
+
+test('a slow fetch is started again once, however many changes come meanwhile, and is checked after', async () => {
+  const { admin } = await server.foundEstate();
+  const key = keyOf(accountApi.me, {});
+  const before = await admin.get('/me');
+  const { app, pass } = await openWith(admin, [[key, before]]);
+  const answers = [];
+  const queryFn = () => new Promise((resolve) => answers.push(resolve));
+  new QueryObserver(app.cache.client, { queryKey: key, queryFn }).subscribe(() => {});
+
+  for (const displayName of ['Marta A', 'Marta B', 'Marta C']) {
+    await admin.patch('/me', { displayName });
+    await pass(5000);
+  }
+  expect(answers).toHaveLength(2);
+  answers[1](before);
+  await pass();
+  expect(app.cache.client.getQueryData(key).user.displayName).toBe('Marta C');
 });
 
 test('the stored copy is bounded, and keeps the feed and what was read last', async () => {

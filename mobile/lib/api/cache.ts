@@ -1,5 +1,6 @@
 import { topicOf, type Endpoint, type Page } from '@estate/contract';
 import type { InfiniteData, Query, QueryClient, QueryFilters } from '@tanstack/react-query';
+import { dequal } from 'dequal';
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>;
 
@@ -60,7 +61,8 @@ export class ReplyCache {
   private editQuery<Data>(query: Query, edit: (data: Data) => Data): void {
     const { data, dataUpdatedAt, isInvalidated, status, error } = query.state;
     const edited = data === undefined ? data : edit(data as Data);
-    if (edited === data) return;
+    // A write, even of the same data, would void a check that is under way.
+    if (dequal(edited, data)) return;
     query.setData(edited, { updatedAt: dataUpdatedAt, manual: true });
     query.setState({ isInvalidated, status, error });
   }

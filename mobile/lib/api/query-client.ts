@@ -1,5 +1,5 @@
 import { accountApi } from '@estate/contract';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { afterRealTime } from '@/lib/live/live-app';
 import { ReplyChecker } from '@/lib/live/reply-checker';
 import { personalShelf } from '@/lib/session/personal-storage';
@@ -9,10 +9,23 @@ import { StoredReplies } from './stored-replies';
 
 export { keyOf, type Pages } from './cache';
 
+const isRefusal = (error: unknown): boolean => error instanceof ApiFailure && !error.isPassing;
+
+const refusals = new WeakMap<object, { error: Error; dataUpdatedAt: number }>();
+
+/** A refusal stands until the next success. Otherwise a fetch that fails offline would bring back what is gone. */
+function keepRefusal(error: Error, query: Query<unknown, unknown, unknown>): void {
+  const { dataUpdatedAt } = query.state;
+  const earlier = refusals.get(query);
+  if (isRefusal(error)) refusals.set(query, { error, dataUpdatedAt });
+  else if (earlier?.dataUpdatedAt === dataUpdatedAt) query.setState({ error: earlier.error });
+}
+
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
-    // The caller's standing has changed, and the root navigator follows it.
-    onError(error) {
+    onError(error, query) {
+      keepRefusal(error, query);
+      // The caller's membership has changed, and the root navigator follows it.
       if (hasCode(error, 'not_member') || hasCode(error, 'admins_only'))
         void queryClient.invalidateQueries({ queryKey: keyOf(accountApi.me) });
     },
@@ -44,5 +57,5 @@ export const storedReplies: StoredReplies = new StoredReplies({
   after: afterRealTime,
   // metro.config.js sets it.
   contract: process.env.EXPO_PUBLIC_CONTRACT_HASH ?? '',
-  isRefusal: (error) => error instanceof ApiFailure && !error.isPassing,
+  isRefusal,
 });

@@ -20,17 +20,19 @@ async function transmit({ conversationId, body, clientId }: UnsentMessage): Prom
   return request(chatApi.send, { id: conversationId, body, clientId });
 }
 
-let latest: Promise<Message> | undefined;
+let latest: Promise<unknown> | undefined;
 
 /** Messages go one at a time, so that they keep their order by either route. Those behind one that is offline fail with it. */
-function transmitInTurn(message: UnsentMessage): Promise<Message> {
+function transmitInTurn(message: UnsentMessage): Promise<Message | undefined> {
   const turn = Promise.resolve(latest)
     .catch((error: unknown) => hasCode(error, 'offline') && Promise.reject(error))
-    .then(() => transmit(message))
+    // Another tab may have sent or deleted it meanwhile.
+    .then(() => (message.clientId in outbox.useAll.getState() ? transmit(message) : undefined))
     .finally(() => {
       if (latest === turn) latest = undefined;
     });
-  return (latest = turn);
+  latest = turn;
+  return turn;
 }
 
 /** A message that fails stays in the outbox until its writer retries or deletes it. */
@@ -38,7 +40,8 @@ export async function deliver(message: UnsentMessage): Promise<void> {
   const { clientId } = message;
   useSending.setState((ids) => [...ids, clientId], true);
   try {
-    addToTranscript({ cache, checkSoon }, await transmitInTurn(message));
+    const sent = await transmitInTurn(message);
+    if (sent) addToTranscript({ cache, checkSoon }, sent);
     outbox.drop(clientId);
   } catch (error) {
     // Offline, the banner and the message's own Retry say it all.

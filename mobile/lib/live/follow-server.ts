@@ -12,6 +12,8 @@ import { followPostEvent } from './post-events';
 const PROBE_INTERVAL = 3000;
 /** How long the socket gets to open and be given its turn, before the app catches up without it. */
 const SOCKET_GRACE = 2000;
+/** Behind a proxy that passes no sockets, the app goes on checking, but ever less often. */
+const LONGEST_GRACE = 30_000;
 
 /** These change many times a day for a whole estate, and the server sends another event for whatever else shows them. */
 const SELF_CONTAINED: Topic[] = ['notifications', 'listings', 'places', 'spaces'];
@@ -32,6 +34,7 @@ export function followServer(app: LiveApp): Following {
   /** The milliseconds over which the estate's apps spread a request that all of them make. */
   let estateSpread = 0;
   let isWelcomed = false;
+  let grace = SOCKET_GRACE;
   let cancelTurn: (() => void) | undefined;
 
   function catchUpIn(wait: number): void {
@@ -46,6 +49,7 @@ export function followServer(app: LiveApp): Following {
   const stops = [
     onEvent('welcome', ({ wait, spread }) => {
       isWelcomed = true;
+      grace = SOCKET_GRACE;
       estateSpread = spread;
       catchUpIn(wait);
     }),
@@ -59,7 +63,9 @@ export function followServer(app: LiveApp): Following {
 
   return {
     resume() {
-      if (!cancelTurn) catchUpIn(isWelcomed ? 0 : SOCKET_GRACE);
+      if (cancelTurn) return;
+      catchUpIn(isWelcomed ? 0 : grace);
+      if (!isWelcomed) grace = Math.min(2 * grace, LONGEST_GRACE);
     },
     stop() {
       cancelTurn?.();

@@ -4,7 +4,7 @@
  * - Whoever hears of a change names the replies that it could touch. Naming none means all of them.
  * - One request sends their fingerprints, and brings the new reply for each that differs.
  * - A reply that is not on screen is dropped if the server now refuses it, or if the request has no room for it.
- * - If the request fails, its replies stay in doubt and go with the next one.
+ * - If the request fails, its replies stay in doubt until one succeeds.
  */
 import { fingerprintOf, limits, readApi, type Read, type Reply, type Sent } from '@estate/contract';
 import type { Query, QueryFilters } from '@tanstack/react-query';
@@ -15,6 +15,7 @@ import type { After } from './live-app';
 
 /** A request that takes longer may be hanging on a connection that has gone. */
 const LONGEST_WAIT = 2000;
+const RETRY_SPREAD = 30_000;
 /** With more reads than this, someone who is waiting gets what is on screen first, and the rest afterwards. */
 const QUICK_READS = 30;
 
@@ -64,6 +65,7 @@ const only = (query: Query): QueryFilters => ({ predicate: (each) => each === qu
 
 export class ReplyChecker {
   private readonly doubted = new Set<Query>();
+  private readonly awaited = new Set<Query>();
   private readonly underWay = new Set<Promise<unknown>>();
   private planned?: { spread: number; cancel(): void };
 
@@ -121,8 +123,7 @@ export class ReplyChecker {
     let count = 0;
     for (const query of queries) {
       if (isFetching(query)) {
-        if (!haveRequestsEnded) this.refetch(query);
-        void Promise.allSettled([query.promise]).then(() => this.checkSoon(only(query)));
+        this.checkAfterFetch(query, !haveRequestsEnded);
         continue;
       }
       const isWorthAsking = query.state.data !== undefined && (isInUse(query) || !query.meta?.transient);
@@ -138,6 +139,17 @@ export class ReplyChecker {
     return onScreen;
   }
 
+  /** A fetch that may be hanging is started again, but only once, since it may just be slow. */
+  private checkAfterFetch(query: Query, mayHang: boolean): void {
+    if (this.awaited.has(query)) return;
+    this.awaited.add(query);
+    if (mayHang) this.refetch(query);
+    void Promise.allSettled([query.promise]).then(() => {
+      this.awaited.delete(query);
+      this.checkSoon(only(query));
+    });
+  }
+
   private async ask(questions: Question[]): Promise<void> {
     if (questions.length === 0) return;
     let answer: Reply<typeof readApi.check>;
@@ -146,11 +158,14 @@ export class ReplyChecker {
         reads: questions.flatMap(describeReads),
         withReplies: true,
       });
-    } catch {
-      for (const { query } of questions) {
+    } catch (error) {
+      const queries = questions.map(({ query }) => query).filter(this.app.cache.holds);
+      for (const query of queries) {
         this.doubted.add(query);
         this.refetch(query);
       }
+      // Offline, the connection's return brings the next check.
+      if (queries.length > 0 && (error as { code?: string }).code !== 'offline') this.plan(RETRY_SPREAD);
       return;
     }
     const { changed, replies = [] } = answer;

@@ -39,8 +39,10 @@ function closeStores(): Promise<void> {
 async function openStores(session: StoredSession): Promise<void> {
   current = session;
   openPersonalStorage(session.userId, session.estateId);
-  await Promise.all([eraseOtherPersonalData(), upgradeStorage()]);
-  await Promise.all([storedReplies.open(), drafts.load(), outbox.load()]);
+  // On a device that is full or cannot be read the app still opens, and what is stored waits for the next start.
+  const upgrade = await Promise.allSettled([eraseOtherPersonalData(), upgradeStorage()]);
+  const loading = await Promise.allSettled([storedReplies.open(), drafts.load(), outbox.load()]);
+  if ([...upgrade, ...loading].some(({ status }) => status === 'rejected')) return;
   void forgetPhotosExcept(Object.values(drafts.useAll.getState()).flatMap(({ values }) => photosIn(values)));
 }
 

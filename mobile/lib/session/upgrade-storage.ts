@@ -22,6 +22,13 @@ async function split<Whole>(
 }
 
 export async function upgradeStorage(): Promise<void> {
+  // The replies go first, since they are large and can be fetched again.
+  await split<{ clientState: DehydratedState }>('cache', 'reply', ({ clientState }) =>
+    clientState.queries.map(({ queryHash, queryKey, state }) => [
+      queryHash,
+      { queryKey, data: state.data, updatedAt: state.dataUpdatedAt, contract: 'earlier' },
+    ]),
+  ).catch(() => personalStorage.removeItem('cache'));
   await split<{ state: Record<string, object>; version: number }>(
     'drafts',
     'draft',
@@ -30,10 +37,4 @@ export async function upgradeStorage(): Promise<void> {
   await split<{ state: { unsent: { clientId: string }[] } }>('outbox', 'unsent', ({ state }) =>
     state.unsent.map((message, place) => [message.clientId, { ...message, place }]),
   );
-  await split<{ clientState: DehydratedState }>('cache', 'reply', ({ clientState }) =>
-    clientState.queries.map(({ queryHash, queryKey, state }) => [
-      queryHash,
-      { queryKey, data: state.data, updatedAt: state.dataUpdatedAt, contract: 'earlier' },
-    ]),
-  ).catch(() => personalStorage.removeItem('cache'));
 }

@@ -10,8 +10,8 @@ export interface ShelvedStore<Item> {
   load(): Promise<void>;
   /** Empties the store, and leaves what is on the device. */
   close(): void;
-  /** Hears what another tab has saved or dropped. */
-  onChangeElsewhere(handler: (name: string, item: Item | undefined) => void): void;
+  /** Hears of each name that another tab has saved or dropped, once the store has the change. */
+  onChangeElsewhere(handler: (name: string) => void): void;
 }
 
 /** A store that all tabs share. Zustand's own persistence writes a store whole, over what another tab has added. */

@@ -74,11 +74,13 @@ export const unreadPaths = (found) =>
   READS.map(({ path }) => path).filter((path) => !found.some(({ queryKey }) => queryKey[1] === path));
 
 /** Opens as many apps as it takes to hold these replies, each from a stored copy, with none of them on screen. */
-export function openApps(server, person, replies, after) {
+export function openApps(server, person, replies, after, { catchesUp = true } = {}) {
   return Promise.all(
     [...batches(replies, limits.checkedReads)].map(async (some) => {
       const disk = new Map(some.map((stored) => [hashKey(stored.queryKey), JSON.stringify(stored)]));
       const app = new OpenApp(server.url, person.token, after);
+      if (!catchesUp) app.socket.off('welcome');
+      const welcomed = once(app.socket, 'welcome');
       const shelf = {
         readAll: async () => [...disk].map(([name, json]) => [name, JSON.parse(json)]),
         write: async (name, json) => void disk.set(name, json),
@@ -86,7 +88,7 @@ export function openApps(server, person, replies, after) {
         onChange() {},
       };
       await new StoredReplies({ cache: app.cache, shelf, after, contract: '', isRefusal: Boolean }).open();
-      await once(app.socket, 'welcome');
+      await welcomed;
       return Object.assign(app, { person, disk, keys: some.map(({ queryKey }) => queryKey) });
     }),
   );
