@@ -16,8 +16,8 @@ const files = projectFiles();
 const touches = (pattern) => changed.some((file) => pattern.test(file));
 /** @param {string} file */
 const isChanged = (file) => changed.includes(file);
-/** @param {string} test */
-const startsProcesses = (test) => /support\/(command|processes)'/.test(readFileSync(inRoot(test), 'utf8'));
+/** It starts the `estate` command, or runs every write. @param {string} test */
+const isSlow = (test) => /support\/(command|processes|every-write)'/.test(readFileSync(inRoot(test), 'utf8'));
 /** A change to `backup.ts` concerns `nightly-backups.test.ts`. @param {string} test */
 const isNamedAfterChange = (test) =>
   changed.some(
@@ -32,8 +32,7 @@ const choices = [
   { name: 'browser', wants: isChanged },
   {
     name: 'server',
-    wants: (test) =>
-      isChanged(test) || (isServerChanged && (!startsProcesses(test) || isNamedAfterChange(test))),
+    wants: (test) => isChanged(test) || (isServerChanged && (!isSlow(test) || isNamedAfterChange(test))),
     env: { SQLITE_ONLY: '1' },
   },
   { name: 'app', wants: (test) => isChanged(test) || isAppChanged, options: ['--selectProjects', 'iOS'] },

@@ -33,6 +33,25 @@ const orAll = (files) => (files.length > 0 ? files : ['.']);
  * @type {Record<string, Part>}
  */
 export const parts = {
+  server: {
+    takes: /^(contract|server)\/test\/.*\.test\.ts$/,
+    needs: [buildServer],
+    async run({ files, options, workers }) {
+      const cluster = process.env.SQLITE_ONLY ? undefined : await startScratchCluster();
+      const why = process.env.SQLITE_ONLY ? 'SQLITE_ONLY is set' : 'PostgreSQL is not installed';
+      if (!cluster && process.env.REQUIRE_POSTGRES) stop(`${why}, and REQUIRE_POSTGRES is set.`);
+      console.log(
+        cluster
+          ? 'The API tests run on SQLite and on PostgreSQL.'
+          : `${why}, so the API tests run on SQLite only.`,
+      );
+      const mode = options.includes('--watch') ? 'watch' : 'run';
+      run('vitest', [mode, ...files, `--maxWorkers=${workers}`, ...options], {
+        env: { TEST_POSTGRES_URL: cluster?.url ?? '' },
+      });
+    },
+  },
+
   browser: {
     takes: /^e2e\/.*\.spec\.ts$/,
     needs: [buildServer, buildWebApp],
@@ -71,25 +90,6 @@ export const parts = {
     // Packing would otherwise build them, while other parts use them.
     needs: [buildServer, buildWebApp],
     run: () => run('node', ['scripts/check-install.js']),
-  },
-
-  server: {
-    takes: /^(contract|server)\/test\/.*\.test\.ts$/,
-    needs: [buildServer],
-    async run({ files, options, workers }) {
-      const cluster = process.env.SQLITE_ONLY ? undefined : await startScratchCluster();
-      const why = process.env.SQLITE_ONLY ? 'SQLITE_ONLY is set' : 'PostgreSQL is not installed';
-      if (!cluster && process.env.REQUIRE_POSTGRES) stop(`${why}, and REQUIRE_POSTGRES is set.`);
-      console.log(
-        cluster
-          ? 'The API tests run on SQLite and on PostgreSQL.'
-          : `${why}, so the API tests run on SQLite only.`,
-      );
-      const mode = options.includes('--watch') ? 'watch' : 'run';
-      run('vitest', [mode, ...files, `--maxWorkers=${workers}`, ...options], {
-        env: { TEST_POSTGRES_URL: cluster?.url ?? '' },
-      });
-    },
   },
 
   app: {

@@ -51,8 +51,9 @@ export async function runSideBySide(jobs) {
   const lanes = Math.min(jobs.length, Math.ceil(cores * 0.75));
   const sharers = Math.min(lanes, jobs.filter(({ name }) => !parts[name]?.usesOneCore).length);
   const share = Math.ceil(cores / Math.max(sharers, 1));
-  // The browser tests are the longest part, and would otherwise end long after the rest.
-  const workersFor = (/** @type {Job} */ { name }) => (name === 'browser' && sharers > 1 ? share + 1 : share);
+  // These two are the longest parts, and would otherwise end long after the rest.
+  const workersFor = (/** @type {Job} */ { name }) =>
+    ['server', 'browser'].includes(name) && sharers > 1 ? share + 1 : share;
 
   const { default: pLimit } = await import('p-limit');
   const results = await pLimit(lanes).map(jobs, (job) => runJob(job, workersFor(job), lanes === 1));

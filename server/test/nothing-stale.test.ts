@@ -29,6 +29,7 @@ async function codeAt(server, email) {
 // Each write starts from a copy of one SQLite file. Which events it sends does not depend on the engine.
 describe.skipIf(onPostgres)('after any write', () => {
   let original, now, cast, plans, replies;
+  let copies = 0;
 
   beforeAll(async () => {
     original = await scratchStorage();
@@ -48,6 +49,9 @@ describe.skipIf(onPostgres)('after any write', () => {
     const storage = await scratchStorage();
     await cp(original.DATA_DIR, storage.DATA_DIR, { recursive: true });
     const server = await startServer({ storage, now, env: box.env });
+    // The copies share their ids, and this process's caches must not take one for another.
+    const unique = { directoryStamp: `copy ${++copies}`, lockCount: 1000 * copies };
+    await server.services.engine.db.updateTable('estates').set(unique).execute();
     const apps = [];
     const { after, pass } = appClock(() => apps, server.settle);
     onTestFinished(() => {
@@ -95,8 +99,8 @@ describe.skipIf(onPostgres)('after any write', () => {
         expect(app.socket.connected).toBe(false);
         continue;
       }
-      const { fresh, ...copies } = await compareWithServer(server, app);
-      for (const [where, copy] of Object.entries(copies))
+      const { fresh, ...kept } = await compareWithServer(server, app);
+      for (const [where, copy] of Object.entries(kept))
         for (const name in fresh)
           if (!isDeepStrictEqual(copy[name], fresh[name]))
             [stale[where][name], expected[where][name]] = [copy[name], fresh[name]];
@@ -118,7 +122,8 @@ describe.skipIf(onPostgres)('after any write', () => {
       await open({ catchesUp: false });
       for (const plan of plansFor(titleOf(endpoint))) {
         await write(server, endpoint, plan);
-        await pass();
+        // Not until nothing waits, since an app here whose session has ended never stops trying.
+        await pass(5000);
         await expectNothingStale(server, apps);
       }
     },
