@@ -144,7 +144,8 @@ describe('the nightly one', () => {
     await lookTwice();
     await server.moveClock(-365 * DAY).then(lookTwice);
     for (const name of await readdir(folder)) await rm(path.join(folder, name));
-    await lookTwice();
+    // As on a real clock, no two backups share an instant. A process tells by it that another has made one.
+    await server.moveClock(HOUR).then(lookTwice);
     expect(backUp).toHaveBeenCalledTimes(4);
   });
 
