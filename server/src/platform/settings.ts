@@ -17,6 +17,7 @@ export interface MailSettings {
   url: string;
   from: string;
   perMinute: number;
+  perDay: number;
 }
 
 export interface Settings {
@@ -117,6 +118,7 @@ const environment = z.object({
     .optional(),
   EMAIL_SIGN_IN: onOrOff.optional(),
   MAIL_PER_MINUTE: z.coerce.number(PACE_RULE).int(PACE_RULE).min(1, PACE_RULE).default(30),
+  MAIL_PER_DAY: z.coerce.number(PACE_RULE).int(PACE_RULE).min(1, PACE_RULE).default(450),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
@@ -145,7 +147,7 @@ export function readSettings(mode: Mode, env: NodeJS.ProcessEnv): Settings {
     throw new OperatorError('EMAIL_SIGN_IN=on needs SMTP_URL and MAIL_FROM.');
   return {
     mode,
-    mail: url && from ? { url, from, perMinute: data.MAIL_PER_MINUTE } : undefined,
+    mail: url && from ? { url, from, perMinute: data.MAIL_PER_MINUTE, perDay: data.MAIL_PER_DAY } : undefined,
     // Adding mail must not open a way round a provider, even one that is only half set.
     emailSignIn: data.EMAIL_SIGN_IN ? data.EMAIL_SIGN_IN === 'on' : Boolean(url && !issuer && !clientIds),
     port: data.PORT,

@@ -16,7 +16,7 @@ import { requireUnpaused } from './pauses';
 import { lockPost } from './post-access';
 import { emitCounts, emitOwnView } from './post-events';
 import { findFollowers, followByMention, setOwnState, unfollowUnmentioned } from './readers';
-import { indexNewComment, reindexThread } from './search-index';
+import { indexNewComment, reindexComment } from './search-index';
 import type { CommentRow, LatestComment, PostRow } from './tables';
 import { notifyMentioned, notifyOf, notifyOfEdit } from './writing-notices';
 
@@ -119,7 +119,7 @@ export function editComment(
     };
     const comment = { ...before, ...edit };
     await tx.db.updateTable('comments').set(edit).where('id', '=', comment.id).execute();
-    await reindexThread(tx, post);
+    await reindexComment(tx, post, comment);
     await followByMention(tx, post.id, text.newlyMentioned);
     await unfollowUnmentioned(tx, post.id, text.noLongerMentioned);
     await notifyOfEdit(tx, post, comment, text);
@@ -139,7 +139,7 @@ export function removeComment(ctx: MemberContext, id: string): Promise<void> {
       .where('id', '=', id)
       .execute();
     if (comment.hasPhoto) await discardPhotosOf(tx, id);
-    await reindexThread(tx, post);
+    await reindexComment(tx, post, { ...comment, body: '' });
     await unfollowUnmentioned(tx, post.id, mentionedIn(comment.body));
     await recount(tx, post, -1, await findLatestComment(tx, post.id));
     await retractNotices(tx, 'sourceId', id);

@@ -38,6 +38,9 @@ export async function reindexThread(tx: Tx, post: PostRow): Promise<void> {
   await storeWords(tx, post.id, wordsOf([post, ...comments]));
 }
 
+export const reindexComment = (tx: Tx, post: PostRow, _comment: WritingRow): Promise<void> =>
+  reindexThread(tx, post);
+
 /** The same search in each engine's syntax. */
 export interface WordFilter {
   fts5?: string;

@@ -102,6 +102,10 @@ export function lastMailTry(db: Db): Promise<Pick<DeliveryRow, 'state' | 'triedA
     .executeTakeFirst();
 }
 
+export async function isMailFailing(db: Db): Promise<boolean> {
+  return Boolean((await lastMailTry(db))?.error);
+}
+
 const ENDED_KEPT = 7 * DAY;
 
 export async function sweepDeliveries({ db, now }: Context): Promise<void> {
