@@ -30,6 +30,7 @@ export * from './fingerprint';
 export * from './languages';
 export * from './limits';
 export * from './links';
+export * from './news';
 export * from './problems';
 export * from './refusals';
 export * from './rules/clock';

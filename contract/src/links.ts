@@ -19,6 +19,7 @@ export const links = {
   messages: '/messages',
   notifications: '/notifications',
   notificationSettings: '/account/notifications',
+  admin: '/admin',
   joinRequests: '/admin/joins',
   reports: '/admin/reports',
   myParking: '/parking/mine',

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '@estate/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { Zone } from '../src/platform/zone';
-import { afterQuietHours } from '../src/shared/mail/rules';
+import { afterQuietHours } from '../src/shared/mail/lanes';
 import { linksIn, mailedEstate, ORIGIN } from './support/mailed-estate';
 import { ask, hours, offerSpot } from './support/parking';
 import { rich } from './support/residents';

@@ -1,92 +1,22 @@
 import { z } from 'zod';
 import { API_ROOT, endpoint } from '../endpoint';
 import { id, line, pageOf, paging, time, windowSchema } from '../fields';
+import { mailTopics, newsRules, preferenceNames, type NotificationKind } from '../news';
 import { personSchema, standInsSchema } from './people';
-
-export const preferenceNames = ['posts', 'comments', 'mentions', 'messages', 'parking', 'events'] as const;
-export type PreferenceName = (typeof preferenceNames)[number];
-
-/** `all` stops every mail but a code, and leaves the other switches as they are. */
-export const mailTopics = [
-  'all',
-  'parking',
-  'announcements',
-  'mentions',
-  'comments',
-  'messages',
-  'events',
-  'admin',
-  'weekly',
-] as const;
-export type MailTopic = (typeof mailTopics)[number];
 
 /** Where the demo shows the mails that it would send. It is a page, and no endpoint. */
 export const DEMO_MAILS_PATH = `${API_ROOT}/demo/mails`;
 
-/** The preference that silences each kind's push. Null reaches everyone. */
-export const preferenceOf = {
-  post: 'posts',
-  mention: 'mentions',
-  building_mention: 'mentions',
-  board_mention: 'mentions',
-  reply: 'comments',
-  comment: 'comments',
-  followed_comment: 'comments',
-  event_changed: 'events',
-  event_cancelled: 'events',
-  posting_paused: null,
-  announcement: null,
-  message: 'messages',
-  parking_asked: 'parking',
-  parking_more_time: 'parking',
-  parking_more_time_granted: 'parking',
-  parking_more_time_booked: 'parking',
-  parking_more_time_declined: 'parking',
-  parking_proposed: 'parking',
-  parking_shortened: 'parking',
-  parking_occupied: 'parking',
-  parking_asked_weekly: 'parking',
-  parking_booked_weekly: 'parking',
-  parking_weeks_cancelled: 'parking',
-  parking_spot_removed: 'parking',
-  parking_co_owner: 'parking',
-  parking_taken_off: 'parking',
-  parking_owner_left: 'parking',
-  parking_accepted: 'parking',
-  parking_accepted_weekly: 'parking',
-  parking_booked: 'parking',
-  parking_declined: 'parking',
-  parking_price_declined: 'parking',
-  parking_offer_removed: 'parking',
-  parking_request_removed: 'parking',
-  parking_gone: 'parking',
-  parking_offer_fits: 'parking',
-  parking_request_fits: 'parking',
-  parking_cancelled: 'parking',
-  parking_ended_early: 'parking',
-  parking_starts_soon: 'parking',
-  parking_ends_soon: 'parking',
-  parking_weekly_ending: 'parking',
-  parking_spot_released: 'parking',
-  parking_thanks: 'parking',
-  booking_cancelled: 'events',
-  bookings_cancelled: 'events',
-  vote_opened: 'events',
-  vote_closed: 'events',
-  join_requested: 'events',
-  reported: 'events',
-} as const satisfies Record<string, PreferenceName | null>;
-
-export type NotificationKind = keyof typeof preferenceOf;
-
 const pushSchema = z.object({
-  kind: z.enum(Object.keys(preferenceOf) as [NotificationKind]),
+  kind: z.enum(Object.keys(newsRules) as [NotificationKind]),
   actor: personSchema.nullable(),
   /** The start of the text concerned, or a spot's label. */
   preview: z.string(),
   standIns: standInsSchema,
   /** The time that parking news is about. */
   window: windowSchema.nullable(),
+  /** How many later times it is about, as when several bookings are cancelled at once. */
+  moreTimes: z.int().optional(),
   /** The path in the app that opens the item. */
   link: z.string(),
 });
@@ -98,6 +28,8 @@ const noticeSchema = pushSchema.extend({
   read: z.boolean(),
   /** How many others have commented, where the row stands for several comments on one post. */
   others: z.int(),
+  /** The start of the post, where the row is about its comments. */
+  post: z.object({ text: z.string(), standIns: standInsSchema }).optional(),
   awaitsAnswer: z.boolean(),
   /** It alerts whatever the preferences say: an important announcement, or a mention in one. */
   urgent: z.boolean(),

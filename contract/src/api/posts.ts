@@ -137,8 +137,8 @@ export const postApi = {
   }),
   read: endpoint('PUT /posts/:id/read', 'member', {
     summary:
-      'Say that the caller has read a post, and its comments up to one. This reads its row in the inbox',
-    input: z.object({ upTo: id.optional() }),
+      'Say that the caller has read a post, and its comments up to one. This reads its row in the inbox. With `shownIds`, the comments that were on screen, a mention or a reply in any other stays unread',
+    input: z.object({ upTo: id.optional(), shownIds: z.array(id).max(limits.largestPage).optional() }),
   }),
   react: endpoint('PUT /posts/:id/reaction', 'member', {
     summary: "Set the caller's reaction, replacing any other",

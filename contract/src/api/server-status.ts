@@ -6,6 +6,22 @@ import { time } from '../fields';
 const backupFaultSchema = z.enum(['no_room', 'no_access', 'photos_lost', 'other']);
 export type BackupFault = z.output<typeof backupFaultSchema>;
 
+/** It is the server's, and so shared by all its estates. */
+const mailAllowanceSchema = z.object({
+  perDay: z.int(),
+  /** In the last 24 hours. */
+  used: z.int(),
+  /** Held back by the allowance or the pace, or waiting for another try. */
+  waiting: z.int(),
+  /** In the last 7 days, after waiting three. */
+  givenUp: z.int(),
+  /** In the last 7 days, for a wrong address or text. */
+  refused: z.int(),
+  /** News has waited a day for room, or was given up for want of it, or only codes can go now. */
+  isTooSmall: z.boolean(),
+});
+export type MailAllowance = z.output<typeof mailAllowanceSchema>;
+
 const serverStatusSchema = z.object({
   /** The nightly ones. A backup that is made by hand changes nothing here. */
   backups: z.object({
@@ -18,8 +34,10 @@ const serverStatusSchema = z.object({
   }),
   /** While it is nearly full, photos are refused. */
   disk: z.enum(['fine', 'nearly_full']),
-  /** `failing` means that the latest try failed. */
+  /** `failing` means that the mail server failed the latest try, for a reason that would stop any mail. */
   mail: z.enum(['off', 'untried', 'fine', 'failing']),
+  /** Null where no mail is set up. */
+  mailAllowance: mailAllowanceSchema.nullable(),
 });
 export type ServerStatus = z.output<typeof serverStatusSchema>;
 

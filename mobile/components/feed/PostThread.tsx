@@ -29,7 +29,7 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
   const { isAdmin } = useResident();
   const composer = useRef<Composer>(null);
   const comments = useComments(post.id, soughtId);
-  usePostReading(post.id, comments, useIsFocused());
+  const noteShown = usePostReading(post.id, comments, useIsFocused());
   const threadIds = useMemo(
     () =>
       [post, ...comments.items].flatMap(({ author, mentions }) => [
@@ -59,6 +59,7 @@ export function PostThread({ post, commentId }: { post: Post; commentId?: string
         ref={list}
         flush
         paged={comments}
+        onViewableItemsChanged={noteShown}
         // A row far down has not been measured. Moving towards it mounts more rows, and it is tried again.
         onScrollToIndexFailed={() => {
           list.current?.scrollToEnd({ animated: false });

@@ -1,4 +1,4 @@
-import { notificationApi, preferenceOf, type Notice } from '@estate/contract';
+import { newsRules, notificationApi, translateStandIns, type Notice } from '@estate/contract';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Car from 'lucide-react-native/icons/car';
@@ -17,14 +17,15 @@ import { formatAge } from '@/lib/time/format';
 
 function iconOf({ kind }: Notice): IconShape {
   if (kind === 'join_requested') return UserPlus;
-  if (preferenceOf[kind] === 'parking') return Car;
-  return kind === 'posting_paused' ? Bell : Vote;
+  if (newsRules[kind]?.preference === 'parking') return Car;
+  return kind.startsWith('vote_') ? Vote : Bell;
 }
 
 export function NotificationRow({ item }: { item: Notice }): ReactNode {
   const { t } = useTranslation();
   useClock();
   const markRead = useWrite(notificationApi.markRead);
+  const post = item.post && translateStandIns(item.post.text, item.post.standIns, t);
 
   function open(): void {
     // Offline, the item still opens, and the row stays unread.
@@ -42,7 +43,7 @@ export function NotificationRow({ item }: { item: Notice }): ReactNode {
           ? t('inbox.commented', { name: item.actor ? formatName(item.actor) : '', count: item.others })
           : formatHeadline(item)
       }
-      context={item.awaitsAnswer ? t('inbox.awaitsAnswer') : null}
+      context={item.awaitsAnswer ? t('inbox.awaitsAnswer') : post && t('inbox.onPost', { post })}
       preview={formatPreview(item)}
       time={formatAge(item.createdAt)}
       unread={item.read ? undefined : { label: t('inbox.unread') }}

@@ -19,6 +19,7 @@ type PassedOn =
   | 'numColumns'
   | 'columnWrapperStyle'
   | 'onScrollToIndexFailed'
+  | 'onViewableItemsChanged'
   | 'initialNumToRender'
   | 'maxToRenderPerBatch'
   | 'maintainVisibleContentPosition'

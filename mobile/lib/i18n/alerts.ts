@@ -1,4 +1,4 @@
-import { preferenceOf, translateStandIns, type Push } from '@estate/contract';
+import { newsRules, translateStandIns, type Push } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import { t } from 'i18next';
 import { formatWindow } from '@/lib/time/format';
@@ -10,8 +10,10 @@ export function formatHeadline({ kind, actor }: Push): string {
 }
 
 /** Parking news is about a spot, and carries its label. A request to all owners has none, and may carry its note. */
-export function formatPreview({ kind, preview, standIns, window }: Push, now?: Dayjs): string {
-  const isLabel = preferenceOf[kind] === 'parking' && kind !== 'parking_request_fits' && preview !== '';
+export function formatPreview({ kind, preview, standIns, window, moreTimes }: Push, now?: Dayjs): string {
+  const isLabel =
+    newsRules[kind]?.preference === 'parking' && kind !== 'parking_request_fits' && preview !== '';
   const subject = isLabel ? t('offer.title', { label: preview }) : translateStandIns(preview, standIns, t);
-  return formatFacts([window && formatWindow(window, now), subject]);
+  const when = window && formatWindow(window, now);
+  return formatFacts([when && moreTimes ? t('inbox.moreTimes', { when, count: moreTimes }) : when, subject]);
 }

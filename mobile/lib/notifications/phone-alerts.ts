@@ -10,9 +10,9 @@ import {
   chatApi,
   limits,
   links,
+  newsRules,
   notificationApi,
   peopleApi,
-  preferenceOf,
   type Conversation,
   type Device,
   type Loan,
@@ -109,7 +109,7 @@ export async function lookForNews(session: Session, preferences?: Preferences): 
   await change(session, async ({ newestId, reminderIds }) => {
     const fresh = news.filter(({ id }) => id > (newestId ?? ''));
     const isWanted = (item: News): boolean => {
-      const name = item.urgent ? null : preferenceOf[item.kind];
+      const name = item.urgent ? null : newsRules[item.kind]?.preference;
       return (!name || Boolean(preferences?.[name])) && !reminderIds.includes(reminderIdOf(item) ?? '');
     };
     const wanted = preferences && newestId !== undefined ? fresh.filter(isWanted) : [];

@@ -1,5 +1,5 @@
 import type { ReportableKind } from '@estate/contract';
-import type { Context, EstateTx, MemberContext, MemberTx, Tx } from './context';
+import type { Context, EstateContext, EstateTx, MemberContext, MemberTx, Tx } from './context';
 import type { ServerPage } from './http/pages';
 import type { Route } from './http/route';
 import type { Job } from './jobs';
@@ -33,6 +33,20 @@ export interface ChatSubject {
   outlastsBlock?(ctx: MemberContext, id: string, partnerId: string): Promise<boolean>;
 }
 
+/** A thread in someone's inbox, with the run of comments that its row stands for. */
+export interface InboxThread {
+  threadId: string;
+  run?: { firstId: string; lastId: string };
+}
+
+export interface ThreadFacts {
+  threadId: string;
+  /** The post's whole text, in the form that `storeText` gives. */
+  text: string;
+  /** The path of the run's first comment that the reader is shown, and how many people wrote in the run. */
+  run?: { link: string; writers: number };
+}
+
 /** All that a feature hands to the platform. The hooks let features meet without importing each other. */
 export interface Feature {
   routes: Route[];
@@ -44,6 +58,8 @@ export interface Feature {
   chatSubjects?: Partial<Record<ChatSubjectKind, ChatSubject>>;
   /** News with no row in the inbox, to be gathered into one mail with mentions and replies. */
   unmailedNews?(reader: ReaderContext): Promise<News[]>;
+  /** Those of these threads that this reader can open. */
+  describeThreads?(ctx: EstateContext & { userId: string }, threads: InboxThread[]): Promise<ThreadFacts[]>;
   /** Paragraphs for the weekly mail of someone who has been away. None, where nothing has happened since. */
   missedSince?(reader: ReaderContext, since: number): Promise<string[]>;
   /** In the transaction in which the caller blocks someone. */

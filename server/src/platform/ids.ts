@@ -17,7 +17,7 @@ let aheadUntil = 0;
 
 const idTime = (now: number): number => Math.max(now, Math.floor((now + aheadUntil) / 2));
 
-const timeIn = (id: string): number => parseInt(id.replace('-', '').slice(0, 12), 16);
+export const timeIn = (id: string): number => parseInt(id.replace('-', '').slice(0, 12), 16);
 
 /** Ids sort by the time given, then by order of making, so they double as cursors. */
 export function newId(now: number): string {

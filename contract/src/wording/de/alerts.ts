@@ -47,6 +47,7 @@ export const alerts = {
   bookings_cancelled: 'Ein Admin hat deine Buchungen storniert',
   vote_opened: 'Eine Abstimmung läuft',
   vote_closed: 'Die Ergebnisse einer Abstimmung sind da',
+  made_admin: 'Du bist jetzt Admin',
   join_requested: 'Jemand möchte beitreten',
   reported: '{{name}} hat etwas gemeldet',
 };
@@ -57,6 +58,8 @@ export const inbox = {
   empty: 'Noch nichts',
   emptyBody: 'Erwähnungen, Antworten und Neues zum Parken erscheinen hier.',
   unread: 'Ungelesen',
+  moreTimes: '{{when}} und {{count}} mehr',
+  onPost: 'Zu „{{post}}“',
   awaitsAnswer: 'Wartet auf deine Antwort',
   commented_one: '{{name}} und {{count}} weitere Person haben kommentiert',
   commented_other: '{{name}} und {{count}} weitere haben kommentiert',
@@ -79,10 +82,13 @@ export const switches = {
     all: { label: 'E-Mails an mich senden', hint: 'Ist das aus, bekommst du nur angeforderte Codes' },
     parking: { label: 'Parken', hint: 'Anfragen, Antworten und Stornierungen, binnen einer Minute' },
     announcements: { label: 'Wichtige Mitteilungen', hint: 'In der App kommen sie immer' },
-    mentions: { label: 'Erwähnungen', hint: 'Wenn nach 5 Minuten noch ungelesen' },
+    mentions: {
+      label: 'Erwähnungen',
+      hint: 'Wenn nach 5 Minuten ungelesen. Die deines Gebäudes kommen um 18:00',
+    },
     comments: {
       label: 'Kommentare',
-      hint: 'Antworten und Kommentare zu Beiträgen, denen du folgst, wenn noch ungelesen',
+      hint: 'Antworten, wenn nach 5 Minuten ungelesen, und Beiträge, denen du folgst, um 18:00',
     },
     messages: { label: 'Nachrichten', hint: 'Wer dir direkt schrieb, aber nie was' },
     events: { label: 'Buchungen und Veranstaltungen', hint: 'Wenn eine von dir abgesagt oder verlegt wird' },

@@ -1,4 +1,4 @@
-import type { MailTopic, NotificationKind, PreferenceName } from '../../api/notifications';
+import type { MailTopic, NotificationKind, PreferenceName } from '../../news';
 
 /** Each notification's headline, for the app and for mail. */
 export const alerts = {
@@ -50,6 +50,7 @@ export const alerts = {
   bookings_cancelled: 'An admin cancelled your bookings',
   vote_opened: 'A vote is open',
   vote_closed: 'The results of a vote are in',
+  made_admin: 'You are now an admin',
   join_requested: 'Someone asks to join',
   reported: '{{name}} made a report',
 } as const satisfies Record<NotificationKind, string>;
@@ -60,6 +61,8 @@ export const inbox = {
   empty: 'Nothing yet',
   emptyBody: 'Mentions, replies and parking news will show here.',
   unread: 'Unread',
+  moreTimes: '{{when}} and {{count}} more',
+  onPost: 'On “{{post}}”',
   awaitsAnswer: 'Waiting for your answer',
   commented_one: '{{name}} and {{count}} other commented',
   commented_other: '{{name}} and {{count}} others commented',
@@ -78,8 +81,11 @@ const mailSwitches = {
   all: { label: 'Send me mail', hint: 'When this is off, you get only the codes that you ask for' },
   parking: { label: 'Parking', hint: 'Requests, answers and cancellations, within a minute' },
   announcements: { label: 'Important announcements', hint: 'They always come in the app' },
-  mentions: { label: 'Mentions', hint: 'If still unread after 5 minutes' },
-  comments: { label: 'Comments', hint: 'Replies, and comments on posts that you follow, if still unread' },
+  mentions: { label: 'Mentions', hint: 'If unread after 5 minutes. Those of your building come at 18:00' },
+  comments: {
+    label: 'Comments',
+    hint: 'Replies if unread after 5 minutes, and posts that you follow at 18:00',
+  },
   messages: { label: 'Messages', hint: 'Who wrote to you directly, but never what they wrote' },
   events: { label: 'Bookings and events', hint: 'When one of yours is cancelled or moved' },
   admin: { label: 'Join requests and reports', hint: 'At most one mail an hour' },

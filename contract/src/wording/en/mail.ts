@@ -1,4 +1,4 @@
-import type { NotificationKind } from '../../api/notifications';
+import type { MailedKind } from '../../news';
 
 /** `quote` is a spot's label, a space's or an applicant's name, or the start of a post or comment. */
 const subjects = {
@@ -8,7 +8,7 @@ const subjects = {
   board_mention: '{{name}} mentioned the board: {{quote}}',
   followed_comment: '{{name}} commented on a post that you follow: {{quote}}',
   event_changed: 'An event has changed: {{quote}}',
-  event_cancelled: 'An event is cancelled: {{when}}',
+  event_cancelled: 'An event is cancelled: {{quoteAndWhen}}',
   posting_paused: 'An admin has paused your posting, {{when}}',
   reply: '{{name}} replied to you: {{quote}}',
   comment: '{{name}} commented on your post: {{quote}}',
@@ -33,14 +33,15 @@ const subjects = {
   parking_offer_removed: 'An admin withdrew your offer of {{quote}}, {{when}}',
   parking_request_removed: 'An admin withdrew your request for a spot, {{when}}',
   parking_gone: '{{quote}} is no longer available, {{when}}',
-  parking_offer_fits: '{{name}} offers {{quote}} when you need a spot',
+  parking_offer_fits: '{{name}} offers {{quote}} when you need a spot, {{when}}',
   parking_request_fits: '{{name}} needs a spot, {{when}}',
   parking_cancelled: '{{name}} cancelled the loan of {{quote}}, {{when}}',
   booking_cancelled: 'Your booking is cancelled: {{quote}}, {{when}}',
   bookings_cancelled: 'Your bookings are cancelled: {{quote}}, {{when}}',
+  made_admin: 'You are now an admin of {{estate}}',
   join_requested: '{{quote}} asks to join {{estate}}',
   reported: '{{name}} made a report to the admins of {{estate}}',
-} as const satisfies Partial<Record<NotificationKind, string>>;
+} as const satisfies Record<MailedKind, string>;
 
 /** Mail and its pages. */
 export const mail = {
@@ -48,6 +49,7 @@ export const mail = {
   message: '{{name}} sent you a message',
   several: '{{first}} (and {{count}} more)',
   andMore: 'And {{count}} more.',
+  quoteAndWhen: '{{quote}}, {{when}}',
   quoted: '“{{quote}}”',
   open: 'Open in the app',
   reason: 'You get this mail as a resident of {{estate}}. Replies to it reach no neighbour.',

@@ -47,6 +47,7 @@ export const alerts = {
   bookings_cancelled: 'Un administrador ha cancelado tus reservas',
   vote_opened: 'Hay una votación abierta',
   vote_closed: 'Ya hay resultados de una votación',
+  made_admin: 'Ahora formas parte de la administración',
   join_requested: 'Alguien pide unirse',
   reported: '{{name}} ha enviado una denuncia',
 };
@@ -57,6 +58,8 @@ export const inbox = {
   empty: 'Nada todavía',
   emptyBody: 'Aquí verás menciones, respuestas y novedades de aparcamiento.',
   unread: 'Sin leer',
+  moreTimes: '{{when}} y {{count}} más',
+  onPost: 'En «{{post}}»',
   awaitsAnswer: 'Espera tu respuesta',
   commented_one: '{{name}} y {{count}} persona más han comentado',
   commented_many: '{{name}} y {{count}} personas más han comentado',
@@ -80,10 +83,13 @@ export const switches = {
     all: { label: 'Enviarme correos', hint: 'Si lo desactivas, solo recibes los códigos que pidas' },
     parking: { label: 'Aparcamiento', hint: 'Solicitudes, respuestas y cancelaciones, en un minuto' },
     announcements: { label: 'Avisos importantes', hint: 'En la app llegan siempre' },
-    mentions: { label: 'Menciones', hint: 'Si siguen sin leer a los 5 minutos' },
+    mentions: {
+      label: 'Menciones',
+      hint: 'Si siguen sin leer a los 5 minutos. Las de tu edificio llegan a las 18:00',
+    },
     comments: {
       label: 'Comentarios',
-      hint: 'Respuestas y comentarios en publicaciones que sigues, si siguen sin leer',
+      hint: 'Respuestas sin leer a los 5 minutos, y publicaciones que sigues a las 18:00',
     },
     messages: { label: 'Mensajes', hint: 'Quién te ha escrito, pero nunca qué' },
     events: { label: 'Reservas y eventos', hint: 'Cuando se cancela o cambia algo tuyo' },

@@ -47,6 +47,7 @@ export const alerts = {
   bookings_cancelled: 'Un admin a annulé vos réservations',
   vote_opened: 'Un vote est ouvert',
   vote_closed: 'Les résultats d’un vote sont là',
+  made_admin: 'Vous êtes maintenant admin',
   join_requested: 'Quelqu’un demande à rejoindre',
   reported: '{{name}} a fait un signalement',
 };
@@ -57,6 +58,8 @@ export const inbox = {
   empty: 'Rien pour l’instant',
   emptyBody: 'Mentions, réponses et nouvelles du parking apparaîtront ici.',
   unread: 'Non lu',
+  moreTimes: '{{when}} et {{count}} de plus',
+  onPost: 'Sur « {{post}} »',
   awaitsAnswer: 'Attend votre réponse',
   commented_one: '{{name}} et {{count}} autre personne ont commenté',
   commented_many: '{{name}} et {{count}} autres personnes ont commenté',
@@ -80,10 +83,13 @@ export const switches = {
     all: { label: 'M’envoyer des e-mails', hint: 'Sinon, vous ne recevez que les codes demandés' },
     parking: { label: 'Parking', hint: 'Demandes, réponses et annulations, dans la minute' },
     announcements: { label: 'Communiqués importants', hint: 'Ils arrivent toujours dans l’appli' },
-    mentions: { label: 'Mentions', hint: 'Si elles sont non lues après 5 minutes' },
+    mentions: {
+      label: 'Mentions',
+      hint: 'Si non lues après 5 minutes. Celles de votre bâtiment arrivent à 18 h',
+    },
     comments: {
       label: 'Commentaires',
-      hint: 'Réponses et commentaires sur les publications suivies, s’ils sont non lus',
+      hint: 'Réponses non lues après 5 minutes, et publications suivies à 18 h',
     },
     messages: { label: 'Messages', hint: 'Qui vous a écrit, mais jamais quoi' },
     events: { label: 'Réservations et événements', hint: 'Quand l’un des vôtres est annulé ou déplacé' },

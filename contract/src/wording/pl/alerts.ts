@@ -47,6 +47,7 @@ export const alerts = {
   bookings_cancelled: 'Administrator anulował Twoje rezerwacje',
   vote_opened: 'Trwa głosowanie',
   vote_closed: 'Są wyniki głosowania',
+  made_admin: 'Masz teraz uprawnienia administratora',
   join_requested: 'Ktoś prosi o dołączenie',
   reported: '{{name}} wysyła zgłoszenie',
 };
@@ -57,6 +58,8 @@ export const inbox = {
   empty: 'Jeszcze nic',
   emptyBody: 'Tu pojawią się wzmianki, odpowiedzi i wieści o parkingu.',
   unread: 'Nieprzeczytane',
+  moreTimes: '{{when}} i jeszcze {{count}}',
+  onPost: 'Pod wpisem „{{post}}”',
   awaitsAnswer: 'Czeka na Twoją odpowiedź',
   commented_one: 'Komentują: {{name}} i {{count}} inna osoba',
   commented_few: 'Komentują: {{name}} i {{count}} inne osoby',
@@ -81,10 +84,13 @@ export const switches = {
     all: { label: 'Wysyłaj mi e-maile', hint: 'Po wyłączeniu dostajesz tylko kody, o które prosisz' },
     parking: { label: 'Parking', hint: 'Prośby, odpowiedzi i anulowania, w ciągu minuty' },
     announcements: { label: 'Ważne komunikaty', hint: 'W aplikacji przychodzą zawsze' },
-    mentions: { label: 'Wzmianki', hint: 'Jeśli po 5 minutach są nieprzeczytane' },
+    mentions: {
+      label: 'Wzmianki',
+      hint: 'Nieprzeczytane po 5 minutach. Wzmianki o budynku przychodzą o 18:00',
+    },
     comments: {
       label: 'Komentarze',
-      hint: 'Odpowiedzi i komentarze do obserwowanych wpisów, jeśli są nieprzeczytane',
+      hint: 'Odpowiedzi nieprzeczytane po 5 minutach, a obserwowane wpisy o 18:00',
     },
     messages: { label: 'Wiadomości', hint: 'Kto do Ciebie napisał, ale nigdy co' },
     events: { label: 'Rezerwacje i wydarzenia', hint: 'Gdy Twoje zostaną odwołane lub przeniesione' },

@@ -99,7 +99,7 @@ export async function checkMail(settings: Settings, recipient: string | undefine
       'None is set, so residents get news only while the app is open. Set SMTP_URL and MAIL_FROM.';
     return recipient ? fail(missed) : note(missed);
   }
-  const transport = smtpTransport(mail);
+  const transport = smtpTransport(mail, publicUrlOf(settings));
   const { hostname } = new URL(mail.url);
   try {
     if (!recipient) {

@@ -4,6 +4,7 @@ import { afterCommit, transact, type MemberContext, type UserContext } from '../
 import { currencyWords } from '../../platform/currency';
 import { nextVersion } from '../../platform/preconditions';
 import { rooms, emitToUsers } from '../../platform/realtime/realtime';
+import { renameInRequest } from '../memberships/admin-notices';
 import { touchEveryDirectory } from '../memberships/changes';
 import { leave } from '../memberships/departure';
 import { ownStanding } from '../memberships/joining';
@@ -58,6 +59,7 @@ export async function editMe(
       .returning('version')
       .executeTakeFirstOrThrow();
     await user.set({ displayName, language, clock, version: nextVersion(before, seen) }).execute();
+    if (displayName) await renameInRequest(tx, displayName);
     if (photoUrl !== undefined) {
       const [photo] = await setPhotos(requireMember(tx), tx.userId, photoUrl === null ? [] : [photoUrl]);
       await user.set({ photoUrl: photo?.listUrl ?? null }).execute();

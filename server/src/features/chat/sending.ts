@@ -10,12 +10,12 @@ import {
 import { precompiled } from '../../platform/database/precompiled';
 import { Refusal } from '../../platform/errors';
 import { rooms } from '../../platform/realtime/realtime';
-import { scheduleConversationMail } from '../../shared/mail/news-mail';
 import { push } from '../../shared/notifications/notify';
 import { storeText } from '../../shared/people/stored-text';
 import { describeMessage, partnerOf } from './conversations';
 import { storeMessages, takeSeqs, emitToReaders } from './delivery';
 import { requireReachable } from './opening';
+import { oweMail } from './unread-mail';
 
 const findSent = precompiled((db, sent: { conversationId: string; authorId: string; clientId: string }) =>
   db
@@ -78,7 +78,7 @@ async function addMessage(
   const [message] = (await storeMessages(tx, conversation, [content])) as [Message];
   const toldIds = emitToReaders(tx, conversationId, readers, [message]);
   pushToThoseAway(tx, message, toldIds, conversation.kind === 'group');
-  if (partnerId) await scheduleConversationMail(tx, partnerId);
+  if (partnerId) await oweMail(tx, message, partnerId);
   return message;
 }
 

@@ -27,6 +27,8 @@ export interface ParticipantRow {
   unreadCount: number;
   /** The last message that a mail has told them of. */
   mailedSeq?: number;
+  /** The last message that came while they wanted such mail. */
+  owedSeq?: number;
 }
 
 export interface MessageRow {

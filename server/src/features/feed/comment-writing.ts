@@ -9,39 +9,22 @@ import { retractNotices } from '../../shared/notifications/notify';
 import { mentionedIn } from '../../shared/people/stored-text';
 import { discardPhotosOf, setPhotos } from '../../shared/uploads/attachments';
 import { dropReports, emitIfReported } from '../reports/queue';
+import { notifyOfComment, reviseRuns } from './comment-notices';
 import { describeOne, findComment } from './comments';
 import { asLatest, findLatestComment } from './latest-comment';
-import { checkText, type CheckedText } from './mentions';
+import { checkText } from './mentions';
 import { requireUnpaused } from './pauses';
 import { lockPost } from './post-access';
-import { emitCounts, emitOwnView } from './post-events';
-import { findFollowers, followByMention, setOwnState, unfollowUnmentioned } from './readers';
+import { emitCounts } from './post-events';
+import { followByCommenting, followByMention, unfollowUnmentioned } from './readers';
 import { indexNewComment, reindexComment } from './search-index';
 import type { CommentRow, LatestComment, PostRow } from './tables';
-import { notifyMentioned, notifyOf, notifyOfEdit } from './writing-notices';
+import { notifyOfEdit } from './writing-notices';
 
 async function recount(tx: MemberTx, post: PostRow, change: number, latest: LatestComment): Promise<void> {
   const counts = { commentCount: post.commentCount + change, ...latest };
   await tx.db.updateTable('posts').set(counts).where('id', '=', post.id).execute();
   emitCounts(tx, 'commented', { ...post, ...counts });
-}
-
-async function notifyOfComment(
-  tx: MemberTx,
-  post: PostRow,
-  comment: CommentRow,
-  text: CheckedText,
-  parent?: CommentRow,
-): Promise<void> {
-  const { followerIds, mutedIds } = await findFollowers(tx, post);
-  const unlessMuted = (userId?: string): string[] => (userId && !mutedIds.has(userId) ? [userId] : []);
-  await notifyMentioned(tx, post, comment, text);
-  await notifyOf(tx, post, comment, unlessMuted(parent?.deleted ? undefined : parent?.authorId), {
-    kind: 'reply',
-  });
-  await notifyOf(tx, post, comment, unlessMuted(post.authorId), { kind: 'comment' });
-  const otherIds = followerIds.filter((userId) => userId !== post.authorId && userId !== tx.userId);
-  await notifyOf(tx, post, comment, otherIds, { kind: 'followed_comment' });
 }
 
 export async function createComment(
@@ -81,9 +64,8 @@ export async function createComment(
       id > (post.latestId ?? '') ? asLatest(comment) : await findLatestComment(tx, postId),
     );
     await notifyOfComment(tx, post, comment, text, parent);
-    await setOwnState(tx, postId, { interest: 'following', readUpTo: id });
-    emitOwnView(tx, [tx.userId]);
-    await followByMention(tx, postId, text.newlyMentioned);
+    await followByCommenting(tx, comment);
+    await followByMention(tx, comment, text.newlyMentioned);
   });
   return describeOne(ctx, found(await findComment(ctx, commentId)));
 }
@@ -120,9 +102,10 @@ export function editComment(
     const comment = { ...before, ...edit };
     await tx.db.updateTable('comments').set(edit).where('id', '=', comment.id).execute();
     await reindexComment(tx, post, comment);
-    await followByMention(tx, post.id, text.newlyMentioned);
+    await followByMention(tx, comment, text.newlyMentioned);
     await unfollowUnmentioned(tx, post.id, text.noLongerMentioned);
     await notifyOfEdit(tx, post, comment, text);
+    await reviseRuns(tx, post, comment.id);
     await emitIfReported(tx, comment.id);
     await recount(tx, post, 0, await findLatestComment(tx, post.id));
     return describeOne(tx, comment);
@@ -143,6 +126,7 @@ export function removeComment(ctx: MemberContext, id: string): Promise<void> {
     await unfollowUnmentioned(tx, post.id, mentionedIn(comment.body));
     await recount(tx, post, -1, await findLatestComment(tx, post.id));
     await retractNotices(tx, 'sourceId', id);
+    await reviseRuns(tx, post, id);
     await dropReports(tx, id);
   });
 }

@@ -1,12 +1,13 @@
 import { commentApi, links, pauseApi, postApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { describeThreads, dropFromRuns } from './comment-notices';
 import { createComment, editComment, removeComment } from './comment-writing';
 import { findComment, getComment, listComments } from './comments';
 import { missedPosts } from './missed-posts';
 import { getPause, liftPause, pausePosting } from './pauses';
 import { findPost } from './post-access';
-import { announcePost, spreadPost } from './post-notices';
+import { announcePost, forgetEvent, spreadPost } from './post-notices';
 import { closeComments, createPost, editPost, removePost, resolvePost } from './post-writing';
 import { getPost, listImportant, listPosts } from './posts';
 import { listReactions, setReaction } from './reactions';
@@ -42,7 +43,9 @@ export const feed: Feature = {
     route(pauseApi.lift, (ctx, { id }) => liftPause(ctx, id)),
   ],
 
-  jobs: [spreadPost, announcePost, mentionGroup],
+  jobs: [spreadPost, announcePost, mentionGroup, forgetEvent],
+  describeThreads,
+  onBlock: dropFromRuns,
   missedSince: missedPosts,
   onDeparture: forgetReader,
 

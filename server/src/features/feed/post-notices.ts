@@ -2,13 +2,14 @@ import { endOfEvent, links, type Interval } from '@estate/contract';
 import type { MemberTx } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { enqueueFor } from '../../shared/notifications/fan-out';
-import { notify, push, retractNotices, reviseNotices } from '../../shared/notifications/notify';
 import {
-  calmMentions,
-  forgetWithdrawn,
-  holdersOf,
-  relabelNotices,
-} from '../../shared/notifications/relabelling';
+  notify,
+  push,
+  retractNotices,
+  reviseNotices,
+  type NewNotice,
+} from '../../shared/notifications/notify';
+import { clearUrgency, retractExceptFrom, urgentlyTold } from '../../shared/notifications/relabelling';
 import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
 import { audienceOf, isInAudience, membersOf } from './audience';
 import { findPost } from './post-access';
@@ -63,9 +64,9 @@ export async function reannounce(
 ): Promise<void> {
   const sourceId = announcementSource(post.id);
   // An urgent mention stands in for the announcement's own alert.
-  const urgentIds = before.important || post.important ? await holdersOf(tx, post.id, 'urgent') : [];
+  const urgentIds = before.important || post.important ? await urgentlyTold(tx, post.id) : [];
   const toldIds = urgentIds.filter((userId) => post.important && isInAudience(tx.estate, post, userId));
-  await calmMentions(
+  await clearUrgency(
     tx,
     post.id,
     urgentIds.filter((userId) => !toldIds.includes(userId)),
@@ -78,14 +79,28 @@ export async function reannounce(
       await enqueueFor(tx, noLongerMentioned, announcePost, { postId: post.id });
     return;
   }
-  const audience = new Map(audienceOf(tx.estate, post).map((userId) => [userId, 'announcement'] as const));
-  await relabelNotices(tx, sourceId, ['announcement'], audience);
-  await forgetWithdrawn(tx, sourceId);
+  await retractExceptFrom(tx, sourceId, audienceOf(tx.estate, post));
   await enqueue(tx, spreadPost, { postId: post.id, byId: tx.userId, toldIds });
 }
 
 function windowOf({ startsAt, endsAt }: PostRow): Interval | undefined {
   return startsAt === null ? undefined : { from: startsAt, to: endOfEvent(startsAt, endsAt) };
+}
+
+export const forgetEvent: Job<{ postId: string }> = {
+  kind: 'forget-event',
+  run: (tx, { postId }) => reviseNotices(tx, eventSource(postId), ''),
+};
+
+/** A deleted event keeps its first words until it would have ended, but not if an admin removed them. */
+async function noticeOfDeleted(
+  tx: MemberTx,
+  post: PostRow,
+  endsAt: number,
+): Promise<Omit<NewNotice, 'kind'>> {
+  await enqueue(tx, forgetEvent, { postId: post.id }, endsAt);
+  const preview = tx.userId === post.authorId ? post.body : post.place;
+  return { ...noticeOf(post), preview, link: links.feed, threadId: undefined };
 }
 
 /** Tells those who are going that a coming event has moved. With no `post`, it is being deleted. */
@@ -94,15 +109,12 @@ export async function notifyGoing(tx: MemberTx, before: PostRow, post?: PostRow)
   const sourceId = eventSource(before.id);
   if (post) await reviseNotices(tx, sourceId, post.body);
   const isSame = was?.from === now?.from && was?.to === now?.to && before.place === post?.place;
-  if (!was || isSame || Math.max(was.to, now?.to ?? 0) <= tx.now) return;
+  if (isSame || Math.max(was?.to ?? 0, now?.to ?? 0) <= tx.now) return;
 
   await retractNotices(tx, 'sourceId', sourceId);
   const goingIds = (await goingTo(tx, before.id)).filter((userId) => userId !== tx.userId);
   const kind = now ? 'event_changed' : 'event_cancelled';
-  // A deleted post's words are not kept, so its notice has only the place and the time.
-  const about = post
-    ? noticeOf(post)
-    : { ...noticeOf(before), preview: before.place, link: links.feed, threadId: undefined };
+  const about = post ? noticeOf(post) : await noticeOfDeleted(tx, before, was?.to ?? tx.now);
   const notice = { ...about, kind, sourceId, window: now ?? was } as const;
   await notify(tx, goingIds, notice);
   // Where an admin has acted, it is news to the author too.

@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/errors';
 import { jobInsert } from '../../platform/jobs';
 import { nextVersion } from '../../platform/preconditions';
 import { emitToEstate } from '../../platform/realtime/realtime';
-import { retractNotices } from '../../shared/notifications/notify';
+import { emitToHolders, retractNotices } from '../../shared/notifications/notify';
 import { discardPhotosOf, discardWhere, photosOf, setPhotos } from '../../shared/uploads/attachments';
 import { dropReports, emitIfReported } from '../reports/queue';
 import { describePost } from './describe-post';
@@ -111,6 +111,7 @@ export async function editPost(ctx: MemberContext, input: Received<typeof postAp
       .executeTakeFirstOrThrow();
     await reindexPost(tx, post);
     await notifyOfEdit(tx, post, post, text);
+    if (post.body !== before.body || post.category !== before.category) await emitToHolders(tx, id);
     await reannounce(tx, before, post, text.noLongerMentioned);
     await notifyGoing(tx, before, post);
     await emitIfReported(tx, id);

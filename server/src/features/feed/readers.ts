@@ -1,5 +1,5 @@
 import type { Post, postApi, Received } from '@estate/contract';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import { lockMembership } from '../../platform/access/sessions';
 import {
   transact,
@@ -12,16 +12,18 @@ import {
 import { toFlag } from '../../platform/database/tables';
 import { Refusal } from '../../platform/errors';
 import { emitToUsers } from '../../platform/realtime/realtime';
-import { readOwnNotices } from '../../shared/notifications/inbox';
+import { startRunAt } from '../../shared/notifications/comment-runs';
+import { readThread } from '../../shared/notifications/inbox';
+import { withoutBlockersOf } from '../../shared/people/blocks';
 import { mentionedIn } from '../../shared/people/stored-text';
 import { lockPost, requireShownPost } from './post-access';
 import { emitCounts, emitOwnView } from './post-events';
 import { getPost } from './posts';
-import type { PostRow, ReaderRow } from './tables';
+import type { CommentRow, PostRow, ReaderRow } from './tables';
 
 type OwnState = Omit<Insertable<ReaderRow>, 'userId' | 'postId'>;
 
-export async function setOwnState({ db, userId }: MemberTx, postId: string, state: OwnState): Promise<void> {
+async function setOwnState({ db, userId }: MemberTx, postId: string, state: OwnState): Promise<void> {
   await db
     .insertInto('postReaders')
     .values({ userId, postId, ...state })
@@ -86,7 +88,7 @@ export function setGoing(ctx: MemberContext, { id, going }: Received<typeof post
 /** A comment that came after the reader's screen was loaded stays new, in the Feed and in the inbox. */
 export function markPostRead(
   ctx: MemberContext,
-  { id, upTo = id }: Received<typeof postApi.read>,
+  { id, upTo = id, shownIds }: Received<typeof postApi.read>,
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     await lockMembership(tx);
@@ -105,10 +107,15 @@ export function markPostRead(
       .returning('userId')
       .executeTakeFirst();
     if (marked) emitOwnView(tx, [tx.userId]);
-    // A notice's source is a comment's id, or starts with the post's.
-    await readOwnNotices(tx, (eb) =>
-      eb('threadId', '=', id).and(eb('sourceId', '<=', readUpTo).or('sourceId', 'like', `${id}%`)),
-    );
+    await readThread(tx, id, readUpTo, shownIds);
+    if (readUpTo === newest) return;
+    const later = tx.db
+      .selectFrom('comments')
+      .select('id')
+      .where('postId', '=', id)
+      .where('id', '>', readUpTo);
+    const next = await later.orderBy('id').limit(1).executeTakeFirst();
+    if (next) await startRunAt(tx, tx.userId, id, next.id);
   });
 }
 
@@ -127,8 +134,28 @@ export async function findFollowers(
   return { followerIds: [...interested].filter((userId) => !mutedIds.has(userId)), mutedIds };
 }
 
-/** Being mentioned in a comment follows the post, but undoes no mute. */
-export async function followByMention(tx: Tx, postId: string, userIds: string[]): Promise<void> {
+/** Commenting follows the post and reads it so far, but undoes no mute. */
+export async function followByCommenting(tx: Tx, { id, postId, authorId }: CommentRow): Promise<void> {
+  emitOwnView(tx, [authorId]);
+  await tx.db
+    .insertInto('postReaders')
+    .values({ userId: authorId, postId, interest: 'following', readUpTo: id })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'postId']).doUpdateSet({
+        readUpTo: id,
+        interest: sql`case when "postReaders".interest = 'muted' then 'muted' else 'following' end`,
+      }),
+    )
+    .execute();
+}
+
+/** Being mentioned in a comment follows the post too, unless its writer is blocked. */
+export async function followByMention(
+  tx: Tx,
+  { postId, authorId }: CommentRow,
+  mentionedIds: string[],
+): Promise<void> {
+  const userIds = await withoutBlockersOf(tx, authorId, mentionedIds);
   if (userIds.length === 0) return;
   emitOwnView(tx, userIds);
   await tx.db

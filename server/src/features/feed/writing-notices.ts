@@ -3,7 +3,8 @@ import type { EstateTx } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
 import { enqueueFor } from '../../shared/notifications/fan-out';
 import { notify, reviseNotices, type NewNotice } from '../../shared/notifications/notify';
-import { holdersOf, relabelNotices, renewNotices } from '../../shared/notifications/relabelling';
+import { relabelNotices } from '../../shared/notifications/relabelling';
+import { withRoomFor } from '../../shared/notifications/rows';
 import { withoutBlockersOf } from '../../shared/people/blocks';
 import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
 import { isInAudience, membersOf } from './audience';
@@ -29,7 +30,14 @@ export function noticeOf(post: PostRow, { id, authorId, body }: Writing = post):
   };
 }
 
-/** A person keeps only their first notice of a writing, so the order of the calls is the rank. */
+/** Someone who has blocked the post's author could not open a comment under it. */
+export function ableToOpen(tx: EstateTx, post: PostRow, userIds: string[]): Promise<string[]> {
+  return post.category === 'announcement'
+    ? Promise.resolve(userIds)
+    : withoutBlockersOf(tx, post.authorId, userIds);
+}
+
+/** A person keeps only their first notice of a writing, so the calls go from the highest rank down. */
 export async function notifyOf(
   tx: EstateTx,
   post: PostRow,
@@ -37,9 +45,10 @@ export async function notifyOf(
   userIds: string[],
   news: Partial<NewNotice> & { kind: NotificationKind },
 ): Promise<void> {
-  // Someone who has blocked the post's author could not open a comment under it.
-  const isOpenToAll = writing.id === post.id || post.category === 'announcement';
-  const readerIds = isOpenToAll ? userIds : await withoutBlockersOf(tx, post.authorId, userIds);
+  const readerIds =
+    writing.id === post.id
+      ? userIds
+      : await withRoomFor(tx, post.id, writing.authorId, await ableToOpen(tx, post, userIds));
   await notify(tx, readerIds, { ...noticeOf(post, writing), ...news });
 }
 
@@ -62,15 +71,7 @@ export const mentionGroup: Job<{ postId: string; writingId: string; group: strin
     const readerIds = userIds.filter(
       (userId) => !mutedIds.has(userId) && !isAlerted(tx, post, writing, userId),
     );
-    const kind = kindOfGroup(group);
-    const withdrawnIds = await holdersOf(tx, writingId, 'withdrawn');
-    await renewNotices(
-      tx,
-      writingId,
-      withdrawnIds.filter((userId) => readerIds.includes(userId)),
-      kind,
-    );
-    await notifyOf(tx, post, writing, readerIds, { kind });
+    await notifyOf(tx, post, writing, readerIds, { kind: kindOfGroup(group) });
   },
 };
 
@@ -93,17 +94,14 @@ export async function notifyMentioned(
     });
 }
 
-/** What a text now is to each person whom it concerns. A later reason outranks an earlier one. */
-async function kindsFor(
+/** How a text now mentions each person. A later reason outranks an earlier one. */
+async function mentionsOf(
   tx: EstateTx,
   post: PostRow,
-  { id, body }: Writing,
+  { body }: Writing,
 ): Promise<Map<string, NotificationKind>> {
-  const { followerIds, mutedIds } = await findFollowers(tx, post);
+  const { mutedIds } = await findFollowers(tx, post);
   const kinds = new Map<string, NotificationKind>();
-  if (id !== post.id)
-    for (const userId of followerIds)
-      kinds.set(userId, userId === post.authorId ? 'comment' : 'followed_comment');
   for (const group of groupsIn(body).toReversed())
     for (const userId of membersOf(tx.estate, [group]))
       if (!mutedIds.has(userId)) kinds.set(userId, kindOfGroup(group));
@@ -119,13 +117,12 @@ export async function notifyOfEdit(
   text: CheckedText,
 ): Promise<void> {
   const { id, body } = writing;
+  const mentions = await mentionsOf(tx, post, writing);
   await relabelNotices(
     tx,
     id,
-    ['mention', 'building_mention', 'board_mention'],
-    await kindsFor(tx, post, writing),
+    ({ userId, kind }) => mentions.get(userId) ?? (kind === 'reply' ? kind : undefined),
   );
-  await renewNotices(tx, id, text.newlyMentioned, 'mention');
   await reviseNotices(tx, id, body);
   await notifyMentioned(tx, post, writing, text);
 }

@@ -4,7 +4,7 @@ import { transact, type MemberContext, type MemberTx } from '../../platform/cont
 import { found, Refusal } from '../../platform/errors';
 import { nextVersion } from '../../platform/preconditions';
 import { scheduleApprovalMail } from '../../shared/mail/approval-mail';
-import { retractAdminNotices, retractRequestNotices } from './admin-notices';
+import { notifyNewAdmin, retractAdminNotices, retractRequestNotices } from './admin-notices';
 import { emitMembershipChange, moveSockets } from './changes';
 import { endMembership, requireAnotherAdmin } from './departure';
 import { currentEstateOf, requireBuilding } from './joining';
@@ -103,7 +103,7 @@ export function setRole(
     if (role === 'resident') {
       await requireAnotherAdmin(tx, tx.estate.id, userId);
       await retractAdminNotices(tx, userId);
-    }
+    } else if (!tx.estate.person(userId).board) await notifyNewAdmin(tx, userId);
     await tx.db.updateTable('memberships').set({ role }).where('id', '=', id).execute();
     emitPeopleChange(tx, tx.estate.id, [userId], 'edited');
     await emitMembershipChange(tx, tx.estate.id, [userId]);

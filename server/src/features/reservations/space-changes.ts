@@ -38,12 +38,13 @@ function asConsequences(
 /** Each holder gets one notice, however many of their bookings went. */
 async function notifyHolders(tx: MemberTx, space: Space, cancelled: Booked[]): Promise<void> {
   for (const [userId, bookings] of groupBy(cancelled.toSorted(soonestFirst), (booking) => booking.userId)) {
-    const [first, last] = [bookings[0], bookings.at(-1)] as [Booked, Booked];
+    const first = bookings[0] as Booked;
     await notify(tx, [userId], {
       kind: bookings.length === 1 ? 'booking_cancelled' : 'bookings_cancelled',
       actorId: tx.userId,
       preview: storeText({ text: space.name, mentions: [] }),
-      window: { from: first.from, to: last.to },
+      window: first,
+      moreTimes: bookings.length - 1,
       link: links.pastBookings,
       sourceId: first.id,
       itemId: first.id,

@@ -1,17 +1,10 @@
 import { serverStatusApi, type ServerStatus } from '@estate/contract';
 import { backupHealth } from '../../platform/archive/nightly-record';
-import type { Context, MemberContext } from '../../platform/context';
+import type { MemberContext } from '../../platform/context';
 import { isDiskNearlyFull } from '../../platform/disk';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { lastMailTry } from '../../platform/mail/deliveries';
-
-async function mailState({ db, services }: Context): Promise<ServerStatus['mail']> {
-  if (!services.settings.mail) return 'off';
-  const last = await lastMailTry(db);
-  if (!last) return 'untried';
-  return last.error ? 'failing' : 'fine';
-}
+import { describeAllowance, readMailState } from '../../platform/mail/health';
 
 /** One server may hold many estates, so an admin learns no path, size or address. */
 async function describeServer(ctx: MemberContext): Promise<ServerStatus> {
@@ -24,7 +17,8 @@ async function describeServer(ctx: MemberContext): Promise<ServerStatus> {
       reason: failure?.fault ?? null,
     },
     disk: (await isDiskNearlyFull(settings)) ? 'nearly_full' : 'fine',
-    mail: await mailState(ctx),
+    mail: settings.mail ? await readMailState(ctx.db) : 'off',
+    mailAllowance: settings.mail ? await describeAllowance(ctx.db, settings.mail, ctx.now) : null,
   };
 }
 

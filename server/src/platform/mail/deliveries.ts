@@ -2,8 +2,8 @@ import { DAY } from '@estate/contract';
 import { sql } from 'kysely';
 import { batches } from '../collections';
 import { afterCommit, type Context, type Tx } from '../context';
-import type { Db } from '../database/tables';
 import { newId } from '../ids';
+import { PRIORITIES, type Charge, type Priority } from './allowance';
 import type { Mail } from './mail';
 
 export interface DeliveryRow {
@@ -14,11 +14,16 @@ export interface DeliveryRow {
   payload: string;
   mergeKey: string | null;
   priority: number;
+  /** Within a priority, the lowest goes first. */
+  turn: number;
   state: 'waiting' | 'sent' | 'failed';
   /** While it is being sent, the end of the lease. */
   dueAt: number;
+  expiresAt: number;
   tries: number;
+  /** When it was last offered to the mail server, or else given up. */
   triedAt: number | null;
+  /** The codes of the latest failure, or `EXPIRED`. */
   error: string | null;
 }
 
@@ -28,9 +33,18 @@ declare module '../database/tables' {
   }
 }
 
-export const PRIORITIES = { code: 0, urgent: 1, usual: 2, bulk: 3 } as const;
+export const EXPIRED = 'EXPIRED';
+
+/** A mailbox that has sent too much is blocked for up to a day, and an outage may last a weekend. */
+const LONGEST_WAIT = 3 * DAY;
+export const ENDED_KEPT = 7 * DAY;
 
 export interface ComposedMail extends Mail {
+  /** Until then, its delivery goes on waiting. */
+  notBefore?: number;
+  /** Where what it says is less pressing than its kind. */
+  priority?: Priority;
+  charge?: Charge;
   /** In the transaction that records the sending. */
   onSent?(tx: Tx): Promise<unknown>;
 }
@@ -38,10 +52,10 @@ export interface ComposedMail extends Mail {
 /** One kind of mail. A feature lists its kinds in `mails`. */
 export interface MailKind<Payload> {
   kind: string;
-  priority: keyof typeof PRIORITIES;
+  priority: Priority;
   /**
    * Runs just before each try, outside any transaction, so the mail says what is true then and a secret in it
-   * is never stored. Null sends nothing.
+   * is never stored. It also runs hourly for a mail that the allowance holds back. Null sends nothing.
    */
   compose(ctx: Context, payload: Payload): Promise<ComposedMail | null>;
 }
@@ -51,8 +65,27 @@ export interface NewDelivery<Payload> {
   /** Whose it is, so that it goes with their account. */
   userId?: string;
   dueAt?: number;
+  turn?: number;
   /** Deliveries of one kind and key that are waiting become one, which is due when the first is. */
   mergeKey?: string;
+}
+
+export async function insertDeliveries({ db }: Tx, rows: DeliveryRow[]): Promise<void> {
+  const either = (column: keyof DeliveryRow, prefer: '<' | '>') => {
+    const [given, stored] = [sql.ref(`excluded.${column}`), sql.ref(`deliveries.${column}`)];
+    return sql<number>`case when ${given} ${sql.raw(prefer)} ${stored} then ${given} else ${stored} end`;
+  };
+  for (const batch of batches(rows))
+    await db
+      .insertInto('deliveries')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict
+          .column('mergeKey')
+          .doUpdateSet({ dueAt: either('dueAt', '<'), expiresAt: either('expiresAt', '>') })
+          .whereRef('excluded.dueAt', '<>', 'deliveries.dueAt'),
+      )
+      .execute();
 }
 
 /** Writes deliveries with their cause, so neither exists without the other. With no mail set, it does nothing. */
@@ -62,51 +95,26 @@ export async function queueMail<Payload>(
   deliveries: NewDelivery<Payload>[],
 ): Promise<void> {
   if (!tx.services.outbox.transport) return;
-  const rows = deliveries.map(({ payload, userId = null, dueAt = tx.now, mergeKey }): DeliveryRow => ({
-    id: newId(tx.now),
-    userId,
-    kind,
-    payload: JSON.stringify(payload),
-    mergeKey: mergeKey === undefined ? null : `${kind} ${mergeKey}`,
-    priority: PRIORITIES[priority],
-    state: 'waiting',
-    dueAt,
-    tries: 0,
-    triedAt: null,
-    error: null,
-  }));
-  for (const batch of batches(rows))
-    await tx.db
-      .insertInto('deliveries')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .column('mergeKey')
-          .doUpdateSet({ dueAt: sql`excluded."dueAt"` })
-          .whereRef('excluded.dueAt', '<', 'deliveries.dueAt'),
-      )
-      .execute();
+  const rows = deliveries.map(
+    ({ payload, userId = null, dueAt = tx.now, turn = 0, mergeKey }): DeliveryRow => ({
+      id: newId(tx.now),
+      userId,
+      kind,
+      payload: JSON.stringify(payload),
+      mergeKey: mergeKey === undefined ? null : `${kind} ${mergeKey}`,
+      priority: PRIORITIES.indexOf(priority),
+      turn,
+      state: 'waiting',
+      dueAt,
+      expiresAt: dueAt + LONGEST_WAIT,
+      tries: 0,
+      triedAt: null,
+      error: null,
+    }),
+  );
+  await insertDeliveries(tx, rows);
   if (rows.some(({ dueAt }) => dueAt <= tx.now)) afterCommit(tx, ({ services }) => services.outbox.sendDue());
 }
-
-/** The latest try, for whoever must know whether mail works. It has an `error` if it failed. */
-export function lastMailTry(db: Db): Promise<Pick<DeliveryRow, 'state' | 'triedAt' | 'error'> | undefined> {
-  return db
-    .selectFrom('deliveries')
-    .select(['state', 'triedAt', 'error'])
-    .where('triedAt', 'is not', null)
-    .where((eb) => eb('state', '=', 'sent').or('error', 'is not', null))
-    .orderBy('triedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-}
-
-export async function isMailFailing(db: Db): Promise<boolean> {
-  return Boolean((await lastMailTry(db))?.error);
-}
-
-const ENDED_KEPT = 7 * DAY;
 
 export async function sweepDeliveries({ db, now }: Context): Promise<void> {
   await db

@@ -26,15 +26,16 @@ export function asText({ paragraphs, link, reason, unsubscribe }: Mail): string 
   return `${[...paragraphs, spell(link), reason, spell(unsubscribe)].filter(Boolean).join('\n\n')}\n`;
 }
 
-const BUTTON =
-  'display:inline-block;padding:12px 20px;border-radius:12px;background:#5f09fe;color:#fff;font-weight:600;text-decoration:none';
+const BUTTON_CELL = 'padding:12px 20px;border-radius:12px;background:#5f09fe';
+const BUTTON_LABEL = 'color:#fff;font-weight:600;text-decoration:none';
 const FOOTNOTE = 'font-size:13px;color:#6c6c7b';
 
-function anchor(link: MailLink | undefined, style: string): string {
-  return link
-    ? `<p><a href="${escapeHtml(link.url)}" style="${style}">${escapeHtml(link.label)}</a></p>`
-    : '';
-}
+const anchor = ({ url, label }: MailLink, style: string): string =>
+  `<a href="${escapeHtml(url)}" style="${style}">${escapeHtml(label)}</a>`;
+
+/** It is a table cell, since classic Outlook is said to ignore a link's padding. */
+const button = (link: MailLink): string =>
+  `<table role="presentation" cellspacing="0"><tr><td bgcolor="#5f09fe" style="${BUTTON_CELL}">${anchor(link, BUTTON_LABEL)}</td></tr></table>`;
 
 /** It loads nothing, so no one learns whether it was read. */
 export function asHtml({ language = 'en', paragraphs, link, reason, unsubscribe }: Mail): string {
@@ -42,5 +43,6 @@ export function asHtml({ language = 'en', paragraphs, link, reason, unsubscribe 
     .map((text) => `<p dir="auto">${escapeHtml(text).replaceAll('\n', '<br>')}</p>`)
     .join('');
   const smallPrint = reason ? `<p style="${FOOTNOTE}">${escapeHtml(reason)}</p>` : '';
-  return `<div lang="${language}" dir="${directionOf(language)}" style="max-width:560px;font:16px/1.45 system-ui,sans-serif">${body}${anchor(link, BUTTON)}${smallPrint}${anchor(unsubscribe, FOOTNOTE)}</div>`;
+  const wayOut = unsubscribe ? `<p>${anchor(unsubscribe, FOOTNOTE)}</p>` : '';
+  return `<div lang="${language}" dir="${directionOf(language)}" style="max-width:560px;font:16px/1.45 system-ui,sans-serif">${body}${link ? button(link) : ''}${smallPrint}${wayOut}</div>`;
 }

@@ -15,6 +15,8 @@ export interface ReaderContext extends EstateContext {
 export interface News {
   topic: MailTopic;
   at: number;
+  /** The member who caused it, if any did. */
+  senderId: string | null;
   /** Says it all, in one sentence. */
   subject: string;
   /** The same for the body, where a resident's words can stand on a line of their own. */
@@ -23,5 +25,7 @@ export interface News {
   link: string;
   /** When the loan or request that it is about starts. */
   startsAt?: number;
+  /** It awaits an answer or starts soon, and so may use the share of mail that is kept for that. */
+  isPressing?: boolean;
   markMailed(tx: Tx): Promise<unknown>;
 }

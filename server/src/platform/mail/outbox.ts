@@ -1,107 +1,52 @@
 /**
- * Sends the deliveries that `queueMail` wrote.
- *
- * A process leases a row by moving its due time, sends outside any transaction, and records the result. So two
- * processes send it once, and one that is killed leaves it to be tried again when the lease ends.
+ * Sends the deliveries that `queueMail` wrote, the most urgent first and one at a time. A try that drags on is left
+ * to finish by itself, so that it holds up no one else's mail.
  */
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { HOUR, MINUTE } from '@estate/contract';
+import { setTimeout as pause, setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { newContext, transact, type Context, type Services } from '../context';
+import { newContext, type Context, type Services } from '../context';
 import { SharedPass } from '../shared-pass';
-import { PRIORITIES, type DeliveryRow } from './deliveries';
-import { MailFailure, type MailTransport } from './transport';
+import { allowedPriorities, PRIORITIES } from './allowance';
+import type { DeliveryRow } from './deliveries';
+import { lease, tryToSend } from './sending';
+import type { MailTransport } from './transport';
 
 const POLL_MILLISECONDS = 2000;
-const LEASE = 3 * MINUTE;
-const FIRST_PAUSE = 15_000;
-/** With pauses that treble up to an hour, the last comes after about seven hours. */
-const MOST_TRIES = 12;
-/** Bulk mail leaves the rest of each minute's allowance for what cannot wait. */
-const BULK_SHARE = 2 / 3;
+const PATIENCE_MILLISECONDS = 2000;
 
-/** The least urgent priority that the pace allows now. Codes have limits of their own, and always go. */
-async function allowedPriority({ db, now, services }: Context): Promise<number> {
-  const { count } = await db
-    .selectFrom('deliveries')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('triedAt', '>', now - MINUTE)
-    .executeTakeFirstOrThrow();
-  const perMinute = services.settings.mail?.perMinute ?? Infinity;
-  if (count >= perMinute) return PRIORITIES.code;
-  return count >= perMinute * BULK_SHARE ? PRIORITIES.usual : PRIORITIES.bulk;
-}
-
-async function nextDue(ctx: Context): Promise<DeliveryRow | undefined> {
+/** `busyIds` have a mail on its way. Their other news waits for it, since two mails could say the same. */
+async function nextDue(ctx: Context, busyIds: string[]): Promise<DeliveryRow | undefined> {
   // A literal, so that the planner can use the partial index.
-  const next = await ctx.db
+  let due = ctx.db
     .selectFrom('deliveries')
     .selectAll()
     .where('state', '=', sql.lit('waiting'))
     .where('dueAt', '<=', ctx.now)
+    .limit(1);
+  if (!(await due.executeTakeFirst())) return undefined;
+
+  const allowed = (await allowedPriorities(ctx)).map((priority) => PRIORITIES.indexOf(priority));
+  if (allowed.length === 0) return undefined;
+  if (busyIds.length > 0)
+    due = due.where((eb) =>
+      eb('priority', '<', PRIORITIES.indexOf('urgent'))
+        .or('userId', 'is', null)
+        .or('userId', 'not in', busyIds),
+    );
+  return due
+    .where('priority', 'in', allowed)
     .orderBy('priority')
+    .orderBy('turn')
     .orderBy('dueAt')
     .orderBy('id')
-    .limit(1)
     .executeTakeFirst();
-  return next && next.priority <= (await allowedPriority(ctx)) ? next : undefined;
-}
-
-/** False where another process was first. Its key is freed, so that later news gets a delivery of its own. */
-async function lease({ db, now }: Context, { id, tries }: DeliveryRow): Promise<boolean> {
-  const leased = await db
-    .updateTable('deliveries')
-    .set({ dueAt: now + LEASE, tries: tries + 1, triedAt: now, mergeKey: null })
-    .where('id', '=', id)
-    .where('tries', '=', tries)
-    .executeTakeFirst();
-  return leased.numUpdatedRows > 0;
-}
-
-async function send(
-  ctx: Context,
-  transport: MailTransport,
-  { id, kind, payload }: DeliveryRow,
-): Promise<void> {
-  const mailKind = ctx.services.features
-    .flatMap(({ mails }) => mails ?? [])
-    .find((each) => each.kind === kind);
-  if (!mailKind) throw new Error(`No feature writes mails of kind ${kind}`);
-  const mail = await mailKind.compose(ctx, JSON.parse(payload) as never);
-  if (!mail) return void (await ctx.db.deleteFrom('deliveries').where('id', '=', id).execute());
-  await transport.send(mail, id);
-  await transact(ctx, async (tx) => {
-    await tx.db
-      .updateTable('deliveries')
-      .set({ state: 'sent', payload: '', error: null })
-      .where('id', '=', id)
-      .execute();
-    await mail.onSent?.(tx);
-  });
-}
-
-async function recordFailure(
-  { db, services }: Context,
-  { id, kind, tries }: DeliveryRow,
-  err: unknown,
-): Promise<void> {
-  const failure = err instanceof MailFailure ? err : undefined;
-  services.log[failure ? 'warn' : 'error']({ kind, err }, 'mail not sent');
-  const next =
-    failure?.isPermanent || tries + 1 >= MOST_TRIES
-      ? ({ state: 'failed', payload: '' } as const)
-      : { dueAt: services.clock.now() + Math.min(HOUR, FIRST_PAUSE * 3 ** tries) };
-  await db
-    .updateTable('deliveries')
-    .set({ ...next, error: failure?.message ?? 'EINTERNAL' })
-    .where('id', '=', id)
-    .execute();
 }
 
 export class Outbox {
   private timer?: NodeJS.Timeout;
   private stopped = false;
   private readonly passes = new SharedPass(() => this.drain());
+  private readonly underWay = new Map<Promise<void>, DeliveryRow>();
 
   constructor(
     private readonly services: () => Services,
@@ -112,7 +57,7 @@ export class Outbox {
   start(): void {
     if (this.transport)
       this.timer = setInterval(
-        () => this.services().background.run(() => this.sendDue()),
+        () => this.services().background.run(() => this.passes.run()),
         POLL_MILLISECONDS,
       ).unref();
   }
@@ -122,18 +67,27 @@ export class Outbox {
     clearInterval(this.timer);
   }
 
-  /** Settles once all that is due, and that the pace allows, has been tried. */
-  sendDue(): Promise<void> {
-    return this.passes.run();
+  /** Settles once all that is due, and that the allowance has room for, has been tried. */
+  async sendDue(): Promise<void> {
+    await this.passes.run();
+    while (this.underWay.size > 0) {
+      await Promise.all(this.underWay.keys());
+      await this.passes.run();
+    }
   }
 
   private async drain(): Promise<void> {
     while (this.transport && !this.stopped) {
       const ctx = newContext(this.services());
-      const row = await nextDue(ctx);
+      const busyIds = [...this.underWay.values()].flatMap(({ userId }) => userId ?? []);
+      const row = await nextDue(ctx, busyIds);
       if (!row) return;
-      if (await lease(ctx, row))
-        await send(ctx, this.transport, row).catch((err: unknown) => recordFailure(ctx, row, err));
+      if (await lease(ctx, row)) {
+        const sending = tryToSend(ctx, this.transport, row).finally(() => this.underWay.delete(sending));
+        this.underWay.set(sending, row);
+        ctx.services.background.run(() => sending);
+        await Promise.race([sending, pause(PATIENCE_MILLISECONDS, undefined, { ref: false })]);
+      }
       await yieldToRequests();
     }
   }

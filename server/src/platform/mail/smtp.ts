@@ -1,29 +1,26 @@
+import { isIPv4 } from 'node:net';
 import { createTransport } from 'nodemailer';
 import { isLoopback, type MailSettings } from '../settings';
 import { asHtml, asText } from './mail';
-import { MailFailure, type MailTransport } from './transport';
+import { failureOf, type SmtpError } from './smtp-faults';
+import type { MailTransport } from './transport';
 
 const ANSWER_TIMEOUT = 15_000;
 
-interface SmtpError {
-  code?: string;
-  responseCode?: number;
-  command?: string;
+/** Some relays turn away a client that greets as `[127.0.0.1]`. An address is greeted with in brackets. */
+function greetingName(publicUrl: string): string {
+  const { hostname } = new URL(publicUrl);
+  return isIPv4(hostname) ? `[${hostname}]` : hostname.replace('[', '[IPv6:');
 }
 
-/** Only a refusal of this recipient or this text is final. A wrong password or sender can be put right in time. */
-function failureOf({ code = 'EUNKNOWN', responseCode, command = '' }: SmtpError): MailFailure {
-  const isFinal = (responseCode ?? 0) >= 500 && ['RCPT TO', 'DATA'].includes(command);
-  return new MailFailure([code, responseCode].filter(Boolean).join(' '), isFinal);
-}
-
-export function smtpTransport({ url, from }: MailSettings): MailTransport {
+export function smtpTransport({ url, from }: MailSettings, publicUrl: string): MailTransport {
   const { protocol, hostname, port, username, password } = new URL(url);
   const secure = protocol === 'smtps:';
   // Nothing leaves the machine there, and a local server's certificate is usually its own.
   const isLocal = isLoopback(hostname) && !secure;
   // The parts are passed singly, since options in the address could switch TLS off.
-  const transport = createTransport({
+  const options = {
+    name: greetingName(publicUrl),
     host: hostname.replace(/^\[|\]$/g, ''),
     port: Number(port) || (secure ? 465 : 587),
     secure,
@@ -34,15 +31,22 @@ export function smtpTransport({ url, from }: MailSettings): MailTransport {
     greetingTimeout: ANSWER_TIMEOUT,
     socketTimeout: 2 * ANSWER_TIMEOUT,
     dnsTimeout: ANSWER_TIMEOUT,
-  });
-  const domain = /@([^>\s]+)/.exec(from)?.[1];
-  const rethrow = (error: SmtpError): never => {
-    throw failureOf(error);
   };
+  const domain = /@([^>\s]+)/.exec(from)?.[1];
 
   return {
     async send(mail, id) {
       const { to, subject, unsubscribe } = mail;
+      let wasOffered = false;
+      const transport = createTransport(options);
+      // The message is first read once the server has let the app in. No error tells that by itself.
+      transport.use('stream', ({ message }, done) => {
+        message.processFunc((stream) => {
+          wasOffered = true;
+          return stream;
+        });
+        done();
+      });
       await transport
         .sendMail({
           from,
@@ -61,8 +65,12 @@ export function smtpTransport({ url, from }: MailSettings): MailTransport {
             }),
           },
         })
-        .catch(rethrow);
+        .catch((error: SmtpError) => Promise.reject(failureOf(error, wasOffered)));
     },
-    verify: async () => void (await transport.verify().catch(rethrow)),
+    async verify() {
+      await createTransport(options)
+        .verify()
+        .catch((error: SmtpError) => Promise.reject(failureOf(error, false)));
+    },
   };
 }

@@ -1,11 +1,16 @@
-import type { Settings } from '../settings';
+import { publicUrlOf, type Settings } from '../settings';
 import type { Mail } from './mail';
+
+/** `refused` is final. `mail` concerns this one mail and may pass, and `server` would stop any mail. */
+export type MailFault = 'refused' | 'mail' | 'server';
 
 /** Why a mail did not go. Its message holds codes only, since a server's own words may quote the address. */
 export class MailFailure extends Error {
   constructor(
     message: string,
-    readonly isPermanent: boolean,
+    readonly fault: MailFault,
+    /** The server fell silent, and may have taken it. */
+    readonly mayHaveArrived: boolean,
   ) {
     super(message);
   }
@@ -33,7 +38,8 @@ export class DemoMailbox implements MailTransport {
 }
 
 /** Undefined where the estate has no mail. */
-export async function openMailTransport({ mail, mode }: Settings): Promise<MailTransport | undefined> {
-  if (mail) return (await import('./smtp')).smtpTransport(mail);
+export async function openMailTransport(settings: Settings): Promise<MailTransport | undefined> {
+  const { mail, mode } = settings;
+  if (mail) return (await import('./smtp')).smtpTransport(mail, publicUrlOf(settings));
   return mode === 'demo' ? new DemoMailbox() : undefined;
 }

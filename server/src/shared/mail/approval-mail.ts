@@ -1,7 +1,8 @@
 import { links } from '@estate/contract';
 import type { Tx } from '../../platform/context';
-import { memberMail, queueForMembers, withAddress } from './member-mail';
-import { afterQuietHours, lanes } from './rules';
+import { afterQuietHours, lanes } from './lanes';
+import { memberMail, queueForMembers } from './member-mail';
+import { reachableByMail } from './recipients';
 
 /** It is news only to someone who has not been in the app since. */
 export const approvalMail = memberMail(
@@ -21,6 +22,6 @@ export const approvalMail = memberMail(
 );
 
 export async function scheduleApprovalMail(tx: Tx, userIds: string[]): Promise<void> {
-  const approved = (await withAddress(tx, userIds)).map((userId) => ({ userId }));
+  const approved = (await reachableByMail(tx, userIds, 'all')).map(({ userId }) => ({ payload: { userId } }));
   await queueForMembers(tx, approvalMail, approved, tx.now + lanes.prompt.wait);
 }

@@ -7,10 +7,11 @@ interface MailStateRow {
   userId: string;
   /** Signs their unsubscribe links. It is made for their first mail. */
   secret: string | null;
-  /** When they last had the app in front of them. Like the next two, it is 0 for never. */
+  /** When they last had the app in front of them. Like the next three, it is 0 for never. */
   visitedAt: Generated<number>;
   weeklyAt: Generated<number>;
   adminMailAt: Generated<number>;
+  dailyMailAt: Generated<number>;
 }
 
 declare module '../../platform/database/tables' {

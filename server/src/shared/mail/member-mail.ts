@@ -1,11 +1,10 @@
 /**
  * What every mail to a member has in common. It is written just before it is sent, and goes only if they are still
- * a member, still have an address and still want it. One that is too early is queued again.
+ * a member, still have an address and still want it.
  */
 import { API_ROOT, type MailTopic, type Person } from '@estate/contract';
 import { inEstate } from '../../platform/access/directory';
-import { transact, type Context, type Tx } from '../../platform/context';
-import { isAmong, precompiled } from '../../platform/database/precompiled';
+import type { Context, Tx } from '../../platform/context';
 import { queueMail, type ComposedMail, type MailKind } from '../../platform/mail/deliveries';
 import type { ReaderContext } from '../../platform/mail/news';
 import { publicUrlOf } from '../../platform/settings';
@@ -31,15 +30,15 @@ export interface Reader extends ReaderContext {
   joinedAt: number;
   visitedAt: number;
   adminMailAt: number;
+  dailyMailAt: number;
   wants: Record<MailTopic, boolean>;
 }
 
-export interface Draft extends Pick<ComposedMail, 'subject' | 'paragraphs' | 'onSent'> {
+export interface Draft extends Omit<ComposedMail, 'to' | 'language' | 'link' | 'reason' | 'unsubscribe'> {
   /** The path in the app that its one link opens. */
   path: string;
   /** What its unsubscribe link switches off. */
   topics: MailTopic[];
-  notBefore: number;
 }
 
 interface ToMember {
@@ -61,6 +60,7 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
       'secret',
       'visitedAt',
       'adminMailAt',
+      'dailyMailAt',
     ])
     .where('memberships.userId', '=', userId)
     .where('status', '=', 'active')
@@ -85,37 +85,24 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
     joinedAt: row.joinedAt ?? 0,
     visitedAt: row.visitedAt ?? 0,
     adminMailAt: row.adminMailAt ?? 0,
+    dailyMailAt: row.dailyMailAt ?? 0,
     wants: (await readSwitches(ctx, userId)).mail,
   };
-}
-
-const findAddressed = precompiled((db, { ids }: { ids: string }) =>
-  db
-    .selectFrom('users')
-    .select('id')
-    .where(isAmong(db, 'id', ids))
-    .where('email', 'is not', null),
-);
-
-/** Those of these people whom mail can reach. */
-export async function withAddress(tx: Tx, userIds: string[]): Promise<string[]> {
-  if (userIds.length === 0 || !tx.services.outbox.transport) return [];
-  const rows = await findAddressed(tx, { ids: JSON.stringify(userIds) });
-  return rows.map(({ id }) => id);
 }
 
 /** Mails of one kind and payload that are waiting become one. */
 export function queueForMembers<Payload extends ToMember>(
   tx: Tx,
   kind: MailKind<Payload>,
-  payloads: Payload[],
+  mails: { payload: Payload; turn?: number }[],
   dueAt: number,
 ): Promise<void> {
   return queueMail(
     tx,
     kind,
-    payloads.map((payload) => ({
+    mails.map(({ payload, turn }) => ({
       payload,
+      turn,
       dueAt,
       userId: payload.userId,
       mergeKey: JSON.stringify(payload),
@@ -123,19 +110,14 @@ export function queueForMembers<Payload extends ToMember>(
   );
 }
 
-async function finish(
-  reader: Reader,
-  { subject, paragraphs, path, topics, onSent }: Draft,
-): Promise<ComposedMail> {
+async function finish(reader: Reader, { path, topics, ...content }: Draft): Promise<ComposedMail> {
   const { userId, address, estate, services, language, t } = reader;
   const origin = publicUrlOf(services.settings);
   const key = unsubscribeKey(reader.secret ?? (await makeSecret(reader, userId)), address);
   return {
+    ...content,
     to: address,
     language,
-    subject,
-    paragraphs,
-    onSent,
     link: { label: t('mail.open'), url: origin + path },
     reason: t('mail.reason', { estate: estate.name }),
     unsubscribe: {
@@ -150,17 +132,13 @@ export function memberMail<Payload extends ToMember>(
   priority: MailKind<Payload>['priority'],
   write: (reader: Reader, payload: Payload) => Promise<Draft | null>,
 ): MailKind<Payload> {
-  const mailKind: MailKind<Payload> = {
+  return {
     kind,
     priority,
     async compose(ctx, payload) {
       const reader = await findReader(ctx, payload.userId);
       const draft = reader?.wants.all && (await write(reader, payload));
-      if (!draft) return null;
-      if (draft.notBefore <= ctx.now) return finish(reader, draft);
-      await transact(ctx, (tx) => queueForMembers(tx, mailKind, [payload], draft.notBefore));
-      return null;
+      return draft ? finish(reader, draft) : null;
     },
   };
-  return mailKind;
 }

@@ -1,11 +1,17 @@
-import { links, type NotificationKind } from '@estate/contract';
-import type { Tx } from '../../platform/context';
+import { links, type MailLane, type NotificationKind } from '@estate/contract';
+import { transact, type EstateTx } from '../../platform/context';
+import { isAmong } from '../../platform/database/precompiled';
+import { toFlag } from '../../platform/database/tables';
 import type { MailKind } from '../../platform/mail/deliveries';
 import type { News } from '../../platform/mail/news';
+import { addDays } from '../../platform/zone';
+import { ruleOf } from '../notifications/threads';
+import { ADMIN_MAIL_PAUSE, afterQuietHours, lanes, nextDailyMail } from './lanes';
 import { setMailState } from './mail-state';
-import { memberMail, queueForMembers, withAddress, type Draft, type Reader } from './member-mail';
+import { memberMail, queueForMembers, type Draft, type Reader } from './member-mail';
 import { unmailedNotices } from './notice-news';
-import { ADMIN_MAIL_PAUSE, afterQuietHours, lanes, mailRules, type Lane } from './rules';
+import { reachableByMail, type Recipient } from './recipients';
+import { firstWithinShares } from './shares';
 
 /** A lane that gathers names no source. */
 interface Owed {
@@ -15,22 +21,28 @@ interface Owed {
 
 const MOST_LISTED = 10;
 
-async function gather(reader: Reader, lane: Lane, sourceId: string | undefined): Promise<News[]> {
-  const news = await unmailedNotices(reader, lane, sourceId);
-  if (lane === 'conversation')
+/** These count against the shares, and the daily mail takes along whatever of theirs is still owed. */
+const NEIGHBOURS_LANES: MailLane[] = ['prompt', 'conversation', 'daily'];
+
+async function gather(reader: Reader, lane: MailLane, sourceId: string | undefined): Promise<News[]> {
+  const gathered = lane === 'daily' ? NEIGHBOURS_LANES : [lane];
+  const news = await unmailedNotices(reader, gathered, sourceId);
+  if (gathered.includes('conversation'))
     for (const feature of reader.services.features)
       news.push(...((await feature.unmailedNews?.(reader)) ?? []));
   return news.filter(({ topic }) => reader.wants[topic]).sort((a, b) => a.at - b.at);
 }
 
-function timeToSend({ estate, now, adminMailAt }: Reader, lane: Lane, oldest: News): number {
+function timeToSend(reader: Reader, lane: MailLane, oldest: News): number {
+  const { estate, now, adminMailAt, dailyMailAt } = reader;
+  const { zone } = estate;
   // What queued this mail may have been read since, and what is left must have its own wait.
-  const earliest = Math.max(
-    now,
-    oldest.at + lanes[lane].wait,
-    lane === 'admin' ? adminMailAt + ADMIN_MAIL_PAUSE : 0,
-  );
-  return lane === 'announcement' ? earliest : afterQuietHours(estate.zone, earliest, oldest.startsAt);
+  let earliest = oldest.at + lanes[lane].wait;
+  if (lane === 'announcement') return earliest;
+  if (lane === 'admin') earliest = Math.max(earliest, adminMailAt + ADMIN_MAIL_PAUSE);
+  if (lane === 'daily')
+    earliest = nextDailyMail(zone, Math.max(earliest, zone.at(addDays(zone.dateAt(dailyMailAt), 1))));
+  return afterQuietHours(zone, Math.max(now, earliest), lane === 'prompt' ? oldest.startsAt : undefined);
 }
 
 function pathTo(news: News[], first: News): string {
@@ -38,61 +50,86 @@ function pathTo(news: News[], first: News): string {
   return news.every(({ topic }) => topic === 'messages') ? links.messages : links.notifications;
 }
 
-async function write(reader: Reader, lane: Lane, { userId, sourceId }: Owed): Promise<Draft | null> {
-  const news = await gather(reader, lane, sourceId);
-  const [first] = news;
-  if (!first) return null;
+function draftOf({ t, userId }: Reader, lane: MailLane, first: News, others: News[]): Draft {
+  const news = [first, ...others];
   const paragraphs = news.slice(0, MOST_LISTED).map(({ paragraph }) => paragraph);
-  if (news.length > MOST_LISTED)
-    paragraphs.push(reader.t('mail.andMore', { count: news.length - MOST_LISTED }));
+  if (news.length > MOST_LISTED) paragraphs.push(t('mail.andMore', { count: news.length - MOST_LISTED }));
   return {
     subject:
-      news.length === 1
-        ? first.subject
-        : reader.t('mail.several', { first: first.subject, count: news.length - 1 }),
+      others.length === 0 ? first.subject : t('mail.several', { first: first.subject, count: others.length }),
     paragraphs,
     path: pathTo(news, first),
     topics: [...new Set(news.map(({ topic }) => topic))],
-    notBefore: timeToSend(reader, lane, first),
+    priority: lane === 'prompt' && !first.isPressing ? 'prompt' : undefined,
+    charge: NEIGHBOURS_LANES.includes(lane) ? { recipientId: userId, senderId: first.senderId } : undefined,
     async onSent(tx) {
       for (const each of news) await each.markMailed(tx);
       if (lane === 'admin') await setMailState(tx, [userId], { adminMailAt: tx.now });
+      if (lane === 'daily') await setMailState(tx, [userId], { dailyMailAt: tx.now });
     },
   };
 }
 
+async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promise<Draft | null> {
+  const news = await gather(reader, lane, sourceId);
+  const [oldest] = news;
+  if (!oldest) return null;
+  const notBefore = timeToSend(reader, lane, oldest);
+  const needsRoom = notBefore <= reader.now && NEIGHBOURS_LANES.includes(lane);
+  const first = needsRoom ? await firstWithinShares(reader, news, lane === 'daily') : oldest;
+  if (first)
+    return {
+      ...draftOf(
+        reader,
+        lane,
+        first,
+        news.filter((each) => each !== first),
+      ),
+      notBefore,
+    };
+  if (lane !== 'daily') await transact(reader, (tx) => queueLane(tx, 'daily', [reader]));
+  return null;
+}
+
 export const newsMails = Object.fromEntries(
-  (Object.keys(lanes) as Lane[]).map((lane) => [
+  (Object.keys(lanes) as MailLane[]).map((lane) => [
     lane,
     memberMail<Owed>(`${lane}-news`, lanes[lane].priority, (reader, owed) => write(reader, lane, owed)),
   ]),
-) as Record<Lane, MailKind<Owed>>;
+) as Record<MailLane, MailKind<Owed>>;
 
-function queueLane(tx: Tx, lane: Lane, userIds: string[], sourceId?: string): Promise<void> {
+/** Where there is not room for all, those who have stayed away longest go first. */
+export function queueLane(
+  tx: EstateTx,
+  lane: MailLane,
+  recipients: Recipient[],
+  sourceId?: string,
+): Promise<void> {
   const { wait, gathers } = lanes[lane];
-  const owed = userIds.map((userId) => (gathers ? { userId } : { userId, sourceId }));
-  return queueForMembers(tx, newsMails[lane], owed, tx.now + wait);
+  const owed = recipients.map(({ userId, visitedAt }) => ({
+    payload: gathers ? { userId } : { userId, sourceId },
+    turn: lane === 'announcement' || lane === 'daily' ? visitedAt : 0,
+  }));
+  const dueAt = lane === 'daily' ? nextDailyMail(tx.estate.zone, tx.now + wait) : tx.now + wait;
+  return queueForMembers(tx, newsMails[lane], owed, dueAt);
 }
 
 /** Call when these people's rows of this source have been written or renewed. It makes each owe a mail. */
 export async function scheduleMail(
-  tx: Tx,
+  tx: EstateTx,
   userIds: string[],
-  { kind, sourceId, urgent }: { kind: NotificationKind; sourceId: string; urgent?: boolean },
+  { kind, sourceId, urgent = false }: { kind: NotificationKind; sourceId: string; urgent?: boolean },
 ): Promise<void> {
-  const lane = mailRules[urgent && kind === 'mention' ? 'announcement' : kind]?.lane;
-  const readerIds = lane ? await withAddress(tx, userIds) : [];
-  if (!lane || readerIds.length === 0) return;
+  const rule = ruleOf({ kind, urgent: toFlag(urgent) }).mail;
+  if (!rule) return;
+  const recipients = (await reachableByMail(tx, userIds, rule.topic)).slice(0, rule.mostMailed);
+  if (recipients.length === 0) return;
   await tx.db
     .updateTable('notifications')
-    .set({ mailLane: lane })
+    .set({ mailState: 'owed' })
     .where('sourceId', '=', sourceId)
-    .where('userId', 'in', readerIds)
+    .where('mailState', 'is', null)
+    .where(isAmong(tx.db, 'userId', JSON.stringify(recipients.map(({ userId }) => userId))))
     .execute();
-  await queueLane(tx, lane, readerIds, sourceId);
-}
-
-/** Call when a feature's `unmailedNews` has gained something for this person. */
-export async function scheduleConversationMail(tx: Tx, userId: string): Promise<void> {
-  await queueLane(tx, 'conversation', await withAddress(tx, [userId]));
+  await queueLane(tx, rule.lane, recipients, sourceId);
 }

@@ -1,90 +1,117 @@
-import {
-  DAY,
-  formatTimeOfDay,
-  formatTimeSpan,
-  shorten,
-  translateMentions,
-  type Interval,
-} from '@estate/contract';
+/**
+ * Which of someone's notices a mail tells of. One is left out if:
+ * - it has been read, or its time is over. One that stopped being true has been deleted;
+ * - it is from someone since blocked or gone;
+ * - it undoes what they never heard of;
+ * - its thread has been mailed and not read since. Only a first mention, or news that outranks one, goes then.
+ */
+import { newsRules, type MailLane, type MailRule } from '@estate/contract';
 import { sql } from 'kysely';
-import { DateTime } from 'luxon';
-import type { Tables } from '../../platform/database/tables';
-import type { News, ReaderContext } from '../../platform/mail/news';
+import { groupBy } from '../../platform/collections';
+import type { Tx } from '../../platform/context';
+import { timeIn } from '../../platform/ids';
+import type { News } from '../../platform/mail/news';
 import { selectInbox } from '../notifications/rows';
-import { readText } from '../people/stored-text';
-import { mailRules, type Lane, type MailedKind } from './rules';
+import type { NoticeRow } from '../notifications/tables';
+import { describeThreads, leadOf, ruleOf } from '../notifications/threads';
+import { selectBlocked } from '../people/blocks';
+import { NEAR_START } from './lanes';
+import type { Reader } from './member-mail';
+import { wordNotice } from './notice-wording';
 
-type Row = Tables['notifications'];
+/** A mail tells of the newest. This bounds its work for someone who has stayed away for months. */
+const MOST_CONSIDERED = 200;
 
-/** Further off, a weekday alone could mean either of two days. */
-const WEEKDAY_IS_CLEAR = 5 * DAY;
-const QUOTE_IN_SUBJECT = 70;
+const mailRuleOf = (row: NoticeRow): MailRule => ruleOf(row).mail as MailRule;
 
-/** `Sat 10:00–14:00`, on the estate's clock. */
-function formatWhen(reader: ReaderContext, { from, to }: Interval): string {
-  const { estate, now, language, t } = reader;
-  const format = (instant: number, pattern: string): string =>
-    DateTime.fromMillis(instant, {
-      zone: estate.timeZone,
-      locale: language,
-      numberingSystem: 'latn',
-    }).toFormat(pattern);
-  const day = (instant: number): string =>
-    format(
-      instant,
-      t(instant > now - DAY && instant < now + WEEKDAY_IS_CLEAR ? 'mail.time.soon' : 'mail.time.later'),
-    );
-  const [start, end] = [format(from, 'HH:mm'), format(to, 'HH:mm')];
-  return estate.zone.dateAt(from) === estate.zone.dateAt(to - 1)
-    ? t('mail.time.sameDay', { day: day(from), hours: formatTimeSpan(start, end, reader) })
-    : t('mail.time.days', {
-        firstDay: day(from),
-        from: formatTimeOfDay(start, reader),
-        lastDay: day(to),
-        to: formatTimeOfDay(end, reader),
-      });
+async function undoesUnheardNews(reader: Reader, row: NoticeRow): Promise<boolean> {
+  const { undoes } = mailRuleOf(row);
+  if (!undoes) return false;
+  const earlier = await selectInbox(reader)
+    .selectAll()
+    .where('itemId', '=', row.itemId)
+    .where('id', '<', row.id)
+    .execute();
+  return (
+    earlier.some(({ kind }) => undoes.includes(kind)) &&
+    earlier.every(({ mailState, createdAt }) => mailState === 'owed' && createdAt >= reader.visitedAt)
+  );
 }
 
-const nameOf = ({ estate }: ReaderContext, { actorId }: Row): string =>
-  actorId ? estate.person(actorId).displayName : '';
+function repeatsThread(row: NoticeRow, mailed: NoticeRow[]): boolean {
+  const { rank } = ruleOf(row);
+  return mailed.some(
+    (other) =>
+      other.threadId !== null &&
+      other.threadId === row.threadId &&
+      (rank < newsRules.mention.rank || rank === ruleOf(other).rank),
+  );
+}
 
-export const formatHeadline = (reader: ReaderContext, row: Row): string =>
-  reader.t(`alerts.${row.kind}`, { name: nameOf(reader, row) });
+async function findOwed(
+  reader: Reader,
+  lanes: MailLane[],
+  sourceId: string | undefined,
+): Promise<NoticeRow[]> {
+  const { db, userId, estate, now, wants } = reader;
+  const unread = selectInbox(reader).selectAll().where('read', '=', sql.lit(0));
+  const owed = unread.where('mailState', '=', 'owed').orderBy('id', 'desc').limit(MOST_CONSIDERED);
+  const rows = await (sourceId ? owed.where('sourceId', '=', sourceId) : owed).execute();
+  if (rows.length === 0) return [];
 
-function newsOf(reader: ReaderContext, row: Row): News[] {
-  const { id, link, from, to, createdAt, mailLane } = row;
-  // Someone whom an important announcement mentions has one row for both.
-  const kind = mailLane === 'announcement' ? 'announcement' : row.kind;
-  const rule = mailRules[kind];
-  if (!rule || (to !== null && to <= reader.now && !rule.outlastsWindow)) return [];
+  const threadIds = rows.flatMap(({ threadId }) => threadId ?? []);
+  const mailed =
+    threadIds.length > 0
+      ? await unread.where('mailState', '=', 'sent').where('threadId', 'in', threadIds).execute()
+      : [];
+  const blockedIds = (await selectBlocked(db, userId).execute()).map(({ blockedId }) => blockedId);
+  const kept: NoticeRow[] = [];
+  for (const row of rows.reverse()) {
+    const { actorId, to, moreTimes } = row;
+    const { lane, topic, fromAnyone, outlastsWindow } = mailRuleOf(row);
+    const isOver = to !== null && to <= now && !outlastsWindow && moreTimes === 0;
+    const isUnwelcome =
+      actorId !== null && !fromAnyone && (!estate.isActive(actorId) || blockedIds.includes(actorId));
+    if (!lanes.includes(lane) || !wants[topic] || isOver || isUnwelcome || repeatsThread(row, mailed))
+      continue;
+    if (!(await undoesUnheardNews(reader, row))) kept.push(row);
+  }
+  return kept;
+}
 
-  const quote = rule.quotes ? translateMentions(readText(row.preview, reader.estate), reader.t).text : '';
-  const when = from !== null && to !== null ? formatWhen(reader, { from, to }) : '';
-  const subject = reader.t(`mail.subjects.${kind as MailedKind}`, {
-    name: nameOf(reader, row),
-    estate: reader.estate.name,
-    quote: shorten(quote, QUOTE_IN_SUBJECT),
-    when,
-  });
-  const lines = [formatHeadline(reader, { ...row, kind }), quote && reader.t('mail.quoted', { quote }), when];
-  return [
-    {
-      topic: rule.topic,
-      at: createdAt,
-      link,
-      subject,
-      paragraph: rule.quotes === 'text' ? lines.filter(Boolean).join('\n') : subject,
-      startsAt: rule.lane === 'prompt' ? (from ?? undefined) : undefined,
-      // By id, so that a row which has been renewed since is still owed its mail.
-      markMailed: ({ db }) =>
-        db.updateTable('notifications').set({ mailLane: null }).where('id', '=', id).execute(),
-    },
+/** By id, so that a row which has been renewed since is still owed. A run's id changes with each comment. */
+async function markMailed({ db }: Tx, rows: NoticeRow[]): Promise<void> {
+  for (const { id, userId, sourceId, firstId } of rows)
+    await db
+      .updateTable('notifications')
+      .set({ mailState: 'sent' })
+      .where((eb) => eb.and(firstId ? { userId, sourceId, firstId } : { id }))
+      .execute();
+}
+
+/** A run has waited since its first comment. */
+const waitingSince = ({ firstId, createdAt }: NoticeRow): number =>
+  Math.min(createdAt, firstId ? timeIn(firstId) : Infinity);
+
+/** One piece of news for each thread, and one for each other notice. */
+export async function unmailedNotices(reader: Reader, lanes: MailLane[], sourceId?: string): Promise<News[]> {
+  const items = [
+    ...groupBy(await findOwed(reader, lanes, sourceId), (row) => row.threadId ?? row.id).values(),
   ];
-}
-
-/** Unread notifications that are owed a mail. One that has stopped being true has been deleted, or its time is over. */
-export async function unmailedNotices(reader: ReaderContext, lane: Lane, sourceId?: string): Promise<News[]> {
-  const owed = selectInbox(reader).selectAll().where('read', '=', sql.lit(0)).where('mailLane', '=', lane);
-  const rows = await (sourceId ? owed.where('sourceId', '=', sourceId) : owed).orderBy('id').execute();
-  return rows.flatMap((row) => newsOf(reader, row));
+  const threads = await describeThreads(reader, items.map(leadOf));
+  return items.map((rows) => {
+    const lead = leadOf(rows);
+    const [rule, thread] = [mailRuleOf(lead), threads.get(lead.threadId)];
+    const startsSoon = lead.from !== null && lead.from - reader.now <= NEAR_START;
+    return {
+      ...wordNotice(reader, lead, rule, thread?.text),
+      topic: rule.topic,
+      at: Math.min(...rows.map(waitingSince)),
+      senderId: lead.actorId,
+      link: thread?.run?.link ?? lead.link,
+      startsAt: lead.from ?? undefined,
+      isPressing: rule.lane === 'prompt' && (lead.awaitsAnswer === 1 || startsSoon),
+      markMailed: (tx) => markMailed(tx, rows),
+    };
+  });
 }

@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import { batches } from '../../platform/collections';
 import { transact, type Context } from '../../platform/context';
 import { selectInbox } from '../notifications/rows';
+import { afterQuietHours } from './lanes';
 import { setMailState } from './mail-state';
 import { memberMail, queueForMembers, type Reader } from './member-mail';
-import { formatHeadline } from './notice-news';
-import { afterQuietHours } from './rules';
+import { formatHeadline } from './notice-wording';
 
 const WEEK = 7 * DAY;
 const MOST_HEADLINES = 5;
@@ -29,7 +29,7 @@ async function missedNotices(reader: Reader, since: number): Promise<string[]> {
 
 export const weeklyMail = memberMail<{ userId: string; since: number }>(
   'weekly',
-  'bulk',
+  'weekly',
   async (reader, { since }) => {
     const { estate, now, visitedAt, wants, services } = reader;
     if (!wants.weekly || visitedAt > since) return null;
@@ -71,7 +71,12 @@ export async function queueWeeklyMails(ctx: Context): Promise<void> {
         batch.map(({ userId }) => userId),
         { weeklyAt: tx.now },
       );
-      await queueForMembers(tx, weeklyMail, batch, tx.now);
+      await queueForMembers(
+        tx,
+        weeklyMail,
+        batch.map((payload) => ({ payload })),
+        tx.now,
+      );
     });
   }
 }

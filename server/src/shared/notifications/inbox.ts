@@ -2,15 +2,17 @@ import type { Notice, Page } from '@estate/contract';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
+import { isAmong } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
 import { cursorParts, mapPage, toPage, type Paging } from '../../platform/paging';
 import { selectBlocked } from '../people/blocks';
+import { previewOf, readPlainText } from '../people/stored-text';
 import { describePush, emitInboxChange } from './notify';
 import { selectInbox } from './rows';
-import { summarise } from './threads';
+import type { NoticeRow as Row } from './tables';
+import { describeThreads, isOfComments, leadOf } from './threads';
 
-type Row = Tables['notifications'];
 type Condition = (eb: ExpressionBuilder<Tables, 'notifications'>) => Expression<SqlBool>;
 
 const awaitsAnswerAt =
@@ -70,19 +72,26 @@ export async function listInbox(ctx: MemberContext, paging: Paging): Promise<Pag
     ({ threadId }) => threadId,
   );
 
+  const leadFor = (newest: Row): Row =>
+    leadOf([newest, ...(threads.get(newest.threadId) ?? []).filter(({ id }) => id < newest.id)]);
+  const facts = await describeThreads(ctx, page.items.map(leadFor).filter(isOfComments));
+
   return mapPage(page, (newest) => {
-    const earlier = (threads.get(newest.threadId) ?? []).filter(({ id }) => id < newest.id);
-    const { lead, others } = summarise([newest, ...earlier.sort((a, b) => (a.id < b.id ? 1 : -1))]);
-    const { kind, actorId, preview, link, from, to } = lead;
+    const lead = leadFor(newest);
+    const { text, run } = facts.get(lead.threadId) ?? {};
+    const { kind, actorId, preview, from, to, moreTimes } = lead;
+    // An unread row opens where the reader stopped.
+    const link = run && !lead.read ? run.link : lead.link;
     return {
       ...describePush(
-        { kind, actorId, preview, link, window: from && to ? { from, to } : undefined },
+        { kind, actorId, preview, link, moreTimes, window: from && to ? { from, to } : undefined },
         ctx.estate,
       ),
       id: newest.id,
       itemId: newest.itemId,
       read: lead.read === 1,
-      others,
+      others: run ? run.writers - 1 : 0,
+      post: text === undefined ? undefined : readPlainText(previewOf(text), ctx.estate),
       urgent: lead.urgent === 1,
       awaitsAnswer: newest.awaitsAnswer === 1,
       createdAt: ctx.estate.zone.format(newest.createdAt),
@@ -98,11 +107,12 @@ export function countUnread(ctx: MemberContext): Promise<{ count: number }> {
 }
 
 /** Marks those of the caller's notices as read that fit. */
-export async function readOwnNotices(ctx: MemberContext, fits: Condition): Promise<void> {
+async function readOwnNotices(ctx: MemberContext, fits: Condition): Promise<void> {
   const { numUpdatedRows } = await ctx.db
     .updateTable('notifications')
-    .set({ read: 1 })
+    .set({ read: 1, mailState: null })
     .where('userId', '=', ctx.userId)
+    .where('withdrawn', '=', 0)
     .where('read', '=', sql.lit(0))
     .where(fits)
     .executeTakeFirst();
@@ -116,6 +126,27 @@ export async function markRead(ctx: MemberContext, id: string): Promise<void> {
   await readOwnNotices(ctx, (eb) =>
     threadId === null ? eb('id', '=', id) : eb('threadId', '=', threadId).and('id', '<=', id),
   );
+}
+
+/**
+ * Reads a post's own news, and its comments up to one. With `shownIds`, a comment that mentions or answers the
+ * reader is read only if it is among them.
+ */
+export function readThread(
+  ctx: MemberContext,
+  threadId: string,
+  upTo: string,
+  shownIds?: string[],
+): Promise<void> {
+  return readOwnNotices(ctx, (eb) => {
+    const isOfPost = eb('sourceId', 'like', `${threadId}%`);
+    const isShown = shownIds
+      ? isAmong(ctx.db, 'sourceId', JSON.stringify(shownIds))
+      : eb('sourceId', '<=', upTo);
+    return eb('threadId', '=', threadId).and(
+      eb('lastId', '<=', upTo).or(eb('lastId', 'is', null).and(isOfPost.or(isShown))),
+    );
+  });
 }
 
 /** With a link, only those that lead there. */

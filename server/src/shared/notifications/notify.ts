@@ -1,5 +1,5 @@
-import { preferenceOf, type NotificationKind, type Push, type Interval } from '@estate/contract';
-import { sql, type Insertable } from 'kysely';
+import { newsRules, type NotificationKind, type Push, type Interval } from '@estate/contract';
+import { sql } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
 import {
@@ -10,12 +10,12 @@ import {
   type Tx,
 } from '../../platform/context';
 import { entriesOf, precompiled } from '../../platform/database/precompiled';
-import { toFlag, type Tables } from '../../platform/database/tables';
+import { toFlag, type Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { scheduleMail } from '../mail/news-mail';
 import { previewOf, readPlainText } from '../people/stored-text';
-import './tables';
+import type { NoticeRow } from './tables';
 import { findTargets, type Audience } from './targets';
 
 export interface NewPush {
@@ -25,6 +25,8 @@ export interface NewPush {
   preview: string;
   /** The time that it is about, such as a loan's. */
   window?: Interval;
+  /** How many later times it is about, besides that one. */
+  moreTimes?: number;
   link: string;
   /** Hidden from those who have blocked the actor. */
   blockable?: boolean;
@@ -41,17 +43,10 @@ export interface NewNotice extends NewPush {
   threadId?: string;
 }
 
-/** They stay on top of the inbox until they are retracted, marked by `markNoticesRead`, or their time is over. */
-const AWAITING_ANSWER: NotificationKind[] = [
-  'parking_asked',
-  'parking_asked_weekly',
-  'parking_more_time',
-  'parking_proposed',
-  'join_requested',
-  'reported',
-];
-
-export function describePush({ kind, actorId, preview, window, link }: NewPush, estate: EstateView): Push {
+export function describePush(
+  { kind, actorId, preview, window, moreTimes, link }: NewPush,
+  estate: EstateView,
+): Push {
   const { text, standIns } = readPlainText(preview, estate);
   return {
     kind,
@@ -59,6 +54,7 @@ export function describePush({ kind, actorId, preview, window, link }: NewPush, 
     preview: text,
     standIns,
     window: window ? estate.zone.formatWindow(window) : null,
+    ...(moreTimes ? { moreTimes } : {}),
     link,
   };
 }
@@ -66,7 +62,7 @@ export function describePush({ kind, actorId, preview, window, link }: NewPush, 
 /** Pushes to active members' devices after the commit, leaving nothing in their inboxes. */
 export function push(ctx: EstateContext, audience: Audience, news: NewPush): void {
   const { actorId } = news;
-  const preference = news.urgent ? null : preferenceOf[news.kind];
+  const preference = news.urgent ? null : newsRules[news.kind].preference;
   if ('only' in audience && audience.only.length === 0) return;
 
   const filter = { estateId: ctx.estate.id, preference, actorId, blockable: news.blockable ?? false };
@@ -91,53 +87,74 @@ export function emitInboxChange(ctx: Context, rows: { userId: string }[]): void 
   );
 }
 
-type SharedColumns = Omit<Insertable<Tables['notifications']>, 'id' | 'userId'>;
+type SharedColumns = Omit<NoticeRow, 'id' | 'userId'>;
 
-const insertNotices = precompiled((db, { idsByUser, ...shared }: SharedColumns & { idsByUser: string }) =>
-  db
-    .insertInto('notifications')
-    .columns(['userId', 'id', ...(Object.keys(shared) as (keyof Tables['notifications'])[])])
-    // Without a `where`, SQLite would read the `on` as a join's.
-    .expression(
-      sql`select key, value, ${sql.join(Object.values(shared))} from ${entriesOf(db, idsByUser)} where true`,
-    )
-    .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
-    .returning('userId'),
-);
-
-/** Writes to each person's inbox in this transaction, then pushes and mails. Never to the actor, and never twice. */
-export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
-  const { kind, actorId, link, sourceId, itemId } = notice;
-  const recipients = [...new Set(userIds)].filter(
-    (userId) => userId !== actorId && tx.estate.isActive(userId),
-  );
-  const shared = {
-    kind,
-    actorId,
-    link,
-    sourceId,
-    itemId,
-    threadId: notice.threadId ?? null,
-    awaitsAnswer: toFlag(AWAITING_ANSWER.includes(kind)),
+export function columnsOf(tx: EstateTx, notice: NewNotice): SharedColumns {
+  const { kind, actorId, link, sourceId, itemId, threadId = null, moreTimes = 0 } = notice;
+  return {
+    ...{ kind, actorId, link, sourceId, itemId, threadId, moreTimes },
+    ...{ read: 0, withdrawn: 0, toldAs: null, mailState: null, firstId: null, lastId: null },
+    awaitsAnswer: toFlag(newsRules[kind].awaitsAnswer),
     urgent: toFlag(notice.urgent ?? false),
-    withdrawn: 0 as const,
+    blockable: toFlag(notice.blockable ?? false),
     estateId: tx.estate.id,
     createdAt: tx.now,
     preview: previewOf(notice.preview),
     from: notice.window?.from ?? null,
     to: notice.window?.to ?? null,
-    blockable: toFlag(notice.blockable ?? false),
-    read: 0 as const,
   };
+}
 
-  for (const batch of batches(recipients)) {
-    const idsByUser = JSON.stringify(Object.fromEntries(batch.map((userId) => [userId, newId(tx.now)])));
-    const told = await insertNotices(tx, { ...shared, idsByUser });
+export type RowsToInsert = SharedColumns & { idsByUser: string };
+
+export function newIdsFor({ now }: Tx, userIds: string[]): string {
+  return JSON.stringify(Object.fromEntries(userIds.map((userId) => [userId, newId(now)])));
+}
+
+export function insertForEach(db: Db, { idsByUser, ...shared }: RowsToInsert) {
+  return (
+    db
+      .insertInto('notifications')
+      .columns(['userId', 'id', ...(Object.keys(shared) as (keyof NoticeRow)[])])
+      // Without a `where`, SQLite would read the `on` of a conflict clause as a join's.
+      .expression(
+        sql`select key, value, ${sql.join(Object.values(shared))} from ${entriesOf(db, idsByUser)} where true`,
+      )
+  );
+}
+
+const insertNotices = precompiled((db, rows: RowsToInsert) =>
+  insertForEach(db, rows)
+    .onConflict((conflict) => conflict.columns(['sourceId', 'userId']).doNothing())
+    .returning('userId'),
+);
+
+export function recipientsOf(
+  { estate }: EstateTx,
+  userIds: Iterable<string>,
+  { actorId }: NewPush,
+): string[] {
+  return [...new Set(userIds)].filter((userId) => userId !== actorId && estate.isActive(userId));
+}
+
+/** Writes to each person's inbox in this transaction, then pushes and mails. Never to the actor, and never twice. */
+export async function notify(tx: EstateTx, userIds: Iterable<string>, notice: NewNotice): Promise<void> {
+  const shared = columnsOf(tx, notice);
+  for (const batch of batches(recipientsOf(tx, userIds, notice))) {
+    const told = await insertNotices(tx, { ...shared, idsByUser: newIdsFor(tx, batch) });
     emitInboxChange(tx, told);
-    const toldIds = told.map(({ userId }) => userId);
+    // The caller's order is kept, since only the first few may get a mail.
+    const isTold = new Set(told.map(({ userId }) => userId));
+    const toldIds = batch.filter((userId) => isTold.has(userId));
     push(tx, { only: toldIds }, notice);
     await scheduleMail(tx, toldIds, notice);
   }
+}
+
+/** For a change to an item that its notices show, but do not store. */
+export async function emitToHolders(tx: Tx, itemId: string): Promise<void> {
+  const holders = tx.db.selectFrom('notifications').select('userId').distinct().where('itemId', '=', itemId);
+  emitInboxChange(tx, await holders.execute());
 }
 
 /** After an edit, no inbox keeps the old words. */

@@ -1,93 +1,80 @@
 // An edit changes whom a text concerns. Rows are kept through that, so that no edit alerts anyone a second time.
-import type { NotificationKind } from '@estate/contract';
+import { newsRules, type NotificationKind } from '@estate/contract';
 import { batches, groupBy } from '../../platform/collections';
-import type { Tx } from '../../platform/context';
+import type { EstateTx, Tx } from '../../platform/context';
+import { isAmong } from '../../platform/database/precompiled';
 import { newId } from '../../platform/ids';
 import { scheduleMail } from '../mail/news-mail';
 import { emitInboxChange } from './notify';
+import type { NoticeRow } from './tables';
 
-/** For those of these rows whose mail has not gone yet. */
-async function rescheduleMail(
-  tx: Tx,
-  rows: { userId: string; mailLane?: string | null }[],
-  notice: { kind: NotificationKind; sourceId: string },
-): Promise<void> {
-  const owedIds = rows.filter(({ mailLane }) => mailLane).map(({ userId }) => userId);
-  await scheduleMail(tx, owedIds, notice);
-}
-
-/** Those who have a notice of this source that is withdrawn, or else one that is urgent. */
-export async function holdersOf(tx: Tx, sourceId: string, state: 'withdrawn' | 'urgent'): Promise<string[]> {
+/** Those who have an urgent notice of this source. */
+export async function urgentlyTold(tx: Tx, sourceId: string): Promise<string[]> {
   const rows = await tx.db
     .selectFrom('notifications')
     .select('userId')
-    .where('sourceId', '=', sourceId)
-    .where(state, '=', 1)
+    .where((eb) => eb.and({ sourceId, urgent: 1 }))
     .execute();
   return rows.map(({ userId }) => userId);
 }
 
-/** Those who already have a notice of this source get it back on top, unread and of this kind. */
-export async function renewNotices(
-  tx: Tx,
-  sourceId: string,
-  userIds: string[],
-  kind: NotificationKind,
-): Promise<void> {
-  for (const userId of userIds) {
-    const rows = await tx.db
-      .updateTable('notifications')
-      .set({ kind, id: newId(tx.now), createdAt: tx.now, read: 0, withdrawn: 0 })
-      .where((eb) => eb.and({ sourceId, userId }))
-      .returning(['userId', 'mailLane'])
-      .execute();
-    emitInboxChange(tx, rows);
-    await rescheduleMail(tx, rows, { kind, sourceId });
-  }
-}
+const owedIn = (rows: Pick<NoticeRow, 'userId' | 'mailState'>[]): string[] =>
+  rows.filter(({ mailState }) => mailState === 'owed').map(({ userId }) => userId);
 
-/** Gives a source's notices of these kinds the kind that now fits each person, and hides those that none fits. */
+/**
+ * Gives each notice of a source the kind that now fits its holder, and hides it where none does. It is unread and
+ * on top again only if that kind outranks what they were told.
+ */
 export async function relabelNotices(
-  tx: Tx,
+  tx: EstateTx,
   sourceId: string,
-  kinds: NotificationKind[],
-  kindOf: ReadonlyMap<string, NotificationKind>,
+  kindOf: (row: Pick<NoticeRow, 'userId' | 'kind' | 'toldAs'>) => NotificationKind | undefined,
 ): Promise<void> {
   const rows = await tx.db
     .selectFrom('notifications')
-    .select(['id', 'userId', 'kind'])
-    .where((eb) => eb.and({ sourceId, withdrawn: 0 }))
-    .where('kind', 'in', kinds)
+    .select(['id', 'userId', 'kind', 'toldAs', 'withdrawn', 'mailState'])
+    .where('sourceId', '=', sourceId)
     .execute();
-  const changed = rows.filter(({ userId, kind }) => kindOf.get(userId) !== kind);
-  for (const [kind, group] of groupBy(changed, ({ userId }) => kindOf.get(userId)))
+  const changed = rows.filter((row) => kindOf(row) !== (row.withdrawn ? undefined : row.kind));
+  const update = tx.db.updateTable('notifications');
+
+  for (const [kind, group] of groupBy(changed, kindOf)) {
     for (const batch of batches(group.map(({ id }) => id)))
-      await tx.db
-        .updateTable('notifications')
-        .set(kind ? { kind, urgent: 0 } : { withdrawn: 1, read: 1, urgent: 0 })
+      await update
+        .set((eb) => ({ kind, withdrawn: kind ? 0 : 1, urgent: 0, toldAs: eb.fn.coalesce('toldAs', 'kind') }))
         .where('id', 'in', batch)
         .execute();
+    if (!kind) continue;
+    const raised = group.filter((row) => newsRules[kind].rank > newsRules[row.toldAs ?? row.kind].rank);
+    for (const { id } of raised)
+      await update
+        .set({ id: newId(tx.now), createdAt: tx.now, read: 0, toldAs: kind, mailState: null })
+        .where('id', '=', id)
+        .execute();
+    await scheduleMail(tx, [...owedIn(group), ...raised.map(({ userId }) => userId)], { kind, sourceId });
+  }
   emitInboxChange(tx, changed);
 }
 
 /** These people's urgent mentions become plain ones. */
-export async function calmMentions(tx: Tx, sourceId: string, userIds: string[]): Promise<void> {
+export async function clearUrgency(tx: EstateTx, sourceId: string, userIds: string[]): Promise<void> {
   if (userIds.length === 0) return;
   const rows = await tx.db
     .updateTable('notifications')
     .set({ urgent: 0 })
     .where('sourceId', '=', sourceId)
     .where('userId', 'in', userIds)
-    .returning(['userId', 'mailLane'])
+    .returning(['userId', 'mailState'])
     .execute();
   emitInboxChange(tx, rows);
-  await rescheduleMail(tx, rows, { kind: 'mention', sourceId });
+  await scheduleMail(tx, owedIn(rows), { kind: 'mention', sourceId });
 }
 
-/** Lets this source alert them afresh. */
-export async function forgetWithdrawn(tx: Tx, sourceId: string): Promise<void> {
-  await tx.db
+/** Removes a source's notices from all but these people, so that it can alert the others afresh. */
+export async function retractExceptFrom(tx: Tx, sourceId: string, userIds: string[]): Promise<void> {
+  const others = tx.db
     .deleteFrom('notifications')
-    .where((eb) => eb.and({ sourceId, withdrawn: 1 }))
-    .execute();
+    .where('sourceId', '=', sourceId)
+    .where((eb) => eb.not(isAmong(tx.db, 'userId', JSON.stringify(userIds))));
+  emitInboxChange(tx, await others.returning('userId').execute());
 }
