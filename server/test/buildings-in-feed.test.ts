@@ -103,7 +103,7 @@ describe('a mention of a group', () => {
     await admin.put(`/admin/memberships/${jan.membershipId}/role`, { role: 'admin' });
     const { id } = await anna.post('/posts', { text: 'The gate' });
     expect((await ola.post(`/posts/${id}/comments`, calling('board'))).text).toBe('@Board');
-    expect(await kindsOf(admin, jan)).toEqual([['board_mention'], ['board_mention']]);
+    expect(await kindsOf(admin, jan)).toEqual([['board_mention'], ['made_admin', 'board_mention']]);
     expect((await ola.get('/members')).items.filter(({ board }) => board).map((member) => member.id)).toEqual(
       [jan.id, admin.id],
     );

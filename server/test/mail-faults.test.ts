@@ -78,14 +78,17 @@ test('a server that accepts the connection and says nothing times out, to be tri
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
 
-  const transport = smtpTransport({
-    url: `smtp://127.0.0.1:${silent.address().port}`,
-    from: 'app@estate.example',
-  });
+  const transport = smtpTransport(
+    {
+      url: `smtp://127.0.0.1:${silent.address().port}`,
+      from: 'app@estate.example',
+    },
+    'https://estate.example',
+  );
   const failure = transport
     .send({ to: 'ola@example.org', subject: 'Stuck', paragraphs: [] }, 'id')
     .catch((error) => error);
   await once(silent, 'connection');
   await vi.advanceTimersByTimeAsync(MINUTE);
-  expect(await failure).toMatchObject({ message: 'ETIMEDOUT', isPermanent: false });
+  expect(await failure).toMatchObject({ message: 'ETIMEDOUT', fault: 'server', mayHaveArrived: false });
 });

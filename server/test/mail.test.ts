@@ -57,12 +57,12 @@ test("residents' words stay text in the subject and the HTML", async () => {
 });
 
 describe('mentions, replies and messages', () => {
-  test('they are gathered into one mail after 5 minutes, in their latest words, and never again', async () => {
+  test('they are gathered into one mail after 5 minutes, in their latest words, and not again until read', async () => {
     const { after, anna, jiri } = await mailedEstate();
     const post = await jiri.post('/posts', rich`${anna} helo`);
     await after(MINUTE);
     await jiri.patch(`/posts/${post.id}`, rich`${anna} hello`);
-    const path = `/posts/${post.id}/comments`;
+    const path = `/posts/${(await jiri.post('/posts', { text: 'Cake' })).id}/comments`;
     await jiri.post(path, { text: 'Thanks', parentId: (await anna.post(path, { text: 'Hi' })).id });
     await write(jiri, anna);
     await write(jiri, anna);
@@ -70,10 +70,16 @@ describe('mentions, replies and messages', () => {
     expect(anna.subjects()).toEqual([]);
     await after(1);
     expect(anna.subjects()).toEqual(['Jiří mentioned you: @Anna hello (and 2 more)']);
-    expect(anna.mails()[0].text).toMatch(/Jiří replied to you\n“Thanks”\n\nJiří sent you a message\n/);
+    expect(anna.mails()[0].text).toMatch(
+      /Jiří replied to you\n“Thanks”\nOn “Cake”\n\nJiří sent you a message\n/,
+    );
     expect(linksIn(anna.mails()[0])[0]).toBe(`${ORIGIN}/notifications`);
 
     const chatId = await write(jiri, anna);
+    await after(HOUR);
+    expect(anna.mails()).toHaveLength(1);
+    await anna.post(`/conversations/${chatId}/read`);
+    await write(jiri, anna);
     await after(HOUR);
     expect(anna.subjects().slice(1)).toEqual(['Jiří sent you a message']);
     expect(linksIn(anna.mails()[1])[0]).toBe(`${ORIGIN}/chat/${chatId}`);
@@ -98,7 +104,7 @@ describe('mentions, replies and messages', () => {
     await anna.put(`${path}/following`, { following: true });
     await anna.put(`${path}/going`, { going: true });
     await jiri.post(`${path}/comments`, { text: 'Bring a chair' });
-    await after(5 * MINUTE);
+    await after(9 * HOUR);
     await jiri.patch(path, { startsAt: '2027-06-09T19:00' });
     await after(5 * MINUTE);
     expect(anna.subjects()).toEqual([
@@ -219,10 +225,22 @@ describe('joining and reporting', () => {
     const setRole = (role) => estate.admin.put(`/admin/memberships/${anna.membershipId}/role`, { role });
     await setRole('admin');
     await estate.apply('Noor');
-    expect(await inboxKinds(anna)).toEqual(['join_requested']);
+    expect(await inboxKinds(anna)).toEqual(['made_admin', 'join_requested']);
     await setRole('resident');
     await after(HOUR);
     expect([await inboxKinds(anna), anna.subjects()]).toEqual([[], []]);
+  });
+
+  test('an applicant is named as she is now, and a new admin is told', async () => {
+    const { estate, after, anna } = await mailedEstate();
+    await (await estate.apply('Noor')).patch('/me', { displayName: 'Noor Haddad' });
+    expect((await estate.admin.get('/notifications')).items).toMatchObject([{ preview: 'Noor Haddad' }]);
+    await estate.admin.put(`/admin/memberships/${anna.membershipId}/role`, { role: 'admin' });
+    await after(5 * MINUTE);
+    expect([await inboxKinds(anna), anna.subjects()]).toEqual([
+      ['made_admin'],
+      ['You are now an admin of Test Court'],
+    ]);
   });
 
   test('being approved is mailed, unless they have come in already', async () => {

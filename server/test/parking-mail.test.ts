@@ -151,3 +151,11 @@ test('an owner hears of each price that is declined, until she proposes another'
   expect(anna.subjects()).toEqual(Array(2).fill('Jiří declined your price for B-12, Wed 10:00–14:00'));
   expect(jiri.subjects()).toEqual([]);
 });
+
+test('an offer that fits a request is mailed with the time', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  await ask(jiri, null, hours(10, 14, 9));
+  await offerSpot(anna, hours(8, 20, 9));
+  await after(BRIEFLY);
+  expect(jiri.subjects()).toEqual(['Anna offers Anna-1 when you need a spot, Wed 10:00–14:00']);
+});

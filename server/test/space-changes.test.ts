@@ -34,8 +34,10 @@ describe('closing for repairs', () => {
     expect((await cancel()).body).toEqual({ cancelled: 3 });
     expect((await cancel()).body).toEqual({ cancelled: 0 });
     expect([await coming(anna), await coming(jan)]).toEqual([['08T11'], ['10T08']]);
-    const window = { from: '2027-06-08T18:00:00+02:00', to: '2027-06-09T19:00:00+02:00' };
-    expect(await inbox(anna)).toMatchObject([{ kind: 'bookings_cancelled', preview: 'Gym', window }]);
+    const window = { from: '2027-06-08T18:00:00+02:00', to: '2027-06-08T19:00:00+02:00' };
+    expect(await inbox(anna)).toMatchObject([
+      { kind: 'bookings_cancelled', moreTimes: 1, preview: 'Gym', window },
+    ]);
     expect(await inbox(jan)).toMatchObject([{ kind: 'booking_cancelled' }]);
     expect(await socket.heard('changed')).toContainEqual({ topic: 'bookings' });
   });

@@ -7,6 +7,7 @@ export const news = `
 create table "spentMails" (
   id bytetext primary key,
   "spentAt" bigint not null,
+  share bytetext,
   "recipientId" bytetext,
   "senderId" bytetext
 );

@@ -39,4 +39,5 @@ export async function startMailServer({ port = 0, ...options } = {}) {
   });
 }
 
-export const smtpError = (responseCode) => Object.assign(new Error('Refused'), { responseCode });
+export const smtpError = (responseCode, words = 'Refused') =>
+  Object.assign(new Error(words), { responseCode });

@@ -4,10 +4,13 @@ import { afterThisFile, startServer } from './server';
 export const ORIGIN = 'https://estate.example';
 
 /** A server with a real mail server, and an estate in which everyone has an address and has been in the app. */
-export async function mailedEstate({ now = undefined } = {}) {
+export async function mailedEstate({ now = undefined, env = {} } = {}) {
   const box = await startMailServer();
   afterThisFile(box.close);
-  const server = await startServer({ now, env: { ...box.env, PUBLIC_URL: ORIGIN, MAIL_PER_MINUTE: '1000' } });
+  const server = await startServer({
+    now,
+    env: { ...box.env, PUBLIC_URL: ORIGIN, MAIL_PER_MINUTE: '1000', ...env },
+  });
   const estate = await server.foundEstate();
 
   async function giveAddress(person, email = `${person.id}@example.org`) {

@@ -9,15 +9,16 @@ import type { Db } from '../database/tables';
 import { newId } from '../ids';
 import type { MailSettings } from '../settings';
 
-/** Whose shares of the day a mail counts against. */
+/** Whose share of the day a mail counts against, and which of their shares. */
 export interface Charge {
-  recipientId: string | null;
+  share: string;
+  recipientId: string;
   senderId: string | null;
 }
 
 declare module '../database/tables' {
   interface Tables {
-    spentMails: Charge & { id: string; spentAt: number };
+    spentMails: { id: string; spentAt: number } & { [Column in keyof Charge]: Charge[Column] | null };
   }
 }
 
@@ -83,7 +84,7 @@ export async function spend(tx: Tx, priority: Priority, charge?: Charge): Promis
   const id = newId(now);
   await db
     .insertInto('spentMails')
-    .values({ id, spentAt: now, recipientId: null, senderId: null, ...charge })
+    .values({ id, spentAt: now, ...charge })
     .execute();
   return id;
 }

@@ -53,7 +53,11 @@ function postpone(ctx: Context, row: DeliveryRow, dueAt: number): Promise<void> 
 async function send(ctx: Context, transport: MailTransport, row: DeliveryRow): Promise<unknown> {
   const mail = await compose(ctx, row);
   if (!mail) return deleteRow(ctx, row).execute();
-  if (row.expiresAt <= ctx.now) return updateRow(ctx, row).set(failed(ctx.now, EXPIRED)).execute();
+  // The lease was no try, and a row with none shows that the allowance held it back.
+  if (row.expiresAt <= ctx.now)
+    return updateRow(ctx, row)
+      .set({ ...failed(ctx.now, EXPIRED), tries: row.tries })
+      .execute();
   if (mail.notBefore !== undefined && mail.notBefore > ctx.now) return postpone(ctx, row, mail.notBefore);
 
   const priority = mail.priority ?? kindOf(ctx, row).priority;

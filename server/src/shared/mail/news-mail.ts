@@ -11,7 +11,7 @@ import { setMailState } from './mail-state';
 import { memberMail, queueForMembers, type Draft, type Reader } from './member-mail';
 import { unmailedNotices } from './notice-news';
 import { reachableByMail, type Recipient } from './recipients';
-import { firstWithinShares } from './shares';
+import { chargeFor, firstWithinShares } from './shares';
 
 /** A lane that gathers names no source. */
 interface Owed {
@@ -50,7 +50,8 @@ function pathTo(news: News[], first: News): string {
   return news.every(({ topic }) => topic === 'messages') ? links.messages : links.notifications;
 }
 
-function draftOf({ t, userId }: Reader, lane: MailLane, first: News, others: News[]): Draft {
+function draftOf(reader: Reader, lane: MailLane, first: News, others: News[]): Draft {
+  const { t, userId } = reader;
   const news = [first, ...others];
   const paragraphs = news.slice(0, MOST_LISTED).map(({ paragraph }) => paragraph);
   if (news.length > MOST_LISTED) paragraphs.push(t('mail.andMore', { count: news.length - MOST_LISTED }));
@@ -61,7 +62,7 @@ function draftOf({ t, userId }: Reader, lane: MailLane, first: News, others: New
     path: pathTo(news, first),
     topics: [...new Set(news.map(({ topic }) => topic))],
     priority: lane === 'prompt' && !first.isPressing ? 'prompt' : undefined,
-    charge: NEIGHBOURS_LANES.includes(lane) ? { recipientId: userId, senderId: first.senderId } : undefined,
+    charge: NEIGHBOURS_LANES.includes(lane) ? chargeFor(reader, lane, first) : undefined,
     async onSent(tx) {
       for (const each of news) await each.markMailed(tx);
       if (lane === 'admin') await setMailState(tx, [userId], { adminMailAt: tx.now });
@@ -76,7 +77,7 @@ async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promis
   if (!oldest) return null;
   const notBefore = timeToSend(reader, lane, oldest);
   const needsRoom = notBefore <= reader.now && NEIGHBOURS_LANES.includes(lane);
-  const first = needsRoom ? await firstWithinShares(reader, news, lane === 'daily') : oldest;
+  const first = needsRoom ? await firstWithinShares(reader, lane, news) : oldest;
   if (first)
     return {
       ...draftOf(

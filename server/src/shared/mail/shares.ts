@@ -1,47 +1,54 @@
 /**
- * No member may use up the day's mail, or fill a neighbour's mailbox. A mail counts against its recipient and
- * against one of the senders whose news it holds. Parking that cannot wait has twice the room, so that chatter
- * does not crowd it out.
+ * No member may use up the day's mail, or fill a neighbour's mailbox. A mail counts against its recipient, and
+ * against one of the senders whose news it holds. Three sorts of mail are counted apart, so that chatter cannot
+ * crowd out parking.
  */
-import { selectSpent } from '../../platform/mail/allowance';
+import type { MailLane } from '@estate/contract';
+import { isAmong } from '../../platform/database/precompiled';
+import { selectSpent, type Charge } from '../../platform/mail/allowance';
 import type { News, ReaderContext } from '../../platform/mail/news';
 
-const SENDER_PART_OF_DAY = 0.1;
+/** In 24 hours: one sender's part of the allowance, one recipient's mails, and those of them from one sender. */
+const SHARES = {
+  pressing: { ofSender: 0.15, perRecipient: 30, perPair: 10 },
+  usual: { ofSender: 0.1, perRecipient: 15, perPair: 5 },
+  daily: { ofSender: 0.15, perRecipient: Infinity, perPair: Infinity },
+};
 const SMALLEST_SENDER_SHARE = 10;
-const PER_RECIPIENT = 15;
-const PER_PAIR = 5;
 
-/**
- * The first of this news that has room for a mail. The daily mail gathers what had none, so it is limited only by
- * twice the sender's share. The board speaks to the whole estate, and is limited only for each recipient.
- */
+function shareOf(lane: MailLane, { isPressing }: News): keyof typeof SHARES {
+  if (lane === 'daily') return 'daily';
+  return isPressing ? 'pressing' : 'usual';
+}
+
+export function chargeFor({ userId }: ReaderContext, lane: MailLane, news: News): Charge {
+  return { share: shareOf(lane, news), recipientId: userId, senderId: news.senderId };
+}
+
+/** The first of this news that has room for a mail. The board speaks to everyone, so it has no sender's share. */
 export async function firstWithinShares(
   { db, now, userId, estate, services }: ReaderContext,
+  lane: MailLane,
   news: News[],
-  isDaily: boolean,
 ): Promise<News | undefined> {
-  const senderIds = [...new Set(news.flatMap(({ senderId }) => senderId ?? []))];
+  const senderIds = JSON.stringify(news.flatMap(({ senderId }) => senderId ?? []));
   const spent = await selectSpent(db, now)
-    .select(['senderId', 'recipientId'])
-    .where((eb) =>
-      eb.or([
-        eb('recipientId', '=', userId),
-        ...(senderIds.length > 0 ? [eb('senderId', 'in', senderIds)] : []),
-      ]),
-    )
+    .select(['share', 'senderId', 'recipientId'])
+    .where((eb) => eb('recipientId', '=', userId).or(isAmong(db, 'senderId', senderIds)))
     .execute();
-  const received = spent.filter(({ recipientId }) => recipientId === userId);
-  const perSender = Math.max(
-    SMALLEST_SENDER_SHARE,
-    (services.settings.mail?.perDay ?? Infinity) * SENDER_PART_OF_DAY,
-  );
+  const perDay = services.settings.mail?.perDay ?? Infinity;
 
-  return news.find(({ senderId, isPressing }) => {
-    const room = isPressing || isDaily ? 2 : 1;
-    const theirs = (mails: typeof spent): number =>
-      senderId ? mails.filter((mail) => mail.senderId === senderId).length : 0;
-    const senderHasRoom = (senderId && estate.person(senderId).board) || theirs(spent) < room * perSender;
-    const recipientHasRoom = received.length < room * PER_RECIPIENT && theirs(received) < room * PER_PAIR;
-    return senderHasRoom && (isDaily || recipientHasRoom);
+  return news.find((each) => {
+    const [share, { senderId }] = [shareOf(lane, each), each];
+    const { ofSender, perRecipient, perPair } = SHARES[share];
+    const received = spent.filter((mail) => mail.share === share && mail.recipientId === userId);
+    if (received.length >= perRecipient) return false;
+    if (senderId === null) return true;
+    const sent = spent.filter((mail) => mail.share === share && mail.senderId === senderId);
+    if (sent.filter(({ recipientId }) => recipientId === userId).length >= perPair) return false;
+    return (
+      estate.person(senderId).board ||
+      sent.length < Math.max(SMALLEST_SENDER_SHARE, Math.floor(perDay * ofSender))
+    );
   });
 }
