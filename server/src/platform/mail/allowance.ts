@@ -3,9 +3,10 @@
  * have left is counted for 24 hours. Lesser mail stops early, which keeps the rest for what cannot wait.
  */
 import { DAY, HOUR, MINUTE } from '@estate/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context, Tx } from '../context';
 import { writeMeta } from '../database/migrate';
-import type { Db } from '../database/tables';
+import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import type { MailSettings } from '../settings';
 
@@ -39,7 +40,7 @@ export type Priority = keyof typeof CEILINGS;
 /** A delivery stores its priority's place in this list, so a change of order needs a migration. */
 export const PRIORITIES = Object.keys(CEILINGS) as Priority[];
 
-export function selectSpent(db: Db, now: number) {
+export function selectSpent(db: Db, now: number): SelectQueryBuilder<Tables, 'spentMails', object> {
   // The upper bound keeps a clock that was once set far ahead from blocking all mail.
   return db
     .selectFrom('spentMails')

@@ -1,5 +1,5 @@
 import { newsRules, type NotificationKind, type Push, type Interval } from '@estate/contract';
-import { sql } from 'kysely';
+import { sql, type InsertQueryBuilder, type InsertResult } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
 import {
@@ -10,7 +10,7 @@ import {
   type Tx,
 } from '../../platform/context';
 import { entriesOf, precompiled } from '../../platform/database/precompiled';
-import { toFlag, type Db } from '../../platform/database/tables';
+import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { scheduleMail } from '../mail/news-mail';
@@ -111,7 +111,10 @@ export function newIdsFor({ now }: Tx, userIds: string[]): string {
   return JSON.stringify(Object.fromEntries(userIds.map((userId) => [userId, newId(now)])));
 }
 
-export function insertForEach(db: Db, { idsByUser, ...shared }: RowsToInsert) {
+export function insertForEach(
+  db: Db,
+  { idsByUser, ...shared }: RowsToInsert,
+): InsertQueryBuilder<Tables, 'notifications', InsertResult> {
   return (
     db
       .insertInto('notifications')
