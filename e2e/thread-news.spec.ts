@@ -39,4 +39,6 @@ test('rows about comments name their posts', async ({ open, estate }) => {
   }
   const page = await open(ola, '/notifications');
   for (const post of posts) await expect(text(page, `On “${post}”`)).toBeVisible();
+  await text(page, `On “${posts[0]}”`).click();
+  await expect.poll(() => ola.get('/notifications/unread')).toEqual({ count: 1 });
 });

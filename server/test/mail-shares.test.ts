@@ -2,7 +2,8 @@
 import { DAY, HOUR, MINUTE } from '@estate/contract';
 import { expect, test } from 'vitest';
 import { mailedEstate } from './support/mailed-estate';
-import { ask, hours, offerSpot } from './support/parking';
+import { smtpError } from './support/mail-server';
+import { ask, hours, lend, offerSpot } from './support/parking';
 import { rich } from './support/residents';
 import { inboxKinds } from './support/server';
 
@@ -49,6 +50,7 @@ test('parking that can wait does not use the share that is kept for what cannot'
   await ask(jiri, await offerSpot(anna, { ...hours(12, 20, 7), instant: true }), hours(12, 13, 7));
   await after(BRIEFLY);
   expect(anna.subjects().slice(1)).toEqual(['Jiří booked Anna-1, Mon 12:00–13:00']);
+  expect((await estate.admin.get('/admin/server')).mailAllowance.waiting).toBe(1);
   await after(DAY);
   expect(anna.subjects().slice(2)).toEqual(['Jiří booked Anna-1, Sat 09:00–10:00']);
 });
@@ -65,6 +67,7 @@ test('booking and cancelling at once mails nothing, and slowly no more than a sh
   for (let round = 0; round < 10; round++) await bookAndCancel(1000);
   await after(MINUTE);
   expect(anna.subjects()).toEqual([]);
+  await anna.put('/visit');
 
   for (let round = 0; round < 10; round++) await bookAndCancel(BRIEFLY);
   expect(anna.mails()).toHaveLength(5);
@@ -124,4 +127,46 @@ test('deleting an account frees none of the allowance', async () => {
   await after(5 * MINUTE);
   await anna.delete('/me');
   expect((await estate.admin.get('/admin/server')).mailAllowance.used).toBe(1);
+});
+
+test('when the day is short, one member cannot take all that is kept for parking', async () => {
+  const { server, add, after, anna, jiri } = await mailedEstate({ env: { MAIL_PER_DAY: '60' } });
+  const spent = Array.from({ length: 48 }, (_, at) => ({ id: `mail ${at}`, spentAt: server.now() }));
+  await server.services.engine.db.insertInto('spentMails').values(spent).execute();
+  const offer = await offerSpot(anna, { ...hours(12, 20, 7), instant: true });
+  for (let round = 0; round < 5; round++) {
+    const { loanId } = await ask(jiri, offer, hours(12, 13, 7));
+    await after(BRIEFLY);
+    await jiri.post(`/parking/loans/${loanId}/cancel`);
+    await after(BRIEFLY);
+  }
+  await ask(await add('Ola'), offer, hours(15, 16, 7));
+  await after(BRIEFLY);
+  expect(anna.subjects().slice(3)).toEqual(['Ola booked Anna-1, Mon 15:00–16:00']);
+});
+
+test('a cancellation that chatter has crowded out is mailed 12 hours before the loan', async () => {
+  const { after, anna, jiri } = await mailedEstate();
+  const loan = await lend(anna, await offerSpot(anna, hours(8, 20, 8)), jiri, hours(8, 17, 8));
+  for (let round = 0; round < 4; round++) {
+    await anna.post('/posts', rich`${jiri}`);
+    await after(5 * MINUTE);
+  }
+  await after('2027-06-07T19:00:00+02:00');
+  await anna.post(`/parking/loans/${loan.id}/cancel`);
+  await after(BRIEFLY);
+  expect(jiri.mails()).toHaveLength(5);
+  await after(HOUR);
+  expect(jiri.subjects().slice(5)).toEqual(['Anna cancelled the loan of Anna-1, Tue 08:00–17:00']);
+});
+
+test('a text that the mail server refuses is left out of later mails', async () => {
+  const { box, after, anna, jiri } = await mailedEstate();
+  box.answer = ({ text }) =>
+    text.includes('Forbidden') && Promise.reject(smtpError(550, '5.6.0 Bad content'));
+  for (const post of [rich`Forbidden, ${anna}`, rich`Hello, ${anna}`]) {
+    await jiri.post('/posts', post);
+    await after(5 * MINUTE);
+  }
+  expect(anna.subjects()).toEqual(['Jiří mentioned you: Hello, @Anna']);
 });

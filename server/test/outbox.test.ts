@@ -117,6 +117,8 @@ test.each([
   ['RCPT TO', 554, '5.7.0 Reject: too many messages', 'failing', 1],
   ['RCPT TO', 550, 'Try again later', 'failing', 1],
   ['RCPT TO', 550, 'Relay not permitted', 'failing', 1],
+  ['RCPT TO', 550, '5.1.0 <app@estate.example>: Sender address rejected: User unknown', 'failing', 1],
+  ['RCPT TO', 550, 'Administrative prohibition', 'failing', 1],
   ['DATA', 451, 'Local error', 'failing', 1],
 ])(
   'after %s, "%i %s" leaves mail %s, with %i to send again',
@@ -148,6 +150,32 @@ test('a mail is tried less and less often, and given up after three days', async
   await after(HOUR);
   expect(await health()).toMatchObject({ state: 'failing', waiting: 0, givenUp: 1, isTooSmall: false });
   expect((await server.dump()).deliveries).toMatchObject([{ state: 'failed', payload: '' }]);
+});
+
+test.each([
+  ['onMailFrom', 0],
+  ['onData', 1],
+])('a server that hangs up at %s is failing, and costs %i of the allowance', async (step, used) => {
+  const hangUp = () => box.hangUp();
+  const smtp = { [step]: step === 'onData' ? (stream) => stream.resume().on('end', hangUp) : hangUp };
+  const { box, queue, after, health } = await setUp({ smtp });
+  await queue([{ payload: 'News' }]);
+  await after(0);
+  expect(await health()).toMatchObject({ state: 'failing', waiting: 1, used });
+});
+
+test("another process leaves a person's mail alone while one to them is on its way", async () => {
+  const { box, server, start, queue } = await setUp({ storage: await scratchStorage() });
+  const { id: userId } = await server.signIn('Ola');
+  const arrived = new Promise((resolve) => (box.answer = () => new Promise(resolve)));
+  await queue(['First', 'Second'].map((payload) => ({ payload, userId })));
+  const release = await arrived;
+  box.answer = () => {};
+  await (await start()).services.outbox.sendDue();
+  expect(box.mails).toEqual([]);
+  release();
+  await server.services.outbox.sendDue();
+  expect(box.mails).toMatchObject([{ subject: 'First' }, { subject: 'Second' }]);
 });
 
 test('mail waits out an outage of two days', async () => {

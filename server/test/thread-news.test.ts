@@ -34,6 +34,8 @@ test('a follower has one stored row however many comments come, and it names its
 
 test('one writer leaves at most five unread mentions in a thread', async () => {
   const { jiri, ola, say, rowsOf } = await setUp();
+  const { id: parentId } = await say(ola);
+  for (let at = 0; at < 7; at++) await say(jiri, { text: 'No', parentId });
   for (let at = 0; at < 12; at++) await say(jiri, rich`${ola}`);
   expect((await rowsOf(ola)).filter(({ kind }) => kind === 'mention')).toHaveLength(5);
 });
@@ -160,14 +162,16 @@ test('what came while its mail was off is not mailed once it is on', async () =>
   expect(ola.subjects()).toEqual(['Anna mentioned you: New, @Ola', 'Jiří sent you a message']);
 });
 
-test('nothing is mailed from someone who has since been removed', async () => {
-  const { estate, after, jiri, ola } = await setUp();
+test('nothing is mailed from someone who has since been removed, and he hides no one else', async () => {
+  const { estate, after, anna, jiri, ola, say } = await setUp();
+  await say(ola, { text: 'Mr Nowak' });
+  await say(jiri);
   await jiri.post('/posts', rich`${ola}`);
   const chat = await jiri.post('/conversations', { memberIds: [ola.id] });
   await jiri.post(`/conversations/${chat.id}/messages`, { body: 'Hello' });
   await estate.admin.delete(`/admin/memberships/${jiri.membershipId}`);
   await after(DAY);
-  expect(ola.subjects()).toEqual([]);
+  expect([ola.subjects(), anna.subjects()]).toEqual([[], ['Ola commented on your post: Mr Nowak']]);
 });
 
 const PARTY = { category: 'event', text: 'Garden party', place: 'Courtyard', startsAt: '2027-06-09T18:00' };

@@ -1,4 +1,4 @@
-import { newsRules, notificationApi, translateStandIns, type Notice } from '@estate/contract';
+import { links, newsRules, notificationApi, translateStandIns, type Notice } from '@estate/contract';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Car from 'lucide-react-native/icons/car';
@@ -28,8 +28,10 @@ export function NotificationRow({ item }: { item: Notice }): ReactNode {
   const post = item.post && translateStandIns(item.post.text, item.post.standIns, t);
 
   function open(): void {
+    // A post reads its own news as it is shown, so that a mention further down stays unread.
+    const opensPost = item.post !== undefined || item.link === links.post(item.itemId);
     // Offline, the item still opens, and the row stays unread.
-    if (!item.read) markRead.send({ id: item.id }).catch(() => {});
+    if (!item.read && !opensPost) markRead.send({ id: item.id }).catch(() => {});
     router.push(item.link);
   }
 

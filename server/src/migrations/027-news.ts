@@ -15,6 +15,7 @@ create index spent_mails_by_time on "spentMails" ("spentAt");
 insert into "spentMails" (id, "spentAt") select id, "triedAt" from deliveries where state = 'sent';
 
 alter table deliveries add column turn bigint not null default 0;
+alter table deliveries add column "isLeased" integer not null default 0;
 alter table deliveries add column "expiresAt" bigint not null default 0;
 update deliveries set "expiresAt" = "dueAt" + ${THREE_DAYS}, priority = case
   when priority = 0 then 0 when priority = 1 then 2 when priority = 2 then 5 when kind = 'weekly' then 7 else 4 end;

@@ -30,11 +30,14 @@ export async function startMailServer({ port = 0, ...options } = {}) {
   });
   // A client that is killed or refuses the certificate is part of some tests.
   smtp.on('error', () => {});
+  const sockets = [];
+  smtp.server.on('connection', (socket) => sockets.push(socket));
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   const address = smtp.server.address();
   return Object.assign(box, {
     port: address.port,
     env: { SMTP_URL: `smtp://127.0.0.1:${address.port}`, MAIL_FROM: 'Test Court <app@estate.example>' },
+    hangUp: () => sockets.splice(0).forEach((socket) => socket.destroy()),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   });
 }

@@ -6,15 +6,15 @@ import type { InboxThread, ThreadFacts } from '../../platform/feature';
 import {
   addToRuns,
   endRunsAt,
-  runsEndingWith,
   runsOfThread,
+  threadsWithRuns,
   type Run,
 } from '../../shared/notifications/comment-runs';
 import { emitInboxChange } from '../../shared/notifications/notify';
 import { selectBlocked, withoutBlockersOf } from '../../shared/people/blocks';
 import { membersOf } from './audience';
 import type { CheckedText } from './mentions';
-import { findPost, shownTo } from './post-access';
+import { lockAnyPost, shownTo } from './post-access';
 import { findFollowers } from './readers';
 import type { CommentRow, PostRow } from './tables';
 import { ableToOpen, noticeOf, notifyMentioned, notifyOf } from './writing-notices';
@@ -38,7 +38,7 @@ export async function notifyOfComment(
   await notifyOf(tx, post, comment, answeredIds, { kind: 'reply' });
 }
 
-/** Makes each of these runs end in the latest comment, up to `lastId`, that its holder is shown. */
+/** Makes each of these runs end in the latest comment, up to `lastId`, that its holder is shown. A member's is preferred, since only that is mailed. */
 async function repairRuns(tx: EstateTx, post: PostRow, lastId: string, runs: Run[]): Promise<void> {
   if (runs.length === 0) return;
   const { db } = tx;
@@ -56,6 +56,9 @@ async function repairRuns(tx: EstateTx, post: PostRow, lastId: string, runs: Run
     .where(isAmong(db, 'blockerId', JSON.stringify(runs.map(({ userId }) => userId))))
     .execute();
   const blocked = new Set(blocks.map(({ blockerId, blockedId }) => `${blockerId} ${blockedId}`));
+  latestOfEach.sort(
+    (a, b) => Number(tx.estate.isActive(b.authorId)) - Number(tx.estate.isActive(a.authorId)),
+  );
   const endOf = ({ userId, firstId }: Run): string | undefined =>
     latestOfEach.find(
       ({ id, authorId }) => id >= firstId && authorId !== userId && !blocked.has(`${userId} ${authorId}`),
@@ -85,13 +88,25 @@ export async function reviseRuns(tx: EstateTx, post: PostRow, commentId: string)
   );
 }
 
-/** A blocked neighbour's comment must not hide the earlier ones of others. */
-export async function dropFromRuns(tx: MemberTx, blockedId: string): Promise<void> {
-  for (const run of await runsEndingWith(tx, tx.userId, blockedId)) {
-    const post = await findPost(tx, run.threadId);
-    if (post) await repairRuns(tx, post, run.lastId, [run]);
+/** The last comment of someone who is blocked or gone must not hide the earlier ones of others. */
+async function skipWriter(tx: EstateTx, writerId: string, blockerId?: string): Promise<void> {
+  const like = blockerId ? { userId: blockerId } : ({ mailState: 'owed' } as const);
+  for (const threadId of await threadsWithRuns(tx, { actorId: writerId, ...like })) {
+    const post = await lockAnyPost(tx, threadId);
+    if (!post) continue;
+    const runs = (await runsOfThread(tx, threadId)).filter(
+      ({ userId, actorId }) => actorId === writerId && userId === (blockerId ?? userId),
+    );
+    for (const [lastId, alike] of groupBy(runs, (run) => run.lastId))
+      await repairRuns(tx, post, lastId, alike);
+    emitInboxChange(tx, runs);
   }
 }
+
+export const skipBlockedWriter = (tx: MemberTx, blockedId: string): Promise<void> =>
+  skipWriter(tx, blockedId, tx.userId);
+
+export const skipFormerWriter = (tx: EstateTx, userId: string): Promise<void> => skipWriter(tx, userId);
 
 export async function describeThreads(
   { db, userId }: EstateContext & { userId: string },

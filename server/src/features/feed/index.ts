@@ -1,7 +1,7 @@
 import { commentApi, links, pauseApi, postApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { describeThreads, dropFromRuns } from './comment-notices';
+import { describeThreads, skipBlockedWriter, skipFormerWriter } from './comment-notices';
 import { createComment, editComment, removeComment } from './comment-writing';
 import { findComment, getComment, listComments } from './comments';
 import { missedPosts } from './missed-posts';
@@ -45,9 +45,13 @@ export const feed: Feature = {
 
   jobs: [spreadPost, announcePost, mentionGroup, forgetEvent],
   describeThreads,
-  onBlock: dropFromRuns,
+  onBlock: skipBlockedWriter,
   missedSince: missedPosts,
-  onDeparture: forgetReader,
+
+  async onDeparture(tx, userId) {
+    await forgetReader(tx, userId);
+    await skipFormerWriter(tx, userId);
+  },
 
   async onErasure({ db }, userId) {
     await db.deleteFrom('buildingMentions').where('userId', '=', userId).execute();

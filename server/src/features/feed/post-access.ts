@@ -1,5 +1,5 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import type { EstateContext, MemberContext, MemberTx } from '../../platform/context';
+import type { EstateContext, EstateTx, MemberContext, MemberTx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Tables } from '../../platform/database/tables';
 import { found } from '../../platform/errors';
@@ -51,4 +51,14 @@ export async function lockPost(
   return found(
     await (blockerId ? post.where(shownTo(tx.db, blockerId)) : post).returningAll().executeTakeFirst(),
   );
+}
+
+/** The same turn, for a repair that changes nothing of the post itself. Undefined where it is gone. */
+export function lockAnyPost({ db, estate }: EstateTx, id: string): Promise<PostRow | undefined> {
+  return db
+    .updateTable('posts')
+    .set((eb) => ({ revision: eb.ref('revision') }))
+    .where((eb) => eb.and({ id, estateId: estate.id }))
+    .returningAll()
+    .executeTakeFirst();
 }

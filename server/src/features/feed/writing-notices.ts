@@ -45,10 +45,9 @@ export async function notifyOf(
   userIds: string[],
   news: Partial<NewNotice> & { kind: NotificationKind },
 ): Promise<void> {
+  const alike = { threadId: post.id, actorId: writing.authorId, kind: news.kind };
   const readerIds =
-    writing.id === post.id
-      ? userIds
-      : await withRoomFor(tx, post.id, writing.authorId, await ableToOpen(tx, post, userIds));
+    writing.id === post.id ? userIds : await withRoomFor(tx, alike, await ableToOpen(tx, post, userIds));
   await notify(tx, readerIds, { ...noticeOf(post, writing), ...news });
 }
 

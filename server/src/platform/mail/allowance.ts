@@ -76,11 +76,13 @@ export async function allowedPriorities({ db, now, services }: Context): Promise
   );
 }
 
+/** Processes take turns behind this row, so that two cannot both take the last mail, or write to one person. */
+export const lockOutbox = ({ db }: Tx): Promise<void> => writeMeta(db, 'mailLock', '');
+
 /** Counts a mail before it is sent, and returns the id for a refund. Undefined where the day has no room. */
 export async function spend(tx: Tx, priority: Priority, charge?: Charge): Promise<string | undefined> {
   const { db, now, services } = tx;
-  // Processes take turns behind this row, so that two cannot both take the last mail.
-  await writeMeta(db, 'mailLock', '');
+  await lockOutbox(tx);
   if (roomFor(priority, await countSpent(db, now), services.settings.mail) === 0) return undefined;
   const id = newId(now);
   await db

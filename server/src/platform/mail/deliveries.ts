@@ -2,6 +2,7 @@ import { DAY } from '@estate/contract';
 import { sql } from 'kysely';
 import { batches } from '../collections';
 import { afterCommit, type Context, type Tx } from '../context';
+import type { Flag } from '../database/tables';
 import { newId } from '../ids';
 import { PRIORITIES, type Charge, type Priority } from './allowance';
 import type { Mail } from './mail';
@@ -19,11 +20,12 @@ export interface DeliveryRow {
   state: 'waiting' | 'sent' | 'failed';
   /** While it is being sent, the end of the lease. */
   dueAt: number;
+  isLeased: Flag;
   expiresAt: number;
   tries: number;
   /** When it was last offered to the mail server, or else given up. */
   triedAt: number | null;
-  /** The codes of the latest failure, or `EXPIRED`. */
+  /** The codes of the latest failure, or one of the two below. */
   error: string | null;
 }
 
@@ -34,19 +36,20 @@ declare module '../database/tables' {
 }
 
 export const EXPIRED = 'EXPIRED';
+export const NO_ROOM = 'NO_ROOM';
 
 /** A mailbox that has sent too much is blocked for up to a day, and an outage may last a weekend. */
-const LONGEST_WAIT = 3 * DAY;
+export const LONGEST_WAIT = 3 * DAY;
 export const ENDED_KEPT = 7 * DAY;
 
 export interface ComposedMail extends Mail {
-  /** Until then, its delivery goes on waiting. */
+  /** The mail is not sent before this time, and is written afresh then. */
   notBefore?: number;
   /** Where what it says is less pressing than its kind. */
   priority?: Priority;
   charge?: Charge;
-  /** In the transaction that records the sending. */
-  onSent?(tx: Tx): Promise<unknown>;
+  /** Once it has been sent or refused for good, in the transaction that records that. */
+  onSettled?(tx: Tx): Promise<unknown>;
 }
 
 /** One kind of mail. A feature lists its kinds in `mails`. */
@@ -107,6 +110,7 @@ export async function queueMail<Payload>(
       state: 'waiting',
       dueAt,
       expiresAt: dueAt + LONGEST_WAIT,
+      isLeased: 0,
       tries: 0,
       triedAt: null,
       error: null,

@@ -4,7 +4,7 @@ import { readMeta, writeMeta } from '../database/migrate';
 import type { Db } from '../database/tables';
 import type { MailSettings } from '../settings';
 import { countSpent, PRIORITIES, roomFor } from './allowance';
-import { ENDED_KEPT, EXPIRED } from './deliveries';
+import { ENDED_KEPT, EXPIRED, LONGEST_WAIT } from './deliveries';
 
 type MailState = 'fine' | 'failing';
 
@@ -24,7 +24,7 @@ export async function describeAllowance(db: Db, mail: MailSettings, now: number)
   const used = await countSpent(db, now);
   const isWaiting = sql<boolean>`state = 'waiting' and ("dueAt" <= ${now} or error is not null)`;
   const isNews = sql<boolean>`priority < ${PRIORITIES.indexOf('weekly')}`;
-  const isLate = sql<boolean>`state = 'waiting' and "dueAt" < ${now - TOO_LONG_HELD}`;
+  const isLate = sql<boolean>`${isWaiting} and tries = 0 and "expiresAt" < ${now + LONGEST_WAIT - TOO_LONG_HELD}`;
   const hasFailed = sql<boolean>`state = 'failed' and "triedAt" > ${now - ENDED_KEPT}`;
   const { starved, ...counts } = await db
     .selectFrom('deliveries')

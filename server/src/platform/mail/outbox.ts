@@ -8,16 +8,15 @@ import { newContext, type Context, type Services } from '../context';
 import { SharedPass } from '../shared-pass';
 import { allowedPriorities, PRIORITIES } from './allowance';
 import type { DeliveryRow } from './deliveries';
-import { lease, tryToSend } from './sending';
+import { hasTurn, lease, tryToSend } from './sending';
 import type { MailTransport } from './transport';
 
 const POLL_MILLISECONDS = 2000;
 const PATIENCE_MILLISECONDS = 2000;
 
-/** `busyIds` have a mail on its way. Their other news waits for it, since two mails could say the same. */
-async function nextDue(ctx: Context, busyIds: string[]): Promise<DeliveryRow | undefined> {
+async function nextDue(ctx: Context): Promise<DeliveryRow | undefined> {
   // A literal, so that the planner can use the partial index.
-  let due = ctx.db
+  const due = ctx.db
     .selectFrom('deliveries')
     .selectAll()
     .where('state', '=', sql.lit('waiting'))
@@ -27,14 +26,9 @@ async function nextDue(ctx: Context, busyIds: string[]): Promise<DeliveryRow | u
 
   const allowed = (await allowedPriorities(ctx)).map((priority) => PRIORITIES.indexOf(priority));
   if (allowed.length === 0) return undefined;
-  if (busyIds.length > 0)
-    due = due.where((eb) =>
-      eb('priority', '<', PRIORITIES.indexOf('urgent'))
-        .or('userId', 'is', null)
-        .or('userId', 'not in', busyIds),
-    );
   return due
     .where('priority', 'in', allowed)
+    .where(hasTurn(ctx.now))
     .orderBy('priority')
     .orderBy('turn')
     .orderBy('dueAt')
@@ -46,7 +40,7 @@ export class Outbox {
   private timer?: NodeJS.Timeout;
   private stopped = false;
   private readonly passes = new SharedPass(() => this.drain());
-  private readonly underWay = new Map<Promise<void>, DeliveryRow>();
+  private readonly underWay = new Set<Promise<void>>();
 
   constructor(
     private readonly services: () => Services,
@@ -71,7 +65,7 @@ export class Outbox {
   async sendDue(): Promise<void> {
     await this.passes.run();
     while (this.underWay.size > 0) {
-      await Promise.all(this.underWay.keys());
+      await Promise.all(this.underWay);
       await this.passes.run();
     }
   }
@@ -79,12 +73,11 @@ export class Outbox {
   private async drain(): Promise<void> {
     while (this.transport && !this.stopped) {
       const ctx = newContext(this.services());
-      const busyIds = [...this.underWay.values()].flatMap(({ userId }) => userId ?? []);
-      const row = await nextDue(ctx, busyIds);
+      const row = await nextDue(ctx);
       if (!row) return;
       if (await lease(ctx, row)) {
         const sending = tryToSend(ctx, this.transport, row).finally(() => this.underWay.delete(sending));
-        this.underWay.set(sending, row);
+        this.underWay.add(sending);
         ctx.services.background.run(() => sending);
         await Promise.race([sending, pause(PATIENCE_MILLISECONDS, undefined, { ref: false })]);
       }

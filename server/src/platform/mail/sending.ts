@@ -6,10 +6,17 @@
  */
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR, MINUTE } from '@estate/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { newContext, transact, type Context } from '../context';
-import { allowedPriorities, PRIORITIES, refund, spend } from './allowance';
-import { EXPIRED, insertDeliveries, type ComposedMail, type DeliveryRow, type MailKind } from './deliveries';
+import { allowedPriorities, lockOutbox, PRIORITIES, refund, spend } from './allowance';
+import {
+  EXPIRED,
+  insertDeliveries,
+  NO_ROOM,
+  type ComposedMail,
+  type DeliveryRow,
+  type MailKind,
+} from './deliveries';
 import { recordMailState } from './health';
 import { MailFailure, type MailTransport } from './transport';
 
@@ -29,48 +36,76 @@ const compose = (ctx: Context, row: DeliveryRow): Promise<ComposedMail | null> =
 const updateRow = ({ db }: Context, { id }: DeliveryRow) => db.updateTable('deliveries').where('id', '=', id);
 const deleteRow = ({ db }: Context, { id }: DeliveryRow) => db.deleteFrom('deliveries').where('id', '=', id);
 
-const failed = (now: number, error: string) =>
-  ({ state: 'failed', payload: '', mergeKey: null, triedAt: now, error }) as const;
+const ENDED = { payload: '', mergeKey: null, isLeased: 0 } as const;
+
+/** Its `tries` are left as they were before the lease. With none, it was the allowance that held it back. */
+const expired = ({ tries }: DeliveryRow, now: number) =>
+  ({ ...ENDED, state: 'failed', error: EXPIRED, triedAt: now, tries }) as const;
+
+/** A person's news waits while another mail to them is on its way, since the two could say the same. Codes do not. */
+export function hasTurn(now: number): RawBuilder<boolean> {
+  return sql`(deliveries.priority < ${PRIORITIES.indexOf('urgent')} or not exists (
+    select 1 from deliveries as other
+    where other."userId" = deliveries."userId" and other."isLeased" = 1 and other."dueAt" > ${now}))`;
+}
 
 /** False where the row has changed since it was read. Its key is freed, so that later news gets a delivery of its own. */
-export async function lease(ctx: Context, row: DeliveryRow): Promise<boolean> {
+export function lease(ctx: Context, row: DeliveryRow): Promise<boolean> {
   const { tries, dueAt, expiresAt } = row;
-  const leased = await updateRow(ctx, row)
-    .set({ dueAt: ctx.now + LEASE, tries: tries + 1, triedAt: ctx.now, mergeKey: null })
-    .where((eb) => eb.and({ tries, dueAt, expiresAt, state: 'waiting' }))
-    .executeTakeFirst();
-  return leased.numUpdatedRows > 0;
+  return transact(ctx, async (tx) => {
+    await lockOutbox(tx);
+    const leased = await updateRow(tx, row)
+      .set({ isLeased: 1, dueAt: tx.now + LEASE, tries: tries + 1, triedAt: tx.now, mergeKey: null })
+      .where((eb) => eb.and({ tries, dueAt, expiresAt, state: 'waiting' }))
+      .where(hasTurn(tx.now))
+      .executeTakeFirst();
+    return leased.numUpdatedRows > 0;
+  });
 }
 
 /** Undoes the lease, so that the row can merge with later news again. */
-function postpone(ctx: Context, row: DeliveryRow, dueAt: number): Promise<void> {
+function postpone(ctx: Context, row: DeliveryRow, dueAt: number, error: string | null): Promise<void> {
   return transact(ctx, async (tx) => {
     const { numDeletedRows } = await deleteRow(tx, row).executeTakeFirst();
-    if (numDeletedRows > 0) await insertDeliveries(tx, [{ ...row, dueAt }]);
+    if (numDeletedRows > 0) await insertDeliveries(tx, [{ ...row, isLeased: 0, dueAt, error }]);
   });
 }
 
+/** Gives a final refusal back, and throws any other failure. */
+async function handOver(
+  ctx: Context,
+  sending: Promise<void>,
+  spentId: string,
+): Promise<MailFailure | undefined> {
+  try {
+    await sending;
+    return undefined;
+  } catch (err) {
+    if (!(err instanceof MailFailure)) throw err;
+    if (!err.mayHaveArrived) await refund(ctx, spentId);
+    if (err.fault !== 'refused') throw err;
+    return err;
+  }
+}
+
 async function send(ctx: Context, transport: MailTransport, row: DeliveryRow): Promise<unknown> {
+  const { now, services } = ctx;
   const mail = await compose(ctx, row);
   if (!mail) return deleteRow(ctx, row).execute();
-  // The lease was no try, and a row with none shows that the allowance held it back.
-  if (row.expiresAt <= ctx.now)
-    return updateRow(ctx, row)
-      .set({ ...failed(ctx.now, EXPIRED), tries: row.tries })
-      .execute();
-  if (mail.notBefore !== undefined && mail.notBefore > ctx.now) return postpone(ctx, row, mail.notBefore);
+  if (row.expiresAt <= now) return updateRow(ctx, row).set(expired(row, now)).execute();
+  if (mail.notBefore !== undefined && mail.notBefore > now) return postpone(ctx, row, mail.notBefore, null);
 
   const priority = mail.priority ?? kindOf(ctx, row).priority;
   const spentId = await transact(ctx, (tx) => spend(tx, priority, mail.charge));
-  if (!spentId) return postpone(ctx, row, ctx.now + PAUSE_FOR_ROOM);
-  await transport.send(mail, row.id).catch(async (error: unknown) => {
-    if (error instanceof MailFailure && !error.mayHaveArrived) await refund(ctx, spentId);
-    throw error;
-  });
+  if (!spentId) return postpone(ctx, row, now + PAUSE_FOR_ROOM, NO_ROOM);
+  const refusal = await handOver(ctx, transport.send(mail, row.id), spentId);
+  if (refusal) services.log.warn({ kind: row.kind, err: refusal }, 'mail not sent');
   return transact(ctx, async (tx) => {
-    await updateRow(tx, row).set({ state: 'sent', payload: '', error: null }).execute();
-    await mail.onSent?.(tx);
-    await recordMailState(tx.db, 'fine');
+    await updateRow(tx, row)
+      .set({ ...ENDED, state: refusal ? 'failed' : 'sent', error: refusal?.message ?? null })
+      .execute();
+    await mail.onSettled?.(tx);
+    if (!refusal) await recordMailState(tx.db, 'fine');
   });
 }
 
@@ -78,11 +113,11 @@ async function recordFailure(ctx: Context, row: DeliveryRow, err: unknown): Prom
   const { log, clock } = ctx.services;
   const failure = err instanceof MailFailure ? err : undefined;
   log[failure ? 'warn' : 'error']({ kind: row.kind, err }, 'mail not sent');
-  const [now, error] = [clock.now(), failure?.message ?? 'EINTERNAL'];
-  const again = { dueAt: now + Math.min(HOUR, FIRST_PAUSE * 3 ** row.tries), error };
-  const givenUp = row.expiresAt <= now && failed(now, EXPIRED);
+  const now = clock.now();
+  const dueAt = now + Math.min(HOUR, FIRST_PAUSE * 3 ** row.tries);
+  const again = { isLeased: 0, dueAt, error: failure?.message ?? 'EINTERNAL' } as const;
   await updateRow(ctx, row)
-    .set(failure?.fault === 'refused' ? failed(now, error) : givenUp || again)
+    .set(row.expiresAt <= now ? expired(row, now) : again)
     .execute();
   if (failure?.fault === 'server') await recordMailState(ctx.db, 'failing');
 }
@@ -113,7 +148,7 @@ export async function reviewHeldMail(ctx: Context): Promise<void> {
         .execute();
     else if (expiresAt <= ctx.now)
       await updateRow(ctx, row)
-        .set(failed(ctx.now, EXPIRED))
+        .set(expired(row, ctx.now))
         .where((eb) => eb.and({ tries, expiresAt }))
         .execute();
     await yieldToRequests();

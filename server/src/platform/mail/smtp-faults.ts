@@ -12,28 +12,33 @@ export interface SmtpError {
   response?: string;
 }
 
+export type SmtpStage = 'connecting' | 'envelope' | 'sent';
+
 /** RFC 3463's codes for a bad address, a closed or full mailbox, and a text that is too large or malformed. */
 const OF_THIS_MAIL = /^[45]\.(1\.([0-6]|10)|2\.[123]|3\.4|6\.\d+)$/;
 const MAILBOX_FULL = '5.2.2';
 const OF_THE_ACCOUNT =
-  /later|again|limit|quota|exceed|too many|\brate|per (hour|day)|temporar|relay|auth|sender|block|suspend/i;
+  /later|again|limit|quota|exceed|too many|\brate|per (hour|day)|temporar|relay|auth|block|suspend|prohibit|denied|policy/i;
 
-function faultOf({ command = '', responseCode, response = '' }: SmtpError, wasOffered: boolean): MailFault {
+function faultOf(
+  { code, command = '', responseCode, response = '' }: SmtpError,
+  stage: SmtpStage,
+): MailFault {
   // Silence after signing in is usually the server looking up one recipient's domain.
-  if (!responseCode) return wasOffered ? 'mail' : 'server';
-  if (!['RCPT TO', 'DATA'].includes(command)) return 'server';
+  if (!responseCode) return code === 'ETIMEDOUT' && stage !== 'connecting' ? 'mail' : 'server';
+  const words = response.replace(/\S+@\S+/g, '');
+  // Some servers hold back their refusal of the sender until `RCPT TO`.
+  if (!['RCPT TO', 'DATA'].includes(command) || /sender/i.test(words)) return 'server';
   const status = /^\d{3}[ -]#?(\d\.\d+\.\d+)/.exec(response)?.[1];
-  // Microsoft 365 gives the code of a full mailbox for the sender's own as well, and then at `DATA`.
+  // A full mailbox at `DATA` may be the sender's own.
   if (status === MAILBOX_FULL) return command === 'DATA' ? 'server' : 'mail';
   if (status && OF_THIS_MAIL.test(status)) return responseCode >= 500 ? 'refused' : 'mail';
-  const words = response.replace(/\S+@\S+/g, '');
   const isPlainRefusal = !status && [550, 551, 553].includes(responseCode) && !OF_THE_ACCOUNT.test(words);
   return isPlainRefusal ? 'refused' : 'server';
 }
 
-/** `wasOffered` says that the server had let the app in, and the mail was being handed over. */
-export function failureOf(error: SmtpError, wasOffered: boolean): MailFailure {
+export function failureOf(error: SmtpError, stage: SmtpStage): MailFailure {
   const { code = 'EUNKNOWN', responseCode } = error;
   const message = [code, responseCode].filter(Boolean).join(' ');
-  return new MailFailure(message, faultOf(error, wasOffered), wasOffered && !responseCode);
+  return new MailFailure(message, faultOf(error, stage), stage === 'sent' && !responseCode);
 }

@@ -2,7 +2,7 @@ import { isIPv4 } from 'node:net';
 import { createTransport } from 'nodemailer';
 import { isLoopback, type MailSettings } from '../settings';
 import { asHtml, asText } from './mail';
-import { failureOf, type SmtpError } from './smtp-faults';
+import { failureOf, type SmtpError, type SmtpStage } from './smtp-faults';
 import type { MailTransport } from './transport';
 
 const ANSWER_TIMEOUT = 15_000;
@@ -37,13 +37,13 @@ export function smtpTransport({ url, from }: MailSettings, publicUrl: string): M
   return {
     async send(mail, id) {
       const { to, subject, unsubscribe } = mail;
-      let wasOffered = false;
+      let stage: SmtpStage = 'connecting';
       const transport = createTransport(options);
-      // The message is first read once the server has let the app in. No error tells that by itself.
+      // No error tells how far a try came. The message is opened after signing in, and read after the envelope.
       transport.use('stream', ({ message }, done) => {
         message.processFunc((stream) => {
-          wasOffered = true;
-          return stream;
+          stage = 'envelope';
+          return stream.once('end', () => (stage = 'sent'));
         });
         done();
       });
@@ -65,12 +65,12 @@ export function smtpTransport({ url, from }: MailSettings, publicUrl: string): M
             }),
           },
         })
-        .catch((error: SmtpError) => Promise.reject(failureOf(error, wasOffered)));
+        .catch((error: SmtpError) => Promise.reject(failureOf(error, stage)));
     },
     async verify() {
       await createTransport(options)
         .verify()
-        .catch((error: SmtpError) => Promise.reject(failureOf(error, false)));
+        .catch((error: SmtpError) => Promise.reject(failureOf(error, 'connecting')));
     },
   };
 }

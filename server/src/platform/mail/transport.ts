@@ -9,7 +9,7 @@ export class MailFailure extends Error {
   constructor(
     message: string,
     readonly fault: MailFault,
-    /** The server fell silent, and may have taken it. */
+    /** The server fell silent after it had the text, and may have taken it. */
     readonly mayHaveArrived: boolean,
   ) {
     super(message);

@@ -6,7 +6,7 @@ import type { MailKind } from '../../platform/mail/deliveries';
 import type { News } from '../../platform/mail/news';
 import { addDays } from '../../platform/zone';
 import { ruleOf } from '../notifications/threads';
-import { ADMIN_MAIL_PAUSE, afterQuietHours, lanes, nextDailyMail } from './lanes';
+import { ADMIN_MAIL_PAUSE, afterQuietHours, lanes, NEAR_START, nextDailyMail } from './lanes';
 import { setMailState } from './mail-state';
 import { memberMail, queueForMembers, type Draft, type Reader } from './member-mail';
 import { unmailedNotices } from './notice-news';
@@ -21,7 +21,7 @@ interface Owed {
 
 const MOST_LISTED = 10;
 
-/** These count against the shares, and the daily mail takes along whatever of theirs is still owed. */
+/** Mail in these lanes counts against the shares. The daily mail gathers all that is still owed in any of them. */
 const NEIGHBOURS_LANES: MailLane[] = ['prompt', 'conversation', 'daily'];
 
 async function gather(reader: Reader, lane: MailLane, sourceId: string | undefined): Promise<News[]> {
@@ -63,12 +63,22 @@ function draftOf(reader: Reader, lane: MailLane, first: News, others: News[]): D
     topics: [...new Set(news.map(({ topic }) => topic))],
     priority: lane === 'prompt' && !first.isPressing ? 'prompt' : undefined,
     charge: NEIGHBOURS_LANES.includes(lane) ? chargeFor(reader, lane, first) : undefined,
-    async onSent(tx) {
+    async onSettled(tx) {
       for (const each of news) await each.markMailed(tx);
       if (lane === 'admin') await setMailState(tx, [userId], { adminMailAt: tx.now });
       if (lane === 'daily') await setMailState(tx, [userId], { dailyMailAt: tx.now });
     },
   };
+}
+
+/** News that is over its share waits for the daily mail. Parking has another chance once it is about to start. */
+function putOff(reader: Reader, lane: MailLane, { startsAt = 0 }: News, sourceId?: string): Promise<void> {
+  return transact(reader, async (tx) => {
+    await queueLane(tx, 'daily', [reader]);
+    const pressingAt = startsAt - NEAR_START;
+    if (lane === 'prompt' && pressingAt > tx.now)
+      await queueForMembers(tx, newsMails.prompt, [{ payload: { userId: tx.userId, sourceId } }], pressingAt);
+  });
 }
 
 async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promise<Draft | null> {
@@ -78,18 +88,12 @@ async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promis
   const notBefore = timeToSend(reader, lane, oldest);
   const needsRoom = notBefore <= reader.now && NEIGHBOURS_LANES.includes(lane);
   const first = needsRoom ? await firstWithinShares(reader, lane, news) : oldest;
-  if (first)
-    return {
-      ...draftOf(
-        reader,
-        lane,
-        first,
-        news.filter((each) => each !== first),
-      ),
-      notBefore,
-    };
-  if (lane !== 'daily') await transact(reader, (tx) => queueLane(tx, 'daily', [reader]));
-  return null;
+  if (!first) {
+    if (lane !== 'daily') await putOff(reader, lane, oldest, sourceId);
+    return null;
+  }
+  const others = news.filter((each) => each !== first);
+  return { ...draftOf(reader, lane, first, others), notBefore };
 }
 
 export const newsMails = Object.fromEntries(

@@ -5,7 +5,7 @@
  */
 import type { MailLane } from '@estate/contract';
 import { isAmong } from '../../platform/database/precompiled';
-import { selectSpent, type Charge } from '../../platform/mail/allowance';
+import { countSpent, roomFor, selectSpent, type Charge } from '../../platform/mail/allowance';
 import type { News, ReaderContext } from '../../platform/mail/news';
 
 /** In 24 hours: one sender's part of the allowance, one recipient's mails, and those of them from one sender. */
@@ -15,6 +15,10 @@ const SHARES = {
   daily: { ofSender: 0.15, perRecipient: Infinity, perPair: Infinity },
 };
 const SMALLEST_SENDER_SHARE = 10;
+
+/** Once the day has no room for usual mail, one sender gets only a third of what is kept for parking. */
+const OF_SENDER_WHEN_SHORT = 0.05;
+const SMALLEST_WHEN_SHORT = 3;
 
 function shareOf(lane: MailLane, { isPressing }: News): keyof typeof SHARES {
   if (lane === 'daily') return 'daily';
@@ -37,6 +41,12 @@ export async function firstWithinShares(
     .where((eb) => eb('recipientId', '=', userId).or(isAmong(db, 'senderId', senderIds)))
     .execute();
   const perDay = services.settings.mail?.perDay ?? Infinity;
+  const isShort =
+    lane === 'prompt' && roomFor('usual', await countSpent(db, now), services.settings.mail) === 0;
+  const senderShare = (part: number): number =>
+    isShort
+      ? Math.max(SMALLEST_WHEN_SHORT, Math.floor(perDay * OF_SENDER_WHEN_SHORT))
+      : Math.max(SMALLEST_SENDER_SHARE, Math.floor(perDay * part));
 
   return news.find((each) => {
     const [share, { senderId }] = [shareOf(lane, each), each];
@@ -46,9 +56,6 @@ export async function firstWithinShares(
     if (senderId === null) return true;
     const sent = spent.filter((mail) => mail.share === share && mail.senderId === senderId);
     if (sent.filter(({ recipientId }) => recipientId === userId).length >= perPair) return false;
-    return (
-      estate.person(senderId).board ||
-      sent.length < Math.max(SMALLEST_SENDER_SHARE, Math.floor(perDay * ofSender))
-    );
+    return estate.person(senderId).board || sent.length < senderShare(ofSender);
   });
 }

@@ -2,7 +2,7 @@
  * A follower has one row for all of a post's comments, however many come. It holds the latest comment's writer and
  * words, and the ends of the run of comments that it stands for. A row that has been read starts a new run.
  */
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { batches } from '../../platform/collections';
 import type { EstateTx, Tx } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
@@ -18,26 +18,31 @@ import {
   type NewNotice,
   type RowsToInsert,
 } from './notify';
+import type { NoticeRow } from './tables';
 
 const sourceOf = (threadId: string): string => `${threadId} comments`;
 
 const extendRuns = precompiled((db, rows: RowsToInsert) => {
-  const fresh = (column: string) => sql.ref<never>(`excluded.${column}`);
-  const keptWhileUnread = (column: string) =>
-    sql<never>`case when notifications.read = 0 then ${sql.ref(`notifications.${column}`)} else ${fresh(column)} end`;
+  const choose = (column: string, isKept: RawBuilder<unknown>) =>
+    sql<never>`case when ${isKept} then ${sql.ref(`notifications.${column}`)} else ${sql.ref(`excluded.${column}`)} end`;
+  // A comment that waited for the post's lock can be older than one that is stored.
+  const ofLatest = (column: string) => choose(column, sql`notifications."lastId" > excluded."lastId"`);
   return insertForEach(db, rows)
     .onConflict((conflict) =>
-      conflict.columns(['sourceId', 'userId']).doUpdateSet({
-        id: fresh('id'),
-        createdAt: fresh('createdAt'),
-        actorId: fresh('actorId'),
-        preview: fresh('preview'),
-        link: fresh('link'),
-        lastId: fresh('lastId'),
-        read: fresh('read'),
-        firstId: keptWhileUnread('firstId'),
-        mailState: keptWhileUnread('mailState'),
-      }),
+      conflict.columns(['sourceId', 'userId']).doUpdateSet((eb) => ({
+        id: eb.ref('excluded.id'),
+        createdAt: eb.ref('excluded.createdAt'),
+        read: eb.ref('excluded.read'),
+        actorId: ofLatest('actorId'),
+        preview: ofLatest('preview'),
+        link: ofLatest('link'),
+        lastId: ofLatest('lastId'),
+        firstId: choose(
+          'firstId',
+          sql`notifications.read = 0 and notifications."firstId" < excluded."firstId"`,
+        ),
+        mailState: choose('mailState', sql`notifications.read = 0`),
+      })),
     )
     .returning(['userId', 'mailState']);
 });
@@ -60,29 +65,31 @@ export async function addToRuns(
   }
 }
 
-export interface Run {
-  userId: string;
-  threadId: string;
-  firstId: string;
-  lastId: string;
-}
+export type Run = Pick<NoticeRow, 'userId' | 'actorId'> & { firstId: string; lastId: string };
 
-const selectRuns = ({ db }: Tx) =>
-  db
+export function runsOfThread({ db }: Tx, threadId: string): Promise<Run[]> {
+  return db
     .selectFrom('notifications')
-    .select(['userId', 'threadId', 'firstId', 'lastId'])
-    .where('lastId', 'is not', null)
-    .$castTo<Run>();
-
-export function runsOfThread(tx: Tx, threadId: string): Promise<Run[]> {
-  return selectRuns(tx).where('sourceId', '=', sourceOf(threadId)).execute();
+    .select(['userId', 'actorId', 'firstId', 'lastId'])
+    .where('sourceId', '=', sourceOf(threadId))
+    .$castTo<Run>()
+    .execute();
 }
 
-/** This person's runs that end in a comment by that writer. */
-export function runsEndingWith(tx: Tx, userId: string, actorId: string): Promise<Run[]> {
-  return selectRuns(tx)
-    .where((eb) => eb.and({ userId, actorId }))
+/** The threads that have a run like this. */
+export async function threadsWithRuns(
+  { db }: Tx,
+  like: Partial<Pick<NoticeRow, 'userId' | 'mailState'>> & { actorId: string },
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('notifications')
+    .select('itemId')
+    .distinct()
+    .where((eb) => eb.and(like))
+    .where('lastId', 'is not', null)
+    .orderBy('itemId')
     .execute();
+  return rows.map(({ itemId }) => itemId);
 }
 
 /** Makes these people's runs end in another comment. With none, their rows go. */

@@ -3,6 +3,7 @@ import type { Context, EstateContext } from '../../platform/context';
 import { isAmong } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { selectBlocked } from '../people/blocks';
+import type { NoticeRow } from './tables';
 
 /** The notifications that this person is shown. */
 export function selectInbox({
@@ -20,11 +21,10 @@ export function selectInbox({
 
 const MOST_UNREAD_OF_ONE_WRITER = 5;
 
-/** Those of these people who have room for another unread mention or reply by this writer in this thread. */
+/** Those of these people who have room for another unread notice of this kind by this writer in this thread. */
 export async function withRoomFor(
   { db }: Context,
-  threadId: string,
-  actorId: string,
+  alike: Pick<NoticeRow, 'threadId' | 'actorId' | 'kind'>,
   userIds: string[],
 ): Promise<string[]> {
   if (userIds.length === 0) return [];
@@ -32,7 +32,7 @@ export async function withRoomFor(
     .selectFrom('notifications')
     .select('userId')
     .where(isAmong(db, 'userId', JSON.stringify(userIds)))
-    .where((eb) => eb.and({ threadId, actorId, read: 0, withdrawn: 0, lastId: null }))
+    .where((eb) => eb.and({ ...alike, read: 0, withdrawn: 0 }))
     .groupBy('userId')
     .having(({ fn }) => fn.countAll(), '>=', MOST_UNREAD_OF_ONE_WRITER)
     .execute();
