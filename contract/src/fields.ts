@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { limits } from './limits';
 import { asProblem } from './problems';
+import { asciiDigits, asciiNumbers } from './rules/digits';
 import { dropInvisible, isBlank } from './rules/invisible';
 import { countCharacters } from './rules/text';
 
@@ -57,14 +58,15 @@ const TIME_OF_DAY = /^[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](
 export const timeInput = z
   .string()
   .trim()
+  .overwrite(asciiDigits)
   .refine((value) => isDate(value.slice(0, 10)) && TIME_OF_DAY.test(value.slice(10)), asProblem('bad_time'));
 
-export const dateInput = z.string().trim().refine(isDate, asProblem('bad_date'));
+export const dateInput = z.string().trim().overwrite(asciiDigits).refine(isDate, asProblem('bad_date'));
 
 /** A time of day. `8:00` and `8.00` become `08:00`; `24:00` is the end of the day. */
 export const clockInput = z
   .string()
-  .overwrite((value) => value.trim().replace('.', ':').padStart(5, '0'))
+  .overwrite((value) => asciiNumbers(value).trim().replace('.', ':').padStart(5, '0'))
   .refine((value) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(value), asProblem('bad_clock'));
 
 /** ISO 8601 with the estate's offset. */

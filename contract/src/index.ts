@@ -33,6 +33,8 @@ export * from './links';
 export * from './problems';
 export * from './refusals';
 export * from './rules/clock';
+export * from './rules/digits';
+export * from './rules/email-address';
 export * from './rules/join-code';
 export * from './rules/loan-reminders';
 export * from './rules/mention-editing';

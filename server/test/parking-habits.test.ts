@@ -178,6 +178,7 @@ test('a phone number is shown to the other side for the length of the loan, and 
     ownerPhone: '+48 601 234 567',
     borrowerPhone: '(22) 555-0100',
   });
+  expect(await jan.patch(path, { phone: '(٢٢) ٥٥٥-٠١٠٠' })).toMatchObject({ borrowerPhone: '(22) 555-0100' });
   expect((await jan.try.patch(path, { phone: 'call me' })).status).toBe(400);
   await server.moveClock(saturdayAt('20:00'));
   expect(await jan.get(path)).toMatchObject({ ownerPhone: null, borrowerPhone: null });

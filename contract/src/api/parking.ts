@@ -15,6 +15,7 @@ import {
 } from '../fields';
 import { limits } from '../limits';
 import { asProblem } from '../problems';
+import { asciiDigits } from '../rules/digits';
 import {
   loanSchema,
   offerSchema,
@@ -260,10 +261,9 @@ export const loanApi = {
     input: z
       .object({
         plate: line(0, limits.plate).toUpperCase(),
-        phone: line(0, limits.phone).refine(
-          (phone) => /^(\+?[\d ()./-]*\d{2}[\d ()./-]*)?$/.test(phone),
-          asProblem('bad_phone'),
-        ),
+        phone: line(0, limits.phone)
+          .overwrite(asciiDigits)
+          .refine((phone) => /^(\+?[\d ()./-]*\d{2}[\d ()./-]*)?$/.test(phone), asProblem('bad_phone')),
         version,
       })
       .partial(),

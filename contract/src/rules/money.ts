@@ -1,5 +1,6 @@
 import { limits } from '../limits';
 import type { FieldProblem } from '../problems';
+import { asciiDigits } from './digits';
 import { dropInvisible } from './invisible';
 import { fold } from './text';
 
@@ -77,10 +78,9 @@ function withoutCurrency(
   return typed.replace(new RegExp(`^(?:${name} ?){1,3}|(?: ?${name}){1,3}$`, 'g'), '');
 }
 
-/** Full-width, Arabic and Persian digits become ASCII ones, and letters lose their case and accents. */
+/** The digits of any script become ASCII ones, and letters lose their case and accents. */
 function inAscii(typed: string, { decimal }: Separators): string {
-  return fold(dropInvisible(typed))
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+  return asciiDigits(fold(dropInvisible(typed)))
     .replace(/\u066b/g, decimal)
     .replace(/[\s\u066c]+/g, ' ')
     .trim();

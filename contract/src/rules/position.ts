@@ -1,3 +1,6 @@
+import { asciiNumbers } from './digits';
+import { dropInvisible } from './invisible';
+
 export interface Position {
   lat: number;
   lng: number;
@@ -8,15 +11,13 @@ const PAIR = new RegExp(String.raw`^\(?${DEGREES}([NS])?\s*[,; ]\s*${DEGREES}([E
 
 /** Reads decimal degrees as map apps copy them: `52.2297, 21.0122` or `52,2297° N 21,0122° E`. */
 export function parsePosition(typed: string): Position | null {
-  const [, lat, northSouth, lng, eastWest] =
-    PAIR.exec(
-      typed
-        .replace(/\u2212/g, '-')
-        .replace(/\s+/g, ' ')
-        .trim(),
-    ) ?? [];
+  const plain = asciiNumbers(dropInvisible(typed))
+    .replace(/\u2212/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const [, lat, northSouth, lng, eastWest] = PAIR.exec(plain) ?? [];
   // `52,2297` alone is one number, not two.
-  if (!lat || !lng || /^[+-]?\d+,\d+$/.test(typed.trim())) return null;
+  if (!lat || !lng || /^[+-]?\d+,\d+$/.test(plain)) return null;
   const degrees = (value: string, side = ''): number =>
     Number(value.replace(',', '.')) * (/[sw]/i.test(side) ? -1 : 1);
   const position = { lat: degrees(lat, northSouth), lng: degrees(lng, eastWest) };

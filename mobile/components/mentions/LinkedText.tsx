@@ -46,7 +46,7 @@ function anchorProps(segment: Segment): TextProps {
 const FOLDED_LINES = 6;
 const isLong = (text: string): boolean => text.length > 450 || text.split('\n').length > FOLDED_LINES + 2;
 
-const RUN_OF_DIGITS = /(\d[\s().-]{0,2}){7}/;
+const RUN_OF_DIGITS = /(\p{Nd}[\s().-]{0,2}){7}/u;
 
 function useSegments(text: string, mentions: RichText['mentions'] | undefined): Segment[] {
   const findPhones = usePhoneFinder(RUN_OF_DIGITS.test(text));

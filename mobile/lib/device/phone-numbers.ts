@@ -1,4 +1,4 @@
-import { splitAtTokens, type Segment, type Token } from '@estate/contract';
+import { asciiDigits, splitAtTokens, type Segment, type Token } from '@estate/contract';
 import { getLocales } from 'expo-localization';
 import { findPhoneNumbersInText, type CountryCode } from 'libphonenumber-js/min';
 
@@ -15,7 +15,7 @@ export function splitAtPhoneNumbers(text: string): Segment[] {
       // The country is only a guess, so a national number is dialled as it was written.
       const dialled = isInternational
         ? number.number
-        : (/^[\d\s().-]+/.exec(written)?.[0] ?? '').replace(/\D/g, '');
+        : (/^[\d\s().-]+/.exec(asciiDigits(written))?.[0] ?? '').replace(/\D/g, '');
       if (!isInternational && dialled.length < FEWEST_NATIONAL_DIGITS) return [];
       const unbroken = written.replace(/ /g, '\u00a0');
       return { start, segment: { kind: 'link', text: unbroken, url: `tel:${dialled}` } };

@@ -1,4 +1,5 @@
 import {
+  asciiNumbers,
   offerApi,
   parkingRequestApi,
   spotDetailsInput,
@@ -32,7 +33,11 @@ function toSpotDetails(
 ): z.input<typeof spotDetailsInput> {
   if (height === undefined) return details;
   if (!height.trim()) return { ...details, heightLimitCm: null };
-  const value = Number(height.replace(',', '.').replace(/\s*c?m\s*$/i, ''));
+  const value = Number(
+    asciiNumbers(height)
+      .replace(',', '.')
+      .replace(/\s*(c?m|س?م)\s*$/i, ''),
+  );
   const heightLimitCm = Math.round(value < 10 ? value * 100 : value);
   if (!spotDetailsInput.shape.heightLimitCm.safeParse(heightLimitCm).success)
     return failField(ctx, ['spot', 'height'], { problem: 'bad_height' });

@@ -1,4 +1,4 @@
-import { parsePosition, type FieldProblem } from '@estate/contract';
+import { asciiDigits, parsePosition, type FieldProblem } from '@estate/contract';
 import { z } from 'zod';
 import type { DraftPhoto } from '@/lib/photos/form-photos';
 
@@ -11,6 +11,7 @@ export function failField(ctx: z.RefinementCtx, path: string[], problem: FieldPr
 export const typedWholeNumber = z
   .string()
   .trim()
+  .overwrite(asciiDigits)
   .transform((typed, ctx) =>
     /^\d{1,9}$/.test(typed) ? Number(typed) : failField(ctx, [], { problem: 'bad_number' }),
   );

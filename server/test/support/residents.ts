@@ -115,3 +115,5 @@ export async function twoBuildings(server) {
     jan: await estate.add('Jan', { building: 1 }),
   };
 }
+
+export const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);

@@ -1,4 +1,5 @@
 import {
+  asciiDigits,
   fold,
   labelKey,
   type AdminMembership,
@@ -17,12 +18,15 @@ interface RosterRow extends Omit<AdminMembership, 'requestedAt' | 'removedAt' | 
   removedAt: number | null;
 }
 
+/** A unit is shown as it was typed, and `١٢` is the same unit as `12`. */
+const keyOf = (label: string): string => asciiDigits(labelKey(label));
+
 /** Every word typed must be in the name, the building or the unit. `21a` finds unit `21 A`. */
 function search(rows: RosterRow[], typed: string): RosterRow[] {
-  const words = typed.split(/[ ,]/).map(labelKey).filter(Boolean);
+  const words = typed.split(/[ ,]/).map(keyOf).filter(Boolean);
   if (words.length === 0) return rows;
   return rows.filter(({ displayName, buildingName, unit }) => {
-    const facts = `${displayName} ${buildingName ?? ''}`.split(' ').concat(unit).map(labelKey).join(' ');
+    const facts = `${displayName} ${buildingName ?? ''}`.split(' ').concat(unit).map(keyOf).join(' ');
     return words.every((word) => facts.includes(word));
   });
 }
@@ -35,7 +39,7 @@ function adminsThenNames(rows: RosterRow[]): RosterRow[] {
 }
 
 function unitKey({ buildingId, unit }: RosterRow): string {
-  return `${buildingId} ${labelKey(unit)}`;
+  return `${buildingId} ${keyOf(unit)}`;
 }
 
 /** Those in this status, with all who live here or ask to, since they may claim the same unit. */

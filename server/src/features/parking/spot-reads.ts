@@ -1,4 +1,5 @@
 import {
+  asciiDigits,
   fold,
   labelKey,
   type OwnSpot,
@@ -124,9 +125,11 @@ export async function listClaims(
     .orderBy('labelKey')
     .orderBy('garageKey')
     .execute();
-  const [label, name] = [labelKey(input.search), fold(input.search)];
+  const [label, name] = [asciiDigits(labelKey(input.search)), fold(input.search)];
   const matching = rows.filter(
-    (row) => row.labelKey.includes(label) || fold(estate.person(row.ownerId).displayName).includes(name),
+    (row) =>
+      asciiDigits(row.labelKey).includes(label) ||
+      fold(estate.person(row.ownerId).displayName).includes(name),
   );
   return mapPage(slicePage(matching, input), (row) => ({
     ...describeSpot(row),
