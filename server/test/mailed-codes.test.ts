@@ -21,7 +21,7 @@ describe('with mail and no provider', async () => {
     );
   });
 
-  test.each(['ola', 'ola@example', 'a@example.org,b@example.org', 'Ola <a@example.org>'])(
+  test.each(['ola', 'ola@example', 'a@example.org,b@example.org', 'Ola a@example.org'])(
     '%s is no address',
     async (email) => {
       expect((await caller().try.post('/auth/email', { email })).body.fields).toHaveProperty('email');

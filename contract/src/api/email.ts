@@ -3,6 +3,8 @@ import { endpoint, type Refusals } from '../endpoint';
 import { verbatim } from '../fields';
 import { limits } from '../limits';
 import { asProblem } from '../problems';
+import { asciiDigits } from '../rules/digits';
+import { cleanAddress } from '../rules/email-address';
 import { accountApi, deviceSchema } from './accounts';
 
 export const emailRefusals = {
@@ -21,12 +23,12 @@ const tidy = (typed: string): string => typed.normalize('NFKC').replace(/[\s\p{C
 
 export const emailAddress = z
   .string()
-  .overwrite((typed) => tidy(typed).toLowerCase())
+  .overwrite((typed) => cleanAddress(typed).toLowerCase())
   .refine((address) => address.length <= limits.email && ADDRESS.test(address), asProblem('bad_email'));
 
 export const mailedCode = z
   .string()
-  .overwrite((typed) => tidy(typed).replaceAll('-', ''))
+  .overwrite((typed) => asciiDigits(tidy(typed)).replaceAll('-', ''))
   .refine(
     (code) =>
       /^\d+$/.test(code) &&
