@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { platformSchema, type AppPlatform } from '@estate/contract';
+import { cleanAddress, platformSchema, type AppPlatform } from '@estate/contract';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { OperatorError } from './errors';
@@ -111,6 +111,7 @@ const environment = z.object({
     .optional(),
   MAIL_FROM: z
     .string()
+    .overwrite((from) => from.replace(/[^<>]*@[^<>]*/, cleanAddress))
     .regex(
       /^([^<>@\r\n]*<[^<>@\s]+@[^<>@\s]+>|[^<>@\s]+@[^<>@\s]+)$/,
       'must be an address, such as Linden Court <app@estate.example>',
