@@ -75,6 +75,12 @@ program
     (await import('./commands/move-account')).moveAccount(id, address, options),
   );
 
+program
+  .command('move-provider')
+  .description("carry the accounts over to OIDC_ISSUER, where the sign-in provider's address has changed")
+  .argument('<former-address>', 'what OIDC_ISSUER was; the start and check name it')
+  .action(async (former) => (await import('./commands/move-provider')).moveProvider(former));
+
 try {
   // Some of the libraries load each other in a way that older versions of Node refuse with a stack trace.
   if (!process.features.require_module)

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { groupCode } from '@estate/contract';
 import { buildApp, type App } from '../app';
+import { describeProviderChange } from '../features/accounts/provider-accounts';
 import { issueSetupCode } from '../features/memberships/setup-codes';
 import { makeDataPrivate } from '../platform/data-folder';
 import { explainOpening } from '../platform/database/engine';
@@ -44,6 +45,8 @@ async function greet({ services: { settings, engine, clock } }: App): Promise<vo
       `No estate yet. Create one in the app with the setup code ${groupCode(await issueSetupCode(engine.db, clock.now()))}`,
     );
   }
+  const providerChange = await describeProviderChange(engine.db, settings);
+  if (providerChange) console.log(providerChange);
   console.log(`${settings.mode === 'demo' ? 'The demo' : 'The server'} is ready at ${publicUrlOf(settings)}`);
 }
 

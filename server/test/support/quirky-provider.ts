@@ -10,9 +10,16 @@ const formDecode = (part) => new URLSearchParams(`part=${part}`).get('part');
 /**
  * It signs anyone in at once, as Ola. `metadata` adds to its discovery document, `claims` to its ID tokens
  * and `headers` to its sign-in page. `refuse(sent)` may answer a token request with a status and
- * a body, and it never answers on the path `hangsOn`.
+ * a body, and it never answers on the path `hangsOn`. It calls itself by its address with `ending` added.
  */
-export async function startQuirkyProvider({ metadata = () => ({}), claims, headers, refuse, hangsOn } = {}) {
+export async function startQuirkyProvider({
+  metadata = () => ({}),
+  claims,
+  headers,
+  refuse,
+  hangsOn,
+  ending = '',
+} = {}) {
   const { privateKey, publicKey } = await generateKeyPair('ES256');
   const [visits, tokenRequests] = [[], []];
 
@@ -42,7 +49,7 @@ export async function startQuirkyProvider({ metadata = () => ({}), claims, heade
       const nonce = visits[parseInt(form.code)]?.nonce;
       const token = await new SignJWT({ sub: 'ola', name: 'Ola Berg', jti: randomUUID(), nonce, ...claims })
         .setProtectedHeader({ alg: 'ES256' })
-        .setIssuer(issuer)
+        .setIssuer(issuer + ending)
         .setAudience(basicId ?? form.client_id)
         .setIssuedAt()
         .setExpirationTime('10m')
@@ -51,7 +58,7 @@ export async function startQuirkyProvider({ metadata = () => ({}), claims, heade
     }
 
     send({
-      issuer,
+      issuer: issuer + ending,
       authorization_endpoint: `${issuer}/auth`,
       token_endpoint: `${issuer}/token`,
       jwks_uri: `${issuer}/keys`,

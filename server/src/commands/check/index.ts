@@ -1,8 +1,10 @@
+import { cleanAddress } from '@estate/contract';
 import { OperatorError } from '../../platform/errors';
 import { readSettings } from '../../platform/settings';
 import type { DataOptions } from '../stored-data';
 import { checkAddress, checkMail, checkSignIn } from './connections';
 import { fail, reasonOf, type Finding } from './finding';
+import { checkAccounts } from './accounts';
 import { checkBackups, checkDatabase, checkDataFolder, checkDisk } from './storage';
 
 function asFailure(error: unknown): Finding {
@@ -19,9 +21,9 @@ export async function check({ demo, mailTo }: DataOptions & { mailTo?: string })
     Disk: checkDisk,
     Database: checkDatabase,
     Backups: checkBackups,
-    'Sign-in': checkSignIn,
+    'Sign-in': async () => checkAccounts(settings, await checkSignIn(settings)),
     Address: checkAddress,
-    Mail: () => checkMail(settings, mailTo),
+    Mail: () => checkMail(settings, mailTo && cleanAddress(mailTo)),
   };
   for (const [name, run] of Object.entries(checks)) {
     const { verdict, text } = await run(settings).catch(asFailure);

@@ -19,6 +19,7 @@ import { describeInvitation } from './invitations';
 import { codeMail, sweepMailedCodes } from './mailed-codes';
 import { deleteAccount, describeMe, editMe } from './profile';
 import { signIn, signInOptions } from './sign-in';
+import { eraseSpareAccount } from './spare-accounts';
 
 let document: ReturnType<typeof openApiDocument> | undefined;
 
@@ -56,7 +57,7 @@ export const accounts: Feature = {
     route(accountApi.deleteMe, deleteAccount),
   ],
 
-  jobs: [disconnectSessions],
+  jobs: [disconnectSessions, eraseSpareAccount],
   mails: [codeMail, addressChangedMail],
   onErasure: eraseMailedCodes,
 

@@ -1,12 +1,12 @@
 import type { accountApi, Estate, Me, Received } from '@estate/contract';
 import { lockSession, isMember, requireMember } from '../../platform/access/sessions';
-import { afterCommit, transact, type MemberContext, type UserContext } from '../../platform/context';
+import { afterCommit, transact, type MemberContext, type Tx, type UserContext } from '../../platform/context';
 import { currencyWords } from '../../platform/currency';
 import { nextVersion } from '../../platform/preconditions';
 import { rooms, emitToUsers } from '../../platform/realtime/realtime';
 import { touchEveryDirectory } from '../memberships/changes';
-import { leave } from '../memberships/departure';
-import { ownStanding } from '../memberships/joining';
+import { endMembership } from '../memberships/departure';
+import { currentEstateOf, ownStanding } from '../memberships/joining';
 import { refuseReservedName } from '../../shared/people/reserved-names';
 import { setPhotos } from '../../shared/uploads/attachments';
 
@@ -67,22 +67,25 @@ export async function editMe(
   return describeMe(ctx);
 }
 
-export function deleteAccount(ctx: UserContext, input: Received<typeof accountApi.deleteMe>): Promise<void> {
-  return transact(ctx, async (tx) => {
-    const { db, userId } = tx;
-    // First, so that a change from any of their devices comes wholly before this, or is refused.
-    await db.deleteFrom('sessions').where('userId', '=', userId).execute();
-    await touchEveryDirectory(tx);
-    await leave(tx, input);
-    for (const feature of tx.services.features) await feature.onErasure?.(tx, userId);
+export async function eraseAccount(tx: Tx, userId: string, agreement?: string): Promise<void> {
+  const { db } = tx;
+  // First, so that a change from any of their devices comes wholly before this, or is refused.
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await touchEveryDirectory({ ...tx, userId });
+  const estateId = await currentEstateOf(tx, userId);
+  if (estateId) await endMembership(tx, estateId, userId, agreement);
+  for (const feature of tx.services.features) await feature.onErasure?.(tx, userId);
 
-    await db.deleteFrom('memberships').where('userId', '=', userId).execute();
-    await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
-    await db
-      .updateTable('users')
-      .set({ authSubject: null, email: null, language: 'en', clock: '24h', displayName: '', photoUrl: null })
-      .where('id', '=', userId)
-      .execute();
-    afterCommit(tx, ({ services }) => services.realtime.io.in(rooms.user(userId)).disconnectSockets(true));
-  });
+  await db.deleteFrom('memberships').where('userId', '=', userId).execute();
+  await db.deleteFrom('clientWrites').where('userId', '=', userId).execute();
+  await db
+    .updateTable('users')
+    .set({ authSubject: null, email: null, language: 'en', clock: '24h', displayName: '', photoUrl: null })
+    .where('id', '=', userId)
+    .execute();
+  afterCommit(tx, ({ services }) => services.realtime.io.in(rooms.user(userId)).disconnectSockets(true));
+}
+
+export function deleteAccount(ctx: UserContext, input: Received<typeof accountApi.deleteMe>): Promise<void> {
+  return transact(ctx, (tx) => eraseAccount(tx, tx.userId, input.agreement));
 }

@@ -11,6 +11,7 @@ import { readMeta } from '../../platform/database/migrate';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { startSession } from './devices';
+import { storedSubject } from './provider-accounts';
 import { SAMPLE_ESTATE, sampleResidents } from './sample-residents';
 
 export async function signInOptions(
@@ -54,13 +55,14 @@ export async function signIn(
   ctx: Context,
   { idToken, nonce, device }: Received<typeof accountApi.signIn>,
 ): Promise<Reply<typeof accountApi.signIn>> {
-  const { subject: authSubject, name, token } = await ctx.services.identity.verify(idToken, nonce, ctx.now);
+  const { subject, name, token } = await ctx.services.identity.verify(idToken, nonce, ctx.now);
   const displayName = suggestedName.parse(
     name ?? Object.values(sampleResidents).find((each) => each.idToken === idToken)?.displayName,
   );
 
   return transact(ctx, async (tx) => {
     if (token) await spendIdToken(tx, token);
+    const authSubject = await storedSubject(tx.db, subject);
     const user = await tx.db
       .insertInto('users')
       .values({ id: newId(tx.now), authSubject, displayName, photoUrl: null, createdAt: tx.now })

@@ -23,7 +23,7 @@ export async function emitToAdmins(tx: Tx, estateId: string): Promise<void> {
  * Call first in a transaction that changes the caller's name or standing. Estates that they have left must
  * forget them if the account goes, and those that rejected them show their name to admins.
  */
-export async function touchEveryDirectory(tx: UserTx): Promise<void> {
+export async function touchEveryDirectory(tx: Tx & Pick<UserTx, 'userId'>): Promise<void> {
   const rows = await tx.db
     .selectFrom('memberships')
     .select(['estateId', 'joinedAt'])
