@@ -146,9 +146,20 @@ test('an invitation names its estate to someone signed out, and only wrong codes
   const open = (code) => client(server.url).try.get(`/invitations/${code}`);
   for (let guess = 0; guess < rates.codeGuess.count; guess++) {
     expect((await open(joinCode.toLowerCase())).body).toEqual({ estateName: ESTATE.name });
-    expect(await open('AAAAAAAA')).toEqual(refusal(404, 'code_not_recognised'));
+    expect(await open(`AAAAAAA${guess}`)).toEqual(refusal(404, 'code_not_recognised'));
   }
-  expect(await open(joinCode)).toEqual(refusal(429, 'too_fast'));
+  const untried = await server.foundEstate();
+  expect(await open(untried.joinCode)).toEqual(refusal(429, 'too_fast'));
+});
+
+test('a whole meeting on one network can scan an old poster, and then the new one', async () => {
+  const server = await startServer({ env: { RATE_LIMITS: 'on' } });
+  const { admin, joinCode: old } = await server.foundEstate();
+  const { joinCode } = await admin.post('/admin/join-code');
+  const scan = (code) =>
+    Promise.all(Array.from({ length: 80 }, () => client(server.url).try.get(`/invitations/${code}`)));
+  expect(await scan(old)).toEqual(Array(80).fill(refusal(404, 'code_not_recognised')));
+  expect((await scan(joinCode)).map(({ body }) => body)).toEqual(Array(80).fill({ estateName: ESTATE.name }));
 });
 
 test("a new estate's first steps are ticked off as they are done, and end after a month", async () => {
