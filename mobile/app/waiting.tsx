@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EmailPrompt } from '@/components/auth/EmailPrompt';
 import { NameInUse } from '@/components/join/NameInUse';
 import { OutsiderHeader } from '@/components/join/OutsiderHeader';
+import { SignedInAs } from '@/components/join/SignedInAs';
 import { ScreenFrame, ScrollBody, StickyBar } from '@/components/layout/ScreenFrame';
 import { EmptyView } from '@/components/shared/EmptyView';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -33,6 +34,7 @@ export default function WaitingRoute(): ReactNode {
         />
         <EmailPrompt reason="approval" />
         {me && <NameInUse user={me.user} />}
+        <SignedInAs />
       </ScrollBody>
       <StickyBar>
         <ActionButton look="outlined" label={t('join.cancelRequest')} busy={leave.pending} onPress={cancel} />

@@ -1,4 +1,5 @@
 import { accountApi } from '@estate/contract';
+import { hasCode } from '@/lib/api/http';
 import { appPlatform } from '@/lib/device/provider-sign-in';
 import { useTranslation } from '@/lib/i18n';
 import { endSession } from '@/lib/session/lifecycle';
@@ -12,11 +13,16 @@ export function useSignInOptions(): Resource<typeof accountApi.signInOptions> {
   return useResource(accountApi.signInOptions, { platform: appPlatform }, { transient: true });
 }
 
-/** The name of the estate whose link brought this person here. */
-export function useInvitingEstate(): string | undefined {
+/** The name of the estate whose link brought this person here, or that no estate has the link's code. */
+export function useInvitation(): { estate?: string; isUnknown: boolean } {
   const code = useSession(({ invitation }) => invitation) ?? '';
-  const { data } = useResource(accountApi.invitation, { code }, { enabled: code !== '', transient: true });
-  return data?.estateName;
+  const { data, error } = useResource(
+    accountApi.invitation,
+    { code },
+    { enabled: code !== '', transient: true },
+  );
+  const isUnknown = hasCode(error, 'code_not_recognised');
+  return { estate: isUnknown ? undefined : data?.estateName, isUnknown };
 }
 
 /** Asks first where signing out would lose something that was typed. */

@@ -50,6 +50,7 @@ test('only these routes are open to people outside an estate', () => {
     'user GET /me',
     'user PATCH /me',
     'user DELETE /me',
+    'user GET /estate-options',
     'user POST /estates',
     'user GET /join/:code',
     'user POST /join',

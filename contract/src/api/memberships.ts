@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, type Refusals } from '../endpoint';
-import { clientId, id, line, pageOf, paging, time } from '../fields';
+import { clientId, id, line, pageOf, paging, time, verbatim } from '../fields';
+import { languageSchema } from '../languages';
 import { limits } from '../limits';
 import { asProblem } from '../problems';
 import { cleanCode } from '../rules/join-code';
@@ -78,6 +79,17 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const zoneChoiceSchema = z.object({
+  timeZone: z.string(),
+  /** In the language that was asked for. */
+  country: z.string(),
+  /** In English. The first is the one that the zone is named after. */
+  cities: z.array(z.string()),
+  /** Other names by which a search should find it. */
+  keywords: z.string(),
+});
+export type ZoneChoice = z.output<typeof zoneChoiceSchema>;
+
 export const buildingNames = z
   .array(z.string())
   .max(limits.buildings * 5)
@@ -101,6 +113,18 @@ const membershipIds = z.object({ ids: z.array(id).min(1).max(limits.bulkIds) });
 export const departureInput = z.object({ agreement });
 
 export const membershipApi = {
+  estateOptions: endpoint('GET /estate-options', 'user', {
+    summary: "The time zones for a new estate, and the zone and currency that suit the caller's device",
+    input: z.object({
+      language: languageSchema.default('en'),
+      timeZone: verbatim(0, 100).default(''),
+      locale: verbatim(0, 100).default(''),
+    }),
+    output: z.object({
+      zones: z.array(zoneChoiceSchema),
+      suggested: z.object({ timeZone: z.string(), currency: z.string() }),
+    }),
+  }),
   createEstate: endpoint('POST /estates', 'user', {
     summary: 'Create an estate, with the caller as its admin',
     input: z.object({

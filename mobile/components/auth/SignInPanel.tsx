@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { useInvitingEstate, useSignInOptions } from '@/hooks/useSignIn';
+import { useInvitation, useSignInOptions } from '@/hooks/useSignIn';
 import { useTranslation } from '@/lib/i18n';
 import { formatFailure } from '@/lib/i18n/failures';
 import { SignInChoices } from './SignInChoices';
@@ -10,13 +10,17 @@ import { SignInHeading } from './SignInHeading';
 export function SignInPanel(): ReactNode {
   const { t } = useTranslation();
   const { data: options, error, isFetching, refetch } = useSignInOptions();
-  const estate = useInvitingEstate();
+  const { estate, isUnknown } = useInvitation();
   return (
     <>
-      <SignInHeading
-        title={estate ? t('signIn.invited', { estate }) : t('signIn.heading')}
-        body={t(estate ? 'signIn.invitedBody' : 'signIn.body')}
-      />
+      {isUnknown ? (
+        <SignInHeading title={t('refusals.code_not_recognised')} body={t('signIn.oldLink')} />
+      ) : (
+        <SignInHeading
+          title={estate ? t('signIn.invited', { estate }) : t('signIn.heading')}
+          body={t(estate ? 'signIn.invitedBody' : 'signIn.body')}
+        />
+      )}
       {options ? (
         <SignInChoices options={options} />
       ) : (

@@ -1,4 +1,4 @@
-import { formatPosition, splitNames } from '@estate/contract';
+import { formatPosition, splitNames, type ZoneChoice } from '@estate/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
@@ -14,13 +14,16 @@ import type { EstateValues } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
 import { showProblem } from '@/lib/utils/toast';
 import { NameField, UnitField } from './ResidentFields';
+import { ZoneField } from './TimeZones';
 
 interface StepProps {
   control: FormControl<EstateValues>;
   setValue: UseFormSetValue<EstateValues>;
+  zones: ZoneChoice[];
+  onChooseZone(): void;
 }
 
-export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
+export function AboutEstateStep({ control, setValue, zones, onChooseZone }: StepProps): ReactNode {
   const { t } = useTranslation();
   const [locating, setLocating] = useState(false);
 
@@ -52,13 +55,7 @@ export function AboutEstateStep({ control, setValue }: StepProps): ReactNode {
           onPress={locate}
         />
       </Column>
-      <FormText
-        control={control}
-        name="timeZone"
-        label={t('founding.timeZone')}
-        hint={t('founding.timeZoneHint')}
-        autoCorrect={false}
-      />
+      <ZoneField control={control} zones={zones} onPress={onChooseZone} />
       <FormText
         control={control}
         name="currency"

@@ -18,6 +18,7 @@ import { useTranslation } from '@/lib/i18n';
 import { formatFailure } from '@/lib/i18n/failures';
 import { useSession } from '@/lib/stores/session.store';
 import { CodeScanner } from './CodeScanner';
+import { SignedInAs } from './SignedInAs';
 
 export type FoundEstate = Reply<typeof membershipApi.lookUpCode> & { code: string };
 
@@ -67,11 +68,13 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
     );
   }
 
+  const isRejected = membership?.status === 'rejected';
   const sampleCode = options?.mode === 'demo' ? options.joinCode : null;
   return (
     <ScrollBody>
       <StepHeading step={1} steps={2} title={t('join.heading')} body={t('join.body')} />
-      {membership?.status === 'rejected' && (
+      <SignedInAs />
+      {isRejected && (
         <Callout accent="warning" text={t('join.declined', { estate: membership.estateName })} />
       )}
       {ending && (
@@ -103,6 +106,9 @@ export function FindEstate({ onFound }: { onFound(estate: FoundEstate): void }):
           }}
           onSubmitEditing={() => void tryCode(typed)}
         />
+        {error === t('refusals.code_not_recognised') && !isRejected && (
+          <Callout text={t('join.askForNewCode')} />
+        )}
         <ActionButton label={t('common.continue')} busy={lookUp.pending} onPress={() => tryCode(typed)} />
       </Column>
       <OptionCard

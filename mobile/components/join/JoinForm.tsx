@@ -11,6 +11,7 @@ import { joinSchema } from '@/lib/estate/forms';
 import { useTranslation } from '@/lib/i18n';
 import type { FoundEstate } from './FindEstate';
 import { BuildingField, NameField, UnitField } from './ResidentFields';
+import { SignedInAs } from './SignedInAs';
 
 export function JoinForm({ estate: { code, ...found } }: { estate: FoundEstate }): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function JoinForm({ estate: { code, ...found } }: { estate: FoundEstate }
         <NameField control={control} name="displayName" />
         <BuildingField control={control} name="buildingId" buildings={buildings} />
         <UnitField control={control} name="unit" />
+        <SignedInAs />
       </FormBody>
       <FormBar form={form} label={t('join.ask')} onSaved={() => checkSoon()} />
     </>

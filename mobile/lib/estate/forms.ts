@@ -2,6 +2,7 @@ import {
   buildingNames,
   buildingFields,
   estateDetails,
+  line,
   membershipApi,
   readNames,
   splitNames,
@@ -26,6 +27,8 @@ export const detailsSchema = estateDetails
 export const joinSchema = membershipApi.join.input.extend({ buildingId: chosenBuilding });
 
 const estateFields = membershipApi.createEstate.input.omit({ lat: true, lng: true }).extend({
+  // The server checks it, since an old phone may not know every zone in the server's list.
+  timeZone: line(1, 60),
   position: typedPosition,
   buildings: typedBuildings,
   ownBuilding: chosenBuilding,

@@ -3,6 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { decide, decideByIds, editMember, removeMember, setRole, undoRejection } from './decisions';
 import { leave } from './departure';
+import { estateOptions } from './estate-options';
 import { createEstate } from './founding';
 import { describeJoinCode, renewJoinCode } from './join-code';
 import { join, lookUpCode } from './joining';
@@ -10,6 +11,7 @@ import { getMember, listMemberships } from './roster';
 
 export const memberships: Feature = {
   routes: [
+    route(membershipApi.estateOptions, estateOptions),
     route(membershipApi.createEstate, createEstate),
     route(membershipApi.lookUpCode, lookUpCode),
     route(membershipApi.join, join),
