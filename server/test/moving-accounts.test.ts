@@ -81,19 +81,30 @@ describe("when the provider's address changes", () => {
     return (await command.stop()).output;
   }
 
-  test('the start and the check say so, until one command has carried everyone over', async () => {
+  test('the start and the check say so, and name the command', async () => {
+    const storage = await scratchStorage();
+    const { former } = await estateOf(['Ola Berg'], storage);
+    const { server, issuer, env } = await serveWithProvider(storage);
+    const advice = `2 accounts from ${former} will not be recognised at ${issuer}. If it is the same provider, run "estate move-provider ${former}".`;
+    expect(await firstLines(env)).toContain(advice);
+    expect((await run(['check'], { ...env, PUBLIC_URL: server.url }).exited).output).toContain(advice);
+  });
+
+  test('the command refuses the present address, and one that no account has', async () => {
+    const storage = await scratchStorage();
+    const { issuer, env } = await serveWithProvider(storage);
+    expect(await run(['move-provider', issuer], env).exited).toEqual(ended(1, 'the former one'));
+    expect(await run(['move-provider', 'https://other.example'], env).exited).toEqual(ended(1, 'No account'));
+  });
+
+  test('one command carries everyone over, also those who have signed in since', async () => {
     const storage = await scratchStorage();
     const { former, token, joinCode, ids } = await estateOf(['Ola Berg', 'Jan Nowak'], storage);
-    const { server, signIn, issuer, env } = await serveWithProvider(storage);
-    const advice = `3 accounts from ${former} will not be recognised at ${issuer}. If it is the same provider, run "estate move-provider ${former}".`;
+    const { server, signIn, env } = await serveWithProvider(storage);
     const spares = [await signIn('Ola Berg'), await signIn('Jan Nowak')];
     await askToJoin(spares[1], joinCode, 'Jan Nowak');
     const newcomer = await signIn('Noor Haddad');
-    expect(await firstLines(env)).toContain(advice);
-    expect((await run(['check'], { ...env, PUBLIC_URL: server.url }).exited).output).toContain(advice);
 
-    expect(await run(['move-provider', issuer], env).exited).toEqual(ended(1, 'the former one'));
-    expect(await run(['move-provider', 'https://other.example'], env).exited).toEqual(ended(1, 'No account'));
     expect(await run(['move-provider', `${former}/`], env).exited).toEqual(
       ended(0, 'Carried 3 accounts over'),
     );
