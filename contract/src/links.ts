@@ -18,7 +18,7 @@ export const links = {
   newPost: '/post/new',
   messages: '/messages',
   notifications: '/notifications',
-  notificationSettings: '/account/notifications',
+  mailSettings: '/account/notifications?channel=mail',
   admin: '/admin',
   joinRequests: '/admin/joins',
   reports: '/admin/reports',

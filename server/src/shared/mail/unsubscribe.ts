@@ -41,8 +41,7 @@ async function readLink(
   return isTheirs ? { ...link, language } : undefined;
 }
 
-const settingsLink = (t: TFunction): string =>
-  linkTo(links.notificationSettings, t('mail.unsubscribing.settings'));
+const settingsLink = (t: TFunction): string => linkTo(links.mailSettings, t('mail.unsubscribing.settings'));
 
 function stale(language: Language): PageContent {
   const t = translators[language];
