@@ -70,7 +70,7 @@ test('a spot is lent by mail between two closed apps, and its directions open wi
     await hers.goto(asked.links[1]);
     await tap(hers, 'Stop mail of this kind');
     await hers.getByRole('link', { name: 'Open notification settings' }).click();
-    await openTab(hers, 'By mail');
+    await expect(hers.getByRole('tab', { name: 'By mail', selected: true })).toBeVisible();
     await expect(toggle(hers, 'Parking')).not.toBeChecked();
     await hers.goto(`${server.url}/profile`);
     await expect(button(hers, 'E-mail address')).toBeVisible();

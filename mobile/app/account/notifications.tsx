@@ -1,6 +1,7 @@
 import { notificationApi, preferenceNames } from '@estate/contract';
+import { router, useLocalSearchParams } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollBody } from '@/components/layout/ScreenFrame';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { AlertsStatus } from '@/components/notifications/AlertsOffer';
@@ -18,14 +19,19 @@ const CHANNELS = ['app', 'mail'] as const;
 
 export default function NotificationSettingsRoute(): ReactNode {
   const { t } = useTranslation();
-  const [channel, setChannel] = useState<(typeof CHANNELS)[number]>('app');
+  // In the address, so that the unsubscribe page can lead to the switches for mail.
+  const channel = useLocalSearchParams<{ channel?: string }>().channel === 'mail' ? 'mail' : 'app';
   const choices = CHANNELS.map((value) => ({ value, label: t(`switches.channels.${value}`) }));
   return (
     <StackScreen title={t('profile.notifications')} list="/profile">
       <Loaded query={useResource(notificationApi.preferences, {})}>
         {({ app, mail }) => (
           <ScrollBody>
-            <Segments choices={choices} value={channel} onChange={setChannel} />
+            <Segments
+              choices={choices}
+              value={channel}
+              onChange={(tab) => router.setParams({ channel: tab })}
+            />
             {channel === 'mail' ? (
               <MailSwitches switches={mail} />
             ) : (
