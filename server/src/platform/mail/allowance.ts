@@ -59,6 +59,11 @@ export function roomFor(priority: Priority, spent: number, mail: MailSettings | 
   return mail ? Math.max(0, Math.floor(mail.perDay * CEILINGS[priority].ofDay) - spent) : Infinity;
 }
 
+/** How many of this priority may go in a minute. */
+export function paceFor(priority: Priority, mail: MailSettings | undefined): number {
+  return (mail?.perMinute ?? Infinity) * CEILINGS[priority].ofMinute;
+}
+
 /** The priorities for which both the day and the minute have room. */
 export async function allowedPriorities({ db, now, services }: Context): Promise<Priority[]> {
   const { mail } = services.settings;
@@ -70,20 +75,28 @@ export async function allowedPriorities({ db, now, services }: Context): Promise
     .where('triedAt', '<', now + MINUTE)
     .executeTakeFirstOrThrow();
   return PRIORITIES.filter(
-    (priority) =>
-      roomFor(priority, spent, mail) > 0 &&
-      tries < (mail?.perMinute ?? Infinity) * CEILINGS[priority].ofMinute,
+    (priority) => roomFor(priority, spent, mail) > 0 && tries < paceFor(priority, mail),
   );
 }
 
 /** Processes take turns behind this row, so that two cannot both take the last mail, or write to one person. */
-export const lockOutbox = ({ db }: Tx): Promise<void> => writeMeta(db, 'mailLock', '');
+export const lockOutbox = ({ db }: Pick<Tx, 'db'>): Promise<void> => writeMeta(db, 'mailLock', '');
 
 /** Counts a mail before it is sent, and returns the id for a refund. Undefined where the day has no room. */
-export async function spend(tx: Tx, priority: Priority, charge?: Charge): Promise<string | undefined> {
-  const { db, now, services } = tx;
-  await lockOutbox(tx);
-  if (roomFor(priority, await countSpent(db, now), services.settings.mail) === 0) return undefined;
+export function spend(tx: Tx, priority: Priority, charge?: Charge): Promise<string | undefined> {
+  return spendIn(tx.db, tx.now, tx.services.settings.mail, priority, charge);
+}
+
+/** The same for a command, which has no context. `db` must be a transaction. */
+export async function spendIn(
+  db: Db,
+  now: number,
+  mail: MailSettings | undefined,
+  priority: Priority,
+  charge?: Charge,
+): Promise<string | undefined> {
+  await lockOutbox({ db });
+  if (roomFor(priority, await countSpent(db, now), mail) === 0) return undefined;
   const id = newId(now);
   await db
     .insertInto('spentMails')
@@ -92,7 +105,7 @@ export async function spend(tx: Tx, priority: Priority, charge?: Charge): Promis
   return id;
 }
 
-export async function refund({ db }: Context, id: string): Promise<void> {
+export async function refund({ db }: { db: Db }, id: string): Promise<void> {
   await db.deleteFrom('spentMails').where('id', '=', id).execute();
 }
 
