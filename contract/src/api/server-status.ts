@@ -34,9 +34,12 @@ const serverStatusSchema = z.object({
   }),
   /** While it is nearly full, photos are refused. */
   disk: z.enum(['fine', 'nearly_full']),
-  /** `failing` means that the mail server failed the latest try, for a reason that would stop any mail. */
-  mail: z.enum(['off', 'untried', 'fine', 'failing']),
-  /** Null where no mail is set up. */
+  /**
+   * `failing` means that the mail server failed the latest try, for a reason that would stop any mail. `demo` means
+   * that mails are shown on a page, and none is sent.
+   */
+  mail: z.enum(['off', 'demo', 'untried', 'fine', 'failing']),
+  /** Null where no mail is sent. */
   mailAllowance: mailAllowanceSchema.nullable(),
 });
 export type ServerStatus = z.output<typeof serverStatusSchema>;

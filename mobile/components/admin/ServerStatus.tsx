@@ -1,6 +1,7 @@
-import { MINUTE, serverStatusApi, type ServerStatus } from '@estate/contract';
+import { MINUTE, serverStatusApi, type MailAllowance, type ServerStatus } from '@estate/contract';
 import type { ParseKeys } from 'i18next';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import Gauge from 'lucide-react-native/icons/gauge';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Mail from 'lucide-react-native/icons/mail';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -11,6 +12,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useResource, type Resource } from '@/hooks/useApi';
 import { useClock } from '@/hooks/useClock';
 import { useTranslation } from '@/lib/i18n';
+import { formatNumber } from '@/lib/i18n/format';
 import { formatAge } from '@/lib/time/format';
 
 function useServerStatus(): Resource<typeof serverStatusApi.get> {
@@ -28,18 +30,34 @@ export function ServerWarning(): ReactNode {
   const { t } = useTranslation();
   const { data } = useServerStatus();
   if (!data) return null;
-  const { backups, disk, mail } = data;
+  const { backups, disk, mail, mailAllowance } = data;
   const problems = [
     disk === 'nearly_full' && t(`admin.server.diskStates.${disk}`),
     ['overdue', 'failing'].includes(backups.state) && t(backupWording(backups)),
     mail === 'failing' && t(`admin.server.mailStates.${mail}`),
+    mailAllowance?.isTooSmall && t('admin.server.allowance.tooSmall'),
   ].filter(Boolean);
   if (problems.length === 0) return null;
   const text = [...problems, t('admin.server.needsAttention')].join('\n\n');
   return <Callout accent="warning" icon={TriangleAlert} text={text} />;
 }
 
-function StatusRows({ backups, disk, mail }: ServerStatus): ReactNode {
+function AllowanceRow(allowance: MailAllowance): ReactNode {
+  const { t } = useTranslation();
+  const [used, perDay] = [formatNumber(allowance.used), formatNumber(allowance.perDay)];
+  const lines = (['waiting', 'givenUp', 'refused'] as const)
+    .filter((name) => allowance[name] > 0)
+    .map((name) => t(`admin.server.allowance.${name}`, { number: formatNumber(allowance[name]) }));
+  return (
+    <ListRow
+      icon={Gauge}
+      label={t('admin.server.allowance.used', { used, perDay })}
+      detail={lines.join('\n') || t('admin.server.allowance.clear')}
+    />
+  );
+}
+
+function StatusRows({ backups, disk, mail, mailAllowance }: ServerStatus): ReactNode {
   const { lastAt } = backups;
   const { t } = useTranslation();
   useClock();
@@ -56,6 +74,7 @@ function StatusRows({ backups, disk, mail }: ServerStatus): ReactNode {
         detail={t(`admin.server.diskStates.${disk}`)}
       />
       <ListRow icon={Mail} label={t('admin.server.mail')} detail={t(`admin.server.mailStates.${mail}`)} />
+      {mailAllowance && <AllowanceRow {...mailAllowance} />}
     </ListGroup>
   );
 }

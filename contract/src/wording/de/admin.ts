@@ -119,10 +119,20 @@ export const admin = {
     mail: 'E-Mail',
     mailStates: {
       off: 'E-Mail ist nicht eingerichtet. Von Parkanfragen, Nachrichten und Mitteilungen erfährt man erst beim Öffnen der App.',
+      demo: 'Die Demo sendet keine. Ihre E-Mails stehen auf einer Seite, die im Profil verlinkt ist.',
       untried: 'Sie ist eingerichtet, und zuletzt wurde nichts gesendet.',
       fine: 'Die letzte E-Mail wurde gesendet.',
       failing:
         'Die letzte E-Mail ließ sich nicht senden. Neuigkeiten und Anmeldecodes kommen vielleicht nicht an.',
+    },
+    allowance: {
+      used: 'E-Mails der letzten 24 Stunden: {{used}} von {{perDay}}',
+      clear: 'Nichts wartet, und nichts wurde verworfen.',
+      waiting: 'Warten auf den Versand: {{number}}',
+      givenUp: 'In den letzten 7 Tagen verworfen: {{number}}',
+      refused: 'In den letzten 7 Tagen abgelehnt, etwa wegen einer vertippten Adresse: {{number}}',
+      tooSmall:
+        'Die Wohnanlage braucht ein größeres E-Mail-Kontingent. Neuigkeiten kommen spät oder gar nicht an.',
     },
     needsAttention:
       'Bitte die Person, die den Server betreibt, „estate check“ auszuführen. Es sagt, was zu tun ist.',

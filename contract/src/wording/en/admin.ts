@@ -113,9 +113,18 @@ export const admin = {
     mail: 'Mail',
     mailStates: {
       off: 'No mail is set up, so residents learn of parking requests, messages and announcements only when they open the app.',
+      demo: 'The demo sends none. Its mails are on a page that Profile links to.',
       untried: 'It is set up, and nothing has been sent lately.',
       fine: 'The latest mail was sent.',
       failing: 'The latest mail could not be sent, so residents may be missing news and sign-in codes.',
+    },
+    allowance: {
+      used: 'Mails in the last 24 hours: {{used}} of {{perDay}}',
+      clear: 'Nothing is waiting, and nothing was given up.',
+      waiting: 'Waiting to be sent: {{number}}',
+      givenUp: 'Given up in the last 7 days: {{number}}',
+      refused: 'Refused in the last 7 days, as for a mistyped address: {{number}}',
+      tooSmall: 'The estate needs a larger mail allowance. News reaches residents late, or not at all.',
     },
     needsAttention: 'Ask whoever runs the server to run “estate check”, which says what to do.',
   },

@@ -120,9 +120,18 @@ export const admin = {
     mail: 'Correo',
     mailStates: {
       off: 'El correo no está configurado, así que los residentes solo se enteran de solicitudes de plaza, mensajes y avisos al abrir la app.',
+      demo: 'La demo no envía ninguno. Sus correos están en una página enlazada desde Perfil.',
       untried: 'Está configurado, y últimamente no se ha enviado nada.',
       fine: 'El último correo se envió.',
       failing: 'El último correo no se pudo enviar, así que quizá no lleguen novedades ni códigos de acceso.',
+    },
+    allowance: {
+      used: 'Correos en las últimas 24 horas: {{used}} de {{perDay}}',
+      clear: 'No hay nada en espera ni se ha descartado nada.',
+      waiting: 'En espera de envío: {{number}}',
+      givenUp: 'Descartados en los últimos 7 días: {{number}}',
+      refused: 'Rechazados en los últimos 7 días, por ejemplo por una dirección mal escrita: {{number}}',
+      tooSmall: 'La urbanización necesita un cupo de correo mayor. Las novedades llegan tarde o no llegan.',
     },
     needsAttention: 'Pide a quien lleva el servidor que ejecute «estate check», que indica qué hacer.',
   },

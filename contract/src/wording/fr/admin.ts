@@ -121,10 +121,20 @@ export const admin = {
     mail: 'E-mail',
     mailStates: {
       off: 'L’e-mail n’est pas configuré : les résidents n’apprennent les demandes de place, messages et communiqués qu’en ouvrant l’appli.',
+      demo: 'La démo n’en envoie aucun. Ses e-mails sont sur une page accessible depuis Profil.',
       untried: 'Il est configuré, et rien n’a été envoyé récemment.',
       fine: 'Le dernier e-mail a été envoyé.',
       failing:
         'Le dernier e-mail n’a pas pu partir : des nouvelles et des codes de connexion manquent peut-être.',
+    },
+    allowance: {
+      used: 'E-mails des dernières 24 heures : {{used}} sur {{perDay}}',
+      clear: 'Rien n’est en attente, et rien n’a été abandonné.',
+      waiting: 'En attente d’envoi : {{number}}',
+      givenUp: 'Abandonnés ces 7 derniers jours : {{number}}',
+      refused: 'Refusés ces 7 derniers jours, par exemple pour une adresse mal saisie : {{number}}',
+      tooSmall:
+        'La résidence a besoin d’un quota d’e-mails plus élevé. Les nouvelles arrivent en retard, ou pas du tout.',
     },
     needsAttention:
       'Demandez à la personne qui gère le serveur de lancer « estate check », qui indique quoi faire.',

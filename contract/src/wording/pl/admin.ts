@@ -122,10 +122,19 @@ export const admin = {
     mail: 'Poczta',
     mailStates: {
       off: 'Poczta nie jest skonfigurowana, więc mieszkańcy dowiadują się o prośbach o miejsce, wiadomościach i komunikatach dopiero po otwarciu aplikacji.',
+      demo: 'Wersja demo niczego nie wysyła. Jej e-maile są na stronie, do której prowadzi link w Profilu.',
       untried: 'Jest skonfigurowana i ostatnio nic nie wysłano.',
       fine: 'Ostatni e-mail wysłano.',
       failing:
         'Nie udało się wysłać ostatniego e-maila, więc mieszkańcy mogą nie dostawać powiadomień i kodów logowania.',
+    },
+    allowance: {
+      used: 'E-maile z ostatnich 24 godzin: {{used}} z {{perDay}}',
+      clear: 'Nic nie czeka i nic nie przepadło.',
+      waiting: 'Czeka na wysłanie: {{number}}',
+      givenUp: 'Przepadło w ostatnich 7 dniach: {{number}}',
+      refused: 'Odrzucone w ostatnich 7 dniach, np. przez literówkę w adresie: {{number}}',
+      tooSmall: 'Osiedle potrzebuje większego limitu e-maili. Powiadomienia docierają późno albo wcale.',
     },
     needsAttention:
       'Poproś osobę prowadzącą serwer o uruchomienie „estate check”, które podpowie, co zrobić.',

@@ -8,7 +8,8 @@ import { describeAllowance, readMailState } from '../../platform/mail/health';
 
 /** One server may hold many estates, so an admin learns no path, size or address. */
 async function describeServer(ctx: MemberContext): Promise<ServerStatus> {
-  const { settings } = ctx.services;
+  const { settings, outbox } = ctx.services;
+  const withoutMailbox = outbox.transport ? 'demo' : 'off';
   const { state, lastAt, failure } = await backupHealth(ctx.db, settings, ctx.now);
   return {
     backups: {
@@ -17,7 +18,7 @@ async function describeServer(ctx: MemberContext): Promise<ServerStatus> {
       reason: failure?.fault ?? null,
     },
     disk: (await isDiskNearlyFull(settings)) ? 'nearly_full' : 'fine',
-    mail: settings.mail ? await readMailState(ctx.db) : 'off',
+    mail: settings.mail ? await readMailState(ctx.db) : withoutMailbox,
     mailAllowance: settings.mail ? await describeAllowance(ctx.db, settings.mail, ctx.now) : null,
   };
 }
