@@ -77,6 +77,23 @@ export const postApi = {
     input: z.object(paging),
     output: pageOf(postSchema),
   }),
+  mailForecast: endpoint('GET /admin/announcement-mail', 'admin', {
+    summary: 'Whom an important announcement would reach by mail, if it were published now',
+    input: z.object({
+      /** Separated by commas. With none, it is for the whole estate. */
+      buildingIds: z
+        .string()
+        .transform((list) => list.split(','))
+        .pipe(z.array(id).max(limits.buildings))
+        .optional(),
+      /** Where the post is someone else's. */
+      authorId: id.optional(),
+    }),
+    output: z.object({
+      /** Null where no mail is set up. `today` is a lower bound, and `later` is the rest of those who get mail. */
+      forecast: z.object({ audience: z.int(), today: z.int(), later: z.int() }).nullable(),
+    }),
+  }),
   tags: endpoint('GET /tags', 'member', {
     summary: "The estate's most used hashtags that start with a prefix",
     input: z.object({ prefix: line(0, 100).default(''), limit: paging.limit }),

@@ -7,6 +7,7 @@ import {
   limits,
   membershipApi,
   paramNames,
+  postApi,
   serverStatusApi,
 } from '@estate/contract';
 import { hashKey } from '@tanstack/query-core';
@@ -45,7 +46,7 @@ async function fetchData(server, person, queryKey) {
 }
 
 /** No event tells of the disk and the mail queue, nor reaches someone who only has a join code. Their screens ask again. */
-const UNANNOUNCED = [serverStatusApi.get, membershipApi.lookUpCode];
+const UNANNOUNCED = [serverStatusApi.get, postApi.mailForecast, membershipApi.lookUpCode];
 const READS = endpoints.filter((endpoint) => isCheckable(endpoint) && !UNANNOUNCED.includes(endpoint));
 
 /** Every read that this person is given: each endpoint, under each of its `filters`, for each id that a reply names. */

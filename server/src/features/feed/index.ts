@@ -4,6 +4,7 @@ import { route } from '../../platform/http/route';
 import { describeThreads, skipBlockedWriter, skipFormerWriter } from './comment-notices';
 import { createComment, editComment, removeComment } from './comment-writing';
 import { findComment, getComment, listComments } from './comments';
+import { forecastMail } from './mail-forecast';
 import { missedPosts } from './missed-posts';
 import { getPause, liftPause, pausePosting } from './pauses';
 import { findPost } from './post-access';
@@ -19,6 +20,7 @@ export const feed: Feature = {
   routes: [
     route(postApi.list, listPosts),
     route(postApi.important, listImportant),
+    route(postApi.mailForecast, forecastMail),
     route(postApi.tags, suggestTags),
     route(postApi.create, createPost),
     route(postApi.get, (ctx, { id }) => getPost(ctx, id)),
