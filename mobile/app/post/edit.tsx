@@ -31,6 +31,7 @@ function EditPost({ post }: { post: Post }): ReactNode {
   return (
     <PostEditor
       form={form}
+      saved={post}
       addsPhotos={post.author.id === user.id}
       action={t('common.save')}
       onSaved={() => goBack('/')}

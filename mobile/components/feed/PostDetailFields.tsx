@@ -1,3 +1,4 @@
+import type { Post } from '@estate/contract';
 import type { Dayjs } from 'dayjs';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -9,6 +10,7 @@ import { useStructure } from '@/hooks/useStructure';
 import type { PostValues } from '@/lib/feed/post-form';
 import { useTranslation } from '@/lib/i18n';
 import { toWallTime, wall } from '@/lib/time/wall-clock';
+import { MailForecast } from './MailForecast';
 
 interface Fields {
   control: FormControl<PostValues>;
@@ -37,9 +39,10 @@ function OptionalTime({
 
 const useTomorrowEvening = (): Dayjs => useEstateNow().add(1, 'day').startOf('day').hour(18);
 
-export function AnnouncementFields({ control }: Fields): ReactNode {
+export function AnnouncementFields({ control, saved }: Fields & { saved?: Post }): ReactNode {
   const { t } = useTranslation();
   const buildings = useStructure().data?.buildings ?? [];
+  const [isImportant, buildingIds] = useWatch({ control, name: ['important', 'buildingIds'] });
   return (
     <>
       <FormToggle
@@ -56,6 +59,10 @@ export function AnnouncementFields({ control }: Fields): ReactNode {
           hint={t('editor.buildingsHint')}
           choices={buildings.map(({ id, name }) => ({ value: id, label: name }))}
         />
+      )}
+      {/* One that is already important is not mailed again. */}
+      {isImportant && !saved?.important && (
+        <MailForecast buildingIds={buildingIds} authorId={saved?.author.id} />
       )}
       <OptionalTime
         control={control}

@@ -1,4 +1,4 @@
-import { limits, postCategories } from '@estate/contract';
+import { limits, postCategories, type Post } from '@estate/contract';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormChips } from '@/components/forms/Fields';
@@ -24,10 +24,11 @@ import { AnnouncementFields, EventFields } from './PostDetailFields';
 interface PostOptionsProps {
   control: FormControl<PostValues>;
   addsPhotos: boolean;
+  saved?: Post;
 }
 
 /** Apart from the text, so that a keystroke renders none of it. */
-const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptionsProps): ReactNode {
+const PostOptions = memo(function PostOptions({ control, addsPhotos, saved }: PostOptionsProps): ReactNode {
   const { t } = useTranslation();
   const { isAdmin } = useResident();
   const chosen = useWatch({ control, name: 'category' });
@@ -44,7 +45,7 @@ const PostOptions = memo(function PostOptions({ control, addsPhotos }: PostOptio
         label={t('editor.category')}
         choices={categories.map((value) => ({ value, label: t(`feed.categories.${value}`) }))}
       />
-      {isAnnouncement && <AnnouncementFields control={control} />}
+      {isAnnouncement && <AnnouncementFields control={control} saved={saved} />}
       {chosen === 'event' && <EventFields control={control} />}
       <PhotoField control={control} name="photos" most={addsPhotos ? limits.postPhotos : 0} />
     </>
@@ -56,10 +57,12 @@ interface PostEditorProps {
   action: string;
   /** False for an admin who edits a resident's post. */
   addsPhotos?: boolean;
+  /** The post that is being edited. */
+  saved?: Post;
   onSaved(): void;
 }
 
-export function PostEditor({ form, action, addsPhotos = true, onSaved }: PostEditorProps): ReactNode {
+export function PostEditor({ form, action, addsPhotos = true, saved, onSaved }: PostEditorProps): ReactNode {
   const { t } = useTranslation();
   const { user } = useResident();
   const { editor, error } = useRichField(form.control);
@@ -81,7 +84,7 @@ export function PostEditor({ form, action, addsPhotos = true, onSaved }: PostEdi
             <CharacterCount text={editor.value.text} limit={limits.postText} />
           </Row>
         </FieldFrame>
-        <PostOptions control={form.control} addsPhotos={addsPhotos} />
+        <PostOptions control={form.control} addsPhotos={addsPhotos} saved={saved} />
       </FormBody>
       {!form.busy && <MentionPicker editor={editor} />}
       <FormBar form={form} label={action} onSaved={onSaved} />

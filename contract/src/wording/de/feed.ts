@@ -74,6 +74,15 @@ export const editor = {
     'Benachrichtigt alle, für die sie gilt, und bleibt 7 Tage oder bis zu ihrem Ende über deren Pinnwand.',
   buildings: 'Für Gebäude',
   buildingsHint: 'Ohne Auswahl gilt sie für die ganze Wohnanlage. Lesen können sie alle.',
+  mailed: {
+    today:
+      'Heute per E-Mail: mindestens {{today}} von {{audience}}, sofern sie die Mitteilung nicht vorher in der App lesen.',
+    notToday: 'Die E-Mail dazu geht heute vielleicht nicht mehr raus.',
+    later:
+      'In den nächsten drei Tagen, soweit das E-Mail-Kontingent reicht: {{later}}. Wer die App selten öffnet, bekommt sie zuerst.',
+    never:
+      'Nur in der App, weil die Adresse fehlt oder diese E-Mails aus sind: {{unmailed}} von {{audience}}.',
+  },
   hasTime: 'Termin festlegen',
   hasEnd: 'Ende festlegen',
   startsAt: 'Beginn',

@@ -67,6 +67,13 @@ export const editor = {
   importantHint: 'Notifies everyone whom it is for, and stays above their Feed for 7 days or until its end.',
   buildings: 'For buildings',
   buildingsHint: 'With none chosen, it is for the whole estate. Anyone can read it.',
+  mailed: {
+    today: 'By mail today: at least {{today}} of {{audience}}, unless they read it in the app first.',
+    notToday: 'Its mail may not go today.',
+    later:
+      'To follow within three days, as the mail allowance has room: {{later}}. Those who rarely open the app get it first.',
+    never: 'Only in the app, with no address or this mail off: {{unmailed}} of {{audience}}.',
+  },
   hasTime: 'Set a time',
   hasEnd: 'Set an end',
   startsAt: 'Starts',

@@ -75,6 +75,14 @@ export const editor = {
   importantHint: 'Avisa a todos sus destinatarios y queda encima de su Tablón 7 días o hasta su final.',
   buildings: 'Para los edificios',
   buildingsHint: 'Si no eliges ninguno, es para toda la urbanización. Cualquiera puede leerlo.',
+  mailed: {
+    today: 'Hoy por correo: al menos {{today}} de {{audience}}, salvo que lo lean antes en la app.',
+    notToday: 'Puede que su correo no salga hoy.',
+    later:
+      'En los próximos tres días, según lo permita el cupo de correo: {{later}}. Lo reciben primero quienes abren poco la app.',
+    never:
+      'Solo en la app, por no tener dirección o haber desactivado estos correos: {{unmailed}} de {{audience}}.',
+  },
   hasTime: 'Fijar una hora',
   hasEnd: 'Fijar un final',
   startsAt: 'Empieza',

@@ -76,6 +76,15 @@ export const editor = {
   importantHint: 'Prévient tous ses destinataires et reste en haut de leur Fil 7 jours, ou jusqu’à sa fin.',
   buildings: 'Pour les bâtiments',
   buildingsHint: 'Sans sélection, il vaut pour toute la résidence. Tout le monde peut le lire.',
+  mailed: {
+    today:
+      'Par e-mail aujourd’hui : au moins {{today}} sur {{audience}}, sauf s’ils le lisent d’abord dans l’appli.',
+    notToday: 'Son e-mail ne partira peut-être pas aujourd’hui.',
+    later:
+      'Dans les trois jours, si le quota d’e-mails le permet : {{later}}. Ceux qui ouvrent rarement l’appli le reçoivent en premier.',
+    never:
+      'Seulement dans l’appli, sans adresse ou avec ces e-mails désactivés : {{unmailed}} sur {{audience}}.',
+  },
   hasTime: 'Fixer une date',
   hasEnd: 'Fixer une fin',
   startsAt: 'Début',

@@ -79,6 +79,14 @@ export const editor = {
     'Powiadamia wszystkich adresatów i zostaje nad ich Tablicą przez 7 dni lub do swojego końca.',
   buildings: 'Dla budynków',
   buildingsHint: 'Jeśli nic nie wybierzesz, dotyczy całego osiedla. Każdy może go przeczytać.',
+  mailed: {
+    today:
+      'Dziś e-mailem: co najmniej {{today}} z {{audience}}, chyba że wcześniej przeczytają go w aplikacji.',
+    notToday: 'E-mail z tym komunikatem może dziś nie wyjść.',
+    later:
+      'W ciągu trzech dni, o ile pozwoli limit e-maili: {{later}}. Najpierw dostaną go ci, którzy rzadko otwierają aplikację.',
+    never: 'Tylko w aplikacji, bo nie mają adresu lub wyłączyli te e-maile: {{unmailed}} z {{audience}}.',
+  },
   hasTime: 'Ustaw termin',
   hasEnd: 'Ustaw koniec',
   startsAt: 'Początek',
