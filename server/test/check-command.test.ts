@@ -1,12 +1,17 @@
 import { once } from 'node:events';
 import { chmod, readdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
+import { createServer as createTcpServer } from 'node:net';
 import path from 'node:path';
+import { DAY, MINUTE } from '@estate/contract';
 import { expect, test } from 'vitest';
+import { migrations } from '../src/migrations';
+import { writeMeta } from '../src/platform/database/migrate';
 import { smtpError, startMailServer } from './support/mail-server';
+import { queuePlainMails } from './support/plain-mails';
 import { eventually, run, scratchFolder, serveDemo } from './support/processes';
 import { startProvider } from './support/provider';
-import { afterThisFile, scratchStorage } from './support/server';
+import { afterThisFile, scratchStorage, startServer } from './support/server';
 
 /** The exit code, and each line by its subject. */
 async function check(env, ...args) {
@@ -42,11 +47,13 @@ test('beside a sound server nothing fails, and a mail is sent only on request', 
     'Sign-in': line('note'),
     Address: line('note', 'answers, but only on this machine'),
     Mail: line('ok', 'took a test'),
+    Allowance: line('ok', '1 of 450 used'),
   });
   expect(await check(settings)).toMatchObject({
     code: 1,
     Database: line('FAIL', 'made in demo mode'),
     Mail: line('ok'),
+    Allowance: line('note', 'MAIL_PER_DAY is 450'),
   });
   expect(box.mails.map(({ to }) => to.text)).toEqual(['chair@estate.example']);
 });
@@ -100,6 +107,82 @@ test('one run names every fault, each with its remedy, and shows no password', a
     'Sign-in': line('FAIL', 'check OIDC_ISSUER'),
     Address: line('FAIL', 'refuses WebSockets'),
     Mail: line('FAIL', 'the user and the password'),
+    Allowance: line('note'),
   });
   expect(JSON.stringify(found)).not.toContain('sesame');
+});
+
+/** A server in this process, and `estate check` with its settings. Its clock starts `ago` before the real one. */
+async function besideServer(env = {}, ago = 0) {
+  const [box, storage] = [await mailServer(), await scratchStorage()];
+  const settings = { ...storage, ...box.env, LOG_LEVEL: 'silent', ...env };
+  const server = await startServer({ storage, env: settings, now: new Date(Date.now() - ago).toISOString() });
+  return {
+    box,
+    server,
+    look: (...args) => check({ ...settings, PUBLIC_URL: server.url }, '--demo', ...args),
+  };
+}
+
+const TEST_MAIL = ['--mail-to', 'chair@estate.example'];
+
+test('it says how the allowance stands, and its test never passes it', async () => {
+  const { box, server, look } = await besideServer({ MAIL_PER_DAY: '5' }, DAY + 10 * MINUTE);
+  await queuePlainMails(server, 10);
+  await server.moveClock(DAY + MINUTE);
+  await server.services.outbox.sendDue();
+
+  const before = await server.dump();
+  expect(await look()).toMatchObject({
+    code: 0,
+    Allowance: line('note', '4 of 5 used .* 2 waiting.* 0 given up and 0 refused.* needs a larger allowance'),
+  });
+  expect(await server.dump()).toEqual(before);
+
+  expect(await look(...TEST_MAIL)).toMatchObject({
+    code: 1,
+    Mail: line('ok', 'took a test'),
+    Allowance: line('FAIL', '5 of 5 used .* Not even sign-in codes'),
+  });
+  expect((await look(...TEST_MAIL)).Mail).toEqual(line('FAIL', 'No test was sent'));
+  expect(box.to('chair@estate.example')).toHaveLength(1);
+});
+
+test("a provider's spent allowance is told apart from a wrong address, and neither test is counted", async () => {
+  const { box, server, look } = await besideServer();
+  const refuse = (words) => () => Promise.reject(Object.assign(smtpError(550), { message: words }));
+  box.answer = refuse('5.4.5 Daily user sending limit exceeded');
+  await queuePlainMails(server, 1);
+  expect((await look()).Mail).toEqual(line('FAIL', 'its latest mail failed; add --mail-to'));
+  expect((await look(...TEST_MAIL)).Mail).toEqual(line('FAIL', 'wait a day and set MAIL_PER_DAY below it'));
+
+  box.answer = refuse('5.1.1 No such user');
+  expect(await look(...TEST_MAIL)).toMatchObject({
+    Mail: line('FAIL', 'try another address'),
+    Allowance: line('ok', '0 of 450 used .* 1 waiting'),
+  });
+});
+
+test("a test is sent beside an older version's database, which stays as it is", async () => {
+  const { server, look } = await besideServer();
+  await writeMeta(server.services.engine.db, 'version', String(migrations.length - 1));
+  const before = await server.dump();
+  expect(await look(...TEST_MAIL)).toMatchObject({
+    Database: line('note', 'older version'),
+    Mail: line('ok', 'took a test'),
+    Allowance: line('note', 'once this version has run'),
+  });
+  expect(await server.dump()).toEqual(before);
+});
+
+test('a mail server that never answers points to the firewall', async () => {
+  const silent = createTcpServer((socket) => socket.on('error', () => {})).listen(0, '127.0.0.1');
+  await once(silent, 'listening');
+  afterThisFile(() => silent.close());
+  const found = await check({
+    DATA_DIR: await scratchFolder(),
+    SMTP_URL: `smtp://127.0.0.1:${silent.address().port}`,
+    MAIL_FROM: 'app@estate.example',
+  });
+  expect(found.Mail).toEqual(line('FAIL', 'ETIMEDOUT.* firewall .* 465, and some 587 too'));
 });

@@ -4,8 +4,6 @@ import https from 'node:https';
 import { API_ROOT, platformSchema } from '@estate/contract';
 import { pino } from 'pino';
 import { identityFor } from '../../app';
-import { newId } from '../../platform/ids';
-import { smtpTransport } from '../../platform/mail/smtp';
 import { isLoopback, publicUrlOf, type Settings } from '../../platform/settings';
 import { fail, note, ok, reasonOf, type Finding } from './finding';
 
@@ -81,40 +79,4 @@ export async function checkAddress(settings: Settings): Promise<Finding> {
       `${url} answers, but only on this machine. Set PUBLIC_URL to the address that residents use.`,
     );
   return ok(`${url} answers, over HTTPS and WebSockets.`);
-}
-
-/** By the start of the failure's code. */
-const MAIL_REMEDIES = {
-  EAUTH: 'check the user and the password in SMTP_URL',
-  EENVELOPE: 'check the recipient, and that this mailbox may send as MAIL_FROM',
-  EMESSAGE: 'check that this mailbox may send as MAIL_FROM',
-};
-const CONNECTION_REMEDY =
-  'check the host and the port in SMTP_URL: smtps:// is for port 465, and smtp:// for 587';
-
-export async function checkMail(settings: Settings, recipient: string | undefined): Promise<Finding> {
-  const { mail } = settings;
-  if (!mail) {
-    const missed =
-      'None is set, so residents get news only while the app is open. Set SMTP_URL and MAIL_FROM.';
-    return recipient ? fail(missed) : note(missed);
-  }
-  const transport = smtpTransport(mail, publicUrlOf(settings));
-  const { hostname } = new URL(mail.url);
-  try {
-    if (!recipient) {
-      await transport.verify();
-      return ok(`${hostname} lets the server in. To send a test, add --mail-to with your address.`);
-    }
-    const paragraphs = [`The server at ${publicUrlOf(settings)} can send mail.`];
-    await transport.send(
-      { to: recipient, subject: 'A test from your estate', paragraphs },
-      newId(Date.now()),
-    );
-    return ok(`${hostname} took a test for ${recipient}. Look for it, in the spam folder too.`);
-  } catch (error) {
-    const reason = reasonOf(error);
-    const remedy = Object.entries(MAIL_REMEDIES).find(([code]) => reason.startsWith(code))?.[1];
-    return fail(`Cannot send through ${hostname} (${reason}); ${remedy ?? CONNECTION_REMEDY}.`);
-  }
 }
