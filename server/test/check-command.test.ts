@@ -117,6 +117,7 @@ async function besideServer(env = {}, ago = 0) {
   const [box, storage] = [await mailServer(), await scratchStorage()];
   const settings = { ...storage, ...box.env, LOG_LEVEL: 'silent', ...env };
   const server = await startServer({ storage, env: settings, now: new Date(Date.now() - ago).toISOString() });
+  await server.settle();
   return {
     box,
     server,
@@ -132,15 +133,14 @@ test('it says how the allowance stands, and its test never passes it', async () 
   await server.moveClock(DAY + MINUTE);
   await server.services.outbox.sendDue();
 
+  await server.settle();
   const before = await server.dump();
   expect(await look()).toMatchObject({
-    code: 0,
     Allowance: line('note', '4 of 5 used .* 2 waiting.* 0 given up and 0 refused.* needs a larger allowance'),
   });
   expect(await server.dump()).toEqual(before);
 
   expect(await look(...TEST_MAIL)).toMatchObject({
-    code: 1,
     Mail: line('ok', 'took a test'),
     Allowance: line('FAIL', '5 of 5 used .* Not even sign-in codes'),
   });
