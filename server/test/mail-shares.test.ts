@@ -8,7 +8,7 @@ import { rich } from './support/residents';
 import { inboxKinds } from './support/server';
 
 const BRIEFLY = 20_000;
-const EVENING = '2027-06-07T18:00:00+02:00';
+const EVENING = '2027-06-07T21:00:00+02:00';
 
 async function addMany(add, count) {
   const people = [];
@@ -169,4 +169,18 @@ test('a text that the mail server refuses is left out of later mails', async () 
     await after(5 * MINUTE);
   }
   expect(anna.subjects()).toEqual(['Jiří mentioned you: Hello, @Anna']);
+});
+
+test("a mention goes ahead of an announcement's copy for someone who is often in the app", async () => {
+  const { box, estate, add, after, anna, jiri } = await mailedEstate({ env: { MAIL_PER_DAY: '2' } });
+  const away = await add('Away');
+  for (const regular of [anna, jiri]) await regular.put('/visit');
+  await announce(estate.admin, 'No water');
+  await jiri.post('/posts', rich`${away}`);
+  for (const pause of [BRIEFLY, DAY, DAY]) await after(pause);
+  expect(box.mails.map(({ subject }) => subject.split(':')[0])).toEqual([
+    'Important',
+    'Jiří mentioned you',
+    'Important',
+  ]);
 });

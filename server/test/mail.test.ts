@@ -104,7 +104,7 @@ describe('mentions, replies and messages', () => {
     await anna.put(`${path}/following`, { following: true });
     await anna.put(`${path}/going`, { going: true });
     await jiri.post(`${path}/comments`, { text: 'Bring a chair' });
-    await after(9 * HOUR);
+    await after(12 * HOUR);
     await jiri.patch(path, { startsAt: '2027-06-09T19:00' });
     await after(5 * MINUTE);
     expect(anna.subjects()).toEqual([

@@ -136,7 +136,7 @@ test("followed posts and the building's mentions wait for one mail a day", async
   await say(jiri);
   await after(HOUR);
   await toBuilding();
-  await after('2027-06-07T17:59:59+02:00');
+  await after('2027-06-07T20:59:59+02:00');
   expect(ola.subjects()).toEqual([]);
   await after(1000);
   expect(ola.subjects()).toEqual(['Jiří commented on a post that you follow: Me too (and 1 more)']);

@@ -18,7 +18,7 @@ alter table deliveries add column turn bigint not null default 0;
 alter table deliveries add column "isLeased" integer not null default 0;
 alter table deliveries add column "expiresAt" bigint not null default 0;
 update deliveries set "expiresAt" = "dueAt" + ${THREE_DAYS}, priority = case
-  when priority = 0 then 0 when priority = 1 then 2 when priority = 2 then 5 when kind = 'weekly' then 7 else 4 end;
+  when priority = 0 then 0 when priority = 1 then 2 when priority = 2 then 5 when kind = 'weekly' then 8 else 4 end;
 drop index deliveries_waiting;
 create index deliveries_waiting on deliveries (priority, turn, "dueAt") where state = 'waiting';
 
@@ -29,7 +29,7 @@ update participants set "owedSeq" = (select "lastSeq" from conversations where i
 
 alter table notifications rename column "mailLane" to "mailState";
 insert into deliveries (id, "userId", kind, payload, priority, state, "dueAt", "expiresAt", tries)
-  select id || '-daily', "userId", 'daily-news', payload, 6, state, "dueAt", "expiresAt", 0
+  select id || '-daily', "userId", 'daily-news', payload, 7, state, "dueAt", "expiresAt", 0
   from deliveries where state = 'waiting' and kind = 'conversation-news';
 update notifications set "mailState" = case
   when read = 0 and "userId" in (select "userId" from deliveries where state = 'waiting') then 'owed' end

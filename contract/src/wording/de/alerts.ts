@@ -84,11 +84,11 @@ export const switches = {
     announcements: { label: 'Wichtige Mitteilungen', hint: 'In der App kommen sie immer' },
     mentions: {
       label: 'Erwähnungen',
-      hint: 'Wenn nach 5 Minuten ungelesen. Die deines Gebäudes kommen um 18:00',
+      hint: 'Wenn nach 5 Minuten ungelesen. Die deines Gebäudes kommen um 21:00',
     },
     comments: {
       label: 'Kommentare',
-      hint: 'Antworten, wenn nach 5 Minuten ungelesen, und Beiträge, denen du folgst, um 18:00',
+      hint: 'Antworten, wenn nach 5 Minuten ungelesen, und Beiträge, denen du folgst, um 21:00',
     },
     messages: { label: 'Nachrichten', hint: 'Wer dir direkt schrieb, aber nie was' },
     events: { label: 'Buchungen und Veranstaltungen', hint: 'Wenn eine von dir abgesagt oder verlegt wird' },

@@ -81,10 +81,10 @@ const mailSwitches = {
   all: { label: 'Send me mail', hint: 'When this is off, you get only the codes that you ask for' },
   parking: { label: 'Parking', hint: 'Requests, answers and cancellations, within a minute' },
   announcements: { label: 'Important announcements', hint: 'They always come in the app' },
-  mentions: { label: 'Mentions', hint: 'If unread after 5 minutes. Those of your building come at 18:00' },
+  mentions: { label: 'Mentions', hint: 'If unread after 5 minutes. Those of your building come at 21:00' },
   comments: {
     label: 'Comments',
-    hint: 'Replies if unread after 5 minutes, and posts that you follow at 18:00',
+    hint: 'Replies if unread after 5 minutes, and posts that you follow at 21:00',
   },
   messages: { label: 'Messages', hint: 'Who wrote to you directly, but never what they wrote' },
   events: { label: 'Bookings and events', hint: 'When one of yours is cancelled or moved' },

@@ -85,11 +85,11 @@ export const switches = {
     announcements: { label: 'Avisos importantes', hint: 'En la app llegan siempre' },
     mentions: {
       label: 'Menciones',
-      hint: 'Si siguen sin leer a los 5 minutos. Las de tu edificio llegan a las 18:00',
+      hint: 'Si siguen sin leer a los 5 minutos. Las de tu edificio llegan a las 21:00',
     },
     comments: {
       label: 'Comentarios',
-      hint: 'Respuestas sin leer a los 5 minutos, y publicaciones que sigues a las 18:00',
+      hint: 'Respuestas sin leer a los 5 minutos, y publicaciones que sigues a las 21:00',
     },
     messages: { label: 'Mensajes', hint: 'Quién te ha escrito, pero nunca qué' },
     events: { label: 'Reservas y eventos', hint: 'Cuando se cancela o cambia algo tuyo' },

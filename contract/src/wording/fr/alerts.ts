@@ -85,11 +85,11 @@ export const switches = {
     announcements: { label: 'Communiqués importants', hint: 'Ils arrivent toujours dans l’appli' },
     mentions: {
       label: 'Mentions',
-      hint: 'Si non lues après 5 minutes. Celles de votre bâtiment arrivent à 18 h',
+      hint: 'Si non lues après 5 minutes. Celles de votre bâtiment arrivent à 21 h',
     },
     comments: {
       label: 'Commentaires',
-      hint: 'Réponses non lues après 5 minutes, et publications suivies à 18 h',
+      hint: 'Réponses non lues après 5 minutes, et publications suivies à 21 h',
     },
     messages: { label: 'Messages', hint: 'Qui vous a écrit, mais jamais quoi' },
     events: { label: 'Réservations et événements', hint: 'Quand l’un des vôtres est annulé ou déplacé' },

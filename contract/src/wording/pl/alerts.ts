@@ -86,11 +86,11 @@ export const switches = {
     announcements: { label: 'Ważne komunikaty', hint: 'W aplikacji przychodzą zawsze' },
     mentions: {
       label: 'Wzmianki',
-      hint: 'Nieprzeczytane po 5 minutach. Wzmianki o budynku przychodzą o 18:00',
+      hint: 'Nieprzeczytane po 5 minutach. Wzmianki o budynku przychodzą o 21:00',
     },
     comments: {
       label: 'Komentarze',
-      hint: 'Odpowiedzi nieprzeczytane po 5 minutach, a obserwowane wpisy o 18:00',
+      hint: 'Odpowiedzi nieprzeczytane po 5 minutach, a obserwowane wpisy o 21:00',
     },
     messages: { label: 'Wiadomości', hint: 'Kto do Ciebie napisał, ale nigdy co' },
     events: { label: 'Rezerwacje i wydarzenia', hint: 'Gdy Twoje zostaną odwołane lub przeniesione' },

@@ -31,6 +31,7 @@ const CEILINGS = {
   prompt: { ofDay: 0.85, ofMinute: 1 },
   announcement: { ofDay: 0.8, ofMinute: 2 / 3 },
   usual: { ofDay: 0.8, ofMinute: 1 },
+  announcementToRegular: { ofDay: 0.8, ofMinute: 2 / 3 },
   daily: { ofDay: 0.8, ofMinute: 2 / 3 },
   weekly: { ofDay: 0.5, ofMinute: 2 / 3 },
 } as const;

@@ -69,6 +69,8 @@ export interface NewDelivery<Payload> {
   userId?: string;
   dueAt?: number;
   turn?: number;
+  /** Where it is less pressing than its kind. */
+  priority?: Priority;
   /** Deliveries of one kind and key that are waiting become one, which is due when the first is. */
   mergeKey?: string;
 }
@@ -94,12 +96,12 @@ export async function insertDeliveries({ db }: Tx, rows: DeliveryRow[]): Promise
 /** Writes deliveries with their cause, so neither exists without the other. With no mail set, it does nothing. */
 export async function queueMail<Payload>(
   tx: Tx,
-  { kind, priority }: MailKind<Payload>,
+  { kind, priority: usual }: MailKind<Payload>,
   deliveries: NewDelivery<Payload>[],
 ): Promise<void> {
   if (!tx.services.outbox.transport) return;
   const rows = deliveries.map(
-    ({ payload, userId = null, dueAt = tx.now, turn = 0, mergeKey }): DeliveryRow => ({
+    ({ payload, userId = null, dueAt = tx.now, turn = 0, priority = usual, mergeKey }): DeliveryRow => ({
       id: newId(tx.now),
       userId,
       kind,

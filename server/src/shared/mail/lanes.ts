@@ -17,7 +17,8 @@ export const ADMIN_MAIL_PAUSE = HOUR;
 export const NEAR_START = 12 * HOUR;
 
 const [QUIET_FROM, QUIET_UNTIL] = [minutesOf(QUIET_HOURS.from), minutesOf(QUIET_HOURS.until)];
-const DAILY_MAIL_AT = minutesOf('18:00');
+/** By then, most who open the app that day have read their news there. */
+const DAILY_MAIL_AT = minutesOf('21:00');
 
 /** The first moment from `instant` on at which mail may go. News of something that starts soon need not wait. */
 export function afterQuietHours(zone: Zone, instant: number, startsAt = Infinity): number {

@@ -5,7 +5,12 @@
 import { API_ROOT, type MailTopic, type Person } from '@estate/contract';
 import { inEstate } from '../../platform/access/directory';
 import type { Context, Tx } from '../../platform/context';
-import { queueMail, type ComposedMail, type MailKind } from '../../platform/mail/deliveries';
+import {
+  queueMail,
+  type ComposedMail,
+  type MailKind,
+  type NewDelivery,
+} from '../../platform/mail/deliveries';
 import type { ReaderContext } from '../../platform/mail/news';
 import { publicUrlOf } from '../../platform/settings';
 import { translators } from '../../platform/translation';
@@ -94,18 +99,17 @@ async function findReader(ctx: Context, userId: string): Promise<Reader | undefi
 export function queueForMembers<Payload extends ToMember>(
   tx: Tx,
   kind: MailKind<Payload>,
-  mails: { payload: Payload; turn?: number }[],
+  mails: Pick<NewDelivery<Payload>, 'payload' | 'turn' | 'priority'>[],
   dueAt: number,
 ): Promise<void> {
   return queueMail(
     tx,
     kind,
-    mails.map(({ payload, turn }) => ({
-      payload,
-      turn,
+    mails.map((mail) => ({
+      ...mail,
       dueAt,
-      userId: payload.userId,
-      mergeKey: JSON.stringify(payload),
+      userId: mail.payload.userId,
+      mergeKey: JSON.stringify(mail.payload),
     })),
   );
 }

@@ -1,4 +1,4 @@
-import { links, type MailLane, type NotificationKind } from '@estate/contract';
+import { DAY, links, type MailLane, type NotificationKind } from '@estate/contract';
 import { transact, type EstateTx } from '../../platform/context';
 import { isAmong } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
@@ -103,7 +103,10 @@ export const newsMails = Object.fromEntries(
   ]),
 ) as Record<MailLane, MailKind<Owed>>;
 
-/** Where there is not room for all, those who have stayed away longest go first. */
+/**
+ * Where there is not room for all, those who have stayed away longest go first. Someone who was in the app within a
+ * day will soon see an announcement there, so their copy also lets mentions and messages pass.
+ */
 export function queueLane(
   tx: EstateTx,
   lane: MailLane,
@@ -114,6 +117,8 @@ export function queueLane(
   const owed = recipients.map(({ userId, visitedAt }) => ({
     payload: gathers ? { userId } : { userId, sourceId },
     turn: lane === 'announcement' || lane === 'daily' ? visitedAt : 0,
+    priority:
+      lane === 'announcement' && visitedAt > tx.now - DAY ? ('announcementToRegular' as const) : undefined,
   }));
   const dueAt = lane === 'daily' ? nextDailyMail(tx.estate.zone, tx.now + wait) : tx.now + wait;
   return queueForMembers(tx, newsMails[lane], owed, dueAt);
