@@ -85,9 +85,13 @@ export const limits = {
   mailedCodeMinutes: 10,
   mailedCodeTries: 5,
   codesPerAskerHourly: 5,
-  codesPerAddressDaily: 20,
-  strangerCodesPerAskerHourly: 30,
-  strangerCodesHourly: 100,
+  codesPerAskerDaily: 10,
+  codesPerAddressDaily: 10,
+  spareCodesPerAddressDaily: 3,
+  shortCodesDaily: 150,
+  anyonesCodesPercent: 10,
+  invitedCodesPercent: 40,
+  spareCodesPercent: 30,
   inboxDays: 180,
   clientIdDays: 180,
 } as const;
@@ -95,7 +99,7 @@ export const limits = {
 /** Counted per member once signed in, since a whole building may share one address. */
 export const rates = {
   signIn: { count: 1200, seconds: 600 },
-  codeMail: { count: 120, seconds: 600 },
+  codeMail: { count: 300, seconds: 600 },
   mailedCodeGuess: { count: 60, seconds: 600 },
   codeGuess: { count: 10, seconds: 600 },
   write: { count: 300, seconds: 60 },

@@ -25,6 +25,7 @@ import { clock } from './023-clock';
 import { phoneOwner } from './024-phone-owner';
 import { estateLockCount } from './025-estate-lock-count';
 import { indexRemovals } from './026-index-removals';
+import { codeShares } from './027-code-shares';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -54,4 +55,5 @@ export const migrations: readonly Migration[] = [
   phoneOwner,
   estateLockCount,
   indexRemovals,
+  codeShares,
 ];

@@ -63,6 +63,8 @@ export const mail = {
     },
     warning:
       'Er gilt einmal, für {{minutes}} Minuten. Gib ihn nie weiter, auch nicht an einen Admin. Hast du ihn nicht angefordert, musst du nichts tun.',
+    spareWarning:
+      'Er gilt einmal, einen Tag lang und auf jedem Gerät. Heb diese E-Mail so lange auf, denn vielleicht kommt keine weitere. Gib den Code nie weiter, auch nicht an einen Admin.',
   },
   addressChanged: {
     subject: 'Dein Konto hat eine neue E-Mail-Adresse',

@@ -17,7 +17,12 @@ export const refusals = {
   email_sign_in_off: 'Dieser Server bietet keine Anmeldung per E-Mail',
   mail_off: 'Dieser Server verschickt keine E-Mails',
   mailed_code_wrong: 'Der Code ist falsch oder gilt nicht mehr. Prüfe ihn oder fordere einen neuen an',
-  too_many_codes: 'Es wurden zu viele Codes verschickt. Nimm den neuesten oder versuch es später',
+  too_many_codes:
+    'Es wurden zu viele Codes angefordert. Nimm den neuesten oder frag in {{minutes}} Min. wieder',
+  too_many_codes_today:
+    'Heute wurden zu viele Codes angefordert. Nimm den neuesten oder frag in {{hours}} Std. wieder',
+  mail_failing:
+    'Gerade können keine E-Mails verschickt werden, es käme also kein Code. Versuch es später oder sag einem Admin Bescheid',
   email_taken: 'Ein anderes Konto hat diese Adresse',
   email_needed: 'Mit dieser Adresse meldest du dich an. Sie lässt sich ändern, aber nicht entfernen',
   code_not_recognised: 'Code nicht erkannt',

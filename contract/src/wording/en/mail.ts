@@ -70,6 +70,8 @@ export const mail = {
     },
     warning:
       'It works once, for {{minutes}} minutes. Never pass it on, not even to an admin. If you did not ask for it, you need do nothing.',
+    spareWarning:
+      'It works once, for a day, on any device. Keep this mail until then, since asking again may bring no other. Never pass the code on, not even to an admin.',
   },
   addressChanged: {
     subject: 'Your account has a new e-mail address',

@@ -63,6 +63,8 @@ export const mail = {
     },
     warning:
       'Sirve una vez, durante {{minutes}} minutos. No se lo des a nadie, ni a un administrador. Si no lo has pedido, no tienes que hacer nada.',
+    spareWarning:
+      'Sirve una vez, durante un día y en cualquier dispositivo. Guarda este correo hasta entonces, porque puede que no llegue otro. No le des el código a nadie, ni a un administrador.',
   },
   addressChanged: {
     subject: 'Tu cuenta tiene un nuevo correo',

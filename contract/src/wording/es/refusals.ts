@@ -17,7 +17,11 @@ export const refusals = {
   email_sign_in_off: 'Este servidor no permite entrar por correo',
   mail_off: 'Este servidor no envía correos',
   mailed_code_wrong: 'El código es incorrecto o ya no sirve. Revísalo o pide otro',
-  too_many_codes: 'Se han enviado demasiados códigos. Usa el último o inténtalo más tarde',
+  too_many_codes: 'Se han pedido demasiados códigos. Usa el último o pide otro dentro de {{minutes}} min',
+  too_many_codes_today:
+    'Hoy se han pedido demasiados códigos. Usa el último o pide otro dentro de {{hours}} h',
+  mail_failing:
+    'Ahora mismo no se pueden enviar correos, así que no llegaría ningún código. Inténtalo más tarde o avisa a un administrador',
   email_taken: 'Otra cuenta tiene esta dirección',
   email_needed: 'Entras con esta dirección, así que puedes cambiarla pero no quitarla',
   code_not_recognised: 'Código no reconocido',

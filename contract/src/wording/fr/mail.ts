@@ -64,6 +64,8 @@ export const mail = {
     },
     warning:
       'Il sert une fois, pendant {{minutes}} minutes. Ne le transmettez jamais, même à un admin. Si vous ne l’avez pas demandé, il n’y a rien à faire.',
+    spareWarning:
+      'Il sert une fois, pendant un jour, sur n’importe quel appareil. Gardez cet e-mail d’ici là, car il n’y en aura peut-être pas d’autre. Ne transmettez jamais le code, même à un admin.',
   },
   addressChanged: {
     subject: 'Votre compte a une nouvelle adresse e-mail',

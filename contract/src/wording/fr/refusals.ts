@@ -17,7 +17,12 @@ export const refusals = {
   email_sign_in_off: 'Ce serveur ne permet pas la connexion par e-mail',
   mail_off: 'Ce serveur n’envoie pas d’e-mails',
   mailed_code_wrong: 'Ce code est erroné ou n’est plus valable. Vérifiez-le ou demandez-en un autre',
-  too_many_codes: 'Trop de codes ont été envoyés. Utilisez le dernier ou réessayez plus tard',
+  too_many_codes:
+    'Trop de codes ont été demandés. Utilisez le dernier ou redemandez-en un dans {{minutes}} min',
+  too_many_codes_today:
+    'Trop de codes ont été demandés aujourd’hui. Utilisez le dernier ou redemandez-en un dans {{hours}} h',
+  mail_failing:
+    'Aucun e-mail ne peut partir pour le moment, le code n’arriverait donc pas. Réessayez plus tard ou prévenez un admin',
   email_taken: 'Un autre compte utilise cette adresse',
   email_needed: 'Vous vous connectez avec cette adresse : elle peut être changée, mais pas retirée',
   code_not_recognised: 'Code non reconnu',

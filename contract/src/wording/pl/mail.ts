@@ -64,6 +64,8 @@ export const mail = {
     },
     warning:
       'Działa raz, przez {{minutes}} min. Nie podawaj go nikomu, nawet administratorowi. Jeśli to nie Twoja prośba, nic nie musisz robić.',
+    spareWarning:
+      'Działa raz, przez dobę, na każdym urządzeniu. Zachowaj tę wiadomość, bo kolejna może nie przyjść. Nie podawaj kodu nikomu, nawet administratorowi.',
   },
   addressChanged: {
     subject: 'Twoje konto ma nowy adres e-mail',

@@ -17,7 +17,11 @@ export const refusals = {
   email_sign_in_off: 'Ten serwer nie obsługuje logowania e-mailem',
   mail_off: 'Ten serwer nie wysyła e-maili',
   mailed_code_wrong: 'Ten kod jest błędny lub już nie działa. Sprawdź go albo poproś o nowy',
-  too_many_codes: 'Wysłano zbyt wiele kodów. Użyj ostatniego lub spróbuj później',
+  too_many_codes: 'Zbyt wiele próśb o kod. Użyj ostatniego lub poproś o nowy za {{minutes}} min',
+  too_many_codes_today:
+    'Zbyt wiele próśb o kod na dziś. Użyj ostatniego lub poproś o nowy za {{hours}} godz.',
+  mail_failing:
+    'Wysyłka e-maili chwilowo nie działa, więc kod by nie dotarł. Spróbuj później lub daj znać administratorowi',
   email_taken: 'Ten adres ma już inne konto',
   email_needed: 'Logujesz się tym adresem, więc można go zmienić, ale nie usunąć',
   code_not_recognised: 'Nie rozpoznano kodu',
