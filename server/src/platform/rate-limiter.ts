@@ -25,4 +25,24 @@ export class RateLimiter {
   async refund(rate: RateName, who: string): Promise<void> {
     if (this.enabled) await this.counters[rate].reward(who);
   }
+
+  /**
+   * Counts a guess only if `find` gives nothing, so a room full of people on one network can all be right at
+   * once. The rate is checked again afterwards, so that parallel guesses learn no more than it allows.
+   */
+  async guess<Found>(
+    rate: RateName,
+    who: string,
+    find: () => Promise<Found | undefined>,
+  ): Promise<Found | undefined> {
+    await this.requireRoom(rate, who);
+    const found = await find();
+    await (found === undefined ? this.spend(rate, who) : this.requireRoom(rate, who));
+    return found;
+  }
+
+  private async requireRoom(rate: RateName, who: string): Promise<void> {
+    const counted = await this.counters[rate].get(who);
+    if (counted?.remainingPoints === 0 && counted.msBeforeNext > 0) throw new Refusal('too_fast');
+  }
 }

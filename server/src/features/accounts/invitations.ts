@@ -7,17 +7,26 @@ import type { Call } from '../../platform/http/route';
 type Invitation = typeof accountApi.invitation;
 
 /** Nobody is signed in yet, so wrong codes count against the caller's network. */
-export async function describeInvitation(
+export function findInvitingEstate(
   { db, services }: Context,
+  code: string,
+  address: string,
+): Promise<Reply<Invitation> | undefined> {
+  return services.limiter.guess('codeGuess', networkOf(address), () =>
+    db
+      .selectFrom('estates')
+      .select('name as estateName')
+      .where('joinCode', '=', cleanCode(code))
+      .executeTakeFirst(),
+  );
+}
+
+export async function describeInvitation(
+  ctx: Context,
   { code }: Received<Invitation>,
   { address }: Call,
 ): Promise<Reply<Invitation>> {
-  await services.limiter.spend('codeGuess', networkOf(address));
-  const estate = await db
-    .selectFrom('estates')
-    .select('name as estateName')
-    .where('joinCode', '=', cleanCode(code))
-    .executeTakeFirstOrThrow(() => new Refusal('code_not_recognised'));
-  await services.limiter.refund('codeGuess', networkOf(address));
+  const estate = await findInvitingEstate(ctx, code, address);
+  if (!estate) throw new Refusal('code_not_recognised');
   return estate;
 }
