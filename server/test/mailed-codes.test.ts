@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@estate/contract';
 import { describe, expect, test } from 'vitest';
 import { runEstate } from './support/command';
+import { smtpError } from './support/mail-server';
 import { box, newAddress, other, serveWithMail, times, WRONG } from './support/mailed-codes';
 import { startQuirkyProvider } from './support/quirky-provider';
 import { afterThisFile, refusal, scratchStorage, startServer, statusCounts } from './support/server';
@@ -113,6 +114,46 @@ describe('with mail and no provider', async () => {
     expect(JSON.stringify(await server.dump())).not.toContain(ola.email);
     expect((await (await add(ola.email)).try.post(`/votes/${vote.id}/ballot`, ballot)).status).toBe(409);
   });
+});
+
+describe('when the mail server fails', () => {
+  async function failOnce(work) {
+    const site = await serveWithMail();
+    const { admin } = await site.foundEstate();
+    const [email, arrived] = [newAddress(), []];
+    box.answer = (mail) => {
+      arrived.push(/^\d+/.exec(mail.subject)[0]);
+      throw smtpError(451);
+    };
+    await site.ask(email).finally(() => (box.answer = () => {}));
+    await work({ ...site, admin, email, firstCode: arrived[0] });
+  }
+
+  test('a second try holds the same code, so a mail whose answer was lost still works', () =>
+    failOnce(async ({ server, codeAt, redeem, email, firstCode }) => {
+      expect(JSON.stringify(await server.dump())).not.toMatch(new RegExp(`\\b${firstCode}\\b`));
+      await server.moveClock(MINUTE);
+      expect(await codeAt(email)).toBe(firstCode);
+      expect((await redeem(email, firstCode)).status).toBe(200);
+    }));
+
+  test('a code that has been used is not mailed again', () =>
+    failOnce(async ({ server, codeAt, redeem, email, firstCode }) => {
+      expect((await redeem(email, firstCode)).status).toBe(200);
+      await server.moveClock(MINUTE);
+      expect(await codeAt(email)).toBeUndefined();
+    }));
+
+  test('any address is told so, until mail goes again', () =>
+    failOnce(async ({ server, tryAsk, signIn, admin }) => {
+      const ofMember = await tryAsk(admin.email);
+      expect(ofMember).toEqual(refusal(409, 'mail_failing'));
+      expect(await tryAsk(newAddress())).toEqual(ofMember);
+      expect(await admin.try.post('/me/email/code', { email: newAddress() })).toEqual(ofMember);
+      await server.moveClock(MINUTE);
+      await server.services.outbox.sendDue();
+      expect((await signIn(admin.email)).id).toBe(admin.id);
+    }));
 });
 
 describe('beside a provider', async () => {

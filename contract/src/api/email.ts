@@ -9,7 +9,18 @@ export const emailRefusals = {
   email_sign_in_off: [403, 'This server does not sign people in by e-mail'],
   mail_off: [409, 'This server sends no mail'],
   mailed_code_wrong: [401, 'That code is wrong or no longer works. Check it, or ask for a new one'],
-  too_many_codes: [429, 'Too many codes have been sent. Use the latest, or try again later'],
+  too_many_codes: [
+    429,
+    'Too many codes have been asked for. Use the latest, or ask again in {{minutes}} min',
+  ],
+  too_many_codes_today: [
+    429,
+    'Too many codes have been asked for today. Use the latest, or ask again in {{hours}} h',
+  ],
+  mail_failing: [
+    409,
+    'The estate cannot send mail just now, so no code would come. Try again later, or tell an admin',
+  ],
   email_taken: [409, 'Another account has this address'],
   email_needed: [409, 'You sign in with this address, so it can be changed but not removed'],
 } as const satisfies Refusals;
@@ -51,7 +62,13 @@ export const emailApi = {
   mailSignInCode: endpoint('POST /auth/email', 'public', {
     summary: 'Mail a sign-in code. The answer is the same for any address',
     rate: 'codeMail',
-    input: z.object({ email: emailAddress, language: verbatim(0, 35).optional(), attempt }),
+    input: z.object({
+      email: emailAddress,
+      language: verbatim(0, 35).optional(),
+      attempt,
+      /** An estate's join code, which sets a newcomer apart from strangers. */
+      joinCode: verbatim(0, 200).optional(),
+    }),
     example: { email: 'ola@example.org' },
   }),
   signIn: endpoint('POST /auth/email/session', 'public', {

@@ -23,7 +23,7 @@ export async function serveWithMail({ env, ...options } = {}) {
   /** Someone who is signed out, on the network with this number. */
   function caller(network = 1) {
     const anyone = client(server.url);
-    anyone.headers['x-forwarded-for'] = `10.0.0.${network}`;
+    anyone.headers['x-forwarded-for'] = `10.0.${network >> 8}.${network % 256}`;
     return anyone;
   }
 
@@ -32,8 +32,12 @@ export async function serveWithMail({ env, ...options } = {}) {
     return /^\d+/.exec(box.to(email).findLast(({ subject }) => /^\d/.test(subject))?.subject)?.[0];
   }
 
-  async function ask(email, { network, attempt } = {}) {
-    expect((await caller(network).try.post('/auth/email', { email, attempt })).status).toBe(204);
+  const tryAsk = (email, { network, attempt, joinCode } = {}) =>
+    caller(network).try.post('/auth/email', { email, attempt, joinCode });
+
+  /** Returns the latest code in the mailbox, which is an earlier one if no mail came. */
+  async function ask(email, from = {}) {
+    expect((await tryAsk(email, from)).status).toBe(204);
     return codeAt(email);
   }
 
@@ -56,13 +60,13 @@ export async function serveWithMail({ env, ...options } = {}) {
     const { joinCode: code } = await admin.post('/estates', { ...ESTATE, setupCode });
     const [{ id: buildingId }] = (await admin.get(`/join/${code}`)).buildings;
     async function add(email) {
-      const person = await signIn(email);
+      const person = await signIn(email, { joinCode: code });
       const { id } = await person.post('/join', { code, buildingId, displayName: `Ola ${made}`, unit: '2' });
       await admin.post('/admin/memberships/approve', { ids: [id] });
       return { ...person, membershipId: id };
     }
-    return { admin, add };
+    return { admin, add, joinCode: code, buildingId };
   }
 
-  return { server, caller, codeAt, ask, redeem, signIn, confirm, foundEstate };
+  return { server, caller, codeAt, tryAsk, ask, redeem, signIn, confirm, foundEstate };
 }

@@ -12,6 +12,16 @@ export const email = {
   redeem: { signIn: 'Mit dem Code anmelden', confirm: 'Adresse bestätigen' },
   resend: 'Neuen Code senden',
   resent: 'Sieh nach einer neuen E-Mail',
+  noMail: {
+    title: 'Keine E-Mail?',
+    useLatest:
+      'Prüfe die Adresse. Hast du heute schon einen Code bekommen, versuch den neuesten: In seiner E-Mail steht, wie lange er gilt.',
+    bringJoinCode:
+      'Bei großem Andrang bekommt nur einen Code, wer den Beitrittscode angibt. Er steht auf dem Aushang, und jeder Admin kennt ihn.',
+    hasJoinCode:
+      'Den Beitrittscode hast du angegeben. Kommt trotzdem nichts, sind die Codes für heute aufgebraucht. Versuch es morgen oder sag einem Admin Bescheid.',
+    send: 'Mit Beitrittscode senden',
+  },
   otherAddress: 'Adresse ändern',
   confirmed: 'Deine Adresse ist bestätigt',
   why: 'Füge eine Adresse hinzu, um von Parkanfragen, Erwähnungen und Wichtigem zu erfahren, wenn die App geschlossen ist.',

@@ -11,6 +11,16 @@ export const email = {
   redeem: { signIn: 'Sign in with the code', confirm: 'Confirm address' },
   resend: 'Send a new code',
   resent: 'Look for a new mail',
+  noMail: {
+    title: 'No mail?',
+    useLatest:
+      'Check the address. If you have had a code today, try the latest one: its mail says how long it works.',
+    bringJoinCode:
+      'On a busy day, codes go only to those who bring the estate’s join code. It is on the poster, and any admin has it.',
+    hasJoinCode:
+      'You have brought the join code. If still nothing comes, today’s codes have run out. Try again tomorrow, or tell an admin.',
+    send: 'Send with the join code',
+  },
   otherAddress: 'Change address',
   confirmed: 'Your address is confirmed',
   why: 'Add an address to hear of parking requests, mentions and important news while the app is closed.',

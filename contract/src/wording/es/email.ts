@@ -12,6 +12,16 @@ export const email = {
   redeem: { signIn: 'Entrar con el código', confirm: 'Confirmar dirección' },
   resend: 'Enviar otro código',
   resent: 'Busca un correo nuevo',
+  noMail: {
+    title: '¿No llega el correo?',
+    useLatest:
+      'Revisa la dirección. Si hoy ya has recibido un código, prueba el último: su correo dice cuánto dura.',
+    bringJoinCode:
+      'En días de mucha demanda, el correo solo llega a quien indica el código de acceso. Está en el cartel, y cualquier administrador lo tiene.',
+    hasJoinCode:
+      'Ya has indicado el código de acceso. Si aun así no llega nada, se han agotado los códigos de hoy. Inténtalo mañana o avisa a un administrador.',
+    send: 'Enviar con el código de acceso',
+  },
   otherAddress: 'Cambiar dirección',
   confirmed: 'Tu dirección está confirmada',
   why: 'Añade una dirección para enterarte de solicitudes de plaza, menciones y avisos importantes con la app cerrada.',

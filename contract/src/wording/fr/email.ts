@@ -12,6 +12,16 @@ export const email = {
   redeem: { signIn: 'Se connecter avec le code', confirm: 'Confirmer l’adresse' },
   resend: 'Envoyer un nouveau code',
   resent: 'Cherchez un nouvel e-mail',
+  noMail: {
+    title: 'Pas d’e-mail ?',
+    useLatest:
+      'Vérifiez l’adresse. Si vous avez déjà reçu un code aujourd’hui, essayez le dernier. Son e-mail indique sa durée de validité.',
+    bringJoinCode:
+      'Les jours d’affluence, il faut le code d’adhésion pour recevoir l’e-mail. Il figure sur l’affiche, et tous les admins le connaissent.',
+    hasJoinCode:
+      'Vous avez donné le code d’adhésion. Si rien n’arrive malgré tout, les codes du jour sont épuisés. Réessayez demain ou prévenez un admin.',
+    send: 'Envoyer avec le code d’adhésion',
+  },
   otherAddress: 'Changer d’adresse',
   confirmed: 'Votre adresse est confirmée',
   why: 'Ajoutez une adresse pour suivre les demandes de place, les mentions et les nouvelles importantes quand l’appli est fermée.',

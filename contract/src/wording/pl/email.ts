@@ -12,6 +12,16 @@ export const email = {
   redeem: { signIn: 'Zaloguj się kodem', confirm: 'Potwierdź adres' },
   resend: 'Wyślij nowy kod',
   resent: 'Poszukaj nowego e-maila',
+  noMail: {
+    title: 'Nie ma e-maila?',
+    useLatest:
+      'Sprawdź adres. Jeśli dziś przyszedł już jakiś kod, wpisz ostatni. W wiadomości jest napisane, jak długo działa.',
+    bringJoinCode:
+      'Przy dużym ruchu e-mail dostają tylko osoby, które podadzą kod dołączenia. Jest na plakacie i zna go każdy administrator.',
+    hasJoinCode:
+      'Kod dołączenia jest już podany. Jeśli mimo to nic nie przychodzi, dzisiejsze kody się wyczerpały. Spróbuj jutro lub daj znać administratorowi.',
+    send: 'Wyślij z kodem dołączenia',
+  },
   otherAddress: 'Zmień adres',
   confirmed: 'Adres potwierdzony',
   why: 'Dodaj adres, aby wiedzieć o prośbach o miejsce, wzmiankach i ważnych sprawach, gdy aplikacja jest zamknięta.',

@@ -1,14 +1,15 @@
 // The caller's own address. No route shows it to anyone else.
 import type { emailApi, Language, OwnEmail, Received } from '@estate/contract';
-import { hashSecret, isMember, lockSession } from '../../platform/access/sessions';
+import { hashSecret, lockSession } from '../../platform/access/sessions';
 import { transact, type Tx, type UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { queueMail, type MailKind } from '../../platform/mail/deliveries';
 import { emitToUsers } from '../../platform/realtime/realtime';
 import { publicUrlOf } from '../../platform/settings';
 import { translators } from '../../platform/translation';
+import type { Share } from './code-allowances';
 import { EMAIL_SUBJECT } from './email-sign-in';
-import { mailCode, withMailedCode } from './mailed-codes';
+import { mailCode, refusalToWait, withMailedCode } from './mailed-codes';
 
 export async function describeEmail({ db, userId, services }: UserContext): Promise<OwnEmail> {
   const { mail, mode, provider, emailSignIn } = services.settings;
@@ -31,6 +32,18 @@ async function readLanguage({ db, userId }: UserContext): Promise<Language> {
     .language;
 }
 
+/** An applicant has brought the join code already. */
+async function readShare({ db, userId }: UserContext): Promise<Share> {
+  const membership = await db
+    .selectFrom('memberships')
+    .select('status')
+    .where('userId', '=', userId)
+    .where('status', 'in', ['pending', 'active'])
+    .executeTakeFirst();
+  if (!membership) return 'anyone';
+  return membership.status === 'active' ? 'member' : 'invited';
+}
+
 /** Whether another account has the address is told only to someone who proves the mailbox. */
 export async function mailConfirmationCode(
   ctx: UserContext,
@@ -39,10 +52,14 @@ export async function mailConfirmationCode(
   const { userId } = ctx;
   if (!ctx.services.outbox.transport) throw new Refusal('mail_off');
   const language = await readLanguage(ctx);
-  const request = { email, language, holder: userId, asker: userId, isMember: isMember(ctx), userId };
+  const share = await readShare(ctx);
+  // Replacing an address mails the old one too.
+  const mails = (await describeEmail(ctx)).email ? 2 : 1;
+  const request = { email, language, holder: userId, asker: userId, share, mails, userId };
   await transact(ctx, async (tx) => {
     await lockSession(tx);
-    if (!(await mailCode(tx, { ...request, purpose: 'confirm' }))) throw new Refusal('too_many_codes');
+    const wait = await mailCode(tx, { ...request, purpose: 'confirm', isMember: share === 'member' });
+    if (wait) throw refusalToWait(wait);
   });
 }
 
@@ -89,7 +106,10 @@ export function removeEmail(ctx: UserContext): Promise<void> {
   });
 }
 
-/** The address itself goes last, with the rest of the user's row, since other features need it meanwhile. */
+/**
+ * The rows stay without their hashes, so that deleting an account frees no place in a share. The address itself
+ * goes last, with the rest of the user's row, since other features need it meanwhile.
+ */
 export async function eraseMailedCodes({ db }: Tx, userId: string): Promise<void> {
   const { email } = await db
     .selectFrom('users')
@@ -97,7 +117,8 @@ export async function eraseMailedCodes({ db }: Tx, userId: string): Promise<void
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   await db
-    .deleteFrom('mailedCodes')
+    .updateTable('mailedCodes')
+    .set({ addressHash: '', holderHash: '', askerHash: '', isUsed: 1 })
     .where((eb) => eb('askerHash', '=', hashSecret(userId)).or('addressHash', '=', hashSecret(email ?? '')))
     .execute();
 }

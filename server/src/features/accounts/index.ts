@@ -4,6 +4,7 @@ import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { openApiDocument } from '../../platform/http/openapi';
 import { route } from '../../platform/http/route';
+import { codeMail, newcomerCodeMail } from './code-mail';
 import { disconnectSessions, endSession, listSessions } from './devices';
 import {
   addressChangedMail,
@@ -16,7 +17,7 @@ import {
 import { mailSignInCode, signInByCode } from './email-sign-in';
 import { listFirstSteps } from './first-steps';
 import { describeInvitation } from './invitations';
-import { codeMail, sweepMailedCodes } from './mailed-codes';
+import { sweepMailedCodes } from './mailed-codes';
 import { deleteAccount, describeMe, editMe } from './profile';
 import { signIn, signInOptions } from './sign-in';
 
@@ -57,7 +58,7 @@ export const accounts: Feature = {
   ],
 
   jobs: [disconnectSessions],
-  mails: [codeMail, addressChangedMail],
+  mails: [codeMail, newcomerCodeMail, addressChangedMail],
   onErasure: eraseMailedCodes,
 
   async sweep(ctx) {

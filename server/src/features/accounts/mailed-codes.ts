@@ -1,37 +1,32 @@
 /**
  * Codes that prove a mailbox, for signing in and for confirming an address.
  *
- * - A code is made when its mail is sent, and only its hash is stored.
- * - Only its holder can try it, so a stranger's guesses do not use up a member's tries.
- * - A code that is used goes. One that is not counts against the allowances below for a day.
- * - Six digits are safe only while an address gets few codes. Past that, a member's address gets a long
- *   code, which anyone may try and no guess can kill. So there is always a live code in their mailbox.
+ * - Every request has a row for a day, whether or not a mail goes, and `code-allowances.ts` counts them.
+ * - Only its holder can try a usual code, so a stranger's guesses do not use up a member's tries.
+ * - A spare code is long and lasts a day. Anyone may try it, and no guess ends it, so it serves a member
+ *   even when a stranger has asked for it.
  */
-import { randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { DAY, HOUR, limits, MINUTE, type Language } from '@estate/contract';
 import { hashSecret } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { queueMail, type MailKind } from '../../platform/mail/deliveries';
-import { publicUrlOf } from '../../platform/settings';
-import { translators } from '../../platform/translation';
-import type { MailedCodeRow } from './tables';
+import { isMailFailing, queueMail } from '../../platform/mail/deliveries';
+import { allowanceFor, type AllowanceRequest } from './code-allowances';
+import { codeFrom, codeMail, newcomerCodeMail } from './code-mail';
 
 const LIFETIME = limits.mailedCodeMinutes * MINUTE;
 
-export interface CodeClaim {
+export interface CodeClaim extends Pick<AllowanceRequest, 'purpose'> {
   email: string;
-  purpose: 'signIn' | 'confirm';
   /** Who may try it: the app's secret for one sign-in, or the account that is confirming. */
   holder: string;
 }
 
-interface CodeRequest extends CodeClaim {
+interface CodeRequest extends CodeClaim, Pick<AllowanceRequest, 'share' | 'isMember' | 'mails'> {
   /** The network or the account that asks. */
   asker: string;
-  /** Whether an estate has approved the address's owner or, in confirming, whoever asks. */
-  isMember: boolean;
   /** Whose account the mail goes with. */
   userId?: string;
   language: Language;
@@ -39,34 +34,6 @@ interface CodeRequest extends CodeClaim {
 
 const holderHashOf = ({ purpose, holder }: CodeClaim): string => hashSecret(`${purpose} ${holder}`);
 const codeHashOf = (id: string, code: string): string => hashSecret(`${id} ${code}`);
-
-export const codeMail: MailKind<{ id: string } & Pick<CodeRequest, 'email' | 'purpose' | 'language'>> = {
-  kind: 'code',
-  priority: 'code',
-  async compose({ db, now, services }, { id, email, purpose, language }) {
-    const row = await db.selectFrom('mailedCodes').selectAll().where('id', '=', id).executeTakeFirst();
-    if (!row || row.createdAt <= now - LIFETIME) return null;
-    const digits = row.kind === 'long' ? limits.longCodeDigits : limits.mailedCodeDigits;
-    const code = String(randomInt(10 ** digits)).padStart(digits, '0');
-    await db
-      .updateTable('mailedCodes')
-      .set({ codeHash: codeHashOf(id, code) })
-      .where('id', '=', id)
-      .execute();
-    const t = translators[language];
-    const { host } = new URL(publicUrlOf(services.settings));
-    return {
-      to: email,
-      language,
-      subject: t(`mail.code.${purpose}.subject`, { code }),
-      paragraphs: [
-        t(`mail.code.${purpose}.use`, { host }),
-        code,
-        t('mail.code.warning', { minutes: limits.mailedCodeMinutes }),
-      ],
-    };
-  },
-};
 
 /** Issuing and using codes take turns behind this row, so that no count and no claim to an address is raced. */
 async function lockCodes({ db }: Tx): Promise<void> {
@@ -77,63 +44,69 @@ async function lockCodes({ db }: Tx): Promise<void> {
     .execute();
 }
 
-/** The kind of code that the allowances leave room for, if any. */
-async function kindAllowed(tx: Tx, request: CodeRequest): Promise<MailedCodeRow['kind'] | undefined> {
-  const { db, now } = tx;
-  const { purpose, isMember } = request;
-  const usual = isMember ? 'member' : 'stranger';
-  if (!tx.services.settings.rateLimits) return usual;
-
+/**
+ * Returns the milliseconds that the asker must wait, or 0. It writes a row and a delivery even where no mail is
+ * to go, so that the time taken tells nothing of the address.
+ */
+export async function mailCode(tx: Tx, request: CodeRequest): Promise<number> {
+  if (await isMailFailing(tx.db)) throw new Refusal('mail_failing');
   await lockCodes(tx);
-  const [addressHash, askerHash] = [hashSecret(request.email), hashSecret(request.asker)];
-  async function count(period: number, filter: Partial<MailedCodeRow>): Promise<number> {
-    const { codes } = await db
-      .selectFrom('mailedCodes')
-      .select((eb) => eb.fn.countAll<number>().as('codes'))
-      .where('createdAt', '>', now - period)
-      .where((eb) => eb.and(filter))
-      .executeTakeFirstOrThrow();
-    return codes;
-  }
-
-  // The same counts are taken for a member and a stranger, so that the time taken tells nothing.
-  const ofAsker = await count(HOUR, purpose === 'confirm' ? { askerHash } : { askerHash, addressHash });
-  const addressIsSpent =
-    ofAsker >= limits.codesPerAskerHourly ||
-    (await count(DAY, { addressHash })) >= limits.codesPerAddressDaily;
-  const strangersAreSpent = [
-    (await count(HOUR, { kind: 'stranger', askerHash })) >= limits.strangerCodesPerAskerHourly,
-    (await count(HOUR, { kind: 'stranger' })) >= limits.strangerCodesHourly,
-  ].includes(true);
-  const hasLongCode = (await count(LIFETIME, { addressHash, kind: 'long' })) > 0;
-
-  if (!addressIsSpent) return isMember || !strangersAreSpent ? usual : undefined;
-  return isMember && purpose === 'signIn' && !hasLongCode ? 'long' : undefined;
+  const { email, purpose, language, userId } = request;
+  const [addressHash, askerHash] = [hashSecret(email), hashSecret(request.asker)];
+  const { share, kind, digits, wait } = await allowanceFor(tx, { ...request, addressHash, askerHash });
+  const id = newId(tx.now);
+  const seed = randomBytes(32).toString('base64url');
+  await tx.db
+    .insertInto('mailedCodes')
+    .values({
+      id,
+      addressHash,
+      holderHash: holderHashOf(request),
+      askerHash: wait ? '' : askerHash,
+      share,
+      mails: request.mails,
+      kind,
+      codeHash: codeHashOf(id, codeFrom(seed, digits)),
+      tries: 0,
+      isUsed: 0,
+      createdAt: tx.now,
+      expiresAt: tx.now + (kind === 'spare' ? DAY : LIFETIME),
+    })
+    .execute();
+  const isSent = kind !== 'unsent';
+  const payload = { id, email, purpose, language, digits, seed: isSent ? seed : undefined };
+  // A delivery that sends nothing must not wait for room in the day's mail.
+  await queueMail(tx, isSent && !request.isMember ? newcomerCodeMail : codeMail, [{ payload, userId }]);
+  return wait;
 }
 
-/** False where the allowances are spent, and nothing is sent. */
-export function mailCode(ctx: Context, request: CodeRequest): Promise<boolean> {
-  return transact(ctx, async (tx) => {
-    const kind = await kindAllowed(tx, request);
-    if (!kind) return false;
-    const { email, purpose, language, userId } = request;
-    const id = newId(tx.now);
-    await tx.db
-      .insertInto('mailedCodes')
-      .values({
-        id,
-        kind,
-        addressHash: hashSecret(email),
-        holderHash: holderHashOf(request),
-        askerHash: hashSecret(request.asker),
-        codeHash: '',
-        tries: 0,
-        createdAt: tx.now,
-      })
-      .execute();
-    await queueMail(tx, codeMail, [{ payload: { id, email, purpose, language }, userId }]);
-    return true;
-  });
+export function refusalToWait(wait: number): Refusal {
+  return wait > HOUR
+    ? new Refusal('too_many_codes_today', { values: { hours: Math.ceil(wait / HOUR) } })
+    : new Refusal('too_many_codes', { values: { minutes: Math.ceil(wait / MINUTE) } });
+}
+
+/** Counts a try against the holder's codes, and returns the codes that it may be. */
+async function takeTry({ db, now }: Context, claim: CodeClaim): Promise<{ id: string; codeHash: string }[]> {
+  const live = { addressHash: hashSecret(claim.email), isUsed: 0 } as const;
+  // Codes that were never sent count the try too, so that any address takes the same time.
+  const held = await db
+    .updateTable('mailedCodes')
+    .set((eb) => ({ tries: eb('tries', '+', 1) }))
+    .where((eb) => eb.and({ ...live, holderHash: holderHashOf(claim) }))
+    .where('createdAt', '>', now - LIFETIME)
+    .where('tries', '<', limits.mailedCodeTries)
+    .returning(['id', 'codeHash', 'kind'])
+    .execute();
+  const usual = held.filter(({ kind }) => kind === 'usual');
+  if (claim.purpose === 'confirm') return usual;
+  const spare = await db
+    .selectFrom('mailedCodes')
+    .select(['id', 'codeHash'])
+    .where((eb) => eb.and({ ...live, kind: 'spare' }))
+    .where('expiresAt', '>', now)
+    .execute();
+  return [...usual, ...spare];
 }
 
 /** Uses up a right code in the transaction that runs `work`. Every other answer is the same refusal. */
@@ -142,43 +115,26 @@ export async function withMailedCode<Ctx extends Context, Result>(
   { caller, code, ...claim }: CodeClaim & { caller: string; code: string },
   work: (tx: Ctx & Tx) => Promise<Result>,
 ): Promise<Result> {
-  const { limiter } = ctx.services;
-  await limiter.spend('mailedCodeGuess', caller);
-  const [addressHash, holderHash] = [hashSecret(claim.email), holderHashOf(claim)];
-
   // The try is committed first, so that it counts although the guess is refused.
-  const tried = await ctx.db
-    .updateTable('mailedCodes')
-    .set((eb) => ({ tries: eb('tries', '+', 1) }))
-    .where('addressHash', '=', addressHash)
-    .where('createdAt', '>', ctx.now - LIFETIME)
-    .where((eb) =>
-      eb.or([
-        eb('holderHash', '=', holderHash).and('tries', '<', limits.mailedCodeTries),
-        ...(claim.purpose === 'signIn' ? [eb('kind', '=', 'long')] : []),
-      ]),
-    )
-    .returning(['id', 'codeHash'])
-    .execute();
-  const right = tried.find(({ id, codeHash }) => codeHash === codeHashOf(id, code));
-  if (!right) throw new Refusal('mailed_code_wrong');
+  const found = await ctx.services.limiter.guess('mailedCodeGuess', caller, async () => {
+    const tried = await takeTry(ctx, claim);
+    const right = tried.find(({ id, codeHash }) => codeHash === codeHashOf(id, code));
+    return right && { rightId: right.id, triedIds: tried.map(({ id }) => id) };
+  });
+  if (!found) throw new Refusal('mailed_code_wrong');
 
-  const result = await transact(ctx, async (tx) => {
+  return transact(ctx, async (tx) => {
     await lockCodes(tx);
     const used = await tx.db
-      .deleteFrom('mailedCodes')
-      .where(
-        'id',
-        'in',
-        tried.map(({ id }) => id),
-      )
+      .updateTable('mailedCodes')
+      .set({ isUsed: 1 })
+      .where('id', 'in', found.triedIds)
+      .where('isUsed', '=', 0)
       .returning('id')
       .execute();
-    if (!used.some(({ id }) => id === right.id)) throw new Refusal('mailed_code_wrong');
+    if (!used.some(({ id }) => id === found.rightId)) throw new Refusal('mailed_code_wrong');
     return work(tx);
   });
-  await limiter.refund('mailedCodeGuess', caller);
-  return result;
 }
 
 export async function sweepMailedCodes({ db, now }: Context): Promise<void> {
