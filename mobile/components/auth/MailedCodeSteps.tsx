@@ -4,12 +4,16 @@ import { z } from 'zod';
 import { FormText } from '@/components/forms/Fields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
 import { Column, Row } from '@/components/ui/Flex';
 import { useCreateForm } from '@/hooks/useCreateForm';
+import { hasCode } from '@/lib/api/http';
 import { randomId } from '@/lib/device/random-id';
 import { useTranslation } from '@/lib/i18n';
+import { formatFailure } from '@/lib/i18n/failures';
 import { keptValue } from '@/lib/session/kept-value';
-import { showFailure, showToast } from '@/lib/utils/toast';
+import { showToast } from '@/lib/utils/toast';
+import { NoMailHelp } from './NoMailHelp';
 import { ShortForm } from './ShortForm';
 
 interface Asked {
@@ -23,6 +27,9 @@ const awaited = keptValue<Asked & { purpose: string; replaces?: string }>(
   'mailed-code',
   limits.mailedCodeMinutes * MINUTE,
 );
+
+const saysToWait = (error: unknown): boolean =>
+  hasCode(error, 'too_many_codes') || hasCode(error, 'too_many_codes_today');
 
 const addressForm = z.object({ email: emailAddress });
 const codeForm = z.object({ code: mailedCode });
@@ -96,6 +103,7 @@ export function MailedCodeSteps({
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Asked>();
   const [step, setStep] = useState<'restoring' | 'address' | 'code'>('restoring');
+  const [failure, setFailure] = useState<unknown>();
   useEffect(() => {
     void awaited.read().then((kept) => {
       const isAwaited = kept?.purpose === purpose && kept.replaces === replaces;
@@ -108,7 +116,12 @@ export function MailedCodeSteps({
     // The secret stays the same, so that a slow first mail still works after a second is asked for.
     const next = { email, attempt: asked?.attempt ?? randomId() };
     setAsked(next);
-    await mailCode(next);
+    setFailure(undefined);
+    await mailCode(next).catch((error: unknown) => {
+      // Whoever is told to use the latest code needs the field for it.
+      if (step === 'code' || !saysToWait(error)) throw error;
+      setFailure(error);
+    });
     await awaited.write({ ...next, purpose, replaces });
     setStep('code');
   }
@@ -128,6 +141,7 @@ export function MailedCodeSteps({
 
   if (step === 'restoring') return null;
   if (step === 'address' || !asked) return <AddressStep initial={asked?.email ?? ''} send={ask} {...field} />;
+  const resend = (): Promise<void> => ask(asked.email).then(() => showToast(t('email.resent')), setFailure);
   return (
     <Column gap="md">
       <AppText aria-live="polite">{t('email.codeSent', { email: asked.email })}</AppText>
@@ -135,16 +149,12 @@ export function MailedCodeSteps({
         action={t(`email.redeem.${purpose}`)}
         send={(code) => redeem({ ...asked, code }).then(finish)}
       />
+      {failure !== undefined && <Callout accent="danger" text={formatFailure(failure)} />}
       <Row wrap>
-        <ActionButton
-          grow
-          compact
-          look="quiet"
-          label={t('email.resend')}
-          onPress={() => ask(asked.email).then(() => showToast(t('email.resent')), showFailure)}
-        />
+        <ActionButton grow compact look="quiet" label={t('email.resend')} onPress={resend} />
         <ActionButton grow compact look="quiet" label={t('email.otherAddress')} onPress={changeAddress} />
       </Row>
+      {purpose === 'signIn' && <NoMailHelp resend={resend} />}
     </Column>
   );
 }

@@ -13,6 +13,7 @@ import { useTranslation } from '@/lib/i18n';
 import { currentLanguage } from '@/lib/i18n/locale';
 import { adoptSession } from '@/lib/session/lifecycle';
 import { signInAsSample, signInWithProvider, useSigningIn } from '@/lib/session/signing-in';
+import { useSession } from '@/lib/stores/session.store';
 import { MailedCodeSteps } from './MailedCodeSteps';
 
 export function SignInChoices({ options }: { options: SignInOptions }): ReactNode {
@@ -59,7 +60,13 @@ export function SignInChoices({ options }: { options: SignInOptions }): ReactNod
           purpose="signIn"
           label={t(provider || options.mode === 'demo' ? 'email.orByMail' : 'email.address')}
           hint={t('email.signInHint')}
-          mailCode={(asked) => request(emailApi.mailSignInCode, { ...asked, language: currentLanguage() })}
+          mailCode={(asked) =>
+            request(emailApi.mailSignInCode, {
+              ...asked,
+              language: currentLanguage(),
+              joinCode: useSession.getState().invitation ?? undefined,
+            })
+          }
           redeem={(answer) =>
             request(emailApi.signIn, { ...answer, device: describeDevice() }).then(adoptSession)
           }
