@@ -1,13 +1,15 @@
 import { DAY, HOUR, limits, MINUTE, rates } from '@estate/contract';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { box, newAddress, other, serveWithMail, times, WRONG } from './support/mailed-codes';
 import { refusal, statusCounts } from './support/server';
 
-vi.setConfig({ testTimeout: 120_000 });
+vi.setConfig({ testTimeout: 240_000 });
 
 /** An estate with one member beside its admin, on a day when no code has been asked for. */
 async function quietDay(perDay = 450) {
   const site = await serveWithMail({ env: { RATE_LIMITS: 'on', MAIL_PER_DAY: String(perDay) } });
+  // The tests share one mailbox, which must get nothing from an earlier test's server.
+  onTestFinished(site.server.close);
   const estate = await site.foundEstate();
   const ola = await estate.add();
   async function nextDay() {

@@ -44,6 +44,11 @@ async function count(codes: Codes): Promise<number> {
   return (await codes.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
 }
 
+/** A request that began after this one may have been stored before it. */
+function timeLeft({ now }: Tx, createdAt: number, period: number): number {
+  return period - Math.max(0, now - createdAt);
+}
+
 /** How long until the period holds fewer than `most` such codes. */
 async function waitFor(
   tx: Tx,
@@ -57,7 +62,7 @@ async function waitFor(
     .limit(1)
     .offset(most - 1)
     .executeTakeFirst();
-  return last ? last.createdAt + period - tx.now : 0;
+  return last ? timeLeft(tx, last.createdAt, period) : 0;
 }
 
 /** A network's used codes are left out, since they would show its other users that the address has signed in. */
@@ -85,7 +90,7 @@ async function waitOfShare(tx: Tx, share: Share, mails: number): Promise<number>
   let room = mailsIn(tx, percent) - mails;
   for (const code of taken) {
     room -= code.mails;
-    if (room < 0) return code.createdAt + DAY - tx.now;
+    if (room < 0) return timeLeft(tx, code.createdAt, DAY);
   }
   return 0;
 }
@@ -118,7 +123,7 @@ async function digitsOfUsualCode(tx: Tx): Promise<number> {
   return placed < limits.shortCodesDaily ? limits.mailedCodeDigits : limits.longCodeDigits;
 }
 
-/** Call it behind `lockCodes`, and store the request in the same transaction. */
+/** Call it inside `withCodesLocked`, and store the request in the same transaction. */
 export async function allowanceFor(tx: Tx, request: AllowanceRequest): Promise<Allowance> {
   if (!tx.services.settings.rateLimits)
     return { share: 'none', kind: 'usual', digits: limits.mailedCodeDigits, wait: 0 };

@@ -1,12 +1,12 @@
 import { matchLanguage, type emailApi, type Received, type Reply } from '@estate/contract';
-import { transact, type Context } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { networkOf } from '../../platform/http/client-address';
 import type { Call } from '../../platform/http/route';
 import { newId } from '../../platform/ids';
 import { startSession } from './devices';
 import { findInvitingEstate } from './invitations';
-import { mailCode, refusalToWait, withMailedCode } from './mailed-codes';
+import { mailCode, refusalToWait, withCodesLocked, withMailedCode } from './mailed-codes';
 
 /** Begins the subject of an account that no provider knows. A provider's subjects begin with its address. */
 export const EMAIL_SUBJECT = 'email ';
@@ -32,7 +32,7 @@ export async function mailSignInCode(
     .select(['users.id', 'estateId', 'language'])
     .where('email', '=', email)
     .executeTakeFirst();
-  const wait = await transact(ctx, (tx) =>
+  const wait = await withCodesLocked(ctx, (tx) =>
     mailCode(tx, {
       email,
       purpose: 'signIn',

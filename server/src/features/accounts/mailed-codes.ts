@@ -8,6 +8,7 @@
  */
 import { randomBytes } from 'node:crypto';
 import { DAY, HOUR, limits, MINUTE, type Language } from '@estate/contract';
+import pLimit from 'p-limit';
 import { hashSecret } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -35,22 +36,32 @@ interface CodeRequest extends CodeClaim, Pick<AllowanceRequest, 'share' | 'isMem
 const holderHashOf = ({ purpose, holder }: CodeClaim): string => hashSecret(`${purpose} ${holder}`);
 const codeHashOf = (id: string, code: string): string => hashSecret(`${id} ${code}`);
 
-/** Issuing and using codes take turns behind this row, so that no count and no claim to an address is raced. */
-async function lockCodes({ db }: Tx): Promise<void> {
-  await db
-    .insertInto('meta')
-    .values({ name: 'mailedCodesLock', value: '' })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value: '' }))
-    .execute();
+/** A crowd waits here, since waiting for the lock would take every connection to the database. */
+const inLine = pLimit(2);
+
+/** Issuing and using codes take turns behind one row, so that no count and no claim to an address is raced. */
+export function withCodesLocked<Ctx extends Context, Result>(
+  ctx: Ctx,
+  work: (tx: Ctx & Tx) => Promise<Result>,
+): Promise<Result> {
+  return inLine(() =>
+    transact(ctx, async (tx) => {
+      await tx.db
+        .insertInto('meta')
+        .values({ name: 'mailedCodesLock', value: '' })
+        .onConflict((conflict) => conflict.column('name').doUpdateSet({ value: '' }))
+        .execute();
+      return work(tx);
+    }),
+  );
 }
 
 /**
- * Returns the milliseconds that the asker must wait, or 0. It writes a row and a delivery even where no mail is
- * to go, so that the time taken tells nothing of the address.
+ * Call it inside `withCodesLocked`. It returns the milliseconds that the asker must wait, or 0. It writes a row
+ * and a delivery even where no mail is to go, so that the time taken tells nothing of the address.
  */
 export async function mailCode(tx: Tx, request: CodeRequest): Promise<number> {
   if (await isMailFailing(tx.db)) throw new Refusal('mail_failing');
-  await lockCodes(tx);
   const { email, purpose, language, userId } = request;
   const [addressHash, askerHash] = [hashSecret(email), hashSecret(request.asker)];
   const { share, kind, digits, wait } = await allowanceFor(tx, { ...request, addressHash, askerHash });
@@ -123,8 +134,7 @@ export async function withMailedCode<Ctx extends Context, Result>(
   });
   if (!found) throw new Refusal('mailed_code_wrong');
 
-  return transact(ctx, async (tx) => {
-    await lockCodes(tx);
+  return withCodesLocked(ctx, async (tx) => {
     const used = await tx.db
       .updateTable('mailedCodes')
       .set({ isUsed: 1 })
