@@ -156,7 +156,8 @@ describe("shares of the day's mail", () => {
     const { caller, tryAsk, signIn, sent, ola, joinCode } = await quietDay(10);
     const guess = { joinCode: 'AAAAAAAA', network: 2 };
     const { count } = rates.codeGuess;
-    expect(statusCounts(await times(count + 5, () => tryAsk(newAddress(), guess)))).toEqual({
+    const tryAnother = (at) => tryAsk(newAddress(), { ...guess, joinCode: `AAAAAA${10 + at}` });
+    expect(statusCounts(await times(count + 5, tryAnother))).toEqual({
       204: count,
       429: 5,
     });

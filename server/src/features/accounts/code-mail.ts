@@ -50,4 +50,8 @@ async function compose(
 export const codeMail: MailKind<CodePayload> = { kind: 'code', priority: 'code', compose };
 
 /** A code for someone whom no estate has approved. */
-export const newcomerCodeMail: MailKind<CodePayload> = { kind: 'newcomer_code', priority: 'code', compose };
+export const newcomerCodeMail: MailKind<CodePayload> = {
+  kind: 'newcomer_code',
+  priority: 'newcomerCode',
+  compose,
+};

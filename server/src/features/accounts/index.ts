@@ -20,6 +20,7 @@ import { describeInvitation } from './invitations';
 import { sweepMailedCodes } from './mailed-codes';
 import { deleteAccount, describeMe, editMe } from './profile';
 import { signIn, signInOptions } from './sign-in';
+import { eraseSpareAccount } from './spare-accounts';
 
 let document: ReturnType<typeof openApiDocument> | undefined;
 
@@ -57,7 +58,7 @@ export const accounts: Feature = {
     route(accountApi.deleteMe, deleteAccount),
   ],
 
-  jobs: [disconnectSessions],
+  jobs: [disconnectSessions, eraseSpareAccount],
   mails: [codeMail, newcomerCodeMail, addressChangedMail],
   onErasure: eraseMailedCodes,
 

@@ -13,7 +13,8 @@ import { hashSecret } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { isMailFailing, queueMail } from '../../platform/mail/deliveries';
+import { queueMail } from '../../platform/mail/deliveries';
+import { isMailFailing } from '../../platform/mail/health';
 import { allowanceFor, type AllowanceRequest } from './code-allowances';
 import { codeFrom, codeMail, newcomerCodeMail } from './code-mail';
 

@@ -1,12 +1,14 @@
 import { commentApi, links, pauseApi, postApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { describeThreads, skipBlockedWriter, skipFormerWriter } from './comment-notices';
 import { createComment, editComment, removeComment } from './comment-writing';
 import { findComment, getComment, listComments } from './comments';
+import { forecastMail } from './mail-forecast';
 import { missedPosts } from './missed-posts';
 import { getPause, liftPause, pausePosting } from './pauses';
 import { findPost } from './post-access';
-import { announcePost, spreadPost } from './post-notices';
+import { announcePost, forgetEvent, spreadPost } from './post-notices';
 import { closeComments, createPost, editPost, removePost, resolvePost } from './post-writing';
 import { getPost, listImportant, listPosts } from './posts';
 import { listReactions, setReaction } from './reactions';
@@ -18,6 +20,7 @@ export const feed: Feature = {
   routes: [
     route(postApi.list, listPosts),
     route(postApi.important, listImportant),
+    route(postApi.mailForecast, forecastMail),
     route(postApi.tags, suggestTags),
     route(postApi.create, createPost),
     route(postApi.get, (ctx, { id }) => getPost(ctx, id)),
@@ -42,9 +45,15 @@ export const feed: Feature = {
     route(pauseApi.lift, (ctx, { id }) => liftPause(ctx, id)),
   ],
 
-  jobs: [spreadPost, announcePost, mentionGroup],
+  jobs: [spreadPost, announcePost, mentionGroup, forgetEvent],
+  describeThreads,
+  onBlock: skipBlockedWriter,
   missedSince: missedPosts,
-  onDeparture: forgetReader,
+
+  async onDeparture(tx, userId) {
+    await forgetReader(tx, userId);
+    await skipFormerWriter(tx, userId);
+  },
 
   async onErasure({ db }, userId) {
     await db.deleteFrom('buildingMentions').where('userId', '=', userId).execute();
