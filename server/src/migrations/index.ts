@@ -26,6 +26,7 @@ import { phoneOwner } from './024-phone-owner';
 import { estateLockCount } from './025-estate-lock-count';
 import { indexRemovals } from './026-index-removals';
 import { news } from './027-news';
+import { codeShares } from './028-code-shares';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -56,4 +57,5 @@ export const migrations: readonly Migration[] = [
   estateLockCount,
   indexRemovals,
   news,
+  codeShares,
 ];

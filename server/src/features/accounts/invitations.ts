@@ -14,11 +14,11 @@ const tried = new LRUCache<string, true>({ max: 10_000, ttl: rates.codeGuess.sec
  * Nobody is signed in yet, so wrong codes count against the caller's network. Each counts once, since a
  * whole meeting may scan one old poster on one Wi-Fi.
  */
-export async function describeInvitation(
+export async function findInvitingEstate(
   { db, services }: Context,
-  { code }: Received<Invitation>,
-  { address }: Call,
-): Promise<Reply<Invitation>> {
+  code: string,
+  address: string,
+): Promise<Reply<Invitation> | undefined> {
   const [network, joinCode] = [networkOf(address), cleanCode(code)];
   const isGuess = !tried.has(`${network} ${joinCode}`);
   if (isGuess) await services.limiter.spend('codeGuess', network);
@@ -27,7 +27,17 @@ export async function describeInvitation(
     .selectFrom('estates')
     .select('name as estateName')
     .where('joinCode', '=', joinCode)
-    .executeTakeFirstOrThrow(() => new Refusal('code_not_recognised'));
-  if (isGuess) await services.limiter.refund('codeGuess', network);
+    .executeTakeFirst();
+  if (estate && isGuess) await services.limiter.refund('codeGuess', network);
+  return estate;
+}
+
+export async function describeInvitation(
+  ctx: Context,
+  { code }: Received<Invitation>,
+  { address }: Call,
+): Promise<Reply<Invitation>> {
+  const estate = await findInvitingEstate(ctx, code, address);
+  if (!estate) throw new Refusal('code_not_recognised');
   return estate;
 }
