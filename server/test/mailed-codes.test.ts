@@ -144,12 +144,23 @@ describe('when the mail server fails', () => {
       expect(await codeAt(email)).toBeUndefined();
     }));
 
+  test('a code that is asked for after an outage goes, though no other mail has shown that it is over', () =>
+    failOnce(async ({ server, tryAsk, codeAt, redeem, admin }) => {
+      await server.moveClock(DAY);
+      expect(await tryAsk(admin.email)).toEqual(refusal(409, 'mail_failing'));
+      expect((await redeem(admin.email, await codeAt(admin.email))).status).toBe(200);
+      expect((await tryAsk(newAddress())).status).toBe(204);
+    }));
+
   test('any address is told so, until mail goes again', () =>
     failOnce(async ({ server, tryAsk, signIn, admin }) => {
+      box.answer = () => Promise.reject(smtpError(451));
       const ofMember = await tryAsk(admin.email);
       expect(ofMember).toEqual(refusal(409, 'mail_failing'));
       expect(await tryAsk(newAddress())).toEqual(ofMember);
       expect(await admin.try.post('/me/email/code', { email: newAddress() })).toEqual(ofMember);
+      await server.settle();
+      box.answer = () => {};
       await server.moveClock(MINUTE);
       await server.services.outbox.sendDue();
       expect((await signIn(admin.email)).id).toBe(admin.id);

@@ -21,7 +21,7 @@ export const emailRefusals = {
   ],
   mail_failing: [
     409,
-    'The estate cannot send mail just now, so no code would come. Try again later, or tell an admin',
+    'The estate cannot send mail just now, so your code may not come. Try again later, or tell an admin',
   ],
   email_taken: [409, 'Another account has this address'],
   email_needed: [409, 'You sign in with this address, so it can be changed but not removed'],

@@ -28,8 +28,8 @@ const awaited = keptValue<Asked & { purpose: string; replaces?: string }>(
   limits.mailedCodeMinutes * MINUTE,
 );
 
-const saysToWait = (error: unknown): boolean =>
-  hasCode(error, 'too_many_codes') || hasCode(error, 'too_many_codes_today');
+const codeMayStillCome = (error: unknown): boolean =>
+  (['too_many_codes', 'too_many_codes_today', 'mail_failing'] as const).some((code) => hasCode(error, code));
 
 const addressForm = z.object({ email: emailAddress });
 const codeForm = z.object({ code: mailedCode });
@@ -118,8 +118,7 @@ export function MailedCodeSteps({
     setAsked(next);
     setFailure(undefined);
     await mailCode(next).catch((error: unknown) => {
-      // Whoever is told to use the latest code needs the field for it.
-      if (step === 'code' || !saysToWait(error)) throw error;
+      if (step === 'code' || !codeMayStillCome(error)) throw error;
       setFailure(error);
     });
     await awaited.write({ ...next, purpose, replaces });

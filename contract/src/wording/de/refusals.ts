@@ -22,7 +22,7 @@ export const refusals = {
   too_many_codes_today:
     'Heute wurden zu viele Codes angefordert. Nimm den neuesten oder frag in {{hours}} Std. wieder',
   mail_failing:
-    'Gerade können keine E-Mails verschickt werden, es käme also kein Code. Versuch es später oder sag einem Admin Bescheid',
+    'Gerade können keine E-Mails verschickt werden, dein Code kommt also vielleicht nicht an. Versuch es später oder sag einem Admin Bescheid',
   email_taken: 'Ein anderes Konto hat diese Adresse',
   email_needed: 'Mit dieser Adresse meldest du dich an. Sie lässt sich ändern, aber nicht entfernen',
   code_not_recognised: 'Code nicht erkannt',

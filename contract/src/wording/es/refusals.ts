@@ -21,7 +21,7 @@ export const refusals = {
   too_many_codes_today:
     'Hoy se han pedido demasiados códigos. Usa el último o pide otro dentro de {{hours}} h',
   mail_failing:
-    'Ahora mismo no se pueden enviar correos, así que no llegaría ningún código. Inténtalo más tarde o avisa a un administrador',
+    'Ahora mismo no se pueden enviar correos, así que puede que tu código no llegue. Inténtalo más tarde o avisa a un administrador',
   email_taken: 'Otra cuenta tiene esta dirección',
   email_needed: 'Entras con esta dirección, así que puedes cambiarla pero no quitarla',
   code_not_recognised: 'Código no reconocido',

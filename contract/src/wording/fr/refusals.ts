@@ -22,7 +22,7 @@ export const refusals = {
   too_many_codes_today:
     'Trop de codes ont été demandés aujourd’hui. Utilisez le dernier ou redemandez-en un dans {{hours}} h',
   mail_failing:
-    'Aucun e-mail ne peut partir pour le moment, le code n’arriverait donc pas. Réessayez plus tard ou prévenez un admin',
+    'Aucun e-mail ne peut partir pour le moment, votre code risque donc de ne pas arriver. Réessayez plus tard ou prévenez un admin',
   email_taken: 'Un autre compte utilise cette adresse',
   email_needed: 'Vous vous connectez avec cette adresse : elle peut être changée, mais pas retirée',
   code_not_recognised: 'Code non reconnu',

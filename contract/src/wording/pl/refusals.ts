@@ -21,7 +21,7 @@ export const refusals = {
   too_many_codes_today:
     'Zbyt wiele próśb o kod na dziś. Użyj ostatniego lub poproś o nowy za {{hours}} godz.',
   mail_failing:
-    'Wysyłka e-maili chwilowo nie działa, więc kod by nie dotarł. Spróbuj później lub daj znać administratorowi',
+    'Wysyłka e-maili chwilowo nie działa, więc kod może nie dotrzeć. Spróbuj później lub daj znać administratorowi',
   email_taken: 'Ten adres ma już inne konto',
   email_needed: 'Logujesz się tym adresem, więc można go zmienić, ale nie usunąć',
   code_not_recognised: 'Nie rozpoznano kodu',

@@ -9,7 +9,7 @@ import { publicUrlOf } from '../../platform/settings';
 import { translators } from '../../platform/translation';
 import type { Share } from './code-allowances';
 import { EMAIL_SUBJECT } from './email-sign-in';
-import { mailCode, refusalToWait, withCodesLocked, withMailedCode } from './mailed-codes';
+import { mailCode, withCodesLocked, withMailedCode } from './mailed-codes';
 
 export async function describeEmail({ db, userId, services }: UserContext): Promise<OwnEmail> {
   const { mail, mode, provider, emailSignIn } = services.settings;
@@ -56,11 +56,11 @@ export async function mailConfirmationCode(
   // Replacing an address mails the old one too.
   const mails = (await describeEmail(ctx)).email ? 2 : 1;
   const request = { email, language, holder: userId, asker: userId, share, mails, userId };
-  await withCodesLocked(ctx, async (tx) => {
+  const refusal = await withCodesLocked(ctx, async (tx) => {
     await lockSession(tx);
-    const wait = await mailCode(tx, { ...request, purpose: 'confirm', isMember: share === 'member' });
-    if (wait) throw refusalToWait(wait);
+    return mailCode(tx, { ...request, purpose: 'confirm', isMember: share === 'member' });
   });
+  if (refusal) throw refusal;
 }
 
 /** The old mailbox is told, since whoever changed the address may have been using someone else's phone. */

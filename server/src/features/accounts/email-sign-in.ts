@@ -6,7 +6,7 @@ import type { Call } from '../../platform/http/route';
 import { newId } from '../../platform/ids';
 import { startSession } from './devices';
 import { findInvitingEstate } from './invitations';
-import { mailCode, refusalToWait, withCodesLocked, withMailedCode } from './mailed-codes';
+import { mailCode, withCodesLocked, withMailedCode } from './mailed-codes';
 
 /** Begins the subject of an account that no provider knows. A provider's subjects begin with its address. */
 export const EMAIL_SUBJECT = 'email ';
@@ -32,7 +32,7 @@ export async function mailSignInCode(
     .select(['users.id', 'estateId', 'language'])
     .where('email', '=', email)
     .executeTakeFirst();
-  const wait = await withCodesLocked(ctx, (tx) =>
+  const refusal = await withCodesLocked(ctx, (tx) =>
     mailCode(tx, {
       email,
       purpose: 'signIn',
@@ -46,8 +46,7 @@ export async function mailSignInCode(
       language: matchLanguage([language, owner?.language ?? '']),
     }),
   );
-  // The refusal follows the commit, so that a member gets a spare code when someone on her network has asked.
-  if (wait) throw refusalToWait(wait);
+  if (refusal) throw refusal;
 }
 
 export async function signInByCode(

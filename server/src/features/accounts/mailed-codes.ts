@@ -13,6 +13,7 @@ import { hashSecret } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
+import { countSpent, roomFor } from '../../platform/mail/allowance';
 import { queueMail } from '../../platform/mail/deliveries';
 import { isMailFailing } from '../../platform/mail/health';
 import { allowanceFor, type AllowanceRequest } from './code-allowances';
@@ -57,12 +58,24 @@ export function withCodesLocked<Ctx extends Context, Result>(
   );
 }
 
+function refusalToWait(wait: number): Refusal {
+  return wait > HOUR
+    ? new Refusal('too_many_codes_today', { values: { hours: Math.ceil(wait / HOUR) } })
+    : new Refusal('too_many_codes', { values: { minutes: Math.ceil(wait / MINUTE) } });
+}
+
+async function isMailHeldUp({ db, now, services }: Tx): Promise<boolean> {
+  return (
+    (await isMailFailing(db)) || roomFor('code', await countSpent(db, now), services.settings.mail) === 0
+  );
+}
+
 /**
- * Call it inside `withCodesLocked`. It returns the milliseconds that the asker must wait, or 0. It writes a row
- * and a delivery even where no mail is to go, so that the time taken tells nothing of the address.
+ * Call it inside `withCodesLocked`, and throw what it returns after the commit. A code may go despite that: a
+ * spare one, or one that finds the mail server working again. It writes a row and a delivery even where no mail
+ * is to go, so that the time taken tells nothing of the address.
  */
-export async function mailCode(tx: Tx, request: CodeRequest): Promise<number> {
-  if (await isMailFailing(tx.db)) throw new Refusal('mail_failing');
+export async function mailCode(tx: Tx, request: CodeRequest): Promise<Refusal | undefined> {
   const { email, purpose, language, userId } = request;
   const [addressHash, askerHash] = [hashSecret(email), hashSecret(request.asker)];
   const { share, kind, digits, wait } = await allowanceFor(tx, { ...request, addressHash, askerHash });
@@ -89,13 +102,8 @@ export async function mailCode(tx: Tx, request: CodeRequest): Promise<number> {
   const payload = { id, email, purpose, language, digits, seed: isSent ? seed : undefined };
   // A delivery that sends nothing must not wait for room in the day's mail.
   await queueMail(tx, isSent && !request.isMember ? newcomerCodeMail : codeMail, [{ payload, userId }]);
-  return wait;
-}
-
-export function refusalToWait(wait: number): Refusal {
-  return wait > HOUR
-    ? new Refusal('too_many_codes_today', { values: { hours: Math.ceil(wait / HOUR) } })
-    : new Refusal('too_many_codes', { values: { minutes: Math.ceil(wait / MINUTE) } });
+  if (wait) return refusalToWait(wait);
+  return (await isMailHeldUp(tx)) ? new Refusal('mail_failing') : undefined;
 }
 
 /** Counts a try against the holder's codes, and returns the codes that it may be. */

@@ -57,8 +57,8 @@ export interface MailKind<Payload> {
   kind: string;
   priority: Priority;
   /**
-   * Runs just before each try, outside any transaction, so the mail says what is true then and a secret in it
-   * is never stored. It also runs hourly for a mail that the allowance holds back. Null sends nothing.
+   * Runs just before each try, outside any transaction, so the mail says what is true then.
+   * It also runs hourly for a mail that the allowance holds back. Null sends nothing.
    */
   compose(ctx: Context, payload: Payload): Promise<ComposedMail | null>;
 }
