@@ -24,7 +24,7 @@ import { language } from './022-language';
 import { clock } from './023-clock';
 import { phoneOwner } from './024-phone-owner';
 import { estateLockCount } from './025-estate-lock-count';
-import { indexRemovals } from './026-index-removals';
+import { commentWords } from './026-comment-words';
 
 /** A database's version is how many of these it has had. Add to the end, and never edit a released one. */
 export const migrations: readonly Migration[] = [
@@ -53,5 +53,5 @@ export const migrations: readonly Migration[] = [
   clock,
   phoneOwner,
   estateLockCount,
-  indexRemovals,
+  commentWords,
 ];

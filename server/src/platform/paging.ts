@@ -11,6 +11,7 @@ const SHAPES = {
   id: new RegExp(`^(${ID})$`),
   number: /^(\d{1,15})$/,
   'id.id': new RegExp(`^(${ID})\\.(${ID})$`),
+  'id.number.id': new RegExp(`^(${ID})\\.(\\d{1,3})\\.(${ID})?$`),
   'number.id': new RegExp(`^(\\d{1,15})\\.(${ID})$`),
 };
 

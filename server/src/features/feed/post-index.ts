@@ -4,12 +4,11 @@ import type { MemberTx } from '../../platform/context';
 import { insertion, runInserts } from '../../platform/database/precompiled';
 import { groupsIn, mentionedIn } from '../../shared/people/stored-text';
 import { listIn } from './describe-post';
-import { reindexThread, wordsOf } from './search-index';
+import { reindexPostWords, wordsInsert, wordsOf } from './search-index';
 import type { PostRow } from './tables';
 import { indexTags, unindexTags } from './tags';
 
 const postInsert = insertion('posts');
-const wordsInsert = insertion('postWords');
 const mentionInsert = insertion('postMentions');
 const buildingInsert = insertion('postBuildings');
 
@@ -48,5 +47,5 @@ export async function reindexPost(tx: MemberTx, post: PostRow): Promise<void> {
     await tx.db.deleteFrom(table).where('postId', '=', post.id).execute();
   await indexTags(tx, post.id, post.hashtags);
   await runInserts(tx, listInserts(tx, post));
-  await reindexThread(tx, post);
+  await reindexPostWords(tx, post);
 }

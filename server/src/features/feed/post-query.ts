@@ -1,12 +1,12 @@
 import { reactionKinds, type PostCategory } from '@estate/contract';
 import { sql } from 'kysely';
-import { precompiled } from '../../platform/database/precompiled';
+import { isAmong, precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { selectBlocked } from '../../shared/people/blocks';
 import { shownTo } from './post-access';
-import { selectPostsWith, type WordFilter } from './search-index';
+import { threadMayHave } from './word-query';
 
-export interface PostFilter extends WordFilter {
+export interface PostFilter {
   estateId: string;
   viewerId: string;
   limit: number;
@@ -22,10 +22,15 @@ export interface PostFilter extends WordFilter {
   pinnedAt?: number;
   pinnedFor?: string;
   blockerId?: string;
+  /** Only these posts, as JSON. */
+  amongIds?: string;
+  /** What a search seeks in the post or its comments, as `asSought` gives it. */
+  [place: number]: string;
 }
 
 /** The index that narrows the posts most. It gives the order too, so a rare tag costs no more than a common one. */
-function narrowestOf({ savedById, mentionedId, tag, buildingId }: PostFilter): string | undefined {
+function narrowestOf({ amongIds, savedById, mentionedId, tag, buildingId }: PostFilter): string | undefined {
+  if (amongIds !== undefined) return 'posts.id';
   if (savedById !== undefined) return 'saving.postId';
   if (mentionedId !== undefined) return 'postMentions.postId';
   if (tag !== undefined) return 'postTags.postId';
@@ -35,17 +40,21 @@ function narrowestOf({ savedById, mentionedId, tag, buildingId }: PostFilter): s
 function postsMatching(db: Db, filter: PostFilter) {
   const { estateId, id, before, category, authorId, tag, mentionedId, buildingId, savedById, pinnedAt } =
     filter;
+  const { amongIds } = filter;
   const narrowest = narrowestOf(filter);
-  const source = selectPostsWith(db, filter);
-  let posts = source.posts;
+  let posts = db.selectFrom('posts');
 
   // These indexes belong to one estate already. Naming it again would tempt SQLite to scan all its posts.
   if (narrowest === undefined && pinnedAt === undefined) posts = posts.where('posts.estateId', '=', estateId);
+  if (amongIds !== undefined)
+    posts = posts.where(isAmong(db, 'posts.id', amongIds)).where(sql`+posts."estateId"`, '=', estateId);
   if (filter.blockerId !== undefined) posts = posts.where(shownTo(db, filter.blockerId));
   if (id !== undefined) posts = posts.where('posts.id', '=', id);
   if (category !== undefined) posts = posts.where('category', '=', category);
   if (authorId !== undefined) posts = posts.where('posts.authorId', '=', authorId);
   if (before !== undefined) posts = posts.where(sql.ref(narrowest ?? 'posts.id'), '<', before);
+  for (let place = 0; filter[place] !== undefined; place++)
+    posts = posts.where(threadMayHave(db, filter[place] as string));
   if (pinnedAt !== undefined)
     posts = posts
       .where(
@@ -95,7 +104,7 @@ function postsMatching(db: Db, filter: PostFilter) {
             .on('saving.saved', '=', sql.lit(1)),
         ),
       )
-      .orderBy(sql.ref(source.order ?? narrowest ?? 'posts.id'), 'desc')
+      .orderBy(sql.ref(narrowest ?? 'posts.id'), 'desc')
       .limit(filter.limit)
   );
 }
@@ -118,6 +127,10 @@ function viewsMatching(db: Db, filter: PostFilter) {
       eb.exists(selectBlocked(db, viewerId)).as('hasBlocks'),
     ]);
 }
+
+export const findPostIds = precompiled((db, filter: PostFilter) =>
+  postsMatching(db, filter).select('posts.id'),
+);
 
 export const findViews = precompiled(viewsMatching);
 

@@ -8,7 +8,7 @@ import { blockerIn } from './post-access';
 import { findPosts, findViews, type PostFilter, type ViewedPostRow } from './post-query';
 import { asSeenBy } from './reader-view';
 import { isRecent, recallPosts, rememberPosts } from './recent-posts';
-import { searchPosts } from './search';
+import { readSearchCursor, searchPosts } from './search';
 
 /** An id that nothing has, for a member with no building. */
 const NO_BUILDING = 'none';
@@ -60,16 +60,24 @@ const buildingOf = ({ estate, userId }: MemberContext): string =>
 
 export function listPosts(ctx: MemberContext, input: Received<typeof postApi.list>): Promise<Page<Post>> {
   const { category, authorId, q, tag, mentionsMe, myBuilding, saved } = input;
-  const filter = filterFor(ctx, input, {
-    category,
-    authorId,
-    tag: (tag && tagKey(tag)) || undefined,
-    mentionedId: mentionsMe ? ctx.userId : undefined,
-    buildingId: myBuilding ? buildingOf(ctx) : undefined,
-    savedById: saved ? ctx.userId : undefined,
-  });
-  if (!q || q === '#') return pageOfPosts(ctx, filter);
-  return searchPosts(ctx, termsOf(q), filter, (narrowed) => readPosts(ctx, narrowed));
+  const isSearch = q && q !== '#';
+  const { cursor, stop } = isSearch
+    ? readSearchCursor(input.cursor)
+    : { cursor: input.cursor, stop: undefined };
+  const filter = filterFor(
+    ctx,
+    { cursor, limit: input.limit },
+    {
+      category,
+      authorId,
+      tag: (tag && tagKey(tag)) || undefined,
+      mentionedId: mentionsMe ? ctx.userId : undefined,
+      buildingId: myBuilding ? buildingOf(ctx) : undefined,
+      savedById: saved ? ctx.userId : undefined,
+    },
+  );
+  if (!isSearch) return pageOfPosts(ctx, filter);
+  return searchPosts(ctx, termsOf(q), filter, (narrowed) => readPosts(ctx, narrowed), stop);
 }
 
 export function listImportant(ctx: MemberContext, paging: Paging): Promise<Page<Post>> {

@@ -1,91 +1,51 @@
-import { countCharacters, indexKeysOf, KEY_LENGTH, keyPrefixesOf, limits, type Term } from '@estate/contract';
-import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Context, Tx } from '../../platform/context';
-import type { Db, Tables } from '../../platform/database/tables';
-import { withoutMentions } from '../../shared/people/stored-text';
-import { listIn } from './describe-post';
+import { indexKeysOf } from '@estate/contract';
+import type { CompiledQuery } from 'kysely';
+import type { Tx } from '../../platform/context';
+import { insertion, runInserts } from '../../platform/database/precompiled';
+import { mentionedIn, withoutMentions } from '../../shared/people/stored-text';
 import type { PostRow, WritingRow } from './tables';
 
-type Writing = Pick<WritingRow, 'body'>;
+type Writing = Pick<WritingRow, 'id' | 'body'>;
 
-/** A thread's row in `postWords`. Names are left out, so a deleted account cannot be found by its name. */
-export function wordsOf(writings: Writing[], known: string[] = []): string {
-  const keys = new Set([...known, ...writings.flatMap(({ body }) => indexKeysOf(withoutMentions(body)))]);
-  return [...keys].slice(0, limits.indexedWords).join(' ');
+/** No one text has this many. Migration 021 joins a whole thread's, which must fit PostgreSQL's `tsvector`. */
+const MOST_KEYS = 30_000;
+
+/** A row's `words` in `postWords`. Names are left out, so a deleted account cannot be found by its name. */
+export function wordsOf(writings: Pick<Writing, 'body'>[]): string {
+  const keys = new Set(writings.flatMap(({ body }) => indexKeysOf(withoutMentions(body))));
+  return [...keys].slice(0, MOST_KEYS).join(' ');
 }
 
-async function storeWords({ db }: Tx, postId: string, words: string): Promise<void> {
+export const wordsInsert = insertion('postWords');
+
+async function storeWords({ db }: Tx, postId: string, commentId: string, words: string): Promise<void> {
   await db
     .updateTable('postWords')
     .set({ words })
     .where('postId', '=', postId)
+    .where('commentId', '=', commentId)
     .where('words', '<>', words)
     .execute();
 }
 
-export async function indexNewComment(tx: Tx, postId: string, comment: Writing): Promise<void> {
-  const { words } = await tx.db
-    .selectFrom('postWords')
-    .select('words')
-    .where('postId', '=', postId)
-    .executeTakeFirstOrThrow();
-  await storeWords(tx, postId, wordsOf([comment], listIn(words)));
+const mentionInsert = insertion('commentMentions');
+
+function mentionInserts(tx: Tx, postId: string, { id: commentId, body }: Writing): CompiledQuery[] {
+  return mentionedIn(body).map((userId) => mentionInsert(tx, { postId, userId, commentId }));
 }
 
-/** After an edit or a deletion, since another comment may have the same words. */
-export async function reindexThread(tx: Tx, post: PostRow): Promise<void> {
-  const comments = await tx.db.selectFrom('comments').select('body').where('postId', '=', post.id).execute();
-  await storeWords(tx, post.id, wordsOf([post, ...comments]));
+export function indexNewComment(tx: Tx, postId: string, comment: Writing): Promise<void> {
+  const words = wordsInsert(tx, { postId, commentId: comment.id, words: wordsOf([comment]) });
+  return runInserts(tx, [words, ...mentionInserts(tx, postId, comment)]);
 }
 
-export const reindexComment = (tx: Tx, post: PostRow, _comment: WritingRow): Promise<void> =>
-  reindexThread(tx, post);
-
-/** The same search in each engine's syntax. */
-export interface WordFilter {
-  fts5?: string;
-  tsquery?: string;
+/** After an edit, or a deletion that has emptied its body. */
+export async function reindexComment(tx: Tx, post: PostRow, comment: Writing): Promise<void> {
+  await storeWords(tx, post.id, comment.id, wordsOf([comment]));
+  await tx.db.deleteFrom('commentMentions').where('commentId', '=', comment.id).execute();
+  await runInserts(tx, mentionInserts(tx, post.id, comment));
 }
 
-export function wordFilterOf({ services }: Context, terms: Term[]): WordFilter {
-  const prefixes = keyPrefixesOf(terms);
-  // FTS5 has an index for each shorter prefix. For one of full length, it would read every post that has it.
-  const star = (prefix: string): string => (countCharacters(prefix) < KEY_LENGTH ? '*' : '');
-  return services.engine.name === 'sqlite'
-    ? { fts5: prefixes.map((prefix) => `"${prefix}"${star(prefix)}`).join(' ') }
-    : { tsquery: prefixes.map((prefix) => `'${prefix}':*`).join(' & ') };
-}
-
-/** Posts are numbered as they are stored, which can differ from the order of their ids among those written at once. */
-const NUMBERING_SLACK = sql.lit(100);
-
-/** The posts that may have the words, and the column that orders them where the index has its own. */
-export function selectPostsWith(
-  db: Db,
-  { fts5, tsquery, before }: WordFilter & { before?: string },
-): { posts: SelectQueryBuilder<Tables, 'posts', object>; order?: string } {
-  if (tsquery !== undefined) {
-    const having = sql`select "postId" from "postWords" where word_vector(words) @@ ${tsquery}::tsquery`;
-    return { posts: db.selectFrom('posts').where(sql<boolean>`posts.id in (${having})`) };
-  }
-  if (fts5 === undefined) return { posts: db.selectFrom('posts') };
-
-  // A cross join makes SQLite start from the words, which come newest first.
-  const joined = sql`index_words cross join index_posts cross join posts`.as('posts') as AliasedRawBuilder<
-    PostRow,
-    'posts'
-  >;
-  let posts = db
-    .selectFrom(joined)
-    .where(
-      sql<boolean>`index_words match ${fts5} and number = index_words.rowid and posts.id = index_posts."postId"`,
-    );
-  if (before !== undefined) {
-    const next = sql`select number from index_posts where "postId" < ${before} order by "postId" desc limit 1`;
-    posts = posts.where(sql<boolean>`index_words.rowid <= (${next}) + ${NUMBERING_SLACK}`);
-  }
-  return {
-    posts: posts as unknown as SelectQueryBuilder<Tables, 'posts', object>,
-    order: 'index_words.rowid',
-  };
+export function reindexPostWords(tx: Tx, post: PostRow): Promise<void> {
+  return storeWords(tx, post.id, '', wordsOf([post]));
 }

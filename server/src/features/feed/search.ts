@@ -1,102 +1,65 @@
-import {
-  findTerms,
-  joinMentions,
-  type Page,
-  type Post,
-  type PostMatch,
-  type RichText,
-  type Term,
-  type TextRange,
-} from '@estate/contract';
-import { groupBy } from '../../platform/collections';
+// A search goes from the newest post to the oldest in short steps, and gives way between them. When one
+// request's steps or texts run out, its page ends early, with a cursor to go on from. So nothing is missed.
+import { limits, type Page, type Post, type Term } from '@estate/contract';
 import type { MemberContext } from '../../platform/context';
-import { precompiled } from '../../platform/database/precompiled';
-import { toPage, wholePage } from '../../platform/paging';
-import { selectBlocked } from '../../shared/people/blocks';
-import { readText } from '../../shared/people/stored-text';
-import { describeLine } from './matched-line';
+import { pacing } from '../../platform/give-way';
+import { cursorParts, toPage, wholePage } from '../../platform/paging';
 import type { PostFilter } from './post-query';
-import { wordFilterOf } from './search-index';
+import { nextStep, telltaleKeys } from './search-steps';
+import { ThreadReader, type Stop } from './thread-reader';
 
-/** A post or a comment, with the places of each term in it. */
-interface Searched extends Pick<PostMatch, 'commentId' | 'author'> {
-  rich: RichText;
-  found: TextRange[][];
+/** A page of the usual size takes one step. */
+const POSTS_PER_STEP = limits.pageSize + 1;
+
+/** A cursor is a post's id, followed by a `Stop` if that post's thread is not yet read to its end. */
+export function readSearchCursor(cursor: string | undefined): { cursor?: string; stop?: Stop } {
+  if (!cursor?.includes('.')) return { cursor };
+  const [postId, termAt, afterId = ''] = cursorParts(cursor, 'id.number.id');
+  return { cursor: postId, stop: { termAt: Number(termAt), afterId } };
 }
-
-const termsIn = ({ found }: Searched): number => found.filter((ranges) => ranges.length > 0).length;
-
-const findComments = precompiled((db, { viewerId, ...postIds }: { viewerId: string; [at: number]: string }) =>
-  db
-    .selectFrom('comments')
-    .select(['id', 'postId', 'authorId', 'body'])
-    .where('postId', 'in', Object.values(postIds))
-    .where('deleted', '=', 0)
-    .where('authorId', 'not in', selectBlocked(db, viewerId))
-    .orderBy('id'),
-);
-
-/** Null unless the thread has every term. Where the post alone lacks one, the comment with the most is shown. */
-function matchOf(post: Searched, comments: Searched[], terms: Term[]): PostMatch | null {
-  const thread = [post, ...comments];
-  if (!terms.every((_, at) => thread.some(({ found }) => found[at]?.length))) return null;
-  const { commentId, author, rich, found } = comments.reduce(
-    (best, comment) => (termsIn(comment) > termsIn(best) ? comment : best),
-    comments[0] ?? post,
-  );
-  const { line, ranges, standIns } = describeLine(rich, found.flat());
-  return { commentId, author, line, ranges, standIns };
-}
-
-/** The index knows neither blocks nor the ends of long words, so what it finds is read to be sure. */
-async function withMatches(ctx: MemberContext, posts: Post[], terms: Term[]): Promise<Post[]> {
-  const searched = posts.map((post) => ({
-    post,
-    own: {
-      commentId: null,
-      author: post.author,
-      rich: joinMentions(post),
-      found: findTerms(joinMentions(post), terms),
-    },
-  }));
-  const lackingIds = searched.filter(({ own }) => termsIn(own) < terms.length).map(({ post }) => post.id);
-  const rows = lackingIds.length > 0 ? await findComments(ctx, { ...lackingIds, viewerId: ctx.userId }) : [];
-  const threads = groupBy(rows, ({ postId }) => postId);
-
-  return searched.flatMap(({ post, own }) => {
-    const comments = (threads.get(post.id) ?? []).map(({ id, authorId, body }) => {
-      const rich = readText(body, ctx.estate);
-      return {
-        commentId: id,
-        author: ctx.estate.person(authorId),
-        rich,
-        found: findTerms(rich, terms),
-      };
-    });
-    const match = matchOf(own, comments, terms);
-    return match ? { ...post, match } : [];
-  });
-}
-
-/** After this many pages of false leads, the page is returned short, with a cursor to go on from. */
-const MOST_ROUNDS = 25;
 
 export async function searchPosts(
   ctx: MemberContext,
   terms: Term[],
   filter: PostFilter,
   readPosts: (filter: PostFilter) => Promise<Post[]>,
+  stop?: Stop,
 ): Promise<Page<Post>> {
   if (terms.length === 0) return wholePage([]);
-  const words = wordFilterOf(ctx, terms);
+  const pace = pacing(ctx);
+  const reader = new ThreadReader(ctx, terms, pace);
+  const keys = telltaleKeys(terms);
   const matches: Post[] = [];
   let { before } = filter;
-  for (let round = 0; round < MOST_ROUNDS; round++) {
-    const posts = (await readPosts({ ...filter, ...words, before })).sort((a, b) => (a.id < b.id ? 1 : -1));
-    matches.push(...(await withMatches(ctx, posts, terms)));
-    if (matches.length >= filter.limit || posts.length < filter.limit)
-      return toPage(matches, filter.limit - 1, ({ id }) => id);
-    before = posts.at(-1)?.id;
+
+  /** Gives the page, if it ends among these posts. */
+  async function readThreads(posts: Post[], from?: Stop): Promise<Page<Post> | undefined> {
+    for (const thread of await reader.open(posts)) {
+      const { post } = thread;
+      const match = await reader.read(thread, from);
+      if (match && 'termAt' in match)
+        return { items: matches, nextCursor: `${post.id}.${match.termAt}.${match.afterId}` };
+      if (match) matches.push({ ...post, match });
+      if (matches.length === filter.limit) return toPage(matches, filter.limit - 1, ({ id }) => id);
+      if (reader.isSpent) return { items: matches, nextCursor: post.id };
+    }
+  }
+
+  if (stop) {
+    const page = await readThreads(await readPosts({ ...filter, id: before, before: undefined }), stop);
+    if (page) return page;
+  }
+  const limit = Math.min(filter.limit, POSTS_PER_STEP);
+  for (let count = 0; count < limits.searchSteps; count++) {
+    const step = await nextStep(ctx, { ...filter, before, limit }, keys, count === 0);
+    await pace();
+    const posts = await readPosts(step.filter);
+    const page = await readThreads(posts);
+    if (page) return page;
+    const lastId = posts[limit - 1]?.id ?? step.lastId;
+    if (lastId === null) return wholePage(matches);
+    before = lastId;
+    await pace();
   }
   return { items: matches, nextCursor: before ?? null };
 }

@@ -72,10 +72,11 @@ declare module '../../platform/database/tables' {
     postTags: { estateId: string; key: string; postId: string; tag: string };
     estateTags: { estateId: string; key: string; tag: string; uses: number };
     postMentions: { estateId: string; userId: string; postId: string };
+    commentMentions: { postId: string; userId: string; commentId: string };
     /** The buildings whose "My building" lists the post. */
     postBuildings: { buildingId: string; postId: string };
-    /** The search keys of a post and its comments, with spaces between. */
-    postWords: { postId: string; words: string };
+    /** The search keys of one comment, with spaces between. With an empty `commentId`, they are the post's own. */
+    postWords: { postId: string; commentId?: string; words: string };
     postReaders: ReaderRow;
     /** A row for each time that a resident has mentioned their building, for the daily limit. */
     buildingMentions: { id: string; userId: string };

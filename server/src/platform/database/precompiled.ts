@@ -64,7 +64,7 @@ export function precompiled<Args extends object, Row>(
   };
 }
 
-const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** `in` for a precompiled query, whose SQL cannot depend on a list's length. The list of strings comes as JSON. */
 export function isAmong(db: Db, column: string, list: string): RawBuilder<boolean> {

@@ -28,7 +28,7 @@ export function sqliteScrubber(database: Database.Database, db: Db): Scrubber {
   }
 
   return {
-    // FTS5's own secure-delete would make each comment ten times as slow, since it replaces its thread's words.
+    // FTS5's own secure-delete would rewrite a page for each word, inside the request that removes it.
     async purgeIndex(signal) {
       const latest = await inTurn(() => numberFrom('select coalesce(max(number), 0) from index_removals'));
       if (latest === 0) return 0;
