@@ -23,6 +23,8 @@ export interface Endpoint<
   example?: unknown;
   /** Anything but a GET counts against `write` unless it names another rate. */
   rate?: RateName;
+  /** The field that makes a GET a search, which is costly and has a rate. */
+  searchesBy?: string;
   /** Set where a photo travels in place of JSON. */
   photo?: 'upload' | 'download';
 }
@@ -37,14 +39,14 @@ export function endpoint<
 >(
   route: `${Method} ${Path}`,
   access: Scope,
-  details: Pick<Endpoint, 'summary' | 'rate' | 'photo'> & {
+  details: Pick<Endpoint, 'summary' | 'rate' | 'searchesBy' | 'photo'> & {
     input?: Input;
     output?: Output;
     example?: z.input<Input>;
   },
 ): Endpoint<Path, Scope, Input, Output> {
   const [method, path] = route.split(' ');
-  const { summary, example, rate, photo } = details;
+  const { summary, example, rate, searchesBy, photo } = details;
   let input: z.ZodType | undefined;
   let output: z.ZodType | undefined;
   return {
@@ -54,6 +56,7 @@ export function endpoint<
     summary,
     example,
     rate,
+    searchesBy,
     photo,
     // In the app, a schema is built by reading it.
     get input() {

@@ -98,6 +98,7 @@ export const offerApi = {
   }),
   list: endpoint('GET /parking/offers', 'member', {
     summary: "Current offers, soonest first. With a window: others' offers that fit, best first",
+    searchesBy: 'from',
     input: z.object({ ...optionalWindow, mine: queryFlag.optional(), ...paging }),
     output: pageOf(offerSchema),
   }),

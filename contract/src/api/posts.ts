@@ -60,6 +60,7 @@ export const postApi = {
   list: endpoint('GET /posts', 'member', {
     summary:
       'The feed, newest first. Filters combine. `q` finds all of its words, by their starts, in a post and its comments',
+    searchesBy: 'q',
     input: z.object({
       category: z.enum(postCategories).optional(),
       q: line(0, limits.searchText).optional(),

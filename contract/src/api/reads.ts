@@ -30,6 +30,12 @@ export const readApi = {
         .array(z.unknown())
         .optional()
         .describe('With `withReplies`: the new reply of each read, or null where it is unchanged or refused'),
+      postponed: z
+        .array(z.int())
+        .optional()
+        .describe(
+          'The places of searches that their rate left no room for. They count as changed, with no reply',
+        ),
     }),
   }),
 };

@@ -4,7 +4,7 @@
  * - Whoever hears of a change names the replies that it could touch. Naming none means all of them.
  * - One request sends their fingerprints, and brings the new reply for each that differs.
  * - A reply that is not on screen is dropped if the server now refuses it, or if the request has no room for it.
- * - If the request fails, its replies stay in doubt until one succeeds.
+ * - If the request fails, its replies stay in doubt until one succeeds. So does a search that the server postpones.
  */
 import { fingerprintOf, limits, readApi, type Read, type Reply, type Sent } from '@estate/contract';
 import type { Query, QueryFilters } from '@tanstack/react-query';
@@ -16,6 +16,7 @@ import type { After } from './live-app';
 /** A request that takes longer may be hanging on a connection that has gone. */
 const LONGEST_WAIT = 2000;
 const RETRY_SPREAD = 30_000;
+const POSTPONED_SPREAD = 5000;
 /** With more reads than this, someone who is waiting gets what is on screen first, and the rest afterwards. */
 const QUICK_READS = 30;
 
@@ -168,10 +169,13 @@ export class ReplyChecker {
       if (queries.length > 0 && (error as { code?: string }).code !== 'offline') this.plan(RETRY_SPREAD);
       return;
     }
-    const { changed, replies = [] } = answer;
+    const { changed, replies = [], postponed } = answer;
+    let at = 0;
     for (const question of questions) {
-      const { length } = question.held;
-      this.correct(question, changed.splice(0, length), replies.splice(0, length));
+      const end = at + question.held.length;
+      if (postponed?.includes(at)) this.checkSoon(only(question.query), POSTPONED_SPREAD);
+      else this.correct(question, changed.slice(at, end), replies.slice(at, end));
+      at = end;
     }
   }
 

@@ -21,6 +21,11 @@ export class RateLimiter {
     });
   }
 
+  /** The share of this period's count that is spent. */
+  async shareSpent(rate: RateName, who: string): Promise<number> {
+    return ((await this.counters[rate].get(who))?.consumedPoints ?? 0) / rates[rate].count;
+  }
+
   /** For rates that count only failures: spend first, so that parallel tries count too, and refund a success. */
   async refund(rate: RateName, who: string): Promise<void> {
     if (this.enabled) await this.counters[rate].reward(who);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   fingerprintOf,
   isCheckable,
@@ -9,18 +8,14 @@ import {
   type Received,
   type Reply,
 } from '@estate/contract';
-import pLimit from 'p-limit';
-import type { Context } from '../../platform/context';
+import type { Context, UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { route, runRoute, type Call } from '../../platform/http/route';
+import { giveWay } from '../../platform/give-way';
+import { isSearch, route, runRoute, type Call, type Route } from '../../platform/http/route';
 
-/** Runs the read as its caller would, with the same checks of access and input. Null where it is refused. */
-async function readAgain(ctx: Context, call: Call, path: string, input: Read['input']): Promise<unknown> {
-  const read = ctx.services.features
-    .flatMap(({ routes }) => routes)
-    .find(({ endpoint }) => endpoint.path === path && isCheckable(endpoint));
-  if (!read) return null;
+/** Runs the read as its caller would, with the same checks of access, rate and input. Null where it is refused. */
+async function readAgain(ctx: Context, call: Call, read: Route, input: Read['input']): Promise<unknown> {
   const params = Object.fromEntries(paramNames(read.endpoint).map((name) => [name, input[name] ?? '']));
   try {
     return await runRoute(ctx, read, { ...call, params, input });
@@ -30,30 +25,47 @@ async function readAgain(ctx: Context, call: Call, path: string, input: Read['in
   }
 }
 
+function routeAt({ services }: Context, path: string): Route | undefined {
+  return services.features
+    .flatMap(({ routes }) => routes)
+    .find(({ endpoint }) => endpoint.path === path && isCheckable(endpoint));
+}
+
 /**
- * After a restart hundreds of apps check at once, and SQLite answers without yielding. So one of their reads
- * starts in each round of the event loop, and everyone else's requests come in between.
+ * A neighbour's comments can make an app check its open search many times a second. So checks start no search
+ * once this share of the rate is spent, and the rest is kept for what the member types.
  */
-const inTurn = pLimit(1);
+const SHARE_FOR_CHECKS = 0.5;
+
+async function hasNoRoomFor(ctx: UserContext, read: Route, input: Read['input']): Promise<boolean> {
+  if (!isSearch(read.endpoint, input)) return false;
+  return (await ctx.services.limiter.shareSpent('search', ctx.userId)) >= SHARE_FOR_CHECKS;
+}
 
 async function checkReads(
-  ctx: Context,
+  ctx: UserContext,
   { reads, withReplies }: Received<typeof readApi.check>,
   call: Call,
 ): Promise<Reply<typeof readApi.check>> {
   const changed: boolean[] = [];
   const replies: unknown[] = [];
+  const postponed: number[] = [];
   let reply: unknown = null;
-  for (const { path, input, fingerprint, continues } of reads) {
-    await inTurn(setImmediate);
+  for (const [at, { path, input, fingerprint, continues }] of reads.entries()) {
+    // After a restart, hundreds of apps check at once.
+    await giveWay();
+    const read = routeAt(ctx, path);
     const cursor = (reply as Partial<Page<unknown>> | null)?.nextCursor;
-    if (!continues) reply = await readAgain(ctx, call, path, input);
-    else reply = cursor ? await readAgain(ctx, call, path, { ...input, cursor }) : null;
+    reply = null;
+    if (read && !continues) {
+      if (await hasNoRoomFor(ctx, read, input)) postponed.push(at);
+      else reply = await readAgain(ctx, call, read, input);
+    } else if (read && cursor) reply = await readAgain(ctx, call, read, { ...input, cursor });
     const isSame = reply !== null && fingerprintOf(reply) === fingerprint;
     changed.push(!isSame);
     if (withReplies) replies.push(isSame ? null : reply);
   }
-  return withReplies ? { changed, replies } : { changed };
+  return { changed, ...(withReplies && { replies }), ...(postponed.length > 0 && { postponed }) };
 }
 
 /** Lets an app correct all that it holds in one request. */

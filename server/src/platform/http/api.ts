@@ -6,6 +6,7 @@ import { bearerToken } from '../access/sessions';
 import { newContext, type Services } from '../context';
 import { invalidField, Refusal } from '../errors';
 import { logIfSlow } from '../log';
+import { CallerLines } from './caller-lines';
 import { API_HEADERS, PHOTO_HEADERS } from './headers';
 import { encodeReply } from './json';
 import { runRoute, type Route } from './route';
@@ -34,7 +35,7 @@ function withoutBlanks(query: unknown): object {
   return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
 }
 
-function mount(app: FastifyInstance, services: Services, route: Route): void {
+function mount(app: FastifyInstance, services: Services, route: Route, lines: CallerLines): void {
   const { endpoint } = route;
   const url = API_ROOT + endpoint.path;
   const name = `${endpoint.method} ${url}`;
@@ -49,13 +50,15 @@ function mount(app: FastifyInstance, services: Services, route: Route): void {
       if (endpoint.photo === 'download' && !reply.raw.socket) await once(reply.raw, 'socket');
 
       const startedAt = performance.now();
-      const running = runRoute(newContext(services), route, {
+      const call = {
         token: bearerToken(request.headers.authorization),
         address: request.ip,
         params: request.params as Record<string, string>,
         input: hasBody(endpoint) ? request.body : withoutBlanks(request.query),
         readPhoto: () => readPhoto(request),
-      });
+      };
+      // Photos wait in lines of their own.
+      const running = runRoute(newContext(services), route, call, endpoint.photo ? undefined : lines);
       // A request goes on when its client hangs up, and the HTTP server does not wait for it then.
       const result = await services.background.waitFor(running);
       logIfSlow(services.log, name, startedAt);
@@ -78,5 +81,7 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  for (const route of services.features.flatMap((feature) => feature.routes)) mount(app, services, route);
+  const lines = new CallerLines(services.settings.rateLimits ? limits.requestsInLine : Infinity);
+  for (const route of services.features.flatMap((feature) => feature.routes))
+    mount(app, services, route, lines);
 }
