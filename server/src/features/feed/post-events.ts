@@ -5,18 +5,30 @@ import { emitToEstate, emitToUsers } from '../../platform/realtime/realtime';
 import { countsOf } from './describe-post';
 import type { PostRow } from './tables';
 
-const findBlockers = precompiled((db, { postId, authorId }: { postId: string; authorId: string }) => {
-  const responders = db
-    .selectFrom('reactions')
-    .select('userId')
-    .where('postId', '=', postId)
-    .union(db.selectFrom('comments').select('authorId as userId').where('postId', '=', postId));
-  return db
+/** It starts from the blocks, which are few, since a thread can be long. */
+const findBlockers = precompiled((db, { postId, authorId }: { postId: string; authorId: string }) =>
+  db
     .selectFrom('blocks')
     .select('blockerId')
     .distinct()
-    .where((eb) => eb('blockedId', 'in', responders).or('blockedId', '=', authorId));
-});
+    .where(({ eb, or, exists, selectFrom }) =>
+      or([
+        eb('blockedId', '=', authorId),
+        exists(
+          selectFrom('reactions')
+            .select('postId')
+            .where('postId', '=', postId)
+            .whereRef('userId', '=', 'blockedId'),
+        ),
+        exists(
+          selectFrom('comments')
+            .select('postId')
+            .where('postId', '=', postId)
+            .whereRef('authorId', '=', 'blockedId'),
+        ),
+      ]),
+    ),
+);
 
 /** Sends a post's new counts to the estate. Whoever has blocked someone in it is told to fetch their own. */
 export function emitCounts(tx: EstateTx, change: 'reacted' | 'commented', post: PostRow): void {

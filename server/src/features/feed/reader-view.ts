@@ -28,19 +28,24 @@ async function countNewComments(
   postIds: string[],
 ): Promise<Map<string, number>> {
   const rows = await db
-    .selectFrom('comments')
-    .leftJoin('postReaders', (join) =>
-      join.on('userId', '=', userId).onRef('postReaders.postId', '=', 'comments.postId'),
+    .selectFrom('posts')
+    .leftJoin('postReaders', (join) => join.on('userId', '=', userId).onRef('postId', '=', 'posts.id'))
+    .select('posts.id as postId')
+    .select((eb) =>
+      eb
+        .selectFrom('comments')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('comments.postId', '=', 'posts.id')
+        // In this form the index skips the comments that have been read.
+        .where('comments.id', '>', eb.fn.coalesce('readUpTo', eb.val('')))
+        .where('deleted', '=', 0)
+        .where('comments.authorId', '<>', userId)
+        .where('comments.authorId', 'not in', selectBlocked(db, userId))
+        .as('count'),
     )
-    .select(['comments.postId', (eb) => eb.fn.countAll<number>().as('count')])
-    .where('comments.postId', 'in', postIds)
-    .where((eb) => eb('readUpTo', 'is', null).or('id', '>', eb.ref('readUpTo')))
-    .where('deleted', '=', 0)
-    .where('authorId', '<>', userId)
-    .where('authorId', 'not in', selectBlocked(db, userId))
-    .groupBy('comments.postId')
+    .where('posts.id', 'in', postIds)
     .execute();
-  return new Map(rows.map(({ postId, count }) => [postId, count]));
+  return new Map(rows.map(({ postId, count }) => [postId, count ?? 0]));
 }
 
 /** Takes the reactions and comments of those whom the reader has blocked out of the counts. */
@@ -57,13 +62,14 @@ async function withoutBlocked(ctx: MemberContext, posts: Post[]): Promise<Post[]
     .execute();
   const comments = await db
     .selectFrom('comments')
-    .select('postId')
+    .select(['postId', (eb) => eb.fn.countAll<number>().as('count')])
     .where('postId', 'in', ids)
     .where('authorId', 'in', blocked)
     .where('deleted', '=', 0)
+    .groupBy('postId')
     .execute();
   const reactionsOf = groupBy(reactions, ({ postId }) => postId);
-  const commentsOf = groupBy(comments, ({ postId }) => postId);
+  const hiddenComments = new Map(comments.map(({ postId, count }) => [postId, count]));
 
   const shown: Post[] = [];
   for (const post of posts) {
@@ -73,7 +79,7 @@ async function withoutBlocked(ctx: MemberContext, posts: Post[]): Promise<Post[]
     shown.push({
       ...post,
       reactions: counts,
-      commentCount: Math.max(0, post.commentCount - (commentsOf.get(post.id)?.length ?? 0)),
+      commentCount: Math.max(0, post.commentCount - (hiddenComments.get(post.id) ?? 0)),
       latestComment: hidesLatest
         ? describeLatest(await findLatestComment(ctx, post.id, userId), estate)
         : post.latestComment,

@@ -149,10 +149,10 @@ export async function unfollowUnmentioned(tx: Tx, postId: string, userIds: strin
   emitOwnView(tx, userIds);
   for (const userId of userIds) {
     const mentioning = db
-      .selectFrom('comments')
-      .select('id')
-      .where('postId', '=', postId)
-      .where('body', 'like', `%${userId}%`);
+      .selectFrom('commentMentions')
+      .select('commentId')
+      .where('commentMentions.postId', '=', postId)
+      .where('commentMentions.userId', '=', userId);
     await db
       .updateTable('postReaders')
       .set({ interest: null })
