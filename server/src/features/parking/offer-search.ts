@@ -2,6 +2,7 @@ import { covers, freeTime, totalLength, type Interval, type Offer } from '@estat
 import { sql } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
+import { pacing } from '../../platform/give-way';
 import { calendarsDuring, selectOpenOffers, type Calendar } from './calendar';
 import { fitOf, isFit, priceOf, type Fit } from './fit';
 import { hiddenOfferTest } from './household-blocks';
@@ -88,7 +89,7 @@ function beatsTheRest({ fit, calendar: { offer } }: Match, considered: Candidate
   return fit !== undefined && priceOf(fit) === priceOf(offer) && considered.some(({ id }) => id === offer.id);
 }
 
-const LARGEST_BATCH = 1000;
+const LARGEST_BATCH = 100;
 
 /**
  * The best `count` matches, without the caller's own spots and those that a block hides. Spots are read in
@@ -104,8 +105,10 @@ export async function searchOffers(
   const candidates = await findCandidates(ctx, sought);
   const passedSpotIds = new Set(ownSpotIds);
   const matches: Match[] = [];
+  const pace = pacing(ctx);
   let reached = 0;
   for (let size = 3 * count; ; size *= 3) {
+    await pace();
     const batch = candidates.slice(reached, reached + Math.min(size, LARGEST_BATCH));
     reached += batch.length;
     const spotIds = batch.map(({ spotId }) => spotId).filter((id) => !passedSpotIds.has(id));
