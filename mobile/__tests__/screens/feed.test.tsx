@@ -1,3 +1,4 @@
+import { limits } from '@estate/contract';
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/query-client';
 import { isSocketOpen } from '@/lib/api/socket';
@@ -28,4 +29,22 @@ test('rapid reactions render only their own card again, and go as one request', 
     expect(await admin.get(`/posts/${posts[1].id}`)).toMatchObject({ myReaction: 'like', revision: 1 }),
   );
   expect(new Set(renders.mock.calls.map(([post]) => post.text))).toEqual(new Set(['Two']));
+});
+
+test('a search goes on by itself past a page that ends with nothing', async () => {
+  const { admin } = await foundEstate(SERVER);
+  await admin.post('/posts', { text: 'An announcement' });
+  const { id } = await admin.post('/posts', { text: 'Near misses' });
+  for (let at = 0; at < limits.searchedTexts; at++)
+    await admin.post(`/posts/${id}/comments`, { text: 'announced' });
+  expect(await admin.get('/posts', { q: 'announcement' })).toEqual({
+    items: [],
+    nextCursor: expect.any(String),
+  });
+
+  await openAs(admin);
+  await screen.findByText('Near misses');
+  fireEvent.changeText(screen.getByLabelText('Search posts, comments and hashtags'), 'announcement');
+  await waitFor(() => expect(screen.queryByText('Near misses')).toBeNull());
+  await waitFor(() => expect(screen.getAllByTestId('post')).toHaveLength(1));
 });

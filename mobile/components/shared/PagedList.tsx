@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -54,6 +54,13 @@ export function PagedList<Item extends { id: string }>({
   const [pulling, setPulling] = useState(false);
   const places = useRowPlaces(items, list.numColumns ?? 1, loadMore);
 
+  // A search that has done its share of work can end a page with nothing, and no row would ask for the next.
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (data?.pages.at(-1)?.items.length === 0 && hasNextPage && !isFetching && !isError)
+      void fetchNextPage();
+  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+
   function pull(): void {
     setPulling(true);
     void (onRefresh ?? query.refetch)().finally(() => setPulling(false));
@@ -93,7 +100,7 @@ export function PagedList<Item extends { id: string }>({
       getItemLayout={list.onScrollToIndexFailed ? undefined : places.getItemLayout}
       ListEmptyComponent={
         <Loaded query={query} inset={flush ?? false}>
-          {() => empty}
+          {() => !hasNextPage && empty}
         </Loaded>
       }
       ListFooterComponent={query.hasNextPage ? more : null}
