@@ -5,6 +5,7 @@ export const limits = {
   pageSize: 20,
   largestPage: 100,
   checkedReads: 100,
+  checkedReplyBytes: 4 * 1024 * 1024,
   displayName: 60,
   unit: 20,
   estateName: 80,

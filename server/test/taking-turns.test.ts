@@ -81,6 +81,17 @@ describe('the rate of searches', () => {
   });
 });
 
+test("a check's replies are bounded, and what it leaves out is postponed", async () => {
+  const { anna } = await twoBuildings(server);
+  await atOnce(limits.pageSize, () => anna.post('/posts', { text: 'a'.repeat(limits.postText) }));
+  const page = await anna.get('/posts');
+  const reads = Array(limits.checkedReads).fill({ path: '/posts', fingerprint: '' });
+  const { replies, postponed } = await anna.post('/reads/check', { reads, withReplies: true });
+  const given = Math.ceil(limits.checkedReplyBytes / 2 / JSON.stringify(page).length);
+  expect(replies).toEqual(reads.map((_, at) => (at < given ? page : null)));
+  expect(postponed).toEqual([...reads.keys()].slice(given));
+});
+
 describe("one caller's requests", () => {
   test("start one in each round of the event loop, so a neighbour's comes in between", async () => {
     const lines = new CallerLines(Infinity);

@@ -34,7 +34,7 @@ export const readApi = {
         .array(z.int())
         .optional()
         .describe(
-          'The places of searches that their rate left no room for. They count as changed, with no reply',
+          'The places of reads that there was no room for, in the rate of searches or in this reply. They count as changed, with no reply',
         ),
     }),
   }),

@@ -4,7 +4,7 @@
  * - Whoever hears of a change names the replies that it could touch. Naming none means all of them.
  * - One request sends their fingerprints, and brings the new reply for each that differs.
  * - A reply that is not on screen is dropped if the server now refuses it, or if the request has no room for it.
- * - If the request fails, its replies stay in doubt until one succeeds. So does a search that the server postpones.
+ * - If the request fails, its replies stay in doubt until one succeeds. So does one that the server postpones.
  */
 import { fingerprintOf, limits, readApi, type Read, type Reply, type Sent } from '@estate/contract';
 import type { Query, QueryFilters } from '@tanstack/react-query';

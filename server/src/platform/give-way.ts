@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
+import { limits } from '@estate/contract';
 import pLimit from 'p-limit';
+import { batches } from './collections';
 import { isTx, type Context } from './context';
 
 const inTurn = pLimit(1);
@@ -21,4 +23,19 @@ export function pacing(ctx: Context): () => Promise<void> {
     await giveWay();
     stepBegan = performance.now();
   };
+}
+
+/** Describes a large page in steps of the usual page's size. */
+export async function inSteps<Row, Item>(
+  ctx: Context,
+  rows: Row[],
+  describe: (some: Row[]) => Promise<Item[]>,
+): Promise<Item[]> {
+  const pace = pacing(ctx);
+  const items: Item[] = [];
+  for (const some of batches(rows, limits.pageSize)) {
+    await pace();
+    items.push(...(await describe(some)));
+  }
+  return items;
 }

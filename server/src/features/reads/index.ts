@@ -1,6 +1,7 @@
 import {
   fingerprintOf,
   isCheckable,
+  limits,
   paramNames,
   readApi,
   type Page,
@@ -12,6 +13,7 @@ import type { Context, UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { giveWay } from '../../platform/give-way';
+import { bytesIn, keepEncoded } from '../../platform/http/json';
 import { isSearch, route, runRoute, type Call, type Route } from '../../platform/http/route';
 
 /** Runs the read as its caller would, with the same checks of access, rate and input. Null where it is refused. */
@@ -32,14 +34,21 @@ function routeAt({ services }: Context, path: string): Route | undefined {
 }
 
 /**
- * A neighbour's comments can make an app check its open search many times a second. So checks start no search
- * once this share of the rate is spent, and the rest is kept for what the member types.
+ * A neighbour's comments can make an app check its open search many times a second. So a check starts no search
+ * once this share of the rate is spent, and the rest is kept for what the member types. Likewise it starts no
+ * read once its replies have this share of their room, and the rest is for the further pages of the last one.
  */
-const SHARE_FOR_CHECKS = 0.5;
+const SHARE_TO_START = 0.5;
 
-async function hasNoRoomFor(ctx: UserContext, read: Route, input: Read['input']): Promise<boolean> {
+async function mustWait(
+  ctx: UserContext,
+  read: Route,
+  input: Read['input'],
+  bytes: number,
+): Promise<boolean> {
+  if (bytes >= SHARE_TO_START * limits.checkedReplyBytes) return true;
   if (!isSearch(read.endpoint, input)) return false;
-  return (await ctx.services.limiter.shareSpent('search', ctx.userId)) >= SHARE_FOR_CHECKS;
+  return (await ctx.services.limiter.shareSpent('search', ctx.userId)) >= SHARE_TO_START;
 }
 
 async function checkReads(
@@ -51,6 +60,7 @@ async function checkReads(
   const replies: unknown[] = [];
   const postponed: number[] = [];
   let reply: unknown = null;
+  let bytes = 0;
   for (const [at, { path, input, fingerprint, continues }] of reads.entries()) {
     // After a restart, hundreds of apps check at once.
     await giveWay();
@@ -58,12 +68,17 @@ async function checkReads(
     const cursor = (reply as Partial<Page<unknown>> | null)?.nextCursor;
     reply = null;
     if (read && !continues) {
-      if (await hasNoRoomFor(ctx, read, input)) postponed.push(at);
+      if (await mustWait(ctx, read, input, bytes)) postponed.push(at);
       else reply = await readAgain(ctx, call, read, input);
-    } else if (read && cursor) reply = await readAgain(ctx, call, read, { ...input, cursor });
+    } else if (read && cursor && bytes < limits.checkedReplyBytes)
+      reply = await readAgain(ctx, call, read, { ...input, cursor });
+
     const isSame = reply !== null && fingerprintOf(reply) === fingerprint;
     changed.push(!isSame);
-    if (withReplies) replies.push(isSame ? null : reply);
+    if (!withReplies) continue;
+    replies.push(isSame ? null : reply);
+    // Encoding them all at the end would be one long step.
+    if (reply && !isSame) bytes += bytesIn(keepEncoded(reply));
   }
   return { changed, ...(withReplies && { replies }), ...(postponed.length > 0 && { postponed }) };
 }
