@@ -13,6 +13,7 @@ import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/context';
 import { precompiled } from '../../platform/database/precompiled';
 import { Refusal } from '../../platform/errors';
+import { inSteps } from '../../platform/give-way';
 import { countToSlice, slicePage, wholePage } from '../../platform/paging';
 import { calendarOf, calendarsOf, type Calendar } from './calendar';
 import { isFit, isLent } from './fit';
@@ -191,14 +192,8 @@ export async function listOffers(
   if (sought && !input.mine) {
     const matches = await searchOffers(ctx, sought, standing.owned, countToSlice(input));
     const { items, nextCursor } = slicePage(matches, input);
-    return {
-      items: await describeOffers(
-        ctx,
-        items.map((match) => ({ ...match, within: sought })),
-        standing,
-      ),
-      nextCursor,
-    };
+    const shown = items.map((match) => ({ ...match, within: sought }));
+    return { items: await inSteps(ctx, shown, (some) => describeOffers(ctx, some, standing)), nextCursor };
   }
 
   const { items, nextCursor } = slicePage(await currentOffers(ctx, standing, input.mine ?? false), input);
@@ -207,13 +202,16 @@ export async function listOffers(
     const { from, to } = fromNow(ctx, offer);
     return sought ?? { from, to: offer.weeklyDays === null ? to : from + 7 * DAY };
   };
-  const span = { from: present(ctx), to: Math.max(0, ...items.map((offer) => partOf(offer).to)) };
-  const shown = (await calendarsOf(ctx, items, span)).map((calendar) => ({
-    calendar,
-    within: partOf(calendar.offer),
-    ...(sought && matchOf(calendar, sought)),
-  }));
-  return { items: await describeOffers(ctx, shown, standing), nextCursor };
+  async function describe(some: Listed[]): Promise<Offer[]> {
+    const span = { from: present(ctx), to: Math.max(...some.map((offer) => partOf(offer).to)) };
+    const shown = (await calendarsOf(ctx, some, span)).map((calendar) => ({
+      calendar,
+      within: partOf(calendar.offer),
+      ...(sought && matchOf(calendar, sought)),
+    }));
+    return describeOffers(ctx, shown, standing);
+  }
+  return { items: await inSteps(ctx, items, describe), nextCursor };
 }
 
 export async function listDays(ctx: MemberContext, id: string): Promise<Reply<typeof offerApi.days>> {

@@ -1,4 +1,4 @@
-import { covers, freeTime, totalLength, type Interval, type Offer } from '@estate/contract';
+import { covers, DAY, freeTime, totalLength, type Interval, type Offer } from '@estate/contract';
 import { sql } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import type { MemberContext } from '../../platform/context';
@@ -89,7 +89,8 @@ function beatsTheRest({ fit, calendar: { offer } }: Match, considered: Candidate
   return fit !== undefined && priceOf(fit) === priceOf(offer) && considered.some(({ id }) => id === offer.id);
 }
 
-const LARGEST_BATCH = 100;
+/** A batch is one step of work, so it holds fewer spots the more days are sought. */
+const largestBatch = ({ from, to }: Interval): number => Math.ceil(Math.min(150, (1000 * DAY) / (to - from)));
 
 /**
  * The best `count` matches, without the caller's own spots and those that a block hides. Spots are read in
@@ -109,13 +110,15 @@ export async function searchOffers(
   let reached = 0;
   for (let size = 3 * count; ; size *= 3) {
     await pace();
-    const batch = candidates.slice(reached, reached + Math.min(size, LARGEST_BATCH));
+    const batch = candidates.slice(reached, reached + Math.min(size, largestBatch(sought)));
     reached += batch.length;
     const spotIds = batch.map(({ spotId }) => spotId).filter((id) => !passedSpotIds.has(id));
     for (const id of spotIds) passedSpotIds.add(id);
     for (const calendar of await calendarsDuring(ctx, sought, spotIds))
       if (!isHidden(calendar.offer)) matches.push(listedMatchOf(calendar, sought));
 
+    // Only a full match can beat the rest.
+    if (reached < candidates.length && matches.filter(({ fit }) => fit).length < count) continue;
     const best = rank(matches).slice(0, count);
     const last = best[count - 1];
     if (reached === candidates.length || (last && beatsTheRest(last, candidates.slice(0, reached))))
