@@ -6,7 +6,7 @@ import { LETTERS, longComment } from '../../bench/seed/long-thread';
 import { longThread, workMeter } from './support/long-threads';
 import { callRoute } from './support/held-replies';
 import { everything, postTexts, rich, twoBuildings } from './support/residents';
-import { onPostgres, refusal, startServer } from './support/server';
+import { fetchPhoto, onPostgres, refusal, startServer, uploadPhoto } from './support/server';
 
 const server = await startServer();
 const workOf = workMeter(server);
@@ -47,6 +47,25 @@ test('a comment, its edit, its deletion and an edit of the post take the same wo
   // The first acts also load the estate's directory.
   await workIn(1);
   expect(await workIn(200)).toEqual(await workIn(1));
+});
+
+test('a long thread is deleted in steps and whole, and only by someone who may', async () => {
+  const { id } = await longThread(
+    server,
+    jan,
+    times(130, () => 'Ladder'),
+    'Long',
+    anna,
+  );
+  const photoUrl = await uploadPhoto(jan);
+  await jan.post(`/posts/${id}/comments`, { ...rich`${ola} look`, photoUrl });
+  expect(await jan.try.delete(`/posts/${id}`)).toEqual(refusal(403, 'not_yours'));
+  expect(await everything(jan, `/posts/${id}/comments`)).toHaveLength(131);
+
+  expect((await workOf(() => anna.delete(`/posts/${id}`))).transactions).toBeGreaterThanOrEqual(4);
+  expect(JSON.stringify(await server.dump())).not.toContain(id);
+  expect((await fetchPhoto(jan, photoUrl)).status).toBe(404);
+  expect(await postTexts(ola, { q: 'ladder' })).toEqual([]);
 });
 
 test('in a long thread, words are found in any comments, and the line is from one that has them all', async () => {

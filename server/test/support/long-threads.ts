@@ -6,10 +6,10 @@ export async function longThread(server, writer, bodies, text = 'A thread', auth
   return { id, commentIds: await seedComments(server.services.engine.db, id, writer.id, bodies) };
 }
 
-/** Gives a function that counts the queries of an act, and the rows and characters that they return or change. */
+/** Gives a function that counts the transactions and queries of an act, and the rows and characters that they return or change. */
 export function workMeter(server) {
   const { engine } = server.services;
-  let work = { queries: 0, rows: 0, characters: 0 };
+  let work = { transactions: 0, queries: 0, rows: 0, characters: 0 };
   const meter = {
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
@@ -21,10 +21,13 @@ export function workMeter(server) {
   };
   const { transaction } = engine;
   engine.db = engine.db.withPlugin(meter);
-  engine.transaction = (write) => transaction((tx) => write(tx.withPlugin(meter)));
+  engine.transaction = (write) => {
+    work.transactions++;
+    return transaction((tx) => write(tx.withPlugin(meter)));
+  };
   return async (act) => {
     await server.settle();
-    work = { queries: 0, rows: 0, characters: 0 };
+    work = { transactions: 0, queries: 0, rows: 0, characters: 0 };
     const result = await act();
     await server.settle();
     return { ...work, result };

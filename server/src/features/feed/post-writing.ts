@@ -22,6 +22,7 @@ import { getPost } from './posts';
 import { asSeenByAuthor } from './reader-view';
 import type { PostRow } from './tables';
 import { hashtagsIn, unindexTags } from './tags';
+import { shortenThread } from './thread-shortening';
 import { notifyMentioned, notifyOfEdit } from './writing-notices';
 
 const UNTOUCHED = {
@@ -157,7 +158,8 @@ export function closeComments(
   });
 }
 
-export function removePost(ctx: MemberContext, id: string): Promise<void> {
+export async function removePost(ctx: MemberContext, id: string): Promise<void> {
+  await shortenThread(ctx, id);
   return transact(ctx, async (tx) => {
     const post = await lockPost(tx, id);
     requireOwnerOrAdmin(tx, post.authorId);
