@@ -93,7 +93,7 @@ test("a check's replies are bounded, and what it leaves out is postponed", async
 });
 
 describe("one caller's requests", () => {
-  test("start one in each round of the event loop, so a neighbour's comes in between", async () => {
+  test("start in separate rounds of the event loop, so a neighbour's comes in between", async () => {
     const lines = new CallerLines(Infinity);
     const started = [];
     const ask = (who) => lines.run(who, async () => started.push(who));

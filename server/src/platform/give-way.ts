@@ -3,6 +3,7 @@ import { limits } from '@estate/contract';
 import pLimit from 'p-limit';
 import { batches } from './collections';
 import { isTx, type Context } from './context';
+import { keepEncoded } from './http/json';
 
 const inTurn = pLimit(1);
 
@@ -25,17 +26,18 @@ export function pacing(ctx: Context): () => Promise<void> {
   };
 }
 
-/** Describes a large page in steps of the usual page's size. */
-export async function inSteps<Row, Item>(
+/** Describes and encodes a large page in steps of the usual page's size. */
+export async function inSteps<Row, Item extends object>(
   ctx: Context,
   rows: Row[],
   describe: (some: Row[]) => Promise<Item[]>,
 ): Promise<Item[]> {
+  if (rows.length <= limits.pageSize) return describe(rows);
   const pace = pacing(ctx);
   const items: Item[] = [];
   for (const some of batches(rows, limits.pageSize)) {
     await pace();
-    items.push(...(await describe(some)));
+    items.push(...(await describe(some)).map(keepEncoded));
   }
   return items;
 }

@@ -11,9 +11,15 @@ interface Line {
   starting?: LimitFunction;
 }
 
+/** A write that starts in one round is committed in the next, and must not share that commit with the whole line. */
+async function twoRounds(): Promise<void> {
+  await nextRound();
+  await nextRound();
+}
+
 /**
  * Node takes every request that has arrived before it looks for more, so a hundred from one caller would all
- * run before anyone else's. Here a caller's first request runs at once. The others start one in each round of
+ * run before anyone else's. Here a caller's first request runs at once. The others start in separate rounds of
  * the event loop, and only a few are under way, which leaves PostgreSQL's other connections free.
  */
 export class CallerLines {
@@ -29,7 +35,7 @@ export class CallerLines {
       if (++line.length === 1) return await work(false);
       line.running ??= pLimit(limits.requestsAtOnce - 1);
       return await line.running(async () => {
-        await (line.starting ??= pLimit(1))(nextRound);
+        await (line.starting ??= pLimit(1))(twoRounds);
         return work(true);
       });
     } finally {
