@@ -1,4 +1,4 @@
-import { keyPrefixesOf, type Term } from '@estate/contract';
+import { keyPrefixesOf, limits, type Term } from '@estate/contract';
 import type { Context } from '../../platform/context';
 import { findPostIds, type PostFilter } from './post-query';
 import { asSought, findLeads, wordQueryOf } from './word-query';
@@ -6,6 +6,8 @@ import { asSought, findLeads, wordQueryOf } from './word-query';
 /** The index is asked for this many of a search's keys. Reading the posts settles the others. */
 const MOST_KEYS = 6;
 const LEADS_PER_STEP = 100;
+/** Most searches end with their first step, so it takes fewer leads, and none from the chips. */
+const FIRST_LEADS = 2 * limits.pageSize;
 
 /** The longest keys, which are likely to be the rarest. */
 export function telltaleKeys(terms: Term[]): string[] {
@@ -33,23 +35,23 @@ export async function nextStep(
   const seeking = (some: string[]): PostFilter => ({ ...filter, ...some.map((key) => asSought(ctx, key)) });
   if (ctx.services.engine.name === 'postgres') return { filter: seeking(keys), lastId: null };
 
+  const limit = isFirst ? FIRST_LEADS : LEADS_PER_STEP;
   const steps: Step[] = [];
   for (const key of keys) {
     const query = wordQueryOf(ctx, [key]);
-    const [leads] = await findLeads(ctx, { query, before: filter.before, limit: LEADS_PER_STEP });
+    const [leads] = await findLeads(ctx, { query, before: filter.before, limit });
     const step = {
       filter: { ...seeking(keys.filter((other) => other !== key)), amongIds: leads?.postIds },
-      lastId: leads?.count === LEADS_PER_STEP ? leads.lastId : null,
+      lastId: leads?.count === limit ? leads.lastId : null,
     };
     if (step.lastId === null) return step;
     steps.push(step);
   }
-  // Most searches end with their first step, so it does without this query.
   if (!isFirst) {
-    const ids = (await findPostIds(ctx, { ...filter, limit: LEADS_PER_STEP })).map(({ id }) => id);
+    const ids = (await findPostIds(ctx, { ...filter, limit })).map(({ id }) => id);
     steps.push({
       filter: { ...seeking(keys), amongIds: JSON.stringify(ids) },
-      lastId: ids[LEADS_PER_STEP - 1] ?? null,
+      lastId: ids[limit - 1] ?? null,
     });
   }
   return steps.reduce((best, step) => ((step.lastId ?? '') < (best.lastId ?? '') ? step : best));
