@@ -1,9 +1,10 @@
 import { commentApi, links, pauseApi, postApi } from '@estate/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { describeThreads, dropFromRuns } from './comment-notices';
+import { describeThreads, skipBlockedWriter, skipFormerWriter } from './comment-notices';
 import { createComment, editComment, removeComment } from './comment-writing';
 import { findComment, getComment, listComments } from './comments';
+import { forecastMail } from './mail-forecast';
 import { missedPosts } from './missed-posts';
 import { getPause, liftPause, pausePosting } from './pauses';
 import { findPost } from './post-access';
@@ -19,6 +20,7 @@ export const feed: Feature = {
   routes: [
     route(postApi.list, listPosts),
     route(postApi.important, listImportant),
+    route(postApi.mailForecast, forecastMail),
     route(postApi.tags, suggestTags),
     route(postApi.create, createPost),
     route(postApi.get, (ctx, { id }) => getPost(ctx, id)),
@@ -45,9 +47,13 @@ export const feed: Feature = {
 
   jobs: [spreadPost, announcePost, mentionGroup, forgetEvent],
   describeThreads,
-  onBlock: dropFromRuns,
+  onBlock: skipBlockedWriter,
   missedSince: missedPosts,
-  onDeparture: forgetReader,
+
+  async onDeparture(tx, userId) {
+    await forgetReader(tx, userId);
+    await skipFormerWriter(tx, userId);
+  },
 
   async onErasure({ db }, userId) {
     await db.deleteFrom('buildingMentions').where('userId', '=', userId).execute();

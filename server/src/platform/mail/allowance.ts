@@ -3,21 +3,23 @@
  * have left is counted for 24 hours. Lesser mail stops early, which keeps the rest for what cannot wait.
  */
 import { DAY, HOUR, MINUTE } from '@estate/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context, Tx } from '../context';
 import { writeMeta } from '../database/migrate';
-import type { Db } from '../database/tables';
+import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import type { MailSettings } from '../settings';
 
-/** Whose shares of the day a mail counts against. */
+/** Whose share of the day a mail counts against, and which of their shares. */
 export interface Charge {
-  recipientId: string | null;
+  share: string;
+  recipientId: string;
   senderId: string | null;
 }
 
 declare module '../database/tables' {
   interface Tables {
-    spentMails: Charge & { id: string; spentAt: number };
+    spentMails: { id: string; spentAt: number } & { [Column in keyof Charge]: Charge[Column] | null };
   }
 }
 
@@ -29,6 +31,7 @@ const CEILINGS = {
   prompt: { ofDay: 0.85, ofMinute: 1 },
   announcement: { ofDay: 0.8, ofMinute: 2 / 3 },
   usual: { ofDay: 0.8, ofMinute: 1 },
+  announcementToRegular: { ofDay: 0.8, ofMinute: 2 / 3 },
   daily: { ofDay: 0.8, ofMinute: 2 / 3 },
   weekly: { ofDay: 0.5, ofMinute: 2 / 3 },
 } as const;
@@ -38,7 +41,7 @@ export type Priority = keyof typeof CEILINGS;
 /** A delivery stores its priority's place in this list, so a change of order needs a migration. */
 export const PRIORITIES = Object.keys(CEILINGS) as Priority[];
 
-export function selectSpent(db: Db, now: number) {
+export function selectSpent(db: Db, now: number): SelectQueryBuilder<Tables, 'spentMails', object> {
   // The upper bound keeps a clock that was once set far ahead from blocking all mail.
   return db
     .selectFrom('spentMails')
@@ -57,6 +60,11 @@ export function roomFor(priority: Priority, spent: number, mail: MailSettings | 
   return mail ? Math.max(0, Math.floor(mail.perDay * CEILINGS[priority].ofDay) - spent) : Infinity;
 }
 
+/** How many of this priority may go in a minute. */
+export function paceFor(priority: Priority, mail: MailSettings | undefined): number {
+  return (mail?.perMinute ?? Infinity) * CEILINGS[priority].ofMinute;
+}
+
 /** The priorities for which both the day and the minute have room. */
 export async function allowedPriorities({ db, now, services }: Context): Promise<Priority[]> {
   const { mail } = services.settings;
@@ -68,27 +76,37 @@ export async function allowedPriorities({ db, now, services }: Context): Promise
     .where('triedAt', '<', now + MINUTE)
     .executeTakeFirstOrThrow();
   return PRIORITIES.filter(
-    (priority) =>
-      roomFor(priority, spent, mail) > 0 &&
-      tries < (mail?.perMinute ?? Infinity) * CEILINGS[priority].ofMinute,
+    (priority) => roomFor(priority, spent, mail) > 0 && tries < paceFor(priority, mail),
   );
 }
 
+/** Processes take turns behind this row, so that two cannot both take the last mail, or write to one person. */
+export const lockOutbox = ({ db }: Pick<Tx, 'db'>): Promise<void> => writeMeta(db, 'mailLock', '');
+
 /** Counts a mail before it is sent, and returns the id for a refund. Undefined where the day has no room. */
-export async function spend(tx: Tx, priority: Priority, charge?: Charge): Promise<string | undefined> {
-  const { db, now, services } = tx;
-  // Processes take turns behind this row, so that two cannot both take the last mail.
-  await writeMeta(db, 'mailLock', '');
-  if (roomFor(priority, await countSpent(db, now), services.settings.mail) === 0) return undefined;
+export function spend(tx: Tx, priority: Priority, charge?: Charge): Promise<string | undefined> {
+  return spendIn(tx.db, tx.now, tx.services.settings.mail, priority, charge);
+}
+
+/** The same for a command, which has no context. `db` must be a transaction. */
+export async function spendIn(
+  db: Db,
+  now: number,
+  mail: MailSettings | undefined,
+  priority: Priority,
+  charge?: Charge,
+): Promise<string | undefined> {
+  await lockOutbox({ db });
+  if (roomFor(priority, await countSpent(db, now), mail) === 0) return undefined;
   const id = newId(now);
   await db
     .insertInto('spentMails')
-    .values({ id, spentAt: now, recipientId: null, senderId: null, ...charge })
+    .values({ id, spentAt: now, ...charge })
     .execute();
   return id;
 }
 
-export async function refund({ db }: Context, id: string): Promise<void> {
+export async function refund({ db }: { db: Db }, id: string): Promise<void> {
   await db.deleteFrom('spentMails').where('id', '=', id).execute();
 }
 

@@ -1,4 +1,4 @@
-import { links, type MailLane, type NotificationKind } from '@estate/contract';
+import { DAY, links, type MailLane, type NotificationKind } from '@estate/contract';
 import { transact, type EstateTx } from '../../platform/context';
 import { isAmong } from '../../platform/database/precompiled';
 import { toFlag } from '../../platform/database/tables';
@@ -6,12 +6,12 @@ import type { MailKind } from '../../platform/mail/deliveries';
 import type { News } from '../../platform/mail/news';
 import { addDays } from '../../platform/zone';
 import { ruleOf } from '../notifications/threads';
-import { ADMIN_MAIL_PAUSE, afterQuietHours, lanes, nextDailyMail } from './lanes';
+import { ADMIN_MAIL_PAUSE, afterQuietHours, lanes, NEAR_START, nextDailyMail } from './lanes';
 import { setMailState } from './mail-state';
 import { memberMail, queueForMembers, type Draft, type Reader } from './member-mail';
 import { unmailedNotices } from './notice-news';
 import { reachableByMail, type Recipient } from './recipients';
-import { firstWithinShares } from './shares';
+import { chargeFor, firstWithinShares } from './shares';
 
 /** A lane that gathers names no source. */
 interface Owed {
@@ -21,7 +21,7 @@ interface Owed {
 
 const MOST_LISTED = 10;
 
-/** These count against the shares, and the daily mail takes along whatever of theirs is still owed. */
+/** Mail in these lanes counts against the shares. The daily mail gathers all that is still owed in any of them. */
 const NEIGHBOURS_LANES: MailLane[] = ['prompt', 'conversation', 'daily'];
 
 async function gather(reader: Reader, lane: MailLane, sourceId: string | undefined): Promise<News[]> {
@@ -50,7 +50,8 @@ function pathTo(news: News[], first: News): string {
   return news.every(({ topic }) => topic === 'messages') ? links.messages : links.notifications;
 }
 
-function draftOf({ t, userId }: Reader, lane: MailLane, first: News, others: News[]): Draft {
+function draftOf(reader: Reader, lane: MailLane, first: News, others: News[]): Draft {
+  const { t, userId } = reader;
   const news = [first, ...others];
   const paragraphs = news.slice(0, MOST_LISTED).map(({ paragraph }) => paragraph);
   if (news.length > MOST_LISTED) paragraphs.push(t('mail.andMore', { count: news.length - MOST_LISTED }));
@@ -61,13 +62,23 @@ function draftOf({ t, userId }: Reader, lane: MailLane, first: News, others: New
     path: pathTo(news, first),
     topics: [...new Set(news.map(({ topic }) => topic))],
     priority: lane === 'prompt' && !first.isPressing ? 'prompt' : undefined,
-    charge: NEIGHBOURS_LANES.includes(lane) ? { recipientId: userId, senderId: first.senderId } : undefined,
-    async onSent(tx) {
+    charge: NEIGHBOURS_LANES.includes(lane) ? chargeFor(reader, lane, first) : undefined,
+    async onSettled(tx) {
       for (const each of news) await each.markMailed(tx);
       if (lane === 'admin') await setMailState(tx, [userId], { adminMailAt: tx.now });
       if (lane === 'daily') await setMailState(tx, [userId], { dailyMailAt: tx.now });
     },
   };
+}
+
+/** News that is over its share waits for the daily mail. Parking has another chance once it is about to start. */
+function putOff(reader: Reader, lane: MailLane, { startsAt = 0 }: News, sourceId?: string): Promise<void> {
+  return transact(reader, async (tx) => {
+    await queueLane(tx, 'daily', [reader]);
+    const pressingAt = startsAt - NEAR_START;
+    if (lane === 'prompt' && pressingAt > tx.now)
+      await queueForMembers(tx, newsMails.prompt, [{ payload: { userId: tx.userId, sourceId } }], pressingAt);
+  });
 }
 
 async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promise<Draft | null> {
@@ -76,19 +87,13 @@ async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promis
   if (!oldest) return null;
   const notBefore = timeToSend(reader, lane, oldest);
   const needsRoom = notBefore <= reader.now && NEIGHBOURS_LANES.includes(lane);
-  const first = needsRoom ? await firstWithinShares(reader, news, lane === 'daily') : oldest;
-  if (first)
-    return {
-      ...draftOf(
-        reader,
-        lane,
-        first,
-        news.filter((each) => each !== first),
-      ),
-      notBefore,
-    };
-  if (lane !== 'daily') await transact(reader, (tx) => queueLane(tx, 'daily', [reader]));
-  return null;
+  const first = needsRoom ? await firstWithinShares(reader, lane, news) : oldest;
+  if (!first) {
+    if (lane !== 'daily') await putOff(reader, lane, oldest, sourceId);
+    return null;
+  }
+  const others = news.filter((each) => each !== first);
+  return { ...draftOf(reader, lane, first, others), notBefore };
 }
 
 export const newsMails = Object.fromEntries(
@@ -98,7 +103,10 @@ export const newsMails = Object.fromEntries(
   ]),
 ) as Record<MailLane, MailKind<Owed>>;
 
-/** Where there is not room for all, those who have stayed away longest go first. */
+/**
+ * Where there is not room for all, those who have stayed away longest go first. Someone who was in the app within a
+ * day will soon see an announcement there, so their copy also lets mentions and messages pass.
+ */
 export function queueLane(
   tx: EstateTx,
   lane: MailLane,
@@ -109,6 +117,8 @@ export function queueLane(
   const owed = recipients.map(({ userId, visitedAt }) => ({
     payload: gathers ? { userId } : { userId, sourceId },
     turn: lane === 'announcement' || lane === 'daily' ? visitedAt : 0,
+    priority:
+      lane === 'announcement' && visitedAt > tx.now - DAY ? ('announcementToRegular' as const) : undefined,
   }));
   const dueAt = lane === 'daily' ? nextDailyMail(tx.estate.zone, tx.now + wait) : tx.now + wait;
   return queueForMembers(tx, newsMails[lane], owed, dueAt);
