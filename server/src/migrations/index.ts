@@ -24,7 +24,7 @@ import { language } from './022-language';
 import { clock } from './023-clock';
 import { phoneOwner } from './024-phone-owner';
 import { estateLockCount } from './025-estate-lock-count';
-import { indexRemovals } from './026-index-removals';
+import { commentWords } from './026-comment-words';
 import { news } from './027-news';
 import { codeShares } from './028-code-shares';
 
@@ -55,7 +55,7 @@ export const migrations: readonly Migration[] = [
   clock,
   phoneOwner,
   estateLockCount,
-  indexRemovals,
+  commentWords,
   news,
   codeShares,
 ];

@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   fingerprintOf,
   isCheckable,
+  limits,
   paramNames,
   readApi,
   type Page,
@@ -9,18 +9,15 @@ import {
   type Received,
   type Reply,
 } from '@estate/contract';
-import pLimit from 'p-limit';
-import type { Context } from '../../platform/context';
+import type { Context, UserContext } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { route, runRoute, type Call } from '../../platform/http/route';
+import { giveWay } from '../../platform/give-way';
+import { bytesIn, keepEncoded } from '../../platform/http/json';
+import { isSearch, route, runRoute, type Call, type Route } from '../../platform/http/route';
 
-/** Runs the read as its caller would, with the same checks of access and input. Null where it is refused. */
-async function readAgain(ctx: Context, call: Call, path: string, input: Read['input']): Promise<unknown> {
-  const read = ctx.services.features
-    .flatMap(({ routes }) => routes)
-    .find(({ endpoint }) => endpoint.path === path && isCheckable(endpoint));
-  if (!read) return null;
+/** Runs the read as its caller would, with the same checks of access, rate and input. Null where it is refused. */
+async function readAgain(ctx: Context, call: Call, read: Route, input: Read['input']): Promise<unknown> {
   const params = Object.fromEntries(paramNames(read.endpoint).map((name) => [name, input[name] ?? '']));
   try {
     return await runRoute(ctx, read, { ...call, params, input });
@@ -30,30 +27,60 @@ async function readAgain(ctx: Context, call: Call, path: string, input: Read['in
   }
 }
 
+function routeAt({ services }: Context, path: string): Route | undefined {
+  return services.features
+    .flatMap(({ routes }) => routes)
+    .find(({ endpoint }) => endpoint.path === path && isCheckable(endpoint));
+}
+
 /**
- * After a restart hundreds of apps check at once, and SQLite answers without yielding. So one of their reads
- * starts in each round of the event loop, and everyone else's requests come in between.
+ * A neighbour's comments can make an app check its open search many times a second. So a check starts no search
+ * once this share of the rate is spent, and the rest is kept for what the member types. Likewise it starts no
+ * read once its replies have this share of their room, and the rest is for the further pages of the last one.
  */
-const inTurn = pLimit(1);
+const SHARE_TO_START = 0.5;
+
+async function mustWait(
+  ctx: UserContext,
+  read: Route,
+  input: Read['input'],
+  bytes: number,
+): Promise<boolean> {
+  if (bytes >= SHARE_TO_START * limits.checkedReplyBytes) return true;
+  if (!isSearch(read.endpoint, input)) return false;
+  return (await ctx.services.limiter.shareSpent('search', ctx.userId)) >= SHARE_TO_START;
+}
 
 async function checkReads(
-  ctx: Context,
+  ctx: UserContext,
   { reads, withReplies }: Received<typeof readApi.check>,
   call: Call,
 ): Promise<Reply<typeof readApi.check>> {
   const changed: boolean[] = [];
   const replies: unknown[] = [];
+  const postponed: number[] = [];
   let reply: unknown = null;
-  for (const { path, input, fingerprint, continues } of reads) {
-    await inTurn(setImmediate);
+  let bytes = 0;
+  for (const [at, { path, input, fingerprint, continues }] of reads.entries()) {
+    // After a restart, hundreds of apps check at once.
+    await giveWay();
+    const read = routeAt(ctx, path);
     const cursor = (reply as Partial<Page<unknown>> | null)?.nextCursor;
-    if (!continues) reply = await readAgain(ctx, call, path, input);
-    else reply = cursor ? await readAgain(ctx, call, path, { ...input, cursor }) : null;
+    reply = null;
+    if (read && !continues) {
+      if (await mustWait(ctx, read, input, bytes)) postponed.push(at);
+      else reply = await readAgain(ctx, call, read, input);
+    } else if (read && cursor && bytes < limits.checkedReplyBytes)
+      reply = await readAgain(ctx, call, read, { ...input, cursor });
+
     const isSame = reply !== null && fingerprintOf(reply) === fingerprint;
     changed.push(!isSame);
-    if (withReplies) replies.push(isSame ? null : reply);
+    if (!withReplies) continue;
+    replies.push(isSame ? null : reply);
+    // Encoding them all at the end would be one long step.
+    if (reply && !isSame) bytes += bytesIn(keepEncoded(reply));
   }
-  return withReplies ? { changed, replies } : { changed };
+  return { changed, ...(withReplies && { replies }), ...(postponed.length > 0 && { postponed }) };
 }
 
 /** Lets an app correct all that it holds in one request. */
