@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Flex';
 import { TextField } from '@/components/ui/TextField';
-import { useInvitingEstate } from '@/hooks/useSignIn';
+import { useInvitation } from '@/hooks/useSignIn';
 import { request } from '@/lib/api/http';
 import { useTranslation } from '@/lib/i18n';
 import { formatFailure } from '@/lib/i18n/failures';
@@ -61,7 +61,7 @@ function JoinCodeField({ resend }: NoMailHelpProps): ReactNode {
 /** The server never says whether a mail went, so everyone is offered the same ways forward. */
 export function NoMailHelp({ resend }: NoMailHelpProps): ReactNode {
   const { t } = useTranslation();
-  const hasJoinCode = Boolean(useInvitingEstate());
+  const hasJoinCode = Boolean(useInvitation().estate);
   const [isOpen, setOpen] = useState(false);
   if (!isOpen)
     return (

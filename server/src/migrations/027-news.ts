@@ -49,5 +49,4 @@ update notifications set
   where ${COMMENTS} and not exists (select 1 ${OF_THREAD} and other.id > notifications.id);
 delete from notifications where ${COMMENTS} and "lastId" is null;
 update notifications set "sourceId" = "threadId" || ' comments' where ${COMMENTS};
-create index comments_by_time on comments ("postId", id, "authorId", deleted);
 `;
