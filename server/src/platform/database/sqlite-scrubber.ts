@@ -3,7 +3,7 @@ import type Database from 'better-sqlite3';
 import type { Scrubber } from './engine';
 import type { Db } from './tables';
 
-const INDEX_PAGES_PER_STEP = 500;
+const INDEX_PAGES_PER_STEP = 250;
 
 export function sqliteScrubber(database: Database.Database, db: Db): Scrubber {
   /** Waits for the one connection, so that `work` is never inside a request's transaction. */

@@ -106,8 +106,8 @@ export function openSqlite(file: string): Engine {
   database.pragma('foreign_keys = ON');
   // Deleted rows and freed pages are overwritten with zeros.
   database.pragma('secure_delete = ON');
-  // Busy pages are then copied from the log once in 32 MB of writes, not once in 4.
-  database.pragma('wal_autocheckpoint = 8000');
+  // Busy pages are then copied from the log once in 12 MB of writes, not once in 4. More would make a long pause.
+  database.pragma('wal_autocheckpoint = 3000');
   // The system caches the file too, and the driver's own 16 MB are no faster than 4.
   database.pragma('cache_size = -4000');
   // What a savepoint would undo otherwise goes to a temporary file.

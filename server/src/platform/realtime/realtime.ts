@@ -135,10 +135,12 @@ const SPREAD_PER_MEMBER = 10;
 const LONGEST_SPREAD = 10_000;
 const MOST_AT_ONCE = 20;
 
-/** The milliseconds over which the estate's apps spread a fetch that all of them make. */
-export function spreadOf({ standings: { size } }: EstateView): number {
-  return size > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, size * SPREAD_PER_MEMBER) : 0;
+/** The milliseconds over which this many people's apps spread a fetch that all of them make. */
+export function spreadAmong(people: number): number {
+  return people > MOST_AT_ONCE ? Math.min(LONGEST_SPREAD, people * SPREAD_PER_MEMBER) : 0;
 }
+
+export const spreadOf = ({ standings }: EstateView): number => spreadAmong(standings.size);
 
 /** Tells the whole estate what to fetch again. The more members it has, the longer their apps take turns. */
 export function emitChangeToEstate(ctx: EstateContext, change: Omit<ChangeEvent, 'spread'>): void {

@@ -2,10 +2,11 @@
  * A follower has one row for all of a post's comments, however many come. It holds the latest comment's writer and
  * words, and the ends of the run of comments that it stands for. A row that has been read starts a new run.
  */
+import { notificationApi } from '@estate/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { batches } from '../../platform/collections';
+import { batches, groupBy } from '../../platform/collections';
 import type { EstateTx, Tx } from '../../platform/context';
-import { precompiled } from '../../platform/database/precompiled';
+import { isAmong, precompiled } from '../../platform/database/precompiled';
 import { scheduleMail } from '../mail/news-mail';
 import { previewOf } from '../people/stored-text';
 import {
@@ -22,7 +23,25 @@ import type { NoticeRow } from './tables';
 
 const sourceOf = (threadId: string): string => `${threadId} comments`;
 
-const extendRuns = precompiled((db, rows: RowsToInsert) => {
+type Latest = Pick<NoticeRow, 'sourceId' | 'createdAt' | 'actorId' | 'preview' | 'link'> & { lastId: string };
+
+/** A row that is unread and on top of its inbox keeps its id. In a busy thread, that spares most of the index writes. */
+const extendInPlace = precompiled((db, { userIds, sourceId, ...latest }: Latest & { userIds: string }) =>
+  db
+    .updateTable('notifications')
+    .set(latest)
+    .where('sourceId', '=', sourceId)
+    .where(isAmong(db, 'userId', userIds))
+    .where('read', '=', 0)
+    .where('lastId', '<', latest.lastId)
+    .where(
+      sql<boolean>`not exists (select 1 from notifications as later
+        where later."userId" = notifications."userId" and later.id > notifications.id)`,
+    )
+    .returning(['userId', 'mailState', 'firstId']),
+);
+
+const bringToTop = precompiled((db, rows: RowsToInsert) => {
   const choose = (column: string, isKept: RawBuilder<unknown>) =>
     sql<never>`case when ${isKept} then ${sql.ref(`notifications.${column}`)} else ${sql.ref(`excluded.${column}`)} end`;
   // A comment that waited for the post's lock can be older than one that is stored.
@@ -44,7 +63,7 @@ const extendRuns = precompiled((db, rows: RowsToInsert) => {
         mailState: choose('mailState', sql`notifications.read = 0`),
       })),
     )
-    .returning(['userId', 'mailState']);
+    .returning(['userId', 'mailState', 'firstId']);
 });
 
 /** `notice` is the comment's. `alertedIds` are pushed a notice of their own about it, and so get no push for this. */
@@ -55,10 +74,19 @@ export async function addToRuns(
   alertedIds: string[],
 ): Promise<void> {
   const sourceId = sourceOf(notice.itemId);
-  const shared = { ...columnsOf(tx, notice), sourceId, firstId: notice.sourceId, lastId: notice.sourceId };
+  const lastId = notice.sourceId;
+  const shared = { ...columnsOf(tx, notice), sourceId, firstId: lastId, lastId };
+  const { createdAt, actorId, preview, link } = shared;
+  const latest = { sourceId, lastId, createdAt, actorId, preview, link };
   for (const batch of batches(recipientsOf(tx, userIds, notice))) {
-    const told = await extendRuns(tx, { ...shared, idsByUser: newIdsFor(tx, batch) });
-    emitInboxChange(tx, told);
+    const told = await extendInPlace(tx, { ...latest, userIds: JSON.stringify(batch) });
+    const doneIds = new Set(told.map(({ userId }) => userId));
+    const otherIds = batch.filter((userId) => !doneIds.has(userId));
+    if (otherIds.length > 0)
+      told.push(...(await bringToTop(tx, { ...shared, idsByUser: newIdsFor(tx, otherIds) })));
+    // A row that was unread already leaves the bell's count as it is, so only an open inbox has to ask.
+    for (const [isNew, rows] of groupBy(told, ({ firstId }) => firstId === lastId))
+      emitInboxChange(tx, rows, isNew ? undefined : [notificationApi.list.path]);
     push(tx, { only: batch.filter((userId) => !alertedIds.includes(userId)) }, notice);
     const unmailedIds = told.filter(({ mailState }) => mailState !== 'sent').map(({ userId }) => userId);
     await scheduleMail(tx, unmailedIds, { kind: notice.kind, sourceId });

@@ -1,4 +1,10 @@
-import { newsRules, type NotificationKind, type Push, type Interval } from '@estate/contract';
+import {
+  newsRules,
+  type EndpointPath,
+  type NotificationKind,
+  type Push,
+  type Interval,
+} from '@estate/contract';
 import { sql, type InsertQueryBuilder, type InsertResult } from 'kysely';
 import type { EstateView } from '../../platform/access/directory';
 import { batches } from '../../platform/collections';
@@ -12,7 +18,7 @@ import {
 import { entriesOf, precompiled } from '../../platform/database/precompiled';
 import { toFlag, type Db, type Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { emitToUsers } from '../../platform/realtime/realtime';
+import { emitToUsers, spreadAmong } from '../../platform/realtime/realtime';
 import { scheduleMail } from '../mail/news-mail';
 import { previewOf, readPlainText } from '../people/stored-text';
 import type { NoticeRow } from './tables';
@@ -78,13 +84,14 @@ export function push(ctx: EstateContext, audience: Audience, news: NewPush): voi
   });
 }
 
-export function emitInboxChange(ctx: Context, rows: { userId: string }[]): void {
-  emitToUsers(
-    ctx,
-    rows.map(({ userId }) => userId),
-    'changed',
-    { topic: 'notifications' },
-  );
+/** With `paths`, only those replies have changed. */
+export function emitInboxChange(ctx: Context, rows: { userId: string }[], paths?: EndpointPath[]): void {
+  const userIds = rows.map(({ userId }) => userId);
+  emitToUsers(ctx, userIds, 'changed', {
+    topic: 'notifications',
+    paths,
+    spread: spreadAmong(userIds.length) || undefined,
+  });
 }
 
 type SharedColumns = Omit<NoticeRow, 'id' | 'userId'>;
