@@ -71,6 +71,8 @@ export async function runRoute(
   if (!lines || (!caller && endpoint.method !== 'GET')) return answer(caller ?? base);
   return lines.run(who, async (hasWaited) => {
     if (!hasWaited) return answer(caller ?? base);
+    // A flood of writes must not make events faster than they can be sent.
+    if (endpoint.method !== 'GET') await base.services.realtime.sendQueue.caughtUp();
     // The time, the session and the membership may all have changed during a wait.
     const fresh = newContext(base.services);
     return answer((await callerOf(fresh, endpoint, call)) ?? fresh);

@@ -26,7 +26,7 @@ export class Realtime {
     cors: { origin: '*' },
   });
 
-  private readonly sendQueue = new SendQueue();
+  readonly sendQueue = new SendQueue();
   private readonly toRelay: Relayed[] = [];
   private hasPeers = false;
 

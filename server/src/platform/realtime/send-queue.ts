@@ -15,6 +15,11 @@ export class SendQueue {
     if (isIdle) this.sendSome();
   }
 
+  /** Settles once all that waits now has been sent. */
+  caughtUp(): Promise<void> {
+    return new Promise((resolve) => (this.waiting.length > 0 ? this.waiting.push(resolve) : resolve()));
+  }
+
   private sendSome(): void {
     // A long queue goes faster, so that it cannot grow without end.
     for (const send of this.waiting.splice(0, Math.ceil(this.waiting.length / 20))) send();
