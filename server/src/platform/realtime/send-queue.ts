@@ -22,7 +22,7 @@ export class SendQueue {
 
   private sendSome(): void {
     // A long queue goes faster, so that it cannot grow without end.
-    for (const send of this.waiting.splice(0, Math.ceil(this.waiting.length / 20))) send();
+    for (const send of this.waiting.splice(0, Math.ceil(this.waiting.length / 200))) send();
     if (this.waiting.length > 0) setImmediate(() => this.sendSome());
   }
 }
