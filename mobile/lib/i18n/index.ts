@@ -1,5 +1,5 @@
 import '@/lib/device/plural-rules';
-import { en } from '@estate/contract/src/wording/en';
+import { enInApp } from '@estate/contract/src/wording/en/app';
 import { t, use as install, type TFunction } from 'i18next';
 import { createContext, createElement, use, type ReactNode } from 'react';
 // eslint-disable-next-line no-restricted-imports -- This is the one place that uses it.
@@ -8,14 +8,14 @@ import { isolate } from './locale';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof enInApp };
   }
 }
 
 void install(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: enInApp } },
   initAsync: false,
   // React shows every string as text. A resident's words are never read as a further placeholder.
   interpolation: { skipOnVariables: true, escape: isolate },

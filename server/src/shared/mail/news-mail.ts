@@ -11,7 +11,7 @@ import { setMailState } from './mail-state';
 import { memberMail, queueForMembers, type Draft, type Reader } from './member-mail';
 import { unmailedNotices } from './notice-news';
 import { reachableByMail, type Recipient } from './recipients';
-import { chargeFor, firstWithinShares } from './shares';
+import { firstWithinShares } from './shares';
 
 /** A lane that gathers names no source. */
 interface Owed {
@@ -62,7 +62,6 @@ function draftOf(reader: Reader, lane: MailLane, first: News, others: News[]): D
     path: pathTo(news, first),
     topics: [...new Set(news.map(({ topic }) => topic))],
     priority: lane === 'prompt' && !first.isPressing ? 'prompt' : undefined,
-    charge: NEIGHBOURS_LANES.includes(lane) ? chargeFor(reader, lane, first) : undefined,
     async onSettled(tx) {
       for (const each of news) await each.markMailed(tx);
       if (lane === 'admin') await setMailState(tx, [userId], { adminMailAt: tx.now });
@@ -87,13 +86,16 @@ async function write(reader: Reader, lane: MailLane, { sourceId }: Owed): Promis
   if (!oldest) return null;
   const notBefore = timeToSend(reader, lane, oldest);
   const needsRoom = notBefore <= reader.now && NEIGHBOURS_LANES.includes(lane);
-  const first = needsRoom ? await firstWithinShares(reader, lane, news) : oldest;
-  if (!first) {
+  const chosen = needsRoom
+    ? await firstWithinShares(reader, lane, news)
+    : { first: oldest, charge: undefined };
+  if (!chosen) {
     if (lane !== 'daily') await putOff(reader, lane, oldest, sourceId);
     return null;
   }
+  const { first, charge } = chosen;
   const others = news.filter((each) => each !== first);
-  return { ...draftOf(reader, lane, first, others), notBefore };
+  return { ...draftOf(reader, lane, first, others), notBefore, charge };
 }
 
 export const newsMails = Object.fromEntries(
