@@ -8,7 +8,10 @@ export async function longThread(server, writer, bodies, text = 'A thread', auth
 
 /** Gives a function that counts the transactions and queries of an act, and the rows and characters that they return or change. */
 export function workMeter(server) {
-  const { engine } = server.services;
+  const { engine, jobs, outbox } = server.services;
+  // Their polls would be counted as an act's.
+  clearInterval(jobs.timer);
+  outbox.stop();
   let work = { transactions: 0, queries: 0, rows: 0, characters: 0 };
   const meter = {
     transformQuery: ({ node }) => node,

@@ -6,6 +6,7 @@ import {
   type Received,
   type Reply,
 } from '@estate/contract';
+import pLimit from 'p-limit';
 import { touchDirectory } from '../../platform/access/directory';
 import { lockSession } from '../../platform/access/sessions';
 import type { Context, Tx, UserContext, UserTx } from '../../platform/context';
@@ -140,25 +141,30 @@ export async function startMembership(
     .execute();
 }
 
+/** Joins take turns behind the estate's row. A crowd waits here, and leaves the database's connections free. */
+const inLine = pLimit(2);
+
 export async function join(
   ctx: UserContext,
   input: Received<typeof membershipApi.join>,
 ): Promise<Membership> {
   const { code, displayName, buildingId, unit } = input;
-  await createOnce(ctx, 'membership', input.clientId, async (tx) => {
-    const { id: estateId } = await estateBehind(tx, code);
-    await touchDirectory(tx, estateId);
-    await requireBuilding(tx, estateId, buildingId);
-    await startMembership(tx, displayName, {
-      estateId,
-      buildingId,
-      unit,
-      role: 'resident',
-      status: 'pending',
-      joinedAt: null,
-    });
-    await emitMembershipChange(tx, estateId, [tx.userId]);
-    await notifyOfRequest(tx, estateId, displayName);
-  });
+  await inLine(() =>
+    createOnce(ctx, 'membership', input.clientId, async (tx) => {
+      const { id: estateId } = await estateBehind(tx, code);
+      await touchDirectory(tx, estateId);
+      await requireBuilding(tx, estateId, buildingId);
+      await startMembership(tx, displayName, {
+        estateId,
+        buildingId,
+        unit,
+        role: 'resident',
+        status: 'pending',
+        joinedAt: null,
+      });
+      await emitMembershipChange(tx, estateId, [tx.userId]);
+      await notifyOfRequest(tx, estateId, displayName);
+    }),
+  );
   return found((await ownStanding(ctx)).membership);
 }
