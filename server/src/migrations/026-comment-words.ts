@@ -1,7 +1,7 @@
-import { PostgresAdapter } from 'kysely';
 import { wordsOf } from '../features/feed/search-index';
 import { batches } from '../platform/collections';
 import { runStatements } from '../platform/database/migrate';
+import { isPostgres } from '../platform/database/precompiled';
 import type { Db } from '../platform/database/tables';
 import { mentionedIn } from '../shared/people/stored-text';
 
@@ -107,8 +107,7 @@ async function fillIn(tx: Db, afterId: string): Promise<string | undefined> {
 }
 
 export async function commentWords(tx: Db): Promise<void> {
-  const isPostgres = tx.getExecutor().adapter instanceof PostgresAdapter;
-  await runStatements(tx, isPostgres ? tables : tables + sqliteIndex + sqliteTriggers);
+  await runStatements(tx, isPostgres(tx) ? tables : tables + sqliteIndex + sqliteTriggers);
   for (let afterId: string | undefined = ''; afterId !== undefined;) afterId = await fillIn(tx, afterId);
-  if (isPostgres) await runStatements(tx, postgresIndex);
+  if (isPostgres(tx)) await runStatements(tx, postgresIndex);
 }

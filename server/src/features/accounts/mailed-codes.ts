@@ -11,6 +11,7 @@ import { DAY, HOUR, limits, MINUTE, type Language } from '@estate/contract';
 import pLimit from 'p-limit';
 import { hashSecret } from '../../platform/access/sessions';
 import { transact, type Context, type Tx } from '../../platform/context';
+import { writeMeta } from '../../platform/database/migrate';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { countSpent, roomFor } from '../../platform/mail/allowance';
@@ -48,11 +49,7 @@ export function withCodesLocked<Ctx extends Context, Result>(
 ): Promise<Result> {
   return inLine(() =>
     transact(ctx, async (tx) => {
-      await tx.db
-        .insertInto('meta')
-        .values({ name: 'mailedCodesLock', value: '' })
-        .onConflict((conflict) => conflict.column('name').doUpdateSet({ value: '' }))
-        .execute();
+      await writeMeta(tx.db, 'mailedCodesLock', '');
       return work(tx);
     }),
   );
